@@ -1,0 +1,1 @@
+"""Dev entry point, stand-ins and seed data. The production server imports none of it."""

@@ -1,0 +1,5 @@
+"""Dev-only account routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

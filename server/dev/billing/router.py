@@ -1,0 +1,5 @@
+"""Dev-only billing routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,69 @@
+"""Dev entry point: creates and migrates the database, then serves the API with stand-ins."""
+
+import argparse
+import signal
+import sys
+from contextlib import nullcontext
+
+import uvicorn
+from sqlalchemy.exc import DBAPIError
+
+from dev.accounts.wiring import create_dev_account_services
+from dev.app import create_dev_app
+from dev.billing.wiring import create_dev_billing_services
+from dev.databases import create_database_if_missing, create_temporary_database, migrate_database
+from dev.plans.wiring import create_dev_plan_services
+from dev.products.wiring import create_dev_product_services
+from dev.scans.wiring import create_dev_scan_services
+from dev.settings import DevSettings
+from stipple.app import Services
+from stipple.core.database import create_database_engine, create_session_factory
+from stipple.core.logs import configure_logging
+from stipple.core.runtime import Runtime
+
+
+def create_dev_services() -> Services:
+    return Services(
+        accounts=create_dev_account_services(),
+        billing=create_dev_billing_services(),
+        scans=create_dev_scan_services(),
+        products=create_dev_product_services(),
+        plans=create_dev_plan_services(),
+    )
+
+
+def serve_api(settings: DevSettings, database_url: str) -> None:
+    create_database_if_missing(database_url)
+    migrate_database(database_url)
+    runtime = Runtime(create_session_factory(create_database_engine(database_url)))
+    app = create_dev_app(runtime, create_dev_services(), settings.expo_port)
+    # Listens on every interface so that a phone on the local network can connect.
+    uvicorn.run(app, host="0.0.0.0", port=settings.port, access_log=False)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--temporary-database", action="store_true", help="use a new database and drop it on exit"
+    )
+    arguments = parser.parse_args()
+    configure_logging()
+    settings = DevSettings()
+    # Uvicorn raises SIGTERM again after its shutdown, and the default handler skips cleanup.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    try:
+        with (
+            create_temporary_database()
+            if arguments.temporary_database
+            else nullcontext(settings.database_url)
+        ) as database_url:
+            serve_api(settings, database_url)
+    except DBAPIError as error:
+        cause = str(error.orig).splitlines()[0]
+        sys.exit(
+            f"Start PostgreSQL, or set DATABASE_URL to a role that can create databases ({cause})"
+        )
+
+
+if __name__ == "__main__":
+    main()

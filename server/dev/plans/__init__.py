@@ -1,0 +1,1 @@
+"""Planner stand-ins and seed data."""

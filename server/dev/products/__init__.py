@@ -1,0 +1,1 @@
+"""Product stand-ins and seed data."""

@@ -1,0 +1,5 @@
+"""Dev-only product routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

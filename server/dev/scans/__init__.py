@@ -1,0 +1,1 @@
+"""Scan stand-ins and seed data."""

@@ -1,0 +1,5 @@
+"""Dev-only scan routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,49 @@
+"""FastAPI dependencies that identify the caller and provide the account services."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from stipple.accounts.models import Profile, UserSession
+from stipple.accounts.sessions import authenticate_token
+from stipple.core.database import DatabaseSession
+from stipple.core.errors import UnauthorizedError
+
+
+@dataclass(frozen=True)
+class AccountServices:
+    session_secret: str
+
+
+async def get_account_services(request: Request) -> AccountServices:
+    services: AccountServices = request.app.state.account_services
+    return services
+
+
+InjectedAccountServices = Annotated[AccountServices, Depends(get_account_services)]
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+def get_current_user_session(
+    credentials: BearerCredentials, session: DatabaseSession, services: InjectedAccountServices
+) -> UserSession:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header has no bearer token.")
+    return authenticate_token(session, credentials.credentials, services.session_secret)
+
+
+CurrentUserSession = Annotated[UserSession, Depends(get_current_user_session)]
+
+
+def get_current_profile(user_session: CurrentUserSession, session: DatabaseSession) -> Profile:
+    profile = session.get(Profile, user_session.user_id)
+    if profile is None:
+        raise UnauthorizedError("The account is deleted.")
+    return profile
+
+
+CurrentProfile = Annotated[Profile, Depends(get_current_profile)]

@@ -1,0 +1,49 @@
+"""Account tables."""
+
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from stipple.core.clock import get_current_time
+from stipple.core.database import Base
+from stipple.core.schemas import Currency
+
+
+class Goal(StrEnum):
+    PORES = "pores"
+    OIL = "oil"
+    REDNESS = "redness"
+    SPOTS = "spots"
+    BREAKOUTS = "breakouts"
+    BLACKHEADS = "blackheads"
+
+
+class Profile(Base):
+    __tablename__ = "profiles"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    auth_uid: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    birth_year: Mapped[int]
+    goals: Mapped[list[str]] = mapped_column(default=list)
+    budget_monthly: Mapped[Decimal] = mapped_column(default=Decimal(0))
+    currency: Mapped[Currency] = mapped_column(default=Currency.USD)
+    avoid_ingredients: Mapped[list[str]] = mapped_column(default=list)
+    consent_ai_guidance: Mapped[bool] = mapped_column(default=False)
+    consent_deep_research: Mapped[bool] = mapped_column(default=False)
+    voice_prompts: Mapped[bool] = mapped_column(default=True)
+    is_onboarded: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class UserSession(Base):
+    __tablename__ = "user_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(Profile.id, ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

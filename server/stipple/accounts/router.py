@@ -1,0 +1,5 @@
+"""Account routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

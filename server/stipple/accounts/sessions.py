@@ -1,0 +1,40 @@
+"""Revocable sessions. A token is a signed reference to a `UserSession` row."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy.orm import Session
+
+from stipple.accounts.models import UserSession
+from stipple.core.clock import get_current_time
+from stipple.core.errors import UnauthorizedError
+
+SESSION_LIFETIME = timedelta(days=60)
+RENEWAL_INTERVAL = timedelta(days=1)
+TOKEN_ALGORITHM = "HS256"
+
+
+def create_session_token(session: Session, user_id: UUID, secret: str) -> str:
+    user_session = UserSession(user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
+    session.add(user_session)
+    session.flush()
+    key = jwt.Key.load(secret, TOKEN_ALGORITHM)
+    return jwt.encode({"sid": str(user_session.id)}, key, TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, token: str, secret: str) -> UserSession:
+    """Return the token's session and extend its lifetime, or raise `UnauthorizedError`."""
+    key = jwt.Key.load(secret, TOKEN_ALGORITHM)
+    try:
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The bearer token is invalid.") from error
+
+    now = get_current_time()
+    user_session = session.get(UserSession, UUID(claims["sid"]))
+    if user_session is None or user_session.expires_at <= now:
+        raise UnauthorizedError("The session is expired or revoked.")
+    if user_session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+        user_session.expires_at = now + SESSION_LIFETIME
+    return user_session

@@ -1,0 +1,1 @@
+"""Measures five facial zones in a photo. Imports no web or database code."""

@@ -1,0 +1,5 @@
+"""Billing routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,7 @@
+"""Billing settings."""
+
+from stipple.core.settings import EnvironmentSettings
+
+
+class BillingSettings(EnvironmentSettings):
+    pass

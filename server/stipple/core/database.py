@@ -1,0 +1,82 @@
+"""SQLAlchemy base class, engine and the per-request session."""
+
+from collections.abc import AsyncIterator, Iterator
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Numeric, Text, create_engine, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+
+MAX_REQUEST_SESSIONS = 20
+MAX_BACKGROUND_SESSIONS = 10
+
+SessionFactory = sessionmaker[Session]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        list[str]: ARRAY(Text),
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(12, 2),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=40,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Select the psycopg driver for a plain `postgresql://` URL."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=MAX_REQUEST_SESSIONS,
+        max_overflow=MAX_BACKGROUND_SESSIONS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC"},
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+async def limit_request_sessions(request: Request) -> AsyncIterator[None]:
+    """Wait on the event loop until a connection is free.
+
+    Waiting in a worker thread instead would deadlock under load: requests that hold a connection
+    need a worker thread to finish.
+    """
+    async with request.app.state.session_semaphore:
+        yield
+
+
+def open_request_session(
+    request: Request, _: Annotated[None, Depends(limit_request_sessions, scope="function")]
+) -> Iterator[Session]:
+    """Commit before the response is sent, or roll back if the route raises."""
+    with request.app.state.session_factory() as session:
+        yield session
+        session.commit()
+
+
+DatabaseSession = Annotated[Session, Depends(open_request_session, scope="function")]

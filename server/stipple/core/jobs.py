@@ -1,0 +1,80 @@
+"""Columns and queries shared by scans, product reports and plans, whose rows are durable jobs."""
+
+from datetime import datetime, timedelta
+from enum import StrEnum
+from typing import TypeVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, func, select
+from sqlalchemy.orm import Mapped, Session, mapped_column
+
+from stipple.core.clock import get_current_time
+from stipple.core.database import Base
+from stipple.core.errors import NotFoundError
+
+LEASE_DURATION = timedelta(seconds=30)
+
+
+class JobStatus(StrEnum):
+    QUEUED = "queued"
+    ANALYSING = "analysing"
+    READY = "ready"
+    FAILED = "failed"
+
+
+UNFINISHED_STATUSES = (JobStatus.QUEUED, JobStatus.ANALYSING)
+
+
+def compute_lease_expiry() -> datetime:
+    return get_current_time() + LEASE_DURATION
+
+
+class Job(Base):
+    """A new row is queued and leased to the process that inserted it."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
+    idempotency_key: Mapped[UUID | None] = mapped_column(index=True)
+    status: Mapped[JobStatus] = mapped_column(default=JobStatus.QUEUED, index=True)
+    error_code: Mapped[str | None]
+    lease_id: Mapped[UUID] = mapped_column(default=uuid4)
+    lease_expires_at: Mapped[datetime] = mapped_column(default=compute_lease_expiry)
+    was_resumed: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    def requeue(self, *, was_resumed: bool = False) -> None:
+        """Queue the job under a new lease, which invalidates the previous holder's result."""
+        self.status = JobStatus.QUEUED
+        self.error_code = None
+        self.lease_id = uuid4()
+        self.lease_expires_at = compute_lease_expiry()
+        self.was_resumed = was_resumed
+
+
+JobT = TypeVar("JobT", bound=Job)
+
+
+def find_job_by_idempotency_key(
+    session: Session, model: type[JobT], user_id: UUID, idempotency_key: UUID | None
+) -> JobT | None:
+    """Return the job that an earlier request with `idempotency_key` created.
+
+    Locks the key until the transaction ends, so a concurrent retry waits and then finds the job.
+    """
+    if idempotency_key is None:
+        return None
+    lock_id = func.hashtextextended(f"{user_id}:{idempotency_key}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    return session.scalar(
+        select(model).where(model.user_id == user_id, model.idempotency_key == idempotency_key)
+    )
+
+
+def get_user_job(session: Session, model: type[JobT], user_id: UUID, job_id: UUID) -> JobT:
+    """Raise `NotFoundError` if the job does not exist or belongs to another user."""
+    job = session.scalar(select(model).where(model.id == job_id, model.user_id == user_id))
+    if job is None:
+        raise NotFoundError(f"No {model.__name__} has id {job_id}.")
+    return job

@@ -1,0 +1,1 @@
+"""Parses and matches ingredient lists. Imports no web or database code."""

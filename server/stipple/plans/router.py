@@ -1,0 +1,5 @@
+"""Plan routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,7 @@
+"""Plan settings."""
+
+from stipple.core.settings import EnvironmentSettings
+
+
+class PlanSettings(EnvironmentSettings):
+    pass

@@ -1,0 +1,5 @@
+"""Product routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,7 @@
+"""Product settings."""
+
+from stipple.core.settings import EnvironmentSettings
+
+
+class ProductSettings(EnvironmentSettings):
+    pass

@@ -1,0 +1,1 @@
+"""Per-day history and the rolling skin profile."""

@@ -1,0 +1,5 @@
+"""Progress routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

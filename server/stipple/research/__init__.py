@@ -1,0 +1,1 @@
+"""Language-model, search and page clients."""

@@ -1,0 +1,1 @@
+"""Face scan uploads and reports."""

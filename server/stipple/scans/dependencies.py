@@ -1,0 +1,8 @@
+"""FastAPI dependencies of the scan routes."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class ScanServices:
+    pass

@@ -1,0 +1,5 @@
+"""Scan routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

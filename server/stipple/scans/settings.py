@@ -1,0 +1,7 @@
+"""Scan settings."""
+
+from stipple.core.settings import EnvironmentSettings
+
+
+class ScanSettings(EnvironmentSettings):
+    pass

@@ -1,0 +1,1 @@
+"""Export and deletion of a user's data across all features."""

@@ -1,0 +1,5 @@
+"""Export and deletion routes."""
+
+from fastapi import APIRouter
+
+router = APIRouter()
