@@ -1,0 +1,48 @@
+"""The image of one zone, which every metric is measured on."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from stipple.analysis.arrays import ByteImage, FloatArray, Mask
+from stipple.analysis.types import Zone
+
+NORMAL_SMOOTHING_MM = 4.0
+
+
+@dataclass(frozen=True)
+class ZonePatch:
+    """A zone's bounding box with a margin. Points are (x, y) in pixels of `rgb`.
+
+    The photo is cropped and at most reduced, never rotated, because interpolation would blur pores
+    by an amount that depends on the head's roll.
+    """
+
+    zone: Zone
+    rgb: ByteImage
+    """(height, width, 3) sRGB."""
+    pixels_per_mm: float
+    zone_mask: Mask
+    """The zone's polygon."""
+    skin_mask: Mask
+    """`zone_mask` without hair, beard, glasses and nostrils. It includes `clipped_mask`."""
+    clipped_mask: Mask
+    """Skin under a highlight that saturates the sensor."""
+    landmarks: FloatArray
+    """(468, 2)."""
+    landmark_normals: FloatArray
+    """(468, 3) unit vectors. A surface that faces the camera has (0, 0, -1)."""
+    down_direction: FloatArray
+    """The unit vector from forehead to chin."""
+
+    def interpolate_normals(self, points: FloatArray) -> FloatArray:
+        """Return the (n, 3) unit surface normals at (n, 2) `points`."""
+        height, width = self.zone_mask.shape
+        is_inside = ((self.landmarks >= 0) & (self.landmarks < (width, height))).all(axis=1)
+        x_offsets = points[:, :1] - self.landmarks[is_inside, 0]
+        y_offsets = points[:, 1:] - self.landmarks[is_inside, 1]
+        smoothing = NORMAL_SMOOTHING_MM * self.pixels_per_mm
+        proximity = 1 / (1 + (x_offsets**2 + y_offsets**2) / smoothing**2)
+        normals: FloatArray = (proximity * proximity * proximity) @ self.landmark_normals[is_inside]
+        normals /= np.linalg.norm(normals, axis=1, keepdims=True)
+        return normals
