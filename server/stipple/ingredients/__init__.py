@@ -1,1 +1,1 @@
-"""Parses and matches ingredient lists. Imports no web or database code."""
+"""Ingredient list parser, ingredient reference and matching. Imports no web or database code."""

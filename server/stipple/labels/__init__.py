@@ -1,0 +1,1 @@
+"""Reads the ingredient list, product name and brand from a photo of a label."""

@@ -1,0 +1,31 @@
+"""The label reader's interface and result types."""
+
+from dataclasses import dataclass
+from typing import Protocol
+
+from stipple.ingredients.parser import ParsedIngredient
+
+
+@dataclass(frozen=True)
+class LabelIngredient:
+    ingredient: ParsedIngredient
+    is_uncertain: bool
+
+
+@dataclass(frozen=True)
+class LabelReading:
+    """What a photo shows. `ingredients` is empty when it shows no ingredient list.
+
+    `is_partial` means that the printed list may hold ingredients missing from `ingredients`.
+    """
+
+    ingredients: tuple[LabelIngredient, ...]
+    is_partial: bool
+    product_name: str | None
+    brand: str | None
+
+
+class LabelReader(Protocol):
+    def read_label(self, photo: bytes) -> LabelReading:
+        """Read an encoded photo. Raises `PhotoRejectedError` if it cannot be decoded."""
+        ...
