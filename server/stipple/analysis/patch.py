@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from stipple.analysis.arrays import ByteImage, FloatArray, Mask
-from stipple.analysis.types import Zone
+from stipple.analysis.types import HiddenReason, Zone
 
 NORMAL_SMOOTHING_MM = 4.0
 
@@ -18,7 +18,6 @@ class ZonePatch:
     by an amount that depends on the head's roll.
     """
 
-    zone: Zone
     rgb: ByteImage
     """(height, width, 3) sRGB."""
     pixels_per_mm: float
@@ -46,3 +45,12 @@ class ZonePatch:
         normals: FloatArray = (proximity * proximity * proximity) @ self.landmark_normals[is_inside]
         normals /= np.linalg.norm(normals, axis=1, keepdims=True)
         return normals
+
+
+@dataclass(frozen=True)
+class FacePatches:
+    zones: dict[Zone, ZonePatch]
+    """The zones that are not hidden."""
+    eyes: list[ZonePatch]
+    """Both eyes, with the opening between the lids as `zone_mask` and `skin_mask`."""
+    hidden_reasons: dict[Zone, HiddenReason]

@@ -36,3 +36,9 @@ ZONE_OUTLINES: dict[Zone, Outline] = {
 # fmt: on
 
 ZONE_LANDMARK_INDICES = {zone: list(outline) for zone, outline in ZONE_OUTLINES.items()}
+
+EYE_LANDMARK_INDICES = (
+    [33, 7, 163, 144, 145, 153, 154, 155, 133, 173, 157, 158, 159, 160, 161, 246],
+    [263, 249, 390, 373, 374, 380, 381, 382, 362, 398, 384, 385, 386, 387, 388, 466],
+)
+"""The lids of the subject's right eye, then of the left."""

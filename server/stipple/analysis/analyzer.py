@@ -1,0 +1,81 @@
+"""The photo analyzer: decodes a photo, gates it, and measures its five zones."""
+
+from pathlib import Path
+
+from stipple.analysis.appearance import AppearanceScores, measure_appearance
+from stipple.analysis.extraction import crop_patches
+from stipple.analysis.face_locator import FaceLocator
+from stipple.analysis.face_model import load_face_model
+from stipple.analysis.gate import check_framing, check_image, enforce_checks
+from stipple.analysis.patch import FacePatches
+from stipple.analysis.photo import decode_photo
+from stipple.analysis.pores.measurement import PoreMeasurement, measure_pores
+from stipple.analysis.skin_mask import mask_skin
+from stipple.analysis.subject import find_subject
+from stipple.analysis.types import ScanAnalysis, Scores, Zone, ZoneMeasurement
+
+ANALYZER_VERSION = "1.0"
+"""Scores are compared only within one version, so raise it with any change that moves them."""
+
+
+class PhotoAnalyzer:
+    """The `ScanAnalyzer` that measures pixels."""
+
+    def __init__(self, model_path: Path) -> None:
+        model = load_face_model(model_path)
+        self._mesh = model.mesh
+        self._locator = FaceLocator(model)
+
+    def analyze_photo(self, photo: bytes, *, is_mirrored: bool = False) -> ScanAnalysis:
+        decoded_photo = decode_photo(photo)
+        if is_mirrored:
+            decoded_photo = decoded_photo.flip_horizontally()
+        subject = find_subject(self._locator, decoded_photo)
+        pixels_per_mm = round(subject.face.pixels_per_mm, 2)
+
+        framing_score = enforce_checks(check_framing(subject), pixels_per_mm)
+        patches = crop_patches(subject, self._mesh)
+        image_score = enforce_checks(check_image(subject, patches), pixels_per_mm)
+
+        return ScanAnalysis(
+            analyzer_version=ANALYZER_VERSION,
+            quality_score=min(framing_score, image_score),
+            pixels_per_mm=pixels_per_mm,
+            zones=measure_zones(mask_skin(patches)),
+        )
+
+    def extract_patches(self, photo: bytes) -> FacePatches:
+        """Return the patches that `analyze_photo` measures, without applying the quality gate."""
+        subject = find_subject(self._locator, decode_photo(photo))
+        return mask_skin(crop_patches(subject, self._mesh))
+
+
+def measure_zones(patches: FacePatches) -> tuple[ZoneMeasurement, ...]:
+    appearance = measure_appearance(patches.zones, patches.eyes)
+    return tuple(
+        _combine_measurements(zone, measure_pores(zone, patches.zones[zone]), appearance[zone])
+        if zone in patches.zones
+        else ZoneMeasurement(zone, hidden_reason=patches.hidden_reasons[zone])
+        for zone in Zone
+    )
+
+
+def _combine_measurements(
+    zone: Zone, pores: PoreMeasurement, appearance: AppearanceScores
+) -> ZoneMeasurement:
+    return ZoneMeasurement(
+        zone=zone,
+        scores=Scores(
+            pore_size=pores.size_score,
+            oil=appearance.oil,
+            redness=appearance.redness,
+            dark_spots=appearance.dark_spots,
+            breakouts=appearance.breakouts,
+            blackheads=appearance.blackheads,
+        ),
+        pores_per_cm2=pores.pores_per_cm2,
+        pore_shape=pores.shape,
+        no_shape_reason=pores.no_shape_reason,
+        shape_confidence=pores.shape_confidence,
+        grid=pores.grid,
+    )

@@ -1,0 +1,75 @@
+"""Fits MediaPipe's face mesh to each detected face."""
+
+import math
+
+import cv2
+import numpy as np
+
+from stipple.analysis.face import Face, fit_rotation
+from stipple.analysis.face_detector import Detection, FaceDetector
+from stipple.analysis.face_model import FaceModel
+from stipple.analysis.network import Network
+from stipple.analysis.photo import DecodedPhoto
+
+INPUT_SIZE = 192
+CROP_SIZE_FACTOR = 1.5
+
+
+class FaceLocator:
+    """Thread-safe."""
+
+    def __init__(self, model: FaceModel) -> None:
+        self.detector = FaceDetector(model.detector_weights)
+        self._network = Network(model.landmark_weights, ("conv2d_21", "conv2d_31"))
+        self._canonical_vertices = model.mesh.vertices
+
+    def locate_faces(self, photo: DecodedPhoto) -> list[Face]:
+        """Return the faces that both models agree on, most certain first."""
+        detections = self.detector.detect_faces(photo)
+        return [face for detection in detections if (face := self.fit_face(photo, detection))]
+
+    def fit_face(self, photo: DecodedPhoto, detection: Detection) -> Face | None:
+        """Return None if the mesh model sees no face at `detection`."""
+        first_fit = self._fit_mesh(photo, detection)
+        # The second pass is cropped from the first mesh, which is steadier than a detection.
+        return first_fit and self._fit_mesh(photo, _enclose_face(first_fit))
+
+    def _fit_mesh(self, photo: DecodedPhoto, detection: Detection) -> Face | None:
+        cosine, sine = math.cos(detection.roll_radians), math.sin(detection.roll_radians)
+        crop_scale = detection.size * CROP_SIZE_FACTOR / INPUT_SIZE
+        crop_axes = crop_scale * np.array([[cosine, -sine], [sine, cosine]])
+        crop_origin = detection.center - crop_axes @ np.full(2, INPUT_SIZE / 2)
+
+        box = detection.get_box(CROP_SIZE_FACTOR * (abs(cosine) + abs(sine)))
+        box = box.intersect(photo.bounds)
+        if min(box.width, box.height) <= 0:
+            return None
+        thumbnail = photo.read_thumbnail(box, math.ceil(max(box.width, box.height) / crop_scale))
+        thumbnail_scale = np.divide(thumbnail.shape[1::-1], (box.width, box.height))
+        crop_to_box = np.column_stack([crop_axes, crop_origin - (box.left, box.top)])
+        crop = cv2.warpAffine(
+            thumbnail,
+            crop_to_box * thumbnail_scale[:, np.newaxis],
+            (INPUT_SIZE, INPUT_SIZE),
+            flags=cv2.INTER_CUBIC | cv2.WARP_INVERSE_MAP,
+            borderMode=cv2.BORDER_REPLICATE,
+        )
+
+        coordinates, presence_logit = self._network.run_inference(crop.astype(np.float32) / 255)
+        if presence_logit[0] < 0:
+            return None
+        crop_points = coordinates.reshape(-1, 3)
+        landmarks = np.column_stack(
+            [crop_points[:, :2] @ crop_axes.T + crop_origin, crop_points[:, 2] * crop_scale]
+        )
+        return Face(landmarks, fit_rotation(self._canonical_vertices, landmarks))
+
+
+def _enclose_face(face: Face) -> Detection:
+    box = face.box
+    return Detection(
+        center=np.array([box.left + box.right, box.top + box.bottom]) / 2,
+        size=max(box.width, box.height),
+        roll_radians=math.atan2(face.eye_vector[1], face.eye_vector[0]),
+        score=1.0,
+    )

@@ -1,0 +1,47 @@
+"""Image operations that several measurements share."""
+
+import cv2
+import numpy as np
+
+from stipple.analysis.arrays import ByteImage, FloatArray, Mask
+
+_SRGB_LEVELS = np.arange(256, dtype=np.float32) / 255
+LINEAR_LEVELS = np.where(
+    _SRGB_LEVELS <= 0.04045, _SRGB_LEVELS / 12.92, ((_SRGB_LEVELS + 0.055) / 1.055) ** 2.4
+)
+# The offset stops the logarithm from amplifying noise in near-black pixels.
+LOG_LEVELS = np.log(LINEAR_LEVELS + 0.002)
+
+
+def convert_to_linear(srgb: ByteImage) -> FloatArray:
+    """Return linear light from 0 to 1."""
+    return cv2.LUT(srgb, LINEAR_LEVELS)
+
+
+def convert_to_log(srgb: ByteImage) -> FloatArray:
+    """Return the natural logarithm of linear light, whose differences ignore exposure."""
+    return cv2.LUT(srgb, LOG_LEVELS)
+
+
+def compute_log_luminance(rgb: ByteImage) -> FloatArray:
+    return convert_to_log(cv2.cvtColor(rgb, cv2.COLOR_RGB2GRAY))
+
+
+def blur_image(image: FloatArray, sigma: float) -> FloatArray:
+    """Return a Gaussian blur with `sigma` in pixels."""
+    size = 2 * round(3 * sigma) + 1
+    return cv2.GaussianBlur(image, (size, size), sigma)
+
+
+def fill_polygon(shape: tuple[int, ...], points: FloatArray) -> Mask:
+    mask = np.zeros(shape, np.uint8)
+    cv2.fillPoly(mask, [np.round(points).astype(np.int32)], (1,))
+    return mask.view(bool)
+
+
+def reduce_image(image: ByteImage, scale: float) -> ByteImage:
+    """Return `image` reduced by area averaging. Halving first takes OpenCV's fast path."""
+    while scale <= 0.5:
+        image = cv2.resize(image, None, None, 0.5, 0.5, cv2.INTER_AREA)
+        scale *= 2
+    return cv2.resize(image, None, None, scale, scale, cv2.INTER_AREA)

@@ -1,0 +1,55 @@
+"""The hexagonal grid whose cells become the dots of the zone map."""
+
+import functools
+import math
+from typing import NamedTuple
+
+import cv2
+import numpy as np
+
+from stipple.analysis.arrays import FloatArray
+from stipple.analysis.types import Zone
+from stipple.analysis.zones import ZONE_LANDMARK_INDICES, ZONE_OUTLINES
+
+CELL_PITCH_MM = 6.0
+MIN_BORDER_DISTANCE_MM = 1.5
+
+
+class ZoneGrid(NamedTuple):
+    map_points: FloatArray
+    """(n, 2) cell centers on the zone map."""
+    outline_weights: FloatArray
+    """(n, m): each cell's center as a weighted mean of the zone's m outline points."""
+
+
+def locate_cells(zone: Zone, landmarks: FloatArray) -> FloatArray:
+    """Return the (n, 2) centers of the cells of `zone`, in the coordinates of `landmarks`."""
+    return np.asarray(build_grid(zone).outline_weights @ landmarks[ZONE_LANDMARK_INDICES[zone]])
+
+
+@functools.cache
+def build_grid(zone: Zone) -> ZoneGrid:
+    outline = np.array(list(ZONE_OUTLINES[zone].values()), np.float32)
+    row_pitch = CELL_PITCH_MM * math.sqrt(3) / 2
+    max_index = math.ceil(np.abs(outline).max() / row_pitch)
+    lattice = (
+        ((column + row % 2 / 2) * CELL_PITCH_MM, round(row * row_pitch, 1))
+        for row in range(-max_index, max_index + 1)
+        for column in range(-max_index, max_index + 1)
+    )
+    map_points = np.array(
+        [
+            point
+            for point in lattice
+            if cv2.pointPolygonTest(outline, point, measureDist=True) >= MIN_BORDER_DISTANCE_MM
+        ]
+    )
+    return ZoneGrid(map_points, _compute_mean_value_coordinates(map_points, outline))
+
+
+def _compute_mean_value_coordinates(points: FloatArray, polygon: FloatArray) -> FloatArray:
+    """Return barycentric coordinates generalized to any polygon (Floater's construction)."""
+    spokes = (polygon - points[:, np.newaxis]) @ np.array([1, 1j])
+    half_angle_tangents = np.tan(np.angle(np.roll(spokes, -1, axis=1) / spokes) / 2)
+    weights = (half_angle_tangents + np.roll(half_angle_tangents, 1, axis=1)) / np.abs(spokes)
+    return np.asarray(weights / weights.sum(axis=1, keepdims=True))
