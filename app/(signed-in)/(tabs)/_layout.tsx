@@ -1,0 +1,7 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/ui/TabBar';
+
+export default function TabsLayout() {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

@@ -1,0 +1,18 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+
+import { CrashScreen } from '@/components/CrashScreen';
+import { SessionNavigator } from '@/features/auth/SessionNavigator';
+import { ReminderSync } from '@/features/shelf/ReminderSync';
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return <CrashScreen onRetry={retry} />;
+}
+
+export default function RootLayout() {
+  return (
+    <>
+      <SessionNavigator />
+      <ReminderSync />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function AccountTools() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AccountServices } from '@/services/account';
+
+export function createDevAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BillingServices } from '@/services/billing';
+
+export function createDevBillingServices(): BillingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CaptureServices } from '@/services/capture';
+
+export function createDevCaptureServices(): CaptureServices {
+  return {};
+}

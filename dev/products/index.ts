@@ -1,0 +1,5 @@
+import type { ProductServices } from '@/services/products';
+
+export function createDevProductServices(): ProductServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ShelfServices } from '@/services/shelf';
+
+export function createDevShelfServices(): ShelfServices {
+  return {};
+}

@@ -1,0 +1,30 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@infinitered',
+  '@reduxjs/toolkit',
+  'gifted-charts-core',
+  'immer',
+  'nativewind',
+  'react-redux',
+  'standard-navigation',
+];
+
+// A zone with daylight saving time, so that date tests give the same result on every machine.
+process.env.TZ = 'Europe/London';
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 60_000,
+  setupFilesAfterEnv: ['<rootDir>/test-support/setup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test-support/(.*)$': '<rootDir>/test-support/$1',
+    '^react-native-reanimated/mock$': 'react-native-reanimated',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const signInSlice = createSlice({ name: 'signIn', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+export function BillingHost() {
+  return null;
+}

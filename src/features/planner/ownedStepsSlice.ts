@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const ownedStepsSlice = createSlice({ name: 'ownedSteps', initialState: {}, reducers: {} });

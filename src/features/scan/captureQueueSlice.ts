@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const captureQueueSlice = createSlice({
+  name: 'captureQueue',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+export function ReminderSync() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const shelfSlice = createSlice({ name: 'shelf', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+export const billing = {} as const;
+
+export const billingErrors = {} as const;

@@ -1,0 +1,3 @@
+export const planner = {} as const;
+
+export const plannerErrors = {} as const;

@@ -1,0 +1,3 @@
+export const scan = {} as const;
+
+export const scanErrors = {} as const;

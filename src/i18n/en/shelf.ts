@@ -1,0 +1,3 @@
+export const shelf = {} as const;
+
+export const shelfErrors = {} as const;

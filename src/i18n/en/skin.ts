@@ -1,0 +1,19 @@
+export const skin = {
+  zones: {
+    forehead: 'Forehead',
+    nose: 'Nose',
+    left_cheek: 'Left cheek',
+    right_cheek: 'Right cheek',
+    chin: 'Chin',
+  },
+  metrics: {
+    poreSize: 'Pores',
+    oil: 'Oil',
+    redness: 'Redness',
+    darkSpots: 'Dark spots',
+    breakouts: 'Breakouts',
+    blackheads: 'Blackheads',
+  },
+  poreTypes: { oil_prone: 'Oil-prone', firmness_related: 'Firmness-related', mixed: 'Mixed' },
+  poreShapes: { round: 'Round', teardrop: 'Teardrop', elongated: 'Elongated' },
+} as const;

@@ -1,0 +1,46 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
+
+/** A `Date`, an ISO timestamp, or an ISO date, which is read as a local day. */
+type DateInput = Date | string;
+
+const toDate = (input: DateInput) => (typeof input === 'string' ? parseISO(input) : input);
+
+/** "9 Jan 2027" */
+export function formatDate(input: DateInput): string {
+  return format(toDate(input), 'd MMM yyyy');
+}
+
+/** "9 Jan" */
+export function formatShortDate(input: DateInput): string {
+  return format(toDate(input), 'd MMM');
+}
+
+/** "Today", "Yesterday", "9 Jan", or "9 Jan 2026" in another year. */
+export function formatRelativeDate(input: DateInput): string {
+  const date = toDate(input);
+  if (isToday(date)) return t('common.today');
+  if (isYesterday(date)) return t('common.yesterday');
+  return isThisYear(date) ? formatShortDate(date) : formatDate(date);
+}
+
+/** "Today, 9:41", in the device's 12-hour or 24-hour format. */
+export function formatDateTime(input: DateInput): string {
+  const time = toDate(input).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return `${formatRelativeDate(input)}, ${time}`;
+}
+
+/** "€20" or "€20.50" */
+export function formatMoney(amount: number, currency: string): string {
+  const fractionDigits = Number.isInteger(amount) ? 0 : 2;
+  return new Intl.NumberFormat(undefined, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  }).format(amount);
+}

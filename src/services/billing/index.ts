@@ -1,0 +1,5 @@
+export type BillingServices = object;
+
+export function createBillingServices(): BillingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type CaptureServices = object;
+
+export function createCaptureServices(): CaptureServices {
+  return {};
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+export type FileArea = 'captures' | 'shelf';
+
+/** Keeps photos on the device. Paths are relative, because iOS moves the container on update. */
+export interface FileStore {
+  /** Moves a camera or picker file into the user's directory and returns its path. */
+  storeFile(area: FileArea, userId: string, sourceUri: string): Promise<string>;
+  /** Returns null if the file no longer exists. */
+  getFileUri(area: FileArea, path: string): Promise<string | null>;
+  deleteFile(area: FileArea, path: string): Promise<void>;
+  /** Deletes a camera, picker or image manipulator file that was not stored. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  deleteUserFiles(userId: string): Promise<void>;
+  appendPhoto(form: FormData, fieldName: string, uri: string): Promise<void>;
+}
+
+function getAreaDirectory(area: FileArea): Directory {
+  // iOS backs up the document directory, and a face photo must not reach a backup.
+  return new Directory(area === 'captures' ? Paths.cache : Paths.document, area);
+}
+
+async function deleteIfPresent(entry: File | Directory): Promise<void> {
+  if (entry.exists) entry.delete();
+}
+
+export const deviceFileStore: FileStore = {
+  async storeFile(area, userId, sourceUri) {
+    const path = `${userId}/${randomUUID()}.jpg`;
+    const destination = new File(getAreaDirectory(area), path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).move(destination);
+    return path;
+  },
+
+  async getFileUri(area, path) {
+    const file = new File(getAreaDirectory(area), path);
+    return file.exists ? file.uri : null;
+  },
+
+  deleteFile: (area, path) => deleteIfPresent(new File(getAreaDirectory(area), path)),
+
+  deleteTemporaryFile: (uri) => deleteIfPresent(new File(uri)),
+
+  async deleteUserFiles(userId) {
+    await deleteIfPresent(new Directory(getAreaDirectory('captures'), userId));
+    await deleteIfPresent(new Directory(getAreaDirectory('shelf'), userId));
+  },
+
+  async appendPhoto(form, fieldName, uri) {
+    // React Native streams the file from this descriptor; the DOM typings know only Blob.
+    form.append(fieldName, { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
+  },
+};

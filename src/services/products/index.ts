@@ -1,0 +1,5 @@
+export type ProductServices = object;
+
+export function createProductServices(): ProductServices {
+  return {};
+}

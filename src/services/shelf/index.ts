@@ -1,0 +1,5 @@
+export type ShelfServices = object;
+
+export function createShelfServices(): ShelfServices {
+  return {};
+}

@@ -1,0 +1,30 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+
+import { connectivityChanged } from './device';
+import type { AppDispatch } from './thunks';
+
+/** Reports network and foreground changes to the store. Returns a function that unsubscribes. */
+export function subscribeToDeviceEvents(dispatch: AppDispatch): () => void {
+  return setupListeners(dispatch, (_, { onFocus, onOnline, onOffline }) => {
+    function handleNetworkState({ isConnected = true }: NetworkState) {
+      dispatch(connectivityChanged(isConnected));
+      dispatch(isConnected ? onOnline() : onOffline());
+    }
+
+    const networkSubscription = addNetworkStateListener(handleNetworkState);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      dispatch(onFocus());
+      // The last event received in the background can be stale.
+      void getNetworkStateAsync().then(handleNetworkState);
+    });
+    void getNetworkStateAsync().then(handleNetworkState);
+
+    return () => {
+      networkSubscription.remove();
+      appStateSubscription.remove();
+    };
+  });
+}

@@ -1,0 +1,79 @@
+import { combineSlices, configureStore, createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/api/baseApi';
+import { createApiClient } from '@/api/client';
+import { signInSlice } from '@/features/auth/signInSlice';
+import { quotaExceeded, upgradeSlice } from '@/features/billing/upgradeSlice';
+import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
+import { captureQueueSlice } from '@/features/scan/captureQueueSlice';
+import { shelfSlice } from '@/features/shelf/shelfSlice';
+import type { Services } from '@/services/context';
+import { appearanceSlice } from '@/state/appearance';
+import {
+  connectivityChanged,
+  deviceSlice,
+  saveFinished,
+  selectHasUnsavedChanges,
+} from '@/state/device';
+import { endSession, selectToken, sessionSlice } from '@/state/session';
+import { AppStorage } from '@/state/storage/AppStorage';
+import type { SliceStates } from '@/state/storage/SliceStorage';
+import type { AppDispatch, ThunkExtra } from '@/state/thunks';
+import { toastSlice } from '@/state/toast';
+
+const DEVICE_SLICES = [appearanceSlice, signInSlice] as const;
+const USER_SLICES = [captureQueueSlice, shelfSlice, ownedStepsSlice] as const;
+const MEMORY_SLICES = [baseApi, deviceSlice, sessionSlice, toastSlice, upgradeSlice] as const;
+
+const reduceSlices = combineSlices(...DEVICE_SLICES, ...USER_SLICES, ...MEMORY_SLICES);
+const statesReplaced = createAction<SliceStates>('storage/statesReplaced');
+
+type RootState = ReturnType<typeof reduceSlices>;
+
+function reduceRoot(state: RootState | undefined, action: UnknownAction): RootState {
+  const nextState = reduceSlices(state, action);
+  return statesReplaced.match(action) ? { ...nextState, ...action.payload } : nextState;
+}
+
+function getInitialStates(slices: typeof DEVICE_SLICES | typeof USER_SLICES): SliceStates {
+  return Object.fromEntries(slices.map((slice) => [slice.name, slice.getInitialState()]));
+}
+
+export function createStore(services: Services) {
+  const extra: ThunkExtra = {
+    services,
+    apiClient: createApiClient({
+      apiUrl: services.apiUrl,
+      getToken: () => selectToken(store.getState()),
+      onResponse: () => dispatch(connectivityChanged(true)),
+      onUnauthorized: () => void dispatch(endSession({ hasExpired: true })),
+      onQuotaExceeded: (error) => dispatch(quotaExceeded(error)),
+    }),
+    storage: new AppStorage({
+      deviceStates: getInitialStates(DEVICE_SLICES),
+      userStates: getInitialStates(USER_SLICES),
+      getStates: () => store.getState(),
+      replaceStates: (states) => dispatch(statesReplaced(states)),
+      onSaveFinished(isSaved) {
+        // Every dispatch starts a save, so only a change is dispatched.
+        if (isSaved === selectHasUnsavedChanges(store.getState())) dispatch(saveFinished(isSaved));
+      },
+    }),
+  };
+
+  const store = configureStore({
+    reducer: reduceRoot,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: { ignoredPaths: [baseApi.reducerPath] },
+        serializableCheck: { ignoredPaths: [baseApi.reducerPath] },
+      }).concat(baseApi.middleware),
+  });
+  const dispatch = store.dispatch as AppDispatch;
+
+  store.subscribe(() => void extra.storage.saveChanges());
+  return { ...store, dispatch };
+}
+
+export type AppStore = ReturnType<typeof createStore>;
