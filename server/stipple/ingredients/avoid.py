@@ -2,39 +2,56 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import lru_cache
 
-from stipple.ingredients.families import Family, find_family_ids, load_families
-from stipple.ingredients.normalization import normalize_name
+from stipple.ingredients.avoid_terms import AvoidRule, parse_avoid_term, singularize_name
+from stipple.ingredients.families import Family, find_family_ids
+from stipple.ingredients.normalization import normalize_name, remove_absence_claims
 from stipple.ingredients.reference import list_equivalent_names
 
 
 @dataclass(frozen=True)
 class AvoidMatch:
+    """`avoid_term` caught `ingredient`: as a member of `family`, or by name if that is None."""
+
     ingredient: str
     avoid_term: str
     family: Family | None
 
 
-def _match_term(ingredient_name: str, avoid_term: str) -> AvoidMatch | None:
-    term = normalize_name(avoid_term)
-    for family in load_families().values():
-        terms = {normalize_name(name).rstrip("s") for name in (family.label, *family.terms)}
-        if term.rstrip("s") in terms:
-            is_member = family.id in find_family_ids(ingredient_name)
-            return AvoidMatch(ingredient_name, avoid_term, family) if is_member else None
-    names = list_equivalent_names(ingredient_name)
-    if term and any(f" {term} " in f" {normalize_name(name)} " for name in names):
-        return AvoidMatch(ingredient_name, avoid_term, None)
-    return None
-
-
 def find_avoid_matches(
     ingredient_names: Iterable[str], avoid_terms: Iterable[str]
 ) -> list[AvoidMatch]:
+    """Return a match for each pair of ingredient and term, in ingredient order."""
     terms = list(avoid_terms)
     matches = (_match_term(name, term) for name in ingredient_names for term in terms)
     return [match for match in matches if match]
 
 
 def is_ingredient_avoided(ingredient_name: str, avoid_terms: Iterable[str]) -> bool:
-    return bool(find_avoid_matches([ingredient_name], avoid_terms))
+    return any(_match_term(ingredient_name, term) for term in avoid_terms)
+
+
+def _match_term(ingredient_name: str, avoid_term: str) -> AvoidMatch | None:
+    for rule in parse_avoid_term(avoid_term):
+        if rule.family and rule.family.id in find_family_ids(ingredient_name):
+            return AvoidMatch(ingredient_name, avoid_term, rule.family)
+        if _matches_name(ingredient_name, rule):
+            return AvoidMatch(ingredient_name, avoid_term, None)
+    return None
+
+
+def _matches_name(ingredient_name: str, rule: AvoidRule) -> bool:
+    names = _list_comparable_names(ingredient_name)
+    if rule.family:
+        # Only the whole name counts, so "alcohol" does not catch "cetearyl alcohol".
+        return rule.phrase in names
+    return any(rule.pattern.search(name) for name in names)
+
+
+@lru_cache(maxsize=8192)
+def _list_comparable_names(ingredient_name: str) -> frozenset[str]:
+    names = (ingredient_name, *list_equivalent_names(ingredient_name))
+    return frozenset(
+        singularize_name(remove_absence_claims(normalize_name(name))) for name in names
+    )

@@ -10,8 +10,8 @@ from pydantic import TypeAdapter
 
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.names import split_printed_name
-from stipple.ingredients.normalization import make_lookup_key, normalize_name
-from stipple.ingredients.reference import find_reference_ingredient
+from stipple.ingredients.normalization import make_lookup_key, normalize_name, remove_absence_claims
+from stipple.ingredients.reference_table import get_reference_ingredient
 
 Slot = Literal["am", "pm"]
 
@@ -26,6 +26,7 @@ class Family:
     members: tuple[str, ...] = ()
     patterns: tuple[re.Pattern[str], ...] = ()
     includes: tuple[str, ...] = ()
+    is_common: bool = False
     is_active: bool = False
     better_slot: Slot | None = None
     caution: str | None = None
@@ -73,8 +74,8 @@ def find_family_ids(printed_name: str) -> frozenset[str]:
 
 
 def _resolve_inci_name(name: str) -> str:
-    reference = find_reference_ingredient(name)
-    return normalize_name(reference.inci_name if reference else name)
+    reference = get_reference_ingredient(name)
+    return remove_absence_claims(normalize_name(reference.inci_name if reference else name))
 
 
 def _is_member(normalized_name: str, family: Family) -> bool:

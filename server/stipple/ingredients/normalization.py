@@ -13,6 +13,7 @@ SPELLING_VARIANTS = {
 }
 
 _TOKEN = re.compile(r"[^\W\d_]+|\d+")
+_ABSENCE_CLAIM = re.compile(r"^.* (free|frei)\b|\b(no|without|sans|ohne|sin|senza) (?!\d).*")
 
 
 def normalize_name(text: str) -> str:
@@ -27,3 +28,8 @@ def normalize_name(text: str) -> str:
 def make_lookup_key(text: str) -> str:
     """Return a key that also ignores spacing: "Methyl paraben" equals "METHYLPARABEN"."""
     return normalize_name(text).replace(" ", "")
+
+
+def remove_absence_claims(normalized_name: str) -> str:
+    """Remove "fragrance free" and "no parabens", which name what a product lacks."""
+    return _ABSENCE_CLAIM.sub("", normalized_name).strip()

@@ -1,12 +1,35 @@
-"""Parses an ingredient list as printed on a label or a web page."""
+"""Parses an ingredient list as printed on a label or a web page.
+
+The stages are `cleaning`, `sections`, `line_breaks`, `splitting`, `segmentation` and `prose`.
+"""
 
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import groupby
 
+from stipple.ingredients.cleaning import clean_text, find_percentage, remove_annotations
+from stipple.ingredients.lexicon import list_words
+from stipple.ingredients.line_breaks import join_lines
 from stipple.ingredients.names import split_printed_name
+from stipple.ingredients.normalization import make_lookup_key, normalize_name, remove_absence_claims
+from stipple.ingredients.prose import drop_prose, isolate_prose
+from stipple.ingredients.reference import find_reference_ingredient
+from stipple.ingredients.sections import SectionKind, split_sections
+from stipple.ingredients.segmentation import split_run_on_entry
+from stipple.ingredients.splitting import split_entries, split_sentences
 
 MAX_LIST_LENGTH = 20_000
+# Text above the heading is marketing copy, unless it names this many reference ingredients.
+MIN_UNTITLED_LIST_LENGTH = 5
+
+_SECTION_HEADINGS = {
+    SectionKind.ACTIVE: "Active ingredients: ",
+    SectionKind.MAIN: "Ingredients: ",
+    SectionKind.MAY_CONTAIN: "May contain: ",
+}
+# "CI 77491, 77492" prints the prefix once.
+_BARE_COLOR_INDEX = re.compile(r"^(?=\d{5}\b)")
 
 
 class IngredientListTooLongError(ValueError):
@@ -16,6 +39,12 @@ class IngredientListTooLongError(ValueError):
 
 @dataclass(frozen=True)
 class ParsedIngredient:
+    """One entry of a list.
+
+    For "Aqua/Water* 70%", `printed_name` is "Aqua/Water", `name` is "Aqua", `synonyms` is
+    ("Water",) and `percentage` is 70.
+    """
+
     printed_name: str
     name: str
     synonyms: tuple[str, ...] = ()
@@ -25,16 +54,76 @@ class ParsedIngredient:
 
 
 def parse_ingredient_list(text: str) -> list[ParsedIngredient]:
+    """Return the distinct ingredients of `text` in printed order.
+
+    Raises `IngredientListTooLongError` if `text` has more than `MAX_LIST_LENGTH` characters.
+    """
     if len(text) > MAX_LIST_LENGTH:
         raise IngredientListTooLongError(len(text))
-    text = re.sub(r"(?is)^.*?ingredients\s*:", "", text)
-    entries = [entry.strip(" .*") for entry in re.split(r"(?<!\d),|,(?!\d)|[;•\n]", text)]
-    return [
-        ParsedIngredient(entry, split_printed_name(entry)[0], split_printed_name(entry)[1:])
-        for entry in entries
-        if entry
-    ]
+    sections = split_sections(clean_text(text))
+    has_titled_list = any(section.kind is SectionKind.MAIN and section.text for section in sections)
+    ingredients: dict[str, ParsedIngredient] = {}
+    for section in sections:
+        entries = _list_entries(section.text)
+        if section.kind is SectionKind.UNTITLED and has_titled_list and not _is_list(entries):
+            continue
+        for entry in entries:
+            if ingredient := _parse_entry(entry, section.kind):
+                ingredients.setdefault(make_lookup_key(ingredient.printed_name), ingredient)
+    return list(ingredients.values())
+
+
+def _list_entries(section_text: str) -> list[str]:
+    sentences = split_sentences(join_lines(isolate_prose(section_text)))
+    return drop_prose(
+        [
+            [name for entry in split_entries(sentence) for name in split_run_on_entry(entry)]
+            for sentence in sentences
+        ]
+    )
+
+
+def _is_list(entries: list[str]) -> bool:
+    known_count = sum(find_reference_ingredient(entry) is not None for entry in entries)
+    return known_count >= min(MIN_UNTITLED_LIST_LENGTH, len(entries))
+
+
+def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
+    printed_name = remove_annotations(entry)
+    if find_reference_ingredient(colorant := _BARE_COLOR_INDEX.sub("CI ", printed_name)):
+        printed_name = colorant
+    name, *synonyms = split_printed_name(printed_name)
+    percentage = find_percentage(entry)
+    if percentage == 0 or not list_words(remove_absence_claims(normalize_name(name))):
+        return None
+    return ParsedIngredient(
+        printed_name=printed_name,
+        name=name,
+        synonyms=tuple(synonyms),
+        percentage=percentage,
+        is_active=kind is SectionKind.ACTIVE,
+        may_contain=kind is SectionKind.MAY_CONTAIN,
+    )
 
 
 def format_ingredient_list(ingredients: Iterable[ParsedIngredient]) -> str:
-    return ", ".join(ingredient.printed_name for ingredient in ingredients)
+    """Return editable text that `parse_ingredient_list` reads back as `ingredients`."""
+    lines = (
+        _SECTION_HEADINGS[kind] + ", ".join(map(_format_entry, section))
+        for kind, section in groupby(ingredients, _get_section_kind)
+    )
+    text = "\n".join(lines)
+    main_heading = _SECTION_HEADINGS[SectionKind.MAIN]
+    return text.removeprefix(main_heading) if text.count(main_heading) == 1 else text
+
+
+def _get_section_kind(ingredient: ParsedIngredient) -> SectionKind:
+    if ingredient.is_active:
+        return SectionKind.ACTIVE
+    return SectionKind.MAY_CONTAIN if ingredient.may_contain else SectionKind.MAIN
+
+
+def _format_entry(ingredient: ParsedIngredient) -> str:
+    if ingredient.percentage is None:
+        return ingredient.printed_name
+    return f"{ingredient.printed_name} {ingredient.percentage:g}%"

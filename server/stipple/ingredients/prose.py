@@ -1,0 +1,64 @@
+"""Tells ingredient names from the directions, claims, footnotes and addresses around them."""
+
+import re
+from functools import cache
+
+from stipple.ingredients.brackets import remove_bracketed_text
+from stipple.ingredients.data_files import read_data_file
+from stipple.ingredients.lexicon import is_lexicon_word, list_words
+from stipple.ingredients.reference import find_reference_ingredient
+
+# Phrases that end a list even where no full stop precedes them.
+_PROSE_OPENING = re.compile(
+    r"""\b(?= (?:directions?|warnings?|caution|precautions?|how\ to\ use|made\ in|distributed\ by
+        |manufactured\ (?:by|for|in)|for\ external\ use|keep\ out|avoid\ contact|mode\ d'emploi
+        |conseils?\ d'utilisation|fabriqu[eé]|anwendung|hergestellt|www|https?)\b )
+    | (?<=[^\s,;•:*-])\s (?=\*+\ ?\w)""",
+    re.IGNORECASE | re.VERBOSE,
+)
+# "Free from parabens, SLS and mineral oil" names what the product lacks.
+_ABSENCE_CLAIM = re.compile(
+    r"\b(?:free (?:from|of)|(?:formulated|made) without|contains no|does not contain)\b"
+    r"(?:[^.\n()]|(?<=[,:])\n)*",
+    re.IGNORECASE,
+)
+
+
+@cache
+def _load_prose_words() -> frozenset[str]:
+    return frozenset(read_data_file("prose_words.txt").split())
+
+
+def has_prose_word(text: str) -> bool:
+    return not _load_prose_words().isdisjoint(list_words(remove_bracketed_text(text)))
+
+
+def resembles_ingredient(entry: str) -> bool:
+    """Return whether `entry` is in the reference or is mostly made of ingredient words."""
+    if find_reference_ingredient(entry):
+        return True
+    words = list_words(remove_bracketed_text(entry))
+    lexicon_word_count = sum(map(is_lexicon_word, words))
+    return 2 * lexicon_word_count >= len(words) > 0 and not has_prose_word(entry)
+
+
+def isolate_prose(text: str) -> str:
+    """Remove absence claims, and start a new sentence at each footnote or known prose phrase."""
+    return _PROSE_OPENING.sub(". ", _ABSENCE_CLAIM.sub("", text))
+
+
+def drop_prose(sentences: list[list[str]]) -> list[str]:
+    """Return the entries of the `sentences` that belong to an ingredient list.
+
+    Unfamiliar entries are kept, unless their sentence has a prose word or continues prose.
+    """
+    entries = []
+    is_prose = False
+    for sentence in sentences:
+        if any(map(resembles_ingredient, sentence)):
+            is_prose = False
+        elif any(map(has_prose_word, sentence)):
+            is_prose = True
+        if not is_prose:
+            entries.extend(sentence)
+    return entries

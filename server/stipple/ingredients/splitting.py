@@ -1,0 +1,63 @@
+"""Parser stage: splits one line of text into sentences, and a sentence into entries."""
+
+import re
+
+from stipple.ingredients.brackets import split_outside_brackets
+from stipple.ingredients.prose import resembles_ingredient
+from stipple.ingredients.reference_table import get_reference_ingredient
+
+_FULL_STOP = re.compile(
+    r"(?P<keep>\b(?:no|nr|ext|vit|st|sp|spp|ssp|var|al|l)\.|\.\d+ ?%|\d\.\d(?![\d,])|denat\. ?[/\x00])"
+    r"|[.!]",
+    re.IGNORECASE,
+)
+_SEPARATOR = re.compile(
+    r"""
+    (?P<keep>
+        (?<!\d)\d\ ?,\ ?\d(?=\ ?-?\ ?[a-z]*di)  # 1,2-Hexanediol
+        | (?<!\d)\d,\d,\d(?=-[a-z]*tri)         # 1,2,6-Hexanetriol
+        | \bn,n\b                               # N,N-Bis
+        | \d,\d+\ ?(?:%|pp[mb])                 # 2,5%
+        | \bf?d\ ?&\ ?c\b                       # FD & C
+    )
+    | [,;•] | \ -|-\  | \ (?:and|&|\+)\ 
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
+_BLEND_CONJUNCTION = re.compile(r"\( ?(?:and|et|und|&) ?\)", re.IGNORECASE)
+_COLON = re.compile(r"(?P<keep>\d:\d|: ?[\d.,]+ ?%)|:")
+_UNPAIRED_BRACKET = re.compile(r"[()]")
+
+
+def split_sentences(text: str) -> list[str]:
+    """Split at full stops, except those of abbreviations and decimal numbers."""
+    return split_outside_brackets(_FULL_STOP, text)
+
+
+def split_entries(sentence: str) -> list[str]:
+    parts = split_outside_brackets(_SEPARATOR, _BLEND_CONJUNCTION.sub(",", sentence))
+    entries = [
+        " ".join(split_outside_brackets(_UNPAIRED_BRACKET, entry))
+        for part in parts
+        for entry in _drop_captions(part)
+    ]
+    return _rejoin_split_names(entries)
+
+
+def _drop_captions(part: str) -> list[str]:
+    """Split at colons and drop captions such as the "Conditioner" of "Conditioner: Aqua"."""
+    pieces = split_outside_brackets(_COLON, part)
+    return [*filter(resembles_ingredient, pieces[:-1]), *pieces[-1:]]
+
+
+def _rejoin_split_names(entries: list[str]) -> list[str]:
+    """Undo a stray separator inside a reference name, as in "Coco - Glucoside"."""
+    joined_entries = entries[:1]
+    for entry in entries[1:]:
+        pair = (joined_entries[-1], entry)
+        joined_name = " ".join(pair)
+        if get_reference_ingredient(joined_name) and not all(map(get_reference_ingredient, pair)):
+            joined_entries[-1] = joined_name
+        else:
+            joined_entries.append(entry)
+    return joined_entries
