@@ -1,5 +1,10 @@
-import { baseApi as api } from '../baseApi';
-export const addTagTypes = ['health'] as const;
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = [
+  "health",
+  "profile",
+  "scans",
+  "productReports",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -8,7 +13,22 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/profile` }),
+        providesTags: ["profile"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/profile`,
+          method: "PATCH",
+          body: queryArg.profileUpdate,
+        }),
+        invalidatesTags: ["profile", "scans", "productReports"],
       }),
     }),
     overrideExisting: false,
@@ -16,6 +36,14 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ UserProfile;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse =
+  /** status 200 Successful Response */ UserProfile;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
 export type Health = {
   status: string;
 };
@@ -23,4 +51,36 @@ export type ErrorBody = {
   code: string;
   message: string;
 };
-export const { useGetHealthQuery } = injectedRtkApi;
+export type Goal =
+  "pores" | "oil" | "redness" | "spots" | "breakouts" | "blackheads";
+export type Currency = "USD" | "EUR" | "GBP" | "CAD" | "AUD" | "INR" | "JPY";
+export type UserProfile = {
+  id: string;
+  authUid: string;
+  email: string | null;
+  birthYear: number;
+  goals: Goal[];
+  budgetMonthly: number;
+  currency: Currency;
+  avoidIngredients: string[];
+  consentAiGuidance: boolean;
+  consentDeepResearch: boolean;
+  voicePrompts: boolean;
+  isOnboarded: boolean;
+  createdAt: string;
+};
+export type ProfileUpdate = {
+  goals?: Goal[] | null;
+  budgetMonthly?: number | string | null;
+  currency?: Currency | null;
+  avoidIngredients?: string[] | null;
+  consentAiGuidance?: boolean | null;
+  consentDeepResearch?: boolean | null;
+  voicePrompts?: boolean | null;
+  isOnboarded?: boolean | null;
+};
+export const {
+  useGetHealthQuery,
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+} = injectedRtkApi;
