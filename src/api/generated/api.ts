@@ -4,6 +4,7 @@ export const addTagTypes = [
   "profile",
   "scans",
   "productReports",
+  "capabilities",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -30,6 +31,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["profile", "scans", "productReports"],
       }),
+      getCapabilities: build.query<
+        GetCapabilitiesApiResponse,
+        GetCapabilitiesApiArg
+      >({
+        query: () => ({ url: `/capabilities` }),
+        providesTags: ["capabilities"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -44,6 +52,9 @@ export type UpdateProfileApiResponse =
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type GetCapabilitiesApiResponse =
+  /** status 200 Successful Response */ Capabilities;
+export type GetCapabilitiesApiArg = void;
 export type Health = {
   status: string;
 };
@@ -79,8 +90,14 @@ export type ProfileUpdate = {
   voicePrompts?: boolean | null;
   isOnboarded?: boolean | null;
 };
+export type Capabilities = {
+  nameLookup: boolean;
+  aiGuidance: boolean;
+  deepResearch: boolean;
+};
 export const {
   useGetHealthQuery,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useGetCapabilitiesQuery,
 } = injectedRtkApi;
