@@ -1,5 +1,22 @@
 """Billing routes."""
 
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter()
+from fastapi import APIRouter, Query
+
+from stipple.accounts.dependencies import CurrentProfile
+from stipple.billing.schemas import EntitlementDetails
+from stipple.billing.summary import build_entitlement_details
+from stipple.core.database import DatabaseSession
+from stipple.core.schemas import TimeZoneName
+
+router = APIRouter(tags=["entitlement"])
+
+
+@router.get("/entitlement")
+def get_entitlement(
+    profile: CurrentProfile,
+    session: DatabaseSession,
+    time_zone: Annotated[TimeZoneName, Query(alias="timeZone")] = "UTC",
+) -> EntitlementDetails:
+    return build_entitlement_details(session, profile.id, time_zone)

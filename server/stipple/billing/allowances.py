@@ -1,0 +1,75 @@
+"""Counts a user's reservations against the limits of their tier."""
+
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy.orm import Session
+
+from stipple.billing.entitlements import find_current_subscription, get_granted_tier
+from stipple.billing.models import QuotaReservation
+from stipple.billing.periods import compute_allowance_month, compute_day_end
+from stipple.billing.schemas import Allowance
+from stipple.billing.tiers import LIMITS, Resource, Tier, Window, find_upgrade_tier
+from stipple.core.clock import get_current_time
+
+RESERVATION_TIMEOUT = timedelta(hours=1)
+"""A reservation that is neither committed nor released stops counting after this time."""
+
+
+class AllowanceReader:
+    def __init__(self, session: Session, user_id: UUID) -> None:
+        self._session = session
+        self._user_id = user_id
+        self.subscription = find_current_subscription(session, user_id)
+        self.tier = get_granted_tier(self.subscription)
+
+    def get_scan_allowance(self, scan_day: date, time_zone: str) -> Allowance:
+        if LIMITS[self.tier][Resource.SCAN].window is None:
+            return self._build_allowance(Resource.SCAN)
+        used_count = self._count_reservations(Resource.SCAN, QuotaReservation.scan_day == scan_day)
+        resets_at = compute_day_end(scan_day, time_zone)
+        return self._build_allowance(Resource.SCAN, used_count, resets_at)
+
+    def count_pending_scans(self, scan_day: date) -> int:
+        return self._count_reservations(
+            Resource.SCAN, QuotaReservation.scan_day == scan_day, ~QuotaReservation.is_committed
+        )
+
+    def get_allowance(self, resource: Resource) -> Allowance:
+        """Return the allowance of any resource but scans, which need a local day."""
+        window = LIMITS[self.tier][resource].window
+        is_trial = QuotaReservation.tier == Tier.FREE
+        if window is Window.LIFETIME:
+            return self._build_allowance(resource, self._count_reservations(resource, is_trial))
+        if window is Window.MONTH and self.subscription:
+            month = compute_allowance_month(self.subscription.allowance_anchor, get_current_time())
+            used_count = self._count_reservations(
+                resource, ~is_trial, QuotaReservation.created_at >= month.starts_at
+            )
+            return self._build_allowance(resource, used_count, month.ends_at)
+        return self._build_allowance(resource)
+
+    def _count_reservations(self, resource: Resource, *conditions: ColumnElement[bool]) -> int:
+        is_recent = QuotaReservation.created_at > get_current_time() - RESERVATION_TIMEOUT
+        return self._session.execute(
+            select(func.count()).where(
+                QuotaReservation.user_id == self._user_id,
+                QuotaReservation.resource == resource,
+                or_(QuotaReservation.is_committed, is_recent),
+                *conditions,
+            )
+        ).scalar_one()
+
+    def _build_allowance(
+        self, resource: Resource, used_count: int = 0, resets_at: datetime | None = None
+    ) -> Allowance:
+        limit = LIMITS[self.tier][resource]
+        return Allowance(
+            resource=resource,
+            limit=limit.count,
+            remaining=None if limit.count is None else max(limit.count - used_count, 0),
+            window=limit.window,
+            resets_at=resets_at,
+            upgrade_tier=find_upgrade_tier(self.tier, resource),
+        )

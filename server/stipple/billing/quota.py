@@ -1,0 +1,97 @@
+"""Reserves quota before work starts, then commits or releases it.
+
+Every function runs in the caller's transaction, so a reservation is saved with its job or not at
+all. A PostgreSQL advisory lock serializes one user's reservations across processes.
+"""
+
+from datetime import date
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.orm import Session
+
+from stipple.billing.allowances import AllowanceReader
+from stipple.billing.errors import QuotaExceededError, ScanInProgressError
+from stipple.billing.models import QuotaReservation
+from stipple.billing.schemas import Allowance
+from stipple.billing.tiers import Resource
+
+SCAN_RETRY_SECONDS = 3
+
+
+def reserve_quota(
+    session: Session,
+    user_id: UUID,
+    resource: Literal[Resource.PRODUCT_SCAN, Resource.PLAN],
+    reservation_id: UUID,
+) -> None:
+    """Reserve one unit of `resource`, or raise `QuotaExceededError`."""
+    _lock_quota(session, user_id, resource)
+    reader = AllowanceReader(session, user_id)
+    _require_remaining(reader.get_allowance(resource))
+    session.add(
+        QuotaReservation(id=reservation_id, user_id=user_id, resource=resource, tier=reader.tier)
+    )
+    session.flush()
+
+
+def reserve_scan_quota(
+    session: Session, user_id: UUID, reservation_id: UUID, *, scan_day: date, time_zone: str
+) -> None:
+    """Reserve one scan on `scan_day`, or raise `QuotaExceededError`.
+
+    Raises `ScanInProgressError` instead while an unfinished scan, which may fail, holds the day.
+    """
+    _lock_quota(session, user_id, Resource.SCAN)
+    reader = AllowanceReader(session, user_id)
+    allowance = reader.get_scan_allowance(scan_day, time_zone)
+    if allowance.remaining == 0 and reader.count_pending_scans(scan_day) > 0:
+        raise ScanInProgressError(
+            f"An unfinished scan holds the reservation for scan_day={scan_day}.",
+            retry_after_seconds=SCAN_RETRY_SECONDS,
+        )
+    _require_remaining(allowance)
+    session.add(
+        QuotaReservation(
+            id=reservation_id,
+            user_id=user_id,
+            resource=Resource.SCAN,
+            tier=reader.tier,
+            scan_day=scan_day,
+        )
+    )
+    session.flush()
+
+
+def commit_quota(session: Session, reservation_id: UUID) -> None:
+    """Make a reservation permanent. Ignores an unknown `reservation_id`."""
+    session.execute(
+        update(QuotaReservation)
+        .where(QuotaReservation.id == reservation_id)
+        .values(is_committed=True)
+    )
+
+
+def release_quota(session: Session, *reservation_ids: UUID) -> None:
+    """Return reservations to their allowance. Ignores committed and unknown ones."""
+    session.execute(
+        delete(QuotaReservation).where(
+            QuotaReservation.id.in_(reservation_ids), ~QuotaReservation.is_committed
+        )
+    )
+
+
+def require_deep_research(session: Session, user_id: UUID) -> None:
+    """Raise `QuotaExceededError` unless the user's tier includes deeper research."""
+    _require_remaining(AllowanceReader(session, user_id).get_allowance(Resource.DEEP_RESEARCH))
+
+
+def _lock_quota(session: Session, user_id: UUID, resource: Resource) -> None:
+    lock_id = func.hashtextextended(f"quota:{user_id}:{resource}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+
+
+def _require_remaining(allowance: Allowance) -> None:
+    if allowance.remaining == 0:
+        raise QuotaExceededError(allowance)

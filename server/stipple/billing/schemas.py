@@ -1,0 +1,85 @@
+"""Request and response bodies of the billing routes."""
+
+from datetime import datetime
+from enum import StrEnum
+from http import HTTPStatus
+from typing import Annotated, Any
+
+from pydantic import StringConstraints
+
+from stipple.billing.catalog import BillingPeriod, Store
+from stipple.billing.tiers import Resource, Tier, Window
+from stipple.core.errors import ErrorBody
+from stipple.core.schemas import ApiModel
+
+
+SignedData = Annotated[str, StringConstraints(max_length=50_000, pattern=r"^[\w-][\w.-]*$")]
+
+
+class Allowance(ApiModel):
+    """`limit` and `remaining` are null if unlimited; `upgradeTier` if no tier allows more."""
+
+    resource: Resource
+    limit: int | None
+    remaining: int | None
+    window: Window | None
+    resets_at: datetime | None
+    upgrade_tier: Tier | None
+
+
+class QuotaExceededBody(Allowance, ErrorBody):
+    pass
+
+
+QUOTA_RESPONSES: dict[int | str, dict[str, Any]] = {
+    HTTPStatus.PAYMENT_REQUIRED.value: {"model": QuotaExceededBody}
+}
+"""The `responses` argument of a route that reserves quota."""
+
+
+class TierLimit(ApiModel):
+    tier: Tier
+    resource: Resource
+    limit: int | None
+    window: Window | None
+
+
+class StoreProduct(ApiModel):
+    id: str
+    tier: Tier
+    period: BillingPeriod
+
+
+class EntitlementStatus(StrEnum):
+    ACTIVE = "active"
+    CANCELLED_ACTIVE = "cancelled_active"
+    EXPIRED = "expired"
+
+
+class Entitlement(ApiModel):
+    """`pendingProduct` replaces the current product at the next renewal."""
+
+    tier: Tier
+    period: BillingPeriod = BillingPeriod.NONE
+    status: EntitlementStatus = EntitlementStatus.ACTIVE
+    active_until: datetime | None = None
+    is_in_grace_period: bool = False
+    store: Store | None = None
+    pending_product: StoreProduct | None = None
+
+
+class EntitlementDetails(Entitlement):
+    allowances: list[Allowance]
+    limits: list[TierLimit]
+    products: list[StoreProduct]
+
+
+class PurchaseRequest(ApiModel):
+    """`receipt` is a signed App Store transaction or a Google Play purchase token."""
+
+    store: Store
+    receipt: SignedData
+
+
+class AppStoreNotificationRequest(ApiModel):
+    signed_payload: SignedData
