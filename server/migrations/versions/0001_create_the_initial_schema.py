@@ -57,6 +57,130 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "quota_reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "resource",
+            sa.Enum(
+                "scan",
+                "product_scan",
+                "plan",
+                "shelf_item",
+                "deep_research",
+                name="resource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "pro", "max", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("scan_day", sa.Date(), nullable=True),
+        sa.Column("is_committed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["profiles.id"],
+            name=op.f("fk_quota_reservations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quota_reservations")),
+    )
+    op.create_index(
+        op.f("ix_quota_reservations_user_id_resource_created_at"),
+        "quota_reservations",
+        ["user_id", "resource", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "scans",
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scan_day", sa.Date(), nullable=False),
+        sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.Column("is_mirrored", sa.Boolean(), nullable=False),
+        sa.Column("quality_score", sa.Integer(), nullable=True),
+        sa.Column("pixels_per_mm", sa.Double(), nullable=True),
+        sa.Column("analyzer_version", sa.Text(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "analysing",
+                "ready",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("lease_id", sa.Uuid(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("was_resumed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profiles.id"], name=op.f("fk_scans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
+    )
+    op.create_index(op.f("ix_scans_idempotency_key"), "scans", ["idempotency_key"], unique=False)
+    op.create_index(op.f("ix_scans_status"), "scans", ["status"], unique=False)
+    op.create_index(
+        op.f("ix_scans_user_id_captured_at"), "scans", ["user_id", "captured_at"], unique=False
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "play_store", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("store_subscription_id", sa.Text(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "pro", "max", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "monthly", "annual", "none", name="billingperiod", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("allowance_anchor", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("grace_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("renewal_product_id", sa.Text(), nullable=True),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profiles.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "store",
+            "store_subscription_id",
+            name=op.f("uq_subscriptions_store_store_subscription_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -71,12 +195,89 @@ def upgrade() -> None:
         op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "zone_results",
+        sa.Column("scan_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "zone",
+            sa.Enum(
+                "forehead",
+                "nose",
+                "left_cheek",
+                "right_cheek",
+                "chin",
+                name="zone",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "hidden_reason",
+            sa.Enum(
+                "hair",
+                "beard",
+                "glare",
+                "covered",
+                name="hiddenreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("pore_size", sa.Integer(), nullable=True),
+        sa.Column("oil", sa.Integer(), nullable=True),
+        sa.Column("redness", sa.Integer(), nullable=True),
+        sa.Column("dark_spots", sa.Integer(), nullable=True),
+        sa.Column("breakouts", sa.Integer(), nullable=True),
+        sa.Column("blackheads", sa.Integer(), nullable=True),
+        sa.Column("pores_per_cm2", sa.Double(), nullable=True),
+        sa.Column(
+            "pore_shape",
+            sa.Enum(
+                "round", "teardrop", "elongated", name="poreshape", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "no_shape_reason",
+            sa.Enum(
+                "too_few_pores",
+                "low_resolution",
+                "motion_blur",
+                "side_light",
+                "inconclusive",
+                name="noshapereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("shape_confidence", sa.Double(), nullable=True),
+        sa.Column("grid_rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scan_id"], ["scans.id"], name=op.f("fk_zone_results_scan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("scan_id", "zone", name=op.f("pk_zone_results")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("zone_results")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_check_at"), table_name="subscriptions")
+    op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_scans_user_id_captured_at"), table_name="scans")
+    op.drop_index(op.f("ix_scans_status"), table_name="scans")
+    op.drop_index(op.f("ix_scans_idempotency_key"), table_name="scans")
+    op.drop_table("scans")
+    op.drop_index(
+        op.f("ix_quota_reservations_user_id_resource_created_at"), table_name="quota_reservations"
+    )
+    op.drop_table("quota_reservations")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
     op.drop_table("profiles")
