@@ -4,6 +4,7 @@ export const addTagTypes = [
   "profile",
   "scans",
   "productReports",
+  "entitlement",
   "capabilities",
 ] as const;
 const injectedRtkApi = api
@@ -31,6 +32,55 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["profile", "scans", "productReports"],
       }),
+      getEntitlement: build.query<
+        GetEntitlementApiResponse,
+        GetEntitlementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/entitlement`,
+          params: {
+            timeZone: queryArg.timeZone,
+          },
+        }),
+        providesTags: ["entitlement"],
+      }),
+      createScan: build.mutation<CreateScanApiResponse, CreateScanApiArg>({
+        query: (queryArg) => ({
+          url: `/scans`,
+          method: "POST",
+          body: queryArg.scanUpload,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["scans", "entitlement"],
+      }),
+      listScans: build.query<ListScansApiResponse, ListScansApiArg>({
+        query: (queryArg) => ({
+          url: `/scans`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["scans"],
+      }),
+      getScan: build.query<GetScanApiResponse, GetScanApiArg>({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.scanId))}`,
+        }),
+        providesTags: ["scans"],
+      }),
+      deleteScan: build.mutation<DeleteScanApiResponse, DeleteScanApiArg>({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.scanId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["scans"],
+      }),
+      getProgress: build.query<GetProgressApiResponse, GetProgressApiArg>({
+        query: () => ({ url: `/progress` }),
+        providesTags: ["scans"],
+      }),
       getCapabilities: build.query<
         GetCapabilitiesApiResponse,
         GetCapabilitiesApiArg
@@ -52,6 +102,32 @@ export type UpdateProfileApiResponse =
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type GetEntitlementApiResponse =
+  /** status 200 Successful Response */ EntitlementDetails;
+export type GetEntitlementApiArg = {
+  timeZone?: string;
+};
+export type CreateScanApiResponse = /** status 202 Successful Response */ Scan;
+export type CreateScanApiArg = {
+  "Idempotency-Key"?: string | null;
+  scanUpload: ScanUpload;
+};
+export type ListScansApiResponse =
+  /** status 200 Successful Response */ PageScanSummary;
+export type ListScansApiArg = {
+  offset?: number;
+};
+export type GetScanApiResponse = /** status 200 Successful Response */ Scan;
+export type GetScanApiArg = {
+  scanId: string;
+};
+export type DeleteScanApiResponse = unknown;
+export type DeleteScanApiArg = {
+  scanId: string;
+};
+export type GetProgressApiResponse =
+  /** status 200 Successful Response */ Progress;
+export type GetProgressApiArg = void;
 export type GetCapabilitiesApiResponse =
   /** status 200 Successful Response */ Capabilities;
 export type GetCapabilitiesApiArg = void;
@@ -90,6 +166,171 @@ export type ProfileUpdate = {
   voicePrompts?: boolean | null;
   isOnboarded?: boolean | null;
 };
+export type Tier = "free" | "pro" | "max";
+export type BillingPeriod = "monthly" | "annual" | "none";
+export type EntitlementStatus = "active" | "cancelled_active" | "expired";
+export type Store = "app_store" | "play_store";
+export type StoreProduct = {
+  id: string;
+  tier: Tier;
+  period: BillingPeriod;
+};
+export type Resource =
+  "scan" | "product_scan" | "plan" | "shelf_item" | "deep_research";
+export type Window = "day" | "month" | "lifetime";
+export type Allowance = {
+  resource: Resource;
+  limit: number | null;
+  remaining: number | null;
+  window: Window | null;
+  resetsAt: string | null;
+  upgradeTier: Tier | null;
+};
+export type TierLimit = {
+  tier: Tier;
+  resource: Resource;
+  limit: number | null;
+  window: Window | null;
+};
+export type EntitlementDetails = {
+  tier: Tier;
+  period: BillingPeriod;
+  status: EntitlementStatus;
+  activeUntil: string | null;
+  isInGracePeriod: boolean;
+  store: Store | null;
+  pendingProduct: StoreProduct | null;
+  allowances: Allowance[];
+  limits: TierLimit[];
+  products: StoreProduct[];
+};
+export type JobStatus = "queued" | "analysing" | "ready" | "failed";
+export type Zone = "forehead" | "nose" | "left_cheek" | "right_cheek" | "chin";
+export type PoreType = "oil_prone" | "firmness_related" | "mixed";
+export type PoreShape = "round" | "teardrop" | "elongated";
+export type HiddenReason = "hair" | "beard" | "glare" | "covered";
+export type NoShapeReason =
+  | "too_few_pores"
+  | "low_resolution"
+  | "motion_blur"
+  | "side_light"
+  | "inconclusive";
+export type GridCell = {
+  x: number;
+  y: number;
+  poreSize: number;
+};
+export type ZoneResult = {
+  zone: Zone;
+  poreType: PoreType | null;
+  poreSize: number | null;
+  poreShape: PoreShape | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
+  hiddenReason: HiddenReason | null;
+  noShapeReason: NoShapeReason | null;
+  poresPerCm2: number | null;
+  shapeConfidence: number | null;
+  grid: GridCell[];
+  guidance: string;
+  productTypes: string[];
+  caution: string | null;
+};
+export type Scan = {
+  id: string;
+  status: JobStatus;
+  errorCode: string | null;
+  capturedAt: string;
+  scanDay: string;
+  photoPath: string | null;
+  qualityScore: number | null;
+  pixelsPerMm: number | null;
+  hasLimitedDetail: boolean;
+  analyzerVersion: string | null;
+  zones: ZoneResult[];
+};
+export type QuotaExceededBody = {
+  code: string;
+  message: string;
+  resource: Resource;
+  limit: number | null;
+  remaining: number | null;
+  window: Window | null;
+  resetsAt: string | null;
+  upgradeTier: Tier | null;
+};
+export type ScanUpload = {
+  photo: Blob;
+  capturedAt: string;
+  timeZone: string;
+  isMirrored?: boolean;
+};
+export type ZoneSummary = {
+  zone: Zone;
+  poreType: PoreType | null;
+  poreSize: number | null;
+};
+export type ScanSummary = {
+  id: string;
+  status: JobStatus;
+  errorCode: string | null;
+  capturedAt: string;
+  scanDay: string;
+  photoPath: string | null;
+  qualityScore: number | null;
+  pixelsPerMm: number | null;
+  hasLimitedDetail: boolean;
+  analyzerVersion: string | null;
+  zones: ZoneSummary[];
+};
+export type PageScanSummary = {
+  items: ScanSummary[];
+  nextOffset: number | null;
+};
+export type ZoneScores = {
+  zone: Zone;
+  poreSize: number | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
+};
+export type ScanDay = {
+  scanDay: string;
+  scanId: string;
+  analyzerVersion: string | null;
+  hasLimitedDetail: boolean;
+  zones: ZoneScores[];
+};
+export type ProfileZone = {
+  zone: Zone;
+  poreSize: number | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
+  poreShape: PoreShape | null;
+  poreType: PoreType | null;
+};
+export type Scores = {
+  poreSize: number;
+  oil: number;
+  redness: number;
+  darkSpots: number;
+  breakouts: number;
+  blackheads: number;
+};
+export type Progress = {
+  scanDays: ScanDay[];
+  rollingProfile: ProfileZone[];
+  rollingWindowDays: number;
+  measurementNoise: Scores;
+};
 export type Capabilities = {
   nameLookup: boolean;
   aiGuidance: boolean;
@@ -99,5 +340,11 @@ export const {
   useGetHealthQuery,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useGetEntitlementQuery,
+  useCreateScanMutation,
+  useListScansQuery,
+  useGetScanQuery,
+  useDeleteScanMutation,
+  useGetProgressQuery,
   useGetCapabilitiesQuery,
 } = injectedRtkApi;
