@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, ChipGroup, FieldGroup, IconButton, RemovableChip, TextField } from '@/components/ui';
+import { suggestAvoidTerms } from '@/features/ingredients/avoidTerms';
+
+import { MAX_AVOID_TERMS } from './avoidList';
+import type { AvoidInputState } from './useAvoidInput';
+
+const INPUT_STYLE = { maxHeight: 120, paddingTop: 15, paddingBottom: 15 };
+
+export function AvoidInput({ label, input }: { label: string; input: AvoidInputState }) {
+  const { t } = useTranslation();
+  const { terms, text, error } = input;
+  const hasText = text.trim() !== '';
+  const suggestions = error ? [] : suggestAvoidTerms(text, terms);
+
+  return (
+    <View className="gap-3">
+      {/* A single-line input would drop the line breaks of a pasted list. */}
+      <TextField
+        multiline
+        numberOfLines={1}
+        label={label}
+        placeholder={t('account.profile.avoid.placeholder')}
+        autoCorrect={false}
+        returnKeyType="done"
+        submitBehavior="submit"
+        style={INPUT_STYLE}
+        value={text}
+        onChangeText={input.changeText}
+        onSubmitEditing={input.commitText}
+        error={error && t(`account.profile.avoid.errors.${error}`, { maxCount: MAX_AVOID_TERMS })}
+        trailing={
+          <View className="-mr-3">
+            <IconButton
+              icon="add-circle"
+              accessibilityLabel={t('account.profile.avoid.addTyped')}
+              isDisabled={!hasText}
+              onPress={input.commitText}
+            />
+          </View>
+        }
+      />
+      {terms.length > 0 && (
+        <ChipGroup>
+          {terms.map((term) => (
+            <RemovableChip key={term} label={term} onRemove={() => input.removeTerm(term)} />
+          ))}
+        </ChipGroup>
+      )}
+      {suggestions.length > 0 && (
+        <FieldGroup label={t(`account.profile.avoid.${hasText ? 'matches' : 'common'}`)}>
+          <ChipGroup>
+            {suggestions.map((term) => (
+              <Chip
+                key={term}
+                role="button"
+                icon="add"
+                label={term}
+                onPress={() => input.addTerm(term)}
+              />
+            ))}
+          </ChipGroup>
+        </FieldGroup>
+      )}
+    </View>
+  );
+}

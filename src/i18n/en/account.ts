@@ -1,3 +1,0 @@
-export const account = {} as const;
-
-export const accountErrors = {} as const;

@@ -1,0 +1,58 @@
+export const welcome = {
+  audience: 'For adults, 18+',
+  purpose: 'See your skin clearly, zone by zone.',
+  disclaimer: 'Cosmetic information about how your skin looks. Not medical advice.',
+  birthYear: 'Birth year',
+  birthYearPlaceholder: 'YYYY',
+  errors: {
+    malformed: 'Enter the year as four digits, like 1994.',
+    future: "That year hasn't happened yet.",
+    tooOld: 'That year is too long ago. Check it and try again.',
+  },
+  birthday: {
+    title: 'Have you turned 18?',
+    message: 'Your 18th birthday is this year, so we need to ask.',
+    yes: "Yes, I'm 18",
+    no: 'Not yet',
+  },
+  blocked: {
+    title: 'Stipple is for adults',
+    message: "You need to be 18 or older to use Stipple. We'd love to see you then.",
+  },
+} as const;
+
+export const signIn = {
+  tagline: 'Your skin, dot by dot.',
+  title: 'Sign in or join',
+  message: "No password needed. We'll e-mail you a link and a code.",
+  email: 'E-mail address',
+  emailPlaceholder: 'you@example.com',
+  invalidEmail: 'Enter a full e-mail address, like you@example.com.',
+  send: 'Send sign-in link',
+  or: 'or',
+  providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
+  sessionExpired: 'You were signed out. Sign in again to pick up where you left off.',
+  offline: 'Connect to the internet to sign in.',
+  privacy: 'How we look after your data',
+  code: {
+    title: 'Check your inbox',
+    message: 'Open the link, or type the code that we sent to',
+    label: 'Six-digit code',
+    hint: 'It works once, for 10 minutes.',
+    incomplete: 'The code has six digits.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Check your spam folder too.',
+    changeEmail: 'Use another address',
+  },
+  link: {
+    title: 'Nearly there',
+    message: "You're signing in as",
+    submit: 'Sign in',
+    pending: 'Signing you in',
+    cancel: "That's not me",
+    invalidTitle: 'This link no longer works',
+    invalidMessage: 'A link works once, for 10 minutes. A new one only takes a moment.',
+    restart: 'Get a new link',
+  },
+} as const;

@@ -1,0 +1,15 @@
+import { signIn, welcome } from './auth';
+import { onboarding, profile } from './profile';
+
+export const account = { onboarding, profile, signIn, welcome } as const;
+
+export const accountErrors = {
+  account_deleted: 'This account has been deleted.',
+  email_refused: "We can't deliver mail to that address. Check it for typos.",
+  invalid_code: "That code isn't right, or it has expired. Check it, or send a new one.",
+  invalid_id_token: "We couldn't confirm that sign-in. Try again, or use your e-mail address.",
+  mail_unavailable: "We can't send e-mail right now. Try again in a few minutes.",
+  provider_unavailable: "That way of signing in isn't available now. Use your e-mail address.",
+  too_many_attempts: 'Too many wrong codes. Open the link in the e-mail, or send a new code.',
+  underage: 'You need to be 18 or older to use Stipple.',
+} as const;

@@ -1,0 +1,75 @@
+export const profile = {
+  goals: {
+    title: 'Goals',
+    question: 'What would you like to work on?',
+    explanation: 'Pick as many as you like. Every scan measures all six, and these come first.',
+    names: {
+      pores: 'Pores',
+      oil: 'Oil',
+      redness: 'Redness',
+      spots: 'Dark spots',
+      breakouts: 'Breakouts',
+      blackheads: 'Blackheads',
+    },
+    descriptions: {
+      pores: 'A smoother look',
+      oil: 'Less shine',
+      redness: 'Calmer skin',
+      spots: 'An even tone',
+      breakouts: 'Fewer flare-ups',
+      blackheads: 'Clearer pores',
+    },
+  },
+  budget: {
+    title: 'Budget',
+    question: 'What do you like to spend?',
+    explanation: 'Your routine plans start from this amount. Good skincare need not cost much.',
+    label: 'Budget per month',
+    currency: 'Currency',
+    readAs: "That's {{amount}}.",
+    errors: {
+      empty: 'Enter an amount, like 20 or 20.50.',
+      negative: "A budget can't be below zero.",
+      malformed: 'Use one number, like 20 or 20.50.',
+      tooPrecise: 'Use at most two decimal places.',
+      tooLarge: 'Enter an amount up to 1,000,000.',
+    },
+  },
+  avoid: {
+    title: 'Avoid list',
+    question: 'Anything your skin dislikes?',
+    explanation: "We'll flag these on labels, under their other names too, and never suggest them.",
+    label: 'Ingredients to avoid',
+    placeholder: 'Type one, or paste a list',
+    addTyped: 'Add ingredient',
+    common: 'Often avoided',
+    matches: 'Suggestions',
+    errors: {
+      tooLong: 'That name is too long. Put a comma between ingredients.',
+      tooMany: 'The list holds up to {{maxCount}} ingredients. Remove some first.',
+    },
+  },
+  consents: {
+    title: 'Privacy',
+    question: 'You decide what is shared',
+    explanation: 'Both extras are optional. Scans, label checks and plans work without them.',
+    photoNote: "Your face photo never leaves Stipple's server, and is deleted once it's analysed.",
+    unavailable: 'Not available at the moment, so nothing is sent.',
+    consentAiGuidance: {
+      label: 'AI skincare guidance',
+      description:
+        "Sends your zone scores and goals to Stipple's own AI model, to word your guidance. Never your photo or e-mail address.",
+    },
+    consentDeepResearch: {
+      label: 'Deeper research',
+      description:
+        "On Max, sends general descriptions like “gentle cleanser” to web search engines and Stipple's own AI model, to find products. Nothing about you.",
+    },
+  },
+} as const;
+
+export const onboarding = {
+  progress: 'Step {{stepNumber}} of {{stepCount}}',
+  finish: 'Finish',
+  changeLater: 'You can change this later in Settings.',
+} as const;
