@@ -37,8 +37,9 @@ def serve_api(settings: DevSettings, database_url: str) -> None:
     migrate_database(database_url)
     runtime = Runtime(create_session_factory(create_database_engine(database_url)))
     app = create_dev_app(runtime, create_dev_services(), settings.expo_port)
+    print(f"Stipple API: http://localhost:{settings.port}", flush=True)
     # Listens on every interface so that a phone on the local network can connect.
-    uvicorn.run(app, host="0.0.0.0", port=settings.port, access_log=False)
+    uvicorn.run(app, host="0.0.0.0", port=settings.port, log_level="warning")
 
 
 def main() -> None:

@@ -1,0 +1,113 @@
+"""Writes a zone's guidance from its measurements, the user's goals and the avoid list."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from stipple.analysis.pore_type import classify_pore_type
+from stipple.analysis.types import HiddenReason, Metric, PoreType, ZoneMeasurement
+from stipple.guidance.ranking import rank_concerns
+from stipple.guidance.treatments import (
+    CLEANSER,
+    MOISTURIZER,
+    SUN_SENSITIVE_CONCERNS,
+    SUNSCREEN,
+    TREATMENTS_BY_CONCERN,
+    Treatment,
+)
+from stipple.ingredients.avoid import find_avoid_matches
+from stipple.ingredients.concerns import Concern
+from stipple.ingredients.families import find_clashes, find_family_ids, get_family
+
+MAX_CONCERNS = 2
+MIN_SENSITIVE_REDNESS_SCORE = 65
+
+HIDDEN_ZONE_TEXTS = {
+    HiddenReason.HAIR: "Hair covered this zone. Tie or clip it back for your next scan.",
+    HiddenReason.BEARD: "Facial hair covers this zone, so the skin under it can't be measured.",
+    HiddenReason.GLARE: "Glare washed out this zone. Try softer light, such as a shaded window.",
+    HiddenReason.COVERED: "Something covered this zone. Keep it clear for your next scan.",
+}
+BALANCED_ZONE_TEXT = "Nothing stands out here, so simple care is enough."
+PORE_OBSERVATIONS = {
+    PoreType.OIL_PRONE: "These pores look round and the skin is shiny, which points to oil.",
+    PoreType.FIRMNESS_RELATED: "These pores look stretched, not oily, which points to firmness.",
+    PoreType.MIXED: "These pores show for more than one reason, so keep your care light.",
+    None: "Pores are easy to see here.",
+}
+OBSERVATIONS = {
+    Metric.OIL: "Shine builds up in this zone.",
+    Metric.REDNESS: "The skin here looks flushed.",
+    Metric.DARK_SPOTS: "Some darker spots show here.",
+    Metric.BREAKOUTS: "A few blemishes show here.",
+    Metric.BLACKHEADS: "Some pores here look clogged.",
+}
+
+
+@dataclass(frozen=True)
+class ZoneGuidance:
+    text: str
+    product_types: list[str]
+    caution: str | None
+
+
+def list_ingredients(treatments: Sequence[Treatment]) -> list[str]:
+    return [name for treatment in treatments for name in treatment.ingredients]
+
+
+def select_treatment(
+    concern: Concern, selected: Sequence[Treatment], avoid_terms: Sequence[str], is_sensitive: bool
+) -> Treatment | None:
+    """Return the best treatment for `concern` that is safe to add to `selected`."""
+    for treatment in TREATMENTS_BY_CONCERN[concern]:
+        is_excluded = (
+            treatment in selected
+            or (is_sensitive and treatment.may_irritate)
+            or find_avoid_matches(treatment.ingredients, avoid_terms)
+            or find_clashes(treatment.ingredients, list_ingredients(selected))
+        )
+        if not is_excluded:
+            return treatment
+    return None
+
+
+def find_caution(treatments: Sequence[Treatment]) -> str | None:
+    cautions = (
+        get_family(family_id).caution
+        for name in list_ingredients(treatments)
+        for family_id in sorted(find_family_ids(name))
+    )
+    return " ".join(caution for caution in cautions if caution) or None
+
+
+def build_zone_guidance(
+    measurement: ZoneMeasurement, goals: Sequence[str], avoid_terms: Sequence[str]
+) -> ZoneGuidance:
+    scores, shape = measurement.scores, measurement.pore_shape
+    if scores is None:
+        reason = measurement.hidden_reason or HiddenReason.COVERED
+        return ZoneGuidance(HIDDEN_ZONE_TEXTS[reason], product_types=[], caution=None)
+
+    pore_type = classify_pore_type(shape, scores.oil) if shape else None
+    observations = OBSERVATIONS | {Metric.PORE_SIZE: PORE_OBSERVATIONS[pore_type]}
+    is_sensitive = scores.redness >= MIN_SENSITIVE_REDNESS_SCORE
+    concerns = rank_concerns(measurement, goals)[:MAX_CONCERNS]
+    sentences: list[str] = []
+    treatments: list[Treatment] = []
+
+    def add_treatment(treatment: Treatment | None) -> None:
+        if treatment and treatment not in treatments:
+            treatments.append(treatment)
+            sentences.append(treatment.instruction)
+
+    for ranked in concerns:
+        sentences.append(observations[ranked.metric])
+        add_treatment(select_treatment(ranked.concern, treatments, avoid_terms, is_sensitive))
+    if not concerns:
+        sentences.append(BALANCED_ZONE_TEXT)
+        add_treatment(CLEANSER)
+        add_treatment(MOISTURIZER)
+    if any(ranked.concern in SUN_SENSITIVE_CONCERNS for ranked in concerns):
+        add_treatment(SUNSCREEN)
+
+    product_types = [treatment.product_type for treatment in treatments]
+    return ZoneGuidance(" ".join(sentences), product_types, find_caution(treatments))

@@ -1,0 +1,44 @@
+"""Response body of the progress route."""
+
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from stipple.analysis.types import PoreShape, PoreType, Scores, Zone
+from stipple.core.schemas import ApiModel
+
+
+# Dataclasses, because years of history hold thousands of these and need no validation.
+@dataclass(slots=True)
+class ZoneScores:
+    zone: Zone
+    pore_size: int | None
+    oil: int | None
+    redness: int | None
+    dark_spots: int | None
+    breakouts: int | None
+    blackheads: int | None
+
+
+@dataclass(slots=True)
+class ProfileZone(ZoneScores):
+    pore_shape: PoreShape | None
+    pore_type: PoreType | None
+
+
+@dataclass(slots=True)
+class ScanDay:
+    scan_day: date
+    scan_id: UUID
+    analyzer_version: str | None
+    has_limited_detail: bool
+    zones: list[ZoneScores]
+
+
+class Progress(ApiModel):
+    scan_days: list[ScanDay]
+    """The last ready scan of each day, oldest first."""
+    rolling_profile: list[ProfileZone]
+    rolling_window_days: int
+    measurement_noise: Scores
+    """The largest change of each score that the photo's conditions alone can explain."""

@@ -1,0 +1,41 @@
+import pytest
+
+from stipple.core.body_limit import MAX_TEXT_BODY_BYTES
+from stipple.core.database import create_database_engine, create_session_factory
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+OVERSIZED_BODY = b" " * (MAX_TEXT_BODY_BYTES + 1)
+
+
+def test_health_answers_200_when_the_database_answers(client):
+    assert client.get("/health").status_code == 200
+
+
+def test_unavailable_database_answers_503_with_retry_after(app, client, database_url):
+    engine = create_database_engine(database_url.replace("stipple_test_", "stipple_absent_"))
+    app.state.session_factory = create_session_factory(engine)
+
+    response = client.get("/health")
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "2")
+
+
+def test_unknown_path_has_the_shared_error_body(client):
+    assert client.get("/unknown").json()["code"] == "not_found"
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+def test_oversized_body_is_refused(client, is_chunked):
+    content = iter([OVERSIZED_BODY]) if is_chunked else OVERSIZED_BODY
+
+    response = client.post("/dev/sessions", content=content, headers=JSON_HEADERS)
+
+    assert (response.status_code, response.json()["code"]) == (413, "file_too_large")
+
+
+def test_nul_character_is_refused_with_the_field_name(client):
+    body = {"email": "free@example.com", "avoidIngredients": ["a\0b"]}
+
+    response = client.post("/dev/sessions", json=body)
+
+    assert "avoidIngredients" in response.json()["message"]
