@@ -1,5 +1,71 @@
 """Scan routes."""
 
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, BackgroundTasks, File
+
+from stipple.accounts.dependencies import CurrentProfile
+from stipple.billing.schemas import QUOTA_RESPONSES
+from stipple.core.database import DatabaseSession
+from stipple.core.jobs import find_job_by_idempotency_key, get_user_job
+from stipple.core.pagination import Page, PageOffset, fetch_page
+from stipple.core.rate_limits import enforce_rate_limit
+from stipple.core.schemas import IdempotencyKey
+from stipple.scans import schemas
+from stipple.scans.dependencies import InjectedPhotoStore, InjectedScanRunner
+from stipple.scans.models import Scan
+from stipple.scans.rate_limits import UPLOAD_LIMIT, enforce_failed_scan_limit
+from stipple.scans.reports import build_report
+from stipple.scans.service import delete_scans, load_scan, select_ready_scans
+from stipple.scans.uploads import queue_scan
+
+router = APIRouter(prefix="/scans", tags=["scans"])
+
+
+@router.post("", status_code=HTTPStatus.ACCEPTED, tags=["entitlement"], responses=QUOTA_RESPONSES)
+def create_scan(
+    upload: Annotated[schemas.ScanUpload, File()],
+    profile: CurrentProfile,
+    session: DatabaseSession,
+    photo_store: InjectedPhotoStore,
+    runner: InjectedScanRunner,
+    background_tasks: BackgroundTasks,
+    idempotency_key: IdempotencyKey = None,
+) -> schemas.Scan:
+    """Queues a photo for analysis. A photo that is refused for its content ends as failed."""
+    enforce_rate_limit(session, UPLOAD_LIMIT, profile.id)
+    scan = find_job_by_idempotency_key(session, Scan, profile.id, idempotency_key)
+    if scan is None:
+        enforce_failed_scan_limit(session, profile.id)
+        runner.check_capacity()
+        scan = queue_scan(session, photo_store, profile, upload, idempotency_key)
+        background_tasks.add_task(runner.submit_job, scan)
+    return build_report(scan, profile)
+
+
+@router.get("")
+def list_scans(
+    profile: CurrentProfile, session: DatabaseSession, offset: PageOffset = 0
+) -> Page[schemas.ScanSummary]:
+    """Lists ready scans, newest capture first."""
+    scans, next_offset = fetch_page(session, select_ready_scans(profile.id), offset)
+    items = [schemas.ScanSummary.model_validate(scan) for scan in scans]
+    return Page(items=items, next_offset=next_offset)
+
+
+@router.get("/{scan_id}")
+def get_scan(scan_id: UUID, profile: CurrentProfile, session: DatabaseSession) -> schemas.Scan:
+    return build_report(load_scan(session, profile.id, scan_id), profile)
+
+
+@router.delete("/{scan_id}", status_code=HTTPStatus.NO_CONTENT)
+def delete_scan(
+    scan_id: UUID,
+    profile: CurrentProfile,
+    session: DatabaseSession,
+    photo_store: InjectedPhotoStore,
+) -> None:
+    scan = get_user_job(session, Scan, profile.id, scan_id)
+    delete_scans(session, photo_store, Scan.id == scan.id)
