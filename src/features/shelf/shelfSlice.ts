@@ -1,3 +1,187 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const shelfSlice = createSlice({ name: 'shelf', initialState: {}, reducers: {} });
+import { sessionEnded } from '@/state/session';
+
+import {
+  SLOTS,
+  type Placement,
+  type ReminderRecords,
+  type ReminderStatus,
+  type ShelfItem,
+  type Slot,
+} from './types';
+
+interface ShelfState {
+  items: ShelfItem[];
+  /** Item ids in display order. An id is in `unsorted`, or in one or both routines. */
+  order: Record<Slot, string[]>;
+  selectedSlot: Slot;
+  defaultLeadDays: number;
+  /** Every photo file, including those that no item uses and that await deletion. */
+  storedPhotoPaths: string[];
+  reminderStatus: ReminderStatus;
+  reminderRecords: ReminderRecords;
+}
+
+/** An item with its index in each slot that holds it. */
+interface ItemSnapshot {
+  item: ShelfItem;
+  positions: { slot: Slot; index: number }[];
+}
+
+const initialState: ShelfState = {
+  items: [],
+  order: { am: [], pm: [], unsorted: [] },
+  selectedSlot: 'am',
+  defaultLeadDays: 14,
+  storedPhotoPaths: [],
+  reminderStatus: 'synced',
+  reminderRecords: {},
+};
+
+function findItem(state: ShelfState, itemId: string): ShelfItem | undefined {
+  return state.items.find(({ id }) => id === itemId);
+}
+
+function findSlots(state: ShelfState, itemId: string): Slot[] {
+  return SLOTS.filter((slot) => state.order[slot].includes(itemId));
+}
+
+function getSlots(placement: Placement): [Slot, ...Slot[]] {
+  return placement === 'both' ? ['am', 'pm'] : [placement];
+}
+
+function upsertItem(state: ShelfState, item: ShelfItem): void {
+  const index = state.items.findIndex(({ id }) => id === item.id);
+  if (index === -1) state.items.push(item);
+  else state.items[index] = item;
+}
+
+/** Puts the item in exactly `slots`. It keeps its index in a slot that already holds it. */
+function assignSlots(state: ShelfState, itemId: string, slots: Slot[]): void {
+  for (const slot of SLOTS) {
+    const index = state.order[slot].indexOf(itemId);
+    if (slots.includes(slot) && index === -1) state.order[slot].push(itemId);
+    if (!slots.includes(slot) && index !== -1) state.order[slot].splice(index, 1);
+  }
+}
+
+export const shelfSlice = createSlice({
+  name: 'shelf',
+  initialState,
+  reducers: {
+    itemSaved(state, { payload }: PayloadAction<{ item: ShelfItem; placement: Placement }>) {
+      const slots = getSlots(payload.placement);
+      upsertItem(state, payload.item);
+      assignSlots(state, payload.item.id, slots);
+      if (!slots.includes(state.selectedSlot)) state.selectedSlot = slots[0];
+    },
+    itemMoved(state, { payload }: PayloadAction<{ itemId: string; placement: Placement }>) {
+      assignSlots(state, payload.itemId, getSlots(payload.placement));
+    },
+    itemReordered(
+      state,
+      { payload }: PayloadAction<{ slot: Slot; fromIndex: number; toIndex: number }>,
+    ) {
+      const itemIds = state.order[payload.slot];
+      itemIds.splice(payload.toIndex, 0, ...itemIds.splice(payload.fromIndex, 1));
+    },
+    itemOpened(state, { payload }: PayloadAction<{ itemId: string; openedAt: string }>) {
+      const item = findItem(state, payload.itemId);
+      if (item) item.openedAt = payload.openedAt;
+    },
+    itemDeleted(state, { payload: itemId }: PayloadAction<string>) {
+      state.items = state.items.filter(({ id }) => id !== itemId);
+      assignSlots(state, itemId, []);
+    },
+    itemRestored(state, { payload: { item, positions } }: PayloadAction<ItemSnapshot>) {
+      upsertItem(state, item);
+      assignSlots(state, item.id, []);
+      for (const { slot, index } of positions) state.order[slot].splice(index, 0, item.id);
+    },
+    slotSelected(state, { payload: slot }: PayloadAction<Slot>) {
+      state.selectedSlot = slot;
+    },
+    defaultLeadDaysChanged(state, { payload: leadDays }: PayloadAction<number>) {
+      state.defaultLeadDays = leadDays;
+    },
+    photoStored(state, { payload: photoPath }: PayloadAction<string>) {
+      state.storedPhotoPaths.push(photoPath);
+    },
+    photoDeleted(state, { payload: photoPath }: PayloadAction<string>) {
+      state.storedPhotoPaths = state.storedPhotoPaths.filter((path) => path !== photoPath);
+    },
+    reminderStatusChanged(state, { payload: status }: PayloadAction<ReminderStatus>) {
+      state.reminderStatus = status;
+    },
+    reminderRecordsChanged(state, { payload: records }: PayloadAction<ReminderRecords>) {
+      state.reminderRecords = records;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionEnded, (state) => {
+      // Sign-out cancels the pending reminders, so they must not count as delivered later.
+      state.reminderRecords = {};
+    }),
+  selectors: {
+    selectShelfItems: (state) => state.items,
+    selectShelfItemCount: (state) => state.items.length,
+    selectShelfItem: findItem,
+    selectItemByReportId: (state, productReportId: string) =>
+      state.items.find((item) => item.productReportId === productReportId),
+    selectPlacement(state, itemId: string): Placement {
+      const [slot = 'unsorted', secondSlot] = findSlots(state, itemId);
+      return secondSlot ? 'both' : slot;
+    },
+    selectItemSnapshot(state, itemId: string): ItemSnapshot | undefined {
+      const item = findItem(state, itemId);
+      const positions = findSlots(state, itemId).map((slot) => ({
+        slot,
+        index: state.order[slot].indexOf(itemId),
+      }));
+      return item && { item, positions };
+    },
+    selectItemsBySlot: createSelector(
+      [(state: ShelfState) => state.items, (state: ShelfState) => state.order],
+      (items, order): Record<Slot, ShelfItem[]> => {
+        const itemById = new Map(items.map((item) => [item.id, item]));
+        const listItems = (slot: Slot) => order[slot].flatMap((id) => itemById.get(id) ?? []);
+        return { am: listItems('am'), pm: listItems('pm'), unsorted: listItems('unsorted') };
+      },
+    ),
+    selectSelectedSlot: (state) => state.selectedSlot,
+    selectDefaultLeadDays: (state) => state.defaultLeadDays,
+    selectUnusedPhotoPaths: createSelector(
+      [(state: ShelfState) => state.items, (state: ShelfState) => state.storedPhotoPaths],
+      (items, paths) => paths.filter((path) => items.every(({ photoPath }) => photoPath !== path)),
+    ),
+    selectReminderStatus: (state) => state.reminderStatus,
+    selectReminderRecords: (state) => state.reminderRecords,
+    selectShelfExport: createSelector(
+      [
+        (state: ShelfState) => state.items,
+        (state: ShelfState) => state.order,
+        (state: ShelfState) => state.defaultLeadDays,
+      ],
+      (items, order, defaultLeadDays) => ({ items, order, defaultLeadDays }),
+    ),
+  },
+});
+
+export const shelfActions = shelfSlice.actions;
+
+export const {
+  selectDefaultLeadDays,
+  selectItemByReportId,
+  selectItemsBySlot,
+  selectItemSnapshot,
+  selectPlacement,
+  selectReminderRecords,
+  selectReminderStatus,
+  selectSelectedSlot,
+  selectShelfExport,
+  selectShelfItem,
+  selectShelfItemCount,
+  selectShelfItems,
+  selectUnusedPhotoPaths,
+} = shelfSlice.selectors;

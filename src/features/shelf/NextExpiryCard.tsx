@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Card, Icon, Text } from '@/components/ui';
+
+import { findNextExpiry } from './expiry';
+import { EXPIRY_COLORS, formatTimeLeft } from './expiryDisplay';
+import { openShelfItem } from './navigation';
+import { selectShelfItems } from './shelfSlice';
+import { useToday } from './useToday';
+
+/** Shows nothing while no item has an expiry. */
+export function NextExpiryCard() {
+  const nextExpiry = findNextExpiry(useSelector(selectShelfItems), useToday());
+  if (!nextExpiry) return null;
+
+  const { item, expiry } = nextExpiry;
+  return (
+    <Card onPress={() => openShelfItem(item.id)} className="flex-row items-center gap-3">
+      <Icon name="time-outline" size={24} color={EXPIRY_COLORS[expiry.status]} />
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {item.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatTimeLeft(expiry)}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} color="textMuted" />
+    </Card>
+  );
+}
