@@ -38,8 +38,8 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/entitlement`,
-          params: {
-            timeZone: queryArg.timeZone,
+          headers: {
+            "Time-Zone": queryArg["Time-Zone"],
           },
         }),
         providesTags: ["entitlement"],
@@ -105,7 +105,7 @@ export type UpdateProfileApiArg = {
 export type GetEntitlementApiResponse =
   /** status 200 Successful Response */ EntitlementDetails;
 export type GetEntitlementApiArg = {
-  timeZone?: string;
+  "Time-Zone"?: string;
 };
 export type CreateScanApiResponse = /** status 202 Successful Response */ Scan;
 export type CreateScanApiArg = {
@@ -177,12 +177,12 @@ export type StoreProduct = {
 };
 export type Resource =
   "scan" | "product_scan" | "plan" | "shelf_item" | "deep_research";
-export type Window = "day" | "month" | "lifetime";
+export type QuotaWindow = "day" | "month" | "lifetime";
 export type Allowance = {
   resource: Resource;
   limit: number | null;
   remaining: number | null;
-  window: Window | null;
+  window: QuotaWindow | null;
   resetsAt: string | null;
   upgradeTier: Tier | null;
 };
@@ -190,7 +190,7 @@ export type TierLimit = {
   tier: Tier;
   resource: Resource;
   limit: number | null;
-  window: Window | null;
+  window: QuotaWindow | null;
 };
 export type EntitlementDetails = {
   tier: Tier;
@@ -258,7 +258,7 @@ export type QuotaExceededBody = {
   resource: Resource;
   limit: number | null;
   remaining: number | null;
-  window: Window | null;
+  window: QuotaWindow | null;
   resetsAt: string | null;
   upgradeTier: Tier | null;
 };
