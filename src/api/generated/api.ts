@@ -181,16 +181,17 @@ export type QuotaWindow = "day" | "month" | "lifetime";
 export type Allowance = {
   resource: Resource;
   limit: number | null;
-  remaining: number | null;
   window: QuotaWindow | null;
-  resetsAt: string | null;
   upgradeTier: Tier | null;
+  remaining: number | null;
+  resetsAt: string | null;
 };
 export type TierLimit = {
-  tier: Tier;
   resource: Resource;
   limit: number | null;
   window: QuotaWindow | null;
+  upgradeTier: Tier | null;
+  tier: Tier;
 };
 export type EntitlementDetails = {
   tier: Tier;
@@ -257,10 +258,10 @@ export type QuotaExceededBody = {
   message: string;
   resource: Resource;
   limit: number | null;
-  remaining: number | null;
   window: QuotaWindow | null;
-  resetsAt: string | null;
   upgradeTier: Tier | null;
+  remaining: number | null;
+  resetsAt: string | null;
 };
 export type ScanUpload = {
   photo: Blob;
