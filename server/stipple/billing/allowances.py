@@ -10,7 +10,7 @@ from stipple.billing.entitlements import find_current_subscription, get_granted_
 from stipple.billing.models import QuotaReservation
 from stipple.billing.periods import compute_allowance_month, compute_day_end
 from stipple.billing.schemas import Allowance
-from stipple.billing.tiers import LIMITS, Resource, Tier, Window, find_upgrade_tier
+from stipple.billing.tiers import LIMITS, QuotaWindow, Resource, Tier, find_upgrade_tier
 from stipple.core.clock import get_current_time
 
 RESERVATION_TIMEOUT = timedelta(hours=1)
@@ -40,9 +40,9 @@ class AllowanceReader:
         """Return the allowance of any resource but scans, which need a local day."""
         window = LIMITS[self.tier][resource].window
         is_trial = QuotaReservation.tier == Tier.FREE
-        if window is Window.LIFETIME:
+        if window is QuotaWindow.LIFETIME:
             return self._build_allowance(resource, self._count_reservations(resource, is_trial))
-        if window is Window.MONTH and self.subscription:
+        if window is QuotaWindow.MONTH and self.subscription:
             month = compute_allowance_month(self.subscription.allowance_anchor, get_current_time())
             used_count = self._count_reservations(
                 resource, ~is_trial, QuotaReservation.created_at >= month.starts_at

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Header
 
 from stipple.accounts.dependencies import CurrentProfile
 from stipple.billing.schemas import EntitlementDetails
@@ -17,6 +17,6 @@ router = APIRouter(tags=["entitlement"])
 def get_entitlement(
     profile: CurrentProfile,
     session: DatabaseSession,
-    time_zone: Annotated[TimeZoneName, Query(alias="timeZone")] = "UTC",
+    time_zone: Annotated[TimeZoneName, Header(alias="Time-Zone")] = "UTC",
 ) -> EntitlementDetails:
     return build_entitlement_details(session, profile.id, time_zone)

@@ -8,23 +8,29 @@ from typing import Annotated, Any
 from pydantic import StringConstraints
 
 from stipple.billing.catalog import BillingPeriod, Store
-from stipple.billing.tiers import Resource, Tier, Window
+from stipple.billing.tiers import QuotaWindow, Resource, Tier
 from stipple.core.errors import ErrorBody
 from stipple.core.schemas import ApiModel
-
 
 SignedData = Annotated[str, StringConstraints(max_length=50_000, pattern=r"^[\w-][\w.-]*$")]
 
 
-class Allowance(ApiModel):
-    """`limit` and `remaining` are null if unlimited; `upgradeTier` if no tier allows more."""
+class ResourceLimit(ApiModel):
+    """`limit` is null if unlimited. `upgradeTier` is the lowest tier that allows more."""
 
     resource: Resource
     limit: int | None
-    remaining: int | None
-    window: Window | None
-    resets_at: datetime | None
+    window: QuotaWindow | None
     upgrade_tier: Tier | None
+
+
+class TierLimit(ResourceLimit):
+    tier: Tier
+
+
+class Allowance(ResourceLimit):
+    remaining: int | None
+    resets_at: datetime | None
 
 
 class QuotaExceededBody(Allowance, ErrorBody):
@@ -35,13 +41,6 @@ QUOTA_RESPONSES: dict[int | str, dict[str, Any]] = {
     HTTPStatus.PAYMENT_REQUIRED.value: {"model": QuotaExceededBody}
 }
 """The `responses` argument of a route that reserves quota."""
-
-
-class TierLimit(ApiModel):
-    tier: Tier
-    resource: Resource
-    limit: int | None
-    window: Window | None
 
 
 class StoreProduct(ApiModel):

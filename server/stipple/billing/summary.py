@@ -16,11 +16,17 @@ from stipple.billing.schemas import (
     StoreProduct,
     TierLimit,
 )
-from stipple.billing.tiers import LIMITS, Resource, Tier
+from stipple.billing.tiers import LIMITS, Resource, Tier, find_upgrade_tier
 from stipple.core.clock import get_current_time
 
 TIER_LIMITS = [
-    TierLimit(tier=tier, resource=resource, limit=limit.count, window=limit.window)
+    TierLimit(
+        tier=tier,
+        resource=resource,
+        limit=limit.count,
+        window=limit.window,
+        upgrade_tier=find_upgrade_tier(tier, resource),
+    )
     for tier, limits in LIMITS.items()
     for resource, limit in limits.items()
 ]

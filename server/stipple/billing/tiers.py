@@ -25,7 +25,7 @@ class Resource(StrEnum):
     DEEP_RESEARCH = "deep_research"
 
 
-class Window(StrEnum):
+class QuotaWindow(StrEnum):
     """The span in which usage is counted."""
 
     DAY = "day"
@@ -37,7 +37,7 @@ class Window(StrEnum):
 class Limit:
     count: int | None
     """None is unlimited."""
-    window: Window | None = None
+    window: QuotaWindow | None = None
     """None limits what exists at one time, not what was used."""
 
     def exceeds(self, other: "Limit") -> bool:
@@ -49,23 +49,23 @@ NOT_INCLUDED = Limit(0)
 
 LIMITS: Mapping[Tier, Mapping[Resource, Limit]] = {
     Tier.FREE: {
-        Resource.SCAN: Limit(1, Window.DAY),
-        Resource.PRODUCT_SCAN: Limit(1, Window.LIFETIME),
-        Resource.PLAN: Limit(1, Window.LIFETIME),
+        Resource.SCAN: Limit(1, QuotaWindow.DAY),
+        Resource.PRODUCT_SCAN: Limit(1, QuotaWindow.LIFETIME),
+        Resource.PLAN: Limit(1, QuotaWindow.LIFETIME),
         Resource.SHELF_ITEM: Limit(1),
         Resource.DEEP_RESEARCH: NOT_INCLUDED,
     },
     Tier.PRO: {
         Resource.SCAN: UNLIMITED,
-        Resource.PRODUCT_SCAN: Limit(30, Window.MONTH),
-        Resource.PLAN: Limit(10, Window.MONTH),
+        Resource.PRODUCT_SCAN: Limit(30, QuotaWindow.MONTH),
+        Resource.PLAN: Limit(10, QuotaWindow.MONTH),
         Resource.SHELF_ITEM: UNLIMITED,
         Resource.DEEP_RESEARCH: NOT_INCLUDED,
     },
     Tier.MAX: {
         Resource.SCAN: UNLIMITED,
-        Resource.PRODUCT_SCAN: Limit(60, Window.MONTH),
-        Resource.PLAN: Limit(20, Window.MONTH),
+        Resource.PRODUCT_SCAN: Limit(60, QuotaWindow.MONTH),
+        Resource.PLAN: Limit(20, QuotaWindow.MONTH),
         Resource.SHELF_ITEM: UNLIMITED,
         Resource.DEEP_RESEARCH: UNLIMITED,
     },
