@@ -10,6 +10,21 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "email_challenges",
+        sa.Column("link_code_hash", sa.Text(), nullable=False),
+        sa.Column("short_code_hash", sa.Text(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("link_code_hash", name=op.f("pk_email_challenges")),
+    )
+    op.create_index(
+        op.f("ix_email_challenges_email_hash"), "email_challenges", ["email_hash"], unique=False
+    )
+    op.create_index(
+        op.f("ix_email_challenges_expires_at"), "email_challenges", ["expires_at"], unique=False
+    )
+    op.create_table(
         "profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_uid", sa.Text(), nullable=False),
@@ -55,6 +70,27 @@ def upgrade() -> None:
         "rate_limit_counters",
         ["expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "platform_identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="provider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["profiles.id"],
+            name=op.f("fk_platform_identities_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_platform_identities")),
+    )
+    op.create_index(
+        op.f("ix_platform_identities_user_id"), "platform_identities", ["user_id"], unique=False
     )
     op.create_table(
         "quota_reservations",
@@ -278,6 +314,11 @@ def downgrade() -> None:
         op.f("ix_quota_reservations_user_id_resource_created_at"), table_name="quota_reservations"
     )
     op.drop_table("quota_reservations")
+    op.drop_index(op.f("ix_platform_identities_user_id"), table_name="platform_identities")
+    op.drop_table("platform_identities")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
     op.drop_table("profiles")
+    op.drop_index(op.f("ix_email_challenges_expires_at"), table_name="email_challenges")
+    op.drop_index(op.f("ix_email_challenges_email_hash"), table_name="email_challenges")
+    op.drop_table("email_challenges")
