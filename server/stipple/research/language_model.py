@@ -9,7 +9,7 @@ from pydantic import BaseModel, Field
 
 from stipple.research.errors import convert_client_errors
 
-MAX_REPLY_TOKENS = 2048
+MAX_REPLY_TOKENS = 4096
 
 # llama.cpp enforces `response_format` but does not show it to the model, so the prompt does.
 SYSTEM_PROMPT = """{instructions}

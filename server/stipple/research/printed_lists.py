@@ -1,0 +1,36 @@
+"""Finds the passages of a page that are ingredient lists."""
+
+from collections.abc import Set
+from itertools import groupby
+
+from stipple.ingredients.normalization import make_lookup_key
+from stipple.ingredients.parser import MAX_LIST_LENGTH, parse_ingredient_list
+from stipple.ingredients.prose import resembles_ingredient
+from stipple.ingredients.sections import split_sections
+
+MIN_INGREDIENT_SHARE = 0.5
+
+
+def is_heading(line: str) -> bool:
+    return not any(section.text for section in split_sections(line))
+
+
+def is_list_line(line: str, expected_keys: Set[str]) -> bool:
+    entries = parse_ingredient_list(line[:MAX_LIST_LENGTH])
+    if not entries:
+        return is_heading(line)
+    ingredient_count = sum(
+        make_lookup_key(entry.name) in expected_keys or resembles_ingredient(entry.printed_name)
+        for entry in entries
+    )
+    return ingredient_count >= MIN_INGREDIENT_SHARE * len(entries)
+
+
+def find_printed_lists(page_text: str, expected_keys: Set[str] = frozenset()) -> list[str]:
+    """Return each run of consecutive lines that hold ingredients, as text for the parser.
+
+    A name whose lookup key is in `expected_keys` counts as an ingredient even if it is unfamiliar.
+    """
+    runs = groupby(page_text.splitlines(), lambda line: is_list_line(line, expected_keys))
+    printed_lists = (",\n".join(lines) for is_list, lines in runs if is_list)
+    return [text for text in printed_lists if len(text) <= MAX_LIST_LENGTH]

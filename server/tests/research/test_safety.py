@@ -1,0 +1,97 @@
+from datetime import date
+
+import pytest
+
+from stipple.research.regulators import find_regulator
+from stipple.research.safety import SafetyNotice, SafetyStatus, check_safety_notices
+
+NOTICE_URL = "https://www.fda.gov/safety/recalls/fernhill"
+NOTICE_TITLE = "Fernhill recalls Clear Serum"
+
+
+def check_serum(research_servers):
+    return check_safety_notices(research_servers.clients, "Clear Serum", "Fernhill")
+
+
+def test_regulator_page_that_names_the_product_is_a_notice(research_servers):
+    research_servers.add_page(NOTICE_URL, title=NOTICE_TITLE, published_date="2026-03-04T00:00:00")
+
+    check = check_serum(research_servers)
+
+    assert check.status == SafetyStatus.FOUND
+    assert check.notices == [
+        SafetyNotice(
+            title=NOTICE_TITLE,
+            issuer="US Food and Drug Administration",
+            date=date(2026, 3, 4),
+            url=NOTICE_URL,
+        )
+    ]
+
+
+@pytest.mark.parametrize(
+    ("url", "title"),
+    [
+        ("https://blog.example/recalls", NOTICE_TITLE),
+        (NOTICE_URL, "Fernhill recalls Night Cream"),
+        (NOTICE_URL, "Oakmere recalls Clear Serum"),
+        ("https://www.fda.gov/listings/1", "Fernhill Clear Serum product listing"),
+    ],
+)
+def test_other_page_is_not_a_notice(research_servers, url, title):
+    research_servers.add_page(url, title=title)
+
+    assert check_serum(research_servers).status == SafetyStatus.NONE_FOUND
+
+
+def test_redirect_away_from_the_regulator_is_not_a_notice(research_servers):
+    research_servers.search.add_result(NOTICE_URL)
+    research_servers.web.add_redirect(NOTICE_URL, "https://blog.example/recalls")
+    research_servers.serve_page("https://blog.example/recalls", title=NOTICE_TITLE)
+
+    assert check_serum(research_servers).notices == []
+
+
+def test_failed_search_could_not_check(research_servers):
+    research_servers.search.unresponsive_engines = [["brave", "timeout"]]
+
+    assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
+
+
+def test_unreadable_regulator_page_could_not_check(research_servers):
+    research_servers.search.add_result(NOTICE_URL)
+
+    assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
+
+
+def test_product_named_only_in_the_snippet_could_not_check(research_servers):
+    research_servers.add_page(NOTICE_URL, title="Alerts", content=NOTICE_TITLE)
+
+    assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
+
+
+def test_generic_name_without_a_brand_could_not_check(research_servers):
+    research_servers.add_page(NOTICE_URL, title=NOTICE_TITLE)
+
+    check = check_safety_notices(research_servers.clients, "Clear Serum", None)
+
+    assert check.status == SafetyStatus.COULD_NOT_CHECK
+
+
+@pytest.mark.parametrize(
+    ("url", "is_regulator"),
+    [
+        ("https://WWW.FDA.GOV/safety/1", True),
+        ("https://www.gov.uk/product-safety-alerts-reports-recalls/1", True),
+        ("https://ec.europa.eu/safety-gate-alerts/screen/1", True),
+        ("https://fda.gov.example/safety/1", False),
+        ("https://notfda.gov/safety/1", False),
+        ("https://fda.gov@blog.example/safety/1", False),
+        ("https://blog.example/fda.gov/safety/1", False),
+        ("https://www.gov.uk/petitions/1", False),
+        ("https://www.gov.uk/product-safety-alerts-reports-recalls/../petitions/1", False),
+        ("https://[invalid", False),
+    ],
+)
+def test_regulator_is_matched_by_parsed_host_and_path(url, is_regulator):
+    assert (find_regulator(url) is not None) == is_regulator
