@@ -17,6 +17,46 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      startEmailSignIn: build.mutation<
+        StartEmailSignInApiResponse,
+        StartEmailSignInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/email/start`,
+          method: "POST",
+          body: queryArg.emailSignInRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      verifyEmailSignIn: build.mutation<
+        VerifyEmailSignInApiResponse,
+        VerifyEmailSignInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/email/verify`,
+          method: "POST",
+          body: queryArg.emailVerification,
+        }),
+        invalidatesTags: [],
+      }),
+      listPlatformClients: build.query<
+        ListPlatformClientsApiResponse,
+        ListPlatformClientsApiArg
+      >({
+        query: () => ({ url: `/auth/platform/clients` }),
+        providesTags: [],
+      }),
+      verifyPlatformSignIn: build.mutation<
+        VerifyPlatformSignInApiResponse,
+        VerifyPlatformSignInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/platform`,
+          method: "POST",
+          body: queryArg.platformSignInRequest,
+        }),
+        invalidatesTags: [],
+      }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
         providesTags: ["profile"],
@@ -31,6 +71,13 @@ const injectedRtkApi = api
           body: queryArg.profileUpdate,
         }),
         invalidatesTags: ["profile", "scans", "productReports"],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: [],
       }),
       getEntitlement: build.query<
         GetEntitlementApiResponse,
@@ -94,6 +141,23 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type StartEmailSignInApiResponse = unknown;
+export type StartEmailSignInApiArg = {
+  emailSignInRequest: EmailSignInRequest;
+};
+export type VerifyEmailSignInApiResponse =
+  /** status 200 Successful Response */ IssuedSession;
+export type VerifyEmailSignInApiArg = {
+  emailVerification: EmailVerification;
+};
+export type ListPlatformClientsApiResponse =
+  /** status 200 Successful Response */ PlatformClient[];
+export type ListPlatformClientsApiArg = void;
+export type VerifyPlatformSignInApiResponse =
+  /** status 200 Successful Response */ IssuedSession;
+export type VerifyPlatformSignInApiArg = {
+  platformSignInRequest: PlatformSignInRequest;
+};
 export type GetProfileApiResponse =
   /** status 200 Successful Response */ UserProfile;
 export type GetProfileApiArg = void;
@@ -102,6 +166,8 @@ export type UpdateProfileApiResponse =
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
 export type GetEntitlementApiResponse =
   /** status 200 Successful Response */ EntitlementDetails;
 export type GetEntitlementApiArg = {
@@ -137,6 +203,35 @@ export type Health = {
 export type ErrorBody = {
   code: string;
   message: string;
+};
+export type EmailSignInRequest = {
+  email: string;
+};
+export type IssuedSession = {
+  token: string;
+  userId: string;
+  isOnboarded: boolean;
+};
+export type EmailVerification = {
+  birthYear: number;
+  hasTurned18?: boolean;
+  email: string;
+  code: string;
+};
+export type Provider = "apple" | "google";
+export type OperatingSystem = "ios" | "android";
+export type PlatformClient = {
+  provider: Provider;
+  operatingSystem: OperatingSystem;
+  clientId: string;
+};
+export type PlatformSignInRequest = {
+  birthYear: number;
+  hasTurned18?: boolean;
+  provider: Provider;
+  idToken: string;
+  nonce: string;
+  authorizationCode?: string;
 };
 export type Goal =
   "pores" | "oil" | "redness" | "spots" | "breakouts" | "blackheads";
@@ -339,8 +434,13 @@ export type Capabilities = {
 };
 export const {
   useGetHealthQuery,
+  useStartEmailSignInMutation,
+  useVerifyEmailSignInMutation,
+  useListPlatformClientsQuery,
+  useVerifyPlatformSignInMutation,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useDeleteSessionMutation,
   useGetEntitlementQuery,
   useCreateScanMutation,
   useListScansQuery,
