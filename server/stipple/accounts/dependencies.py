@@ -6,7 +6,11 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from stipple.accounts.models import Profile, UserSession
+from stipple.accounts.email_sign_in.mailer import Mailer
+from stipple.accounts.errors import AccountDeletedError
+from stipple.accounts.models import Profile, Provider, UserSession
+from stipple.accounts.platform_sign_in.apple import AppleSignIn
+from stipple.accounts.platform_sign_in.google import GoogleSignIn
 from stipple.accounts.sessions import authenticate_token
 from stipple.core.database import DatabaseSession
 from stipple.core.errors import UnauthorizedError
@@ -15,6 +19,16 @@ from stipple.core.errors import UnauthorizedError
 @dataclass(frozen=True)
 class AccountServices:
     session_secret: str
+    public_url: str
+    """The API's address, without a trailing slash."""
+    app_url: str
+    """The prefix of the app's deep links, with its trailing slash."""
+    mailer: Mailer
+    google: GoogleSignIn | None
+    apple: AppleSignIn | None
+
+    def find_verifier(self, provider: Provider) -> GoogleSignIn | AppleSignIn | None:
+        return self.google if provider is Provider.GOOGLE else self.apple
 
 
 async def get_account_services(request: Request) -> AccountServices:
@@ -22,6 +36,11 @@ async def get_account_services(request: Request) -> AccountServices:
     return services
 
 
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
 InjectedAccountServices = Annotated[AccountServices, Depends(get_account_services)]
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -42,7 +61,7 @@ CurrentUserSession = Annotated[UserSession, Depends(get_current_user_session)]
 def get_current_profile(user_session: CurrentUserSession, session: DatabaseSession) -> Profile:
     profile = session.get(Profile, user_session.user_id)
     if profile is None:
-        raise UnauthorizedError("The account is deleted.")
+        raise AccountDeletedError("The account is deleted.")
     return profile
 
 

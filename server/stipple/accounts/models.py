@@ -22,6 +22,11 @@ class Goal(StrEnum):
     BLACKHEADS = "blackheads"
 
 
+class Provider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
 class Profile(Base):
     __tablename__ = "profiles"
 
@@ -47,3 +52,25 @@ class UserSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(Profile.id, ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class PlatformIdentity(Base):
+    __tablename__ = "platform_identities"
+
+    provider: Mapped[Provider] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(Profile.id, ondelete="CASCADE"), index=True)
+    refresh_token: Mapped[str | None]
+    """Stored only so that account deletion can revoke it, as Apple requires."""
+
+
+class EmailChallenge(Base):
+    """One sign-in e-mail. It holds keyed hashes only, so a copy of the table reveals nothing."""
+
+    __tablename__ = "email_challenges"
+
+    link_code_hash: Mapped[str] = mapped_column(primary_key=True)
+    short_code_hash: Mapped[str]
+    email_hash: Mapped[str] = mapped_column(index=True)
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,12 +1,14 @@
 """Request and response bodies of the account routes."""
 
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
+from email_validator import validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
-from stipple.accounts.models import Goal
+from stipple.accounts.models import Goal, Provider
 from stipple.core.schemas import ApiModel, Currency, Money
 
 MAX_AVOID_TERMS = 100
@@ -21,6 +23,15 @@ def remove_duplicates(values: list[str]) -> list[str]:
     return list(values_by_key.values())
 
 
+def normalize_email(text: str) -> str:
+    """Return the lowercase ASCII form of the address in `text`, or raise `ValueError`."""
+    address = validate_email(
+        text, allow_display_name=True, allow_smtputf8=False, check_deliverability=False
+    )
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+EmailAddress = Annotated[str, StringConstraints(max_length=320), AfterValidator(normalize_email)]
 AvoidTerm = Annotated[str, StringConstraints(min_length=1, max_length=MAX_AVOID_TERM_LENGTH)]
 AvoidTerms = Annotated[
     list[AvoidTerm], Field(max_length=MAX_AVOID_TERMS), AfterValidator(remove_duplicates)
@@ -55,3 +66,49 @@ class ProfileUpdate(ApiModel):
     consent_deep_research: bool | None = None
     voice_prompts: bool | None = None
     is_onboarded: bool | None = None
+
+
+class AgeDeclaration(ApiModel):
+    birth_year: int = Field(ge=1900, le=9999)
+    has_turned_18: bool = False
+    """Decides the case of a user whose 18th birthday is in the current year."""
+
+
+class EmailSignInRequest(ApiModel):
+    email: EmailAddress
+
+
+class EmailVerification(AgeDeclaration):
+    email: EmailAddress
+    code: str = Field(min_length=1, max_length=100)
+    """The six-digit code, or the longer code of the link."""
+
+
+class PlatformCredential(ApiModel):
+    provider: Provider
+    id_token: str = Field(max_length=8192, pattern=r"^[A-Za-z0-9_.-]+$")
+    nonce: str = Field(min_length=16, max_length=200)
+    """The secret whose hexadecimal SHA-256 hash is the token's `nonce` claim."""
+    authorization_code: str = Field(default="", max_length=2048)
+    """Required by Apple."""
+
+
+class PlatformSignInRequest(PlatformCredential, AgeDeclaration):
+    pass
+
+
+class OperatingSystem(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class PlatformClient(ApiModel):
+    provider: Provider
+    operating_system: OperatingSystem
+    client_id: str
+
+
+class IssuedSession(ApiModel):
+    token: str
+    user_id: UUID
+    is_onboarded: bool

@@ -4,10 +4,14 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from stipple.accounts.models import UserSession
+from stipple.accounts.errors import AccountDeletedError
+from stipple.accounts.models import Profile, UserSession
+from stipple.accounts.schemas import IssuedSession
 from stipple.core.clock import get_current_time
+from stipple.core.database import SessionFactory
 from stipple.core.errors import UnauthorizedError
 
 SESSION_LIFETIME = timedelta(days=60)
@@ -20,21 +24,37 @@ def create_session_token(session: Session, user_id: UUID, secret: str) -> str:
     session.add(user_session)
     session.flush()
     key = jwt.Key.load(secret, TOKEN_ALGORITHM)
-    return jwt.encode({"sid": str(user_session.id)}, key, TOKEN_ALGORITHM)
+    return jwt.encode({"sid": str(user_session.id), "sub": str(user_id)}, key, TOKEN_ALGORITHM)
+
+
+def issue_session(session: Session, profile: Profile, secret: str) -> IssuedSession:
+    token = create_session_token(session, profile.id, secret)
+    return IssuedSession(token=token, user_id=profile.id, is_onboarded=profile.is_onboarded)
 
 
 def authenticate_token(session: Session, token: str, secret: str) -> UserSession:
     """Return the token's session and extend its lifetime, or raise `UnauthorizedError`."""
     key = jwt.Key.load(secret, TOKEN_ALGORITHM)
     try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid", "sub"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid.") from error
 
     now = get_current_time()
     user_session = session.get(UserSession, UUID(claims["sid"]))
     if user_session is None or user_session.expires_at <= now:
+        if session.get(Profile, UUID(claims["sub"])) is None:
+            raise AccountDeletedError("The account is deleted.")
         raise UnauthorizedError("The session is expired or revoked.")
     if user_session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
         user_session.expires_at = now + SESSION_LIFETIME
     return user_session
+
+
+def revoke_session(session: Session, user_session_id: UUID) -> None:
+    session.execute(delete(UserSession).where(UserSession.id == user_session_id))
+
+
+def delete_expired_sessions(session_factory: SessionFactory) -> None:
+    with session_factory.begin() as session:
+        session.execute(delete(UserSession).where(UserSession.expires_at <= get_current_time()))

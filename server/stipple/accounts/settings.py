@@ -1,9 +1,47 @@
 """Sign-in settings."""
 
-from pydantic import Field
+from typing import Annotated, Literal, Self
+
+from pydantic import AfterValidator, EmailStr, Field, FilePath, HttpUrl, SecretStr, model_validator
 
 from stipple.core.settings import EnvironmentSettings
 
+LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "[::1]")
 
-class AccountSettings(EnvironmentSettings):
+
+def validate_public_url(text: str) -> str:
+    url = HttpUrl(text)
+    if url.scheme != "https" and url.host not in LOOPBACK_HOSTS:
+        raise ValueError("must use https, because sign-in links point to it")
+    return text.rstrip("/")
+
+
+class SmtpSettings(EnvironmentSettings):
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: EmailStr
+
+
+class PlatformSettings(EnvironmentSettings):
+    google_ios_client_id: str | None = None
+    google_android_client_id: str | None = None
+    apple_sign_in_services_id: str = ""
+    apple_sign_in_team_id: str = ""
+    apple_sign_in_key_id: str = ""
+    apple_sign_in_key_path: FilePath | None = None
+
+    @model_validator(mode="after")
+    def require_complete_apple_sign_in(self) -> Self:
+        names = [name for name in PlatformSettings.model_fields if name.startswith("apple_")]
+        missing_names = [name.upper() for name in names if not getattr(self, name)]
+        if 0 < len(missing_names) < len(names):
+            raise ValueError(f"Sign in with Apple also requires {', '.join(missing_names)}")
+        return self
+
+
+class AccountSettings(SmtpSettings, PlatformSettings):
     session_secret: str = Field(min_length=32)
+    public_url: Annotated[str, AfterValidator(validate_public_url)]

@@ -1,0 +1,1 @@
+"""Passwordless sign-in by an e-mailed link or code."""

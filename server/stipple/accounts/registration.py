@@ -1,0 +1,20 @@
+"""Finds the account that a sign-in belongs to, and creates it on the first sign-in."""
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from stipple.accounts.models import Profile
+
+
+def get_or_create_profile(
+    session: Session, *, auth_uid: str, verified_email: str | None, birth_year: int
+) -> Profile:
+    """Every sign-in method that proves the same `verified_email` reaches the same profile."""
+    session.execute(
+        insert(Profile)
+        .values(auth_uid=auth_uid, email=verified_email, birth_year=birth_year)
+        .on_conflict_do_nothing()
+    )
+    is_match = Profile.email == verified_email if verified_email else Profile.auth_uid == auth_uid
+    return session.scalars(select(Profile).where(is_match)).one()
