@@ -224,6 +224,7 @@ export type PlatformClient = {
   provider: Provider;
   operatingSystem: OperatingSystem;
   clientId: string;
+  redirectUri: string;
 };
 export type PlatformSignInRequest = {
   birthYear: number;
