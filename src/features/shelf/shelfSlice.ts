@@ -23,6 +23,11 @@ interface ShelfState {
   reminderRecords: ReminderRecords;
 }
 
+/** The part of the root state that the selectors read. */
+export interface ShelfRootState {
+  shelf: ShelfState;
+}
+
 /** An item with its index in each slot that holds it. */
 interface ItemSnapshot {
   item: ShelfItem;
@@ -55,6 +60,9 @@ function upsertItem(state: ShelfState, item: ShelfItem): void {
   const index = state.items.findIndex(({ id }) => id === item.id);
   if (index === -1) state.items.push(item);
   else state.items[index] = item;
+  if (item.photoPath !== null && !state.storedPhotoPaths.includes(item.photoPath)) {
+    state.storedPhotoPaths.push(item.photoPath);
+  }
 }
 
 /** Puts the item in exactly `slots`. It keeps its index in a slot that already holds it. */
@@ -105,9 +113,6 @@ export const shelfSlice = createSlice({
     defaultLeadDaysChanged(state, { payload: leadDays }: PayloadAction<number>) {
       state.defaultLeadDays = leadDays;
     },
-    photoStored(state, { payload: photoPath }: PayloadAction<string>) {
-      state.storedPhotoPaths.push(photoPath);
-    },
     photoDeleted(state, { payload: photoPath }: PayloadAction<string>) {
       state.storedPhotoPaths = state.storedPhotoPaths.filter((path) => path !== photoPath);
     },
@@ -127,7 +132,7 @@ export const shelfSlice = createSlice({
     selectShelfItems: (state) => state.items,
     selectShelfItemCount: (state) => state.items.length,
     selectShelfItem: findItem,
-    selectItemByReportId: (state, productReportId: string) =>
+    selectItemByReportId: (state, productReportId: string | undefined) =>
       state.items.find((item) => item.productReportId === productReportId),
     selectPlacement(state, itemId: string): Placement {
       const [slot = 'unsorted', secondSlot] = findSlots(state, itemId);

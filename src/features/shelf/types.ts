@@ -27,8 +27,8 @@ export type ReminderStatus = 'synced' | 'permissionDenied' | 'failed';
 export interface ReminderRecord {
   /** The expiry minus the lead days, as an ISO date. */
   dueDate: string;
-  /** An ISO timestamp. It is later than `dueDate` if that had passed at scheduling. */
-  triggerAt: string;
+  /** As in `LocalNotification`. It is after `dueDate` if that had passed at scheduling. */
+  localTime: string;
 }
 
 /** Keyed by item id. */

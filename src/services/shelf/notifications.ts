@@ -2,14 +2,18 @@ import * as ExpoNotifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
+import { ANDROID_CHANNEL_ID, createTrigger } from './trigger';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  /** An ISO timestamp. */
-  triggerAt: string;
+  /** An ISO date and time without an offset: "2027-06-25T09:00". */
+  localTime: string;
+  /** An IANA name. */
+  timeZone: string;
 }
 
 export interface Notifications {
@@ -24,8 +28,6 @@ export interface Notifications {
   subscribeToTaps(onTap: (id: string) => void): () => void;
 }
 
-const ANDROID_CHANNEL_ID = 'shelf-reminders';
-
 async function getPermission(): Promise<NotificationPermission> {
   const { status, granted } = await ExpoNotifications.getPermissionsAsync();
   if (Platform.OS !== 'android') return status;
@@ -35,20 +37,6 @@ async function getPermission(): Promise<NotificationPermission> {
   if (!channel) return 'undetermined';
   const isChannelEnabled = channel.importance !== ExpoNotifications.AndroidImportance.NONE;
   return granted && isChannelEnabled ? 'granted' : 'denied';
-}
-
-function createTrigger(date: Date): ExpoNotifications.NotificationTriggerInput {
-  const { CALENDAR, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
-  if (Platform.OS === 'android') return { type: DATE, date, channelId: ANDROID_CHANNEL_ID };
-  // A calendar trigger (iOS only) keeps its local time if the zone changes while the app is closed.
-  return {
-    type: CALENDAR,
-    year: date.getFullYear(),
-    month: date.getMonth() + 1,
-    day: date.getDate(),
-    hour: date.getHours(),
-    minute: date.getMinutes(),
-  };
 }
 
 export function createDeviceNotifications(): Notifications {
@@ -82,16 +70,17 @@ export function createDeviceNotifications(): Notifications {
         id: identifier,
         title: content.title ?? '',
         body: content.body ?? '',
-        triggerAt: String(content.data?.triggerAt),
+        localTime: String(content.data?.localTime),
+        timeZone: String(content.data?.timeZone),
       }));
     },
 
-    async scheduleNotification({ id, title, body, triggerAt }) {
+    async scheduleNotification({ id, title, body, localTime, timeZone }) {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
         // Each platform returns a trigger in its own format, so `listPending` reads `data`.
-        content: { title, body, sound: true, data: { triggerAt } },
-        trigger: createTrigger(new Date(triggerAt)),
+        content: { title, body, sound: true, data: { localTime, timeZone } },
+        trigger: createTrigger(localTime, timeZone),
       });
     },
 

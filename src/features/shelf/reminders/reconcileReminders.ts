@@ -1,5 +1,7 @@
+import { parseISO } from 'date-fns/parseISO';
 import { shallowEqual } from 'react-redux';
 
+import { getTimeZone } from '@/api/timeZone';
 import type { LocalNotification, Notifications } from '@/services/shelf/notifications';
 import { selectUserId } from '@/state/session';
 import type { AppThunk } from '@/state/thunks';
@@ -24,7 +26,7 @@ function findDeliveredRecords(
   const pendingIds = new Set(pending.map(({ id }) => id));
   return Object.fromEntries(
     Object.entries(records).filter(
-      ([id, { triggerAt }]) => new Date(triggerAt) <= now && !pendingIds.has(id),
+      ([id, { localTime }]) => parseISO(localTime) <= now && !pendingIds.has(id),
     ),
   );
 }
@@ -60,6 +62,7 @@ function scheduleReminders(userId: string): AppThunk<Promise<void>> {
       defaultLeadDays: selectDefaultLeadDays(getState()),
       deliveredRecords: findDeliveredRecords(selectReminderRecords(getState()), pending, now),
       now,
+      timeZone: getTimeZone(),
     });
 
     let permission = await notifications.getPermission();

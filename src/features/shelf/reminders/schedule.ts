@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { max } from 'date-fns/max';
 import { set } from 'date-fns/set';
 import { t } from 'i18next';
@@ -6,7 +7,7 @@ import { t } from 'i18next';
 import { formatDate } from '@/i18n/format';
 import type { LocalNotification } from '@/services/shelf/notifications';
 
-import { formatIsoDate, sortByExpiry, type ExpiringItem } from '../expiry';
+import { formatIsoDate, sortByExpiry } from '../expiry';
 import type { ReminderRecords, ShelfItem } from '../types';
 
 const REMINDER_HOUR = 9;
@@ -16,6 +17,10 @@ const MAX_PENDING_COUNT = 60;
 
 function setReminderHour(date: Date): Date {
   return set(date, { hours: REMINDER_HOUR, minutes: 0, seconds: 0, milliseconds: 0 });
+}
+
+export function getDueDate(expiryDate: Date, leadDays: number): string {
+  return formatIsoDate(addDays(expiryDate, -leadDays));
 }
 
 /**
@@ -29,54 +34,47 @@ export function getReminderTime(expiryDate: Date, leadDays: number, now: Date): 
   return reminderTime <= setReminderHour(expiryDate) ? reminderTime : null;
 }
 
-function createNotification({ item, expiry }: ExpiringItem, triggerAt: string): LocalNotification {
-  return {
-    id: item.id,
-    title: t('shelf.reminders.notificationTitle', { name: item.name }),
-    body: t('shelf.reminders.notificationBody', { date: formatDate(expiry.date) }),
-    triggerAt,
-  };
-}
-
 interface ScheduleInput {
   items: readonly ShelfItem[];
   defaultLeadDays: number;
   deliveredRecords: ReminderRecords;
   now: Date;
+  timeZone: string;
 }
 
 export interface Schedule {
-  /** The notifications that should be pending, earliest first. */
+  /** The notifications that should be pending, earliest first. Their ids are item ids. */
   notifications: LocalNotification[];
   /** The records of `notifications`, and of the delivered reminders that still apply. */
   records: ReminderRecords;
 }
 
 export function createSchedule(input: ScheduleInput): Schedule {
-  const { items, defaultLeadDays, deliveredRecords, now } = input;
-  const records: ReminderRecords = {};
-  const reminders: { dueDate: string; notification: LocalNotification }[] = [];
-
-  for (const { item, expiry } of sortByExpiry(items, now)) {
+  const { items, defaultLeadDays, deliveredRecords, now, timeZone } = input;
+  const reminders = sortByExpiry(items, now).map(({ item, expiry }) => {
     const leadDays = item.remindLeadDays ?? defaultLeadDays;
-    const dueDate = formatIsoDate(addDays(expiry.date, -leadDays));
-    const triggerAt = getReminderTime(expiry.date, leadDays, now)?.toISOString();
+    return { item, expiryDate: expiry.date, leadDays, daysUntilDue: expiry.daysLeft - leadDays };
+  });
+  reminders.sort((first, second) => first.daysUntilDue - second.daysUntilDue);
+
+  const schedule: Schedule = { notifications: [], records: {} };
+  for (const { item, expiryDate, leadDays } of reminders) {
+    const dueDate = getDueDate(expiryDate, leadDays);
+    const reminderTime = getReminderTime(expiryDate, leadDays, now);
     const deliveredRecord = deliveredRecords[item.id];
     if (deliveredRecord?.dueDate === dueDate) {
-      records[item.id] = deliveredRecord;
-    } else if (triggerAt) {
-      reminders.push({ dueDate, notification: createNotification({ item, expiry }, triggerAt) });
+      schedule.records[item.id] = deliveredRecord;
+    } else if (reminderTime && schedule.notifications.length < MAX_PENDING_COUNT) {
+      const localTime = format(reminderTime, "yyyy-MM-dd'T'HH:mm");
+      schedule.records[item.id] = { dueDate, localTime };
+      schedule.notifications.push({
+        id: item.id,
+        title: t('shelf.reminders.notificationTitle', { name: item.name }),
+        body: t('shelf.reminders.notificationBody', { date: formatDate(expiryDate) }),
+        localTime,
+        timeZone,
+      });
     }
   }
-
-  const earliestReminders = reminders
-    .sort(
-      (first, second) =>
-        Date.parse(first.notification.triggerAt) - Date.parse(second.notification.triggerAt),
-    )
-    .slice(0, MAX_PENDING_COUNT);
-  for (const { dueDate, notification } of earliestReminders) {
-    records[notification.id] = { dueDate, triggerAt: notification.triggerAt };
-  }
-  return { notifications: earliestReminders.map(({ notification }) => notification), records };
+  return schedule;
 }

@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import type { ShelfRootState } from '@/features/shelf/shelfSlice';
+import type { ShelfItem } from '@/features/shelf/types';
+
+import { createAccount, openApp } from './sessions';
+import { NOTIFICATION_PERMISSION_KEY } from '../../dev/shelf/browserNotifications';
+
+export const SHELF_PHOTO_PATH = 'assets/icon.png';
+
+async function setInitialStorageItem(page: Page, key: string, value: string) {
+  await page.addInitScript(
+    (entry) => localStorage.getItem(entry.key) ?? localStorage.setItem(entry.key, entry.value),
+    { key, value },
+  );
+}
+
+/** Call it before the app opens. */
+export function denyNotifications(page: Page) {
+  return setInitialStorageItem(page, NOTIFICATION_PERMISSION_KEY, 'denied');
+}
+
+/** Opens the Shelf tab of a new account that has `items` in Evening. */
+export async function openShelf(page: Page, items: ShelfItem[], tier: 'free' | 'pro' = 'pro') {
+  const account = await createAccount(page, { tier });
+  const shelf: ShelfRootState['shelf'] = {
+    items,
+    order: { am: [], pm: items.map(({ id }) => id), unsorted: [] },
+    selectedSlot: 'pm',
+    defaultLeadDays: 14,
+    storedPhotoPaths: [],
+    reminderStatus: 'synced',
+    reminderRecords: {},
+  };
+  const record = JSON.stringify({ version: 1, value: shelf });
+  await setInitialStorageItem(page, `stipple/users/${account.userId}/slices/shelf`, record);
+  await openApp(page, account, '/shelf');
+  await page.getByRole('heading', { name: 'My Shelf' }).waitFor();
+}
+
+export async function chooseShelfPhoto(page: Page, file: Parameters<Page['setInputFiles']>[1]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose photo' }).click();
+  await (await fileChooser).setFiles(file);
+}

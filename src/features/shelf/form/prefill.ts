@@ -1,0 +1,44 @@
+import { randomUUID } from 'expo-crypto';
+
+import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
+import { mergeTerms } from '@/features/profile/avoidList';
+
+import { createDraft, type Draft } from './draft';
+import { formatIsoDate } from '../expiry';
+import { PLACEMENTS, type ShelfItem } from '../types';
+
+/** The query of `/shelf-item/new`. A repeated parameter arrives as an array. */
+export type PrefillParams = Partial<
+  Record<'name' | 'productReportId' | 'activeIngredients' | 'slots', string | string[]>
+>;
+
+const isString = (value: unknown) => typeof value === 'string';
+
+/** Returns the strings of a JSON array, or none if `json` is anything else. */
+function parseStringArray(json: string): string[] {
+  try {
+    const value: unknown = JSON.parse(json);
+    return Array.isArray(value) ? value.filter(isString) : [];
+  } catch {
+    return [];
+  }
+}
+
+/** Returns the draft of a new item that was opened on `today`. Ignores malformed parameters. */
+export function createPrefilledDraft(params: PrefillParams, today: Date): Draft {
+  const name = isString(params.name) ? params.name : '';
+  const item: ShelfItem = {
+    id: randomUUID(),
+    productReportId: (isString(params.productReportId) && params.productReportId) || null,
+    name,
+    photoPath: null,
+    openedAt: formatIsoDate(today),
+    paoMonths: null,
+    remindLeadDays: null,
+    activeIngredients: mergeTerms(
+      parseStringArray(String(params.activeIngredients)),
+      findActiveIngredients(name),
+    ),
+  };
+  return createDraft(item, PLACEMENTS.find((value) => value === params.slots) ?? 'unsorted');
+}
