@@ -10,6 +10,26 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "app_store_notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("is_refunded", sa.Boolean(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_app_store_notifications")),
+    )
+    op.create_index(
+        op.f("ix_app_store_notifications_signed_at"),
+        "app_store_notifications",
+        ["signed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_app_store_notifications_transaction_id"),
+        "app_store_notifications",
+        ["transaction_id"],
+        unique=False,
+    )
+    op.create_table(
         "email_challenges",
         sa.Column("link_code_hash", sa.Text(), nullable=False),
         sa.Column("short_code_hash", sa.Text(), nullable=False),
@@ -197,10 +217,11 @@ def upgrade() -> None:
         sa.Column("allowance_anchor", sa.DateTime(timezone=True), nullable=False),
         sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("grace_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("will_renew", sa.Boolean(), nullable=False),
         sa.Column("renewal_product_id", sa.Text(), nullable=True),
-        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("grace_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renewal_verified_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["profiles.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
@@ -322,3 +343,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_email_challenges_expires_at"), table_name="email_challenges")
     op.drop_index(op.f("ix_email_challenges_email_hash"), table_name="email_challenges")
     op.drop_table("email_challenges")
+    op.drop_index(
+        op.f("ix_app_store_notifications_transaction_id"), table_name="app_store_notifications"
+    )
+    op.drop_index(
+        op.f("ix_app_store_notifications_signed_at"), table_name="app_store_notifications"
+    )
+    op.drop_table("app_store_notifications")
