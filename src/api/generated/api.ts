@@ -5,6 +5,7 @@ export const addTagTypes = [
   "scans",
   "productReports",
   "entitlement",
+  "storefront",
   "capabilities",
 ] as const;
 const injectedRtkApi = api
@@ -91,6 +92,37 @@ const injectedRtkApi = api
         }),
         providesTags: ["entitlement"],
       }),
+      getStorefront: build.query<GetStorefrontApiResponse, GetStorefrontApiArg>(
+        {
+          query: () => ({ url: `/storefront` }),
+          providesTags: ["storefront"],
+        },
+      ),
+      recordPurchase: build.mutation<
+        RecordPurchaseApiResponse,
+        RecordPurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchases`,
+          method: "POST",
+          body: queryArg.purchaseRequest,
+          headers: {
+            "Time-Zone": queryArg["Time-Zone"],
+          },
+        }),
+        invalidatesTags: ["entitlement"],
+      }),
+      receiveAppStoreNotification: build.mutation<
+        ReceiveAppStoreNotificationApiResponse,
+        ReceiveAppStoreNotificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/app-store/notifications`,
+          method: "POST",
+          body: queryArg.appStoreNotificationRequest,
+        }),
+        invalidatesTags: [],
+      }),
       createScan: build.mutation<CreateScanApiResponse, CreateScanApiArg>({
         query: (queryArg) => ({
           url: `/scans`,
@@ -172,6 +204,19 @@ export type GetEntitlementApiResponse =
   /** status 200 Successful Response */ EntitlementDetails;
 export type GetEntitlementApiArg = {
   "Time-Zone"?: string;
+};
+export type GetStorefrontApiResponse =
+  /** status 200 Successful Response */ Storefront;
+export type GetStorefrontApiArg = void;
+export type RecordPurchaseApiResponse =
+  /** status 200 Successful Response */ EntitlementDetails;
+export type RecordPurchaseApiArg = {
+  "Time-Zone"?: string;
+  purchaseRequest: PurchaseRequest;
+};
+export type ReceiveAppStoreNotificationApiResponse = unknown;
+export type ReceiveAppStoreNotificationApiArg = {
+  appStoreNotificationRequest: AppStoreNotificationRequest;
 };
 export type CreateScanApiResponse = /** status 202 Successful Response */ Scan;
 export type CreateScanApiArg = {
@@ -299,7 +344,20 @@ export type EntitlementDetails = {
   pendingProduct: StoreProduct | null;
   allowances: Allowance[];
   limits: TierLimit[];
+};
+export type Storefront = {
+  stores: Store[];
   products: StoreProduct[];
+  termsUrl: string | null;
+  privacyPolicyUrl: string | null;
+};
+export type PurchaseRequest = {
+  store: Store;
+  receipt: string;
+  renewalInfo?: string | null;
+};
+export type AppStoreNotificationRequest = {
+  signedPayload: string;
 };
 export type JobStatus = "queued" | "analysing" | "ready" | "failed";
 export type Zone = "forehead" | "nose" | "left_cheek" | "right_cheek" | "chin";
@@ -443,6 +501,9 @@ export const {
   useUpdateProfileMutation,
   useDeleteSessionMutation,
   useGetEntitlementQuery,
+  useGetStorefrontQuery,
+  useRecordPurchaseMutation,
+  useReceiveAppStoreNotificationMutation,
   useCreateScanMutation,
   useListScansQuery,
   useGetScanQuery,
