@@ -31,10 +31,14 @@ _TEXT_REPLACEMENTS = [
         # Soft hyphens
         (r"\xad\n?", ""),
         # Formula codes: "(F.I.L. B54234/1)", "<ILN46321>", "C46187/1"
-        (r"\(?(?:code )?\bF\.? ?I\.? ?L\b[.: ]*[A-Z]?\d[\w/.]*\)?", " "),
+        (r"\(?(?:code )?\bF(?:IL\b|\. ?[IL1]\. ?L)[.: ]*[A-Z]?\d[\w/.]*\)?", " "),
         (r"<[A-Z]{1,4} ?\d[\w -]{2,20}>|\b[A-Z]\d{5,}/\d+", " "),
         # Colour Index numbers, also as "C.I." and with a misread "I"
-        (r"\bC\.? ?[IL1]\.?[ :-]*(?=\d{5}\b)", "CI "),
+        (r"\bC\.? ?[IL1]\.?[ :-]*(?=\d[\dO]{4}\b)", "CI "),
+        # The letter "O" in a number: "PEG-10O", "CI 147OO"
+        (r"(?<=\d)O(?=[\dO]*\b(?!-))|(?<=\dO)O\b", "0"),
+        # A misread "l": "Isopropy!"
+        (r"(?<=[a-z]{3}[hlprtx]y)!(?=\.?\s[a-z]+(?:ate|ide|ol)\b)", "l"),
         # Spaces around a hyphen that is part of a name: "PEG - 40", "C12 - 15"
         (r"(\bpeg|\bppg|eth|quaternium|glyceryl|peptide|nylon|\bc\d+) ?- ?(?=\d)", r"\1-"),
         # Drug Facts leaders: "Zinc Oxide 20% ..... Sunscreen"

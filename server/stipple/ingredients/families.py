@@ -9,9 +9,8 @@ from typing import Literal
 from pydantic import TypeAdapter
 
 from stipple.ingredients.data_files import read_toml_file
-from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.normalization import make_lookup_key, normalize_name, remove_absence_claims
-from stipple.ingredients.reference_table import get_reference_ingredient
+from stipple.ingredients.reference import resolve_names
 
 Slot = Literal["am", "pm"]
 
@@ -64,18 +63,16 @@ def _get_member_keys(family_id: str) -> frozenset[str]:
 @lru_cache(maxsize=8192)
 def find_family_ids(printed_name: str) -> frozenset[str]:
     """Return the ids of all families that the ingredient `printed_name` belongs to."""
-    names = [_resolve_inci_name(name) for name in split_printed_name(printed_name)]
+    names = [
+        remove_absence_claims(normalize_name(entry.inci_name))
+        for entry in resolve_names(printed_name)
+    ]
     families = load_families().values()
     direct_ids = {
         family.id for family in families if any(_is_member(name, family) for name in names)
     }
     parent_ids = {family.id for family in families if direct_ids.intersection(family.includes)}
     return frozenset(direct_ids | parent_ids)
-
-
-def _resolve_inci_name(name: str) -> str:
-    reference = get_reference_ingredient(name)
-    return remove_absence_claims(normalize_name(reference.inci_name if reference else name))
 
 
 def _is_member(normalized_name: str, family: Family) -> bool:

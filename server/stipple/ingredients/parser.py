@@ -16,7 +16,7 @@ from stipple.ingredients.normalization import make_lookup_key, normalize_name, r
 from stipple.ingredients.prose import drop_prose, isolate_prose
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.sections import SectionKind, split_sections
-from stipple.ingredients.segmentation import split_run_on_entry
+from stipple.ingredients.segmentation import rejoin_split_names, split_run_on_entry
 from stipple.ingredients.splitting import split_entries, split_sentences
 
 MAX_LIST_LENGTH = 20_000
@@ -74,13 +74,11 @@ def parse_ingredient_list(text: str) -> list[ParsedIngredient]:
 
 
 def _list_entries(section_text: str) -> list[str]:
-    sentences = split_sentences(join_lines(isolate_prose(section_text)))
-    return drop_prose(
-        [
-            [name for entry in split_entries(sentence) for name in split_run_on_entry(entry)]
-            for sentence in sentences
-        ]
-    )
+    entries_by_sentence = [
+        [name for entry in split_entries(sentence) for name in split_run_on_entry(entry)]
+        for sentence in split_sentences(join_lines(isolate_prose(section_text)))
+    ]
+    return rejoin_split_names(drop_prose(entries_by_sentence))
 
 
 def _is_list(entries: list[str]) -> bool:
@@ -94,7 +92,7 @@ def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
         printed_name = colorant
     name, *synonyms = split_printed_name(printed_name)
     percentage = find_percentage(entry)
-    if percentage == 0 or not list_words(remove_absence_claims(normalize_name(name))):
+    if percentage == 0 or not list_words(printed_name) or _is_absence_claim(name):
         return None
     return ParsedIngredient(
         printed_name=printed_name,
@@ -104,6 +102,10 @@ def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
         is_active=kind is SectionKind.ACTIVE,
         may_contain=kind is SectionKind.MAY_CONTAIN,
     )
+
+
+def _is_absence_claim(name: str) -> bool:
+    return not remove_absence_claims(normalize_name(name))
 
 
 def format_ingredient_list(ingredients: Iterable[ParsedIngredient]) -> str:

@@ -1,24 +1,29 @@
-"""Parser stage: separates names that were printed or read with no separator between them."""
+"""Parser stage: uses the reference to repair missing and stray separators."""
 
 import re
 from dataclasses import dataclass
 from functools import cache
+from itertools import pairwise
 
 from stipple.ingredients.brackets import mask_brackets, remove_bracketed_text
 from stipple.ingredients.normalization import normalize_name
+from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import (
     ReferenceIngredient,
     get_reference_ingredient,
     load_reference,
 )
+from stipple.ingredients.spelling import correct_spelling
 
 MAX_NAME_TOKEN_COUNT = 10
+MAX_NAME_PART_COUNT = 3
 # This many different reference names in one entry show that it is a list, whatever is between them.
 MIN_LIST_NAME_COUNT = 3
 
 # A word, with the brackets and the percentage that follow it.
 _TOKEN = re.compile(r"[^\s/\x00-]+(?: ?\x00+| [\d.,]+ ?%)*")
 _PERCENTAGE = re.compile(r"[\d.,]+ ?%")
+_BOTANICAL_ENDINGS = ("butter", "extract", "juice", "oil", "powder", "water")
 _COMPOUND_ENDING = re.compile(r"(polymer|ferment|filtrate|esters?)$", re.IGNORECASE)
 
 
@@ -33,13 +38,13 @@ def split_run_on_entry(entry: str) -> list[str]:
     """Split "Parfum Limonene" in two. An entry that may be a single name is returned whole."""
     segments = _find_segments(entry)
     references = {segment.reference for segment in segments}
-    is_fully_known = None not in references
+    are_distinct = all(_is_boundary(entry, *pair) for pair in pairwise(segments))
     is_list = len(references - {None}) >= MIN_LIST_NAME_COUNT and not _COMPOUND_ENDING.search(entry)
-    if len(segments) < 2 or not (is_fully_known or is_list):
+    if len(segments) < 2 or not (are_distinct or is_list):
         return [entry]
     is_slash_separated = is_list and entry.count("/") >= len(segments) - 1
     names = [entry[: segments[0].end]]
-    for previous, segment in zip(segments, segments[1:], strict=False):
+    for previous, segment in pairwise(segments):
         name = entry[segment.start : segment.end]
         follows_slash = "/" in entry[previous.end : segment.start]
         if segment.reference == previous.reference or (follows_slash and not is_slash_separated):
@@ -47,6 +52,36 @@ def split_run_on_entry(entry: str) -> list[str]:
         else:
             names.append(name)
     return names
+
+
+def rejoin_split_names(entries: list[str]) -> list[str]:
+    """Undo stray separators inside a reference name, as in "Coco - Glucoside"."""
+    names: list[str] = []
+    for entry in entries:
+        names.append(entry)
+        for part_count in range(2, min(len(names), MAX_NAME_PART_COUNT) + 1):
+            parts = names[-part_count:]
+            if not all(map(find_reference_ingredient, parts)) and _is_one_name(" ".join(parts)):
+                names[-part_count:] = [" ".join(parts)]
+                break
+    return names
+
+
+def _is_one_name(text: str) -> bool:
+    return get_reference_ingredient(correct_spelling(remove_bracketed_text(text))) is not None
+
+
+def _is_boundary(entry: str, first: _Segment, second: _Segment) -> bool:
+    """Return whether `first` is a whole name and `second` cannot be its continuation."""
+    first_words, second_words = (
+        normalize_name(entry[segment.start : segment.end]).split() for segment in (first, second)
+    )
+    if first.reference and second.reference:
+        # "PEG-8 Beeswax" is one substance.
+        return first_words[:-1] not in (["peg"], ["ppg"])
+    is_first_whole = len(first_words) > 2 and first_words[-1] in _BOTANICAL_ENDINGS
+    is_second_whole = second.reference is not None or len(second_words) > 1
+    return is_first_whole and is_second_whole and not _COMPOUND_ENDING.search(entry)
 
 
 def _find_segments(entry: str) -> list[_Segment]:

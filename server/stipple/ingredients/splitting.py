@@ -4,7 +4,6 @@ import re
 
 from stipple.ingredients.brackets import split_outside_brackets
 from stipple.ingredients.prose import resembles_ingredient
-from stipple.ingredients.reference_table import get_reference_ingredient
 
 _FULL_STOP = re.compile(
     r"(?P<keep>\b(?:no|nr|ext|vit|st|sp|spp|ssp|var|al|l)\.|\.\d+ ?%|\d\.\d(?![\d,])|denat\. ?[/\x00])"
@@ -36,28 +35,14 @@ def split_sentences(text: str) -> list[str]:
 
 def split_entries(sentence: str) -> list[str]:
     parts = split_outside_brackets(_SEPARATOR, _BLEND_CONJUNCTION.sub(",", sentence))
-    entries = [
+    return [
         " ".join(split_outside_brackets(_UNPAIRED_BRACKET, entry))
         for part in parts
         for entry in _drop_captions(part)
     ]
-    return _rejoin_split_names(entries)
 
 
 def _drop_captions(part: str) -> list[str]:
     """Split at colons and drop captions such as the "Conditioner" of "Conditioner: Aqua"."""
     pieces = split_outside_brackets(_COLON, part)
     return [*filter(resembles_ingredient, pieces[:-1]), *pieces[-1:]]
-
-
-def _rejoin_split_names(entries: list[str]) -> list[str]:
-    """Undo a stray separator inside a reference name, as in "Coco - Glucoside"."""
-    joined_entries = entries[:1]
-    for entry in entries[1:]:
-        pair = (joined_entries[-1], entry)
-        joined_name = " ".join(pair)
-        if get_reference_ingredient(joined_name) and not all(map(get_reference_ingredient, pair)):
-            joined_entries[-1] = joined_name
-        else:
-            joined_entries.append(entry)
-    return joined_entries

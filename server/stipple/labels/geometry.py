@@ -1,0 +1,89 @@
+"""The shape of a curved line of text, and its resampling into a straight strip."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from stipple.analysis.arrays import ByteImage, FloatArray
+
+STRIP_HEIGHT = 48
+MAX_STRIP_WIDTH = 3200
+# Labels use condensed type, in which the recognizer drops narrow letters unless it is widened.
+STRIP_STRETCH = 1.25
+
+
+@dataclass(frozen=True, eq=False)
+class LineShape:
+    """A band of `height` pixels around `centerline`, whose (x, y) points are in reading order."""
+
+    centerline: FloatArray
+    height: float
+
+    @property
+    def length(self) -> float:
+        return float(_measure_arc_lengths(self.centerline)[-1])
+
+    @property
+    def left(self) -> float:
+        return float(self.centerline[0, 0])
+
+    @property
+    def right(self) -> float:
+        return float(self.centerline[-1, 0])
+
+    @property
+    def angle(self) -> float:
+        """Direction from the first point to the last, in radians clockwise from the x axis."""
+        delta_x, delta_y = self.centerline[-1] - self.centerline[0]
+        return float(np.arctan2(delta_y, delta_x))
+
+    def get_y(self, x: float) -> float:
+        """Return the centerline's y at `x`, or at the end that is nearest to `x`."""
+        return float(np.interp(x, self.centerline[:, 0], self.centerline[:, 1]))
+
+    def measure_overlap(self, other: "LineShape") -> float:
+        """Return the width that both shapes cover. A negative value is the gap between them."""
+        return min(self.right, other.right) - max(self.left, other.left)
+
+    def measure_offset(self, other: "LineShape") -> float:
+        """Return how far `other` lies below this shape, where the two are nearest in x."""
+        x = (max(self.left, other.left) + min(self.right, other.right)) / 2
+        return other.get_y(x) - self.get_y(x)
+
+    def scale(self, factor: float) -> "LineShape":
+        return LineShape(self.centerline * factor, self.height * factor)
+
+    def reverse(self) -> "LineShape":
+        return LineShape(self.centerline[::-1], self.height)
+
+
+def straighten_line(image: ByteImage, shape: LineShape) -> ByteImage:
+    """Resample the band of `image` under `shape` into a strip of `STRIP_HEIGHT` rows."""
+    arc_lengths = _measure_arc_lengths(shape.centerline)
+    tangents = np.gradient(shape.centerline, arc_lengths, axis=0)
+    positions = np.arange(0, arc_lengths[-1])
+    x, y, tangent_x, tangent_y = (
+        np.interp(positions, arc_lengths, values) for values in (*shape.centerline.T, *tangents.T)
+    )
+    offsets = np.arange(-shape.height / 2, shape.height / 2)[:, np.newaxis]
+    strip = cv2.remap(
+        image,
+        (x - offsets * tangent_y).astype(np.float32),
+        (y + offsets * tangent_x).astype(np.float32),
+        cv2.INTER_CUBIC,
+        borderMode=cv2.BORDER_REPLICATE,
+    )
+    width = round(STRIP_STRETCH * STRIP_HEIGHT * arc_lengths[-1] / shape.height)
+    interpolation = cv2.INTER_AREA if shape.height > STRIP_HEIGHT else cv2.INTER_CUBIC
+    size = (min(width, MAX_STRIP_WIDTH), STRIP_HEIGHT)
+    return cv2.resize(strip, size, interpolation=interpolation)
+
+
+def rotate_points(points: FloatArray, angle: float) -> FloatArray:
+    cosine, sine = np.cos(angle), np.sin(angle)
+    return points @ np.array([[cosine, sine], [-sine, cosine]])
+
+
+def _measure_arc_lengths(points: FloatArray) -> FloatArray:
+    return np.concatenate(([0], np.cumsum(np.linalg.norm(np.diff(points, axis=0), axis=1))))

@@ -1,0 +1,69 @@
+"""Groups text lines into blocks, and a block's lines into rows in reading order."""
+
+from collections.abc import Callable
+from graphlib import CycleError, TopologicalSorter
+
+from stipple.labels.geometry import LineShape
+from stipple.labels.text_lines import TextLine
+
+Row = list[TextLine]
+
+# Distances in line heights.
+MAX_LINE_SPACING = 2.2
+MAX_WORD_GAP = 5.0
+MAX_ROW_OFFSET = 0.45
+
+
+def group_blocks(lines: list[TextLine]) -> list[list[TextLine]]:
+    """Group lines that are stacked closely, which keeps columns and distant paragraphs apart."""
+    return _group_connected(lines, _are_stacked)
+
+
+def arrange_rows(lines: list[TextLine]) -> list[Row]:
+    """Return rows from top to bottom. Justified text and barcodes split a row into lines."""
+    groups = _group_connected(lines, _are_side_by_side)
+    rows = [sorted(group, key=lambda line: line.shape.left) for group in groups]
+    rows.sort(key=lambda row: row[0].shape.centerline[:, 1].mean())
+    # On a bottle, a short line at the edge can be higher than the mean of the line above it.
+    indices_above = {
+        index: [other_index for other_index, other in enumerate(rows) if _is_above(other, row)]
+        for index, row in enumerate(rows)
+    }
+    try:
+        return [rows[index] for index in TopologicalSorter(indices_above).static_order()]
+    except CycleError:
+        return rows
+
+
+def _group_connected(
+    lines: list[TextLine], are_linked: Callable[[LineShape, LineShape], bool]
+) -> list[list[TextLine]]:
+    groups: list[list[TextLine]] = []
+    for line in lines:
+        linked_groups = [
+            group for group in groups if any(are_linked(line.shape, other.shape) for other in group)
+        ]
+        groups = [group for group in groups if group not in linked_groups]
+        groups.append([line, *(other for group in linked_groups for other in group)])
+    return groups
+
+
+def _are_stacked(first: LineShape, second: LineShape) -> bool:
+    max_offset = MAX_LINE_SPACING * min(first.height, second.height)
+    return first.measure_overlap(second) > 0 and abs(first.measure_offset(second)) < max_offset
+
+
+def _are_side_by_side(first: LineShape, second: LineShape) -> bool:
+    height = min(first.height, second.height)
+    return (
+        -MAX_WORD_GAP * height < first.measure_overlap(second) < 2 * height
+        and abs(first.measure_offset(second)) < MAX_ROW_OFFSET * height
+    )
+
+
+def _is_above(upper_row: Row, lower_row: Row) -> bool:
+    return upper_row is not lower_row and any(
+        upper.shape.measure_overlap(lower.shape) > 0 and upper.shape.measure_offset(lower.shape) > 0
+        for upper in upper_row
+        for lower in lower_row
+    )
