@@ -113,6 +113,93 @@ def upgrade() -> None:
         op.f("ix_platform_identities_user_id"), "platform_identities", ["user_id"], unique=False
     )
     op.create_table(
+        "product_reports",
+        sa.Column(
+            "input",
+            sa.Enum("photo", "name", "text", name="productinput", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("query", sa.Text(), nullable=False),
+        sa.Column("product_name", sa.Text(), nullable=True),
+        sa.Column("brand", sa.Text(), nullable=True),
+        sa.Column("ingredient_rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "ingredient_source",
+            sa.Enum("label", "user", "web", name="ingredientsource", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("uncertain_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_partial", sa.Boolean(), nullable=False),
+        sa.Column(
+            "safety_status",
+            sa.Enum(
+                "found",
+                "none_found",
+                "could_not_check",
+                name="safetystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("safety_notices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sources", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("candidates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("remaining_corrections", sa.Integer(), nullable=False),
+        sa.Column("remaining_renames", sa.Integer(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=False),
+        sa.Column("is_refresh", sa.Boolean(), nullable=False),
+        sa.Column("refresh_key", sa.Uuid(), nullable=True),
+        sa.Column("is_saved", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "analysing",
+                "ready",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("lease_id", sa.Uuid(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("was_resumed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["profiles.id"],
+            name=op.f("fk_product_reports_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_product_reports")),
+    )
+    op.create_index(
+        op.f("ix_product_reports_expires_at"), "product_reports", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_product_reports_idempotency_key"),
+        "product_reports",
+        ["idempotency_key"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_product_reports_status"), "product_reports", ["status"], unique=False)
+    op.create_index(
+        op.f("ix_product_reports_user_id_created_at"),
+        "product_reports",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "quota_reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -253,6 +340,57 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "ai_guidance",
+        sa.Column("scan_id", sa.Uuid(), nullable=False),
+        sa.Column("tips", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "analysing",
+                "ready",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("lease_id", sa.Uuid(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("was_resumed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scan_id"], ["scans.id"], name=op.f("fk_ai_guidance_scan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profiles.id"], name=op.f("fk_ai_guidance_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ai_guidance")),
+        sa.UniqueConstraint("scan_id", name=op.f("uq_ai_guidance_scan_id")),
+    )
+    op.create_index(
+        op.f("ix_ai_guidance_idempotency_key"), "ai_guidance", ["idempotency_key"], unique=False
+    )
+    op.create_index(op.f("ix_ai_guidance_status"), "ai_guidance", ["status"], unique=False)
+    op.create_index(op.f("ix_ai_guidance_user_id"), "ai_guidance", ["user_id"], unique=False)
+    op.create_table(
+        "pending_label_photos",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["product_reports.id"],
+            name=op.f("fk_pending_label_photos_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id", name=op.f("pk_pending_label_photos")),
+    )
+    op.create_table(
         "zone_results",
         sa.Column("scan_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -321,6 +459,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("zone_results")
+    op.drop_table("pending_label_photos")
+    op.drop_index(op.f("ix_ai_guidance_user_id"), table_name="ai_guidance")
+    op.drop_index(op.f("ix_ai_guidance_status"), table_name="ai_guidance")
+    op.drop_index(op.f("ix_ai_guidance_idempotency_key"), table_name="ai_guidance")
+    op.drop_table("ai_guidance")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
@@ -335,6 +478,11 @@ def downgrade() -> None:
         op.f("ix_quota_reservations_user_id_resource_created_at"), table_name="quota_reservations"
     )
     op.drop_table("quota_reservations")
+    op.drop_index(op.f("ix_product_reports_user_id_created_at"), table_name="product_reports")
+    op.drop_index(op.f("ix_product_reports_status"), table_name="product_reports")
+    op.drop_index(op.f("ix_product_reports_idempotency_key"), table_name="product_reports")
+    op.drop_index(op.f("ix_product_reports_expires_at"), table_name="product_reports")
+    op.drop_table("product_reports")
     op.drop_index(op.f("ix_platform_identities_user_id"), table_name="platform_identities")
     op.drop_table("platform_identities")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
