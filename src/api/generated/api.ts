@@ -5,8 +5,10 @@ export const addTagTypes = [
   "scans",
   "productReports",
   "entitlement",
+  "plans",
   "storefront",
   "capabilities",
+  "aiGuidance",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -78,6 +80,33 @@ const injectedRtkApi = api
         DeleteSessionApiArg
       >({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
+      exportUserData: build.query<
+        ExportUserDataApiResponse,
+        ExportUserDataApiArg
+      >({
+        query: () => ({ url: `/account/export` }),
+        providesTags: [],
+      }),
+      deleteHistory: build.mutation<
+        DeleteHistoryApiResponse,
+        DeleteHistoryApiArg
+      >({
+        query: () => ({ url: `/account/history`, method: "DELETE" }),
+        invalidatesTags: [
+          "profile",
+          "entitlement",
+          "scans",
+          "productReports",
+          "plans",
+        ],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/account`, method: "DELETE" }),
         invalidatesTags: [],
       }),
       getEntitlement: build.query<
@@ -167,6 +196,116 @@ const injectedRtkApi = api
         query: () => ({ url: `/capabilities` }),
         providesTags: ["capabilities"],
       }),
+      createProductReport: build.mutation<
+        CreateProductReportApiResponse,
+        CreateProductReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports`,
+          method: "POST",
+          body: queryArg.productReportForm,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["productReports", "entitlement"],
+      }),
+      listProductReports: build.query<
+        ListProductReportsApiResponse,
+        ListProductReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports`,
+          params: {
+            search: queryArg.search,
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["productReports"],
+      }),
+      getProductReport: build.query<
+        GetProductReportApiResponse,
+        GetProductReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+        }),
+        providesTags: ["productReports"],
+      }),
+      updateProductReport: build.mutation<
+        UpdateProductReportApiResponse,
+        UpdateProductReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+          method: "PATCH",
+          body: queryArg.productReportUpdate,
+        }),
+        invalidatesTags: ["productReports"],
+      }),
+      deleteProductReport: build.mutation<
+        DeleteProductReportApiResponse,
+        DeleteProductReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["productReports", "entitlement"],
+      }),
+      correctProductIngredients: build.mutation<
+        CorrectProductIngredientsApiResponse,
+        CorrectProductIngredientsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports/${encodeURIComponent(String(queryArg.reportId))}/ingredients`,
+          method: "PUT",
+          body: queryArg.ingredientCorrection,
+        }),
+        invalidatesTags: ["productReports"],
+      }),
+      renameProductReport: build.mutation<
+        RenameProductReportApiResponse,
+        RenameProductReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports/${encodeURIComponent(String(queryArg.reportId))}/identity`,
+          method: "PUT",
+          body: queryArg.productIdentity,
+        }),
+        invalidatesTags: ["productReports"],
+      }),
+      refreshProductReport: build.mutation<
+        RefreshProductReportApiResponse,
+        RefreshProductReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-reports/${encodeURIComponent(String(queryArg.reportId))}/refresh`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["productReports", "entitlement"],
+      }),
+      requestAiGuidance: build.mutation<
+        RequestAiGuidanceApiResponse,
+        RequestAiGuidanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.scanId))}/ai-guidance`,
+          method: "POST",
+        }),
+        invalidatesTags: ["aiGuidance"],
+      }),
+      getAiGuidance: build.query<GetAiGuidanceApiResponse, GetAiGuidanceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/scans/${encodeURIComponent(String(queryArg.scanId))}/ai-guidance`,
+          }),
+          providesTags: ["aiGuidance", "profile"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -200,6 +339,13 @@ export type UpdateProfileApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type ExportUserDataApiResponse =
+  /** status 200 Successful Response */ UserDataExport;
+export type ExportUserDataApiArg = void;
+export type DeleteHistoryApiResponse = unknown;
+export type DeleteHistoryApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type GetEntitlementApiResponse =
   /** status 200 Successful Response */ EntitlementDetails;
 export type GetEntitlementApiArg = {
@@ -242,6 +388,61 @@ export type GetProgressApiArg = void;
 export type GetCapabilitiesApiResponse =
   /** status 200 Successful Response */ Capabilities;
 export type GetCapabilitiesApiArg = void;
+export type CreateProductReportApiResponse =
+  /** status 202 Successful Response */ ProductReport;
+export type CreateProductReportApiArg = {
+  "Idempotency-Key"?: string | null;
+  productReportForm: ProductReportForm;
+};
+export type ListProductReportsApiResponse =
+  /** status 200 Successful Response */ PageProductReportSummary;
+export type ListProductReportsApiArg = {
+  search?: string;
+  offset?: number;
+};
+export type GetProductReportApiResponse =
+  /** status 200 Successful Response */ ProductReport;
+export type GetProductReportApiArg = {
+  reportId: string;
+};
+export type UpdateProductReportApiResponse =
+  /** status 200 Successful Response */ ProductReport;
+export type UpdateProductReportApiArg = {
+  reportId: string;
+  productReportUpdate: ProductReportUpdate;
+};
+export type DeleteProductReportApiResponse = unknown;
+export type DeleteProductReportApiArg = {
+  reportId: string;
+};
+export type CorrectProductIngredientsApiResponse =
+  /** status 200 Successful Response */ ProductReport;
+export type CorrectProductIngredientsApiArg = {
+  reportId: string;
+  ingredientCorrection: IngredientCorrection;
+};
+export type RenameProductReportApiResponse =
+  /** status 202 Successful Response */ ProductReport;
+export type RenameProductReportApiArg = {
+  reportId: string;
+  productIdentity: ProductIdentity;
+};
+export type RefreshProductReportApiResponse =
+  /** status 202 Successful Response */ ProductReport;
+export type RefreshProductReportApiArg = {
+  reportId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type RequestAiGuidanceApiResponse =
+  /** status 202 Successful Response */ AiGuidance;
+export type RequestAiGuidanceApiArg = {
+  scanId: string;
+};
+export type GetAiGuidanceApiResponse =
+  /** status 200 Successful Response */ AiGuidance;
+export type GetAiGuidanceApiArg = {
+  scanId: string;
+};
 export type Health = {
   status: string;
 };
@@ -307,57 +508,42 @@ export type ProfileUpdate = {
   voicePrompts?: boolean | null;
   isOnboarded?: boolean | null;
 };
+export type ExportedIdentity = {
+  provider: Provider;
+  subject: string;
+};
+export type ExportedSession = {
+  id: string;
+  createdAt: string;
+  expiresAt: string;
+};
+export type AccountExport = {
+  profile: UserProfile;
+  platformIdentities: ExportedIdentity[];
+  sessions: ExportedSession[];
+};
+export type Store = "app_store" | "play_store";
 export type Tier = "free" | "pro" | "max";
 export type BillingPeriod = "monthly" | "annual" | "none";
-export type EntitlementStatus = "active" | "cancelled_active" | "expired";
-export type Store = "app_store" | "play_store";
-export type StoreProduct = {
-  id: string;
+export type SubscriptionExport = {
+  store: Store;
   tier: Tier;
   period: BillingPeriod;
+  purchasedAt: string;
+  activeUntil: string;
+  willRenew: boolean;
 };
 export type Resource =
   "scan" | "product_scan" | "plan" | "shelf_item" | "deep_research";
-export type QuotaWindow = "day" | "month" | "lifetime";
-export type Allowance = {
+export type UsageExport = {
   resource: Resource;
-  limit: number | null;
-  window: QuotaWindow | null;
-  upgradeTier: Tier | null;
-  remaining: number | null;
-  resetsAt: string | null;
-};
-export type TierLimit = {
-  resource: Resource;
-  limit: number | null;
-  window: QuotaWindow | null;
-  upgradeTier: Tier | null;
   tier: Tier;
+  scanDay: string | null;
+  createdAt: string;
 };
-export type EntitlementDetails = {
-  tier: Tier;
-  period: BillingPeriod;
-  status: EntitlementStatus;
-  activeUntil: string | null;
-  isInGracePeriod: boolean;
-  store: Store | null;
-  pendingProduct: StoreProduct | null;
-  allowances: Allowance[];
-  limits: TierLimit[];
-};
-export type Storefront = {
-  stores: Store[];
-  products: StoreProduct[];
-  termsUrl: string | null;
-  privacyPolicyUrl: string | null;
-};
-export type PurchaseRequest = {
-  store: Store;
-  receipt: string;
-  renewalInfo?: string | null;
-};
-export type AppStoreNotificationRequest = {
-  signedPayload: string;
+export type BillingExport = {
+  subscriptions: SubscriptionExport[];
+  usage: UsageExport[];
 };
 export type JobStatus = "queued" | "analysing" | "ready" | "failed";
 export type Zone = "forehead" | "nose" | "left_cheek" | "right_cheek" | "chin";
@@ -406,6 +592,183 @@ export type Scan = {
   hasLimitedDetail: boolean;
   analyzerVersion: string | null;
   zones: ZoneResult[];
+};
+export type AiTip = {
+  zone: Zone;
+  text: string;
+};
+export type AiGuidance = {
+  scanId: string;
+  status: JobStatus;
+  errorCode: string | null;
+  tips: AiTip[];
+  caution: string | null;
+  createdAt: string;
+};
+export type ProductInput = "photo" | "name" | "text";
+export type SafetyStatus = "found" | "none_found" | "could_not_check";
+export type ProductVerdict = "conflicts" | "no_conflicts" | "incomplete";
+export type IngredientSource = "label" | "user" | "web";
+export type SafetyNotice = {
+  title: string;
+  issuer: string;
+  date: string | null;
+  url: string;
+};
+export type ProductSource = {
+  title: string;
+  url: string;
+};
+export type ProductCandidate = {
+  name: string;
+  brand: string | null;
+  /** Send it as `name` to check this product. */
+  fullName: string;
+};
+export type Role =
+  | "abrasive"
+  | "absorbent"
+  | "anti_blemish"
+  | "antioxidant"
+  | "botanical"
+  | "brightening"
+  | "chelating"
+  | "cleansing"
+  | "colorant"
+  | "conditioning"
+  | "deodorant"
+  | "emollient"
+  | "emulsifier"
+  | "exfoliant"
+  | "film_former"
+  | "firming"
+  | "fragrance"
+  | "humectant"
+  | "oral_care"
+  | "ph_adjuster"
+  | "preservative"
+  | "propellant"
+  | "solvent"
+  | "soothing"
+  | "texture"
+  | "uv_filter";
+export type IngredientDetail = {
+  name: string;
+  roles: Role[];
+  percentage: number | null;
+  isActive: boolean;
+  mayContain: boolean;
+  isUncertain: boolean;
+};
+export type IngredientMatch = {
+  ingredient: string;
+  reason: string;
+  /** The first of `zones`. */
+  zone: Zone | null;
+  /** Most affected first. Empty before a scan. */
+  zones: Zone[];
+};
+export type ConflictKind = "avoid_list" | "prohibited" | "skin_profile";
+export type IngredientConflict = {
+  ingredient: string;
+  reason: string;
+  /** The first of `zones`. */
+  zone: Zone | null;
+  /** Most affected first. Empty before a scan. */
+  zones: Zone[];
+  kind: ConflictKind;
+  avoidTerm: string | null;
+  /** The regulation that prohibits it. */
+  url: string | null;
+};
+export type ProductReport = {
+  id: string;
+  status: JobStatus;
+  /** On a ready report: why its last refresh failed. */
+  errorCode: string | null;
+  input: ProductInput;
+  query: string;
+  productName: string | null;
+  brand: string | null;
+  safetyStatus: SafetyStatus;
+  checkedAt: string | null;
+  createdAt: string;
+  verdict: ProductVerdict;
+  /** Distinct ingredients. */
+  conflictCount: number;
+  matchCount: number;
+  ingredientSource: IngredientSource | null;
+  isPartial: boolean;
+  safetyNotices: SafetyNotice[];
+  sources: ProductSource[];
+  candidates: ProductCandidate[];
+  remainingCorrections: number;
+  remainingRenames: number;
+  isSaved: boolean;
+  ingredients: string[];
+  ingredientDetails: IngredientDetail[];
+  /** The list as editable text. */
+  ingredientsText: string;
+  matches: IngredientMatch[];
+  conflicts: IngredientConflict[];
+  cautions: string[];
+  /** False if it is matched against the goals alone. */
+  hasSkinProfile: boolean;
+};
+export type UserDataExport = {
+  exportedAt: string;
+  account: AccountExport;
+  billing: BillingExport;
+  scans: Scan[];
+  aiGuidance: AiGuidance[];
+  productReports: ProductReport[];
+};
+export type EntitlementStatus = "active" | "cancelled_active" | "expired";
+export type StoreProduct = {
+  id: string;
+  tier: Tier;
+  period: BillingPeriod;
+};
+export type QuotaWindow = "day" | "month" | "lifetime";
+export type Allowance = {
+  resource: Resource;
+  limit: number | null;
+  window: QuotaWindow | null;
+  upgradeTier: Tier | null;
+  remaining: number | null;
+  resetsAt: string | null;
+};
+export type TierLimit = {
+  resource: Resource;
+  limit: number | null;
+  window: QuotaWindow | null;
+  upgradeTier: Tier | null;
+  tier: Tier;
+};
+export type EntitlementDetails = {
+  tier: Tier;
+  period: BillingPeriod;
+  status: EntitlementStatus;
+  activeUntil: string | null;
+  isInGracePeriod: boolean;
+  store: Store | null;
+  pendingProduct: StoreProduct | null;
+  allowances: Allowance[];
+  limits: TierLimit[];
+};
+export type Storefront = {
+  stores: Store[];
+  products: StoreProduct[];
+  termsUrl: string | null;
+  privacyPolicyUrl: string | null;
+};
+export type PurchaseRequest = {
+  store: Store;
+  receipt: string;
+  renewalInfo?: string | null;
+};
+export type AppStoreNotificationRequest = {
+  signedPayload: string;
 };
 export type QuotaExceededBody = {
   code: string;
@@ -491,6 +854,44 @@ export type Capabilities = {
   aiGuidance: boolean;
   deepResearch: boolean;
 };
+export type ProductReportForm = {
+  photo?: Blob | null;
+  name?: string | null;
+  ingredientsText?: string | null;
+  productName?: string | null;
+  brand?: string | null;
+};
+export type ProductReportSummary = {
+  id: string;
+  status: JobStatus;
+  /** On a ready report: why its last refresh failed. */
+  errorCode: string | null;
+  input: ProductInput;
+  query: string;
+  productName: string | null;
+  brand: string | null;
+  safetyStatus: SafetyStatus;
+  checkedAt: string | null;
+  createdAt: string;
+  verdict: ProductVerdict;
+  /** Distinct ingredients. */
+  conflictCount: number;
+  matchCount: number;
+};
+export type PageProductReportSummary = {
+  items: ProductReportSummary[];
+  nextOffset: number | null;
+};
+export type ProductReportUpdate = {
+  isSaved: boolean;
+};
+export type IngredientCorrection = {
+  ingredientsText: string;
+};
+export type ProductIdentity = {
+  productName: string;
+  brand?: string | null;
+};
 export const {
   useGetHealthQuery,
   useStartEmailSignInMutation,
@@ -500,6 +901,9 @@ export const {
   useGetProfileQuery,
   useUpdateProfileMutation,
   useDeleteSessionMutation,
+  useExportUserDataQuery,
+  useDeleteHistoryMutation,
+  useDeleteAccountMutation,
   useGetEntitlementQuery,
   useGetStorefrontQuery,
   useRecordPurchaseMutation,
@@ -510,4 +914,14 @@ export const {
   useDeleteScanMutation,
   useGetProgressQuery,
   useGetCapabilitiesQuery,
+  useCreateProductReportMutation,
+  useListProductReportsQuery,
+  useGetProductReportQuery,
+  useUpdateProductReportMutation,
+  useDeleteProductReportMutation,
+  useCorrectProductIngredientsMutation,
+  useRenameProductReportMutation,
+  useRefreshProductReportMutation,
+  useRequestAiGuidanceMutation,
+  useGetAiGuidanceQuery,
 } = injectedRtkApi;
