@@ -6,6 +6,8 @@ import { signInSlice } from '@/features/auth/signInSlice';
 import { quotaExceeded, upgradeSlice } from '@/features/billing/upgradeSlice';
 import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
 import { captureQueueSlice } from '@/features/scan/captureQueueSlice';
+import { scanPreferencesSlice } from '@/features/scan/scanPreferencesSlice';
+import { uploadProgressSlice } from '@/features/scan/uploadProgressSlice';
 import { shelfSlice } from '@/features/shelf/shelfSlice';
 import type { Services } from '@/services/context';
 import { appearanceSlice } from '@/state/appearance';
@@ -22,8 +24,15 @@ import type { AppDispatch, ThunkExtra } from '@/state/thunks';
 import { toastSlice } from '@/state/toast';
 
 const DEVICE_SLICES = [appearanceSlice, signInSlice] as const;
-const USER_SLICES = [captureQueueSlice, shelfSlice, ownedStepsSlice] as const;
-const MEMORY_SLICES = [baseApi, deviceSlice, sessionSlice, toastSlice, upgradeSlice] as const;
+const USER_SLICES = [captureQueueSlice, scanPreferencesSlice, shelfSlice, ownedStepsSlice] as const;
+const MEMORY_SLICES = [
+  baseApi,
+  deviceSlice,
+  sessionSlice,
+  toastSlice,
+  upgradeSlice,
+  uploadProgressSlice,
+] as const;
 
 const reduceSlices = combineSlices(...DEVICE_SLICES, ...USER_SLICES, ...MEMORY_SLICES);
 const statesReplaced = createAction<SliceStates>('storage/statesReplaced');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { APP_PORT } from './addresses';
+import { API_URL, APP_PORT } from './addresses';
 
 export const isApiUrl = (url: URL) => url.protocol === 'http:' && url.port !== APP_PORT;
 
@@ -20,4 +20,17 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean) {
   else await page.unroute(isApiUrl);
   await page.addInitScript(reportConnectivity, !isEnabled);
   await page.evaluate(reportConnectivity, !isEnabled);
+}
+
+/** Changes the server's JSON on its way to the app, to reach a state that is slow to produce. */
+export async function editApiResponse<Body>(
+  page: Page,
+  pathname: string | RegExp,
+  editBody: (body: Body) => Body,
+) {
+  await page.route(matchApiPath(pathname), async (route) => {
+    const url = new URL(route.request().url());
+    const response = await route.fetch({ url: API_URL + url.pathname + url.search });
+    await route.fulfill({ response, json: editBody((await response.json()) as Body) });
+  });
 }

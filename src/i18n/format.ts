@@ -1,5 +1,5 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
@@ -15,17 +15,18 @@ export function formatDate(input: DateInput): string {
   return format(toDate(input), 'd MMM yyyy');
 }
 
-/** "9 Jan" */
+/** "9 Jan", with the year if the date is so far away that it would be ambiguous. */
 export function formatShortDate(input: DateInput): string {
-  return format(toDate(input), 'd MMM');
+  const monthCount = Math.abs(differenceInMonths(toDate(input), Date.now()));
+  return monthCount < 6 ? format(toDate(input), 'd MMM') : formatDate(input);
 }
 
-/** "Today", "Yesterday", "9 Jan", or "9 Jan 2026" in another year. */
+/** "Today", "Yesterday" or the short date. */
 export function formatRelativeDate(input: DateInput): string {
   const date = toDate(input);
   if (isToday(date)) return t('common.today');
   if (isYesterday(date)) return t('common.yesterday');
-  return isThisYear(date) ? formatShortDate(date) : formatDate(date);
+  return formatShortDate(date);
 }
 
 /** "Today, 9:41", in the device's 12-hour or 24-hour format. */
@@ -43,4 +44,9 @@ export function formatMoney(amount: number, currency: string): string {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
   }).format(amount);
+}
+
+/** A hidden zone's null score is a dash, never a zero. */
+export function formatScore(score: number | null): string {
+  return score === null ? '–' : String(score);
 }

@@ -1,4 +1,5 @@
 /** Geometry of the dots that the brand and the zone map are drawn with. */
+import type { PoreShape } from '@/api/generated/api';
 
 export interface Point {
   x: number;
@@ -9,39 +10,28 @@ export interface Dot extends Point {
   radius: number;
 }
 
-export type DotShape = 'round' | 'teardrop' | 'elongated';
+function drawEllipse({ x, y }: Point, radiusX: number, radiusY: number): string {
+  const arc = `A${radiusX},${radiusY} 0 1 0`;
+  return `M${x},${y - radiusY}${arc} ${x},${y + radiusY}${arc} ${x},${y - radiusY}Z`;
+}
 
-/** Outlines with the same area, centered on the origin, for a radius of 1. */
-const OUTLINES: Record<
-  DotShape,
-  { top: number; segments: (scale: (length: number) => string) => string }
-> = {
-  round: {
-    top: -1,
-    segments: (scale) =>
-      `a${scale(1)},${scale(1)} 0 1 0 0,${scale(2)}a${scale(1)},${scale(1)} 0 1 0 0,${scale(-2)}`,
-  },
-  elongated: {
-    top: -1.45,
-    segments: (scale) =>
-      `a${scale(0.7)},${scale(1.45)} 0 1 0 0,${scale(2.9)}a${scale(0.7)},${scale(1.45)} 0 1 0 0,${scale(-2.9)}`,
-  },
-  teardrop: {
-    top: -1.6,
-    segments: (scale) =>
-      `l${scale(0.82)},${scale(1.55)}a${scale(0.93)},${scale(0.93)} 0 1 1 ${scale(-1.64)},0`,
-  },
+function drawTeardrop({ x, y, radius }: Dot): string {
+  const halfChord = radius * 0.82;
+  const bulbRadius = radius * 0.93;
+  const tip = `M${x},${y - radius * 1.6}L${x + halfChord},${y}`;
+  return `${tip}A${bulbRadius},${bulbRadius} 0 1 1 ${x - halfChord},${y}Z`;
+}
+
+/** Each shape has about the area of a circle with the dot's radius. */
+const DRAW_BY_SHAPE: Record<PoreShape, (dot: Dot) => string> = {
+  round: (dot) => drawEllipse(dot, dot.radius, dot.radius),
+  elongated: (dot) => drawEllipse(dot, dot.radius * 0.7, dot.radius * 1.4),
+  teardrop: drawTeardrop,
 };
 
 /** Returns one SVG path for all `dots`, which draws much faster than one element per dot. */
-export function buildDotsPath(dots: readonly Dot[], shape: DotShape = 'round'): string {
-  const { top, segments } = OUTLINES[shape];
-  return dots
-    .map(({ x, y, radius }) => {
-      const scale = (length: number) => (length * radius).toFixed(3);
-      return `M${x.toFixed(2)},${(y + top * radius).toFixed(2)}${segments(scale)}z`;
-    })
-    .join('');
+export function buildDotsPath(dots: readonly Dot[], shape: PoreShape = 'round'): string {
+  return dots.map(DRAW_BY_SHAPE[shape]).join('');
 }
 
 /** Returns a hexagonal grid that is centered on the origin and covers `extent` on each side. */

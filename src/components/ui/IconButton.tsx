@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   plain: { className: '', color: 'textPrimary' },
+  muted: { className: '', color: 'textMuted' },
   surface: { className: 'border border-textPrimary/8 bg-surface', color: 'primary' },
   primary: { className: 'bg-primary', color: 'onPrimary' },
 } satisfies Record<string, { className: string; color: ColorToken }>;

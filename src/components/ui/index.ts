@@ -14,6 +14,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
+export * from './PagedList';
 export * from './ProgressBar';
 export * from './Screen';
 export * from './Section';

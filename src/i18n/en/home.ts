@@ -1,1 +1,16 @@
-export const home = {} as const;
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  settings: 'Settings',
+  scan: 'Scan your skin',
+  latestReport: 'Latest report',
+  empty: {
+    title: 'No scans yet',
+    message: 'One selfie maps your pores, oil and more across five zones of your face.',
+    action: 'Start your first scan',
+  },
+  shortcuts: { productScan: 'Product Scan', planner: 'Planner', shelf: 'My Shelf' },
+  needsConnection: 'Offline',
+  shelfCount_zero: 'Empty',
+  shelfCount_one: '1 product',
+  shelfCount_other: '{{count}} products',
+} as const;

@@ -1,1 +1,51 @@
-export const progress = {} as const;
+export const progress = {
+  title: 'Progress',
+  emptyMessage: 'Scan on a few different days to see how each zone changes.',
+  needsSecondDay: {
+    title: 'Scan again on another day to see a trend',
+    message: 'The same spot and similar light give the fairest comparison.',
+  },
+  zoneChoice: 'Zone',
+  metricChoice: 'What to show',
+  rangeChoice: 'Time range',
+  ranges: { month: 'Month', quarter: '3 months', year: 'Year', all: 'All' },
+  chart: {
+    overline: '{{zone}} · {{metric}}',
+    point: '{{date}}: {{score}}',
+    average: 'Average, {{start}} to {{end}}',
+    hollowPoints: 'Hollow points come from photos with limited detail.',
+    gaps: 'Gaps are days when this zone was hidden.',
+    alwaysHidden: 'This zone was hidden in every scan in this range.',
+  },
+  change: {
+    steady: 'Steady',
+    lower: 'Down {{points}}',
+    higher: 'Up {{points}}',
+    since: '{{change}} since {{date}}',
+  },
+  profile: {
+    title: 'Your skin profile',
+    window_one: 'From 1 scan day',
+    window_other: 'Last {{count}} scan days',
+    poreType: 'Pore type',
+    columns: {
+      forehead: 'Forehead',
+      nose: 'Nose',
+      left_cheek: 'Left\ncheek',
+      right_cheek: 'Right\ncheek',
+      chin: 'Chin',
+    },
+  },
+  history: {
+    title: 'Scan history',
+    emptyMessage: 'Every report you make is kept here until you delete it.',
+    recent: 'Recent scans',
+    seeAll: 'See all',
+    quality: 'Photo quality {{quality}}',
+    deleteScan: 'Delete the report from {{time}}',
+    deleteTitle: 'Delete this report?',
+    deleteMessage:
+      "The report from {{time}} will leave your history and your progress. This can't be undone and doesn't give a scan back.",
+    deleted: 'Report deleted',
+  },
+} as const;

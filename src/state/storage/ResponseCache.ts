@@ -16,6 +16,7 @@ const ignoreWriteError = () => undefined;
 /** One user's latest GET responses by URL, for offline reading. The oldest are evicted first. */
 export class ResponseCache {
   private isClosed = false;
+  private readonly refreshedUrls = new Set<string>();
 
   private constructor(
     private readonly prefix: string,
@@ -30,7 +31,12 @@ export class ResponseCache {
     return this.responses.get(url)?.data;
   }
 
+  isFromEarlierLaunch(url: string): boolean {
+    return this.responses.has(url) && !this.refreshedUrls.has(url);
+  }
+
   saveResponse(url: string, data: unknown): void {
+    this.refreshedUrls.add(url);
     const response = { data, jsonLength: JSON.stringify(data).length, savedAt: Date.now() };
     if (this.isClosed || response.jsonLength > MAX_RESPONSE_LENGTH) return;
     this.responses.set(url, response);

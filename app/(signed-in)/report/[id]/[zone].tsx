@@ -1,0 +1,1 @@
+export { ZoneDetailScreen as default } from '@/features/report/ZoneDetailScreen';

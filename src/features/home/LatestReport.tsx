@@ -1,0 +1,101 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  useGetScanQuery,
+  useListScansQuery,
+  type Scan,
+  type ZoneResult,
+} from '@/api/generated/api';
+import { PoreGlyph } from '@/components/face/PoreGlyph';
+import { StippledFace } from '@/components/face/StippledFace';
+import { ZoneMap } from '@/components/face/ZoneMap';
+import { Button, Card, ErrorState, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
+import { getPoreTypeColor } from '@/constants/skin';
+import { describePoreType } from '@/features/report/zoneLabels';
+import { useStartScan } from '@/features/scan/useStartScan';
+import { formatRelativeDate } from '@/i18n/format';
+
+function ZoneLine({ result }: { result: ZoneResult }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2">
+      <PoreGlyph poreShape={result.poreShape} poreType={result.poreType} />
+      <View className="flex-1">
+        <Text variant="captionStrong">{t(`skin.zones.${result.zone}`)}</Text>
+        <Text variant="caption" color={getPoreTypeColor(result.poreType)}>
+          {describePoreType(result)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function ReportCard({ scan }: { scan: Scan }) {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={() => router.navigate(`/report/${scan.id}`)} className="gap-3">
+      <SectionTitle
+        title={t('home.latestReport')}
+        trailing={
+          <View className="flex-row items-center gap-1">
+            <Text variant="caption" color="textMuted">
+              {formatRelativeDate(scan.capturedAt)}
+            </Text>
+            <Icon name="chevron-forward" size={14} color="textMuted" />
+          </View>
+        }
+      />
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <ZoneMap zones={scan.zones} />
+        </View>
+        <View className="w-[48%] min-w-[132px] gap-1">
+          {scan.zones.map((result) => (
+            <ZoneLine key={result.zone} result={result} />
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+function FirstScanCard() {
+  const { t } = useTranslation();
+  const startScan = useStartScan();
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-4">
+        <StippledFace height={148} />
+        <View className="flex-1 gap-1">
+          <Text role="heading" variant="subheading">
+            {t('home.empty.title')}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('home.empty.message')}
+          </Text>
+        </View>
+      </View>
+      <Button label={t('home.empty.action')} variant="secondary" onPress={startScan} />
+    </Card>
+  );
+}
+
+export function LatestReport() {
+  const list = useListScansQuery({ offset: 0 });
+  const scanId = list.data?.items[0]?.id;
+  const latest = useGetScanQuery(scanId ? { scanId } : skipToken);
+
+  if (list.data && !scanId) return <FirstScanCard />;
+  if (latest.data?.status === 'ready') return <ReportCard scan={latest.data} />;
+
+  const failedQuery = [list, latest].find(({ isError }) => isError);
+  if (!failedQuery) return <LoadingState cardHeights={[266]} />;
+  return (
+    <Card hasPadding={false} className="px-4">
+      <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { api } from '@/api/generated/api';
+import { launchTestApp, TEST_USER_ID } from '@test-support/app';
+
+import { endSession, eraseDeviceData, selectUserId } from './session';
+
+test('a restart restores the session', async () => {
+  const { services } = await launchTestApp();
+
+  const { store } = await launchTestApp({ services, userId: null });
+
+  expect(selectUserId(store.getState())).toBe(TEST_USER_ID);
+});
+
+test('a restart after sign-out stays signed out', async () => {
+  const first = await launchTestApp();
+  await first.store.dispatch(endSession());
+
+  const { store } = await launchTestApp({ services: first.services, userId: null });
+
+  expect(selectUserId(store.getState())).toBeUndefined();
+});
+
+test('a 401 ends the session as expired', async () => {
+  const { store } = await launchTestApp({ handleRequest: () => ({ status: 401 }) });
+
+  await store.dispatch(api.endpoints.getProfile.initiate());
+
+  expect(store.getState().session).toEqual({ credentials: null, hasExpired: true });
+});
+
+test('erasing device data leaves no record of the user', async () => {
+  const { store } = await launchTestApp({ handleRequest: () => ({ data: {} }) });
+  await store.dispatch(api.endpoints.getProfile.initiate());
+  expect(await AsyncStorage.getAllKeys()).not.toEqual([]);
+
+  await store.dispatch(eraseDeviceData(TEST_USER_ID));
+
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(TEST_USER_ID);
+});

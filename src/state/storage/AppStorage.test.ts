@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { AppStorage } from './AppStorage';
+import type { SliceStates } from './SliceStorage';
+
+const NOTES_KEY = 'stipple/users/first/slices/notes';
+
+async function openStorage(userId = 'first') {
+  const states: SliceStates = {};
+  const storage = new AppStorage({
+    deviceStates: {},
+    userStates: { notes: [] },
+    getStates: () => states,
+    replaceStates: (replacements) => Object.assign(states, replacements),
+    onSaveFinished: jest.fn(),
+  });
+  await storage.openUser(userId);
+  return { storage, states };
+}
+
+async function storeNotes(version = 1) {
+  await AsyncStorage.setItem(NOTES_KEY, JSON.stringify({ version, value: ['stored'] }));
+}
+
+test('a version 1 record is loaded', async () => {
+  await storeNotes();
+
+  expect((await openStorage()).states.notes).toEqual(['stored']);
+});
+
+test('a record of a newer version is refused', async () => {
+  await storeNotes(99);
+
+  await expect(openStorage()).rejects.toThrow('version 99');
+});
+
+test('another user starts from the initial state', async () => {
+  await storeNotes();
+
+  expect((await openStorage('second')).states.notes).toEqual([]);
+});
+
+test('the reset state of a closed user does not overwrite the records', async () => {
+  await storeNotes();
+  const { storage } = await openStorage();
+
+  await storage.closeUser();
+  await storage.saveChanges();
+
+  expect((await openStorage()).states.notes).toEqual(['stored']);
+});
+
+test('a change whose write failed is written by the next save', async () => {
+  const { storage, states } = await openStorage();
+  states.notes = ['changed'];
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  const results = [await storage.saveChanges(), await storage.saveChanges()];
+
+  expect(results).toEqual([false, true]);
+  expect((await openStorage()).states.notes).toEqual(['changed']);
+});

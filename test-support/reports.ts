@@ -1,0 +1,77 @@
+import type { Progress, Scan, Zone, ZoneResult } from '@/api/generated/api';
+import { ZONES } from '@/constants/skin';
+
+type ZoneOverrides = Partial<Record<Zone, Partial<ZoneResult>>>;
+
+export const HIDDEN_ZONE: Partial<ZoneResult> = {
+  hiddenReason: 'hair',
+  poreType: null,
+  poreShape: null,
+  poreSize: null,
+  oil: null,
+  redness: null,
+  darkSpots: null,
+  breakouts: null,
+  blackheads: null,
+  poresPerCm2: null,
+  shapeConfidence: null,
+  grid: [],
+  guidance: 'Hair covered this zone. Tie or clip it back for your next scan.',
+  productTypes: [],
+  caution: null,
+};
+
+export function buildZones(overrides: ZoneOverrides = {}): ZoneResult[] {
+  return ZONES.map((zone) => ({
+    zone,
+    poreType: 'mixed',
+    poreShape: 'round',
+    poreSize: 31,
+    oil: 42,
+    redness: 23,
+    darkSpots: 14,
+    breakouts: 5,
+    blackheads: 6,
+    hiddenReason: null,
+    noShapeReason: null,
+    poresPerCm2: 30,
+    shapeConfidence: 0.9,
+    grid: [{ x: 0, y: 0, poreSize: 30 }],
+    guidance: 'Simple care is enough.',
+    productTypes: ['Gentle cleanser'],
+    caution: null,
+    ...overrides[zone],
+  }));
+}
+
+export function buildReadyScan(overrides: ZoneOverrides = {}, scanDay = '2027-01-09'): Scan {
+  return {
+    id: `scan-${scanDay}`,
+    status: 'ready',
+    errorCode: null,
+    capturedAt: `${scanDay}T09:00:00Z`,
+    scanDay,
+    photoPath: null,
+    qualityScore: 92,
+    pixelsPerMm: 10,
+    hasLimitedDetail: false,
+    analyzerVersion: '1',
+    zones: buildZones(overrides),
+  };
+}
+
+export function buildProgress(scans: readonly Scan[]): Progress {
+  return {
+    scanDays: scans.map((scan) => ({ ...scan, scanId: scan.id })),
+    rollingProfile: scans.at(-1)?.zones ?? [],
+    rollingWindowDays: 7,
+    measurementNoise: {
+      poreSize: 5,
+      oil: 5,
+      redness: 5,
+      darkSpots: 5,
+      breakouts: 5,
+      blackheads: 5,
+    },
+  };
+}
