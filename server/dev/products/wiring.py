@@ -1,7 +1,14 @@
 """Product services of the dev entry point."""
 
+from dataclasses import replace
+
+from dev.products.fakes import SampleProductLookup
 from stipple.products.dependencies import ProductServices
+from stipple.products.settings import ProductSettings
+from stipple.products.wiring import create_product_services
 
 
 def create_dev_product_services() -> ProductServices:
-    return ProductServices()
+    """The real services, with the sample lookup if research is not configured."""
+    services = create_product_services(ProductSettings())
+    return replace(services, lookup=services.lookup or SampleProductLookup())

@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from stipple.core.schemas import ApiModel
+from stipple.products.dependencies import InjectedProductServices
 
 router = APIRouter(tags=["capabilities"])
 
@@ -14,5 +15,9 @@ class Capabilities(ApiModel):
 
 
 @router.get("/capabilities")
-def get_capabilities() -> Capabilities:
-    return Capabilities(name_lookup=False, ai_guidance=False, deep_research=False)
+def get_capabilities(products: InjectedProductServices) -> Capabilities:
+    return Capabilities(
+        name_lookup=products.lookup is not None,
+        ai_guidance=products.language_model is not None,
+        deep_research=products.lookup is not None and products.language_model is not None,
+    )

@@ -1,8 +1,43 @@
 """FastAPI dependencies of the product routes."""
 
 from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Request
+
+from stipple.core.job_runner import JobRunner
+from stipple.labels.types import LabelReader
+from stipple.products.checker import ProductCheck
+from stipple.products.errors import LookupUnavailableError
+from stipple.products.models import ProductReport
+from stipple.products.types import ProductLookup
+from stipple.research.language_model import LanguageModel
+
+ProductRunner = JobRunner[ProductReport, ProductCheck]
 
 
 @dataclass(frozen=True)
 class ProductServices:
-    pass
+    """`lookup` and `language_model` are None on a server that lacks their addresses."""
+
+    label_reader: LabelReader
+    lookup: ProductLookup | None
+    language_model: LanguageModel | None
+
+    def require_lookup(self) -> None:
+        if self.lookup is None:
+            raise LookupUnavailableError("LANGUAGE_MODEL_URL and SEARXNG_URL are not both set.")
+
+
+async def get_product_services(request: Request) -> ProductServices:
+    services: ProductServices = request.app.state.product_services
+    return services
+
+
+async def get_product_runner(request: Request) -> ProductRunner:
+    runner: ProductRunner = request.app.state.product_runner
+    return runner
+
+
+InjectedProductServices = Annotated[ProductServices, Depends(get_product_services)]
+InjectedProductRunner = Annotated[ProductRunner, Depends(get_product_runner)]

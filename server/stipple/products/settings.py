@@ -1,7 +1,7 @@
 """Product settings."""
 
-from stipple.core.settings import EnvironmentSettings
+from stipple.research.settings import ResearchSettings
 
 
-class ProductSettings(EnvironmentSettings):
-    pass
+class ProductSettings(ResearchSettings):
+    """Product reports need only the research addresses."""

@@ -1,0 +1,60 @@
+"""AI guidance routes."""
+
+from datetime import timedelta
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import APIRouter, BackgroundTasks
+
+from stipple.accounts.dependencies import CurrentProfile
+from stipple.ai_guidance import schemas
+from stipple.ai_guidance.dependencies import InjectedAiGuidanceRunner
+from stipple.ai_guidance.errors import AiGuidanceUnavailableError, ScanNotReadyError
+from stipple.ai_guidance.models import AiGuidance
+from stipple.ai_guidance.service import build_guidance, load_guidance, require_consent
+from stipple.core.database import DatabaseSession
+from stipple.core.jobs import JobStatus, find_job_by_idempotency_key, get_user_job
+from stipple.core.rate_limits import RateLimit, enforce_rate_limit
+from stipple.scans.models import Scan
+
+REQUEST_LIMIT = RateLimit("ai_guidance", max_requests=30, window=timedelta(hours=1))
+
+router = APIRouter(prefix="/scans/{scan_id}/ai-guidance", tags=["aiGuidance"])
+
+
+@router.post("", status_code=HTTPStatus.ACCEPTED)
+def request_ai_guidance(
+    scan_id: UUID,
+    profile: CurrentProfile,
+    session: DatabaseSession,
+    runner: InjectedAiGuidanceRunner,
+    background_tasks: BackgroundTasks,
+) -> schemas.AiGuidance:
+    """Queues a ready scan's guidance. Asking again reruns it only if it failed."""
+    require_consent(profile)
+    if runner is None:
+        raise AiGuidanceUnavailableError("LANGUAGE_MODEL_URL is not set.")
+    enforce_rate_limit(session, REQUEST_LIMIT, profile.id)
+    scan = get_user_job(session, Scan, profile.id, scan_id)
+    if scan.status is not JobStatus.READY:
+        raise ScanNotReadyError(f"The scan's status is {scan.status}, not ready.")
+
+    guidance = find_job_by_idempotency_key(session, AiGuidance, profile.id, scan_id)
+    if guidance is None or guidance.status is JobStatus.FAILED:
+        runner.check_capacity()
+        guidance = guidance or AiGuidance(
+            user_id=profile.id, scan_id=scan_id, idempotency_key=scan_id
+        )
+        guidance.requeue()
+        session.add(guidance)
+        session.flush()
+        background_tasks.add_task(runner.submit_job, guidance)
+    return build_guidance(guidance, profile)
+
+
+@router.get("", tags=["profile"])
+def get_ai_guidance(
+    scan_id: UUID, profile: CurrentProfile, session: DatabaseSession
+) -> schemas.AiGuidance:
+    require_consent(profile)
+    return build_guidance(load_guidance(session, profile.id, scan_id), profile)

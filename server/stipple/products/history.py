@@ -1,0 +1,51 @@
+"""Lists, saves and deletes product reports."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy.orm import Session
+
+from stipple.billing.quota import release_quota
+from stipple.core.clock import get_current_time
+from stipple.core.database import SessionFactory
+from stipple.products.models import ProductReport
+from stipple.research.product_names import split_words
+
+# How long a failed report can still be seen, and an unsaved one saved again.
+RETENTION_PERIOD = timedelta(days=1)
+
+
+def compute_report_expiry() -> datetime:
+    return get_current_time() + RETENTION_PERIOD
+
+
+def select_history(user_id: UUID, search: str) -> Select[ProductReport]:
+    """Newest first. Each word of `search` must occur in the name, brand or ingredients."""
+    return (
+        select(ProductReport)
+        .where(
+            ProductReport.user_id == user_id,
+            ProductReport.is_saved,
+            *(ProductReport.search_text.contains(word) for word in split_words(search)),
+        )
+        .order_by(ProductReport.created_at.desc(), ProductReport.id)
+    )
+
+
+def set_report_saved(report: ProductReport, *, is_saved: bool) -> None:
+    report.is_saved = is_saved
+    report.expires_at = None if is_saved else compute_report_expiry()
+
+
+def delete_reports(session: Session, condition: ColumnElement[bool]) -> None:
+    """Delete the reports that match `condition`. Only an unfinished run frees its quota."""
+    reservation_ids = session.scalars(
+        delete(ProductReport).where(condition).returning(ProductReport.reservation_id)
+    ).all()
+    release_quota(session, *reservation_ids)
+
+
+def delete_expired_reports(session_factory: SessionFactory) -> None:
+    with session_factory.begin() as session:
+        delete_reports(session, ProductReport.expires_at <= get_current_time())

@@ -1,0 +1,65 @@
+from stipple.analysis.types import Metric, Scores, Zone, ZoneMeasurement
+from stipple.products.matching import find_conflicts, find_matches, list_cautions
+from stipple.products.skin_context import build_skin_context
+
+
+def build_zone(zone, **scores):
+    return ZoneMeasurement(zone, scores=Scores(**dict.fromkeys(Metric, 10) | scores))
+
+
+def build_context(*zones, goals=(), avoid_terms=()):
+    return build_skin_context(zones, goals, avoid_terms)
+
+
+def test_avoid_conflict_names_the_term_and_the_ingredient():
+    (conflict,) = find_conflicts(["Aqua", "Parfum"], build_context(avoid_terms=["fragrance"]))
+
+    assert (conflict.ingredient, conflict.avoid_term) == ("Parfum", "fragrance")
+    assert "fragrance" in conflict.reason
+
+
+def test_prohibited_ingredient_conflicts_for_every_user():
+    (conflict,) = find_conflicts(["Butylphenyl Methylpropional"], build_context())
+
+    assert conflict.kind == "prohibited"
+    assert "2021/1902" in conflict.reason
+
+
+def test_skin_conflict_names_the_affected_zone():
+    context = build_context(build_zone(Zone.NOSE), build_zone(Zone.LEFT_CHEEK, redness=70))
+
+    (conflict,) = find_conflicts(["Menthol"], context)
+
+    assert (conflict.kind, conflict.zone) == ("skin_profile", Zone.LEFT_CHEEK)
+
+
+def test_match_lists_its_zones_most_affected_first():
+    context = build_context(
+        build_zone(Zone.FOREHEAD, oil=60), build_zone(Zone.NOSE, oil=80), build_zone(Zone.CHIN)
+    )
+
+    (match,) = find_matches(["Aqua", "Zinc PCA"], context)
+
+    assert match.zones == [Zone.NOSE, Zone.FOREHEAD]
+
+
+def test_ingredient_for_an_absent_concern_is_no_match():
+    assert find_matches(["Zinc PCA"], build_context(build_zone(Zone.NOSE, redness=70))) == []
+
+
+def test_goals_decide_the_matches_before_any_scan():
+    matches = find_matches(["Zinc PCA", "Ascorbic Acid"], build_context(goals=["spots"]))
+
+    assert [(match.ingredient, match.zone) for match in matches] == [("Ascorbic Acid", None)]
+
+
+def test_avoided_ingredient_is_no_match():
+    context = build_context(goals=["oil"], avoid_terms=["niacinamide"])
+
+    assert find_matches(["Niacinamide"], context) == []
+
+
+def test_retinoids_carry_one_pregnancy_caution():
+    (caution,) = list_cautions(["Retinol", "Retinyl Palmitate"])
+
+    assert "pregnant" in caution

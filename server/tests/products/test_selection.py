@@ -1,0 +1,32 @@
+import pytest
+
+from stipple.products.selection import list_candidates, select_match
+from stipple.products.types import FoundProduct
+
+NAMES = ("Daily Moisturizer SPF 30", "Daily Moisturizer", "Foaming Facial Cleanser")
+PRODUCTS = [FoundProduct(name, "Fernhill", ingredients=(), sources=()) for name in NAMES]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("fernhill daily moisturiser", "Daily Moisturizer"),
+        ("FERNHILL Daily Moisturizer SPF30", "Daily Moisturizer SPF 30"),
+        ("foaming cleanser, Fernhil", "Foaming Facial Cleanser"),
+    ],
+)
+def test_name_as_people_type_it_selects_its_product(query, expected_name):
+    assert select_match(query, PRODUCTS).name == expected_name
+
+
+@pytest.mark.parametrize(
+    "query", ["Fernhill", "Fernhill moisturizer", "cleanser", "Daily Moisturizer SPF 50", "!!"]
+)
+def test_vague_or_different_name_selects_nothing(query):
+    assert select_match(query, PRODUCTS) is None
+
+
+def test_unrelated_product_is_no_candidate():
+    candidates = list_candidates("Daily Moisturizer SPF 50", PRODUCTS)
+
+    assert [candidate.name for candidate in candidates] == list(NAMES[:2])
