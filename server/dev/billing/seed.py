@@ -23,7 +23,8 @@ def seed_entitlement(session: Session, profile: Profile, tier: Tier) -> None:
         return
     session.execute(delete(Subscription).where(Subscription.user_id == profile.id))
     if tier is not Tier.FREE:
-        now = get_current_time()
+        # Store timestamps have no microseconds, and the test store signs this row's values.
+        now = get_current_time().replace(microsecond=0)
         session.add(
             Subscription(
                 user_id=profile.id,
@@ -33,6 +34,7 @@ def seed_entitlement(session: Session, profile: Profile, tier: Tier) -> None:
                 period=BillingPeriod.MONTHLY,
                 allowance_anchor=now,
                 purchased_at=now,
+                verified_at=now,
                 expires_at=now + relativedelta(months=1),
             )
         )

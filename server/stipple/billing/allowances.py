@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import Session
 
 from stipple.billing.entitlements import find_current_subscription, get_granted_tier
-from stipple.billing.models import QuotaReservation
+from stipple.billing.models import QuotaReservation, Subscription
 from stipple.billing.periods import compute_allowance_month, compute_day_end
 from stipple.billing.schemas import Allowance
 from stipple.billing.tiers import LIMITS, QuotaWindow, Resource, Tier, find_upgrade_tier
@@ -15,6 +15,8 @@ from stipple.core.clock import get_current_time
 
 RESERVATION_TIMEOUT = timedelta(hours=1)
 """A reservation that is neither committed nor released stops counting after this time."""
+
+IS_TRIAL = QuotaReservation.tier == Tier.FREE
 
 
 class AllowanceReader:
@@ -39,16 +41,19 @@ class AllowanceReader:
     def get_allowance(self, resource: Resource) -> Allowance:
         """Return the allowance of any resource but scans, which need a local day."""
         window = LIMITS[self.tier][resource].window
-        is_trial = QuotaReservation.tier == Tier.FREE
         if window is QuotaWindow.LIFETIME:
-            return self._build_allowance(resource, self._count_reservations(resource, is_trial))
+            return self._build_allowance(resource, self._count_reservations(resource, IS_TRIAL))
         if window is QuotaWindow.MONTH and self.subscription:
-            month = compute_allowance_month(self.subscription.allowance_anchor, get_current_time())
-            used_count = self._count_reservations(
-                resource, ~is_trial, QuotaReservation.created_at >= month.starts_at
-            )
-            return self._build_allowance(resource, used_count, month.ends_at)
+            return self._get_monthly_allowance(resource, self.subscription)
         return self._build_allowance(resource)
+
+    def _get_monthly_allowance(self, resource: Resource, subscription: Subscription) -> Allowance:
+        month = compute_allowance_month(subscription.allowance_anchor, get_current_time())
+        used_count = self._count_reservations(
+            resource, ~IS_TRIAL, QuotaReservation.created_at >= month.starts_at
+        )
+        will_reset = subscription.will_renew or month.ends_at < subscription.active_until
+        return self._build_allowance(resource, used_count, month.ends_at if will_reset else None)
 
     def _count_reservations(self, resource: Resource, *conditions: ColumnElement[bool]) -> int:
         is_recent = QuotaReservation.created_at > get_current_time() - RESERVATION_TIMEOUT

@@ -21,3 +21,21 @@ class QuotaExceededError(DomainError):
 class ScanInProgressError(DomainError):
     status = HTTPStatus.CONFLICT
     code = "scan_in_progress"
+
+
+class InvalidReceiptError(DomainError):
+    code = "receipt_invalid"
+
+
+class ExpiredReceiptError(DomainError):
+    code = "receipt_expired"
+
+
+class ReceiptOwnerError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "receipt_of_another_account"
+
+
+class StoreUnavailableError(DomainError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "store_unavailable"

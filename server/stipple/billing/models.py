@@ -30,17 +30,30 @@ class Subscription(Base):
     purchased_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     """The end of the paid period, or the time of a refund."""
-    grace_expires_at: Mapped[datetime | None]
+    verified_at: Mapped[datetime]
+    """When the store issued the fields above. An older state never overwrites them."""
     will_renew: Mapped[bool] = mapped_column(default=True)
     renewal_product_id: Mapped[str | None]
-    verified_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    """When the store issued this state. An older state never overwrites it."""
+    grace_expires_at: Mapped[datetime | None]
+    renewal_verified_at: Mapped[datetime | None]
+    """When the store issued the three renewal fields, which the App Store signs separately."""
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)
     """When to query Google Play again. The App Store sends notifications instead."""
 
     @property
     def active_until(self) -> datetime:
         return max(self.expires_at, self.grace_expires_at or self.expires_at)
+
+
+class AppStoreNotification(Base):
+    """A handled notification. It names no user, so a refund stays known after account deletion."""
+
+    __tablename__ = "app_store_notifications"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    transaction_id: Mapped[str] = mapped_column(index=True)
+    is_refunded: Mapped[bool]
+    signed_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class QuotaReservation(Base):

@@ -4,20 +4,23 @@ Every function runs in the caller's transaction, so a reservation is saved with 
 all. A PostgreSQL advisory lock serializes one user's reservations across processes.
 """
 
-from datetime import date
+from datetime import date, timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, or_, update
 from sqlalchemy.orm import Session
 
 from stipple.billing.allowances import AllowanceReader
 from stipple.billing.errors import QuotaExceededError, ScanInProgressError
+from stipple.billing.locks import acquire_lock
 from stipple.billing.models import QuotaReservation
 from stipple.billing.schemas import Allowance
-from stipple.billing.tiers import Resource
+from stipple.billing.tiers import Resource, Tier
+from stipple.core.clock import get_current_time
 
 SCAN_RETRY_SECONDS = 3
+RESERVATION_RETENTION = timedelta(days=35)
 
 
 def reserve_quota(
@@ -27,13 +30,12 @@ def reserve_quota(
     reservation_id: UUID,
 ) -> None:
     """Reserve one unit of `resource`, or raise `QuotaExceededError`."""
-    _lock_quota(session, user_id, resource)
-    reader = AllowanceReader(session, user_id)
+    reader = _lock_allowances(session, user_id)
     _require_remaining(reader.get_allowance(resource))
-    session.add(
-        QuotaReservation(id=reservation_id, user_id=user_id, resource=resource, tier=reader.tier)
+    _save_reservation(
+        session,
+        QuotaReservation(id=reservation_id, user_id=user_id, resource=resource, tier=reader.tier),
     )
-    session.flush()
 
 
 def reserve_scan_quota(
@@ -43,25 +45,26 @@ def reserve_scan_quota(
 
     Raises `ScanInProgressError` instead while an unfinished scan, which may fail, holds the day.
     """
-    _lock_quota(session, user_id, Resource.SCAN)
-    reader = AllowanceReader(session, user_id)
+    reader = _lock_allowances(session, user_id)
+    # Read first: a pending scan can be released, without the lock, between the two queries.
+    has_pending_scan = reader.count_pending_scans(scan_day) > 0
     allowance = reader.get_scan_allowance(scan_day, time_zone)
-    if allowance.remaining == 0 and reader.count_pending_scans(scan_day) > 0:
+    if allowance.remaining == 0 and has_pending_scan:
         raise ScanInProgressError(
             f"An unfinished scan holds the reservation for scan_day={scan_day}.",
             retry_after_seconds=SCAN_RETRY_SECONDS,
         )
     _require_remaining(allowance)
-    session.add(
+    _save_reservation(
+        session,
         QuotaReservation(
             id=reservation_id,
             user_id=user_id,
             resource=Resource.SCAN,
             tier=reader.tier,
             scan_day=scan_day,
-        )
+        ),
     )
-    session.flush()
 
 
 def commit_quota(session: Session, reservation_id: UUID) -> None:
@@ -87,11 +90,28 @@ def require_deep_research(session: Session, user_id: UUID) -> None:
     _require_remaining(AllowanceReader(session, user_id).get_allowance(Resource.DEEP_RESEARCH))
 
 
-def _lock_quota(session: Session, user_id: UUID, resource: Resource) -> None:
-    lock_id = func.hashtextextended(f"quota:{user_id}:{resource}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+def _lock_allowances(session: Session, user_id: UUID) -> AllowanceReader:
+    acquire_lock(session, f"quota:{user_id}")
+    return AllowanceReader(session, user_id)
 
 
 def _require_remaining(allowance: Allowance) -> None:
     if allowance.remaining == 0:
         raise QuotaExceededError(allowance)
+
+
+def _save_reservation(session: Session, reservation: QuotaReservation) -> None:
+    session.add(reservation)
+    session.flush()
+    _delete_old_reservations(session, reservation.user_id)
+
+
+def _delete_old_reservations(session: Session, user_id: UUID) -> None:
+    """Delete what no daily or monthly window counts any more. Lifetime trials stay."""
+    session.execute(
+        delete(QuotaReservation).where(
+            QuotaReservation.user_id == user_id,
+            QuotaReservation.created_at < get_current_time() - RESERVATION_RETENTION,
+            or_(QuotaReservation.tier != Tier.FREE, QuotaReservation.resource == Resource.SCAN),
+        )
+    )

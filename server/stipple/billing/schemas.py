@@ -5,14 +5,16 @@ from enum import StrEnum
 from http import HTTPStatus
 from typing import Annotated, Any
 
-from pydantic import StringConstraints
+from pydantic import HttpUrl, StringConstraints
 
 from stipple.billing.catalog import BillingPeriod, Store
 from stipple.billing.tiers import QuotaWindow, Resource, Tier
 from stipple.core.errors import ErrorBody
 from stipple.core.schemas import ApiModel
 
-SignedData = Annotated[str, StringConstraints(max_length=50_000, pattern=r"^[\w-][\w.-]*$")]
+SignedData = Annotated[
+    str, StringConstraints(max_length=50_000, pattern=r"^[A-Za-z0-9_-][A-Za-z0-9_.-]*$")
+]
 
 
 class ResourceLimit(ApiModel):
@@ -70,7 +72,15 @@ class Entitlement(ApiModel):
 class EntitlementDetails(Entitlement):
     allowances: list[Allowance]
     limits: list[TierLimit]
+
+
+class Storefront(ApiModel):
+    """`stores` are those whose receipts this server can verify."""
+
+    stores: list[Store]
     products: list[StoreProduct]
+    terms_url: HttpUrl | None
+    privacy_policy_url: HttpUrl | None
 
 
 class PurchaseRequest(ApiModel):
@@ -78,6 +88,7 @@ class PurchaseRequest(ApiModel):
 
     store: Store
     receipt: SignedData
+    renewal_info: SignedData | None = None
 
 
 class AppStoreNotificationRequest(ApiModel):

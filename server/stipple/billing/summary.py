@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.orm import Session
 
 from stipple.billing.allowances import AllowanceReader
-from stipple.billing.catalog import PRODUCT_BY_ID, PRODUCTS, Product
+from stipple.billing.catalog import PRODUCT_BY_ID, Product
 from stipple.billing.entitlements import get_granted_tier
 from stipple.billing.models import Subscription
 from stipple.billing.schemas import (
@@ -30,7 +30,6 @@ TIER_LIMITS = [
     for tier, limits in LIMITS.items()
     for resource, limit in limits.items()
 ]
-STORE_PRODUCTS = [StoreProduct.model_validate(product) for product in PRODUCTS]
 
 
 def build_entitlement_details(
@@ -48,7 +47,6 @@ def build_entitlement_details(
         **dict(build_entitlement(reader.subscription)),
         allowances=allowances,
         limits=TIER_LIMITS,
-        products=STORE_PRODUCTS,
     )
 
 

@@ -1,8 +1,10 @@
 import pytest
 
+from dev.billing.wiring import TEST_STORE_VERIFIER
+from stipple.billing.app_store.verifier import AppStoreVerifier
 from stipple.billing.dependencies import BillingServices
 
 
 @pytest.fixture
 def billing_services():
-    return BillingServices()
+    return BillingServices(app_store=AppStoreVerifier([TEST_STORE_VERIFIER]))

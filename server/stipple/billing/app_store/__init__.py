@@ -1,0 +1,1 @@
+"""Signed transactions and server notifications of the App Store."""

@@ -1,0 +1,1 @@
+"""Subscription purchases of Google Play."""
