@@ -1,7 +1,60 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { api } from '@/api/generated/api';
+
+export type CaptureState =
+  /** `delayCode` is the error code of the last upload attempt. Clearing it starts another. */
+  | { status: 'queued'; delayCode: string | null }
+  | { status: 'analysing'; scanId: string }
+  | { status: 'ready'; scanId: string }
+  | { status: 'failed'; errorCode: string };
+
+/** A face photo, from the moment it is taken until the user has seen its outcome. */
+export interface Capture {
+  /** Also the upload's idempotency key. */
+  id: string;
+  /** A `FileStore` path. The file is deleted when the scan ends. */
+  filePath: string;
+  capturedAt: string;
+  timeZone: string;
+  isMirrored: boolean;
+  state: CaptureState;
+}
+
+export function isUnfinished({ state }: Capture): boolean {
+  return state.status === 'queued' || state.status === 'analysing';
+}
+
+/** The user's captures, oldest first. */
 export const captureQueueSlice = createSlice({
   name: 'captureQueue',
-  initialState: {},
-  reducers: {},
+  initialState: [] as Capture[],
+  reducers: {
+    // A new photo is the retake that a failed one asked for.
+    captureQueued: (captures, { payload }: PayloadAction<Capture>) => [
+      ...captures.filter(({ state }) => state.status !== 'failed'),
+      payload,
+    ],
+    captureStateChanged(captures, { payload }: PayloadAction<Pick<Capture, 'id' | 'state'>>) {
+      const capture = captures.find(({ id }) => id === payload.id);
+      if (capture) capture.state = payload.state;
+    },
+    captureRemoved: (captures, { payload: captureId }: PayloadAction<string>) =>
+      captures.filter(({ id }) => id !== captureId),
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(api.endpoints.deleteScan.matchFulfilled, (captures, { meta }) =>
+      captures.filter(
+        ({ state }) => state.status !== 'ready' || state.scanId !== meta.arg.originalArgs.scanId,
+      ),
+    ),
+  selectors: {
+    selectCaptures: (captures) => captures,
+    selectCapture: (captures, captureId: string) => captures.find(({ id }) => id === captureId),
+    /** Captures are sent in order, because the server dates none before the last ready scan. */
+    selectActiveCapture: (captures) => captures.find(isUnfinished),
+  },
 });
+
+export const { captureQueued, captureStateChanged, captureRemoved } = captureQueueSlice.actions;
+export const { selectCaptures, selectCapture, selectActiveCapture } = captureQueueSlice.selectors;

@@ -1,0 +1,1 @@
+export { CaptureStatusScreen as default } from '@/features/scan/status/CaptureStatusScreen';

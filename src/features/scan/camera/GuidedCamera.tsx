@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Screen, Sheet, Text } from '@/components/ui';
+import type { CameraSession } from '@/services/capture/types';
+import { useServices } from '@/services/context';
+
+import { CameraControls, MuteButton } from './CameraControls';
+import { GuidanceCaption } from './GuidanceCaption';
+import { useGuidedCapture } from './useGuidedCapture';
+import { Viewfinder } from './Viewfinder';
+import { ScanTips } from '../ScanTips';
+import { PrivacyFootnote, ScanHeader } from '../sharedControls';
+import type { SubmitPhoto } from '../useSubmitPhoto';
+
+function HelpSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('scan.help.title')}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <Text color="textSecondary">{t('scan.help.message')}</Text>
+      <ScanTips />
+    </Sheet>
+  );
+}
+
+interface GuidedCameraProps {
+  isRunning: boolean;
+  submitPhoto: SubmitPhoto;
+  onChoosePhoto: () => void;
+  onCameraError: () => void;
+}
+
+export function GuidedCamera({
+  isRunning,
+  submitPhoto,
+  onChoosePhoto,
+  onCameraError,
+}: GuidedCameraProps) {
+  const { faceCamera, fillLight } = useServices();
+  const [session, setSession] = useState<CameraSession | null>(null);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const { positioning, isCapturing, takePhoto } = useGuidedCapture(
+    isHelpOpen ? null : session,
+    submitPhoto,
+  );
+
+  useEffect(() => {
+    if (!isRunning) return;
+    fillLight.turnOn();
+    return () => fillLight.turnOff();
+  }, [fillLight, isRunning]);
+
+  return (
+    <Screen header={<ScanHeader trailing={<MuteButton />} />} isScrollable={false}>
+      <View className="flex-1 gap-4 px-5 pb-4">
+        <Viewfinder positioning={positioning} isCapturing={isCapturing}>
+          {isRunning && <faceCamera.Preview onReady={setSession} onError={onCameraError} />}
+        </Viewfinder>
+        <GuidanceCaption
+          positioning={positioning}
+          isCapturing={isCapturing}
+          isSilent={isHelpOpen}
+        />
+        <CameraControls
+          isCameraReady={session !== null}
+          isCapturing={isCapturing}
+          onChoosePhoto={onChoosePhoto}
+          onTakePhoto={takePhoto}
+          onShowHelp={() => setIsHelpOpen(true)}
+        />
+        <PrivacyFootnote />
+      </View>
+      <HelpSheet isOpen={isHelpOpen} onClose={() => setIsHelpOpen(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+import type { CameraPermission } from '@/services/capture/types';
+import { useServices } from '@/services/context';
+
+import { useIsAppActive } from '../useIsAppActive';
+
+/** `permission` is null until it is read, and is read again on return from the system settings. */
+export function useCameraPermission() {
+  const { faceCamera } = useServices();
+  const isAppActive = useIsAppActive();
+  const [permission, setPermission] = useState<CameraPermission | null>(null);
+
+  useEffect(() => {
+    if (isAppActive) void faceCamera.getPermission().then(setPermission);
+  }, [faceCamera, isAppActive]);
+
+  return {
+    permission,
+    requestPermission: async () => setPermission(await faceCamera.requestPermission()),
+  };
+}

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/services/context';
+import type { Photo } from '@/services/photoPicker';
+import { useAppDispatch } from '@/state/thunks';
+import { showToast } from '@/state/toast';
+
+/** Holds the picker's copy of a photo, and deletes it when it is replaced or the screen closes. */
+export function useLibraryPhoto() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { fileStore, photoPicker } = useServices();
+  const [photo, setPhoto] = useState<Photo | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
+
+  useEffect(() => {
+    if (photo) return () => void fileStore.deleteTemporaryFile(photo.uri);
+  }, [fileStore, photo]);
+
+  async function pickPhoto() {
+    if (isPicking) return;
+    setIsPicking(true);
+    try {
+      const result = await photoPicker.pickPhoto('library');
+      if (result.status === 'picked') setPhoto(result.photo);
+    } catch {
+      dispatch(showToast({ message: t('scan.library.pickFailed') }));
+    }
+    setIsPicking(false);
+  }
+
+  return { photo, isPicking, pickPhoto, clearPhoto: () => setPhoto(null) };
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { G, Rect } from 'react-native-svg';
+
+import { FaceLines } from '@/components/face/FaceLines';
+import { IconTile, type IconName } from '@/components/ui';
+import { useColors } from '@/state/theme';
+
+import { OvalFrame } from '../OvalFrame';
+import { OVAL_BOUNDS } from '../ovalGeometry';
+
+export interface Illustration {
+  icon: IconName;
+  /** One SVG transform for each face that is drawn. */
+  faceTransforms?: readonly string[];
+  faceOpacity?: number;
+  shadow?: 'full' | 'half';
+}
+
+/** Draws the line face as it appeared in the photo, with an icon on the ring. */
+export function FaceIllustration({
+  height,
+  icon,
+  faceTransforms = ['scale(1)'],
+  faceOpacity = 1,
+  shadow,
+}: Illustration & { height: number }) {
+  const { primary, scrim } = useColors();
+  const drawing = (
+    <>
+      {faceTransforms.map((transform) => (
+        <G key={transform} transform={transform} opacity={faceOpacity}>
+          <FaceLines stroke={primary} strokeWidth={1.4} />
+        </G>
+      ))}
+      {shadow && (
+        <Rect
+          {...OVAL_BOUNDS}
+          x={shadow === 'half' ? 0 : OVAL_BOUNDS.x}
+          fill={scrim}
+          opacity={0.45}
+        />
+      )}
+    </>
+  );
+  return (
+    <View className="self-center">
+      <OvalFrame height={height} drawing={drawing} />
+      <View className="absolute -right-2 bottom-0 rounded-card bg-background p-1">
+        <IconTile icon={icon} size={24 + height * 0.1} hasGradient />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useSelector } from 'react-redux';
+
+import { useIsOnline } from '@/state/device';
+
+import { selectActiveCapture, type Capture } from '../captureQueueSlice';
+import { selectUploadProgress } from '../uploadProgressSlice';
+
+export type WaitReason = 'offline' | 'unreachable' | 'busy' | 'rateLimited' | 'behindAnother';
+
+/** A capture's stored state, with `queued` split by whether it is being sent. */
+export type CapturePhase =
+  | { status: 'waiting'; reason: WaitReason }
+  | { status: 'uploading'; fraction: number }
+  | Exclude<Capture['state'], { status: 'queued' }>;
+
+const WAIT_REASON_BY_CODE: Record<string, WaitReason> = {
+  unreachable: 'unreachable',
+  timeout: 'unreachable',
+  rate_limited: 'rateLimited',
+  scan_in_progress: 'behindAnother',
+};
+
+export function useCapturePhase({ id, state }: Capture): CapturePhase {
+  const isOnline = useIsOnline();
+  const upload = useSelector(selectUploadProgress);
+  const activeCapture = useSelector(selectActiveCapture);
+
+  if (state.status !== 'queued') return state;
+  if (upload?.captureId === id) return { status: 'uploading', fraction: upload.fraction };
+  if (!isOnline) return { status: 'waiting', reason: 'offline' };
+  if (activeCapture?.id !== id) return { status: 'waiting', reason: 'behindAnother' };
+  if (state.delayCode === null) return { status: 'uploading', fraction: 0 };
+  return { status: 'waiting', reason: WAIT_REASON_BY_CODE[state.delayCode] ?? 'busy' };
+}

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+// The state is `unknown` for a moment after launch.
+function getIsAppActive(): boolean {
+  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
+}
+
+export function useIsAppActive(): boolean {
+  return useSyncExternalStore(subscribeToAppState, getIsAppActive);
+}

@@ -1,0 +1,35 @@
+import type { Speech } from '@/services/capture/types';
+
+export const MIN_REPEAT_INTERVAL_MS = 3000;
+export const REMINDER_INTERVAL_MS = 5000;
+
+/** Speaks the current prompt and no other, and repeats it while it applies. */
+export class VoicePrompter {
+  private readonly spokenAtMsByPrompt = new Map<string, number>();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly speech: Speech) {}
+
+  /** Replaces the current prompt. One that was just spoken waits until it may be repeated. */
+  startPrompt(prompt: string): void {
+    this.stopPrompt();
+    const spokenAtMs = this.spokenAtMsByPrompt.get(prompt) ?? -Infinity;
+    this.schedulePrompt(prompt, spokenAtMs + MIN_REPEAT_INTERVAL_MS - performance.now());
+  }
+
+  stopPrompt(): void {
+    clearTimeout(this.timer);
+    this.speech.stop();
+  }
+
+  private schedulePrompt(prompt: string, delayMs: number): void {
+    this.timer = setTimeout(
+      () => {
+        this.spokenAtMsByPrompt.set(prompt, performance.now());
+        this.speech.speak(prompt);
+        this.schedulePrompt(prompt, REMINDER_INTERVAL_MS);
+      },
+      Math.max(delayMs, 0),
+    );
+  }
+}
