@@ -524,7 +524,7 @@ export type AccountExport = {
 };
 export type Store = "app_store" | "play_store";
 export type Tier = "free" | "pro" | "max";
-export type BillingPeriod = "monthly" | "annual" | "none";
+export type BillingPeriod = "monthly" | "annual";
 export type SubscriptionExport = {
   store: Store;
   tier: Tier;
@@ -747,7 +747,7 @@ export type TierLimit = {
 };
 export type EntitlementDetails = {
   tier: Tier;
-  period: BillingPeriod;
+  period: BillingPeriod | "none";
   status: EntitlementStatus;
   activeUntil: string | null;
   isInGracePeriod: boolean;
