@@ -1,14 +1,29 @@
 import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
+import { api } from '@/api/generated/api';
 import { selectUserId } from '@/state/session';
 
+import { selectOnboardingUserId } from './signInSlice';
+
+/** Chooses the routes from stored state only, so a launch needs no network and keeps its path. */
 export function SessionNavigator() {
-  const isSignedIn = useSelector(selectUserId) !== undefined;
+  const userId = useSelector(selectUserId);
+  const isSignedIn = userId !== undefined;
+  const isOnboarding = useSelector(selectOnboardingUserId) === userId;
+  // Caches the profile for offline use, and detects onboarding that another device finished.
+  api.endpoints.getProfile.useQuerySubscription(undefined, { skip: !isSignedIn });
+
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={isSignedIn}>
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={isSignedIn && !isOnboarding}>
         <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isOnboarding}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)" />
       </Stack.Protected>
     </Stack>
   );

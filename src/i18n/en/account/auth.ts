@@ -2,6 +2,7 @@ export const welcome = {
   audience: 'For adults, 18+',
   purpose: 'See your skin clearly, zone by zone.',
   disclaimer: 'Cosmetic information about how your skin looks. Not medical advice.',
+  accountDeleted: 'Your account and its data are deleted.',
   birthYear: 'Birth year',
   birthYearPlaceholder: 'YYYY',
   errors: {
@@ -29,6 +30,7 @@ export const signIn = {
   emailPlaceholder: 'you@example.com',
   invalidEmail: 'Enter a full e-mail address, like you@example.com.',
   send: 'Send sign-in link',
+  submit: 'Sign in',
   or: 'or',
   providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
   sessionExpired: 'You were signed out. Sign in again to pick up where you left off.',
@@ -39,8 +41,6 @@ export const signIn = {
     message: 'Open the link, or type the code that we sent to',
     label: 'Six-digit code',
     hint: 'It works once, for 10 minutes.',
-    incomplete: 'The code has six digits.',
-    submit: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way. Check your spam folder too.',
     changeEmail: 'Use another address',
@@ -48,8 +48,6 @@ export const signIn = {
   link: {
     title: 'Nearly there',
     message: "You're signing in as",
-    submit: 'Sign in',
-    pending: 'Signing you in',
     cancel: "That's not me",
     invalidTitle: 'This link no longer works',
     invalidMessage: 'A link works once, for 10 minutes. A new one only takes a moment.',

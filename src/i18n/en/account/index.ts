@@ -1,7 +1,16 @@
 import { signIn, welcome } from './auth';
 import { onboarding, profile } from './profile';
+import { disclaimer, privacy, settings } from './settings';
 
-export const account = { onboarding, profile, signIn, welcome } as const;
+export const account = {
+  disclaimer,
+  onboarding,
+  privacy,
+  profile,
+  settings,
+  signIn,
+  welcome,
+} as const;
 
 export const accountErrors = {
   account_deleted: 'This account has been deleted.',

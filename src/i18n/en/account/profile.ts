@@ -54,7 +54,7 @@ export const profile = {
     question: 'You decide what is shared',
     explanation: 'Both extras are optional. Scans, label checks and plans work without them.',
     photoNote: "Your face photo never leaves Stipple's server, and is deleted once it's analysed.",
-    unavailable: 'Not available at the moment, so nothing is sent.',
+    unavailable: 'Not available yet, so nothing is sent',
     consentAiGuidance: {
       label: 'AI skincare guidance',
       description:
@@ -71,5 +71,6 @@ export const profile = {
 export const onboarding = {
   progress: 'Step {{stepNumber}} of {{stepCount}}',
   finish: 'Finish',
+  signOut: 'Use another account',
   changeLater: 'You can change this later in Settings.',
 } as const;

@@ -1,0 +1,1 @@
+export { AuthNavigator as default } from '@/features/auth/AuthNavigator';

@@ -1,0 +1,1 @@
+export { AvoidListScreen as default } from '@/features/settings/ProfileScreens';

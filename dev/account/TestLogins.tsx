@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+
+import { Banner, ListRow, RowGroup } from '@/components/ui';
+import { ageConfirmed } from '@/features/auth/signInSlice';
+import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { startSession } from '@/state/session';
+import { useAppDispatch } from '@/state/thunks';
+
+import { createDevSession, type DevSessionRequest } from './devApi';
+
+const BIRTH_YEAR = 1992;
+
+export function TestLogins() {
+  const dispatch = useAppDispatch();
+  const signIn = useAsyncAction(async (tier: DevSessionRequest['tier']) => {
+    const hasHistory = tier !== 'free';
+    const userName = hasHistory ? tier : `free-${randomUUID().slice(0, 6)}`;
+    const session = await createDevSession({ email: `${userName}@example.com`, tier, hasHistory });
+    await dispatch(startSession(session));
+    dispatch(ageConfirmed(BIRTH_YEAR));
+  });
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="leaf-outline"
+          label="Free"
+          description="A new account with no scans"
+          onPress={() => signIn.runAction('free')}
+        />
+        <ListRow
+          icon="star-outline"
+          label="Pro"
+          description="pro@example.com, with weeks of history"
+          onPress={() => signIn.runAction('pro')}
+        />
+        <ListRow
+          icon="diamond-outline"
+          label="Max"
+          description="max@example.com, with history and a shelf"
+          onPress={() => signIn.runAction('max')}
+        />
+      </RowGroup>
+      {signIn.isPending && <Banner icon="hourglass-outline" message="Preparing the account…" />}
+      {signIn.error !== undefined && (
+        <Banner tone="danger" message="The dev server didn't sign you in. Check its terminal." />
+      )}
+    </>
+  );
+}

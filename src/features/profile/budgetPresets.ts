@@ -1,0 +1,20 @@
+import type { Currency } from '@/api/generated/api';
+
+/** Round amounts of about the same value. They are starting points, not exchange rates. */
+const BASE_AMOUNTS: Record<Currency, number> = {
+  USD: 20,
+  EUR: 20,
+  GBP: 20,
+  CAD: 25,
+  AUD: 30,
+  INR: 1000,
+  JPY: 3000,
+};
+
+export function listBudgetPresets(currency: Currency): number[] {
+  return [1, 2, 3, 5].map((multiplier) => multiplier * BASE_AMOUNTS[currency]);
+}
+
+export function getDefaultAmount(currency: Currency): number {
+  return 2 * BASE_AMOUNTS[currency];
+}

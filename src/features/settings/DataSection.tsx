@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ErrorBanner, ListRow, RowGroup, Section } from '@/components/ui';
+import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { useColors } from '@/state/theme';
+import { useAppDispatch } from '@/state/thunks';
+
+import { shareDataExport } from './dataThunks';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { primary } = useColors();
+  const dataExport = useAsyncAction(() => dispatch(shareDataExport()));
+  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={primary} />;
+
+  return (
+    <Section title={t('account.settings.sections.data')}>
+      <RowGroup>
+        <ListRow
+          icon="lock-closed-outline"
+          label={t('account.privacy.label')}
+          onPress={() => router.navigate('/settings/privacy')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          label={t('account.disclaimer.label')}
+          onPress={() => router.navigate('/settings/disclaimer')}
+        />
+        <ListRow
+          icon="share-outline"
+          label={t('account.settings.export.label')}
+          description={t('account.settings.export.description')}
+          trailing={dataExport.isPending ? spinner : undefined}
+          onPress={dataExport.runAction}
+        />
+      </RowGroup>
+      <ErrorBanner error={dataExport.error} />
+    </Section>
+  );
+}

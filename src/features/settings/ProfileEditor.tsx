@@ -1,0 +1,83 @@
+import { useEffect, useState, type ComponentType, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetProfileQuery, type UserProfile } from '@/api/generated/api';
+import {
+  Button,
+  DiscardGuard,
+  ErrorBanner,
+  ErrorState,
+  LoadingState,
+  navigateBack,
+  OfflineBanner,
+  Screen,
+  StackHeader,
+  Text,
+} from '@/components/ui';
+import { useSaveProfile, type ProfileChanges } from '@/features/profile/useSaveProfile';
+import { useAppDispatch } from '@/state/thunks';
+import { showToast } from '@/state/toast';
+
+export interface ProfileFormProps {
+  profile: UserProfile;
+}
+
+/** Mounts `form` once the profile that gives its initial values has loaded. */
+export function ProfileLoader({ form: Form }: { form: ComponentType<ProfileFormProps> }) {
+  const { data: profile, error, refetch } = useGetProfileQuery();
+  if (profile) return <Form profile={profile} />;
+  return (
+    <Screen header={<StackHeader />}>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <LoadingState cardHeights={[240]} />
+      )}
+    </Screen>
+  );
+}
+
+interface ProfileEditorProps extends PropsWithChildren {
+  topic: 'goals' | 'budget' | 'avoid';
+  hasChanges: boolean;
+  /** Returns null if the input is invalid. */
+  commitChanges: () => ProfileChanges | null;
+}
+
+export function ProfileEditor({ topic, hasChanges, commitChanges, children }: ProfileEditorProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { saveProfile, isSaving, error } = useSaveProfile();
+  const [isSaved, setIsSaved] = useState(false);
+
+  // Navigating in an effect lets DiscardGuard see `isSaved` first.
+  useEffect(() => {
+    if (isSaved) navigateBack();
+  }, [isSaved]);
+
+  async function saveChanges() {
+    const changes = commitChanges();
+    if (!changes || !(await saveProfile(changes))) return;
+    setIsSaved(true);
+    dispatch(showToast({ message: t('account.settings.saved') }));
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t(`account.profile.${topic}.title`)} />}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button label={t('common.save')} isLoading={isSaving} onPress={saveChanges} />
+        </>
+      }
+    >
+      <OfflineBanner message={t('account.settings.offline')} />
+      <Text color="textSecondary" className="pb-1">
+        {t(`account.profile.${topic}.explanation`)}
+      </Text>
+      {children}
+      <DiscardGuard hasUnsavedInput={(hasChanges || isSaving) && !isSaved} />
+    </Screen>
+  );
+}

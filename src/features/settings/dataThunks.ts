@@ -1,0 +1,44 @@
+import { formatISO } from 'date-fns/formatISO';
+
+import { isApiError } from '@/api/errors';
+import { api, type UserDataExport } from '@/api/generated/api';
+import { accountDeleted } from '@/features/auth/signInSlice';
+import { discardAllCaptures } from '@/features/scan/queue/captureFiles';
+import { selectShelfExport } from '@/features/shelf/shelfSlice';
+import { eraseDeviceData, selectUserId } from '@/state/session';
+import type { AppThunk } from '@/state/thunks';
+
+/** Shares the server's export, extended with the shelf, which the server never receives. */
+export function shareDataExport(): AppThunk<Promise<void>> {
+  return async (_, getState, { apiClient, services }) => {
+    // A query would put the export in the offline cache, and could return a stale one.
+    const result = await apiClient.sendRequest({ url: '/account/export' });
+    if (result.error) throw result.error;
+    const userData = { ...(result.data as UserDataExport), shelf: selectShelfExport(getState()) };
+    const fileName = `stipple-${formatISO(Date.now(), { representation: 'date' })}.json`;
+    await services.fileSharer.shareJson(fileName, JSON.stringify(userData));
+  };
+}
+
+export function deleteHistory(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services, storage }) => {
+    await dispatch(api.endpoints.deleteHistory.initiate()).unwrap();
+    // The mutation invalidates every tag, so the responses that are still in use are stored again.
+    storage.user?.responses.deleteResponses('/');
+    services.fileSharer.deleteSharedFiles();
+    await dispatch(discardAllCaptures());
+  };
+}
+
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const userId = selectUserId(getState());
+    if (!userId) throw new Error('deleteAccount requires a signed-in user.');
+    const { error } = await dispatch(api.endpoints.deleteAccount.initiate());
+    // The retry of a request that timed out finds the account already deleted.
+    if (error && !(isApiError(error) && error.code === 'account_deleted')) throw error;
+    await dispatch(eraseDeviceData(userId));
+    services.fileSharer.deleteSharedFiles();
+    dispatch(accountDeleted());
+  };
+}
