@@ -5,6 +5,7 @@ type ZoneOverrides = Partial<Record<Zone, Partial<ZoneResult>>>;
 
 export const HIDDEN_ZONE: Partial<ZoneResult> = {
   hiddenReason: 'hair',
+  noShapeReason: null,
   poreType: null,
   poreShape: null,
   poreSize: null,

@@ -27,5 +27,5 @@ const PORE_TYPE_COLORS: Record<PoreType, ColorToken> = {
 };
 
 export function getPoreTypeColor(poreType: PoreType | null): ColorToken {
-  return poreType ? PORE_TYPE_COLORS[poreType] : 'textSecondary';
+  return poreType ? PORE_TYPE_COLORS[poreType] : 'primary';
 }

@@ -9,6 +9,7 @@ from stipple.ingredients.concerns import Concern
 
 MIN_PRIORITY = 50
 GOAL_BONUS = 15
+STRETCHED_SHAPES = (PoreShape.TEARDROP, PoreShape.ELONGATED)
 
 GOAL_BY_METRIC = {
     Metric.PORE_SIZE: "pores",
@@ -31,8 +32,7 @@ class RankedConcern:
 
 def classify_pore_concern(shape: PoreShape | None, oil_score: int) -> Concern:
     """Pores get oil control unless they are stretched or the zone is not oily."""
-    is_stretched = shape in (PoreShape.TEARDROP, PoreShape.ELONGATED)
-    if is_stretched or oil_score < MIN_MIXED_OIL_SCORE:
+    if shape in STRETCHED_SHAPES or oil_score < MIN_MIXED_OIL_SCORE:
         return Concern.FIRMNESS_RELATED_PORES
     return Concern.OIL_PRONE_PORES
 

@@ -22,7 +22,7 @@ SALICYLIC_ACID = Treatment(
 )
 RETINOID = Treatment(
     "Retinoid serum",
-    "A gentle retinoid on a few evenings a week helps skin look firmer and smoother.",
+    "A gentle retinoid helps skin look firmer. Use it on its own, a few evenings a week.",
     ("Retinol",),
     may_irritate=True,
 )

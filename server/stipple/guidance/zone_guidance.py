@@ -4,8 +4,15 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from stipple.analysis.pore_type import classify_pore_type
-from stipple.analysis.types import HiddenReason, Metric, PoreType, ZoneMeasurement
-from stipple.guidance.ranking import rank_concerns
+from stipple.analysis.types import (
+    HiddenReason,
+    Metric,
+    PoreShape,
+    PoreType,
+    Scores,
+    ZoneMeasurement,
+)
+from stipple.guidance.ranking import STRETCHED_SHAPES, rank_concerns
 from stipple.guidance.treatments import (
     CLEANSER,
     MOISTURIZER,
@@ -54,14 +61,23 @@ def list_ingredients(treatments: Sequence[Treatment]) -> list[str]:
     return [name for treatment in treatments for name in treatment.ingredients]
 
 
+def requires_gentle_care(concern: Concern, scores: Scores, shape: PoreShape | None) -> bool:
+    """True for flushed skin, and for firming care that no measured pore shape supports."""
+    is_unconfirmed = concern is Concern.FIRMNESS_RELATED_PORES and shape not in STRETCHED_SHAPES
+    return is_unconfirmed or scores.redness >= MIN_SENSITIVE_REDNESS_SCORE
+
+
 def select_treatment(
-    concern: Concern, selected: Sequence[Treatment], avoid_terms: Sequence[str], is_sensitive: bool
+    concern: Concern,
+    selected: Sequence[Treatment],
+    avoid_terms: Sequence[str],
+    is_gentle_only: bool,
 ) -> Treatment | None:
     """Return the best treatment for `concern` that is safe to add to `selected`."""
     for treatment in TREATMENTS_BY_CONCERN[concern]:
         is_excluded = (
             treatment in selected
-            or (is_sensitive and treatment.may_irritate)
+            or (is_gentle_only and treatment.may_irritate)
             or find_avoid_matches(treatment.ingredients, avoid_terms)
             or find_clashes(treatment.ingredients, list_ingredients(selected))
         )
@@ -82,6 +98,7 @@ def find_caution(treatments: Sequence[Treatment]) -> str | None:
 def build_zone_guidance(
     measurement: ZoneMeasurement, goals: Sequence[str], avoid_terms: Sequence[str]
 ) -> ZoneGuidance:
+    """The text has one paragraph per concern: what was seen, then what helps."""
     scores, shape = measurement.scores, measurement.pore_shape
     if scores is None:
         reason = measurement.hidden_reason or HiddenReason.COVERED
@@ -89,25 +106,23 @@ def build_zone_guidance(
 
     pore_type = classify_pore_type(shape, scores.oil) if shape else None
     observations = OBSERVATIONS | {Metric.PORE_SIZE: PORE_OBSERVATIONS[pore_type]}
-    is_sensitive = scores.redness >= MIN_SENSITIVE_REDNESS_SCORE
-    concerns = rank_concerns(measurement, goals)[:MAX_CONCERNS]
-    sentences: list[str] = []
+    paragraphs: list[str] = []
     treatments: list[Treatment] = []
 
-    def add_treatment(treatment: Treatment | None) -> None:
-        if treatment and treatment not in treatments:
-            treatments.append(treatment)
-            sentences.append(treatment.instruction)
+    def add_paragraph(observation: str, *candidates: Treatment | None) -> None:
+        additions = [item for item in dict.fromkeys(candidates) if item and item not in treatments]
+        treatments.extend(additions)
+        paragraphs.append(" ".join([observation, *(item.instruction for item in additions)]))
 
-    for ranked in concerns:
-        sentences.append(observations[ranked.metric])
-        add_treatment(select_treatment(ranked.concern, treatments, avoid_terms, is_sensitive))
-    if not concerns:
-        sentences.append(BALANCED_ZONE_TEXT)
-        add_treatment(CLEANSER)
-        add_treatment(MOISTURIZER)
-    if any(ranked.concern in SUN_SENSITIVE_CONCERNS for ranked in concerns):
-        add_treatment(SUNSCREEN)
+    for ranked in rank_concerns(measurement, goals)[:MAX_CONCERNS]:
+        is_gentle_only = requires_gentle_care(ranked.concern, scores, shape)
+        add_paragraph(
+            observations[ranked.metric],
+            select_treatment(ranked.concern, treatments, avoid_terms, is_gentle_only),
+            SUNSCREEN if ranked.concern in SUN_SENSITIVE_CONCERNS else None,
+        )
+    if not paragraphs:
+        add_paragraph(BALANCED_ZONE_TEXT, CLEANSER, MOISTURIZER)
 
     product_types = [treatment.product_type for treatment in treatments]
-    return ZoneGuidance(" ".join(sentences), product_types, find_caution(treatments))
+    return ZoneGuidance("\n\n".join(paragraphs), product_types, find_caution(treatments))

@@ -39,6 +39,10 @@ def test_firmness_related_pores_get_a_retinoid_and_sunscreen():
     assert guidance.product_types == ["Retinoid serum", "Sunscreen"]
 
 
+def test_pores_of_unknown_shape_get_no_retinoid():
+    assert "Retinoid serum" not in build_guidance(None, pore_size=70).product_types
+
+
 def test_retinoid_has_a_pregnancy_caution():
     assert "pregnan" in build_guidance(PoreShape.TEARDROP, pore_size=70).caution
 

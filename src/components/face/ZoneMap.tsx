@@ -32,7 +32,7 @@ interface ZoneMapProps {
 }
 
 function toDot({ x, y, poreSize }: GridCell): Dot {
-  const radius = MIN_DOT_RADIUS + ((MAX_DOT_RADIUS - MIN_DOT_RADIUS) * poreSize) / MAX_SCORE;
+  const radius = MIN_DOT_RADIUS + (MAX_DOT_RADIUS - MIN_DOT_RADIUS) * (poreSize / MAX_SCORE) ** 1.5;
   return { x, y, radius };
 }
 
@@ -86,13 +86,10 @@ export function ZoneMap({
               style={StyleSheet.absoluteFill}
             >
               <Svg {...svgProps}>
-                {/* Hollow dots give a size without claiming a shape. */}
                 <Path
                   d={buildDotsPath(dots, poreShape ?? 'round')}
                   opacity={opacity}
-                  fill={poreShape ? color : 'none'}
-                  stroke={poreShape ? 'none' : color}
-                  strokeWidth={0.45}
+                  fill={color}
                 />
               </Svg>
             </FadeIn>

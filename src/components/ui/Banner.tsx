@@ -28,7 +28,7 @@ interface BannerProps extends PropsWithChildren {
 
 export function Banner({ tone = 'info', icon, title, message, action, children }: BannerProps) {
   const { color, icon: toneIcon } = TONES[tone];
-  const tint = useColors()[color];
+  const tint = useColors()[tone === 'info' ? 'accent' : color];
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -36,7 +36,7 @@ export function Banner({ tone = 'info', icon, title, message, action, children }
       className="flex-row gap-3 rounded-card border px-4 py-3"
       style={{
         backgroundColor: applyOpacity(tint, TINT_OPACITY),
-        borderColor: applyOpacity(tint, TINT_OPACITY),
+        borderColor: applyOpacity(tint, 2 * TINT_OPACITY),
       }}
     >
       <Icon name={icon ?? toneIcon} color={color} />
@@ -55,7 +55,7 @@ export function Banner({ tone = 'info', icon, title, message, action, children }
         {action && (
           <Touchable
             onPress={() => action.onPress()}
-            className="-mb-2.5 -mt-1 min-h-11 max-w-full flex-row items-center gap-1 self-start"
+            className="-mb-2.5 -mt-1 min-h-11 max-w-full flex-row items-center gap-1 self-start py-3"
           >
             <Text variant="captionStrong" color={color} className="shrink">
               {action.label}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -53,6 +53,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, overline, trailing }: TabHeaderProps) {
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <View className="min-h-[72px] flex-row items-center gap-3 px-5 pb-2 pt-3">
       <View className="flex-1">
@@ -61,7 +62,7 @@ export function TabHeader({ title, overline, trailing }: TabHeaderProps) {
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" style={isNarrow && { fontSize: 26 }}>
           {title}
         </Text>
       </View>

@@ -43,7 +43,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="overflow-hidden rounded-full bg-textPrimary/8"
+      className="overflow-hidden rounded-full bg-accent/20"
     >
       <Animated.View style={[{ height, borderRadius: height / 2, backgroundColor }, widthStyle]} />
     </View>

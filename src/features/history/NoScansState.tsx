@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { StippledFace } from '@/components/face/StippledFace';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, EmptyState, type ButtonProps } from '@/components/ui';
 import { useStartScan } from '@/features/scan/useStartScan';
 
 interface NoScansStateProps {
   message: string;
-  illustrationHeight?: number;
+  buttonVariant?: ButtonProps['variant'];
 }
 
-export function NoScansState({ message, illustrationHeight = 190 }: NoScansStateProps) {
+export function NoScansState({ message, buttonVariant }: NoScansStateProps) {
   const { t } = useTranslation();
   const startScan = useStartScan();
+  const { height } = useWindowDimensions();
   return (
     <EmptyState
-      illustration={<StippledFace height={illustrationHeight} />}
+      illustration={<StippledFace height={height * 0.23} />}
       title={t('home.empty.title')}
       message={message}
     >
-      <Button label={t('home.empty.action')} icon="scan" onPress={startScan} />
+      <Button label={t('home.empty.action')} variant={buttonVariant} onPress={startScan} />
     </EmptyState>
   );
 }

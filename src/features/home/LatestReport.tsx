@@ -10,12 +10,11 @@ import {
   type ZoneResult,
 } from '@/api/generated/api';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
-import { StippledFace } from '@/components/face/StippledFace';
 import { ZoneMap } from '@/components/face/ZoneMap';
-import { Button, Card, ErrorState, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
+import { Card, ErrorState, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
 import { getPoreTypeColor } from '@/constants/skin';
+import { NoScansState } from '@/features/history/NoScansState';
 import { describePoreType } from '@/features/report/zoneLabels';
-import { useStartScan } from '@/features/scan/useStartScan';
 import { formatRelativeDate } from '@/i18n/format';
 
 function ZoneLine({ result }: { result: ZoneResult }) {
@@ -64,21 +63,9 @@ function ReportCard({ scan }: { scan: Scan }) {
 
 function FirstScanCard() {
   const { t } = useTranslation();
-  const startScan = useStartScan();
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-4">
-        <StippledFace height={148} />
-        <View className="flex-1 gap-1">
-          <Text role="heading" variant="subheading">
-            {t('home.empty.title')}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('home.empty.message')}
-          </Text>
-        </View>
-      </View>
-      <Button label={t('home.empty.action')} variant="secondary" onPress={startScan} />
+    <Card hasPadding={false} className="px-4">
+      <NoScansState message={t('home.empty.message')} buttonVariant="secondary" />
     </Card>
   );
 }

@@ -110,15 +110,13 @@ export function ProfileCard({ progress }: { progress: Progress }) {
         <Row
           label={t('progress.profile.poreType')}
           zones={zones}
-          describeCell={({ poreType }) =>
-            poreType ? t(`skin.poreTypes.${poreType}`) : t('report.noPoreType')
-          }
+          describeCell={({ poreType }) => t(`skin.poreTypes.${poreType ?? 'none'}`)}
           renderCell={({ poreShape, poreType }) => (
             <PoreGlyph poreShape={poreShape} poreType={poreType} />
           )}
         />
       </View>
-      <PoreTypeLegend />
+      <PoreTypeLegend zones={zones} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CurveType, LineChart } from 'react-native-gifted-charts';
+import { LineChart } from 'react-native-gifted-charts';
 
 import { Text } from '@/components/ui';
 import { applyOpacity } from '@/constants/colors';
@@ -14,7 +14,7 @@ import { computeScoreAxis, type ChartPoint } from './series';
 
 const PLOT_HEIGHT = 150;
 /** LineChart leaves this much room above its highest rule. */
-const PLOT_TOP = 10;
+const PLOT_TOP = 8;
 const PLOT_INSET = 12;
 const AXIS_WIDTH = 28;
 
@@ -58,7 +58,7 @@ function Plot({
           hideDataPoints
           interpolateMissingValues={false}
           curved
-          curveType={CurveType.QUADRATIC}
+          curvature={0.12}
           color={colors[metric]}
           thickness={2.5}
           areaChart={points.every(({ score }) => score !== null)}

@@ -49,7 +49,7 @@ export function MapCard({ zones, onZonePress }: MapCardProps) {
     <View className="gap-2">
       <Card className="gap-2">
         <AnnotatedZoneMap zones={zones} metric={metric} onZonePress={onZonePress} />
-        {metric === 'poreSize' ? <PoreTypeLegend /> : <ShadeLegend metric={metric} />}
+        {metric === 'poreSize' ? <PoreTypeLegend zones={zones} /> : <ShadeLegend metric={metric} />}
         <Footnote text={t('report.map.hint')} />
       </Card>
       <MetricChips value={metric} onChange={setMetric} />

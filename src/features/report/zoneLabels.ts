@@ -4,7 +4,7 @@ import type { ZoneResult } from '@/api/generated/api';
 
 export function describePoreType({ poreType, hiddenReason }: ZoneResult): string {
   if (hiddenReason) return t('report.hidden');
-  return poreType ? t(`skin.poreTypes.${poreType}`) : t('report.noPoreType');
+  return t(`skin.poreTypes.${poreType ?? 'none'}`);
 }
 
 /** Names the zone's pore shape, or the reason why it has none. */

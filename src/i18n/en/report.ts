@@ -48,7 +48,6 @@ export const report = {
     zoneScore: '{{zone}}, {{metric}}: {{score}}',
   },
   hidden: 'Hidden',
-  noPoreType: 'No pore type',
   hiddenReasons: {
     hair: 'Hidden by hair',
     beard: 'Hidden by facial hair',

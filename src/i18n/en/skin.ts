@@ -14,6 +14,11 @@ export const skin = {
     breakouts: 'Breakouts',
     blackheads: 'Blackheads',
   },
-  poreTypes: { oil_prone: 'Oil-prone', firmness_related: 'Firmness-related', mixed: 'Mixed' },
+  poreTypes: {
+    oil_prone: 'Oil-prone',
+    firmness_related: 'Firmness-related',
+    mixed: 'Mixed',
+    none: 'No pore type',
+  },
   poreShapes: { round: 'Round', teardrop: 'Teardrop', elongated: 'Elongated' },
 } as const;
