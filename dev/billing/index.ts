@@ -1,5 +1,8 @@
-import type { BillingServices } from '@/services/billing';
+import { createBillingServices, type BillingServices } from '@/services/billing';
+
+import { testStore } from './TestStore';
+import { nativeStoreModule } from '../../modules/store-billing';
 
 export function createDevBillingServices(): BillingServices {
-  return {};
+  return createBillingServices(nativeStoreModule ?? testStore);
 }

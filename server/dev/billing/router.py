@@ -23,6 +23,7 @@ from stipple.core.schemas import ApiModel
 
 TRANSITION_BY_EVENT = {
     "cancel": StoreSubscription.cancel_renewal,
+    "resume": StoreSubscription.resume_renewal,
     "renew": StoreSubscription.renew_period,
     "fail_payment": StoreSubscription.fail_payment,
     "expire": StoreSubscription.end_period,
@@ -38,7 +39,7 @@ class StoreOrder(ApiModel):
 
 
 class StoreEvent(ApiModel):
-    event: Literal["cancel", "renew", "fail_payment", "expire", "refund"]
+    event: Literal["cancel", "resume", "renew", "fail_payment", "expire", "refund"]
 
 
 def find_store_subscription(session: Session, user_id: UUID) -> StoreSubscription | None:

@@ -59,6 +59,9 @@ class StoreSubscription:
     def cancel_renewal(self) -> Self:
         return replace(self, will_renew=False)
 
+    def resume_renewal(self) -> Self:
+        return replace(self, will_renew=True)
+
     def fail_payment(self) -> Self:
         expires_at = min(self.expires_at, get_current_time())
         return replace(self, expires_at=expires_at, grace_expires_at=expires_at + GRACE_PERIOD)

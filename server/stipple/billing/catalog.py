@@ -14,7 +14,6 @@ class Store(StrEnum):
 class BillingPeriod(StrEnum):
     MONTHLY = "monthly"
     ANNUAL = "annual"
-    NONE = "none"
 
 
 @dataclass(frozen=True)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum
 from http import HTTPStatus
-from typing import Annotated, Any
+from typing import Annotated, Any, Literal
 
 from pydantic import HttpUrl, StringConstraints
 
@@ -61,7 +61,7 @@ class Entitlement(ApiModel):
     """`pendingProduct` replaces the current product at the next renewal."""
 
     tier: Tier
-    period: BillingPeriod = BillingPeriod.NONE
+    period: BillingPeriod | Literal["none"] = "none"
     status: EntitlementStatus = EntitlementStatus.ACTIVE
     active_until: datetime | None = None
     is_in_grace_period: bool = False

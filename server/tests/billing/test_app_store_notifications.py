@@ -1,4 +1,3 @@
-from dataclasses import replace
 from uuid import uuid4
 
 from dev.billing.certificates import CertificateChain
@@ -48,7 +47,7 @@ def test_repeated_notification_is_ignored(user, client):
     subscription = buy_product(user, MAX_MONTHLY)
     cancellation = subscription.cancel_renewal().sign_notification()
     send_notification(client, cancellation)
-    notify_server(client, replace(subscription, will_renew=True))
+    notify_server(client, subscription.resume_renewal())
 
     send_notification(client, cancellation).raise_for_status()
 

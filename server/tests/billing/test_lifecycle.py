@@ -69,7 +69,7 @@ def test_cancellation_can_be_undone(user, client, subscription, clock):
     notify_server(client, subscription.cancel_renewal())
 
     clock.set_time("2027-01-21 12:00")
-    notify_server(client, replace(subscription, will_renew=True))
+    notify_server(client, subscription.resume_renewal())
 
     assert get_state(user) == ("max", "active", PERIOD_END)
 

@@ -1,6 +1,5 @@
 import type { EntitlementDetails, Resource, Tier, TierLimit } from '@/api/generated/api';
-
-const TIERS = ['free', 'pro', 'max'] as const;
+import { TIERS } from '@/services/billing/tiers';
 
 export const TEST_RESET_TIME = '2099-02-09T12:00:00Z';
 
@@ -41,12 +40,5 @@ export function buildEntitlement(
       resetsAt: limit.window === 'day' || limit.window === 'month' ? TEST_RESET_TIME : null,
     })),
     limits: LIMITS,
-    products: (['pro', 'max'] as const).flatMap((productTier) =>
-      (['monthly', 'annual'] as const).map((period) => ({
-        id: `stipple.${productTier}.${period}`,
-        tier: productTier,
-        period,
-      })),
-    ),
   };
 }

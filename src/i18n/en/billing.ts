@@ -3,6 +3,15 @@ export const billing = {
   unlimited: 'Unlimited',
   tiers: { free: 'Free', pro: 'Pro', max: 'Max' },
   planNames: { free: 'Free plan', pro: 'Stipple Pro', max: 'Stipple Max' },
+  periods: { monthly: 'Monthly', annual: 'Annual' },
+  stores: { app_store: 'the App Store', play_store: 'Google Play' },
+  resources: {
+    scan: 'Face scans',
+    product_scan: 'Product Scans',
+    plan: 'Routine plans',
+    shelf_item: 'Shelf products',
+    deep_research: 'Deeper research',
+  },
   allowance: {
     unlimitedScans: 'Unlimited scans',
     remaining: '{{remaining}} of {{limit}} left',
@@ -14,6 +23,7 @@ export const billing = {
     lifetime_other: '{{count}} free tries',
   },
   status: {
+    neverSubscribed: 'Progress tracking is always included',
     active: 'Renews on {{date}}',
     cancelled_active: 'Cancelled. Yours until {{date}}',
     grace: 'Payment due. Yours until {{date}}',
@@ -24,8 +34,134 @@ export const billing = {
     subtitle: 'See what you have left, and what Pro and Max add',
     label: 'Plan & billing: {{title}}. {{subtitle}}',
   },
+  currentPlan: {
+    overline: { none: 'Your plan', monthly: 'Monthly plan', annual: 'Annual plan' },
+    graceTitle: "Your last payment didn't go through",
+    graceMessage: 'Update your payment method by {{date}} to keep your plan.',
+    graceAction: 'Update payment',
+    pendingChange: 'You move to {{tier}} {{period}} on {{date}}. Nothing changes until then.',
+  },
+  usage: {
+    title: 'What you have left',
+    dailyReset: 'Your daily scan comes back at midnight.',
+    monthlyReset: "Resets on {{date}}. Unused ones don't roll over.",
+    noRollover: "Unused ones don't roll over.",
+  },
+  comparison: {
+    title: 'Compare plans',
+    included: 'Included',
+    notIncluded: 'Not included',
+    windows: { day: 'a day', month: 'a month', lifetime: 'to try' },
+  },
+  picker: {
+    subscribeTitle: 'Choose a plan',
+    changeTitle: 'Change plan',
+    periodLabel: 'Billing period',
+    planLabel: 'Plan',
+    annualSaving: 'Annual · save {{percent}}%',
+    priceUnits: { monthly: 'a month', annual: 'a year' },
+    current: 'Your plan',
+    lacksFeature: "Doesn't include it",
+    offline: 'Connect to see prices and change your plan.',
+    unavailable: "Plans can't be bought on this phone right now.",
+    loadFailed: "Prices didn't load. Check your connection and try again.",
+    otherStore: 'Your plan is billed by {{store}}. Change or cancel it there.',
+    actions: {
+      subscribe: 'Subscribe to {{tier}}',
+      upgrade: 'Upgrade to {{tier}}',
+      switch: 'Switch to {{tier}} {{period}}',
+      scheduled: 'Starts at your next renewal',
+      current: 'Your current plan',
+    },
+    timing: {
+      upgrade: "Starts now. What you've used this month still counts.",
+      switch: 'Starts at your next renewal. You keep your plan until then.',
+    },
+    terms:
+      '{{price}} {{unit}}, charged by {{store}}. Renews automatically unless you cancel at least 24 hours before the period ends. If you cancel, you keep your plan until then.',
+    termsLink: 'Terms of use',
+    privacyLink: 'Privacy policy',
+  },
+  benefits: {
+    title: 'With {{tier}}',
+    unlimited: {
+      scan: 'Unlimited face scans',
+      product_scan: 'Unlimited Product Scans',
+      plan: 'Unlimited routine plans',
+      shelf_item: 'Unlimited shelf products',
+      deep_research: 'Deeper research',
+    },
+    counted: '{{limit}} {{resource}} {{window}}',
+    countedResources: {
+      scan: 'face scans',
+      product_scan: 'Product Scans',
+      plan: 'routine plans',
+      shelf_item: 'shelf products',
+      deep_research: 'researched plans',
+    },
+    descriptions: {
+      scan: 'A five-zone report whenever you like',
+      product_scan: 'Labels checked against your skin',
+      plan: 'Built for your zones and your budget',
+      shelf_item: 'With expiry reminders and timing tips',
+      deep_research: 'Plans that look further, with sources',
+    },
+  },
+  limits: {
+    scan: {
+      title: "That's your scan for the day",
+      message_one: 'Your plan includes {{count}} face scan a day. It comes back at midnight.',
+      message_other: 'Your plan includes {{count}} face scans a day. They come back at midnight.',
+    },
+    shelf_item: {
+      title: 'Your shelf is full',
+      message_one: 'Your plan holds {{count}} product. Upgrade to add the rest of your routine.',
+      message_other: 'Your plan holds {{count}} products. Upgrade to add the rest of your routine.',
+    },
+    deep_research: {
+      title: 'Deeper research comes with {{tier}}',
+      message: 'It looks further for products that fit each step, and links its sources.',
+    },
+    product_scan: {
+      trialTitle: "You've used your free Product Scan",
+      trialMessage: 'Upgrade to keep checking products against your skin.',
+      monthTitle: 'No Product Scans left this month',
+    },
+    plan: {
+      trialTitle: "You've used your free routine plan",
+      trialMessage: 'Upgrade to plan again as your skin and budget change.',
+      monthTitle: 'No routine plans left this month',
+    },
+    savedWork: "Everything you've saved stays available.",
+    monthMessage: "You've used all {{count}}. They reset on {{date}}.",
+    lastMonthMessage: "You've used all {{count}}, and your plan ends before they reset.",
+  },
+  management: {
+    title: 'Subscription',
+    manage: 'Manage subscription',
+    manageDescription: 'Cancel or change payment in {{store}}',
+    restore: 'Restore purchases',
+    restoreDescription: 'For a new phone or a new account',
+  },
+  outcomes: {
+    active: '{{plan}} is active',
+    activeUntil: '{{plan}} is active until {{date}}',
+    scheduled: 'Your plan changes on {{date}}',
+    pendingTitle: 'Waiting for payment',
+    pendingMessage: 'Your plan starts as soon as the store confirms it.',
+  },
 } as const;
 
 export const billingErrors = {
+  nothing_to_restore:
+    'No active subscription was found. Check that this phone uses the store account that paid.',
+  purchase_failed: "The purchase didn't go through. Check your payment method and try again.",
+  purchase_not_recorded:
+    "The store has your purchase, but we couldn't confirm it yet. We'll keep trying, and you won't pay twice.",
   quota_exceeded: "You've reached your plan's limit for this.",
+  receipt_expired: 'That subscription has ended. Choose a plan to start again.',
+  receipt_invalid: "We couldn't confirm this purchase with the store. Try Restore purchases.",
+  receipt_of_another_account:
+    'This subscription belongs to another Stipple account. Sign in to that account to use it.',
+  store_unavailable: "The store isn't answering. Try again in a moment.",
 } as const;

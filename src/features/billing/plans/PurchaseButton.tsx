@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+
+import type { StoreActions } from '../useStoreActions';
+import { classifyPlanChange } from './offers';
+import type { PlanSelection } from './usePlanSelection';
+
+interface PurchaseButtonProps {
+  selection: PlanSelection;
+  actions: StoreActions;
+}
+
+export function PurchaseButton({ selection, actions }: PurchaseButtonProps) {
+  const { t } = useTranslation();
+  const { entitlement, selectedOffer } = selection;
+  if (!selectedOffer) return null;
+
+  const change = classifyPlanChange(entitlement, selectedOffer);
+  return (
+    <Button
+      label={t(`billing.picker.actions.${change}`, {
+        tier: t(`billing.tiers.${selectedOffer.tier}`),
+        period: t(`billing.periods.${selectedOffer.period}`),
+      })}
+      isDisabled={change === 'current' || change === 'scheduled'}
+      isLoading={actions.runningAction === 'purchase'}
+      onPress={() => actions.purchaseOffer(selectedOffer)}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import type { EntitlementDetails } from '@/api/generated/api';
+import { ErrorState, LoadingState, OfflineBanner, Screen, StackHeader } from '@/components/ui';
+
+import { ComparisonTable } from './ComparisonTable';
+import { CurrentPlanCard } from './CurrentPlanCard';
+import { ManagementSection } from './ManagementSection';
+import { PlanNotice } from './PlanNotice';
+import { PlansSection } from './PlansSection';
+import { UsageSection } from './UsageSection';
+import { useEntitlement } from '../useEntitlement';
+import { useStoreActions } from '../useStoreActions';
+
+function BillingDetails({ entitlement }: { entitlement: EntitlementDetails }) {
+  const actions = useStoreActions();
+  const canManage = entitlement.store === actions.store;
+  return (
+    <>
+      <OfflineBanner />
+      <CurrentPlanCard entitlement={entitlement} />
+      <PlanNotice
+        entitlement={entitlement}
+        onManage={canManage ? actions.manageSubscription : undefined}
+      />
+      <UsageSection allowances={entitlement.allowances} />
+      <PlansSection entitlement={entitlement} actions={actions} />
+      <ComparisonTable entitlement={entitlement} />
+      <ManagementSection actions={actions} canManage={canManage} />
+    </>
+  );
+}
+
+export function BillingScreen() {
+  const { t } = useTranslation();
+  const { entitlement, error, refetch } = useEntitlement();
+  return (
+    <Screen header={<StackHeader title={t('billing.title')} />}>
+      {entitlement && <BillingDetails entitlement={entitlement} />}
+      {!entitlement && error && <ErrorState error={error} onRetry={refetch} />}
+      {!entitlement && !error && <LoadingState cardHeights={[140, 240, 150]} />}
+    </Screen>
+  );
+}
