@@ -1,0 +1,1 @@
+export { ProductReportScreen as default } from '@/features/products/ProductReportScreen';

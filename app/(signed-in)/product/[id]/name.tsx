@@ -1,0 +1,1 @@
+export { RenameScreen as default } from '@/features/products/editing/RenameScreen';

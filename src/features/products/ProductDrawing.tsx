@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { ColorToken } from '@/constants/colors';
+import { ContainerOutline } from '@/features/shelf/photos/ContainerOutline';
+import type { ContainerShape } from '@/features/shelf/photos/containerShapes';
+
+const CONTAINERS: readonly { pattern: RegExp; shape: ContainerShape; tint: ColorToken }[] = [
+  { pattern: /spf|\bsun/i, shape: 'tube', tint: 'breakouts' },
+  { pattern: /cleans|wash|lotion/i, shape: 'pump', tint: 'oil' },
+  { pattern: /s[eé]rum|\boil\b|drops/i, shape: 'dropper', tint: 'poreSize' },
+  { pattern: /cream|cr[eè]me|balm|mask|moistur/i, shape: 'jar', tint: 'redness' },
+];
+
+/** A drawing of the container that `name` suggests. No product photo is kept. */
+export function ProductDrawing({ name, height }: { name: string; height: number }) {
+  const container = CONTAINERS.find(({ pattern }) => pattern.test(name));
+  return (
+    <View aria-hidden className="rounded-2xl bg-background">
+      <Svg width={height * 0.8} height={height} viewBox="10 0 80 100">
+        <ContainerOutline shape={container?.shape ?? 'bottle'} tint={container?.tint} />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ProductReport } from '@/api/generated/api';
+import { Screen, StackHeader } from '@/components/ui';
+
+import { LoadedReport } from './LoadedReport';
+import { ReportView } from './report/ReportView';
+import { isUnfinished } from './reportStatus';
+import { CandidatesView } from './status/CandidatesView';
+import { FailureView } from './status/FailureView';
+import { ProgressView } from './status/ProgressView';
+
+function StatusView({ report }: { report: ProductReport }) {
+  if (isUnfinished(report)) return <ProgressView report={report} />;
+  if (report.candidates.length > 0) return <CandidatesView report={report} />;
+  return <FailureView report={report} />;
+}
+
+/** A report that has been checked once stays on screen while it is refreshed. */
+export function ProductReportScreen() {
+  const { t } = useTranslation();
+  return (
+    <LoadedReport>
+      {(report) =>
+        report.checkedAt === null ? (
+          <Screen header={<StackHeader title={t('products.scan.title')} />}>
+            <StatusView report={report} />
+          </Screen>
+        ) : (
+          <ReportView report={report} />
+        )
+      }
+    </LoadedReport>
+  );
+}

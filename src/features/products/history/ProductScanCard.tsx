@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Button, Card, Text } from '@/components/ui';
+import { useAllowance } from '@/features/billing/useAllowance';
+import { useQuotaGate } from '@/features/billing/useQuotaGate';
+import { useIsOnline } from '@/state/device';
+
+import { LabelIllustration } from '../LabelIllustration';
+
+export function ProductScanCard() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const allowance = useAllowance('product_scan');
+  const runWithQuota = useQuotaGate('product_scan');
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 items-start gap-2">
+          <Text variant="heading">{t('products.history.pitch')}</Text>
+          {allowance && (
+            <Badge
+              label={allowance.label}
+              icon={allowance.isExhausted ? 'lock-closed-outline' : 'flask-outline'}
+              color={allowance.isExhausted ? 'warning' : 'primary'}
+            />
+          )}
+        </View>
+        <LabelIllustration size={80} />
+      </View>
+      <Button
+        label={t('products.scan.title')}
+        icon="scan"
+        isDisabled={!isOnline}
+        onPress={() => runWithQuota(() => router.navigate('/product-scan'))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ProductReport } from '@/api/generated/api';
+import { Banner, ErrorBanner, OfflineBanner, Screen, StackHeader } from '@/components/ui';
+import { getErrorMessage } from '@/i18n/errorMessage';
+
+import { isUnfinished } from '../reportStatus';
+import { ConflictsSection } from './ConflictsSection';
+import { IngredientsSection } from './IngredientsSection';
+import { MatchesSection } from './MatchesSection';
+import { RefreshButton } from './RefreshButton';
+import { ReportActions } from './ReportActions';
+import { ReportFooter } from './ReportFooter';
+import { ReportPrompts } from './ReportPrompts';
+import { SafetySection } from './SafetySection';
+import { SourcesSection } from './SourcesSection';
+import { SummaryCard } from './SummaryCard';
+import { useRefresh } from './useRefresh';
+
+interface RefreshStatusProps {
+  report: ProductReport;
+  refresh: ReturnType<typeof useRefresh>;
+}
+
+function RefreshStatus({ report, refresh }: RefreshStatusProps) {
+  const { t } = useTranslation();
+  if (refresh.isRequesting || isUnfinished(report)) {
+    return <Banner icon="hourglass-outline" title={t('products.report.refreshing')} />;
+  }
+  if (refresh.error) return <ErrorBanner error={refresh.error} />;
+  if (report.errorCode === null) return null;
+  const cause = getErrorMessage(report.errorCode);
+  return (
+    <Banner
+      tone="warning"
+      title={t('products.report.refreshFailed')}
+      message={t('products.report.refreshFailedMessage', { cause })}
+    />
+  );
+}
+
+export function ReportView({ report }: { report: ProductReport }) {
+  const { t } = useTranslation();
+  const refresh = useRefresh(report.id);
+  const refreshButton = <RefreshButton report={report} onConfirm={refresh.refreshReport} />;
+  return (
+    <Screen
+      header={<StackHeader title={t('products.report.title')} trailing={refreshButton} />}
+      footer={<ReportFooter report={report} />}
+    >
+      <OfflineBanner />
+      <RefreshStatus report={report} refresh={refresh} />
+      <SummaryCard report={report} />
+      <ReportPrompts report={report} />
+      {report.cautions.map((caution) => (
+        <Banner key={caution} tone="warning" message={caution} />
+      ))}
+      <ConflictsSection conflicts={report.conflicts} />
+      <MatchesSection report={report} />
+      <SafetySection report={report} />
+      <IngredientsSection report={report} />
+      <SourcesSection sources={report.sources} />
+      <ReportActions report={report} />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { api, useGetProductReportQuery } from '@/api/generated/api';
+
+import { getPollingOptions, isUnfinished, useAllowanceRefetch } from './reportStatus';
+
+/** Loads the report of the current route, and polls it while its job runs. */
+export function useProductReport() {
+  const { id: reportId } = useLocalSearchParams<{ id: string }>();
+  const { currentData: report } = api.endpoints.getProductReport.useQueryState({ reportId });
+  const { error, isFetching, refetch } = useGetProductReportQuery(
+    { reportId },
+    getPollingOptions(isUnfinished(report)),
+  );
+  useAllowanceRefetch(report?.errorCode);
+  return { report, error: isFetching ? undefined : error, refetch };
+}
