@@ -6,8 +6,6 @@ import type { ShelfItem } from '@/features/shelf/types';
 import { createAccount, openApp } from './sessions';
 import { NOTIFICATION_PERMISSION_KEY } from '../../dev/shelf/browserNotifications';
 
-export const SHELF_PHOTO_PATH = 'assets/icon.png';
-
 async function setInitialStorageItem(page: Page, key: string, value: string) {
   await page.addInitScript(
     (entry) => localStorage.getItem(entry.key) ?? localStorage.setItem(entry.key, entry.value),
@@ -36,10 +34,4 @@ export async function openShelf(page: Page, items: ShelfItem[], tier: 'free' | '
   await setInitialStorageItem(page, `stipple/users/${account.userId}/slices/shelf`, record);
   await openApp(page, account, '/shelf');
   await page.getByRole('heading', { name: 'My Shelf' }).waitFor();
-}
-
-export async function chooseShelfPhoto(page: Page, file: Parameters<Page['setInputFiles']>[1]) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose photo' }).click();
-  await (await fileChooser).setFiles(file);
 }

@@ -6,6 +6,7 @@ import { Button, EmptyState, Footnote } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
 import { ContainerOutline } from '../photos/ContainerOutline';
+import { ReminderBanner } from '../reminders/ReminderBanner';
 
 function ShelfIllustration() {
   const colors = useColors();
@@ -34,6 +35,7 @@ export function EmptyShelf({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation();
   return (
     <>
+      <ReminderBanner />
       <EmptyState
         illustration={<ShelfIllustration />}
         title={t('shelf.empty.title')}

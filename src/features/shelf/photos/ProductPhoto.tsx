@@ -18,7 +18,13 @@ export function ProductPhoto({ uri, className }: ProductPhotoProps) {
   return (
     <View aria-hidden className={clsx('overflow-hidden rounded-2xl bg-surfaceMuted', className)}>
       {uri === null || uri === failedUri ? (
-        <Svg testID="photo-placeholder" width="100%" height="100%" viewBox="10 0 80 100">
+        <Svg
+          testID="photo-placeholder"
+          width="100%"
+          height="100%"
+          viewBox="10 0 80 100"
+          style={StyleSheet.absoluteFill}
+        >
           <ContainerOutline shape="dropper" />
         </Svg>
       ) : (

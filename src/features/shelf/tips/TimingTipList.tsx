@@ -17,6 +17,12 @@ function TimingTipBanner({ tip }: { tip: TimingTip }) {
   const { name } = item;
   const { betterSlot, family } = clash.first;
   const placement = useSelector((state: ShelfRootState) => selectPlacement(state, item.id));
+  const isMorningAcid = clash.pairId === 'retinoid_acid' && betterSlot === 'am';
+  const notes = [
+    t('shelf.tips.general'),
+    isMorningAcid && t('shelf.tips.sunscreen'),
+    family.caution,
+  ];
 
   return (
     <Banner
@@ -36,7 +42,7 @@ function TimingTipBanner({ tip }: { tip: TimingTip }) {
         </Text>
       )}
       <Text variant="footnote" color="textSecondary" className="mt-1">
-        {[t('shelf.tips.general'), family.caution].filter(Boolean).join(' ')}
+        {notes.filter(Boolean).join(' ')}
       </Text>
     </Banner>
   );
