@@ -54,7 +54,8 @@ def parse_avoid_term(avoid_term: str) -> tuple[AvoidRule, ...]:
 
 def _split_alternatives(entry: str) -> tuple[str, ...]:
     parts = tuple(entry.split("/"))
-    if len(parts) > 1 and all(_find_family(_make_phrase(part)) for part in parts):
+    phrases = map(_make_phrase, parts)
+    if all(_find_family(phrase) or phrase in load_common_names() for phrase in phrases):
         return parts
     return split_printed_name(entry)
 

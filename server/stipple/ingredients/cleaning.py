@@ -28,6 +28,8 @@ _TEXT_REPLACEMENTS = [
         # HTML tags
         (r"<(?:br|/?p|/?li|/?div)\b[^<>]{0,200}>", "\n"),
         (r"</?(?:a|b|i|u|ul|ol|em|strong|span)\b[^<>]{0,200}>", ""),
+        # Markdown emphasis around a heading
+        (r"\*\*([\w ]{4,30})(?::\*\*|\*\*:)", r"\1:"),
         # Soft hyphens
         (r"\xad\n?", ""),
         # Formula codes: "(F.I.L. B54234/1)", "<ILN46321>", "C46187/1"
@@ -36,7 +38,7 @@ _TEXT_REPLACEMENTS = [
         # Colour Index numbers, also as "C.I." and with a misread "I"
         (r"\bC\.? ?[IL1]\.?[ :-]*(?=\d[\dO]{4}\b)", "CI "),
         # The letter "O" in a number: "PEG-10O", "CI 147OO"
-        (r"(?<=\d)O(?=[\dO]*\b(?!-))|(?<=\dO)O\b", "0"),
+        (r"(?<=\d)(?<!H2)O(?=[\dO]{0,4}\b(?!-))|(?<=\dO)O\b", "0"),
         # A misread "l": "Isopropy!"
         (r"(?<=[a-z]{3}[hlprtx]y)!(?=\.?\s[a-z]+(?:ate|ide|ol)\b)", "l"),
         # Spaces around a hyphen that is part of a name: "PEG - 40", "C12 - 15"

@@ -1,18 +1,14 @@
 """The words that ingredient names are made of."""
 
 import re
-from functools import cache
+from functools import cache, lru_cache
 
 from stipple.ingredients.data_files import read_data_file, read_toml_file
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.reference_table import load_reference
 
 MIN_STEM_LENGTH = 3
-
-_AFFIXES: dict[str, list[str]] = read_toml_file("affixes.toml")
-_CHEMICAL_PREFIXES = _AFFIXES["chemical_prefixes"]
-_CHEMICAL_SUFFIXES = _AFFIXES["chemical_suffixes"]
-_LATIN_SUFFIXES = _AFFIXES["latin_suffixes"]
+MAX_WORD_LENGTH = 80
 
 
 @cache
@@ -33,21 +29,37 @@ def list_words(text: str) -> list[str]:
 
 
 @cache
-def _compile_derived_word_pattern() -> re.Pattern[str]:
-    lexicon = load_lexicon()
-    chemical_stems = _list_stems(lexicon, _CHEMICAL_SUFFIXES)
-    radicals = sorted(word for word in lexicon if word.endswith(("yl", "oxy", "amido", "amino")))
-    return re.compile(
-        rf"(?:{'|'.join((*_CHEMICAL_PREFIXES, *radicals))}){{0,4}}"
-        rf"(?:(?:{'|'.join(chemical_stems)})(?:{'|'.join(_CHEMICAL_SUFFIXES)})"
-        rf"|{'|'.join(sorted(word for word in lexicon if len(word) >= MIN_STEM_LENGTH))})"
-        rf"|(?:{'|'.join(_list_stems(lexicon, _LATIN_SUFFIXES))})(?:{'|'.join(_LATIN_SUFFIXES)})"
+def _load_affixes() -> dict[str, list[str]]:
+    return read_toml_file("affixes.toml")
+
+
+@cache
+def _load_prefixes() -> frozenset[str]:
+    radicals = (word for word in load_lexicon() if word.endswith(("yl", "oxy", "amido", "amino")))
+    return frozenset((*_load_affixes()["chemical_prefixes"], *radicals))
+
+
+@cache
+def _load_inflected_words() -> frozenset[str]:
+    """Return the lexicon's words, also with each other suffix of the same kind."""
+    words = {word for word in load_lexicon() if len(word) >= MIN_STEM_LENGTH}
+    for suffixes in (_load_affixes()["chemical_suffixes"], _load_affixes()["latin_suffixes"]):
+        stems = {
+            word.removesuffix(suffix)
+            for word in load_lexicon()
+            for suffix in suffixes
+            if word.endswith(suffix) and len(word) - len(suffix) >= MIN_STEM_LENGTH
+        }
+        words |= {stem + suffix for stem in stems for suffix in suffixes}
+    return frozenset(words)
+
+
+@lru_cache(maxsize=8192)
+def _is_derived_word(word: str) -> bool:
+    return word in _load_inflected_words() or any(
+        word[:index] in _load_prefixes() and _is_derived_word(word[index:])
+        for index in range(1, len(word))
     )
-
-
-def _list_stems(words: frozenset[str], suffixes: list[str]) -> list[str]:
-    stems = {word[: -len(suffix)] for word in words for suffix in suffixes if word.endswith(suffix)}
-    return sorted(stem for stem in stems if len(stem) >= MIN_STEM_LENGTH)
 
 
 def is_plausible_word(word: str) -> bool:
@@ -55,4 +67,4 @@ def is_plausible_word(word: str) -> bool:
 
     The lexicon lacks "diisolauroyl", but it has "lauryl", so the word may well be spelled right.
     """
-    return word in load_lexicon() or _compile_derived_word_pattern().fullmatch(word) is not None
+    return word in load_lexicon() or (len(word) <= MAX_WORD_LENGTH and _is_derived_word(word))

@@ -3,7 +3,12 @@
 import re
 from functools import lru_cache
 
-from stipple.ingredients.brackets import find_bracket_spans, remove_bracketed_text
+from stipple.ingredients.brackets import (
+    MASK_CHARACTER,
+    find_bracket_spans,
+    mask_brackets,
+    remove_bracketed_text,
+)
 from stipple.ingredients.cleaning import normalize_characters, remove_annotations
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.reference_table import get_reference_ingredient
@@ -44,8 +49,9 @@ def _split_at_slashes(name: str) -> list[str]:
 
 def _list_bracketed_synonyms(text: str) -> list[str]:
     synonyms = []
+    name_length = len(mask_brackets(text).rstrip(f"{MASK_CHARACTER} /."))
     for start, end in find_bracket_spans(text):
-        is_trailing = not normalize_name(remove_bracketed_text(text[end:]))
+        is_trailing = start >= name_length
         for part in re.split(r"(?<!\d),|,(?!\d)|[/;()]", text[start:end]):
             is_name = is_trailing and not _NOTE.search(normalize_name(part))
             if is_name or get_reference_ingredient(part):

@@ -13,7 +13,9 @@ SPELLING_VARIANTS = {
 }
 
 _TOKEN = re.compile(r"[^\W\d_]+|\d+")
-_ABSENCE_CLAIM = re.compile(r"^.* (free|frei)\b|\b(no|without|sans|ohne|sin|senza) (?!\d).*")
+_ABSENCE_CLAIM = re.compile(
+    r"\b\w+( oils?| acid)? (free|frei)\b|\b(no|without|sans|ohne|sin|senza) (?!\d).*"
+)
 
 
 def normalize_name(text: str) -> str:

@@ -60,17 +60,30 @@ def parse_ingredient_list(text: str) -> list[ParsedIngredient]:
     """
     if len(text) > MAX_LIST_LENGTH:
         raise IngredientListTooLongError(len(text))
-    sections = split_sections(clean_text(text))
-    has_titled_list = any(section.kind is SectionKind.MAIN and section.text for section in sections)
-    ingredients: dict[str, ParsedIngredient] = {}
-    for section in sections:
-        entries = _list_entries(section.text)
-        if section.kind is SectionKind.UNTITLED and has_titled_list and not _is_list(entries):
-            continue
-        for entry in entries:
-            if ingredient := _parse_entry(entry, section.kind):
-                ingredients.setdefault(make_lookup_key(ingredient.printed_name), ingredient)
-    return list(ingredients.values())
+    ingredients = (
+        _parse_entry(entry, kind)
+        for kind, entries in _list_sections(clean_text(text))
+        for entry in entries
+    )
+    return _deduplicate(filter(None, ingredients))
+
+
+def _deduplicate(ingredients: Iterable[ParsedIngredient]) -> list[ParsedIngredient]:
+    ingredients_by_key: dict[str, ParsedIngredient] = {}
+    for ingredient in ingredients:
+        ingredients_by_key.setdefault(make_lookup_key(ingredient.printed_name), ingredient)
+    return list(ingredients_by_key.values())
+
+
+def _list_sections(text: str) -> list[tuple[SectionKind, list[str]]]:
+    sections = [(section.kind, _list_entries(section.text)) for section in split_sections(text)]
+    titled_count = sum(len(entries) for kind, entries in sections if kind is SectionKind.MAIN)
+    min_name_count = min(MIN_UNTITLED_LIST_LENGTH, 2 * titled_count)
+    return [
+        (kind, entries)
+        for kind, entries in sections
+        if kind is not SectionKind.UNTITLED or _count_reference_names(entries) >= min_name_count
+    ]
 
 
 def _list_entries(section_text: str) -> list[str]:
@@ -81,9 +94,8 @@ def _list_entries(section_text: str) -> list[str]:
     return rejoin_split_names(drop_prose(entries_by_sentence))
 
 
-def _is_list(entries: list[str]) -> bool:
-    known_count = sum(find_reference_ingredient(entry) is not None for entry in entries)
-    return known_count >= min(MIN_UNTITLED_LIST_LENGTH, len(entries))
+def _count_reference_names(entries: list[str]) -> int:
+    return sum(find_reference_ingredient(entry) is not None for entry in entries)
 
 
 def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:

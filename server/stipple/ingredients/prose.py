@@ -7,18 +7,23 @@ from stipple.ingredients.brackets import remove_bracketed_text
 from stipple.ingredients.data_files import read_data_file
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
 from stipple.ingredients.reference import find_reference_ingredient
+from stipple.ingredients.reference_table import get_reference_ingredient
 
-# Phrases that end a list even where no full stop precedes them.
+# A sentence within prose is a list again if this many of its entries resemble ingredients.
+MIN_EMBEDDED_LIST_LENGTH = 3
+
+# Phrases and footnote marks that end a list even where no full stop precedes them.
 _PROSE_OPENING = re.compile(
-    r"""\b(?= (?:directions?|warnings?|caution|precautions?|how\ to\ use|made\ in|distributed\ by
+    r"""\b(?:directions?|warnings?|caution|precautions?|how\ to\ use|made\ in|distributed\ by
         |manufactured\ (?:by|for|in)|for\ external\ use|keep\ out|avoid\ contact|mode\ d'emploi
-        |conseils?\ d'utilisation|fabriqu[eé]|anwendung|hergestellt|www|https?)\b )
-    | (?<=[^\s,;•:*-])\s (?=\*+\ ?\w)""",
+        |conseils?\ d'utilisation|fabriqu[eé]|anwendung|hergestellt|www|https?)\b
+    | (?<=[^\s,;•:-])\s (?=\*+\ ?\w)""",
     re.IGNORECASE | re.VERBOSE,
 )
 # "Free from parabens, SLS and mineral oil" names what the product lacks.
 _ABSENCE_CLAIM = re.compile(
-    r"\b(?:free (?:from|of)|(?:formulated|made) without|contains no|does not contain)\b"
+    r"(?:\b(?:free (?:from|of)|(?:formulated|made) without|contains no|does not contain)\b"
+    r"|(?<=\.\s)(?:no|without|sans|ohne) (?!\d))"
     r"(?:[^.\n()]|(?<=[,:])\n)*",
     re.IGNORECASE,
 )
@@ -44,21 +49,35 @@ def resembles_ingredient(entry: str) -> bool:
 
 def isolate_prose(text: str) -> str:
     """Remove absence claims, and start a new sentence at each footnote or known prose phrase."""
-    return _PROSE_OPENING.sub(". ", _ABSENCE_CLAIM.sub("", text))
+    return _PROSE_OPENING.sub(r". \g<0>. ", _ABSENCE_CLAIM.sub("", text))
 
 
 def drop_prose(sentences: list[list[str]]) -> list[str]:
     """Return the entries of the `sentences` that belong to an ingredient list.
 
-    Unfamiliar entries are kept, unless their sentence has a prose word or continues prose.
+    Unfamiliar entries are kept, unless their sentence has a prose word or continues prose. Prose
+    between two ingredients is kept if it may name one: "Fragrance from essential oils".
     """
-    entries = []
+    list_indices = _find_list_indices(sentences)
+    if not list_indices:
+        return []
+    return [
+        entry
+        for index in range(min(list_indices), max(list_indices) + 1)
+        for entry in sentences[index]
+        if index in list_indices or any(map(get_reference_ingredient, list_words(entry)))
+    ]
+
+
+def _find_list_indices(sentences: list[list[str]]) -> set[int]:
+    list_indices = set()
     is_prose = False
-    for sentence in sentences:
-        if any(map(resembles_ingredient, sentence)):
-            is_prose = False
-        elif any(map(has_prose_word, sentence)):
-            is_prose = True
+    for index, sentence in enumerate(sentences):
+        resemblances = list(map(resembles_ingredient, sentence))
+        if is_prose:
+            is_prose = not any(resemblances[:1]) and sum(resemblances) < MIN_EMBEDDED_LIST_LENGTH
+        else:
+            is_prose = not any(resemblances) and any(map(has_prose_word, sentence))
         if not is_prose:
-            entries.extend(sentence)
-    return entries
+            list_indices.add(index)
+    return list_indices

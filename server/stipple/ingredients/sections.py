@@ -24,7 +24,8 @@ _TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list)? | inhalts
 
 _HEADING = re.compile(
     rf"""
-    (?P<main>
+    (?P<untitled> \b(?:key|hero|organic|natural)\s{_TITLE}\ ?: )
+    | (?P<main>
         \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:?
         | \binactives?\ ?:
         | \b{_TITLE} (?:\ ?/\ ?\w+){{0,8}} (?:\ ?\(\w+\))? \s?:
@@ -41,7 +42,10 @@ _HEADING = re.compile(
 
 
 def split_sections(text: str) -> list[Section]:
-    """Split `text` at each heading. The text before the first one is `UNTITLED`."""
+    """Split `text` at each heading.
+
+    Text before the first, or after "Key ingredients", is `UNTITLED`.
+    """
     sections = []
     kind, start = SectionKind.UNTITLED, 0
     for heading in _HEADING.finditer(text):

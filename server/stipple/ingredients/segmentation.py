@@ -6,7 +6,8 @@ from functools import cache
 from itertools import pairwise
 
 from stipple.ingredients.brackets import mask_brackets, remove_bracketed_text
-from stipple.ingredients.normalization import normalize_name
+from stipple.ingredients.lexicon import is_lexicon_word
+from stipple.ingredients.normalization import make_lookup_key, normalize_name
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import (
     ReferenceIngredient,
@@ -22,7 +23,7 @@ MIN_LIST_NAME_COUNT = 3
 
 # A word, with the brackets and the percentage that follow it.
 _TOKEN = re.compile(r"[^\s/\x00-]+(?: ?\x00+| [\d.,]+ ?%)*")
-_PERCENTAGE = re.compile(r"[\d.,]+ ?%")
+_PERCENTAGE = re.compile(r"[\d.,]{1,8} ?%")
 _BOTANICAL_ENDINGS = ("butter", "extract", "juice", "oil", "powder", "water")
 _COMPOUND_ENDING = re.compile(r"(polymer|ferment|filtrate|esters?)$", re.IGNORECASE)
 
@@ -68,7 +69,10 @@ def rejoin_split_names(entries: list[str]) -> list[str]:
 
 
 def _is_one_name(text: str) -> bool:
-    return get_reference_ingredient(correct_spelling(remove_bracketed_text(text))) is not None
+    name = remove_bracketed_text(text)
+    if any(map(is_lexicon_word, name.split())):
+        name = correct_spelling(name)
+    return get_reference_ingredient(name) is not None
 
 
 def _is_boundary(entry: str, first: _Segment, second: _Segment) -> bool:
@@ -101,12 +105,21 @@ def _find_segments(entry: str) -> list[_Segment]:
 
 
 def _match_longest_name(entry: str, tokens: list[tuple[int, int]]) -> _Segment:
-    start = tokens[0][0]
-    for _, end in reversed(tokens):
-        name = _PERCENTAGE.sub("", remove_bracketed_text(entry[start:end]))
-        if reference := get_reference_ingredient(name):
-            return _Segment(start, end, reference)
-    return _Segment(*tokens[0], None)
+    segment = _Segment(*tokens[0], None)
+    key = ""
+    for start, end in tokens:
+        key += make_lookup_key(_PERCENTAGE.sub("", remove_bracketed_text(entry[start:end])))
+        if key not in _load_key_prefixes():
+            break
+        if reference := get_reference_ingredient(key):
+            segment = _Segment(segment.start, end, reference)
+    return segment
+
+
+@cache
+def _load_key_prefixes() -> frozenset[str]:
+    keys = (make_lookup_key(name) for ingredient in load_reference() for name in ingredient.names)
+    return frozenset(key[:length] for key in keys for length in range(1, len(key) + 1))
 
 
 @cache

@@ -10,7 +10,7 @@ from functools import cache, lru_cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from stipple.ingredients.lexicon import is_plausible_word, list_words, load_lexicon
+from stipple.ingredients.lexicon import MAX_WORD_LENGTH, is_plausible_word, list_words, load_lexicon
 from stipple.ingredients.normalization import make_lookup_key, normalize_name
 from stipple.ingredients.reference_table import load_reference
 
@@ -79,7 +79,7 @@ def _list_numbers(name: str) -> list[str]:
 
 def _correct_word(printed_word: str) -> str:
     word = normalize_name(printed_word)
-    if len(word) > MAX_NAME_LENGTH or is_plausible_word(word):
+    if len(word) > MAX_WORD_LENGTH or is_plausible_word(word):
         return printed_word
     allows_any_edit = len(word) >= MIN_SUBSTITUTED_WORD_LENGTH
     corrected_word = _find_nearest(make_shape_key(word), _index_words(), allows_any_edit)
@@ -101,15 +101,14 @@ def _find_nearest(key: str, spellings_by_key: dict[str, str], allows_any_edit: b
         return spellings_by_key.get(key)
     max_distance = 2 if len(key) >= MIN_LENGTH_FOR_TWO_LOST_LETTERS else 1
     matches = process.extract(
-        key, spellings_by_key.keys(), scorer=OSA.distance, score_cutoff=max_distance, limit=2
+        key, spellings_by_key.keys(), scorer=OSA.distance, score_cutoff=max_distance
     )
-    if not matches or (len(matches) == 2 and matches[0][1] == matches[1][1]):
-        return None
-    nearest_key, distance, _ = matches[0]
-    has_only_lost_letters = distance == len(nearest_key) - len(key)
-    has_one_edit = distance == 1 and nearest_key[0] == key[0]
-    is_accepted = has_only_lost_letters or (allows_any_edit and has_one_edit)
-    return spellings_by_key[nearest_key] if is_accepted else None
+    distance = min((match[1] for match in matches), default=0)
+    nearest_keys = [match[0] for match in matches if match[1] == distance]
+    candidates = [other for other in nearest_keys if len(other) - len(key) == distance]
+    if not candidates and allows_any_edit and distance == 1:
+        candidates = [other for other in nearest_keys if other[0] == key[0]]
+    return spellings_by_key[candidates[0]] if len(candidates) == 1 else None
 
 
 @lru_cache(maxsize=8192)

@@ -6,8 +6,8 @@ from stipple.ingredients.brackets import split_outside_brackets
 from stipple.ingredients.prose import resembles_ingredient
 
 _FULL_STOP = re.compile(
-    r"(?P<keep>\b(?:no|nr|ext|vit|st|sp|spp|ssp|var|al|l)\.|\.\d+ ?%|\d\.\d(?![\d,])|denat\. ?[/\x00])"
-    r"|[.!]",
+    r"(?P<keep>\b(?:no|nr|ext|vit|st|sp|spp|ssp|var|al|l)\.|\.\d+ ?%"
+    r"|\d\.\d(?![\d,])|denat\. ?[/\x00])|[.!]",
     re.IGNORECASE,
 )
 _SEPARATOR = re.compile(
@@ -19,7 +19,7 @@ _SEPARATOR = re.compile(
         | \d,\d+\ ?(?:%|pp[mb])                 # 2,5%
         | \bf?d\ ?&\ ?c\b                       # FD & C
     )
-    | [,;•] | \ -|-\  | \ (?:and|&|\+)\ 
+    | [,;•] | \s- | -\s | \s(?:and|or|and/or|&|\+)\s
     """,
     re.IGNORECASE | re.VERBOSE,
 )

@@ -2,8 +2,6 @@
 
 import re
 from dataclasses import dataclass
-from itertools import pairwise
-from statistics import median
 
 from stipple.ingredients.cleaning import clean_text
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
@@ -11,17 +9,16 @@ from stipple.ingredients.parser import parse_ingredient_list
 from stipple.ingredients.prose import has_prose_word
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.spelling import correct_words
+from stipple.labels.completeness import is_list_complete
+from stipple.labels.geometry import LineShape
 from stipple.labels.headings import has_heading, repair_heading
 from stipple.labels.layout import Row, arrange_rows, group_blocks
 from stipple.labels.text_lines import TextLine
 
 MIN_READABLE_CONFIDENCE = 0.6
-MIN_RELIABLE_CONFIDENCE = 0.85
 # Without a heading, fewer reference names than this are claims such as "Retinol + Niacinamide".
 MIN_UNTITLED_NAME_COUNT = 4
 MIN_INGREDIENT_WORD_LENGTH = 3
-# Rows this many times as far apart as usual have an undetected row between them.
-MISSING_ROW_SPACING_RATIO = 1.75
 
 
 @dataclass(frozen=True)
@@ -44,7 +41,7 @@ def find_ingredient_block(lines: list[TextLine]) -> IngredientBlock | None:
     return IngredientBlock(
         text=_join_rows(rows),
         lines=[line for row in rows for line in row],
-        is_complete=all(map(_is_complete, parts)),
+        is_complete=all(is_list_complete(part, _join_rows(part)) for part in parts),
     )
 
 
@@ -74,20 +71,20 @@ def _has_ingredient_words(text: str) -> bool:
     letter_count = sum(
         len(word)
         for word in words
-        if len(word) >= MIN_INGREDIENT_WORD_LENGTH and is_lexicon_word(word)
+        if word == "ci" or (len(word) >= MIN_INGREDIENT_WORD_LENGTH and is_lexicon_word(word))
     )
     return 2 * letter_count >= sum(map(len, words)) > 0
+
+
+def _is_list_text(text: str) -> bool:
+    return has_heading(text) or _has_ingredient_words(text)
 
 
 def _select_list_rows(block: list[TextLine]) -> list[Row]:
     """Return the rows from the heading, or the first ingredient, to the end of the list."""
     rows = arrange_rows(_drop_other_columns(block))
     texts = [_join_rows([row]) for row in rows]
-    list_indices = [
-        index
-        for index, text in enumerate(texts)
-        if has_heading(text) or _has_ingredient_words(text)
-    ]
+    list_indices = [index for index, text in enumerate(texts) if _is_list_text(text)]
     if not list_indices:
         return []
     start = next((index for index in list_indices if has_heading(texts[index])), list_indices[0])
@@ -100,53 +97,38 @@ def _select_list_rows(block: list[TextLine]) -> list[Row]:
 
 
 def _continues_list(previous_text: str, text: str) -> bool:
+    """Return whether an unfamiliar or unreadable row follows a list that has no end yet."""
     first_entry = re.split(r"[.,*]", text)[0]
-    return (
-        not previous_text.endswith(".")
-        and not has_prose_word(first_entry)
-        and (bool(list_words(first_entry)) or not text)
-    )
+    may_be_ingredient = bool(list_words(first_entry)) and not has_prose_word(first_entry)
+    return not previous_text.endswith(".") and (may_be_ingredient or not text)
 
 
 def _drop_other_columns(block: list[TextLine]) -> list[TextLine]:
     """Drop a neighboring column that a line across both has tied to the list's block."""
-    list_shapes = [line.shape for line in block if _has_ingredient_words(line.text)]
+    list_lines = [line for line in block if _is_list_text(_join_rows([[line]]))]
+    if not list_lines:
+        return []
+    longest_shape = max(list_lines, key=lambda line: len(line.text)).shape
+    column = [line.shape for line in list_lines if _shares_column(line.shape, longest_shape)]
     return [
         line
         for line in block
-        if has_heading(_join_rows([[line]]))
-        or any(line.shape.measure_overlap(shape) > 0 for shape in list_shapes)
+        if has_heading(line.text) or any(_shares_column(line.shape, shape) for shape in column)
     ]
+
+
+def _shares_column(first: LineShape, second: LineShape) -> bool:
+    return first.measure_overlap(second) > min(first.length, second.length) / 3
 
 
 def _drop_side_text(row: Row) -> Row:
     """Drop the barcode digits and captions that the list flows around."""
-    return [
+    if has_heading(_join_rows([row])):
+        return row
+    list_lines = [
         line
         for line in row
-        if len(row) == 1
-        or (has_heading(_join_rows([[line]])) and line is row[0])
-        or _has_ingredient_words(line.text)
+        if _has_ingredient_words(line.text)
         or (re.search(r"[,•·-]", line.text) and not has_prose_word(line.text))
-    ] or row
-
-
-def _is_complete(rows: list[Row]) -> bool:
-    text = _join_rows(rows)
-    lines = [line for row in rows for line in row]
-    is_cut_off = text.endswith((",", "-", "/", "•")) or (
-        lines[-1].is_at_bottom and "." not in text.splitlines()[-1]
-    )
-    return (
-        has_heading(text)
-        and not is_cut_off
-        and not _has_missing_row(rows)
-        and all(
-            line.confidence >= MIN_RELIABLE_CONFIDENCE and not line.is_clipped for line in lines
-        )
-    )
-
-
-def _has_missing_row(rows: list[Row]) -> bool:
-    spacings = [upper[0].shape.measure_offset(lower[0].shape) for upper, lower in pairwise(rows)]
-    return bool(spacings) and max(spacings) > MISSING_ROW_SPACING_RATIO * median(spacings)
+    ]
+    return list_lines or row

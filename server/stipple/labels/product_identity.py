@@ -15,8 +15,8 @@ MAX_NAME_LINE_COUNT = 4
 # Heights relative to the list's lines, to the tallest line, and to another line of the same title.
 MIN_HEIGHT_OVER_LIST = 1.1
 MIN_HEIGHT_OF_TALLEST = 0.3
-MIN_HEIGHT_WITHIN_TITLE = 0.7
-MAX_TITLE_LINE_SPACING = 1.5
+MIN_HEIGHT_WITHIN_TITLE = 0.85
+MAX_TITLE_LINE_SPACING = 1.25
 
 _PRODUCT_TYPE = re.compile(
     r"\b(ampoule|balm|baume|butter|cleanser|cleansing|concentrate|conditioner|\w*cream|\w*creme"

@@ -1,8 +1,12 @@
 """The label reader that runs OCR on the server."""
 
+from dataclasses import replace
+
 import cv2
 
+from stipple.analysis.arrays import ByteImage
 from stipple.analysis.photo import decode_photo
+from stipple.analysis.types import PhotoRejectedError, RejectionCode
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import parse_ingredient_list
 from stipple.labels.correction import correct_ingredient, is_legible
@@ -11,8 +15,10 @@ from stipple.labels.ocr_models import OcrModels
 from stipple.labels.product_identity import find_product_identity
 from stipple.labels.text_lines import TextLine, read_text_lines
 from stipple.labels.types import LabelIngredient, LabelReading
+from stipple.labels.upright_view import UprightView, create_upright_view
 
 MAX_PHOTO_SIDE = 4096
+MAX_CLOSE_UP_AREA_RATIO = 0.6
 
 
 class OcrLabelReader:
@@ -22,11 +28,36 @@ class OcrLabelReader:
         self._models = OcrModels(thread_count)
 
     def read_label(self, photo: bytes) -> LabelReading:
-        decoded_photo = decode_photo(photo)
-        bounds = decoded_photo.bounds
-        scale = min(MAX_PHOTO_SIDE / max(bounds.width, bounds.height), 1)
-        bgr_image = cv2.cvtColor(decoded_photo.read_region(bounds, scale), cv2.COLOR_RGB2BGR)
-        return interpret_lines(read_text_lines(self._models, bgr_image))
+        view = create_upright_view(self._models, _decode_bgr_image(photo))
+        if view is None:
+            return interpret_lines([])
+        lines = read_text_lines(self._models, view)
+        reading = interpret_lines(lines)
+        if reading.is_partial and (close_up := self._read_close_up(view, lines)):
+            best = max(reading, close_up, key=_score_reading)
+            return replace(reading, ingredients=best.ingredients, is_partial=best.is_partial)
+        return reading
+
+    def _read_close_up(self, view: UprightView, lines: list[TextLine]) -> LabelReading | None:
+        """Read the list again at a higher resolution, if it fills only a small part of `view`."""
+        block = find_ingredient_block(lines)
+        close_up_view = view.crop([line.shape for line in block.lines]) if block else view
+        if close_up_view.image.size > MAX_CLOSE_UP_AREA_RATIO * view.image.size:
+            return None
+        return interpret_lines(read_text_lines(self._models, close_up_view))
+
+
+def _decode_bgr_image(photo: bytes) -> ByteImage:
+    decoded_photo = decode_photo(photo)
+    bounds = decoded_photo.bounds
+    scale = min(MAX_PHOTO_SIDE / max(bounds.width, bounds.height), 1)
+    if scale * min(bounds.width, bounds.height) < 1:
+        raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE)
+    return cv2.cvtColor(decoded_photo.read_region(bounds, scale), cv2.COLOR_RGB2BGR)
+
+
+def _score_reading(reading: LabelReading) -> int:
+    return sum(-1 if item.is_uncertain else 2 for item in reading.ingredients)
 
 
 def interpret_lines(lines: list[TextLine]) -> LabelReading:

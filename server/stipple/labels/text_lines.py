@@ -1,15 +1,14 @@
-"""Finds and recognizes the lines of text in a photo, at any rotation and print size."""
+"""Finds and recognizes the lines of text in an upright view of a photo."""
 
 import math
 from dataclasses import dataclass
 
 import cv2
 
-from stipple.analysis.arrays import ByteImage
 from stipple.labels.geometry import LineShape, straighten_line
 from stipple.labels.ocr_models import OcrModels
 from stipple.labels.tracing import trace_upright_lines
-from stipple.labels.upright_view import UprightView, create_upright_view
+from stipple.labels.upright_view import UprightView
 
 # The line height, in pixels, at which the detector separates tightly set lines best.
 TARGET_LINE_HEIGHT = 42
@@ -33,11 +32,8 @@ class TextLine:
     is_at_bottom: bool = False
 
 
-def read_text_lines(models: OcrModels, bgr_image: ByteImage) -> list[TextLine]:
-    """Return the lines that run in the photo's main text direction, unreadable ones included."""
-    view = create_upright_view(models, bgr_image)
-    if view is None:
-        return []
+def read_text_lines(models: OcrModels, view: UprightView) -> list[TextLine]:
+    """Return the horizontal lines of `view`, unreadable ones included."""
     shapes = sorted(_detect_lines(models, view), key=lambda shape: -shape.length)
     return [_recognize_line(models, view, shape) for shape in shapes[:MAX_LINE_COUNT]]
 

@@ -32,28 +32,39 @@ class UprightView:
     def is_in_photo(self, x: float, y: float) -> bool:
         return cv2.pointPolygonTest(self.photo_outline, (x, y), measureDist=False) > 0
 
+    def crop(self, shapes: list[LineShape]) -> "UprightView":
+        return _crop_view(self.image, self.photo_outline, shapes, angle=0)
+
 
 def create_upright_view(models: OcrModels, bgr_image: ByteImage) -> UprightView | None:
     """Return the part of `bgr_image` that holds text, or None if it holds none."""
     shapes = _detect_preview_lines(models, bgr_image)
     if not shapes:
         return None
-    angle = _find_reading_direction(models, bgr_image, shapes)
-    small_print_height = _estimate_small_print_height(shapes)
     height, width = bgr_image.shape[:2]
-    corners = rotate_points(np.array([(0, 0), (width, 0), (width, height), (0, height)]), -angle)
+    outline = np.array([(0, 0), (width, 0), (width, height), (0, height)])
+    angle = _find_reading_direction(models, bgr_image, shapes)
+    return _crop_view(bgr_image, outline, shapes, angle)
+
+
+def _crop_view(
+    image: ByteImage, photo_outline: FloatArray, shapes: list[LineShape], angle: float
+) -> UprightView:
+    """Cut out the area around `shapes`, rotated so that the direction `angle` points right."""
+    small_print_height = _estimate_small_print_height(shapes)
+    corners = rotate_points(photo_outline, -angle)
     text_points = rotate_points(np.concatenate([shape.centerline for shape in shapes]), -angle)
     margin = max(CROP_MARGIN_IN_LINES * small_print_height, *(shape.height for shape in shapes))
     origin = np.maximum(text_points.min(axis=0) - margin, corners.min(axis=0))
     size = np.minimum(text_points.max(axis=0) + margin, corners.max(axis=0)) - origin
-    image = cv2.warpAffine(
-        bgr_image,
+    cropped_image = cv2.warpAffine(
+        image,
         np.column_stack((rotate_points(np.eye(2), angle), -origin)),
         (math.ceil(size[0]), math.ceil(size[1])),
         flags=cv2.INTER_CUBIC,
-        borderValue=cv2.mean(bgr_image),
+        borderValue=cv2.mean(image),
     )
-    return UprightView(image, (corners - origin).astype(np.float32), small_print_height)
+    return UprightView(cropped_image, (corners - origin).astype(np.float32), small_print_height)
 
 
 def _detect_preview_lines(models: OcrModels, image: ByteImage) -> list[LineShape]:

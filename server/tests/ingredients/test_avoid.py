@@ -1,0 +1,112 @@
+import pytest
+
+from stipple.ingredients.avoid import AvoidMatch, find_avoid_matches, is_ingredient_avoided
+from stipple.ingredients.families import get_family
+
+
+@pytest.mark.parametrize(
+    ("avoid_term", "ingredient"),
+    [
+        ("fragrance", "Parfum"),
+        ("fragrance", "AROMA"),
+        ("fragrance", "Limonene*"),
+        ("fragrance", "Hexamethylindanopyran"),
+        ("fragrance", "Lavandula Angustifolia (Lavender) Oil"),
+        ("essential oils", "Mentha Spicata Herb Oil"),
+        ("parabens", "Sodium Methylparaben"),
+        ("sulfates", "Sodium Laureth Sulphate"),
+        ("silicones", "Cyclopentasiloxane"),
+        ("alcohol", "Alcohol Denat."),
+        ("alcohol", "SD Alcohol 39-C"),
+        ("vitamin C", "Sodium Ascorbyl Phosphate"),
+        ("retinol", "Retinyl Palmitate"),
+        ("nuts", "Prunus Amygdalus Dulcis Oil"),
+        ("coconut", "Cocamidopropyl Betaine"),
+        ("BHA", "Salicylic Acid 2%"),
+        ("formaldehyde", "DMDM Hydantoin"),
+    ],
+)
+def test_family_term_catches_its_members(avoid_term, ingredient):
+    assert is_ingredient_avoided(ingredient, [avoid_term])
+
+
+@pytest.mark.parametrize(
+    ("avoid_term", "ingredient"),
+    [
+        ("oxybenzone", "Benzophenone-3"),
+        ("Benzophenone-3", "Oxybenzone"),
+        ("SLS", "Sodium Lauryl Sulfate"),
+        ("shea butter", "Butyrospermum Parkii Butter"),
+        ("lavender", "Lavandula Hybrida Oil"),
+        ("rose oil", "Rosa Gallica Flower Oil"),
+        ("oats", "Avena Sativa Kernel Flour"),
+        ("methyl paraben", "Methylparaben"),
+        ("BHA", "BHA"),
+        ("unheardofium", "Hydrolyzed Unheardofium Extract"),
+    ],
+)
+def test_other_term_catches_its_words_and_synonyms(avoid_term, ingredient):
+    assert is_ingredient_avoided(ingredient, [avoid_term])
+
+
+@pytest.mark.parametrize(
+    ("avoid_term", "ingredient"),
+    [
+        ("  PERFUME! ", "Parfum"),
+        ("“Fragrances”", "Parfum"),
+        ("no added fragrance", "Parfum"),
+        ("fragrance-free", "Parfum"),
+        ("fragrence", "Parfum"),
+        ("Sulphates.", "Sodium Lauryl Sulfate"),
+        ("paraben", "Propylparaben"),
+        ("Vit. C", "Ascorbic Acid"),
+        ("AHA's", "Glycolic Acid"),
+        ("AHA/BHA", "Salicylic Acid"),
+        ("SLS/SLES", "Sodium Laureth Sulfate"),
+        ("parabens, silicones & talc", "Dimethicone"),
+        ("lavender/mint", "Mentha Piperita Oil"),
+        ("peg 100", "PEG-100 Stearate"),
+    ],
+)
+def test_understands_terms_as_people_type_them(avoid_term, ingredient):
+    assert is_ingredient_avoided(ingredient, [avoid_term])
+
+
+@pytest.mark.parametrize("ingredient", ["fragance", "Partum", "LlNALOOL", "Hexyl Cinamal"])
+def test_catches_a_misspelled_ingredient(ingredient):
+    assert is_ingredient_avoided(ingredient, ["fragrance"])
+
+
+@pytest.mark.parametrize(
+    ("avoid_term", "ingredient"),
+    [
+        ("alcohol", "Cetearyl Alcohol"),
+        ("alcohol", "Benzyl Alcohol"),
+        ("alcohol", "Phenoxyethanol"),
+        ("fragrance", "Fragrance-free"),
+        ("fragrance", "Glycerin (no fragrance)"),
+        ("talc", "Talc free"),
+        ("sulfates", "Magnesium Sulfate"),
+        ("sulfites", "Sodium Lauryl Sulfate"),
+        ("silicones", "Silica"),
+        ("essential oils", "Salvia Hispanica Seed Oil"),
+        ("nuts", "Cocos Nucifera (Coconut) Oil"),
+        ("coconut", "Cocoa Butter"),
+        ("AHA", "Citric Acid"),
+        ("vitamin D", "Ascorbic Acid"),
+        ("ethylparaben", "Methylparaben"),
+        ("rose", "Rosmarinus Officinalis (Rosemary) Leaf Extract"),
+        ("PEG-10", "PEG-100 Stearate"),
+        ("", "Aqua"),
+        (".*", "Aqua"),
+    ],
+)
+def test_does_not_catch_a_similar_name(avoid_term, ingredient):
+    assert not is_ingredient_avoided(ingredient, [avoid_term])
+
+
+def test_match_names_the_term_the_ingredient_and_the_family():
+    assert find_avoid_matches(["Aqua", "PARFUM", "Talc"], ["talc", "Perfume"]) == [
+        AvoidMatch("PARFUM", "Perfume", get_family("fragrance")),
+        AvoidMatch("Talc", "talc", None),
+    ]

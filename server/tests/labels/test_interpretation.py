@@ -1,0 +1,114 @@
+"""Interprets recognized lines, without running OCR."""
+
+import numpy as np
+import pytest
+
+from stipple.labels.geometry import LineShape
+from stipple.labels.reader import interpret_lines
+from stipple.labels.text_lines import TextLine
+
+LINE_HEIGHT = 20
+
+
+def create_line(text, row_index, left=0, height=LINE_HEIGHT, confidence=0.99):
+    y = row_index * LINE_HEIGHT
+    centerline = np.array([(left, y), (left + len(text) * height / 2, y)], float)
+    return TextLine(text, confidence, LineShape(centerline, height))
+
+
+def create_column(*texts, left=0):
+    return [create_line(text, row_index, left) for row_index, text in enumerate(texts)]
+
+
+def read_names(lines):
+    return [item.ingredient.name for item in interpret_lines(lines).ingredients]
+
+
+def test_orders_the_pieces_of_justified_rows():
+    lines = [
+        create_line("Chloride, Parfum.", 2),
+        create_line("Sodium", 1, left=150),
+        create_line("Alcohol,", 1),
+        create_line("Ingredients: Aqua, Cetearyl", 0),
+    ]
+    assert read_names(lines) == ["Aqua", "Cetearyl Alcohol", "Sodium Chloride", "Parfum"]
+
+
+def test_drops_a_neighboring_column():
+    lines = [
+        create_line("A line that runs across both columns of the whole label", -1),
+        *create_column("Ingredients: Aqua, Cetearyl", "Alcohol, Glycerin, Parfum."),
+        *create_column("With shea butter,", "coconut oil", left=300),
+    ]
+    assert read_names(lines) == ["Aqua", "Cetearyl Alcohol", "Glycerin", "Parfum"]
+
+
+def test_drops_barcode_digits_inside_the_list():
+    lines = [
+        *create_column("Ingredients: Aqua, Glycerin,", "Cetearyl", "Alcohol."),
+        create_line("4005900", 1, left=130),
+    ]
+    assert read_names(lines) == ["Aqua", "Glycerin", "Cetearyl Alcohol"]
+
+
+def test_keeps_unfamiliar_names_at_the_end_of_the_list():
+    lines = create_column("Ingredients: Aqua, Glycerin,", "Unheardofium.", "Exampleton EX1 1AA")
+    assert read_names(lines) == ["Aqua", "Glycerin", "Unheardofium"]
+
+
+def test_recognizes_a_misread_heading():
+    assert read_names(create_column("GREDIENTS: AQUA, PARFUM.")) == ["AQUA", "PARFUM"]
+
+
+def test_restores_lost_spaces_and_separators():
+    lines = create_column("INGREDIENTS:AQUA-SODIUMBENZOATE", "BUTYROSPERMUMPARKII(SHEA)BUTTER.")
+    assert read_names(lines) == ["AQUA", "SODIUM BENZOATE", "BUTYROSPERMUM PARKII BUTTER"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name", "is_uncertain"),
+    [
+        ("Parfum", "Parfum", False),
+        ("Ulva Lactuca Extract", "Ulva Lactuca Extract", False),
+        ("Partum", "Parfum", True),
+        ("Pxxrfwm", "Pxxrfwm", True),
+    ],
+)
+def test_marks_guessed_and_illegible_names(text, expected_name, is_uncertain):
+    item = interpret_lines(create_column(f"Ingredients: Aqua, Glycerin, {text}.")).ingredients[-1]
+    assert (item.ingredient.name, item.is_uncertain) == (expected_name, is_uncertain)
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        create_column("Glycerin, Urea, Panthenol, Parfum."),
+        create_column("Ingredients: Aqua, Glycerin,"),
+        create_column("Ingredients: Aqua, Pxxrfwm, Glycerin."),
+        [create_line("Ingredients: Aqua, Glycerin", 0), create_line("rn l1", 1, confidence=0.3)],
+    ],
+    ids=["no heading", "no end", "illegible name", "illegible row"],
+)
+def test_reports_a_partly_read_list(lines):
+    assert interpret_lines(lines).is_partial
+
+
+def test_claims_on_the_front_are_no_list():
+    assert read_names(create_column("Retinol + Niacinamide", "Hyaluronic Acid")) == []
+
+
+def test_name_includes_the_range_between_brand_and_product_type():
+    reading = interpret_lines(
+        [
+            create_line("FERNHOLLOW®", 0, height=60),
+            create_line("Dewdrop", 6, height=80),
+            create_line("Night Cream", 11, height=40),
+            create_line("50 ml", 20, height=40),
+        ]
+    )
+    assert (reading.brand, reading.product_name) == ("FERNHOLLOW", "Dewdrop Night Cream")
+
+
+def test_slogan_beside_a_list_is_no_product_name():
+    lines = [create_line("LOVED IT?", -5, height=50), create_line("Ingredients: Aqua, Urea.", 0)]
+    assert interpret_lines(lines).product_name is None

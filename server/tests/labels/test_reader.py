@@ -1,0 +1,139 @@
+"""Runs the real OCR models on rendered labels."""
+
+from concurrent.futures import ThreadPoolExecutor
+
+import cv2
+import numpy as np
+import pytest
+from PIL import ExifTags, Image, ImageDraw
+
+from dev.labels import (
+    PAPER_COLOR,
+    SAMPLE_BRAND,
+    SAMPLE_INGREDIENTS,
+    SAMPLE_PRODUCT_NAME,
+    draw_back_label,
+    encode_jpeg,
+    render_front_label,
+    render_sample_label,
+)
+from stipple.analysis.types import PhotoRejectedError
+from stipple.labels.reader import OcrLabelReader
+from stipple.labels.types import LabelReading
+
+
+@pytest.fixture(scope="module")
+def reader():
+    return OcrLabelReader(thread_count=1)
+
+
+@pytest.fixture(scope="module")
+def sample_reading(reader):
+    return reader.read_label(render_sample_label())
+
+
+@pytest.fixture(scope="module")
+def front_reading(reader):
+    return reader.read_label(render_front_label())
+
+
+def get_printed_names(reading):
+    return tuple(item.ingredient.printed_name for item in reading.ingredients)
+
+
+def read_names(reader, image):
+    return get_printed_names(reader.read_label(encode_jpeg(image)))
+
+
+def wrap_around_cylinder(image):
+    rows, columns = np.indices((image.height, image.width), np.float32)
+    max_angle = 1.1
+    angles = np.arcsin((2 * columns / image.width - 1) * np.sin(max_angle, dtype=np.float32))
+    source_x = (angles / max_angle + 1) * image.width / 2
+    source_y = rows + 200 * (1 - np.cos(angles))
+    return Image.fromarray(cv2.remap(np.asarray(image), source_x, source_y, cv2.INTER_CUBIC))
+
+
+def test_reads_the_list_without_directions_or_address(sample_reading):
+    assert get_printed_names(sample_reading) == SAMPLE_INGREDIENTS
+
+
+def test_clear_label_is_not_partial(sample_reading):
+    assert not sample_reading.is_partial
+
+
+def test_reads_name_and_brand_above_the_list(sample_reading):
+    assert (sample_reading.product_name, sample_reading.brand) == (
+        SAMPLE_PRODUCT_NAME,
+        SAMPLE_BRAND,
+    )
+
+
+def test_front_of_pack_gives_name_and_brand_only(front_reading):
+    assert front_reading == LabelReading((), False, SAMPLE_PRODUCT_NAME, SAMPLE_BRAND)
+
+
+@pytest.mark.parametrize("degrees", [20, 90, 180, 270])
+def test_reads_a_rotated_photo(reader, degrees):
+    image = draw_back_label().rotate(degrees, Image.Resampling.BICUBIC, expand=True)
+    assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+def test_applies_a_mirrored_exif_orientation(reader):
+    image = draw_back_label().transpose(Image.Transpose.TRANSPOSE)
+    image.getexif()[ExifTags.Base.Orientation] = 5
+    assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+def test_reads_curved_print(reader):
+    assert read_names(reader, wrap_around_cylinder(draw_back_label())) == SAMPLE_INGREDIENTS
+
+
+def test_reads_light_print_on_a_dark_label(reader):
+    image = draw_back_label(paper_color="#1b2440", ink_color="#dde3f0")
+    assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+def test_reads_small_print_in_a_large_photo(reader):
+    image = Image.new("RGB", (3000, 4000), "gray")
+    image.paste(draw_back_label().reduce(2), (1200, 1700))
+    assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+@pytest.mark.parametrize(
+    "box",
+    [(0, 0, 1200, 590), (0, 0, 700, 1200), (0, 560, 1200, 1200)],
+    ids=["end", "side", "start"],
+)
+def test_list_cut_off_by_the_frame_is_partial(reader, box):
+    assert reader.read_label(encode_jpeg(draw_back_label().crop(box))).is_partial
+
+
+def test_list_with_a_row_hidden_by_glare_is_partial(reader):
+    image = draw_back_label()
+    ImageDraw.Draw(image).rectangle((0, 560, 1200, 606), PAPER_COLOR)
+    assert reader.read_label(encode_jpeg(image)).is_partial
+
+
+@pytest.mark.parametrize("size", [(800, 600), (1, 1), (4000, 2)])
+def test_photo_without_text_gives_an_empty_reading(reader, size):
+    photo = encode_jpeg(Image.new("RGB", size, "white"))
+    assert reader.read_label(photo) == LabelReading((), False, None, None)
+
+
+def test_rejects_a_file_that_is_no_photo(reader):
+    with pytest.raises(PhotoRejectedError, match="unreadable_file"):
+        reader.read_label(b"Aqua, Glycerin")
+
+
+def test_concurrent_calls_give_the_results_of_single_calls(reader, sample_reading, front_reading):
+    with ThreadPoolExecutor() as executor:
+        readings = executor.map(reader.read_label, (render_sample_label(), render_front_label()))
+    assert list(readings) == [sample_reading, front_reading]
+
+
+def test_never_downloads_a_model(monkeypatch):
+    downloads = []
+    monkeypatch.setattr("rapidocr.utils.download_file.DownloadFile.run", downloads.append)
+    OcrLabelReader(thread_count=1).read_label(render_front_label())
+    assert downloads == []
