@@ -12,7 +12,14 @@ from stipple.analysis.photo import decode_photo
 from stipple.analysis.pores.measurement import PoreMeasurement, measure_pores
 from stipple.analysis.skin_mask import mask_skin
 from stipple.analysis.subject import find_subject
-from stipple.analysis.types import ScanAnalysis, Scores, Zone, ZoneMeasurement
+from stipple.analysis.types import (
+    PhotoRejectedError,
+    RejectionCode,
+    ScanAnalysis,
+    Scores,
+    Zone,
+    ZoneMeasurement,
+)
 
 ANALYZER_VERSION = "1.0"
 """Scores are compared only within one version, so raise it with any change that moves them."""
@@ -51,9 +58,12 @@ class PhotoAnalyzer:
 
 
 def measure_zones(patches: FacePatches) -> tuple[ZoneMeasurement, ...]:
+    if not patches.zones:
+        raise PhotoRejectedError(RejectionCode.NO_FACE)
     appearance = measure_appearance(patches.zones, patches.eyes)
+    pores = measure_pores(patches)
     return tuple(
-        _combine_measurements(zone, measure_pores(zone, patches.zones[zone]), appearance[zone])
+        _combine_measurements(zone, pores[zone], appearance[zone])
         if zone in patches.zones
         else ZoneMeasurement(zone, hidden_reason=patches.hidden_reasons[zone])
         for zone in Zone
@@ -74,8 +84,8 @@ def _combine_measurements(
             blackheads=appearance.blackheads,
         ),
         pores_per_cm2=pores.pores_per_cm2,
-        pore_shape=pores.shape,
-        no_shape_reason=pores.no_shape_reason,
-        shape_confidence=pores.shape_confidence,
+        pore_shape=pores.shape_estimate.shape,
+        no_shape_reason=pores.shape_estimate.no_shape_reason,
+        shape_confidence=pores.shape_estimate.confidence,
         grid=pores.grid,
     )

@@ -95,5 +95,5 @@ def _parse_mesh(geometry_message: bytes) -> CanonicalMesh:
 
 def _read_field(message: bytes, field_number: int) -> list[Any]:
     """Return the raw values of one protobuf field, without the message's schema."""
-    fields = UnknownFieldSet(Empty.FromString(message))
+    fields: Any = UnknownFieldSet(Empty.FromString(message))
     return [field.data for field in fields if field.field_number == field_number]

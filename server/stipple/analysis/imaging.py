@@ -45,3 +45,8 @@ def reduce_image(image: ByteImage, scale: float) -> ByteImage:
         image = cv2.resize(image, None, None, 0.5, 0.5, cv2.INTER_AREA)
         scale *= 2
     return cv2.resize(image, None, None, scale, scale, cv2.INTER_AREA)
+
+
+def resize_mask(mask: Mask, shape: tuple[int, ...]) -> Mask:
+    resized = cv2.resize(mask.view(np.uint8), shape[::-1], interpolation=cv2.INTER_NEAREST_EXACT)
+    return resized.view(bool)

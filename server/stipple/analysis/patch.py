@@ -1,6 +1,7 @@
 """The image of one zone, which every metric is measured on."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 import numpy as np
 
@@ -33,6 +34,10 @@ class ZonePatch:
     """(468, 3) unit vectors. A surface that faces the camera has (0, 0, -1)."""
     down_direction: FloatArray
     """The unit vector from forehead to chin."""
+
+    @cached_property
+    def unclipped_skin_mask(self) -> Mask:
+        return self.skin_mask & ~self.clipped_mask
 
     def interpolate_normals(self, points: FloatArray) -> FloatArray:
         """Return the (n, 3) unit surface normals at (n, 2) `points`."""

@@ -10,12 +10,19 @@ import cv2
 import numpy as np
 
 from stipple.analysis.arrays import FloatArray, Mask
-from stipple.analysis.imaging import LOG_LEVELS, blur_image, convert_to_log, reduce_image
+from stipple.analysis.imaging import (
+    LOG_LEVELS,
+    blur_image,
+    convert_to_log,
+    reduce_image,
+    resize_mask,
+)
 from stipple.analysis.patch import FacePatches, ZonePatch
 from stipple.analysis.types import HiddenReason, Zone
 
 PIXELS_PER_MM = 2.5
-CLIPPED_LOG_LEVEL = LOG_LEVELS[243]
+CLIPPED_LOG_LEVEL = LOG_LEVELS[236]
+WASHED_OUT_LOG_LEVEL = LOG_LEVELS[225]
 
 # Levels are natural logarithms of the red channel, where pigment has the least contrast.
 # Saturation is log(red / green), which is positive on all skin.
@@ -24,14 +31,24 @@ MIN_SATURATION_RATIO = 0.3
 MAX_SATURATION_EXCESS = 1.3
 MAX_LEVEL_DEFICIT = 1.9
 HIGHLIGHT_LEVEL_EXCESS = 0.35
+GLARE_LEVEL_EXCESS = 0.7
+DETAIL_SIGMA_MM = 1.2
+MAX_DETAIL_CONTRAST = 0.5
+TEXTURE_WINDOW_SIGMA_MM = 1.5
+WRINKLE_ENERGY_WEIGHT = 0.3
 MAX_ORIENTED_GRADIENT = 0.085
 MAX_DARK_TEXTURE = 0.06
 MAX_BLEMISH_EXTENT_MM = 12
 COVER_MARGIN_MM = 1.2
 
-MIN_BARE_SHARE = 0.5
-MIN_BARE_FOREHEAD_SHARE = 0.7
-"""Higher, because a fringe also shades and sheds single hairs on the skin beside it."""
+# The skin beside a fringe or a beard has stray hairs on it; the skin beside glasses does not.
+MIN_BARE_SHARES = {
+    Zone.FOREHEAD: 0.67,
+    Zone.NOSE: 0.33,
+    Zone.LEFT_CHEEK: 0.33,
+    Zone.RIGHT_CHEEK: 0.33,
+    Zone.CHIN: 0.5,
+}
 MIN_UNCLIPPED_SHARE = 0.2
 MIN_HAIR_SHARE_OF_COVER = 0.3
 
@@ -55,8 +72,8 @@ def mask_skin(patches: FacePatches) -> FacePatches:
     reference = _estimate_reference(list(zone_colors.values()))
     visible_patches, hidden_reasons = {}, {}
     for zone, colors in zone_colors.items():
-        is_hair = _find_hair_texture(colors.level, reference)
-        is_bare = colors.zone_mask & ~_select_cover(is_hair | _find_other_colors(colors, reference))
+        is_hair = _find_hair_texture(colors.level, reference, has_wrinkles=zone is Zone.FOREHEAD)
+        is_bare = ~_select_cover(is_hair | _find_other_colors(colors, reference))
         is_clipped = colors.level - colors.saturation >= CLIPPED_LOG_LEVEL
         if reason := _get_hidden_reason(zone, colors.zone_mask, is_bare, is_hair, is_clipped):
             hidden_reasons[zone] = reason
@@ -72,7 +89,7 @@ def mask_skin(patches: FacePatches) -> FacePatches:
 def _extract_colors(patch: ZonePatch) -> ZoneColors:
     rgb = reduce_image(patch.rgb, PIXELS_PER_MM / patch.pixels_per_mm)
     red, green, _ = cv2.split(convert_to_log(rgb))
-    return ZoneColors(red, red - green, _resize_mask(patch.zone_mask, red.shape))
+    return ZoneColors(red, red - green, resize_mask(patch.zone_mask, red.shape))
 
 
 def _estimate_reference(zone_colors: list[ZoneColors]) -> SkinReference:
@@ -82,18 +99,21 @@ def _estimate_reference(zone_colors: list[ZoneColors]) -> SkinReference:
     return SkinReference(float(np.median(levels[is_skin])), float(np.median(saturations[is_skin])))
 
 
-def _find_hair_texture(level: FloatArray, reference: SkinReference) -> Mask:
+def _find_hair_texture(level: FloatArray, reference: SkinReference, has_wrinkles: bool) -> Mask:
     """Find strands and frames by their parallel edges, and short beards by their dark specks."""
     # Capping the level flattens highlights, whose glints would pass for hair.
     level = np.minimum(level, reference.level + HIGHLIGHT_LEVEL_EXCESS)
-    detail = level - blur_image(level, 1.2 * PIXELS_PER_MM)
+    detail = level - blur_image(level, DETAIL_SIGMA_MM * PIXELS_PER_MM)
+    detail = detail.clip(-MAX_DETAIL_CONTRAST, MAX_DETAIL_CONTRAST)
     x_gradient = cv2.Sobel(detail, -1, 1, 0, scale=1 / 8)
     y_gradient = cv2.Sobel(detail, -1, 0, 1, scale=1 / 8)
-    window_sigma = 1.5 * PIXELS_PER_MM
-    oriented_energy = cv2.magnitude(
-        blur_image(x_gradient * x_gradient - y_gradient * y_gradient, window_sigma),
-        blur_image(2 * x_gradient * y_gradient, window_sigma),
-    )
+    window_sigma = TEXTURE_WINDOW_SIGMA_MM * PIXELS_PER_MM
+    vertical_energy = blur_image(x_gradient * x_gradient - y_gradient * y_gradient, window_sigma)
+    diagonal_energy = blur_image(2 * x_gradient * y_gradient, window_sigma)
+    if has_wrinkles:
+        # Wrinkles are horizontal, which is negative energy here, while hair hangs down.
+        vertical_energy[vertical_energy < 0] *= WRINKLE_ENERGY_WEIGHT
+    oriented_energy = cv2.magnitude(vertical_energy, diagonal_energy)
     dark_texture = blur_image(np.maximum(-detail, 0), window_sigma)
     return (oriented_energy > MAX_ORIENTED_GRADIENT**2) | (dark_texture > MAX_DARK_TEXTURE)
 
@@ -104,8 +124,9 @@ def _find_other_colors(colors: ZoneColors, reference: SkinReference) -> Mask:
     # White shine dilutes the saturation in proportion to the light that it adds.
     undiluted_saturation = saturation * np.exp(np.maximum(level_excess, 0))
     is_gray = undiluted_saturation < MIN_SATURATION_RATIO * reference.saturation
+    is_highlight = (level_excess > GLARE_LEVEL_EXCESS) | (colors.level > WASHED_OUT_LOG_LEVEL)
     return np.asarray(
-        (is_gray & (colors.level < LOG_LEVELS[225]))
+        (is_gray & ~is_highlight)
         | (saturation > reference.saturation + MAX_SATURATION_EXCESS)
         | (level_excess < -MAX_LEVEL_DEFICIT)
     )
@@ -125,8 +146,7 @@ def _select_cover(candidates: Mask) -> Mask:
 def _get_hidden_reason(
     zone: Zone, zone_mask: Mask, is_bare: Mask, is_hair: Mask, is_clipped: Mask
 ) -> HiddenReason | None:
-    min_bare_share = MIN_BARE_FOREHEAD_SHARE if zone is Zone.FOREHEAD else MIN_BARE_SHARE
-    if is_bare[zone_mask].mean() < min_bare_share:
+    if is_bare[zone_mask].mean() < MIN_BARE_SHARES[zone]:
         if zone is Zone.NOSE or is_hair[zone_mask & ~is_bare].mean() < MIN_HAIR_SHARE_OF_COVER:
             return HiddenReason.COVERED
         return HiddenReason.BEARD if zone is Zone.CHIN else HiddenReason.HAIR
@@ -136,11 +156,6 @@ def _get_hidden_reason(
 
 
 def _apply_masks(patch: ZonePatch, is_bare: Mask, is_clipped: Mask) -> ZonePatch:
-    skin_mask = patch.zone_mask & _resize_mask(is_bare, patch.zone_mask.shape)
-    clipped_mask = skin_mask & _resize_mask(is_clipped, skin_mask.shape)
+    skin_mask = patch.zone_mask & resize_mask(is_bare, patch.zone_mask.shape)
+    clipped_mask = skin_mask & resize_mask(is_clipped, skin_mask.shape)
     return replace(patch, skin_mask=skin_mask, clipped_mask=clipped_mask)
-
-
-def _resize_mask(mask: Mask, shape: tuple[int, ...]) -> Mask:
-    resized = cv2.resize(mask.view(np.uint8), shape[::-1], interpolation=cv2.INTER_NEAREST_EXACT)
-    return resized.view(bool)

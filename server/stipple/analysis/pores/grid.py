@@ -8,11 +8,14 @@ import cv2
 import numpy as np
 
 from stipple.analysis.arrays import FloatArray
-from stipple.analysis.types import Zone
+from stipple.analysis.patch import ZonePatch
+from stipple.analysis.pores.size import PIXELS_PER_MM, PoreDepthMap, score_pore_size
+from stipple.analysis.types import GridCell, Zone
 from stipple.analysis.zones import ZONE_LANDMARK_INDICES, ZONE_OUTLINES
 
 CELL_PITCH_MM = 6.0
 MIN_BORDER_DISTANCE_MM = 1.5
+MIN_SKIN_SHARE = 0.3
 
 
 class ZoneGrid(NamedTuple):
@@ -20,6 +23,19 @@ class ZoneGrid(NamedTuple):
     """(n, 2) cell centers on the zone map."""
     outline_weights: FloatArray
     """(n, m): each cell's center as a weighted mean of the zone's m outline points."""
+
+
+def score_cells(zone: Zone, patch: ZonePatch, depth_map: PoreDepthMap) -> tuple[GridCell, ...]:
+    """Score the skin around each cell. A cell that is mostly hair, frame or glare is left out."""
+    centers = locate_cells(zone, patch.landmarks) * PIXELS_PER_MM / patch.pixels_per_mm
+    radius = round(CELL_PITCH_MM * PIXELS_PER_MM / 2)
+    cells = []
+    for (x, y), center in zip(build_grid(zone).map_points.tolist(), centers, strict=True):
+        (left, top), (right, bottom) = np.maximum([center - radius, center + radius], 0).astype(int)
+        window = PoreDepthMap(*(values[top:bottom, left:right] for values in depth_map))
+        if np.count_nonzero(window.weight) >= MIN_SKIN_SHARE * (2 * radius) ** 2:
+            cells.append(GridCell(x, y, score_pore_size(window)))
+    return tuple(cells)
 
 
 def locate_cells(zone: Zone, landmarks: FloatArray) -> FloatArray:

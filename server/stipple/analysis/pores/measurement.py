@@ -1,44 +1,63 @@
-"""Measures the pores of one zone."""
+"""Measures the pores of every visible zone."""
 
 from dataclasses import dataclass
 
-import cv2
 import numpy as np
 
-from stipple.analysis.imaging import blur_image, compute_log_luminance
-from stipple.analysis.patch import ZonePatch
-from stipple.analysis.pores.grid import build_grid, locate_cells
-from stipple.analysis.scoring import ScoreScale
-from stipple.analysis.types import GridCell, NoShapeReason, PoreShape, Zone
+from stipple.analysis.imaging import compute_log_luminance
+from stipple.analysis.patch import FacePatches, ZonePatch
+from stipple.analysis.pores.detection import detect_pores
+from stipple.analysis.pores.grid import score_cells
+from stipple.analysis.pores.moments import PoreMoments, measure_moments
+from stipple.analysis.pores.shape import ShapeEstimate, classify_shape
+from stipple.analysis.pores.size import PoreDepthMap, compute_depth_map, score_pore_size
+from stipple.analysis.pores.texture import Texture, estimate_motion, measure_skin_texture
+from stipple.analysis.types import GridCell, Zone
 
-SIZE_SCALE = ScoreScale(midpoint=0.0006, steepness=1.0)
-MIN_RESPONSE = 0.015
+MM2_PER_CM2 = 100
 
 
 @dataclass(frozen=True)
 class PoreMeasurement:
     size_score: int
     pores_per_cm2: float
-    shape: PoreShape | None
-    no_shape_reason: NoShapeReason | None
-    shape_confidence: float | None
+    shape_estimate: ShapeEstimate
     grid: tuple[GridCell, ...]
 
 
-def measure_pores(zone: Zone, patch: ZonePatch) -> PoreMeasurement:
-    luminance = compute_log_luminance(patch.rgb)
-    scale = patch.pixels_per_mm
-    response = blur_image(luminance, 0.22 * scale) - blur_image(luminance, 0.14 * scale)
-    excess = np.maximum(response - MIN_RESPONSE, 0)
-    is_peak = (excess == cv2.dilate(excess, np.ones((3, 3)))) & (excess > 0) & patch.skin_mask
-    local_excess = cv2.blur(excess, (round(6 * scale),) * 2)
-    columns, rows = locate_cells(zone, patch.landmarks).astype(int).T
-    cells = zip(build_grid(zone).map_points.tolist(), local_excess[rows, columns], strict=True)
-    return PoreMeasurement(
-        size_score=SIZE_SCALE.compute_score(excess[patch.skin_mask].mean()),
-        pores_per_cm2=round(float(100 * is_peak.sum() * scale**2 / patch.skin_mask.sum()), 1),
-        shape=None,
-        no_shape_reason=NoShapeReason.INCONCLUSIVE,
-        shape_confidence=None,
-        grid=tuple(GridCell(x, y, SIZE_SCALE.compute_score(value)) for (x, y), value in cells),
+@dataclass(frozen=True)
+class _ZoneFeatures:
+    depth_map: PoreDepthMap
+    pores_per_cm2: float
+    moments: PoreMoments | None
+    texture: Texture
+
+
+def measure_pores(patches: FacePatches) -> dict[Zone, PoreMeasurement]:
+    zone_features = {zone: _extract_features(patch) for zone, patch in patches.zones.items()}
+    motion = estimate_motion(
+        (features.texture for features in zone_features.values()), patches.eyes
+    )
+    return {
+        zone: PoreMeasurement(
+            size_score=score_pore_size(features.depth_map),
+            pores_per_cm2=round(features.pores_per_cm2, 1),
+            shape_estimate=classify_shape(
+                features.moments, features.texture, motion, patches.zones[zone].pixels_per_mm
+            ),
+            grid=score_cells(zone, patches.zones[zone], features.depth_map),
+        )
+        for zone, features in zone_features.items()
+    }
+
+
+def _extract_features(patch: ZonePatch) -> _ZoneFeatures:
+    log_luminance = compute_log_luminance(patch.rgb)
+    pores = detect_pores(patch, log_luminance)
+    area_mm2 = np.count_nonzero(patch.unclipped_skin_mask) / patch.pixels_per_mm**2
+    return _ZoneFeatures(
+        depth_map=compute_depth_map(patch, log_luminance),
+        pores_per_cm2=float(len(pores.centers) * MM2_PER_CM2 / area_mm2),
+        moments=measure_moments(patch, log_luminance, pores),
+        texture=measure_skin_texture(patch, log_luminance, pores.centers),
     )

@@ -1,0 +1,93 @@
+"""Averages the image moments of a zone's pores, because one pore is too noisy to classify.
+
+Offsets are complex numbers, x + iy. A moment of angular order m turns by m times the pore's angle.
+"""
+
+from typing import NamedTuple
+
+import numpy as np
+
+from stipple.analysis.arrays import FloatArray
+from stipple.analysis.patch import ZonePatch
+from stipple.analysis.pores.detection import Pores
+
+MAX_TILT_DEGREES = 45
+MIN_PORE_COUNT = 25
+WINDOW_RADIUS_MM = 0.9
+PORE_SIGMA_MM = 0.16
+WALL_SIGMA_MM = 0.3
+SALIENCE_RANGE = (5.0, 11.0)
+"""A pore's weight rises from 0 to 1 over this range."""
+
+
+class PoreMoments(NamedTuple):
+    """The moments of the mean pore, relative to its depth."""
+
+    elongation: complex
+    """Order 2."""
+    elongation_error: float
+    """The standard error of `elongation`."""
+    taper: complex
+    """Order 3: one end is narrower than the other."""
+    wall_shading: complex
+    """Order 1: one wall is lit and the opposite one shaded."""
+    foreshortening: complex
+    """The elongation that the surface's tilt gives to a circle."""
+    salience: float
+
+
+def measure_moments(
+    patch: ZonePatch, log_luminance: FloatArray, pores: Pores
+) -> PoreMoments | None:
+    """Return None if fewer than `MIN_PORE_COUNT` pores face the camera."""
+    normals = patch.interpolate_normals(pores.centers)
+    faces_camera = -normals[:, 2] >= np.cos(np.radians(MAX_TILT_DEGREES))
+    if faces_camera.sum() < MIN_PORE_COUNT:
+        return None
+    normal_x, normal_y, normal_z = normals[faces_camera].T
+    foreshortenings = -((normal_x + 1j * normal_y) ** 2) / (1 + normal_z**2)
+    saliences = pores.saliences[faces_camera]
+
+    moments = _compute_moments(log_luminance, pores.centers[faces_camera], patch.pixels_per_mm)
+    depths, wall_shadings, elongations, tapers = moments[0].real, *moments[1:]
+    reliability = np.interp(saliences, SALIENCE_RANGE, (0, 1)) ** 3
+    # A deep mark, such as a blackhead or a hair, counts no more than the median pore.
+    weights = reliability / np.maximum(depths, np.median(np.abs(depths)))
+    weights /= weights @ np.abs(depths)
+    elongation = weights @ elongations
+    residuals = weights * (elongations - elongation * depths)
+    return PoreMoments(
+        elongation=complex(elongation),
+        elongation_error=float(np.linalg.norm(residuals) / np.sqrt(2)),
+        taper=complex(weights @ tapers),
+        wall_shading=complex(weights @ wall_shadings),
+        foreshortening=complex(np.average(foreshortenings, weights=reliability)),
+        salience=float(np.average(saliences, weights=reliability)),
+    )
+
+
+def _compute_moments(
+    log_luminance: FloatArray, centers: FloatArray, pixels_per_mm: float
+) -> FloatArray:
+    """Return (4, n) Gauss-Laguerre moments of angular orders 0 to 3."""
+    radius = round(WINDOW_RADIUS_MM * pixels_per_mm)
+    rows, columns = np.mgrid[-radius : radius + 1, -radius : radius + 1].reshape(2, -1)
+    width = log_luminance.shape[1]
+    indices = (rows * width + columns)[:, np.newaxis] + centers @ (1, width)
+    darkness = -log_luminance.take(indices, mode="clip")
+    return np.asarray(_build_kernels((columns + 1j * rows) / pixels_per_mm) @ darkness)
+
+
+def _build_kernels(offsets_mm: FloatArray) -> FloatArray:
+    """Return one kernel for each order. None responds to uniform or linearly shaded skin."""
+    offsets = offsets_mm / PORE_SIGMA_MM
+    squared_radii = np.abs(offsets) ** 2
+    window = np.exp(-squared_radii / 2)
+    depth = (np.average(squared_radii, weights=window) - squared_radii) * window
+
+    wall_offsets = offsets_mm / WALL_SIGMA_MM
+    squared_radii = np.abs(wall_offsets) ** 2
+    wall_window = np.exp(-squared_radii / 2)
+    wall_profile = squared_radii - np.average(squared_radii, weights=squared_radii * wall_window)
+    wall = wall_profile * wall_offsets * wall_window
+    return np.array([depth, wall, offsets**2 * window, offsets**3 * window], np.complex64)

@@ -1,0 +1,94 @@
+"""Measures how visible pores are: their contrast times the share of the skin that they cover.
+
+One pore's diameter cannot be read reliably from a photo, while this product survives blur. It is
+measured at a fixed low resolution, so that it changes little with the photo's.
+"""
+
+from typing import NamedTuple
+
+import cv2
+import numpy as np
+
+from stipple.analysis.arrays import FloatArray
+from stipple.analysis.imaging import blur_image, resize_mask
+from stipple.analysis.patch import ZonePatch
+from stipple.analysis.scoring import ScoreScale
+
+PIXELS_PER_MM = 4.0
+SIZE_SCALE = ScoreScale(midpoint=0.0051, steepness=2.0)
+
+SMOOTHING_SIGMA_MM = 0.21
+CAMERA_BLUR_VARIANCE_PX = 0.5
+MIN_SMOOTHING_VARIANCE_PX = 0.33
+MEDIAN_SIZE_PX = 5
+RIM_OFFSETS_PX = ((0, 3), (3, 0), (2, 2), (2, -2))
+"""(row, column) offsets of about 0.7 mm, which reach past the rim of a large pore."""
+
+TEXTURE_WINDOW_PX = (29, 29)
+TEXTURE_FLOOR = 0.0045
+TEXTURE_DISCOUNT = 0.15
+TEXTURE_SATURATION = 0.055
+
+# A pixel's weight falls from 1 to `MIN_MARK_WEIGHT` over these ranges of log contrast.
+BLACKHEAD_CONTRAST = (0.7, 0.95)
+FRECKLE_CONTRAST = (0.11, 0.22)
+FRECKLE_WINDOW_PX = (21, 21)
+MIN_MARK_WEIGHT = 0.001
+
+
+class PoreDepthMap(NamedTuple):
+    """Maps at `PIXELS_PER_MM`."""
+
+    depth: FloatArray
+    """The drop in log luminance below the surrounding skin."""
+    weight: FloatArray
+    """0 outside the skin, and low on shine, blackheads and freckles."""
+
+
+def score_pore_size(depth_map: PoreDepthMap) -> int:
+    return SIZE_SCALE.compute_score(float(np.average(depth_map.depth, weights=depth_map.weight)))
+
+
+def compute_depth_map(patch: ZonePatch, log_luminance: FloatArray) -> PoreDepthMap:
+    luminance = _resample_luminance(log_luminance, patch.pixels_per_mm)
+    background = cv2.medianBlur(luminance, MEDIAN_SIZE_PX)
+    depth = np.minimum(background, _compute_rim_level(luminance)) - luminance
+
+    # Only shine and noise are brighter than the background, and they add false depth in proportion.
+    texture = cv2.blur(np.maximum(luminance - background, 0), TEXTURE_WINDOW_PX)
+    depth = np.maximum(depth - TEXTURE_DISCOUNT * texture, 0)
+    depth /= np.sqrt(1 + (texture / TEXTURE_SATURATION) ** 2)
+
+    darkest = cv2.resize(cv2.erode(log_luminance, np.ones((3, 3), np.uint8)), depth.shape[::-1])
+    surroundings = cv2.blur(background, FRECKLE_WINDOW_PX)
+    weight = (
+        resize_mask(patch.unclipped_skin_mask, depth.shape)
+        * _compute_mark_weight(background - darkest, BLACKHEAD_CONTRAST, margin=2)
+        * _compute_mark_weight(surroundings - background, FRECKLE_CONTRAST, margin=1)
+        / (texture**2 + TEXTURE_FLOOR**2) ** 2
+    )
+    return PoreDepthMap(depth, weight)
+
+
+def _resample_luminance(log_luminance: FloatArray, pixels_per_mm: float) -> FloatArray:
+    variance = (SMOOTHING_SIGMA_MM * pixels_per_mm) ** 2 - CAMERA_BLUR_VARIANCE_PX
+    smoothed = blur_image(log_luminance, max(variance, MIN_SMOOTHING_VARIANCE_PX) ** 0.5)
+    scale = PIXELS_PER_MM / pixels_per_mm
+    return cv2.resize(smoothed, None, None, scale, scale, cv2.INTER_CUBIC)
+
+
+def _compute_rim_level(luminance: FloatArray) -> FloatArray:
+    """Return the lowest mean of two opposite neighbors, so that a line or an edge has no depth."""
+    neighbor_sums = [
+        np.roll(luminance, (rows, columns), (0, 1)) + np.roll(luminance, (-rows, -columns), (0, 1))
+        for rows, columns in RIM_OFFSETS_PX
+    ]
+    return np.asarray(np.min(neighbor_sums, axis=0) / 2)
+
+
+def _compute_mark_weight(
+    contrast: FloatArray, contrast_range: tuple[float, float], margin: int
+) -> FloatArray:
+    start, end = contrast_range
+    nearby_contrast = cv2.dilate(contrast, np.ones((2 * margin + 1,) * 2, np.uint8))
+    return np.asarray(((end - nearby_contrast) / (end - start)).clip(MIN_MARK_WEIGHT, 1))

@@ -1,0 +1,80 @@
+"""Measures the direction of the texture between pores, and from it motion blur.
+
+An elongation is a complex number: its magnitude is 0 for no preferred direction, and its argument
+is twice the angle of the long axis, so that elongations along one axis add up.
+"""
+
+from collections.abc import Iterable
+from typing import NamedTuple
+
+import cv2
+import numpy as np
+
+from stipple.analysis.arrays import FloatArray, IntArray, Mask
+from stipple.analysis.imaging import blur_image, reduce_image, resize_mask
+from stipple.analysis.patch import ZonePatch
+
+PIXELS_PER_MM = 5.0
+BAND_SIGMAS_MM = (0.13, 0.27, 0.52)
+PORE_EXCLUSION_RADIUS_MM = 0.6
+STILL_EYE_ELONGATION_RATIO = 0.7
+"""Fine over coarse elongation of an eye without motion."""
+
+
+class Texture(NamedTuple):
+    fine: complex
+    """At the scale of pores."""
+    coarse: complex
+    """At twice that scale."""
+    energy_ratio: float
+    """Fine energy between the pores over that of all skin: near 1 if pores don't stand out."""
+
+
+def measure_skin_texture(
+    patch: ZonePatch, log_luminance: FloatArray, pore_centers: IntArray
+) -> Texture:
+    scale = PIXELS_PER_MM / patch.pixels_per_mm
+    luminance = reduce_image(log_luminance, scale)
+    skin_mask = resize_mask(patch.skin_mask, luminance.shape)
+    between_pores = skin_mask.astype(np.uint8)
+    radius = round(PORE_EXCLUSION_RADIUS_MM * PIXELS_PER_MM)
+    for center in ((pore_centers + 0.5) * scale).astype(int).tolist():
+        cv2.circle(between_pores, center, radius, (0,), cv2.FILLED)
+    fine_band, coarse_band = _split_bands(luminance)
+    energy = fine_band * fine_band + 1e-9
+    return Texture(
+        fine=_measure_elongation(fine_band, between_pores),
+        coarse=_measure_elongation(coarse_band, between_pores),
+        energy_ratio=cv2.mean(energy, between_pores)[0] / float(energy[skin_mask].mean()),
+    )
+
+
+def estimate_motion(textures: Iterable[Texture], eyes: Iterable[ZonePatch]) -> float:
+    """Return how much more elongated the face's fine detail is than its coarse detail.
+
+    Lines, lashes and light elongate both scales alike, while a short motion smears only the fine
+    one, and in the same direction everywhere. A motion of 0.5 mm gives about 0.25.
+    """
+    skin_excess = np.mean([texture.fine - texture.coarse for texture in textures])
+    return float(abs(skin_excess + np.mean([_measure_eye_excess(eye) for eye in eyes])))
+
+
+def _measure_eye_excess(eye: ZonePatch) -> complex:
+    luma = cv2.cvtColor(eye.rgb, cv2.COLOR_RGB2GRAY).astype(np.float32)
+    luma = reduce_image(luma, PIXELS_PER_MM / eye.pixels_per_mm)
+    whole_patch = np.ones(luma.shape, bool)
+    fine, coarse = (_measure_elongation(band, whole_patch) for band in _split_bands(luma))
+    return fine - STILL_EYE_ELONGATION_RATIO * coarse
+
+
+def _split_bands(image: FloatArray) -> tuple[FloatArray, FloatArray]:
+    fine, medium, coarse = (blur_image(image, sigma * PIXELS_PER_MM) for sigma in BAND_SIGMAS_MM)
+    return fine - medium, medium - coarse
+
+
+def _measure_elongation(band: FloatArray, mask: Mask) -> complex:
+    """Return the normalized structure tensor of `band` within `mask`."""
+    x_gradient = (cv2.Scharr(band, -1, 1, 0) * mask).ravel()
+    y_gradient = (cv2.Scharr(band, -1, 0, 1) * mask).ravel()
+    xx, yy, xy = x_gradient @ x_gradient, y_gradient @ y_gradient, x_gradient @ y_gradient
+    return complex(yy - xx, -2 * xy) / float(xx + yy + 1e-9)
