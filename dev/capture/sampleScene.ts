@@ -7,7 +7,7 @@ import type { CameraSession } from '@/services/capture/types';
 
 const KEYFRAMES = {
   timeMs: [0, 900, 1900, 2600, 3400],
-  scale: [0.7, 0.7, 1, 1, 1],
+  scale: [0.82, 0.82, 1.08, 1.08, 1.08],
   offsetX: [0.14, 0.14, 0.14, 0.14, 0],
 };
 

@@ -21,7 +21,7 @@ async function requestJson<Body>(token: string, path: string, form?: FormData): 
   return (await response.json()) as Body;
 }
 
-/** Returns a 2100×2800 JPEG with the face centered at the app's target distance. */
+/** Returns a 3:4 JPEG of a centered face that is close enough for auto-capture. */
 export async function fetchSampleFace(seed = 0) {
   const response = await fetch(`${API_URL}/dev/sample-face?seed=${seed}`);
   return Buffer.from(await response.arrayBuffer());

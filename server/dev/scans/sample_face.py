@@ -5,8 +5,8 @@ from functools import lru_cache
 
 from dev.faces import Camera, create_sample_scene, render_photo
 
-# A frame 210 mm wide puts the face at the app's target distance.
-SAMPLE_CAMERA = Camera(pixels_per_mm=10, frame_size=(2100, 2800))
+# Close enough for auto-capture, and wide enough to show the whole head.
+SAMPLE_CAMERA = Camera(pixels_per_mm=10, frame_size=(2312, 3084))
 
 
 @lru_cache(maxsize=8)

@@ -1,5 +1,6 @@
 """Seeds six weeks of scans that improve toward one real analysis of the sample face."""
 
+from collections.abc import Callable
 from dataclasses import replace
 from datetime import timedelta
 from functools import cache
@@ -9,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from dev.scans.sample_face import render_framed_sample
 from stipple.accounts.models import Profile
-from stipple.analysis.types import Metric, ScanAnalysis, ScanAnalyzer, Scores, ZoneMeasurement
+from stipple.analysis.types import Metric, ScanAnalysis, Scores, ZoneMeasurement
 from stipple.core.clock import get_current_time
 from stipple.core.jobs import JobStatus
 from stipple.scans.dependencies import ScanServices
@@ -31,8 +32,8 @@ DAILY_VARIATION = 1.5
 
 
 @cache
-def analyze_sample_face(analyzer: ScanAnalyzer) -> ScanAnalysis:
-    return analyzer.analyze_photo(render_framed_sample(0))
+def analyze_sample_face(analyze_photo: Callable[[bytes], ScanAnalysis]) -> ScanAnalysis:
+    return analyze_photo(render_framed_sample(0))
 
 
 def clamp_score(score: float) -> int:
@@ -56,7 +57,7 @@ def backdate_zone(zone: ZoneMeasurement, age_days: int, rng: Random) -> ZoneMeas
 
 
 def seed_scans(session: Session, services: ScanServices, profile: Profile) -> None:
-    analysis = analyze_sample_face(services.analyzer)
+    analysis = analyze_sample_face(services.analyzer.analyze_photo)
     rng = Random(0)
     for age_days in SCAN_AGES_DAYS:
         captured_at = get_current_time() - timedelta(days=age_days)

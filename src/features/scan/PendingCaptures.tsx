@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -69,12 +69,14 @@ function CaptureCard({ capture }: { capture: Capture }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const phase = useCapturePhase(capture);
+  const reportPath = phase.status === 'ready' ? `/report/${phase.scanId}` : null;
+  const isReportOpen = usePathname() === reportPath;
+  const openCapture = () => router.navigate(reportPath ?? `/scan/${capture.id}`);
 
-  function openCapture() {
-    if (phase.status !== 'ready') return router.navigate(`/scan/${capture.id}`);
-    router.navigate(`/report/${phase.scanId}`);
-    dispatch(captureRemoved(capture.id));
-  }
+  // Home stays mounted under a report, whichever link opened it.
+  useEffect(() => {
+    if (isReportOpen) dispatch(captureRemoved(capture.id));
+  }, [dispatch, isReportOpen, capture.id]);
 
   return (
     <Card hasPadding={false} className="flex-row items-center pr-1.5">

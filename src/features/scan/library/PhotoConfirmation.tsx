@@ -82,6 +82,7 @@ export function PhotoConfirmation({
       <View className="min-h-48 grow overflow-hidden rounded-card bg-surfaceMuted">
         <Image
           source={photo.uri}
+          contentFit="contain"
           // A cached copy would outlive the photo's deletion.
           cachePolicy="none"
           accessibilityLabel={t('scan.library.photo')}

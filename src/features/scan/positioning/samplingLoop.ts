@@ -12,15 +12,16 @@ import {
 /** Leaves the JavaScript thread free for touches, and caps the rate at 15 samples a second. */
 const SAMPLE_DELAY_MS = 67;
 const RETRY_DELAY_MS = 500;
+const SAMPLE_TIMEOUT_MS = 5000;
 
 /** A camera's first frames can fail, so fewer failures in a row are not reported. */
-export const MAX_FAILURE_COUNT = 5;
+const MAX_FAILURE_COUNT = 5;
 
 interface SamplingLoopOptions {
   camera: CameraSession;
   faceDetector: FaceDetector;
   fileStore: Pick<FileStore, 'deleteTemporaryFile'>;
-  /** Receives null while the camera or the detector keeps failing. */
+  /** Receives null while the camera or the detector keeps failing or does not answer. */
   onChange: (state: PositioningState | null) => void;
 }
 
@@ -44,7 +45,9 @@ export function startSamplingLoop(options: SamplingLoopOptions): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function processSample() {
+    timer = setTimeout(() => options.onChange(null), SAMPLE_TIMEOUT_MS);
     const sample = await takeSample(options).catch(() => null);
+    clearTimeout(timer);
     if (isStopped) return;
     failureCount = sample ? 0 : failureCount + 1;
     state = sample

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { G, Rect } from 'react-native-svg';
+import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { FaceLines } from '@/components/face/FaceLines';
 import { IconTile, type IconName } from '@/components/ui';
@@ -16,6 +16,27 @@ export interface Illustration {
   shadow?: 'full' | 'half';
 }
 
+const SHADOW_OPACITY = 0.55;
+
+function Shadow({ extent }: { extent: Illustration['shadow'] }) {
+  const { scrim } = useColors();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id="shadow">
+          <Stop
+            offset={0.35}
+            stopColor={scrim}
+            stopOpacity={extent === 'full' ? SHADOW_OPACITY : 0}
+          />
+          <Stop offset={0.9} stopColor={scrim} stopOpacity={SHADOW_OPACITY} />
+        </LinearGradient>
+      </Defs>
+      <Rect {...OVAL_BOUNDS} fill="url(#shadow)" />
+    </>
+  );
+}
+
 /** Draws the line face as it appeared in the photo, with an icon on the ring. */
 export function FaceIllustration({
   height,
@@ -24,7 +45,7 @@ export function FaceIllustration({
   faceOpacity = 1,
   shadow,
 }: Illustration & { height: number }) {
-  const { primary, scrim } = useColors();
+  const { primary } = useColors();
   const drawing = (
     <>
       {faceTransforms.map((transform) => (
@@ -32,14 +53,7 @@ export function FaceIllustration({
           <FaceLines stroke={primary} strokeWidth={1.4} />
         </G>
       ))}
-      {shadow && (
-        <Rect
-          {...OVAL_BOUNDS}
-          x={shadow === 'half' ? 0 : OVAL_BOUNDS.x}
-          fill={scrim}
-          opacity={0.45}
-        />
-      )}
+      {shadow && <Shadow extent={shadow} />}
     </>
   );
   return (

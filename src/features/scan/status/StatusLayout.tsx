@@ -1,14 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, Text } from '@/components/ui';
 
 import { ScanHeader } from '../sharedControls';
 
-/** The height that the header, the text, one card and the footer need. */
-const RESERVED_HEIGHT = 590;
+/** The height that the header, the text and one card need. */
+const RESERVED_HEIGHT = 410;
+const FOOTER_HEIGHT = 170;
 const MIN_ILLUSTRATION_HEIGHT = 120;
-const MAX_ILLUSTRATION_HEIGHT = 280;
+const MAX_ILLUSTRATION_HEIGHT = 340;
 
 interface StatusLayoutProps extends PropsWithChildren {
   renderIllustration: (height: number) => ReactNode;
@@ -24,7 +26,9 @@ export function StatusLayout({
   footer,
   children,
 }: StatusLayoutProps) {
-  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const freeHeight = safeHeight - RESERVED_HEIGHT - (footer ? FOOTER_HEIGHT : 0);
   const height = Math.min(Math.max(freeHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
   return (
     <Screen header={<ScanHeader />} footer={footer}>

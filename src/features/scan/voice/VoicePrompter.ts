@@ -1,7 +1,7 @@
 import type { Speech } from '@/services/capture/types';
 
-export const MIN_REPEAT_INTERVAL_MS = 3000;
-export const REMINDER_INTERVAL_MS = 5000;
+const MIN_REPEAT_INTERVAL_MS = 3000;
+const REMINDER_INTERVAL_MS = 5000;
 
 /** Speaks the current prompt and no other, and repeats it while it applies. */
 export class VoicePrompter {

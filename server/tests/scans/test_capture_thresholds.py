@@ -1,0 +1,50 @@
+"""Runs the app's positioning rules and the server's gate on the same rendered faces."""
+
+from dataclasses import replace
+
+from benchmarks.capture_thresholds import CAPTURE_INSTRUCTION, evaluate_scenes
+from dev.faces import Camera, Light, Pose, Scene, SkinTone
+
+CAMERA = Camera(pixels_per_mm=4, frame_size=(840, 1120))
+
+
+def create_scene(camera=None, **fields):
+    return Scene(camera=replace(CAMERA, **camera or {}), **fields)
+
+
+NEAR_LIMIT_SCENES = {
+    "darkest skin in good light": create_scene(skin_tone=SkinTone.VERY_DARK),
+    "darkest skin in dim light": create_scene({"exposure_ev": -1.5}, skin_tone=SkinTone.VERY_DARK),
+    "lightest skin in bright light": create_scene(
+        {"exposure_ev": 0.4}, skin_tone=SkinTone.VERY_LIGHT
+    ),
+    "side light": create_scene(light=Light(azimuth_degrees=45)),
+    "turned and tilted": create_scene(pose=Pose(8, -8, 6)),
+    "close and low": create_scene({"pixels_per_mm": 4.7, "face_center": (0.56, 0.55)}),
+}
+
+# The photo is not mirrored, so its right is the user's left.
+SCENES_BY_INSTRUCTION = {
+    "tooDark": create_scene({"exposure_ev": -3.5}),
+    "tooBright": create_scene({"exposure_ev": 2}, skin_tone=SkinTone.LIGHT),
+    "moveCloser": create_scene({"pixels_per_mm": 3}),
+    "moveRight": create_scene({"face_center": (0.65, 0.5)}),
+    "moveUp": create_scene({"face_center": (0.5, 0.62)}),
+    "turnRight": create_scene(pose=Pose(yaw_degrees=16)),
+    "chinDown": create_scene(pose=Pose(pitch_degrees=20)),
+    "unevenLight": create_scene(light=Light(azimuth_degrees=75, key_fraction=0.85)),
+}
+
+
+def test_faces_near_the_app_limits_are_captured_and_pass_the_gate():
+    outcomes = evaluate_scenes(list(NEAR_LIMIT_SCENES.values()))
+
+    results = [(outcome.instruction, outcome.rejection_code) for outcome in outcomes]
+    expected = dict.fromkeys(NEAR_LIMIT_SCENES, (CAPTURE_INSTRUCTION, None))
+    assert dict(zip(NEAR_LIMIT_SCENES, results, strict=True)) == expected
+
+
+def test_faces_past_a_limit_get_its_instruction():
+    outcomes = evaluate_scenes(list(SCENES_BY_INSTRUCTION.values()))
+
+    assert [outcome.instruction for outcome in outcomes] == list(SCENES_BY_INSTRUCTION)

@@ -1,0 +1,212 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import type { FileStore } from '@/services/fileStore';
+import { connectivityChanged } from '@/state/device';
+import { launchTestApp } from '@test-support/app';
+import type { MockResponse } from '@test-support/server';
+import { createTestServices } from '@test-support/services';
+
+import { selectCaptures } from './captureQueueSlice';
+import { CaptureQueueSync } from './CaptureQueueSync';
+import { PendingCaptures } from './PendingCaptures';
+import { queueCapture } from './queue/captureFiles';
+
+const ANALYSING = { data: { id: 'scan-1', status: 'analysing' } };
+const READY = { data: { id: 'scan-1', status: 'ready' } };
+
+let fileStore: FileStore;
+let responses: { upload: MockResponse; poll: MockResponse };
+let uploadedKeys: unknown[];
+
+jest.useFakeTimers();
+
+beforeEach(() => {
+  fileStore = createTestServices().fileStore;
+  responses = { upload: ANALYSING, poll: READY };
+  uploadedKeys = [];
+});
+
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+async function launchApp(userId?: string) {
+  const { store, wrapper } = await launchTestApp({
+    userId,
+    services: { fileStore },
+    handleRequest({ method, headers }) {
+      if (method !== 'post') return responses.poll;
+      uploadedKeys.push(headers['Idempotency-Key']);
+      return responses.upload;
+    },
+  });
+  const { unmount } = render(
+    <>
+      <CaptureQueueSync />
+      <PendingCaptures />
+    </>,
+    { wrapper },
+  );
+  await advanceTime(0);
+
+  async function takePhoto() {
+    await act(() => store.dispatch(queueCapture('photo.jpg')));
+    await advanceTime(0);
+    return selectCaptures(store.getState()).at(-1)!;
+  }
+
+  const setIsOnline = (isOnline: boolean) =>
+    act(async () => store.dispatch(connectivityChanged(isOnline)));
+  return { takePhoto, setIsOnline, quit: unmount };
+}
+
+const isPhotoStored = async ({ filePath }: { filePath: string }) =>
+  (await fileStore.getFileUri('captures', filePath)) !== null;
+
+it('keeps the photo until its scan ends', async () => {
+  const capture = await (await launchApp()).takePhoto();
+  expect(await isPhotoStored(capture)).toBe(true);
+
+  await advanceTime(500);
+
+  expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+  expect(await isPhotoStored(capture)).toBe(false);
+});
+
+it('shows the retake reason of a failed scan', async () => {
+  responses.poll = { data: { id: 'scan-1', status: 'failed', errorCode: 'blur' } };
+
+  await (await launchApp()).takePhoto();
+  await advanceTime(500);
+
+  expect(screen.getByText('A little blurry')).toBeOnTheScreen();
+});
+
+it('sends a capture after a restart, under the same idempotency key', async () => {
+  responses.upload = 'unreachable';
+  const app = await launchApp();
+  const capture = await app.takePhoto();
+  app.quit();
+
+  responses.upload = READY;
+  await launchApp();
+  await advanceTime(60_000);
+
+  expect(uploadedKeys).toEqual([capture.id, capture.id]);
+});
+
+it('resumes polling after a restart, without another upload', async () => {
+  const app = await launchApp();
+  await app.takePhoto();
+  app.quit();
+
+  await launchApp();
+
+  expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+  expect(uploadedKeys).toHaveLength(1);
+});
+
+it('sends at once when the network returns', async () => {
+  responses.upload = 'unreachable';
+  const app = await launchApp();
+  await app.setIsOnline(false);
+  await app.takePhoto();
+
+  responses.upload = READY;
+  await app.setIsOnline(true);
+  await advanceTime(0);
+
+  expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+});
+
+it('sends a capture only after the one before it has ended', async () => {
+  const app = await launchApp();
+  const [first, second] = [await app.takePhoto(), await app.takePhoto()];
+  expect(uploadedKeys).toEqual([first.id]);
+
+  await advanceTime(500);
+
+  expect(uploadedKeys).toEqual([first.id, second.id]);
+});
+
+it.each<MockResponse>([
+  'timeout',
+  { status: 400 },
+  { status: 409 },
+  { status: 429 },
+  { status: 503 },
+])('leaves a capture queued after %j', async (response) => {
+  responses.upload = response;
+
+  const capture = await (await launchApp()).takePhoto();
+
+  expect(screen.getByText('Scan waiting to send')).toBeOnTheScreen();
+  expect(await isPhotoStored(capture)).toBe(true);
+});
+
+it('keeps a capture through a 401 and the next sign-in', async () => {
+  responses.upload = { status: 401 };
+  const app = await launchApp();
+  await app.takePhoto();
+  app.quit();
+
+  responses.upload = READY;
+  await launchApp();
+
+  expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+});
+
+it.each([
+  [402, 'quota_exceeded', 'That day already has a scan'],
+  [413, 'file_too_large', 'That photo is too large'],
+  [422, 'capture_expired', 'That photo waited too long'],
+])('fails a capture and deletes its photo after %d %s', async (status, code, expectedReason) => {
+  responses.upload = { status, data: { code } };
+
+  const capture = await (await launchApp()).takePhoto();
+
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  expect(await isPhotoStored(capture)).toBe(false);
+});
+
+it('retries no sooner than Retry-After', async () => {
+  responses.upload = { status: 429, headers: { 'retry-after': '30' } };
+  await (await launchApp()).takePhoto();
+
+  await advanceTime(29_000);
+  expect(uploadedKeys).toHaveLength(1);
+  await advanceTime(1000);
+  expect(uploadedKeys).toHaveLength(2);
+});
+
+it('tells the user if the system purged a queued photo', async () => {
+  responses.upload = 'unreachable';
+  const capture = await (await launchApp()).takePhoto();
+
+  await fileStore.deleteFile('captures', capture.filePath);
+  await advanceTime(2000);
+
+  expect(screen.getByText('That photo is no longer here')).toBeOnTheScreen();
+});
+
+it('deletes a discarded capture and never sends it again', async () => {
+  responses.upload = 'unreachable';
+  const capture = await (await launchApp()).takePhoto();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard photo' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await advanceTime(60_000);
+
+  expect(await isPhotoStored(capture)).toBe(false);
+  expect(uploadedKeys).toHaveLength(1);
+});
+
+it("neither shows nor sends another account's capture", async () => {
+  responses.upload = 'unreachable';
+  const app = await launchApp();
+  await app.takePhoto();
+  app.quit();
+
+  await launchApp('user-2');
+
+  expect(screen.queryByText('Scan waiting to send')).toBeNull();
+  expect(uploadedKeys).toHaveLength(1);
+});

@@ -1,0 +1,78 @@
+import { VoicePrompter } from './VoicePrompter';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+/** Shows each prompt for its duration, and returns every utterance with its start time. */
+function runScript(script: [prompt: string | null, durationMs: number][]) {
+  const startedAtMs = performance.now();
+  const utterances: [text: string, timeMs: number][] = [];
+  const prompter = new VoicePrompter({
+    speak: (text) => utterances.push([text, performance.now() - startedAtMs]),
+    stop: () => undefined,
+  });
+  for (const [prompt, durationMs] of script) {
+    if (prompt === null) prompter.stopPrompt();
+    else prompter.startPrompt(prompt);
+    jest.advanceTimersByTime(durationMs);
+  }
+  return utterances;
+}
+
+it('speaks each new prompt at once', () => {
+  const utterances = runScript([
+    ['closer', 500],
+    ['left', 500],
+  ]);
+
+  expect(utterances).toEqual([
+    ['closer', 0],
+    ['left', 500],
+  ]);
+});
+
+it('repeats an unchanged prompt every 5 s', () => {
+  expect(runScript([['closer', 11_000]]).map(([, timeMs]) => timeMs)).toEqual([0, 5000, 10_000]);
+});
+
+it('waits 3 s before speaking a prompt that returns', () => {
+  const utterances = runScript([
+    ['closer', 500],
+    ['left', 500],
+    ['closer', 2500],
+  ]);
+
+  expect(utterances.slice(2)).toEqual([['closer', 3000]]);
+});
+
+it('drops a waiting prompt that no longer applies', () => {
+  const utterances = runScript([
+    ['closer', 500],
+    ['left', 500],
+    ['closer', 500],
+    ['still', 4000],
+  ]);
+
+  expect(utterances.map(([text]) => text)).toEqual(['closer', 'left', 'still']);
+});
+
+it('stays silent after it is stopped', () => {
+  expect(
+    runScript([
+      ['closer', 500],
+      [null, 20_000],
+    ]),
+  ).toHaveLength(1);
+});
+
+it('stops the current utterance when the prompt changes', () => {
+  const speech = { speak: jest.fn(), stop: jest.fn() };
+  const prompter = new VoicePrompter(speech);
+  prompter.startPrompt('closer');
+  jest.advanceTimersByTime(100);
+  speech.stop.mockClear();
+
+  prompter.startPrompt('left');
+
+  expect(speech.stop).toHaveBeenCalledTimes(1);
+});
