@@ -12,7 +12,7 @@ from starlette.exceptions import HTTPException
 
 from stipple.core.errors import DomainError, ErrorBody, NotFoundError, ServiceUnavailableError
 
-DATABASE_RETRY_SECONDS = 2
+RETRY_AFTER_SECONDS = 2
 
 CODE_BY_STATUS: dict[int, str] = {
     HTTPStatus.NOT_FOUND: NotFoundError.code,
@@ -26,6 +26,12 @@ def build_error_response(
     status: int, body: ErrorBody, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     return JSONResponse(body.model_dump(mode="json", by_alias=True), status, headers)
+
+
+def build_unavailable_error(component: str) -> ServiceUnavailableError:
+    return ServiceUnavailableError(
+        f"{component} is unavailable.", retry_after_seconds=RETRY_AFTER_SECONDS
+    )
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -44,7 +50,11 @@ def register_error_handlers(app: FastAPI) -> None:
         return await handle_domain_error(request, DomainError("; ".join(causes)))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a full temporary directory as a 400, which the app would not retry.
+        if isinstance(error.__cause__, OSError):
+            logger.error("upload_not_buffered", cause=error.__cause__.strerror)
+            return await handle_domain_error(request, build_unavailable_error("Upload storage"))
         code = CODE_BY_STATUS.get(error.status_code, DomainError.code)
         body = ErrorBody(code=code, message=error.detail)
         return build_error_response(error.status_code, body, error.headers)
@@ -52,10 +62,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
         logger.warning("database_unavailable", cause=type(error.orig).__name__)
-        unavailable_error = ServiceUnavailableError(
-            "The database is unavailable.", retry_after_seconds=DATABASE_RETRY_SECONDS
-        )
-        return await handle_domain_error(request, unavailable_error)
+        return await handle_domain_error(request, build_unavailable_error("The database"))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:

@@ -124,5 +124,6 @@ def build_zone_guidance(
     if not paragraphs:
         add_paragraph(BALANCED_ZONE_TEXT, CLEANSER, MOISTURIZER)
 
+    treatments.sort(key=lambda treatment: treatment is SUNSCREEN)  # Sunscreen is applied last.
     product_types = [treatment.product_type for treatment in treatments]
     return ZoneGuidance("\n\n".join(paragraphs), product_types, find_caution(treatments))
