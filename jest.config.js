@@ -24,7 +24,7 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test-support/(.*)$': '<rootDir>/test-support/$1',
-    '^react-native-reanimated/mock$': 'react-native-reanimated',
+    '^react-native-reanimated/mock$': '<rootDir>/test-support/reanimatedMock.ts',
   },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };

@@ -17,7 +17,7 @@ import {
   saveFinished,
   selectHasUnsavedChanges,
 } from '@/state/device';
-import { endSession, selectToken, sessionSlice } from '@/state/session';
+import { endRefusedSession, selectToken, sessionSlice } from '@/state/session';
 import { AppStorage } from '@/state/storage/AppStorage';
 import type { SliceStates } from '@/state/storage/SliceStorage';
 import type { AppDispatch, ThunkExtra } from '@/state/thunks';
@@ -55,7 +55,7 @@ export function createStore(services: Services) {
       apiUrl: services.apiUrl,
       getToken: () => selectToken(store.getState()),
       onResponse: () => dispatch(connectivityChanged(true)),
-      onUnauthorized: () => void dispatch(endSession({ hasExpired: true })),
+      onUnauthorized: (error) => void dispatch(endRefusedSession(error)),
       onQuotaExceeded: (error) => dispatch(quotaExceeded(error)),
     }),
     storage: new AppStorage({

@@ -24,7 +24,7 @@ interface ApiClientOptions {
   apiUrl: string;
   getToken: () => string | undefined;
   onResponse: () => void;
-  onUnauthorized: () => void;
+  onUnauthorized: (error: ApiError) => void;
   onQuotaExceeded: (error: ApiError) => void;
 }
 
@@ -47,7 +47,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (error.status !== null) options.onResponse();
     // A late answer to an earlier session must not affect the current one.
     if (!sentToken || sentToken !== options.getToken()) return;
-    if (error.status === HttpStatusCode.Unauthorized) options.onUnauthorized();
+    if (error.status === HttpStatusCode.Unauthorized) options.onUnauthorized(error);
     if (error.status === HttpStatusCode.PaymentRequired) options.onQuotaExceeded(error);
   }
 

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '@/api/generated/api';
 import { launchTestApp, TEST_USER_ID } from '@test-support/app';
 
-import { endSession, eraseDeviceData, selectUserId } from './session';
+import { endRefusedSession, endSession, eraseDeviceData, selectUserId } from './session';
 
 test('a restart restores the session', async () => {
   const { services } = await launchTestApp();
@@ -38,4 +38,16 @@ test('erasing device data leaves no record of the user', async () => {
   await store.dispatch(eraseDeviceData(TEST_USER_ID));
 
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain(TEST_USER_ID);
+});
+
+test.each([
+  ['account_deleted', null],
+  ['unauthorized', 'file:///photo.jpg'],
+])('after a 401 with code %s, a stored photo resolves to %s', async (code, expectedUri) => {
+  const { store, services } = await launchTestApp();
+  const path = await services.fileStore.storeFile('shelf', TEST_USER_ID, 'file:///photo.jpg');
+
+  await store.dispatch(endRefusedSession({ status: 401, code }));
+
+  expect(await services.fileStore.getFileUri('shelf', path)).toBe(expectedUri);
 });

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/api/baseApi';
+import type { ApiError } from '@/api/errors';
 import type { Credentials } from '@/services/tokenStore';
 
 import type { AppThunk } from './thunks';
@@ -75,5 +76,15 @@ export function eraseDeviceData(userId: string): AppThunk<Promise<void>> {
     await dispatch(endSession());
     await storage.deleteUser(userId);
     await services.fileStore.deleteUserFiles(userId);
+  };
+}
+
+/** Handles a 401. If another device deleted the account, this device's data is deleted too. */
+export function endRefusedSession({ code }: ApiError): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    return code === 'account_deleted' && userId
+      ? dispatch(eraseDeviceData(userId))
+      : dispatch(endSession({ hasExpired: true }));
   };
 }

@@ -14,6 +14,7 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
+import { AiGuidanceCard } from '@/features/aiGuidance/AiGuidanceCard';
 import { DeleteScanSheet } from '@/features/history/DeleteScanSheet';
 import { formatDateTime, formatScore } from '@/i18n/format';
 
@@ -55,6 +56,7 @@ function Report({ scan }: { scan: Scan }) {
         <ZoneCard key={result.zone} result={result} onPress={() => openZone(result.zone)} />
       ))}
       <GuidanceSection zones={scan.zones} />
+      <AiGuidanceCard scanId={scan.id} />
       <Button
         label={t('report.deleteReport')}
         icon="trash-outline"

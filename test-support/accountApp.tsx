@@ -1,0 +1,89 @@
+import { Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { Text } from 'react-native';
+
+import type { UserProfile } from '@/api/generated/api';
+import { buildEntitlement } from '@/features/billing/testEntitlements';
+
+import { launchTestApp, TEST_USER_ID } from './app';
+import type { MockResponse } from './server';
+import { MemoryNotifications } from './shelfApp';
+import { flushUpdates } from './interactions';
+
+export const EMAIL = 'sam+skin@example.com';
+
+const ROUTE_NAMES = [
+  '_layout',
+  'onboarding',
+  ...['_layout', 'welcome', 'sign-in', 'email-link', 'privacy'].map((name) => `(auth)/${name}`),
+  ...['index', 'goals', 'budget', 'avoid', 'privacy', 'disclaimer', 'delete-account'].map(
+    (name) => `(signed-in)/settings/${name}`,
+  ),
+];
+
+/** The real account routes, and a Home that only names itself. */
+const ROUTES = {
+  ...Object.fromEntries(ROUTE_NAMES.map((name) => [name, jest.requireActual(`../app/${name}`)])),
+  '(signed-in)/_layout': () => <Stack />,
+  '(signed-in)/index': () => <Text>Home</Text>,
+};
+
+const PROFILE: UserProfile = {
+  id: TEST_USER_ID,
+  authUid: `email:${EMAIL}`,
+  email: EMAIL,
+  birthYear: 1990,
+  goals: ['pores'],
+  budgetMonthly: 60,
+  currency: 'USD',
+  avoidIngredients: ['Lanolin'],
+  consentAiGuidance: false,
+  consentDeepResearch: false,
+  voicePrompts: true,
+  isOnboarded: true,
+  createdAt: '2026-10-01T09:00:00Z',
+};
+
+/** Launches the store against a server that stores profile updates. A test can edit `responses`. */
+export async function launchAccountApp({ isSignedIn = true, isOnboarded = true } = {}) {
+  const profile = { ...PROFILE, isOnboarded };
+  const issuedSession = { data: { token: 'token', userId: TEST_USER_ID, isOnboarded } };
+  const responses: Record<string, MockResponse> = {
+    'post /auth/email/verify': issuedSession,
+    'post /auth/platform': issuedSession,
+    'get /auth/platform/clients': { data: [] },
+    'get /capabilities': { data: { aiGuidance: true, deepResearch: false } },
+    'get /entitlement': { data: buildEntitlement('free') },
+  };
+  const services = {
+    platformAuth: { operatingSystem: 'ios', requestCredential: jest.fn() },
+    fileSharer: { shareJson: jest.fn(), deleteSharedFiles: jest.fn() },
+    notifications: new MemoryNotifications(),
+  };
+  const app = await launchTestApp({
+    services,
+    userId: isSignedIn ? TEST_USER_ID : null,
+    handleRequest({ method, url, data }) {
+      const response = responses[`${method} ${url}`];
+      if (response || url !== '/profile') return response ?? { status: 204 };
+      if (method === 'patch') Object.assign(profile, JSON.parse(data));
+      return { data: { ...profile } };
+    },
+  });
+
+  /** Returns the JSON bodies of the requests to `route`, such as "post /auth/platform". */
+  function listRequestBodies(route: string): unknown[] {
+    return app.requestSpy.mock.calls
+      .filter(([{ method, url }]) => `${method} ${url}` === route)
+      .map(([{ data }]) => data && JSON.parse(data));
+  }
+
+  return { ...app, ...services, profile, responses, listRequestBodies };
+}
+
+export type AccountApp = Awaited<ReturnType<typeof launchAccountApp>>;
+
+export async function renderAccountRoutes({ wrapper }: AccountApp, initialUrl = '/') {
+  renderRouter(ROUTES, { initialUrl, wrapper });
+  await flushUpdates();
+}

@@ -1,0 +1,19 @@
+/** User actions on a screen that `renderRouter` has rendered, which enables fake timers. */
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import type { Role } from 'react-native';
+
+/** Runs `action`, and then the promises and short timers that it starts. */
+export async function flushUpdates(action?: () => unknown) {
+  await act(async () => void (await action?.()));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+export async function pressControl(name: string | RegExp, role: Role = 'button') {
+  const control = screen.getByRole(role, { name });
+  await flushUpdates(() => void fireEvent.press(control));
+}
+
+export async function fillField(label: string, text: string) {
+  const field = screen.getByLabelText(label);
+  await flushUpdates(() => void fireEvent.changeText(field, text));
+}
