@@ -5,11 +5,12 @@ import math
 import cv2
 import numpy as np
 
+from stipple.analysis.arrays import FloatArray
 from stipple.analysis.face import Face, fit_rotation
 from stipple.analysis.face_detector import Detection, FaceDetector
 from stipple.analysis.face_model import FaceModel
 from stipple.analysis.network import Network
-from stipple.analysis.photo import DecodedPhoto
+from stipple.analysis.photo import Box, DecodedPhoto
 
 INPUT_SIZE = 192
 CROP_SIZE_FACTOR = 1.5
@@ -35,21 +36,22 @@ class FaceLocator:
         return first_fit and self._fit_mesh(photo, _enclose_face(first_fit))
 
     def _fit_mesh(self, photo: DecodedPhoto, detection: Detection) -> Face | None:
-        cosine, sine = math.cos(detection.roll_radians), math.sin(detection.roll_radians)
+        rotation = _build_rotation(detection.roll_radians)
         crop_scale = detection.size * CROP_SIZE_FACTOR / INPUT_SIZE
-        crop_axes = crop_scale * np.array([[cosine, -sine], [sine, cosine]])
+        crop_axes = crop_scale * rotation
         crop_origin = detection.center - crop_axes @ np.full(2, INPUT_SIZE / 2)
 
-        box = detection.get_box(CROP_SIZE_FACTOR * (abs(cosine) + abs(sine)))
-        box = box.intersect(photo.bounds)
+        box = detection.get_box(CROP_SIZE_FACTOR * np.abs(rotation[0]).sum())
+        # Snapping to a fixed grid samples the same pixels when the detection moves slightly.
+        step = max(round(crop_scale), 1)
+        box = Box(*(edge // step * step for edge in box.intersect(photo.bounds)))
         if min(box.width, box.height) <= 0:
             return None
-        thumbnail = photo.read_thumbnail(box, math.ceil(max(box.width, box.height) / crop_scale))
-        thumbnail_scale = np.divide(thumbnail.shape[1::-1], (box.width, box.height))
+        thumbnail = photo.read_thumbnail(box, max(box.width, box.height) // step)
         crop_to_box = np.column_stack([crop_axes, crop_origin - (box.left, box.top)])
         crop = cv2.warpAffine(
             thumbnail,
-            crop_to_box * thumbnail_scale[:, np.newaxis],
+            crop_to_box / step,
             (INPUT_SIZE, INPUT_SIZE),
             flags=cv2.INTER_CUBIC | cv2.WARP_INVERSE_MAP,
             borderMode=cv2.BORDER_REPLICATE,
@@ -66,10 +68,14 @@ class FaceLocator:
 
 
 def _enclose_face(face: Face) -> Detection:
-    box = face.box
-    return Detection(
-        center=np.array([box.left + box.right, box.top + box.bottom]) / 2,
-        size=max(box.width, box.height),
-        roll_radians=math.atan2(face.eye_vector[1], face.eye_vector[0]),
-        score=1.0,
-    )
+    """Return the smallest square around `face` whose sides follow the line of the eyes."""
+    roll_radians = math.atan2(face.eye_vector[1], face.eye_vector[0])
+    axes = _build_rotation(roll_radians)
+    upright_points = face.landmarks[:, :2] @ axes
+    lower, upper = upright_points.min(axis=0), upright_points.max(axis=0)
+    return Detection(axes @ (lower + upper) / 2, float(max(upper - lower)), roll_radians, score=1.0)
+
+
+def _build_rotation(angle_radians: float) -> FloatArray:
+    cosine, sine = math.cos(angle_radians), math.sin(angle_radians)
+    return np.array([[cosine, -sine], [sine, cosine]])

@@ -43,7 +43,7 @@ def check_image(subject: Subject, patches: FacePatches) -> Iterator[Check]:
     yield Check(RejectionCode.NOT_IN_COLOR, chroma_spread, thresholds.CHROMA_SPREAD)
     light_imbalance = quality.measure_light_imbalance(patches)
     yield Check(RejectionCode.UNEVEN_LIGHT, light_imbalance, thresholds.LIGHT_IMBALANCE_STOPS)
-    yield Check(RejectionCode.BLUR, quality.measure_blur(patches).max(), thresholds.BLUR_MM)
+    yield Check(RejectionCode.BLUR, quality.measure_blur(patches), thresholds.BLUR_MM)
 
 
 def enforce_checks(checks: Iterable[Check], pixels_per_mm: float) -> int:

@@ -1,9 +1,11 @@
 """Image operations that several measurements share."""
 
+import math
+
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage, FloatArray, Mask
+from stipple.analysis.arrays import ByteImage, FloatArray, IntArray, Mask
 
 _SRGB_LEVELS = np.arange(256, dtype=np.float32) / 255
 LINEAR_LEVELS = np.where(
@@ -29,7 +31,7 @@ def compute_log_luminance(rgb: ByteImage) -> FloatArray:
 
 def blur_image(image: FloatArray, sigma: float) -> FloatArray:
     """Return a Gaussian blur with `sigma` in pixels."""
-    size = 2 * round(3 * sigma) + 1
+    size = 2 * math.ceil(2.3 * sigma) + 1
     return cv2.GaussianBlur(image, (size, size), sigma)
 
 
@@ -50,3 +52,15 @@ def reduce_image(image: ByteImage, scale: float) -> ByteImage:
 def resize_mask(mask: Mask, shape: tuple[int, ...]) -> Mask:
     resized = cv2.resize(mask.view(np.uint8), shape[::-1], interpolation=cv2.INTER_NEAREST_EXACT)
     return resized.view(bool)
+
+
+def dilate_mask(mask: Mask, radius: float) -> Mask:
+    offsets = np.arange(-round(radius), round(radius) + 1)
+    disk = np.hypot.outer(offsets, offsets) <= round(radius)
+    return cv2.dilate(mask.view(np.uint8), disk.view(np.uint8)).view(bool)
+
+
+def compute_flat_indices(points: FloatArray, shape: tuple[int, ...]) -> IntArray:
+    """Return the index of the pixel that holds each (x, y) of `points`, or of the nearest one."""
+    columns, rows = points.astype(int).T
+    return np.asarray(np.ravel_multi_index((rows, columns), shape, mode="clip"))

@@ -1,8 +1,10 @@
 """The image of one zone, which every metric is measured on."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
+from typing import Self
 
+import cv2
 import numpy as np
 
 from stipple.analysis.arrays import ByteImage, FloatArray, Mask
@@ -38,6 +40,20 @@ class ZonePatch:
     @cached_property
     def unclipped_skin_mask(self) -> Mask:
         return self.skin_mask & ~self.clipped_mask
+
+    def crop_to_skin(self, margin_mm: float) -> Self:
+        left, top, width, height = cv2.boundingRect(self.skin_mask.view(np.uint8))
+        margin = round(margin_mm * self.pixels_per_mm)
+        columns = slice(max(left - margin, 0), left + width + margin)
+        rows = slice(max(top - margin, 0), top + height + margin)
+        return replace(
+            self,
+            rgb=self.rgb[rows, columns],
+            zone_mask=self.zone_mask[rows, columns],
+            skin_mask=self.skin_mask[rows, columns],
+            clipped_mask=self.clipped_mask[rows, columns],
+            landmarks=self.landmarks - np.array([columns.start, rows.start], np.float32),
+        )
 
     def interpolate_normals(self, points: FloatArray) -> FloatArray:
         """Return the (n, 3) unit surface normals at (n, 2) `points`."""

@@ -15,8 +15,9 @@ from stipple.analysis.zones import ZONE_LANDMARK_INDICES
 CLIPPED_LEVEL = 250
 CHROMA_THUMBNAIL_SIDE = 64
 EDGE_PIXELS_PER_MM = 6.0
-EDGE_SIGMAS_MM = (0.2, 0.7)
-EDGE_PERCENTILE = 99
+EDGE_SIGMAS_MM = (0.17, 0.42)
+EDGE_PIXEL_COUNT = 400
+EDGE_DIRECTIONS = np.array([(1, 0), (1, 1), (0, 1), (-1, 1)], np.float32)
 
 
 def measure_frame_margin(subject: Subject) -> float:
@@ -28,7 +29,7 @@ def measure_frame_margin(subject: Subject) -> float:
 
 
 def measure_chroma_spread(subject: Subject) -> float:
-    """Return the RMS chroma, in 8-bit levels, that luma does not predict across the face.
+    """Return the RMS chroma that luma does not predict across the face, over the mean luma.
 
     It is near 0 in a gray photo, and also in a tinted one such as sepia.
     """
@@ -37,7 +38,7 @@ def measure_chroma_spread(subject: Subject) -> float:
     pixels = cv2.cvtColor(thumbnail, cv2.COLOR_RGB2YCrCb).reshape(-1, 3).astype(float)
     luma_powers, chroma = np.vander(pixels[:, 0] / 255, 5), pixels[:, 1:]
     residuals = chroma - luma_powers @ np.linalg.lstsq(luma_powers, chroma)[0]
-    return math.sqrt(np.square(residuals).sum(axis=1).mean())
+    return math.sqrt(np.square(residuals).sum(axis=1).mean()) / float(pixels[:, 0].mean())
 
 
 def measure_light_level(patches: FacePatches) -> float:
@@ -65,30 +66,33 @@ def measure_light_imbalance(patches: FacePatches) -> float:
     return float(abs(left - right)) / math.log(2)
 
 
-def measure_blur(patches: FacePatches) -> FloatArray:
-    """Return the Gaussian sigma in mm of the eyes' sharpest edges along each of four directions.
+def measure_blur(patches: FacePatches) -> float:
+    """Return the Gaussian sigma in mm of the eyes' sharpest edges, in the most blurred direction.
 
     A step edge's peak gradient is proportional to `1 / hypot(blur, smoothing)`, so the ratio of
     the peaks at two smoothing scales gives the blur, whatever the edge's contrast.
     """
-    fine_peaks, coarse_peaks = (
-        sum(_measure_peak_gradients(eye, sigma_mm) for eye in patches.eyes)
-        for sigma_mm in EDGE_SIGMAS_MM
-    )
     fine_sigma, coarse_sigma = EDGE_SIGMAS_MM
-    squared_ratio = np.maximum(fine_peaks / (coarse_peaks + 1e-6), 1.01) ** 2
+    fine, coarse = np.concatenate([_compute_gradients(eye) for eye in patches.eyes], axis=2)
+    ratios = []
+    for direction in EDGE_DIRECTIONS:
+        fine_slopes = np.abs(direction @ fine)
+        edges = np.argpartition(fine_slopes, -EDGE_PIXEL_COUNT)[-EDGE_PIXEL_COUNT:]
+        ratios.append(fine_slopes[edges].sum() / (np.abs(direction @ coarse[:, edges]).sum() + 1))
+    squared_ratio = max(min(ratios), 1.001) ** 2
     variance = (coarse_sigma**2 - squared_ratio * fine_sigma**2) / (squared_ratio - 1)
-    return np.asarray(np.sqrt(np.maximum(variance, 0)))
+    return math.sqrt(max(variance, 0))
 
 
-def _measure_peak_gradients(eye: ZonePatch, sigma_mm: float) -> FloatArray:
+def _compute_gradients(eye: ZonePatch) -> FloatArray:
+    """Return an array whose axes are the smoothing scale, x or y, and the pixel."""
     scale = EDGE_PIXELS_PER_MM / eye.pixels_per_mm
-    luma = _convert_to_luma(eye).astype(np.float32)
-    luma = cv2.resize(luma, None, None, scale, scale, cv2.INTER_CUBIC)
-    y_gradient, x_gradient = np.gradient(blur_image(luma, sigma_mm * EDGE_PIXELS_PER_MM))
-    angles = np.radians([[0], [45], [90], [135]], dtype=np.float32)
-    gradients = np.cos(angles) * x_gradient.ravel() + np.sin(angles) * y_gradient.ravel()
-    return np.asarray(np.percentile(np.abs(gradients), EDGE_PERCENTILE, axis=1))
+    luma = cv2.resize(
+        _convert_to_luma(eye).astype(np.float32), None, None, scale, scale, cv2.INTER_CUBIC
+    )
+    images = (blur_image(luma, sigma * EDGE_PIXELS_PER_MM) for sigma in EDGE_SIGMAS_MM)
+    gradients = [(cv2.Scharr(image, -1, 1, 0), cv2.Scharr(image, -1, 0, 1)) for image in images]
+    return np.reshape(gradients, (2, 2, -1))
 
 
 def _convert_to_luma(patch: ZonePatch) -> ByteImage:

@@ -14,6 +14,7 @@ from stipple.analysis.imaging import (
     LOG_LEVELS,
     blur_image,
     convert_to_log,
+    dilate_mask,
     reduce_image,
     resize_mask,
 )
@@ -138,9 +139,7 @@ def _select_cover(candidates: Mask) -> Mask:
     corners, sizes = stats[:, :2], stats[:, 2:4]
     touches_border = ((corners == 0) | (corners + sizes == candidates.shape[::-1])).any(axis=1)
     is_cover = touches_border | (sizes.max(axis=1) > MAX_BLEMISH_EXTENT_MM * PIXELS_PER_MM)
-    diameter = 2 * round(COVER_MARGIN_MM * PIXELS_PER_MM) + 1
-    disk = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (diameter, diameter))
-    return cv2.dilate((candidates & is_cover[labels]).view(np.uint8), disk).view(bool)
+    return dilate_mask(candidates & is_cover.take(labels), COVER_MARGIN_MM * PIXELS_PER_MM)
 
 
 def _get_hidden_reason(

@@ -11,7 +11,7 @@ from stipple.analysis.patch import ZonePatch
 
 CENTER_SIGMA_MM = 0.11
 MIN_CENTER_SIGMA_PX = 0.6
-SURROUND_SIGMA_RATIO = 1.7
+SURROUND_SIGMA_RATIO = 1.3
 MIN_SPACING_MM = 0.3
 TEXTURE_WINDOW_MM = 6.0
 TEXTURE_FLOOR = 0.002
@@ -33,8 +33,9 @@ def detect_pores(patch: ZonePatch, log_luminance: FloatArray) -> Pores:
     and high in noise and shine, so the gaps between glints are not counted.
     """
     center_sigma = max(CENTER_SIGMA_MM * patch.pixels_per_mm, MIN_CENTER_SIGMA_PX)
-    response = blur_image(log_luminance, center_sigma * SURROUND_SIGMA_RATIO)
-    response -= blur_image(log_luminance, center_sigma)
+    center = blur_image(log_luminance, center_sigma)
+    response = blur_image(center, center_sigma * SURROUND_SIGMA_RATIO)
+    response -= center
 
     neighborhood_size = 2 * round(MIN_SPACING_MM * patch.pixels_per_mm) + 1
     is_peak = response == cv2.dilate(response, np.ones((neighborhood_size,) * 2, np.uint8))

@@ -8,8 +8,9 @@ import cv2
 import numpy as np
 
 from stipple.analysis.arrays import FloatArray
+from stipple.analysis.imaging import compute_flat_indices
 from stipple.analysis.patch import ZonePatch
-from stipple.analysis.pores.size import PIXELS_PER_MM, PoreDepthMap, score_pore_size
+from stipple.analysis.pores.size import PIXELS_PER_MM, SIZE_SCALE, PoreDepthMap
 from stipple.analysis.types import GridCell, Zone
 from stipple.analysis.zones import ZONE_LANDMARK_INDICES, ZONE_OUTLINES
 
@@ -28,14 +29,18 @@ class ZoneGrid(NamedTuple):
 def score_cells(zone: Zone, patch: ZonePatch, depth_map: PoreDepthMap) -> tuple[GridCell, ...]:
     """Score the skin around each cell. A cell that is mostly hair, frame or glare is left out."""
     centers = locate_cells(zone, patch.landmarks) * PIXELS_PER_MM / patch.pixels_per_mm
-    radius = round(CELL_PITCH_MM * PIXELS_PER_MM / 2)
-    cells = []
-    for (x, y), center in zip(build_grid(zone).map_points.tolist(), centers, strict=True):
-        (left, top), (right, bottom) = np.maximum([center - radius, center + radius], 0).astype(int)
-        window = PoreDepthMap(*(values[top:bottom, left:right] for values in depth_map))
-        if np.count_nonzero(window.weight) >= MIN_SKIN_SHARE * (2 * radius) ** 2:
-            cells.append(GridCell(x, y, score_pore_size(window)))
-    return tuple(cells)
+    depth, weight = depth_map
+    indices = compute_flat_indices(centers, depth.shape)
+    window = (round(CELL_PITCH_MM * PIXELS_PER_MM),) * 2
+    skin_shares, weights, weighted_depths = (
+        cv2.blur(values, window).take(indices).tolist()
+        for values in (np.sign(weight), weight, weight * depth)
+    )
+    return tuple(
+        GridCell(x, y, SIZE_SCALE.compute_score(weighted_depths[index] / weights[index]))
+        for index, (x, y) in enumerate(build_grid(zone).map_points.tolist())
+        if skin_shares[index] >= MIN_SKIN_SHARE
+    )
 
 
 def locate_cells(zone: Zone, landmarks: FloatArray) -> FloatArray:

@@ -12,9 +12,13 @@ from stipple.analysis.pores.moments import PoreMoments, measure_moments
 from stipple.analysis.pores.shape import ShapeEstimate, classify_shape
 from stipple.analysis.pores.size import PoreDepthMap, compute_depth_map, score_pore_size
 from stipple.analysis.pores.texture import Texture, estimate_motion, measure_skin_texture
+from stipple.analysis.quality import measure_blur
 from stipple.analysis.types import GridCell, Zone
 
 MM2_PER_CM2 = 100
+FILTER_MARGIN_MM = 1.0
+MAX_SHAPE_MOTION = 0.155
+MAX_SHAPE_BLUR_MM = 0.29
 
 
 @dataclass(frozen=True)
@@ -34,18 +38,20 @@ class _ZoneFeatures:
 
 
 def measure_pores(patches: FacePatches) -> dict[Zone, PoreMeasurement]:
-    zone_features = {zone: _extract_features(patch) for zone, patch in patches.zones.items()}
+    zones = {zone: patch.crop_to_skin(FILTER_MARGIN_MM) for zone, patch in patches.zones.items()}
+    zone_features = {zone: _extract_features(patch) for zone, patch in zones.items()}
     motion = estimate_motion(
         (features.texture for features in zone_features.values()), patches.eyes
     )
+    is_blurred = motion > MAX_SHAPE_MOTION or measure_blur(patches) > MAX_SHAPE_BLUR_MM
     return {
         zone: PoreMeasurement(
             size_score=score_pore_size(features.depth_map),
             pores_per_cm2=round(features.pores_per_cm2, 1),
             shape_estimate=classify_shape(
-                features.moments, features.texture, motion, patches.zones[zone].pixels_per_mm
+                features.moments, features.texture, is_blurred, zones[zone].pixels_per_mm
             ),
-            grid=score_cells(zone, patches.zones[zone], features.depth_map),
+            grid=score_cells(zone, zones[zone], features.depth_map),
         )
         for zone, features in zone_features.items()
     }

@@ -5,9 +5,11 @@ Offsets are complex numbers, x + iy. A moment of angular order m turns by m time
 
 from typing import NamedTuple
 
+import cv2
 import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
 
-from stipple.analysis.arrays import FloatArray
+from stipple.analysis.arrays import FloatArray, IntArray
 from stipple.analysis.patch import ZonePatch
 from stipple.analysis.pores.detection import Pores
 
@@ -40,7 +42,7 @@ def measure_moments(
     patch: ZonePatch, log_luminance: FloatArray, pores: Pores
 ) -> PoreMoments | None:
     """Return None if fewer than `MIN_PORE_COUNT` pores face the camera."""
-    normals = patch.interpolate_normals(pores.centers)
+    normals = patch.interpolate_normals(pores.centers.astype(np.float32))
     faces_camera = -normals[:, 2] >= np.cos(np.radians(MAX_TILT_DEGREES))
     if faces_camera.sum() < MIN_PORE_COUNT:
         return None
@@ -67,15 +69,16 @@ def measure_moments(
 
 
 def _compute_moments(
-    log_luminance: FloatArray, centers: FloatArray, pixels_per_mm: float
+    log_luminance: FloatArray, centers: IntArray, pixels_per_mm: float
 ) -> FloatArray:
     """Return (4, n) Gauss-Laguerre moments of angular orders 0 to 3."""
     radius = round(WINDOW_RADIUS_MM * pixels_per_mm)
     rows, columns = np.mgrid[-radius : radius + 1, -radius : radius + 1].reshape(2, -1)
-    width = log_luminance.shape[1]
-    indices = (rows * width + columns)[:, np.newaxis] + centers @ (1, width)
-    darkness = -log_luminance.take(indices, mode="clip")
-    return np.asarray(_build_kernels((columns + 1j * rows) / pixels_per_mm) @ darkness)
+    kernels = _build_kernels((columns + 1j * rows) / pixels_per_mm)
+    padded = cv2.copyMakeBorder(log_luminance, radius, radius, radius, radius, cv2.BORDER_REFLECT)
+    windows = sliding_window_view(padded, (2 * radius + 1,) * 2)[centers[:, 1], centers[:, 0]]
+    darkness = -windows.reshape(len(centers), -1).T
+    return np.asarray(kernels.real @ darkness + 1j * (kernels.imag @ darkness))
 
 
 def _build_kernels(offsets_mm: FloatArray) -> FloatArray:

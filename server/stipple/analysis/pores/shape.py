@@ -10,13 +10,12 @@ from stipple.analysis.pores.texture import Texture
 from stipple.analysis.types import NoShapeReason, PoreShape
 
 MIN_PIXELS_PER_MM = 6.0
-MAX_MOTION = 0.155
-MAX_WALL_SHADING = 0.55
-MIN_CONFIDENCE = 0.58
+MAX_WALL_SHADING = 0.7
+MIN_CONFIDENCE = 0.62
 
 # At the reference resolution, aspect ratio 1.1 gives an elongation of about 0.02, and 1.9 of 0.18.
 MAX_ROUND_ELONGATION = 0.075
-MIN_TEARDROP_TAPER = 0.032
+MIN_TEARDROP_TAPER = 0.033
 REFERENCE_PIXELS_PER_MM = 10.0
 ELONGATION_BLUR_EXPONENT = 0.7
 TAPER_BLUR_EXPONENT = 1.5
@@ -26,6 +25,8 @@ FORESHORTENING_GAIN = 0.33
 WALL_SHADING_NOISE = 0.07
 WALL_ELONGATION_GAIN = 0.44
 WALL_TAPER_GAIN = 0.15
+TAPER_ELONGATION_GAIN = 0.5
+TAPER_NOISE_RATIO = 1.2
 PURE_TEXTURE_ENERGY_RATIO = 0.73
 TEXTURE_SHARE_EXPONENT = 8
 CORRECTION_ERROR = 0.2
@@ -41,11 +42,11 @@ class ShapeEstimate(NamedTuple):
 
 
 def classify_shape(
-    moments: PoreMoments | None, texture: Texture, motion: float, pixels_per_mm: float
+    moments: PoreMoments | None, texture: Texture, is_blurred: bool, pixels_per_mm: float
 ) -> ShapeEstimate:
     if pixels_per_mm < MIN_PIXELS_PER_MM:
         return ShapeEstimate(no_shape_reason=NoShapeReason.LOW_RESOLUTION)
-    if motion > MAX_MOTION:
+    if is_blurred:
         return ShapeEstimate(no_shape_reason=NoShapeReason.MOTION_BLUR)
     if moments is None:
         return ShapeEstimate(no_shape_reason=NoShapeReason.TOO_FEW_PORES)
@@ -53,6 +54,8 @@ def classify_shape(
         return ShapeEstimate(no_shape_reason=NoShapeReason.SIDE_LIGHT)
 
     elongation, taper, error = _correct_moments(moments, texture)
+    # A teardrop's moments are centered on its round end, which understates its length.
+    elongation += TAPER_ELONGATION_GAIN * max(taper - TAPER_NOISE_RATIO * error, 0)
     sharpness = pixels_per_mm / REFERENCE_PIXELS_PER_MM
     elongation_margin = elongation - MAX_ROUND_ELONGATION * sharpness**ELONGATION_BLUR_EXPONENT
     taper_margin = taper - MIN_TEARDROP_TAPER * sharpness**TAPER_BLUR_EXPONENT

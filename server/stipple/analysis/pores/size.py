@@ -79,11 +79,13 @@ def _resample_luminance(log_luminance: FloatArray, pixels_per_mm: float) -> Floa
 
 def _compute_rim_level(luminance: FloatArray) -> FloatArray:
     """Return the lowest mean of two opposite neighbors, so that a line or an edge has no depth."""
-    neighbor_sums = [
-        np.roll(luminance, (rows, columns), (0, 1)) + np.roll(luminance, (-rows, -columns), (0, 1))
-        for rows, columns in RIM_OFFSETS_PX
-    ]
-    return np.asarray(np.min(neighbor_sums, axis=0) / 2)
+    rim_level = np.full_like(luminance, np.inf)
+    radius = np.abs(RIM_OFFSETS_PX).max()
+    for row, column in RIM_OFFSETS_PX:
+        kernel = np.zeros((2 * radius + 1,) * 2, np.float32)
+        kernel[radius + row, radius + column] = kernel[radius - row, radius - column] = 0.5
+        rim_level = np.minimum(rim_level, cv2.filter2D(luminance, -1, kernel))
+    return rim_level
 
 
 def _compute_mark_weight(

@@ -11,7 +11,13 @@ import cv2
 import numpy as np
 
 from stipple.analysis.arrays import FloatArray, IntArray, Mask
-from stipple.analysis.imaging import blur_image, reduce_image, resize_mask
+from stipple.analysis.imaging import (
+    blur_image,
+    compute_flat_indices,
+    dilate_mask,
+    reduce_image,
+    resize_mask,
+)
 from stipple.analysis.patch import ZonePatch
 
 PIXELS_PER_MM = 5.0
@@ -36,16 +42,18 @@ def measure_skin_texture(
     scale = PIXELS_PER_MM / patch.pixels_per_mm
     luminance = reduce_image(log_luminance, scale)
     skin_mask = resize_mask(patch.skin_mask, luminance.shape)
-    between_pores = skin_mask.astype(np.uint8)
-    radius = round(PORE_EXCLUSION_RADIUS_MM * PIXELS_PER_MM)
-    for center in ((pore_centers + 0.5) * scale).astype(int).tolist():
-        cv2.circle(between_pores, center, radius, (0,), cv2.FILLED)
+    is_pore = np.zeros_like(skin_mask)
+    is_pore.put(compute_flat_indices((pore_centers + 0.5) * scale, is_pore.shape), True)
+    between_pores = skin_mask & ~dilate_mask(is_pore, PORE_EXCLUSION_RADIUS_MM * PIXELS_PER_MM)
     fine_band, coarse_band = _split_bands(luminance)
     energy = fine_band * fine_band + 1e-9
+    texture_energy, skin_energy = (
+        cv2.mean(energy, mask.view(np.uint8))[0] for mask in (between_pores, skin_mask)
+    )
     return Texture(
         fine=_measure_elongation(fine_band, between_pores),
         coarse=_measure_elongation(coarse_band, between_pores),
-        energy_ratio=cv2.mean(energy, between_pores)[0] / float(energy[skin_mask].mean()),
+        energy_ratio=texture_energy / skin_energy,
     )
 
 
