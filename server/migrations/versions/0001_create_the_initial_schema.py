@@ -10,6 +10,15 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "account_tombstones",
+        sa.Column("user_id_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("user_id_hash", name=op.f("pk_account_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_account_tombstones_expires_at"), "account_tombstones", ["expires_at"], unique=False
+    )
+    op.create_table(
         "app_store_notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("transaction_id", sa.Text(), nullable=False),
@@ -296,9 +305,7 @@ def upgrade() -> None:
         ),
         sa.Column(
             "period",
-            sa.Enum(
-                "monthly", "annual", "none", name="billingperiod", native_enum=False, length=40
-            ),
+            sa.Enum("monthly", "annual", name="billingperiod", native_enum=False, length=40),
             nullable=False,
         ),
         sa.Column("allowance_anchor", sa.DateTime(timezone=True), nullable=False),
@@ -498,3 +505,5 @@ def downgrade() -> None:
         op.f("ix_app_store_notifications_signed_at"), table_name="app_store_notifications"
     )
     op.drop_table("app_store_notifications")
+    op.drop_index(op.f("ix_account_tombstones_expires_at"), table_name="account_tombstones")
+    op.drop_table("account_tombstones")
