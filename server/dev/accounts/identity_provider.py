@@ -83,7 +83,7 @@ def create_local_apple_sign_in(public_url: str) -> AppleSignIn:
         team_id="stand-in-team",
         key_id=KEY_ID,
         private_key=jwt.Key.load(ec.generate_private_key(ec.SECP256R1()), CLIENT_SECRET_ALGORITHM),
-        callback_url=public_url + APPLE_CALLBACK_PATH,
+        redirect_uri=public_url + APPLE_CALLBACK_PATH,
         jwks_client=LocalJwksClient(APPLE_KEYS_URL),
         http_client=httpx.Client(transport=httpx.MockTransport(answer_apple_request)),
     )

@@ -74,3 +74,10 @@ class EmailChallenge(Base):
     email_hash: Mapped[str] = mapped_column(index=True)
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class AccountTombstone(Base):
+    __tablename__ = "account_tombstones"
+
+    user_id_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)

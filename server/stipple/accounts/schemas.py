@@ -25,6 +25,9 @@ def remove_duplicates(values: list[str]) -> list[str]:
 
 def normalize_email(text: str) -> str:
     """Return the lowercase ASCII form of the address in `text`, or raise `ValueError`."""
+    # The To header would decode an RFC 2047 encoded word into a different recipient.
+    if "=?" in text:
+        raise ValueError("must not contain an encoded word")
     address = validate_email(
         text, allow_display_name=True, allow_smtputf8=False, check_deliverability=False
     )
@@ -106,6 +109,7 @@ class PlatformClient(ApiModel):
     provider: Provider
     operating_system: OperatingSystem
     client_id: str
+    redirect_uri: str
 
 
 class IssuedSession(ApiModel):

@@ -10,8 +10,8 @@ from sqlalchemy.orm import Session
 from stipple.accounts.errors import AccountDeletedError
 from stipple.accounts.models import Profile, UserSession
 from stipple.accounts.schemas import IssuedSession
+from stipple.accounts.tombstones import has_tombstone
 from stipple.core.clock import get_current_time
-from stipple.core.database import SessionFactory
 from stipple.core.errors import UnauthorizedError
 
 SESSION_LIFETIME = timedelta(days=60)
@@ -43,7 +43,7 @@ def authenticate_token(session: Session, token: str, secret: str) -> UserSession
     now = get_current_time()
     user_session = session.get(UserSession, UUID(claims["sid"]))
     if user_session is None or user_session.expires_at <= now:
-        if session.get(Profile, UUID(claims["sub"])) is None:
+        if has_tombstone(session, UUID(claims["sub"])):
             raise AccountDeletedError("The account is deleted.")
         raise UnauthorizedError("The session is expired or revoked.")
     if user_session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
@@ -53,8 +53,3 @@ def authenticate_token(session: Session, token: str, secret: str) -> UserSession
 
 def revoke_session(session: Session, user_session_id: UUID) -> None:
     session.execute(delete(UserSession).where(UserSession.id == user_session_id))
-
-
-def delete_expired_sessions(session_factory: SessionFactory) -> None:
-    with session_factory.begin() as session:
-        session.execute(delete(UserSession).where(UserSession.expires_at <= get_current_time()))

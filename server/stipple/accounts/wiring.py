@@ -1,14 +1,12 @@
 """Creates the production account services and adds the feature to the application."""
 
-from functools import partial
-
 import httpx
 import jwt
 from fastapi import FastAPI
 from google.auth.transport.requests import Request
 
+from stipple.accounts.cleanup import delete_expired_rows
 from stipple.accounts.dependencies import AccountServices
-from stipple.accounts.email_sign_in.challenges import delete_expired_challenges
 from stipple.accounts.email_sign_in.mailer import SmtpMailer
 from stipple.accounts.platform_sign_in.apple import (
     APPLE_CALLBACK_PATH,
@@ -19,7 +17,6 @@ from stipple.accounts.platform_sign_in.apple import (
 from stipple.accounts.platform_sign_in.claims import PROVIDER_TIMEOUT_SECONDS
 from stipple.accounts.platform_sign_in.google import GoogleSignIn
 from stipple.accounts.schemas import OperatingSystem
-from stipple.accounts.sessions import delete_expired_sessions
 from stipple.accounts.settings import AccountSettings, PlatformSettings
 from stipple.core.runtime import Runtime
 
@@ -47,7 +44,7 @@ def create_apple_sign_in(settings: PlatformSettings, public_url: str) -> AppleSi
         team_id=settings.apple_sign_in_team_id,
         key_id=settings.apple_sign_in_key_id,
         private_key=jwt.Key.load(key_path.read_bytes(), CLIENT_SECRET_ALGORITHM),
-        callback_url=public_url + APPLE_CALLBACK_PATH,
+        redirect_uri=public_url + APPLE_CALLBACK_PATH,
         jwks_client=jwt.PyJWKClient(APPLE_KEYS_URL, timeout=PROVIDER_TIMEOUT_SECONDS),
         http_client=httpx.Client(timeout=PROVIDER_TIMEOUT_SECONDS),
     )
@@ -66,5 +63,6 @@ def create_account_services(settings: AccountSettings) -> AccountServices:
 
 def register_accounts(app: FastAPI, runtime: Runtime, services: AccountServices) -> None:
     app.state.account_services = services
-    for task in (delete_expired_challenges, delete_expired_sessions):
-        runtime.scheduler.add_task(task.__name__, partial(task, runtime.session_factory))
+    runtime.scheduler.add_task(
+        "delete_expired_account_rows", lambda: delete_expired_rows(runtime.session_factory)
+    )

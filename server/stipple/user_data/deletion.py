@@ -7,6 +7,8 @@ from sqlalchemy.orm import Session
 
 from stipple.accounts.email_sign_in.challenges import delete_challenges
 from stipple.accounts.models import Profile
+from stipple.accounts.sessions import SESSION_LIFETIME
+from stipple.accounts.tombstones import create_tombstone
 from stipple.products.export import delete_user_products
 from stipple.scans.export import delete_user_scans
 from stipple.scans.photo_store import PhotoStore
@@ -24,3 +26,4 @@ def delete_user(session: Session, profile: Profile, photo_store: PhotoStore, sec
     if profile.email:
         delete_challenges(session, profile.email, secret)
     session.execute(delete(Profile).where(Profile.id == profile.id))
+    create_tombstone(session, profile.id, SESSION_LIFETIME)

@@ -12,7 +12,6 @@ from sqlalchemy.orm import Session
 from stipple.accounts.errors import InvalidCodeError, TooManyAttemptsError
 from stipple.accounts.models import EmailChallenge
 from stipple.core.clock import get_current_time
-from stipple.core.database import SessionFactory
 
 CHALLENGE_LIFETIME_MINUTES = 10
 SHORT_CODE_LENGTH = 6
@@ -88,10 +87,3 @@ def _accepts_code(challenge: EmailChallenge, code_hash: str) -> bool:
 def delete_challenges(session: Session, email: str, secret: str) -> None:
     email_hash = compute_keyed_hash(email, secret)
     session.execute(delete(EmailChallenge).where(EmailChallenge.email_hash == email_hash))
-
-
-def delete_expired_challenges(session_factory: SessionFactory) -> None:
-    with session_factory.begin() as session:
-        session.execute(
-            delete(EmailChallenge).where(EmailChallenge.expires_at <= get_current_time())
-        )

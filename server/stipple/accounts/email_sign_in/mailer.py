@@ -12,6 +12,7 @@ from stipple.accounts.errors import EmailRefusedError, MailUnavailableError
 from stipple.accounts.settings import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 8
+MIN_PERMANENT_REPLY_CODE = 500
 
 logger = structlog.get_logger()
 
@@ -20,6 +21,12 @@ class Mailer(Protocol):
     def send_message(self, message: EmailMessage) -> None:
         """Raise `EmailRefusedError` or `MailUnavailableError` unless `message` is accepted."""
         ...
+
+
+def _is_permanent_refusal(error: OSError) -> bool:
+    return isinstance(error, smtplib.SMTPRecipientsRefused) and all(
+        reply_code >= MIN_PERMANENT_REPLY_CODE for reply_code, _ in error.recipients.values()
+    )
 
 
 class SmtpMailer:
@@ -37,11 +44,11 @@ class SmtpMailer:
             with self._open_connection() as connection:
                 self._authenticate_connection(connection)
                 connection.send_message(message)
-        except smtplib.SMTPRecipientsRefused as error:
-            raise EmailRefusedError("The SMTP server refused the recipient.") from error
         except OSError as error:
             # Only the type is logged, because an SMTP reply can quote the recipient's address.
             logger.warning("mail_not_sent", cause=type(error).__name__)
+            if _is_permanent_refusal(error):
+                raise EmailRefusedError("The SMTP server refused the recipient.") from error
             raise MailUnavailableError("The SMTP server did not accept the message.") from error
 
     def _open_connection(self) -> smtplib.SMTP:

@@ -32,7 +32,7 @@ class AppleSignIn:
     team_id: str
     key_id: str
     private_key: jwt.Key
-    callback_url: str
+    redirect_uri: str
     jwks_client: jwt.PyJWKClient
     http_client: httpx.Client
 
@@ -46,7 +46,7 @@ class AppleSignIn:
             "/auth/token",
             grant_type="authorization_code",
             code=credential.authorization_code,
-            redirect_uri=self.callback_url,
+            redirect_uri=self.redirect_uri,
         )
         return replace(identity, refresh_token=response.json()["refresh_token"])
 

@@ -22,6 +22,8 @@ from stipple.accounts.schemas import OperatingSystem, PlatformCredential
 class GoogleSignIn:
     client_ids: Mapping[OperatingSystem, str]
     transport: Request
+    redirect_uri: str = "app.stipple:/oauthredirect"
+    """Google requires the scheme to be the app's application id."""
 
     def verify_credential(self, credential: PlatformCredential) -> VerifiedIdentity:
         try:

@@ -38,7 +38,12 @@ class AppleCallbackForm(BaseModel):
 def list_platform_clients(services: InjectedAccountServices) -> list[PlatformClient]:
     """Lists the configured OAuth clients. The app shows a button for each."""
     return [
-        PlatformClient(provider=provider, operating_system=operating_system, client_id=client_id)
+        PlatformClient(
+            provider=provider,
+            operating_system=operating_system,
+            client_id=client_id,
+            redirect_uri=verifier.redirect_uri,
+        )
         for provider in Provider
         if (verifier := services.find_verifier(provider))
         for operating_system, client_id in verifier.client_ids.items()
