@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import type { Capabilities, Resource } from '@/api/generated/api';
+import type { Capabilities, Tier } from '@/api/generated/api';
 
 import { getUpgradeSheet, manageSubscription, overrideRemaining } from '../support/billing';
 import { editApiResponse, matchApiPath, setAirplaneMode } from '../support/network';
@@ -9,11 +9,7 @@ import { signIn } from '../support/sessions';
 
 const HOME_BUTTON_NAMES = { scan: /Scan your skin/, product_scan: /Product Scan/ };
 
-async function openSheetAtLimit(
-  page: Page,
-  tier: 'free' | 'pro' | 'max',
-  resource: Resource & keyof typeof HOME_BUTTON_NAMES,
-) {
+async function openSheetAtLimit(page: Page, tier: Tier, resource: keyof typeof HOME_BUTTON_NAMES) {
   await overrideRemaining(page, { [resource]: 0 });
   await signIn(page, { tier });
   await page.getByRole('button', { name: HOME_BUTTON_NAMES[resource] }).first().click();
@@ -70,8 +66,14 @@ test('Plan & billing on Max', async ({ page }) => {
   await enableDeepResearch(page);
   await overrideRemaining(page, { product_scan: 47, plan: 17 });
   await signIn(page, { tier: 'max' }, '/billing');
-  await expect(page.getByRole('button', { name: 'Your current plan' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Your plan' })).toBeVisible();
   await captureScreen(page, 'billing-max');
+
+  await page.getByRole('radio', { name: 'Pro' }).click();
+  await page.getByRole('button', { name: 'Switch to Pro Monthly' }).click();
+  await page.getByRole('button', { name: 'Payment succeeds' }).click();
+  await page.getByText('You move to Pro Monthly').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'billing-downgrade');
 });
 
 for (const [state, choice, expectedText] of [

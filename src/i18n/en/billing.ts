@@ -35,7 +35,7 @@ export const billing = {
     label: 'Plan & billing: {{title}}. {{subtitle}}',
   },
   currentPlan: {
-    overline: { none: 'Your plan', monthly: 'Monthly plan', annual: 'Annual plan' },
+    overline: { none: 'No subscription', monthly: 'Monthly plan', annual: 'Annual plan' },
     graceTitle: "Your last payment didn't go through",
     graceMessage: 'Update your payment method by {{date}} to keep your plan.',
     graceAction: 'Update payment',
@@ -71,7 +71,6 @@ export const billing = {
       upgrade: 'Upgrade to {{tier}}',
       switch: 'Switch to {{tier}} {{period}}',
       scheduled: 'Starts at your next renewal',
-      current: 'Your current plan',
     },
     timing: {
       upgrade: "Starts now. What you've used this month still counts.",

@@ -17,13 +17,14 @@ export function PurchaseButton({ selection, actions }: PurchaseButtonProps) {
   if (!selectedOffer) return null;
 
   const change = classifyPlanChange(entitlement, selectedOffer);
+  if (change === 'current') return null;
   return (
     <Button
       label={t(`billing.picker.actions.${change}`, {
         tier: t(`billing.tiers.${selectedOffer.tier}`),
         period: t(`billing.periods.${selectedOffer.period}`),
       })}
-      isDisabled={change === 'current' || change === 'scheduled'}
+      isDisabled={change === 'scheduled'}
       isLoading={actions.runningAction === 'purchase'}
       onPress={() => actions.purchaseOffer(selectedOffer)}
     />

@@ -21,6 +21,7 @@ export function RenewalTerms({ selection, store }: { selection: PlanSelection; s
   if (!selectedOffer) return null;
 
   const change = classifyPlanChange(entitlement, selectedOffer);
+  if (change === 'current' && entitlement.status === 'cancelled_active') return null;
   return (
     <View className="gap-1">
       {(change === 'upgrade' || change === 'switch') && (

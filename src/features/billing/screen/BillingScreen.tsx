@@ -15,6 +15,7 @@ import { useStoreActions } from '../useStoreActions';
 function BillingDetails({ entitlement }: { entitlement: EntitlementDetails }) {
   const actions = useStoreActions();
   const canManage = entitlement.store === actions.store;
+  const managementSection = <ManagementSection actions={actions} canManage={canManage} />;
   return (
     <>
       <OfflineBanner />
@@ -24,9 +25,10 @@ function BillingDetails({ entitlement }: { entitlement: EntitlementDetails }) {
         onManage={canManage ? actions.manageSubscription : undefined}
       />
       <UsageSection allowances={entitlement.allowances} />
+      {canManage && managementSection}
       <PlansSection entitlement={entitlement} actions={actions} />
       <ComparisonTable entitlement={entitlement} />
-      <ManagementSection actions={actions} canManage={canManage} />
+      {!canManage && managementSection}
     </>
   );
 }
