@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { EditItemScreen } from '@/features/shelf/form/EditItemScreen';
 import { NewItemScreen } from '@/features/shelf/form/NewItemScreen';
@@ -8,6 +8,7 @@ import { ShelfScreen } from '@/features/shelf/list/ShelfScreen';
 import { NextExpiryCard } from '@/features/shelf/NextExpiryCard';
 import { ReminderSync } from '@/features/shelf/ReminderSync';
 
+import { flushUpdates } from './interactions';
 import type { ShelfApp } from './shelfApp';
 
 function RootLayout() {
@@ -17,17 +18,6 @@ function RootLayout() {
       <ReminderSync />
     </>
   );
-}
-
-/** Runs `action`, and then the promises and short timers that it starts. */
-export async function flushUpdates(action?: () => unknown) {
-  await act(async () => void (await action?.()));
-  await act(() => jest.advanceTimersByTimeAsync(50));
-}
-
-export async function pressControl(name: string | RegExp, role: 'button' | 'radio' = 'button') {
-  const control = screen.getByRole(role, { name });
-  await flushUpdates(() => void fireEvent.press(control));
 }
 
 /** Renders the shelf's routes at `initialUrl`, with `Home` at `/`. */

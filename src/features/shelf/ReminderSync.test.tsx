@@ -3,8 +3,9 @@ import { AppState } from 'react-native';
 
 import { endSession, startSession } from '@/state/session';
 import { TEST_USER_ID } from '@test-support/app';
+import { flushUpdates, pressControl } from '@test-support/interactions';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
-import { flushUpdates, pressControl, renderShelf } from '@test-support/shelfRouter';
+import { renderShelf } from '@test-support/shelfRouter';
 
 import { ReminderLeadRow } from './ReminderLeadRow';
 

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { Button } from '@/components/ui';
+import { flushUpdates, pressControl } from '@test-support/interactions';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
-import { flushUpdates, pressControl, renderShelf } from '@test-support/shelfRouter';
+import { renderShelf } from '@test-support/shelfRouter';
 
 import { selectItemsBySlot, selectShelfItemCount } from './shelfSlice';
 import { useAddToShelf, type ShelfPrefill } from './useAddToShelf';

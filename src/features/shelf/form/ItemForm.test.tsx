@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { PhotoPicker } from '@/services/photoPicker';
+import { pressControl } from '@test-support/interactions';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
-import { pressControl, renderShelf } from '@test-support/shelfRouter';
+import { renderShelf } from '@test-support/shelfRouter';
 
 import { selectShelfItems } from '../shelfSlice';
 

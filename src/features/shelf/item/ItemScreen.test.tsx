@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { flushUpdates, pressControl } from '@test-support/interactions';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
-import { flushUpdates, pressControl, renderShelf } from '@test-support/shelfRouter';
+import { renderShelf } from '@test-support/shelfRouter';
 
 let app: ShelfApp;
 

@@ -39,7 +39,7 @@ export function ItemScreen() {
 
   const { productReportId } = item;
   const expiry = getExpiry(item, today);
-  const tips = [...morningTips, ...eveningTips].filter((tip) => isItemInTip(tip, item.id));
+  const tips = [...morningTips, ...eveningTips].filter((tip) => isItemInTip(tip, item));
   const editButton = (
     <IconButton
       icon="create-outline"

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressControl } from '@test-support/interactions';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
-import { pressControl, renderShelf } from '@test-support/shelfRouter';
+import { renderShelf } from '@test-support/shelfRouter';
 
 import type { Placement } from '../types';
 

@@ -51,7 +51,7 @@ export function SlotList({ slot, onAdd }: { slot: Slot; onAdd: () => void }) {
             slot={slot}
             index={index}
             isLast={index === items.length - 1}
-            hasClash={tips.some((tip) => isItemInTip(tip, item.id))}
+            hasClash={tips.some((tip) => isItemInTip(tip, item))}
             today={today}
             onOpenActions={setSheetItem}
           />

@@ -13,7 +13,7 @@ const MAX_VISIBLE_TIP_COUNT = 2;
 function TimingTipBanner({ tip }: { tip: TimingTip }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { item, otherItems, clash, targetConflict } = tip;
+  const { item, otherItem, clash, targetConflict } = tip;
   const { name } = item;
   const { betterSlot, family } = clash.first;
   const placement = useSelector((state: ShelfRootState) => selectPlacement(state, item.id));
@@ -28,7 +28,7 @@ function TimingTipBanner({ tip }: { tip: TimingTip }) {
     <Banner
       tone="warning"
       title={t('shelf.tips.title')}
-      message={t(`shelf.tips.pairs.${clash.pairId}`, { name, otherName: otherItems[0].name })}
+      message={t(`shelf.tips.pairs.${clash.pairId}`, { name, otherName: otherItem.name })}
       action={{
         label: t(`shelf.tips.${placement === 'both' ? 'keepIn' : 'moveTo'}.${betterSlot}`, {
           name,

@@ -17,7 +17,7 @@ test.each([
   const routines = { am: [], pm: [], [slot]: [buildProduct(other), buildProduct(moved)] };
 
   expect(findTimingTips(routines, slot)).toMatchObject([
-    { item: { id: moved }, otherItems: [{ id: other }], clash: { first: { betterSlot } } },
+    { item: { id: moved }, otherItem: { id: other }, clash: { first: { betterSlot } } },
   ]);
 });
 
@@ -41,7 +41,7 @@ test('a product that clashes with two others gets one tip', () => {
   const pm = ['Retinol', 'Glycolic Acid', 'Retinal'].map((active) => buildProduct(active));
 
   expect(findTimingTips({ am: [], pm }, 'pm')).toMatchObject([
-    { otherItems: [{ id: 'Retinol' }, { id: 'Retinal' }] },
+    { clashingItems: [{ id: 'Retinol' }, { id: 'Retinal' }] },
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
+import { findActiveFamilies, type RoutineSlot } from '@/features/ingredients/activeIngredients';
 import { findClashes, type Clash } from '@/features/ingredients/clashes';
 
 import { selectItemsBySlot } from '../shelfSlice';
@@ -10,49 +10,63 @@ import type { ShelfItem, Slot } from '../types';
 export interface TimingTip {
   slot: RoutineSlot;
   item: ShelfItem;
-  /** The items in `slot` that clash with `item` and can stay there. */
-  otherItems: [ShelfItem, ...ShelfItem[]];
-  /** The clash of `item` (`first`) with `otherItems[0]` (`second`). */
+  otherItem: ShelfItem;
+  /** The clash of `item` (`first`) with `otherItem` (`second`). */
   clash: Clash;
+  /** `otherItem`, and every further item in `slot` that the move separates from `item`. */
+  clashingItems: ShelfItem[];
   /** An item that is only in the better slot and also clashes with `item`. */
   targetConflict: ShelfItem | undefined;
 }
 
 type Routines = Record<RoutineSlot, readonly ShelfItem[]>;
 
-function findItemClashes(item: ShelfItem, otherItem: ShelfItem): Clash[] {
-  if (item.id === otherItem.id) return [];
-  return findClashes(item.activeIngredients, otherItem.activeIngredients);
+/** Items with the same families have the same clashes, so one comparison serves a whole group. */
+function groupByFamilies(items: readonly ShelfItem[]): ShelfItem[][] {
+  const groups = new Map<string, ShelfItem[]>();
+  for (const item of items) {
+    const families = item.activeIngredients.flatMap((active) => findActiveFamilies(active));
+    const key = [...new Set(families.map(({ id }) => id))].sort().join();
+    groups.set(key, [...(groups.get(key) ?? []), item]);
+  }
+  return [...groups.values()];
 }
 
-function findTimingTip(routines: Routines, slot: RoutineSlot, item: ShelfItem): TimingTip | null {
-  const [firstMatch, ...laterMatches] = routines[slot].flatMap((otherItem) => {
-    const clash = findItemClashes(item, otherItem).find(({ first }) => first.betterSlot !== slot);
-    return clash ? { clash, otherItem } : [];
+function findGroupClashes(item: ShelfItem, groups: ShelfItem[][]) {
+  return groups.flatMap((group) => {
+    const otherItem = group.find((member) => member !== item);
+    if (!otherItem) return [];
+    const clashes = findClashes(item.activeIngredients, otherItem.activeIngredients);
+    return clashes.map((clash) => ({ clash, otherItem, group }));
   });
-  if (!firstMatch) return null;
-
-  const { clash } = firstMatch;
-  return {
-    slot,
-    item,
-    otherItems: [firstMatch.otherItem, ...laterMatches.map(({ otherItem }) => otherItem)],
-    clash,
-    targetConflict: routines[clash.first.betterSlot].find(
-      (other) => findItemClashes(item, other).length > 0 && !routines[slot].includes(other),
-    ),
-  };
 }
 
 /** One tip for each item that should leave `slot`. */
 export function findTimingTips(routines: Routines, slot: RoutineSlot): TimingTip[] {
-  return routines[slot]
-    .filter(({ activeIngredients }) => activeIngredients.length > 0)
-    .flatMap((item) => findTimingTip(routines, slot, item) ?? []);
+  const items = routines[slot];
+  const groups = groupByFamilies(items);
+  const targetItems = routines[slot === 'am' ? 'pm' : 'am'];
+  const targetGroups = groupByFamilies(targetItems.filter((item) => !items.includes(item)));
+
+  return items.flatMap((item) => {
+    const matches = findGroupClashes(item, groups).filter(
+      ({ clash }) => clash.first.betterSlot !== slot,
+    );
+    if (!matches[0]) return [];
+    const { clash, otherItem } = matches[0];
+    return {
+      slot,
+      item,
+      otherItem,
+      clash,
+      clashingItems: matches.flatMap(({ group }) => group),
+      targetConflict: findGroupClashes(item, targetGroups)[0]?.otherItem,
+    };
+  });
 }
 
-export function isItemInTip({ item, otherItems }: TimingTip, itemId: string): boolean {
-  return item.id === itemId || otherItems.some(({ id }) => id === itemId);
+export function isItemInTip(tip: TimingTip, item: ShelfItem): boolean {
+  return tip.item === item || tip.clashingItems.includes(item);
 }
 
 export const selectTipsBySlot = createSelector(
