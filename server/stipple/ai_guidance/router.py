@@ -31,11 +31,11 @@ def request_ai_guidance(
     background_tasks: BackgroundTasks,
 ) -> schemas.AiGuidance:
     """Queues a ready scan's guidance. Asking again reruns it only if it failed."""
+    scan = get_user_job(session, Scan, profile.id, scan_id)
     require_consent(profile)
     if runner is None:
         raise AiGuidanceUnavailableError("LANGUAGE_MODEL_URL is not set.")
     enforce_rate_limit(session, REQUEST_LIMIT, profile.id)
-    scan = get_user_job(session, Scan, profile.id, scan_id)
     if scan.status is not JobStatus.READY:
         raise ScanNotReadyError(f"The scan's status is {scan.status}, not ready.")
 
@@ -56,5 +56,6 @@ def request_ai_guidance(
 def get_ai_guidance(
     scan_id: UUID, profile: CurrentProfile, session: DatabaseSession
 ) -> schemas.AiGuidance:
+    guidance = load_guidance(session, profile.id, scan_id)
     require_consent(profile)
-    return build_guidance(load_guidance(session, profile.id, scan_id), profile)
+    return build_guidance(guidance, profile)

@@ -1,6 +1,6 @@
 """Product report tables. Matches and conflicts are not stored: they follow the profile."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -17,6 +17,7 @@ from stipple.labels.types import LabelReading
 from stipple.products.types import FoundProduct, IngredientSource, ProductInput
 from stipple.research.product_names import MAX_NAME_LENGTH, format_full_name
 from stipple.research.safety import SafetyCheck, SafetyStatus
+from stipple.research.verification import is_ingredient_list
 
 MAX_CORRECTIONS = 3
 MAX_RENAMES = 3
@@ -40,6 +41,7 @@ class ProductReport(Job):
     ingredient_source: Mapped[IngredientSource | None]
     uncertain_names: Mapped[list[str]] = mapped_column(default=list)
     is_partial: Mapped[bool] = mapped_column(default=False)
+    """Part of the label was not read, or most of the names are unfamiliar."""
     safety_status: Mapped[SafetyStatus] = mapped_column(default=SafetyStatus.COULD_NOT_CHECK)
     safety_notices: Mapped[JsonRows] = mapped_column(JSONB, default=list)
     sources: Mapped[JsonRows] = mapped_column(JSONB, default=list)
@@ -81,18 +83,18 @@ class ProductReport(Job):
         self._update_search_text()
 
     def set_ingredients(
-        self, ingredients: Iterable[ParsedIngredient], source: IngredientSource
+        self, ingredients: Sequence[ParsedIngredient], source: IngredientSource
     ) -> None:
         self.ingredient_rows = INGREDIENT_LIST.dump_python(list(ingredients), mode="json")
         self.ingredient_source = source
         self.uncertain_names = []
-        self.is_partial = False
+        self.is_partial = not is_ingredient_list(ingredients)
         self._update_search_text()
 
     def record_label(self, label: LabelReading) -> None:
         self.set_identity(label.product_name, label.brand)
         self.set_ingredients(
-            (item.ingredient for item in label.ingredients), IngredientSource.LABEL
+            [item.ingredient for item in label.ingredients], IngredientSource.LABEL
         )
         self.uncertain_names = [
             item.ingredient.printed_name for item in label.ingredients if item.is_uncertain

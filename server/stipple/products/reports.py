@@ -8,17 +8,22 @@ from stipple.products.models import ProductReport
 from stipple.products.skin_context import SkinContext
 
 
+def list_checked_ingredients(report: ProductReport) -> list[ParsedIngredient]:
+    """Empty until the report's quota is committed: deleting it before then is free."""
+    return report.ingredients if report.checked_at else []
+
+
 def decide_verdict(report: ProductReport, conflict_count: int) -> schemas.ProductVerdict:
     """An unread or misread ingredient could conflict, so such a list is never clear."""
     if conflict_count:
         return schemas.ProductVerdict.CONFLICTS
-    if report.is_partial or report.uncertain_names or not report.ingredient_rows:
+    if report.is_partial or report.uncertain_names or report.checked_at is None:
         return schemas.ProductVerdict.INCOMPLETE
     return schemas.ProductVerdict.NO_CONFLICTS
 
 
 def build_summary(report: ProductReport, context: SkinContext) -> schemas.ProductReportSummary:
-    names = report.ingredient_names
+    names = [ingredient.printed_name for ingredient in list_checked_ingredients(report)]
     conflict_count = len({conflict.ingredient for conflict in find_conflicts(names, context)})
     return schemas.ProductReportSummary(
         **dict(schemas.ProductReportHeader.model_validate(report)),
@@ -29,7 +34,8 @@ def build_summary(report: ProductReport, context: SkinContext) -> schemas.Produc
 
 
 def build_report(report: ProductReport, context: SkinContext) -> schemas.ProductReport:
-    ingredients, names = report.ingredients, report.ingredient_names
+    ingredients = list_checked_ingredients(report)
+    names = [ingredient.printed_name for ingredient in ingredients]
     stored_fields = dict(schemas.ProductReportFields.model_validate(report))
     return schemas.ProductReport(
         **stored_fields | dict(build_summary(report, context)),

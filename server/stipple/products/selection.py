@@ -25,8 +25,16 @@ def compute_coverage(text: str, other_text: str) -> float:
 
 
 def select_match(query: str, products: Sequence[FoundProduct]) -> FoundProduct | None:
-    """Return the product that `query` names in full, or the only one that it names mostly."""
-    matches = [product for product in products if compute_coverage(query, product.full_name) == 1]
+    """Return the product that `query` names in full, or the only one that it names mostly.
+
+    `query` must include the brand, because many brands sell a "Daily Moisturizer".
+    """
+    matches = [
+        product
+        for product in products
+        if compute_coverage(query, product.full_name) == 1
+        and (product.brand is None or compute_coverage(product.brand, query) > 0)
+    ]
     min_name_coverage = MIN_MATCH_NAME_COVERAGE if len(matches) == 1 else 1
     return next(
         (item for item in matches if compute_coverage(item.full_name, query) >= min_name_coverage),

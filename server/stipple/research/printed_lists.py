@@ -3,20 +3,30 @@
 from collections.abc import Set
 from itertools import groupby
 
+from stipple.ingredients.lexicon import is_lexicon_word, list_words
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import MAX_LIST_LENGTH, parse_ingredient_list
 from stipple.ingredients.prose import resembles_ingredient
 from stipple.ingredients.sections import split_sections
 
 MIN_INGREDIENT_SHARE = 0.5
+MIN_LEXICON_WORD_SHARE = 0.25
 
 
 def is_heading(line: str) -> bool:
     return not any(section.text for section in split_sections(line))
 
 
+def may_hold_ingredients(line: str, expected_keys: Set[str]) -> bool:
+    """A fast filter, because parsing every line of a long page takes seconds."""
+    words, line_key = list_words(line), make_lookup_key(line)
+    has_lexicon_words = sum(map(is_lexicon_word, words)) >= MIN_LEXICON_WORD_SHARE * len(words)
+    return has_lexicon_words or any(key in line_key for key in expected_keys)
+
+
 def is_list_line(line: str, expected_keys: Set[str]) -> bool:
-    entries = parse_ingredient_list(line[:MAX_LIST_LENGTH])
+    is_candidate = may_hold_ingredients(line, expected_keys)
+    entries = parse_ingredient_list(line[:MAX_LIST_LENGTH]) if is_candidate else []
     if not entries:
         return is_heading(line)
     ingredient_count = sum(

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from itertools import chain
 
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import MAX_LIST_LENGTH, ParsedIngredient, parse_ingredient_list
@@ -48,15 +49,22 @@ def find_cited_list(claimed_names: Sequence[str], page: WebPage) -> list[ParsedI
     def count_confirmed(entries: list[ParsedIngredient]) -> int:
         return len(claimed_keys & collect_lookup_keys(entries))
 
-    printed_lists = map(parse_ingredient_list, find_printed_lists(page.text, claimed_keys))
-    cited_lists = [
-        entries
-        for entries in filter(is_ingredient_list, printed_lists)
-        if count_confirmed(entries) >= MIN_CONFIRMED_SHARE * len(claimed_keys) > 0
-    ]
-    return max(
-        cited_lists, key=lambda entries: (count_confirmed(entries), len(entries)), default=[]
+    printed_lists = list(map(parse_ingredient_list, find_printed_lists(page.text, claimed_keys)))
+    main_list = max(
+        filter(is_ingredient_list, printed_lists),
+        key=lambda entries: (count_confirmed(entries), len(entries)),
+        default=[],
     )
+    # A drug facts panel prints directions between its active ingredients and the others.
+    missing_keys = claimed_keys - collect_lookup_keys(main_list)
+    separate_actives = {
+        key: entry
+        for entry in chain.from_iterable(printed_lists)
+        if entry.is_active and (key := make_lookup_key(entry.name)) in missing_keys
+    }
+    cited_list = [*separate_actives.values(), *main_list]
+    is_confirmed = count_confirmed(cited_list) >= MIN_CONFIRMED_SHARE * len(claimed_keys) > 0
+    return cited_list if is_confirmed else []
 
 
 def verify_product(extracted: ExtractedProduct, pages: Sequence[WebPage]) -> VerifiedProduct | None:

@@ -21,6 +21,12 @@ def test_pasted_list_becomes_a_report(user):
     assert report["ingredients"] == ["Aqua", "1,2-Hexanediol", "Glycerin"]
 
 
+def test_list_of_mostly_unfamiliar_names_is_incomplete(user):
+    report = check_product(user, ingredientsText="Aqua, Zyxwort, Qwertleaf")
+
+    assert report["verdict"] == "incomplete"
+
+
 @pytest.mark.parametrize("text", [" ", "...", "asdf qwerty", "Apply to your face twice a day."])
 def test_text_without_ingredients_is_refused_and_uses_no_quota(user, text):
     assert post_report(user, ingredientsText=text).json()["code"] == "no_ingredients"

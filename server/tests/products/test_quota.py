@@ -79,6 +79,14 @@ def test_deleting_an_unfinished_lookup_releases_its_quota(create_user, executor)
     assert get_remaining(user, "product_scan") == 1
 
 
+def test_unfinished_report_reveals_no_result(create_user):
+    user = create_user(avoid_ingredients=["fragrance"])
+
+    report = post_report(user, ingredientsText="Aqua, Parfum").json()
+
+    assert (report["verdict"], report["conflicts"]) == ("incomplete", [])
+
+
 def test_job_of_a_dead_process_is_resumed_with_its_photo(
     create_user, executor, runtime, session_factory
 ):

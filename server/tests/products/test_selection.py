@@ -26,6 +26,10 @@ def test_vague_or_different_name_selects_nothing(query):
     assert select_match(query, PRODUCTS) is None
 
 
+def test_name_without_its_brand_selects_nothing():
+    assert select_match("Foaming Facial Cleanser", PRODUCTS) is None
+
+
 def test_unrelated_product_is_no_candidate():
     candidates = list_candidates("Daily Moisturizer SPF 50", PRODUCTS)
 

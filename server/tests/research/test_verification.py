@@ -69,6 +69,13 @@ def test_full_list_replaces_key_ingredients():
     assert verify_claim(body, ingredients=["Niacinamide", "Zinc PCA"]) == INGREDIENTS
 
 
+def test_active_ingredient_printed_apart_from_the_list_is_included():
+    body = f"<p>Active ingredient: Salicylic Acid 2%</p><p>Apply to your face.</p>{PARAGRAPH}"
+    expected_names = ["Salicylic Acid", *INGREDIENTS]
+
+    assert verify_claim(body, ingredients=expected_names) == expected_names
+
+
 def test_list_of_another_product_on_the_page_is_excluded():
     body = f"{PARAGRAPH}<h2>You may also like</h2><p>Ingredients: Squalane, Retinol</p>"
 
