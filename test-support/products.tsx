@@ -13,8 +13,8 @@ import { ProductReportScreen } from '@/features/products/ProductReportScreen';
 import type { PickerResult } from '@/services/photoPicker';
 
 import { launchTestApp } from './app';
-import type { MockResponse } from './server';
 import { flushUpdates } from './interactions';
+import type { MockResponse } from './server';
 
 const ROUTES = {
   _layout: () => <Stack screenOptions={{ headerShown: false }} />,
@@ -98,4 +98,3 @@ export async function renderProducts(initialUrl: string, options: ProductAppOpti
     app.requestSpy.mock.calls.flat().filter((request) => getRouteKey(request) === routeKey);
   return { ...app, responses, listRequests };
 }
-

@@ -74,7 +74,7 @@ test('a report is found by an ingredient and deleted with a swipe', async ({ pag
 
 test('a report is added to the shelf under its full name', async ({ page }) => {
   await signIn(page, {}, '/products');
-  await submitProductName(page, 'night renewal serum');
+  await submitProductName(page, 'sample lab night renewal serum');
 
   await pressButton(page, 'Add to Shelf');
   const nameField = page.getByRole('textbox', { name: 'Product name' });

@@ -16,7 +16,7 @@ export const products = {
     noResults: { title: 'Nothing matches that', message: 'Try a shorter word, or the brand.' },
     empty: {
       title: 'No products checked yet',
-      conflicts: 'Spot anything on your avoid list, under any name',
+      conflicts: 'Spot anything on your avoid list, synonyms too',
       matches: 'See which ingredients suit each zone of your face',
       saved: 'Keep every report here, even offline',
     },
@@ -177,7 +177,7 @@ export const products = {
     },
     ingredients: {
       title: 'Ingredients',
-      correct: 'Correct',
+      correct: 'Edit list',
       origins: {
         label: 'Read from your photo',
         user: 'As you entered them',

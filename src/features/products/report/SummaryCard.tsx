@@ -10,6 +10,8 @@ import { getDisplayName } from '../productNames';
 import { VERDICT_STYLES } from '../verdictStyles';
 import { IngredientDots } from './IngredientDots';
 
+const LONG_NAME_LENGTH = 32;
+
 export function SummaryCard({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
   const name = getDisplayName(report);
@@ -25,7 +27,7 @@ export function SummaryCard({ report }: { report: ProductReport }) {
               {report.brand}
             </Text>
           )}
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={name.length > LONG_NAME_LENGTH ? 'subheading' : 'heading'}>
             {name}
           </Text>
           <Text variant="caption" color="textMuted">
