@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from appstoreserverlibrary.signed_data_verifier import SignedDataVerifier
 from pydantic import ValidationError
 
 from dev.billing.certificates import CertificateChain
@@ -9,6 +10,37 @@ from stipple.billing.errors import InvalidReceiptError
 from stipple.billing.settings import BillingSettings
 from stipple.billing.wiring import create_billing_services
 from tests.billing.purchases import MAX_ANNUAL
+
+CONFIGURED_CHAIN = CertificateChain()
+
+
+@pytest.fixture
+def subscription():
+    return StoreSubscription.buy_product(uuid4(), MAX_ANNUAL)
+
+
+@pytest.fixture
+def create_verifier(tmp_path, monkeypatch):
+    """Creates the production verifier, without the revocation check that needs Apple's servers."""
+    monkeypatch.setattr(
+        "stipple.billing.wiring.SignedDataVerifier",
+        lambda **options: SignedDataVerifier(**options | {"enable_online_checks": False}),
+    )
+    root_path = tmp_path / "root.cer"
+    root_path.write_bytes(CONFIGURED_CHAIN.root_certificate)
+
+    def create(**fields):
+        settings = BillingSettings(
+            _env_file=None, app_store_app_id=1, app_store_root_certificate_path=root_path, **fields
+        )
+        return create_billing_services(settings).app_store
+
+    return create
+
+
+def sign_transaction(subscription, environment):
+    transaction = subscription.build_transaction() | {"environment": environment}
+    return CONFIGURED_CHAIN.sign_payload(transaction)
 
 
 def test_no_store_is_accepted_by_default():
@@ -20,16 +52,22 @@ def test_incomplete_app_store_settings_are_named():
         BillingSettings(_env_file=None, app_store_app_id=1)
 
 
-def test_test_store_receipt_is_refused_even_with_sandbox_purchases_enabled(tmp_path):
-    root_path = tmp_path / "root.cer"
-    root_path.write_bytes(CertificateChain().root_certificate)
-    settings = BillingSettings(
-        _env_file=None,
-        app_store_app_id=1,
-        app_store_root_certificate_path=root_path,
-        accept_sandbox_purchases=True,
-    )
-    receipt = StoreSubscription.buy_product(uuid4(), MAX_ANNUAL).sign_receipt().receipt
+def test_sandbox_receipt_is_refused_by_default(create_verifier, subscription):
+    with pytest.raises(InvalidReceiptError, match="INVALID_ENVIRONMENT"):
+        create_verifier().verify_transaction(sign_transaction(subscription, "Sandbox"))
+
+
+@pytest.mark.parametrize("environment", ["Production", "Sandbox"])
+def test_sandbox_setting_accepts_both_environments(create_verifier, subscription, environment):
+    verifier = create_verifier(accept_sandbox_purchases=True)
+
+    transaction = verifier.verify_transaction(sign_transaction(subscription, environment))
+
+    assert transaction.product_id == MAX_ANNUAL.id
+
+
+def test_sandbox_setting_does_not_accept_the_test_store(create_verifier, subscription):
+    verifier = create_verifier(accept_sandbox_purchases=True)
 
     with pytest.raises(InvalidReceiptError):
-        create_billing_services(settings).app_store.verify_transaction(receipt)
+        verifier.verify_transaction(subscription.sign_receipt().receipt)
