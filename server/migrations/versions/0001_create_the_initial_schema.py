@@ -101,6 +101,80 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "plans",
+        sa.Column(
+            "kind",
+            sa.Enum("pore", "full", name="plankind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "slots",
+            sa.Enum("am", "pm", "both", name="planslots", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("budget", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "USD",
+                "EUR",
+                "GBP",
+                "CAD",
+                "AUD",
+                "INR",
+                "JPY",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("product_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("avoid", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "depth",
+            sa.Enum("standard", "deep", name="plandepth", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("routine_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total_cost", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("completed_search_count", sa.Integer(), nullable=False),
+        sa.Column("total_search_count", sa.Integer(), nullable=False),
+        sa.Column("is_saved", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "analysing",
+                "ready",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("lease_id", sa.Uuid(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("was_resumed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profiles.id"], name=op.f("fk_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(op.f("ix_plans_expires_at"), "plans", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_plans_idempotency_key"), "plans", ["idempotency_key"], unique=False)
+    op.create_index(op.f("ix_plans_status"), "plans", ["status"], unique=False)
+    op.create_index(
+        op.f("ix_plans_user_id_created_at"), "plans", ["user_id", "created_at"], unique=False
+    )
+    op.create_table(
         "platform_identities",
         sa.Column(
             "provider",
@@ -492,6 +566,11 @@ def downgrade() -> None:
     op.drop_table("product_reports")
     op.drop_index(op.f("ix_platform_identities_user_id"), table_name="platform_identities")
     op.drop_table("platform_identities")
+    op.drop_index(op.f("ix_plans_user_id_created_at"), table_name="plans")
+    op.drop_index(op.f("ix_plans_status"), table_name="plans")
+    op.drop_index(op.f("ix_plans_idempotency_key"), table_name="plans")
+    op.drop_index(op.f("ix_plans_expires_at"), table_name="plans")
+    op.drop_table("plans")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
     op.drop_table("profiles")
