@@ -306,6 +306,47 @@ const injectedRtkApi = api
           providesTags: ["aiGuidance", "profile"],
         },
       ),
+      createPlan: build.mutation<CreatePlanApiResponse, CreatePlanApiArg>({
+        query: (queryArg) => ({
+          url: `/plans`,
+          method: "POST",
+          body: queryArg.planRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["plans", "entitlement"],
+      }),
+      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+        query: (queryArg) => ({
+          url: `/plans`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ["plans"],
+      }),
+      getPlan: build.query<GetPlanApiResponse, GetPlanApiArg>({
+        query: (queryArg) => ({
+          url: `/plans/${encodeURIComponent(String(queryArg.planId))}`,
+        }),
+        providesTags: ["plans"],
+      }),
+      updatePlan: build.mutation<UpdatePlanApiResponse, UpdatePlanApiArg>({
+        query: (queryArg) => ({
+          url: `/plans/${encodeURIComponent(String(queryArg.planId))}`,
+          method: "PATCH",
+          body: queryArg.planUpdate,
+        }),
+        invalidatesTags: ["plans"],
+      }),
+      deletePlan: build.mutation<DeletePlanApiResponse, DeletePlanApiArg>({
+        query: (queryArg) => ({
+          url: `/plans/${encodeURIComponent(String(queryArg.planId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["plans", "entitlement"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -442,6 +483,29 @@ export type GetAiGuidanceApiResponse =
   /** status 200 Successful Response */ AiGuidance;
 export type GetAiGuidanceApiArg = {
   scanId: string;
+};
+export type CreatePlanApiResponse = /** status 202 Successful Response */ Plan;
+export type CreatePlanApiArg = {
+  "Idempotency-Key"?: string | null;
+  planRequest: PlanRequest;
+};
+export type ListPlansApiResponse =
+  /** status 200 Successful Response */ PagePlanSummary;
+export type ListPlansApiArg = {
+  offset?: number;
+};
+export type GetPlanApiResponse = /** status 200 Successful Response */ Plan;
+export type GetPlanApiArg = {
+  planId: string;
+};
+export type UpdatePlanApiResponse = /** status 200 Successful Response */ Plan;
+export type UpdatePlanApiArg = {
+  planId: string;
+  planUpdate: PlanUpdate;
+};
+export type DeletePlanApiResponse = unknown;
+export type DeletePlanApiArg = {
+  planId: string;
 };
 export type Health = {
   status: string;
@@ -715,6 +779,85 @@ export type ProductReport = {
   /** False if it is matched against the goals alone. */
   hasSkinProfile: boolean;
 };
+export type PlanKind = "pore" | "full";
+export type PlanSlots = "am" | "pm" | "both";
+export type ProductType =
+  | "cleanser"
+  | "mask"
+  | "toner"
+  | "exfoliant"
+  | "serum"
+  | "spot_treatment"
+  | "retinoid"
+  | "moisturizer"
+  | "sunscreen";
+export type PlanDepth = "standard" | "deep";
+export type PlanProduct = {
+  id: string;
+  productType: ProductType;
+  name: string;
+  estPrice: number;
+  isEstimate: boolean;
+  slots: PlanSlots;
+};
+export type PlanSource = {
+  title: string;
+  url: string;
+};
+export type Suggestion = {
+  name: string;
+  estPrice: number;
+  isEstimate: boolean;
+  ingredients: string[];
+  helpfulIngredients: string[];
+  aggravatingIngredients: string[];
+  sources: PlanSource[];
+  safetyStatus: SafetyStatus | null;
+};
+export type PlanStep = {
+  slot: "am" | "pm";
+  order: number;
+  productId: string;
+  productType: ProductType;
+  zones: Zone[];
+  frequency: string;
+  instruction: string;
+  reason: string;
+  caution: string | null;
+  suggestions: Suggestion[];
+};
+export type UnmetType = {
+  productType: ProductType;
+  reason: string;
+};
+export type ExcludedProduct = {
+  name: string;
+  notices: SafetyNotice[];
+};
+export type Plan = {
+  id: string;
+  status: JobStatus;
+  errorCode: string | null;
+  kind: PlanKind;
+  slots: PlanSlots;
+  budget: number;
+  currency: Currency;
+  productTypes: ProductType[];
+  avoid: string[];
+  depth: PlanDepth;
+  totalCost: number;
+  overBudgetAmount: number;
+  completedSearchCount: number;
+  totalSearchCount: number;
+  isSaved: boolean;
+  createdAt: string;
+  products: PlanProduct[];
+  steps: PlanStep[];
+  unmetTypes: UnmetType[];
+  excludedProducts: ExcludedProduct[];
+  appliedAvoidTerms: string[];
+  hasSkinProfile: boolean;
+};
 export type UserDataExport = {
   exportedAt: string;
   account: AccountExport;
@@ -722,6 +865,7 @@ export type UserDataExport = {
   scans: Scan[];
   aiGuidance: AiGuidance[];
   productReports: ProductReport[];
+  plans: Plan[];
 };
 export type EntitlementStatus = "active" | "cancelled_active" | "expired";
 export type StoreProduct = {
@@ -892,6 +1036,40 @@ export type ProductIdentity = {
   productName: string;
   brand?: string | null;
 };
+export type PlanRequest = {
+  kind: PlanKind;
+  slots: PlanSlots;
+  budget: number | string;
+  productTypes?: ProductType[];
+  avoid?: string[];
+  depth?: PlanDepth;
+};
+export type PlanSummary = {
+  id: string;
+  status: JobStatus;
+  errorCode: string | null;
+  kind: PlanKind;
+  slots: PlanSlots;
+  budget: number;
+  currency: Currency;
+  productTypes: ProductType[];
+  avoid: string[];
+  depth: PlanDepth;
+  totalCost: number;
+  overBudgetAmount: number;
+  completedSearchCount: number;
+  totalSearchCount: number;
+  isSaved: boolean;
+  createdAt: string;
+  products: PlanProduct[];
+};
+export type PagePlanSummary = {
+  items: PlanSummary[];
+  nextOffset: number | null;
+};
+export type PlanUpdate = {
+  isSaved: boolean;
+};
 export const {
   useGetHealthQuery,
   useStartEmailSignInMutation,
@@ -924,4 +1102,9 @@ export const {
   useRefreshProductReportMutation,
   useRequestAiGuidanceMutation,
   useGetAiGuidanceQuery,
+  useCreatePlanMutation,
+  useListPlansQuery,
+  useGetPlanQuery,
+  useUpdatePlanMutation,
+  useDeletePlanMutation,
 } = injectedRtkApi;
