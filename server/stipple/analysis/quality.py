@@ -17,6 +17,7 @@ CHROMA_THUMBNAIL_SIDE = 64
 EDGE_PIXELS_PER_MM = 6.0
 EDGE_SIGMAS_MM = (0.17, 0.42)
 EDGE_PIXEL_COUNT = 400
+LID_SOFTNESS_MM = 0.25
 EDGE_DIRECTIONS = np.array([(1, 0), (1, 1), (0, 1), (-1, 1)], np.float32)
 
 
@@ -35,7 +36,8 @@ def measure_chroma_spread(subject: Subject) -> float:
     """
     photo, face = subject
     thumbnail = photo.read_thumbnail(face.box.intersect(photo.bounds), CHROMA_THUMBNAIL_SIDE)
-    pixels = cv2.cvtColor(thumbnail, cv2.COLOR_RGB2YCrCb).reshape(-1, 3).astype(float)
+    denoised = blur_image(thumbnail.astype(np.float32), sigma=1)
+    pixels = cv2.cvtColor(denoised, cv2.COLOR_RGB2YCrCb).reshape(-1, 3).astype(float)
     luma_powers, chroma = np.vander(pixels[:, 0] / 255, 5), pixels[:, 1:]
     residuals = chroma - luma_powers @ np.linalg.lstsq(luma_powers, chroma)[0]
     return math.sqrt(np.square(residuals).sum(axis=1).mean()) / float(pixels[:, 0].mean())
@@ -67,19 +69,27 @@ def measure_light_imbalance(patches: FacePatches) -> float:
 
 
 def measure_blur(patches: FacePatches) -> float:
-    """Return the Gaussian sigma in mm of the eyes' sharpest edges, in the most blurred direction.
-
-    A step edge's peak gradient is proportional to `1 / hypot(blur, smoothing)`, so the ratio of
-    the peaks at two smoothing scales gives the blur, whatever the edge's contrast.
-    """
-    fine_sigma, coarse_sigma = EDGE_SIGMAS_MM
-    fine, coarse = np.concatenate([_compute_gradients(eye) for eye in patches.eyes], axis=2)
-    ratios = []
+    """Return the Gaussian sigma in mm of the eyes' sharpest edges, in the most blurred direction."""
+    gradients = np.concatenate([_compute_gradients(eye) for eye in patches.eyes], axis=2)
+    estimates = []
     for direction in EDGE_DIRECTIONS:
-        fine_slopes = np.abs(direction @ fine)
-        edges = np.argpartition(fine_slopes, -EDGE_PIXEL_COUNT)[-EDGE_PIXEL_COUNT:]
-        ratios.append(fine_slopes[edges].sum() / (np.abs(direction @ coarse[:, edges]).sum() + 1))
-    squared_ratio = max(min(ratios), 1.001) ** 2
+        fine_slopes, coarse_slopes = slopes = np.abs(direction @ gradients)
+        estimates.append(_estimate_edge_blur(slopes, ranking=fine_slopes))
+        # Under heavy blur the sharpest edges are noise, and only the strongest ones are real.
+        estimates.append(_estimate_edge_blur(slopes, ranking=coarse_slopes) - LID_SOFTNESS_MM)
+    return max(estimates)
+
+
+def _estimate_edge_blur(slopes: FloatArray, ranking: FloatArray) -> float:
+    """Return the blur of the pixels that are highest in `ranking`.
+
+    A step edge's peak slope is proportional to `1 / hypot(blur, smoothing)`, so the ratio of the
+    peaks at two smoothing scales gives the blur, whatever the edge's contrast.
+    """
+    edges = np.argpartition(ranking, -EDGE_PIXEL_COUNT)[-EDGE_PIXEL_COUNT:]
+    fine_peak, coarse_peak = slopes[:, edges].sum(axis=1) + 1
+    squared_ratio = max(fine_peak / coarse_peak, 1.001) ** 2
+    fine_sigma, coarse_sigma = EDGE_SIGMAS_MM
     variance = (coarse_sigma**2 - squared_ratio * fine_sigma**2) / (squared_ratio - 1)
     return math.sqrt(max(variance, 0))
 

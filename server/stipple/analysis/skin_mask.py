@@ -27,8 +27,9 @@ WASHED_OUT_LOG_LEVEL = LOG_LEVELS[225]
 
 # Levels are natural logarithms of the red channel, where pigment has the least contrast.
 # Saturation is log(red / green), which is positive on all skin.
-MIN_SKIN_SATURATION = 0.12
+MIN_SKIN_SATURATION = 0.05
 MIN_SATURATION_RATIO = 0.3
+MAX_SATURATION_DEFICIT = 0.33
 MAX_SATURATION_EXCESS = 1.3
 MAX_LEVEL_DEFICIT = 1.9
 HIGHLIGHT_LEVEL_EXCESS = 0.35
@@ -123,8 +124,10 @@ def _find_other_colors(colors: ZoneColors, reference: SkinReference) -> Mask:
     level_excess = blur_image(colors.level, 1) - reference.level
     saturation = blur_image(colors.saturation, PIXELS_PER_MM)
     # White shine dilutes the saturation in proportion to the light that it adds.
-    undiluted_saturation = saturation * np.exp(np.maximum(level_excess, 0))
-    is_gray = undiluted_saturation < MIN_SATURATION_RATIO * reference.saturation
+    expected_saturation = reference.saturation / np.exp(np.maximum(level_excess, 0))
+    is_gray = saturation < np.minimum(
+        expected_saturation * MIN_SATURATION_RATIO, expected_saturation - MAX_SATURATION_DEFICIT
+    )
     is_highlight = (level_excess > GLARE_LEVEL_EXCESS) | (colors.level > WASHED_OUT_LOG_LEVEL)
     return np.asarray(
         (is_gray & ~is_highlight)

@@ -18,7 +18,7 @@ from stipple.analysis.types import GridCell, Zone
 MM2_PER_CM2 = 100
 FILTER_MARGIN_MM = 1.0
 MAX_SHAPE_MOTION = 0.155
-MAX_SHAPE_BLUR_MM = 0.29
+MAX_SHAPE_BLUR_MM = 0.33
 
 
 @dataclass(frozen=True)

@@ -11,10 +11,10 @@ from stipple.analysis.types import NoShapeReason, PoreShape
 
 MIN_PIXELS_PER_MM = 6.0
 MAX_WALL_SHADING = 0.7
-MIN_CONFIDENCE = 0.62
+MIN_CONFIDENCE = 0.6
 
 # At the reference resolution, aspect ratio 1.1 gives an elongation of about 0.02, and 1.9 of 0.18.
-MAX_ROUND_ELONGATION = 0.075
+MAX_ROUND_ELONGATION = 0.072
 MIN_TEARDROP_TAPER = 0.033
 REFERENCE_PIXELS_PER_MM = 10.0
 ELONGATION_BLUR_EXPONENT = 0.7
@@ -26,7 +26,9 @@ WALL_SHADING_NOISE = 0.07
 WALL_ELONGATION_GAIN = 0.44
 WALL_TAPER_GAIN = 0.15
 TAPER_ELONGATION_GAIN = 0.5
-TAPER_NOISE_RATIO = 1.2
+TAPER_ERROR_RATIO = 1.5
+NOISE_BIAS_GAIN = 10
+"""Noise inflates an elongation's magnitude by about this multiple of its variance."""
 PURE_TEXTURE_ENERGY_RATIO = 0.73
 TEXTURE_SHARE_EXPONENT = 8
 CORRECTION_ERROR = 0.2
@@ -53,20 +55,26 @@ def classify_shape(
     if abs(moments.wall_shading) > MAX_WALL_SHADING:
         return ShapeEstimate(no_shape_reason=NoShapeReason.SIDE_LIGHT)
 
-    elongation, taper, error = _correct_moments(moments, texture)
-    # A teardrop's moments are centered on its round end, which understates its length.
-    elongation += TAPER_ELONGATION_GAIN * max(taper - TAPER_NOISE_RATIO * error, 0)
     sharpness = pixels_per_mm / REFERENCE_PIXELS_PER_MM
-    elongation_margin = elongation - MAX_ROUND_ELONGATION * sharpness**ELONGATION_BLUR_EXPONENT
-    taper_margin = taper - MIN_TEARDROP_TAPER * sharpness**TAPER_BLUR_EXPONENT
+    return _decide_shape(*_correct_moments(moments, texture), sharpness)
 
-    confidence = NormalDist(0, error).cdf(abs(elongation_margin))
+
+def _decide_shape(elongation: float, taper: float, error: float, sharpness: float) -> ShapeEstimate:
+    taper_error = TAPER_ERROR_RATIO * error
+    # A teardrop's moments are centered on its round end, which understates its length.
+    elongation += TAPER_ELONGATION_GAIN * max(taper - taper_error, 0)
+    max_round_elongation = (
+        MAX_ROUND_ELONGATION * sharpness**ELONGATION_BLUR_EXPONENT + NOISE_BIAS_GAIN * error**2
+    )
+    min_teardrop_taper = max(MIN_TEARDROP_TAPER * sharpness**TAPER_BLUR_EXPONENT, taper_error)
+
+    confidence = NormalDist(0, error).cdf(abs(elongation - max_round_elongation))
     if confidence < MIN_CONFIDENCE:
         return ShapeEstimate(no_shape_reason=NoShapeReason.INCONCLUSIVE)
-    if elongation_margin < 0:
+    if elongation < max_round_elongation:
         return ShapeEstimate(PoreShape.ROUND, round(confidence, 2))
-    confidence = min(confidence, NormalDist(0, error).cdf(abs(taper_margin)))
-    shape = PoreShape.TEARDROP if taper_margin > 0 else PoreShape.ELONGATED
+    confidence = min(confidence, NormalDist(0, taper_error).cdf(abs(taper - min_teardrop_taper)))
+    shape = PoreShape.TEARDROP if taper > min_teardrop_taper else PoreShape.ELONGATED
     return ShapeEstimate(shape, round(confidence, 2))
 
 
