@@ -6,9 +6,9 @@ import type { UserProfile } from '@/api/generated/api';
 import { buildEntitlement } from '@/features/billing/testEntitlements';
 
 import { launchTestApp, TEST_USER_ID } from './app';
+import { flushUpdates } from './interactions';
 import type { MockResponse } from './server';
 import { MemoryNotifications } from './shelfApp';
-import { flushUpdates } from './interactions';
 
 export const EMAIL = 'sam+skin@example.com';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { View } from 'react-native';
 
 import { Chip, FieldGroup, Sheet } from '@/components/ui';
 import { selectHasPassedAgeGate, selectPendingEmail } from '@/features/auth/signInSlice';

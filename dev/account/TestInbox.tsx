@@ -30,7 +30,7 @@ export function TestInbox({ recipient, onClose }: { recipient: string; onClose: 
       <Text variant="caption" color="textMuted">
         To {recipient}
       </Text>
-      <Text selectable variant="title" testID="inbox-code">
+      <Text selectable variant="title">
         {message.code}
       </Text>
       <Text selectable variant="footnote" color="textMuted">

@@ -32,13 +32,13 @@ export function TestLogins() {
         <ListRow
           icon="star-outline"
           label="Pro"
-          description="pro@example.com, with weeks of history"
+          description="Weeks of scans, products and a plan"
           onPress={() => signIn.runAction('pro')}
         />
         <ListRow
           icon="diamond-outline"
           label="Max"
-          description="max@example.com, with history and a shelf"
+          description="The same history, and a full shelf"
           onPress={() => signIn.runAction('max')}
         />
       </RowGroup>

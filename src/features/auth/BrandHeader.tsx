@@ -7,6 +7,8 @@ import { buildDotsPath, createHexGrid } from '@/components/face/stipple';
 import { Text } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
 const HALO_SIZE = 150;
 const MIN_HALO_WINDOW_HEIGHT = 700;
 
@@ -20,8 +22,9 @@ export function BrandHeader() {
   const { t } = useTranslation();
   const { accent } = useColors();
   const { height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
-  if (height < MIN_HALO_WINDOW_HEIGHT) {
+  if (isKeyboardVisible || height < MIN_HALO_WINDOW_HEIGHT) {
     return (
       <View className="flex-row items-center justify-center gap-3">
         <BrandMark size={40} />

@@ -1,18 +1,25 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { api } from '@/api/generated/api';
+import { useServices } from '@/services/context';
 import { selectUserId } from '@/state/session';
 
 import { selectOnboardingUserId } from './signInSlice';
 
 /** Chooses the routes from stored state only, so a launch needs no network and keeps its path. */
 export function SessionNavigator() {
+  const { fileSharer } = useServices();
   const userId = useSelector(selectUserId);
   const isSignedIn = userId !== undefined;
   const isOnboarding = useSelector(selectOnboardingUserId) === userId;
   // Caches the profile for offline use, and detects onboarding that another device finished.
   api.endpoints.getProfile.useQuerySubscription(undefined, { skip: !isSignedIn });
+
+  useEffect(() => {
+    if (!isSignedIn) fileSharer.deleteSharedFiles();
+  }, [fileSharer, isSignedIn]);
 
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>

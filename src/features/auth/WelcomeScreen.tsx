@@ -14,7 +14,7 @@ import { Glow } from './Glow';
 import { selectWasAccountDeleted } from './signInSlice';
 
 /** The height of everything on the screen except the face. */
-const RESERVED_HEIGHT = 424;
+const RESERVED_HEIGHT = 400;
 const MIN_FACE_HEIGHT = 140;
 const MAX_FACE_HEIGHT = 390;
 const WORDMARK_DELAY_MS = 200;

@@ -45,10 +45,9 @@ export function signInWithPlatform(client: PlatformClient): AppThunk<Promise<voi
 }
 
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { apiClient, services }) => {
+  return async (dispatch, _, { apiClient }) => {
     // Not awaited: signing out must also work while the server is unreachable.
     void apiClient.sendRequest({ url: '/auth/session', method: 'DELETE' });
     await dispatch(endSession());
-    services.fileSharer.deleteSharedFiles();
   };
 }

@@ -21,7 +21,9 @@ export function AccountCard({ profile: { email, createdAt } }: { profile: UserPr
         </View>
       </View>
       <View className="flex-1">
-        <Text variant="bodyStrong">{email ?? t('account.settings.anonymousAccount')}</Text>
+        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          {email ?? t('account.settings.anonymousAccount')}
+        </Text>
         <Text variant="caption" color="textMuted">
           {t('account.settings.memberSince', { date: formatDate(createdAt) })}
         </Text>

@@ -31,14 +31,13 @@ export function deleteHistory(): AppThunk<Promise<void>> {
 }
 
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState) => {
     const userId = selectUserId(getState());
     if (!userId) throw new Error('deleteAccount requires a signed-in user.');
     const { error } = await dispatch(api.endpoints.deleteAccount.initiate());
     // The retry of a request that timed out finds the account already deleted.
     if (error && !(isApiError(error) && error.code === 'account_deleted')) throw error;
     await dispatch(eraseDeviceData(userId));
-    services.fileSharer.deleteSharedFiles();
     dispatch(accountDeleted());
   };
 }

@@ -74,6 +74,8 @@ async function authorizeWithApple(
   // Apple posts its answer to the server's redirectUri, which redirects to APPLE_RETURN_URL.
   const url = new URL(await request.makeAuthUrlAsync(APPLE_ENDPOINTS));
   url.searchParams.set('redirect_uri', redirectUri);
+  // Apple requires a space to be percent-encoded.
+  url.search = url.search.replaceAll('+', '%20');
   const params = readAuthResult(await request.promptAsync(APPLE_ENDPOINTS, { url: url.href }));
   if (!params) return null;
 

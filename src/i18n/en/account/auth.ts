@@ -1,6 +1,6 @@
 export const welcome = {
   audience: 'For adults, 18+',
-  purpose: 'See your skin clearly, zone by zone.',
+  purpose: 'Know your skin, zone by zone.',
   disclaimer: 'Cosmetic information about how your skin looks. Not medical advice.',
   accountDeleted: 'Your account and its data are deleted.',
   birthYear: 'Birth year',
@@ -25,7 +25,7 @@ export const welcome = {
 export const signIn = {
   tagline: 'Your skin, dot by dot.',
   title: 'Sign in or join',
-  message: "No password needed. We'll e-mail you a link and a code.",
+  message: "No password needed. We'll send you a link and a code.",
   email: 'E-mail address',
   emailPlaceholder: 'you@example.com',
   invalidEmail: 'Enter a full e-mail address, like you@example.com.',
@@ -38,7 +38,7 @@ export const signIn = {
   privacy: 'How we look after your data',
   code: {
     title: 'Check your inbox',
-    message: 'Open the link, or type the code that we sent to',
+    message: 'Use the link or the code that we sent to',
     label: 'Six-digit code',
     hint: 'It works once, for 10 minutes.',
     resend: 'Send a new code',

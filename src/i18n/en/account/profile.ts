@@ -23,7 +23,7 @@ export const profile = {
   budget: {
     title: 'Budget',
     question: 'What do you like to spend?',
-    explanation: 'Your routine plans start from this amount. Good skincare need not cost much.',
+    explanation: "Your plans start from this amount. Good care needn't cost much.",
     label: 'Budget per month',
     currency: 'Currency',
     readAs: "That's {{amount}}.",
@@ -38,9 +38,9 @@ export const profile = {
   avoid: {
     title: 'Avoid list',
     question: 'Anything your skin dislikes?',
-    explanation: "We'll flag these on labels, under their other names too, and never suggest them.",
+    explanation: "We'll flag these on labels, even by other names, and never suggest them.",
     label: 'Ingredients to avoid',
-    placeholder: 'Type one, or paste a list',
+    placeholder: 'Type or paste',
     addTyped: 'Add ingredient',
     common: 'Often avoided',
     matches: 'Suggestions',
@@ -58,12 +58,12 @@ export const profile = {
     consentAiGuidance: {
       label: 'AI skincare guidance',
       description:
-        "Sends your zone scores and goals to Stipple's own AI model, to word your guidance. Never your photo or e-mail address.",
+        "Sends your zone scores and pore types to Stipple's own AI model, to word your guidance. Never your photo or e-mail address.",
     },
     consentDeepResearch: {
       label: 'Deeper research',
       description:
-        "On Max, sends general descriptions like “gentle cleanser” to web search engines and Stipple's own AI model, to find products. Nothing about you.",
+        "On Max, sends your currency and descriptions like “gentle cleanser” to web search engines and Stipple's own AI model, to find products. Never your scores or avoid list.",
     },
   },
 } as const;

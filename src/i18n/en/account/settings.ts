@@ -52,10 +52,10 @@ export const settings = {
 export const privacy = {
   label: 'Privacy',
   title: 'Your face stays yours',
-  message: 'Stipple keeps measurements, not photos. It has no adverts and no tracking.',
+  message: 'Stipple keeps measurements, not photos. It shows no adverts.',
   photos: {
-    title: 'Face photos',
-    text: "A photo goes only to Stipple's server. It is deleted as soon as the analysis ends, and within an hour whatever happens. We keep each zone's scores and a coarse dot pattern.",
+    title: 'Photos',
+    text: "A face or label photo goes only to Stipple's server. It is deleted as soon as the analysis ends, and within an hour whatever happens. We keep each zone's scores and a coarse dot pattern.",
   },
   account: {
     title: 'In your account',
@@ -67,7 +67,7 @@ export const privacy = {
   },
   lookups: {
     title: 'Product lookups',
-    text: "Only a product's name or a general description goes to web search engines. Checking it against your profile happens on Stipple's server.",
+    text: "Only a product's name or a general description goes to web search engines. Stipple's own AI model reads the results. Checking a product against your profile happens on Stipple's server.",
   },
   consents: {
     title: 'Optional extras',
