@@ -61,7 +61,7 @@ const dark: Palette = {
 export const palettes: Record<ColorScheme, Palette> = { light, dark };
 
 /** The strongest tint on which text of the same color keeps a contrast of 4.5:1. */
-export const TINT_OPACITY = 0.1;
+export const TINT_OPACITY = 0.08;
 
 /** Appends an alpha channel to a `#RRGGBB` color. `opacity` is from 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
