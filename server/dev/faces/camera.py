@@ -9,6 +9,7 @@ from dev.faces.scene import Camera
 from stipple.analysis.arrays import ByteImage, FloatArray
 
 NOISE_TILE_SIZE = 509
+CHROMA_NOISE_RATIO = 0.5
 MOTION_OVERSAMPLING = 9
 
 
@@ -20,10 +21,11 @@ def capture_photo(radiance: FloatArray, camera: Camera, rng: np.random.Generator
     if camera.blur_sigma_px:
         cv2.GaussianBlur(radiance, (0, 0), camera.blur_sigma_px, dst=radiance)
     rgb = encode_srgb(radiance)
-    tile = rng.normal(0, camera.noise_sigma, (NOISE_TILE_SIZE, NOISE_TILE_SIZE)).round()
+    samples = rng.normal(0, camera.noise_sigma, (NOISE_TILE_SIZE, NOISE_TILE_SIZE, 4))
+    tile = (samples[..., :1] + CHROMA_NOISE_RATIO * samples[..., 1:]).round().astype(np.int8)
     height, width = rgb.shape[:2]
-    noise = np.pad(tile.astype(np.int8), ((0, height), (0, width)), "wrap")[:height, :width]
-    return cv2.add(rgb, cv2.merge([noise] * 3), dtype=cv2.CV_8U)
+    noise = np.tile(tile, (height // NOISE_TILE_SIZE + 1, width // NOISE_TILE_SIZE + 1, 1))
+    return cv2.add(rgb, noise[:height, :width], dtype=cv2.CV_8U)
 
 
 def encode_srgb(linear_rgb: FloatArray) -> ByteImage:

@@ -5,7 +5,7 @@ import numpy as np
 from dev.faces.canvas import Canvas, Shape, create_curve, create_ellipse, create_pair, join_curves
 from dev.faces.hair import HAIR_COLOR
 
-SCLERA_COLOR = (0.7, 0.66, 0.63)
+SCLERA_COLOR = (0.74, 0.7, 0.67)
 LASH_COLOR = (0.012, 0.008, 0.006)
 PUPIL_CENTER = (31.5, -27.2)
 

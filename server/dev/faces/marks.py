@@ -1,5 +1,6 @@
 """Places small marks on the head's surface and draws them with foreshortening."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 import numpy as np
@@ -9,7 +10,7 @@ from dev.faces.projection import Projection
 from dev.faces.regions import REGION_OUTLINES, create_region_weight
 from dev.faces.surface import load_surface
 from dev.faces.texture import get_nearest_texels
-from stipple.analysis.arrays import FloatArray
+from stipple.analysis.arrays import FloatArray, IntArray
 from stipple.analysis.types import Zone
 
 MAX_AREA_RATIO = 2.0
@@ -43,14 +44,18 @@ class Marks:
 
 
 def place_marks(
-    rng: np.random.Generator, zone: Zone, style: MarkStyle, count_per_cm2: float, falloff: float = 0
+    zone: Zone, style: MarkStyle, count_per_cm2: float, indices: Iterator[int], falloff: float = 0
 ) -> Marks:
-    """Spread marks evenly over the region of `zone`, thinned away from the nose by `falloff`."""
+    """Spread marks evenly over the region of `zone`, thinned away from the nose by `falloff`.
+
+    `indices` selects their positions from the Halton sequence, and seeds their sizes.
+    """
     surface = load_surface()
     lower, upper = REGION_OUTLINES[zone].min(axis=0), REGION_OUTLINES[zone].max(axis=0)
     candidate_count = int(np.ceil(np.prod(upper - lower) / 100 * count_per_cm2 * MAX_AREA_RATIO))
-    # A low-discrepancy sequence keeps the count in any part of the region close to its expectation.
-    points = lower + _create_halton_points(rng, candidate_count) * (upper - lower)
+    rng = np.random.default_rng(next(indices))
+    unit_points = _create_halton_points(np.fromiter(indices, int, candidate_count))
+    points = lower + unit_points * (upper - lower)
     normals = get_nearest_texels(surface.normals, points)
     distances = np.linalg.norm((points - FALLOFF_CENTER_MM) / FALLOFF_RADII_MM, axis=1)
     prominence = 1 - falloff * (1 - np.exp(-(distances**2)))
@@ -98,10 +103,12 @@ def draw_marks(image: FloatArray, marks: Marks, projection: Projection) -> None:
         image[top : top + size, left : left + size] *= transmittances[index]
 
 
-def _create_halton_points(rng: np.random.Generator, count: int) -> FloatArray:
-    """Return `count` consecutive points of the Halton sequence in the unit square."""
-    indices = rng.integers(2**15) + np.arange(count)[:, None]
+def _create_halton_points(indices: IntArray) -> FloatArray:
+    """Return points in the unit square. Those of consecutive `indices` never cluster."""
     exponents = np.arange(16)
     return np.column_stack(
-        [(indices // base**exponents % base) @ (1 / base ** (exponents + 1)) for base in (2, 3)]
+        [
+            (indices[:, None] // base**exponents % base) @ (1 / base ** (exponents + 1))
+            for base in (2, 3)
+        ]
     )

@@ -76,7 +76,7 @@ class Camera:
     motion_mm: tuple[float, float] = (0.0, 0.0)
     """The (x, y) distance that the face moves during the exposure."""
     noise_sigma: float = 1.5
-    """Luminance noise in 8-bit levels."""
+    """Luminance noise in 8-bit levels. Each channel has half as much noise of its own."""
 
 
 @dataclass(frozen=True)

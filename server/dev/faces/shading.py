@@ -19,7 +19,7 @@ FILL_FRACTION = 0.5
 """The fill light's share of the light that is not the key light's. The rest is ambient."""
 SHEEN_REFLECTANCE = 0.03
 SHEEN_EXPONENT = 4
-OIL_REFLECTANCE = 0.2
+OIL_REFLECTANCE = 0.35
 OIL_EXPONENT = 14
 
 

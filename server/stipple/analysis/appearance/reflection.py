@@ -1,20 +1,41 @@
-"""Separates white surface reflection from the skin's own color."""
+"""Separates white surface reflection from the skin's own color (the dichromatic model)."""
 
 import cv2
 import numpy as np
 
 from stipple.analysis.arrays import FloatArray, Mask
 
+SAMPLE_STRIDE = 5
 MATTE_PERCENTILE = 25
-MAX_BLUE_RATIO = 0.6
+MAX_MATTE_RATIO = 0.6
+"""Bounds the estimate's gain under blue light, where skin is nearly gray."""
+MAX_CORRECTED_SHARE = 0.5
 
 
 def estimate_reflection(linear_rgb: FloatArray, mask: Mask) -> FloatArray:
+    """Return the white light that each pixel has beyond the most saturated skin in `mask`.
+
+    Reflection makes a pixel both paler and brighter. Shading does only the second, and a beard
+    shadow only the first, so the smaller of the two estimates counts.
+    """
     red, _, blue = cv2.split(linear_rgb)
-    ratios = blue[mask] / red[mask]
-    is_matte = ratios <= np.percentile(ratios, MATTE_PERCENTILE)
-    matte_ratio = float(np.median(ratios[is_matte]))
-    by_color = (blue - matte_ratio * red) / (1 - min(matte_ratio, MAX_BLUE_RATIO))
-    by_brightness = red - np.median(red[mask][is_matte])
-    reflection: FloatArray = np.minimum(np.minimum(by_color, by_brightness), 0.9 * blue).clip(0)
+    skin_red = red[mask][::SAMPLE_STRIDE]
+    blue_ratios = blue[mask][::SAMPLE_STRIDE] / skin_red
+    is_matte = blue_ratios <= np.percentile(blue_ratios, MATTE_PERCENTILE)
+    matte_ratio = float(np.median(blue_ratios[is_matte]))
+    by_color = compute_whiteness(red, blue, matte_ratio)
+    by_brightness = red - np.median(skin_red[is_matte])
+    reflection: FloatArray = np.minimum(by_color, by_brightness).clip(0)
     return reflection
+
+
+def compute_whiteness(red: FloatArray, blue: FloatArray, matte_ratio: float) -> FloatArray:
+    """Return the white light whose removal would leave `blue / red` at `matte_ratio`."""
+    whiteness: FloatArray = (blue - matte_ratio * red) / (1 - min(matte_ratio, MAX_MATTE_RATIO))
+    return whiteness
+
+
+def correct_dilution(contrast: FloatArray, reflection_share: FloatArray) -> FloatArray:
+    """Return the contrast that pigment would have without the reflection on top of it."""
+    corrected: FloatArray = contrast / (1 - np.minimum(reflection_share, MAX_CORRECTED_SHARE))
+    return corrected

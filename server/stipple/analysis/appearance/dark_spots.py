@@ -1,0 +1,67 @@
+"""Dark spots: freckles, moles and marks from about 1 to 6 mm wide."""
+
+import cv2
+import numpy as np
+
+from stipple.analysis.appearance.filters import compute_local_mean, compute_ramp
+from stipple.analysis.appearance.reflection import correct_dilution
+from stipple.analysis.appearance.skin_image import (
+    SkinImage,
+    compute_spot_depth,
+    fill_spots,
+    get_window_px,
+)
+from stipple.analysis.arrays import FloatArray
+from stipple.analysis.imaging import blur_image
+from stipple.analysis.scoring import ScoreScale
+from stipple.analysis.types import Zone
+
+DARK_SPOT_SCALE = ScoreScale(midpoint=0.028, steepness=1.3)
+
+MIN_DEPTH = 0.03
+MIN_CHIN_DEPTH = 0.06
+"""Higher, because beard shadow and dimples mottle the chin."""
+SHADING_TOLERANCE_MM = 0.7
+DEPTH_RAMP = (1.0, 4.0)
+GAP_DEPTH_PER_REFLECTION_SHARE = 0.5
+GAP_DEPTH_PER_GRAIN = 9.0
+PIGMENT_GRAIN = 9.0
+MIN_PIGMENT_DEPTH = 0.02
+MAX_BLUE_SHARE = 0.8
+
+
+def measure_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) -> float:
+    """Return the fraction of the skin that spots cover."""
+    return float(map_dark_spots(zone, skin, clear_weight)[skin.mask].mean())
+
+
+def map_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) -> FloatArray:
+    depth = correct_dilution(skin.spot_depth, skin.reflection_share)
+    min_depth = MIN_CHIN_DEPTH if zone is Zone.CHIN else MIN_DEPTH
+    shading_depth = SHADING_TOLERANCE_MM * skin.shading_gradient
+    visibility = compute_ramp(depth / (min_depth + shading_depth), *DEPTH_RAMP)
+    confidence = np.minimum(visibility, _rate_pigment_evidence(skin))
+    return cv2.multiply(fill_spots(confidence, depth), clear_weight)
+
+
+def _rate_pigment_evidence(skin: SkinImage) -> FloatArray:
+    """Return from 0 to 1 how certainly a dark blob is pigment and not a gap between glints.
+
+    Either it is deeper than such a gap can be, or it shows in red minus blue, where white
+    reflection cancels. The first test decides on light skin, and the second on shiny dark skin.
+    """
+    gap_depth = GAP_DEPTH_PER_REFLECTION_SHARE * skin.reflection_share + 0.001
+    gap_depth += GAP_DEPTH_PER_GRAIN * _measure_grain(skin.log_channels[1])
+
+    red, _, blue = cv2.split(skin.linear_rgb)
+    blue_gain = np.minimum(1, MAX_BLUE_SHARE / compute_local_mean(blue / red, get_window_px(7)))
+    pigment_level = np.log(np.maximum(red - blue_gain * blue, red * (1 - MAX_BLUE_SHARE) / 2))
+    noise_depth = MIN_PIGMENT_DEPTH + PIGMENT_GRAIN * _measure_grain(pigment_level)
+    ratio = np.maximum(skin.spot_depth / gap_depth, compute_spot_depth(pigment_level) / noise_depth)
+    return compute_ramp(ratio, 1, 2)
+
+
+def _measure_grain(log_image: FloatArray) -> FloatArray:
+    """Return the local contrast of bright detail that is finer than a spot."""
+    smooth = blur_image(log_image, 0.7)
+    return compute_local_mean((smooth - cv2.medianBlur(smooth, 5)).clip(0), get_window_px(5.5))
