@@ -1,5 +1,81 @@
 """Plan routes."""
 
-from fastapi import APIRouter
+from datetime import timedelta
+from http import HTTPStatus
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, BackgroundTasks
+
+from stipple.accounts.dependencies import CurrentProfile
+from stipple.billing.quota import require_deep_research
+from stipple.billing.schemas import QUOTA_RESPONSES
+from stipple.core.database import DatabaseSession
+from stipple.core.jobs import find_job_by_idempotency_key, get_user_job
+from stipple.core.pagination import Page, PageOffset, fetch_page
+from stipple.core.rate_limits import RateLimit, enforce_rate_limit
+from stipple.core.schemas import IdempotencyKey
+from stipple.plans import schemas
+from stipple.plans.dependencies import InjectedPlanRunner, InjectedPlanServices
+from stipple.plans.models import Plan
+from stipple.plans.responses import build_plan, build_summary
+from stipple.plans.service import delete_plans, queue_plan, select_plans, update_expiry
+from stipple.plans.types import PlanDepth
+
+# Failed plans use no quota. The limit exceeds the largest monthly allowance.
+PLAN_LIMIT = RateLimit("plans", max_requests=60, window=timedelta(hours=1))
+
+router = APIRouter(prefix="/plans", tags=["plans"])
+
+
+@router.post("", status_code=HTTPStatus.ACCEPTED, tags=["entitlement"], responses=QUOTA_RESPONSES)
+def create_plan(
+    body: schemas.PlanRequest,
+    profile: CurrentProfile,
+    session: DatabaseSession,
+    services: InjectedPlanServices,
+    runner: InjectedPlanRunner,
+    background_tasks: BackgroundTasks,
+    idempotency_key: IdempotencyKey = None,
+) -> schemas.Plan:
+    """Queues a plan, which uses one plan of the allowance unless it fails or has no steps."""
+    enforce_rate_limit(session, PLAN_LIMIT, profile.id)
+    plan = find_job_by_idempotency_key(session, Plan, profile.id, idempotency_key)
+    if plan is None:
+        if body.depth is PlanDepth.DEEP:
+            require_deep_research(session, profile.id)
+        services.require_planner(body.depth, profile)
+        runner.check_capacity()
+        plan = queue_plan(session, profile, body, idempotency_key)
+        background_tasks.add_task(runner.submit_job, plan)
+    return build_plan(plan)
+
+
+@router.get("")
+def list_plans(
+    profile: CurrentProfile, session: DatabaseSession, offset: PageOffset = 0
+) -> Page[schemas.PlanSummary]:
+    """Lists saved plans, newest first, including unfinished and recently failed ones."""
+    plans, next_offset = fetch_page(session, select_plans(profile.id).where(Plan.is_saved), offset)
+    return Page(items=[build_summary(plan) for plan in plans], next_offset=next_offset)
+
+
+@router.get("/{plan_id}")
+def get_plan(plan_id: UUID, profile: CurrentProfile, session: DatabaseSession) -> schemas.Plan:
+    return build_plan(get_user_job(session, Plan, profile.id, plan_id))
+
+
+@router.patch("/{plan_id}")
+def update_plan(
+    plan_id: UUID, update: schemas.PlanUpdate, profile: CurrentProfile, session: DatabaseSession
+) -> schemas.Plan:
+    """An unsaved plan leaves the list, and is deleted after a day."""
+    plan = get_user_job(session, Plan, profile.id, plan_id)
+    plan.is_saved = update.is_saved
+    update_expiry(plan)
+    return build_plan(plan)
+
+
+@router.delete("/{plan_id}", status_code=HTTPStatus.NO_CONTENT, tags=["entitlement"])
+def delete_plan(plan_id: UUID, profile: CurrentProfile, session: DatabaseSession) -> None:
+    plan = get_user_job(session, Plan, profile.id, plan_id)
+    delete_plans(session, Plan.id == plan.id)

@@ -1,7 +1,7 @@
 """Plan settings."""
 
-from stipple.core.settings import EnvironmentSettings
+from stipple.research.settings import ResearchSettings
 
 
-class PlanSettings(EnvironmentSettings):
-    pass
+class PlanSettings(ResearchSettings):
+    """Plans need only the research addresses."""

@@ -9,6 +9,7 @@ from stipple.accounts.email_sign_in.challenges import delete_challenges
 from stipple.accounts.models import Profile
 from stipple.accounts.sessions import SESSION_LIFETIME
 from stipple.accounts.tombstones import create_tombstone
+from stipple.plans.export import delete_user_plans
 from stipple.products.export import delete_user_products
 from stipple.scans.export import delete_user_scans
 from stipple.scans.photo_store import PhotoStore
@@ -18,6 +19,7 @@ def delete_user_history(session: Session, user_id: UUID, photo_store: PhotoStore
     """A job that is still running finds its row missing and discards its result."""
     delete_user_scans(session, user_id, photo_store)
     delete_user_products(session, user_id)
+    delete_user_plans(session, user_id)
 
 
 def delete_user(session: Session, profile: Profile, photo_store: PhotoStore, secret: str) -> None:

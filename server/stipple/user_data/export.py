@@ -11,6 +11,8 @@ from stipple.ai_guidance.schemas import AiGuidance
 from stipple.billing.export import BillingExport, export_billing
 from stipple.core.clock import get_current_time
 from stipple.core.schemas import ApiModel
+from stipple.plans.export import export_plans
+from stipple.plans.schemas import Plan
 from stipple.products.export import export_products
 from stipple.products.schemas import ProductReport
 from stipple.scans.export import export_scans
@@ -24,6 +26,7 @@ class UserDataExport(ApiModel):
     scans: list[Scan]
     ai_guidance: list[AiGuidance]
     product_reports: list[ProductReport]
+    plans: list[Plan]
 
 
 def build_export(session: Session, profile: Profile) -> UserDataExport:
@@ -34,4 +37,5 @@ def build_export(session: Session, profile: Profile) -> UserDataExport:
         scans=export_scans(session, profile),
         ai_guidance=export_ai_guidance(session, profile),
         product_reports=export_products(session, profile),
+        plans=export_plans(session, profile),
     )

@@ -8,6 +8,7 @@ from stipple.core.database import Base
 from stipple.core.jobs import JobStatus
 from stipple.products.models import PendingLabelPhoto
 from tests.accounts.api import sign_in_by_platform, start_sign_in
+from tests.plans.api import create_plan
 from tests.products.api import check_product
 
 EXPORTED_ROWS_BY_TABLE = {
@@ -20,6 +21,7 @@ EXPORTED_ROWS_BY_TABLE = {
     "zone_results": lambda export: [zone for scan in export["scans"] for zone in scan["zones"]],
     "ai_guidance": lambda export: export["aiGuidance"],
     "product_reports": lambda export: export["productReports"],
+    "plans": lambda export: export["plans"],
 }
 # Rows that live for minutes: deleted with the account, but not exported.
 TRANSIENT_TABLES = {"email_challenges", "pending_label_photos"}
@@ -59,6 +61,7 @@ def create_populated_user(client, create_user, complete_scan, session_factory):
         start_sign_in(client, email).raise_for_status()
         scan = complete_scan(user)
         report = check_product(user, ingredientsText="Aqua, Glycerin")
+        create_plan(user)
         with session_factory.begin() as session:
             session.add(AiGuidance(user_id=user.id, scan_id=scan["id"], status=JobStatus.READY))
             session.add(PendingLabelPhoto(report_id=report["id"], content=b"photo"))

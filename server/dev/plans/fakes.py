@@ -1,0 +1,47 @@
+"""Stand-ins for the planner and for product research."""
+
+from decimal import Decimal
+
+from dev.plans.samples import SAMPLE_OFFERS
+from dev.products.fakes import SampleProductLookup
+from dev.products.samples import SAMPLE_SOURCE
+from stipple.core.schemas import Currency
+from stipple.ingredients.parser import parse_ingredient_list
+from stipple.plans.formulas import Formula, estimate_price
+from stipple.plans.planner import RoutinePlanner
+from stipple.plans.schemas import Routine
+from stipple.plans.types import (
+    PlanInput,
+    PlanKind,
+    PlanSlots,
+    PlanSource,
+    Product,
+    ProgressCallback,
+)
+
+CHEAPEST_PLAN_INPUT = PlanInput(PlanKind.FULL, PlanSlots.BOTH, Decimal(0), Currency.USD)
+
+
+class CheapestPlanPlanner:
+    """Ignores its input and returns one fixed routine: cleanser, moisturizer and sunscreen."""
+
+    def plan_routine(self, plan_input: PlanInput, report_progress: ProgressCallback) -> Routine:
+        return RoutinePlanner().plan_routine(CHEAPEST_PLAN_INPUT, report_progress)
+
+
+class SampleProductFinder:
+    """Finds invented products of the formula's type."""
+
+    check_safety = SampleProductLookup().check_safety
+
+    def find_products(self, formula: Formula, currency: Currency, max_pages: int) -> list[Product]:
+        return [
+            Product(
+                name=name,
+                brand=brand,
+                price=estimate_price(Decimal(price_usd), currency),
+                ingredients=tuple(item.printed_name for item in parse_ingredient_list(ingredients)),
+                sources=(PlanSource.model_validate(SAMPLE_SOURCE),),
+            )
+            for brand, name, price_usd, ingredients in SAMPLE_OFFERS.get(formula.product_type, [])
+        ]

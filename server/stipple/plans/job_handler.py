@@ -1,0 +1,55 @@
+"""Runs a plan's job."""
+
+from functools import partial
+
+from sqlalchemy import update
+from sqlalchemy.orm import Session
+
+from stipple.accounts.models import Profile
+from stipple.billing.quota import commit_quota, release_quota
+from stipple.core.database import SessionFactory
+from stipple.core.errors import DomainError
+from stipple.core.job_runner import JobFailedError
+from stipple.plans.dependencies import PlanServices
+from stipple.plans.models import Plan
+from stipple.plans.schemas import Routine
+from stipple.plans.service import load_plan_input, update_expiry
+
+
+class PlanJobHandler:
+    model = Plan
+
+    def __init__(self, services: PlanServices, session_factory: SessionFactory) -> None:
+        self._services = services
+        self._session_factory = session_factory
+
+    def execute_job(self, job: Plan) -> Routine:
+        with self._session_factory() as session:
+            profile = session.get_one(Profile, job.user_id)
+            plan_input = load_plan_input(session, job, profile)
+        try:
+            # Consent can be withdrawn while the job is queued.
+            planner = self._services.require_planner(job.depth, profile)
+        except DomainError as error:
+            raise JobFailedError(error.code) from error
+        return planner.plan_routine(plan_input, partial(self._save_progress, job))
+
+    def save_result(self, session: Session, job: Plan, result: Routine) -> None:
+        """A plan without steps holds only explanations, so it uses no quota."""
+        job.record_routine(result)
+        if result.steps:
+            commit_quota(session, job.id)
+        else:
+            release_quota(session, job.id)
+
+    def save_failure(self, session: Session, job: Plan, error: JobFailedError) -> None:
+        release_quota(session, job.id)
+        update_expiry(job)
+
+    def _save_progress(self, job: Plan, completed_count: int, total_count: int) -> None:
+        with self._session_factory.begin() as session:
+            session.execute(
+                update(Plan)
+                .where(Plan.id == job.id, Plan.lease_id == job.lease_id)
+                .values(completed_search_count=completed_count, total_search_count=total_count)
+            )

@@ -1,0 +1,63 @@
+"""The planner's interface and its implementation."""
+
+from collections.abc import Sequence
+from itertools import chain
+from typing import Protocol
+
+from stipple.core.job_runner import JobFailedError
+from stipple.plans.candidates import list_candidate_groups, list_requirements
+from stipple.plans.errors import NO_PRODUCTS_CODE
+from stipple.plans.explanations import explain_unmet_type
+from stipple.plans.needs import list_needs
+from stipple.plans.options import Option, list_options
+from stipple.plans.product_research import ProductFinder, ResearchResult, research_products
+from stipple.plans.routine import build_steps
+from stipple.plans.schemas import Routine, UnmetType
+from stipple.plans.search import find_best_selection
+from stipple.plans.types import PlanDepth, PlanInput, ProductType, ProgressCallback
+
+
+class Planner(Protocol):
+    def plan_routine(self, plan_input: PlanInput, report_progress: ProgressCallback) -> Routine:
+        """Raise `JobFailedError` if deeper research was asked for and cannot run. Thread-safe."""
+        ...
+
+
+class RoutinePlanner:
+    """Without a `finder`, every suggestion is a description with an estimated price."""
+
+    def __init__(self, finder: ProductFinder | None = None) -> None:
+        self._finder = finder
+
+    def plan_routine(self, plan_input: PlanInput, report_progress: ProgressCallback) -> Routine:
+        needs = list_needs(plan_input)
+        groups = list_candidate_groups(plan_input, needs)
+        research = ResearchResult()
+        if self._finder:
+            research = research_products(self._finder, groups, plan_input, report_progress)
+
+        option_groups = [
+            list_options(group, research.products_by_formula, plan_input, needs) for group in groups
+        ]
+        requirements = list_requirements(plan_input, needs)
+        selection = find_best_selection(option_groups, requirements, plan_input.budget)
+        if plan_input.depth is PlanDepth.DEEP and selection.options:
+            require_researched_product(selection.options, research)
+
+        return Routine(
+            steps=build_steps(selection.options, list(chain.from_iterable(option_groups))),
+            unmet_types=[
+                UnmetType(product_type=item, reason=explain_unmet_type(item, plan_input))
+                for item in ProductType
+                if item in selection.unmet_requirements
+            ],
+            excluded_products=research.excluded_products,
+            applied_avoid_terms=list(plan_input.avoid_terms),
+            has_skin_profile=plan_input.has_skin_profile,
+        )
+
+
+def require_researched_product(options: Sequence[Option], research: ResearchResult) -> None:
+    """Raise `JobFailedError` if `research` was aborted or all `options` are estimates."""
+    if research.is_aborted or not any(option.product.sources for option in options):
+        raise JobFailedError(research.errors[0].code if research.errors else NO_PRODUCTS_CODE)

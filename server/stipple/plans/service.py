@@ -1,0 +1,72 @@
+"""Queues, lists, saves and deletes plans."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy.orm import Session
+
+from stipple.accounts.models import Profile
+from stipple.accounts.schemas import remove_duplicates
+from stipple.billing.quota import release_quota, reserve_quota
+from stipple.billing.tiers import Resource
+from stipple.core.clock import get_current_time
+from stipple.core.database import SessionFactory
+from stipple.core.jobs import JobStatus
+from stipple.plans.models import Plan
+from stipple.plans.schemas import PlanRequest
+from stipple.plans.types import PlanInput, ProductType
+from stipple.progress.service import load_rolling_profile
+
+# How long a failed plan can still be seen, and an unsaved one saved again.
+RETENTION_PERIOD = timedelta(days=1)
+
+
+def queue_plan(
+    session: Session, profile: Profile, request: PlanRequest, idempotency_key: UUID | None
+) -> Plan:
+    plan = Plan(
+        **dict(request),
+        user_id=profile.id,
+        currency=profile.currency,
+        idempotency_key=idempotency_key,
+    )
+    session.add(plan)
+    session.flush()
+    reserve_quota(session, profile.id, Resource.PLAN, plan.id)
+    return plan
+
+
+def load_plan_input(session: Session, plan: Plan, profile: Profile) -> PlanInput:
+    return PlanInput(
+        kind=plan.kind,
+        slots=plan.slots,
+        budget=plan.budget,
+        currency=plan.currency,
+        depth=plan.depth,
+        product_types=list(map(ProductType, plan.product_types)),
+        avoid_terms=remove_duplicates([*profile.avoid_ingredients, *plan.avoid]),
+        goals=profile.goals,
+        rolling_profile=load_rolling_profile(session, profile.id),
+    )
+
+
+def select_plans(user_id: UUID) -> Select[Plan]:
+    """Newest first."""
+    return select(Plan).where(Plan.user_id == user_id).order_by(Plan.created_at.desc(), Plan.id)
+
+
+def update_expiry(plan: Plan) -> None:
+    is_kept = plan.is_saved and plan.status is not JobStatus.FAILED
+    plan.expires_at = None if is_kept else get_current_time() + RETENTION_PERIOD
+
+
+def delete_plans(session: Session, condition: ColumnElement[bool]) -> None:
+    """Delete the plans that match `condition`. Only an unfinished plan frees its quota."""
+    plan_ids = session.scalars(delete(Plan).where(condition).returning(Plan.id)).all()
+    release_quota(session, *plan_ids)
+
+
+def delete_expired_plans(session_factory: SessionFactory) -> None:
+    with session_factory.begin() as session:
+        delete_plans(session, Plan.expires_at <= get_current_time())
