@@ -22,6 +22,13 @@ def upgrade() -> None:
         "app_store_notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("store_subscription_id", sa.Text(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "pro", "max", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_refunded", sa.Boolean(), nullable=False),
         sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_app_store_notifications")),
@@ -30,6 +37,12 @@ def upgrade() -> None:
         op.f("ix_app_store_notifications_signed_at"),
         "app_store_notifications",
         ["signed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_app_store_notifications_store_subscription_id"),
+        "app_store_notifications",
+        ["store_subscription_id"],
         unique=False,
     )
     op.create_index(
@@ -579,6 +592,10 @@ def downgrade() -> None:
     op.drop_table("email_challenges")
     op.drop_index(
         op.f("ix_app_store_notifications_transaction_id"), table_name="app_store_notifications"
+    )
+    op.drop_index(
+        op.f("ix_app_store_notifications_store_subscription_id"),
+        table_name="app_store_notifications",
     )
     op.drop_index(
         op.f("ix_app_store_notifications_signed_at"), table_name="app_store_notifications"
