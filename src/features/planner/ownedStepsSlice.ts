@@ -1,3 +1,38 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const ownedStepsSlice = createSlice({ name: 'ownedSteps', initialState: {}, reducers: {} });
+import { api } from '@/api/generated/api';
+
+/** The ids of the products that the user already has, by plan id. Stored on the device only. */
+type OwnedStepsState = Record<string, string[]>;
+
+const initialState: OwnedStepsState = {};
+const NO_PRODUCT_IDS: readonly string[] = [];
+
+export const ownedStepsSlice = createSlice({
+  name: 'ownedSteps',
+  initialState,
+  reducers: {
+    ownershipToggled(state, { payload }: PayloadAction<{ planId: string; productId: string }>) {
+      const ownedIds = state[payload.planId] ?? [];
+      state[payload.planId] = ownedIds.includes(payload.productId)
+        ? ownedIds.filter((id) => id !== payload.productId)
+        : [...ownedIds, payload.productId];
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(api.endpoints.deletePlan.matchFulfilled, (state, { meta }) => {
+        delete state[meta.arg.originalArgs.planId];
+      })
+      .addMatcher(api.endpoints.deleteHistory.matchFulfilled, () => initialState),
+  selectors: {
+    selectOwnedProductIds: (state, planId: string) => state[planId] ?? NO_PRODUCT_IDS,
+  },
+});
+
+export const { ownershipToggled } = ownedStepsSlice.actions;
+export const { selectOwnedProductIds } = ownedStepsSlice.selectors;
+
+export interface OwnedStepsRootState {
+  ownedSteps: OwnedStepsState;
+}

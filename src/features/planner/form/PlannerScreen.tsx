@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGetProfileQuery, type UserProfile } from '@/api/generated/api';
+import {
+  Banner,
+  Button,
+  Card,
+  DiscardGuard,
+  ErrorBanner,
+  ErrorState,
+  LoadingState,
+  OfflineBanner,
+  Screen,
+  StackHeader,
+  Text,
+} from '@/components/ui';
+import { AvoidInput } from '@/features/profile/AvoidInput';
+import { useIsOnline } from '@/state/device';
+
+import { AllowanceBadge } from '../AllowanceBadge';
+import { BudgetInputCard } from './BudgetInputCard';
+import { ChoicesCard } from './ChoicesCard';
+import { DeepResearchToggle } from './DeepResearchToggle';
+import { KindPicker } from './KindPicker';
+import { usePlanForm, type PlanFormState } from './usePlanForm';
+
+function FormFooter({ form }: { form: PlanFormState }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {form.hasFieldError && <Banner tone="danger" message={t('planner.form.invalid')} />}
+      <ErrorBanner error={form.submissionError} />
+      <Button
+        label={t('planner.form.submit')}
+        icon="sparkles-outline"
+        isDisabled={!isOnline}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}
+
+function PlanForm({ profile }: { profile: UserProfile }) {
+  const { t } = useTranslation();
+  const form = usePlanForm(profile);
+  const { choices, updateChoices } = form;
+  return (
+    <Screen header={<StackHeader title={t('planner.title')} />} footer={<FormFooter form={form} />}>
+      <OfflineBanner message={t('planner.form.offline')} />
+      <View className="mb-1 gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text role="heading" variant="heading">
+            {t('planner.form.heading')}
+          </Text>
+          <AllowanceBadge />
+        </View>
+        <Text color="textSecondary">{t('planner.form.message')}</Text>
+      </View>
+      <KindPicker value={choices.kind} onChange={(kind) => updateChoices({ kind })} />
+      <ChoicesCard form={form} />
+      <BudgetInputCard form={form} currency={profile.currency} />
+      <Card className="gap-3">
+        <AvoidInput label={t('planner.form.avoid')} input={form.avoidInput} />
+        {profile.avoidIngredients.length > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t('planner.form.profileAvoid', { terms: profile.avoidIngredients.join(', ') })}
+          </Text>
+        )}
+      </Card>
+      {form.hasDeepResearch && (
+        <DeepResearchToggle
+          hasConsent={profile.consentDeepResearch}
+          value={choices.depth === 'deep'}
+          onChange={(isEnabled) => updateChoices({ depth: isEnabled ? 'deep' : 'standard' })}
+        />
+      )}
+      <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />
+    </Screen>
+  );
+}
+
+export function PlannerScreen() {
+  const { t } = useTranslation();
+  const { data: profile, error, isFetching, refetch } = useGetProfileQuery();
+  if (profile) return <PlanForm profile={profile} />;
+  return (
+    <Screen header={<StackHeader title={t('planner.title')} />}>
+      {isFetching ? (
+        <LoadingState cardHeights={[150, 280, 130]} />
+      ) : (
+        <ErrorState error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { api, type PlanSummary } from '@/api/generated/api';
+import { Badge, Card, Text, Touchable } from '@/components/ui';
+import { isUnfinished, useAllowanceRefetch } from '@/features/products/reportStatus';
+import { formatRelativeDate } from '@/i18n/format';
+
+import { BudgetBadge, BudgetBar } from '../BudgetBar';
+import { DeletePlanButton } from '../DeletePlanButton';
+import { ProductLineup } from '../ProductLineup';
+import { RemainingCost } from '../RemainingCost';
+import { ResearchProgress } from '../ResearchProgress';
+
+function PlanPreview({ plan }: { plan: PlanSummary }) {
+  const { t } = useTranslation();
+  if (isUnfinished(plan)) {
+    return (
+      <View className="items-start gap-3">
+        <Badge icon="hourglass-outline" label={t('planner.list.unfinished')} />
+        <ResearchProgress plan={plan} />
+      </View>
+    );
+  }
+  if (plan.products.length === 0) {
+    const label = t(plan.status === 'failed' ? 'planner.list.failed' : 'planner.list.noSteps');
+    return (
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Badge color="warning" icon="alert-circle-outline" label={label} />
+        <Text variant="caption" color="textMuted">
+          {t('planner.failure.free')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <ProductLineup productTypes={plan.products.map((item) => item.productType)} height={72} />
+      <BudgetBar plan={plan} height={6} />
+      <View className="flex-row items-center gap-3">
+        <RemainingCost plan={plan} />
+        <View className="flex-1 flex-row flex-wrap justify-end gap-1.5">
+          {plan.depth === 'deep' && <Badge icon="search" label={t('planner.deepResearch')} />}
+          <BudgetBadge plan={plan} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function PlanCard({ plan }: { plan: PlanSummary }) {
+  const { t } = useTranslation();
+  const prefetchPlan = api.usePrefetch('getPlan', { force: true });
+  const name = t(`planner.kinds.${plan.kind}.label`);
+  const date = formatRelativeDate(plan.createdAt);
+  useAllowanceRefetch(plan.errorCode);
+
+  // Puts the full plan in the response cache, so that it can be opened offline.
+  useEffect(() => {
+    if (plan.status === 'ready') prefetchPlan({ planId: plan.id });
+  }, [prefetchPlan, plan.id, plan.status]);
+
+  return (
+    <Card hasPadding={false}>
+      <Touchable
+        testID="plan-card"
+        onPress={() => router.navigate(`/plan/${plan.id}`)}
+        className="gap-2 p-4"
+      >
+        <View className="mb-1 pr-9">
+          <Text variant="subheading">{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {`${t(`planner.slots.${plan.slots}`)} · ${date}`}
+          </Text>
+        </View>
+        <PlanPreview plan={plan} />
+      </Touchable>
+      <View className="absolute right-1.5 top-2">
+        <DeletePlanButton
+          planId={plan.id}
+          accessibilityLabel={t('planner.delete.cardAction', { name, date })}
+        />
+      </View>
+    </Card>
+  );
+}

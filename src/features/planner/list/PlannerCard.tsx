@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { StippledFace } from '@/components/face/StippledFace';
+import { Button, Card, Text } from '@/components/ui';
+import { useQuotaGate } from '@/features/billing/useQuotaGate';
+import { useIsOnline } from '@/state/device';
+
+import { AllowanceBadge } from '../AllowanceBadge';
+
+export function PlannerCard() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const runWithQuota = useQuotaGate('plan');
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 items-start gap-2">
+          <Text variant="heading">{t('planner.list.pitch')}</Text>
+          <AllowanceBadge />
+        </View>
+        <StippledFace height={100} />
+      </View>
+      <Button
+        label={t('planner.list.create')}
+        icon="sparkles-outline"
+        isDisabled={!isOnline}
+        onPress={() => runWithQuota(() => router.navigate('/planner'))}
+      />
+    </Card>
+  );
+}

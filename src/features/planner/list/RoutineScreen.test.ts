@@ -1,0 +1,26 @@
+import { screen } from 'expo-router/testing-library';
+
+import { buildEntitlement } from '@/features/billing/testEntitlements';
+import { flushUpdates, pressControl } from '@test-support/interactions';
+import { buildPlan, renderPlanner } from '@test-support/planner';
+
+test('an unfinished plan is polled until it is ready', async () => {
+  const { responses } = await renderPlanner('/', { plan: { status: 'analysing' } });
+  expect(screen.getByText('Planning')).toBeOnTheScreen();
+
+  responses['GET /plans'] = { data: { items: [buildPlan()], nextOffset: null } };
+  await flushUpdates(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByText('Within budget')).toBeOnTheScreen();
+});
+
+test('a used free try opens the upgrade sheet instead of the form', async () => {
+  const { store } = await renderPlanner('/', {
+    responses: { 'GET /entitlement': { data: buildEntitlement('free', { plan: 0 }) } },
+  });
+
+  await pressControl('Plan a routine');
+
+  expect(store.getState().upgrade.exhaustedAllowance).toMatchObject({ resource: 'plan' });
+  expect(screen.queryByText('Build your routine')).toBeNull();
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Plan } from '@/api/generated/api';
+import { Footnote, RowGroup, Section, Text } from '@/components/ui';
+import { useColors } from '@/state/theme';
+
+import { formatPrice } from '../prices';
+import { PRODUCT_STYLES } from '../productTypes';
+import { OwnershipCheckbox } from './OwnershipCheckbox';
+
+export function ShoppingList({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Section
+      title={t('planner.plan.shoppingList')}
+      trailing={<Footnote text={t('planner.plan.shoppingHint')} />}
+    >
+      <RowGroup>
+        {plan.products.map((product) => (
+          <OwnershipCheckbox
+            key={product.id}
+            plan={plan}
+            productId={product.id}
+            className="flex-row items-center gap-3 py-3"
+          >
+            <View className="flex-1">
+              <Text>{product.name}</Text>
+              <Text variant="caption" color="textMuted">
+                {`${formatPrice(product, plan.currency)} · ${t(`planner.slots.${product.slots}`)}`}
+              </Text>
+            </View>
+            <View
+              className="h-2.5 w-2.5 rounded-full"
+              style={{ backgroundColor: colors[PRODUCT_STYLES[product.productType].tint] }}
+            />
+          </OwnershipCheckbox>
+        ))}
+      </RowGroup>
+      {plan.products.some(({ isEstimate }) => isEstimate) && (
+        <Footnote text={t('planner.plan.estimateNote')} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useDeletePlanMutation, type Plan, type PlanDepth } from '@/api/generated/api';
+import { StippledFace } from '@/components/face/StippledFace';
+import { Button, EmptyState, ErrorBanner, Footnote, OfflineBanner } from '@/components/ui';
+import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { isUnfinished } from '@/features/products/reportStatus';
+import { getErrorMessage } from '@/i18n/errorMessage';
+import { useColors } from '@/state/theme';
+
+import { ResearchProgress } from '../ResearchProgress';
+import { useCreatePlan } from '../useCreatePlan';
+import { UnmetTypeBanners } from './PlanNotices';
+
+function ProgressView({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <>
+      <OfflineBanner message={t('planner.progress.offline')} />
+      <View aria-live="polite" className="grow">
+        <EmptyState
+          illustration={<StippledFace height={190} />}
+          title={t(`planner.progress.${plan.totalSearchCount > 0 ? 'researching' : 'planning'}`)}
+          message={t('planner.progress.message')}
+        >
+          <ResearchProgress plan={plan} />
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        </EmptyState>
+      </View>
+    </>
+  );
+}
+
+function FailureView({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const { createPlan } = useCreatePlan();
+  const [deletePlan] = useDeletePlanMutation();
+  const retry = useAsyncAction(async (depth: PlanDepth) => {
+    const { kind, slots, budget, productTypes, avoid } = plan;
+    const newPlan = await createPlan({ kind, slots, budget, productTypes, avoid, depth });
+    if (newPlan) await deletePlan({ planId: plan.id });
+  });
+
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t(`planner.failure.titles.${plan.depth}`)}
+      message={getErrorMessage(plan.errorCode)}
+    >
+      <ErrorBanner error={retry.error} />
+      <Button
+        label={t('common.retry')}
+        isLoading={retry.isPending}
+        onPress={() => retry.runAction(plan.depth)}
+      />
+      {plan.depth === 'deep' && (
+        <Button
+          variant="secondary"
+          label={t('planner.failure.withoutResearch')}
+          isDisabled={retry.isPending}
+          onPress={() => retry.runAction('standard')}
+        />
+      )}
+      <Footnote text={t('planner.failure.free')} />
+    </EmptyState>
+  );
+}
+
+function NoStepsView({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="options-outline"
+      title={t('planner.plan.noSteps.title')}
+      message={t('planner.plan.noSteps.message')}
+    >
+      <UnmetTypeBanners plan={plan} />
+      <Button label={t('planner.plan.noSteps.action')} onPress={() => router.replace('/planner')} />
+    </EmptyState>
+  );
+}
+
+/** Shows why `plan` has no steps. */
+export function StatusView({ plan }: { plan: Plan }) {
+  if (isUnfinished(plan)) return <ProgressView plan={plan} />;
+  return plan.status === 'failed' ? <FailureView plan={plan} /> : <NoStepsView plan={plan} />;
+}

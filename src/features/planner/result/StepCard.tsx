@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Plan, PlanStep } from '@/api/generated/api';
+import { Badge, Banner, Card, Text } from '@/components/ui';
+import { describeAreas } from '@/features/report/finding';
+
+import { formatPrice } from '../prices';
+import { PRODUCT_STYLES } from '../productTypes';
+import { ApplicationMap } from './ApplicationMap';
+import { ComparisonButton } from './ComparisonButton';
+import { StepActions } from './StepActions';
+
+export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
+  const { t } = useTranslation();
+  const [suggestion] = step.suggestions;
+  if (!suggestion) return null;
+  const price = formatPrice(suggestion, plan.currency);
+  const areas = describeAreas(step.zones.map((zone) => ({ zone })));
+
+  return (
+    <Card testID="plan-step" hasPadding={false} className="gap-3 px-4 pt-4">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text variant="overline" color="textMuted">
+            {t(`planner.productTypes.${step.productType}`)}
+          </Text>
+          <Text role="heading" variant="subheading">
+            {suggestion.name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {suggestion.isEstimate ? `${t('planner.step.lookFor')} · ${price}` : price}
+          </Text>
+        </View>
+        <ApplicationMap zones={step.zones} tint={PRODUCT_STYLES[step.productType].tint} />
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        <Badge color="primary" icon="locate-outline" label={t('planner.step.areas', { areas })} />
+        <Badge color="primary" icon="calendar-outline" label={step.frequency} />
+      </View>
+      <View className="gap-1.5">
+        <Text color="textSecondary">{step.reason}</Text>
+        <Text variant="caption" color="textMuted">
+          {step.instruction}
+        </Text>
+      </View>
+      {step.caution !== null && <Banner tone="warning" message={step.caution} />}
+      {!suggestion.isEstimate && (
+        <ComparisonButton step={step} selectedSuggestion={suggestion} currency={plan.currency} />
+      )}
+      <StepActions plan={plan} productId={step.productId} suggestion={suggestion} />
+    </Card>
+  );
+}

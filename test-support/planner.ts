@@ -1,0 +1,108 @@
+import { renderRouter } from 'expo-router/testing-library';
+
+import type { Plan, PlanStep, ProductType, Suggestion } from '@/api/generated/api';
+import { buildEntitlement } from '@/features/billing/testEntitlements';
+import { PlannerScreen } from '@/features/planner/form/PlannerScreen';
+import { RoutineScreen } from '@/features/planner/list/RoutineScreen';
+import { PlanScreen } from '@/features/planner/result/PlanScreen';
+
+import { launchTestApp } from './app';
+import { flushUpdates } from './interactions';
+import type { MockResponse } from './server';
+
+const ROUTES = { index: RoutineScreen, planner: PlannerScreen, 'plan/[id]': PlanScreen };
+
+export function buildSuggestion(name: string, estPrice: number, isEstimate = true): Suggestion {
+  return {
+    name,
+    estPrice,
+    isEstimate,
+    ingredients: [],
+    helpfulIngredients: [],
+    aggravatingIngredients: [],
+    sources: [],
+    safetyStatus: null,
+  };
+}
+
+export function buildStep(
+  slot: PlanStep['slot'],
+  productType: ProductType,
+  suggestions: Suggestion[],
+): PlanStep {
+  return {
+    slot,
+    order: 1,
+    productId: productType,
+    productType,
+    zones: ['nose'],
+    frequency: 'Every day',
+    instruction: 'Apply a thin layer.',
+    reason: 'Your nose scores 74 for round pores.',
+    caution: productType === 'retinoid' ? "Not advised if you're pregnant." : null,
+    suggestions,
+  };
+}
+
+export function buildPlan(overrides: Partial<Plan> = {}): Plan {
+  const cleanser = buildSuggestion('Gel cleanser', 5.1);
+  const retinoid = buildSuggestion('Retinol serum', 12.2);
+  return {
+    id: '1',
+    status: 'ready',
+    errorCode: null,
+    kind: 'full',
+    slots: 'both',
+    budget: 20,
+    currency: 'USD',
+    productTypes: [],
+    avoid: [],
+    depth: 'standard',
+    totalCost: 17.3,
+    overBudgetAmount: 0,
+    completedSearchCount: 0,
+    totalSearchCount: 0,
+    isSaved: true,
+    createdAt: '2027-01-09T09:00:00Z',
+    products: [
+      { ...cleanser, id: 'cleanser', productType: 'cleanser', slots: 'am' },
+      { ...retinoid, id: 'retinoid', productType: 'retinoid', slots: 'pm' },
+    ],
+    steps: [buildStep('am', 'cleanser', [cleanser]), buildStep('pm', 'retinoid', [retinoid])],
+    unmetTypes: [],
+    excludedProducts: [],
+    appliedAvoidTerms: [],
+    hasSkinProfile: true,
+    ...overrides,
+  };
+}
+
+interface PlannerAppOptions {
+  plan?: Partial<Plan>;
+  /** Keyed by method and path, as in "GET /capabilities". */
+  responses?: Record<string, MockResponse>;
+}
+
+/** Renders the planner routes. A test can change the returned `responses` at any time. */
+export async function renderPlanner(initialUrl: string, options: PlannerAppOptions = {}) {
+  const plan = buildPlan(options.plan);
+  const responses: Record<string, MockResponse> = {
+    'GET /capabilities': { data: { deepResearch: true } },
+    'GET /entitlement': { data: buildEntitlement('max') },
+    'GET /plans': { data: { items: [plan], nextOffset: null } },
+    'GET /profile': { data: { budgetMonthly: 45, currency: 'USD', avoidIngredients: [] } },
+    ...options.responses,
+  };
+  const getRouteKey = ({ method = '', url = '' }) => `${method.toUpperCase()} ${url}`;
+  const app = await launchTestApp({
+    handleRequest: (request) => responses[getRouteKey(request)] ?? { data: plan },
+  });
+  renderRouter(ROUTES, { initialUrl, wrapper: app.wrapper });
+  await flushUpdates();
+
+  const listRequests = (routeKey: string) =>
+    app.requestSpy.mock.calls.flat().filter((request) => getRouteKey(request) === routeKey);
+  const listRequestBodies = (routeKey: string) =>
+    listRequests(routeKey).map(({ data }): unknown => JSON.parse(data as string));
+  return { ...app, responses, listRequests, listRequestBodies };
+}
