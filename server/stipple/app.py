@@ -14,6 +14,7 @@ from stipple.accounts.wiring import register_accounts
 from stipple.billing.dependencies import BillingServices
 from stipple.billing.router import router as billing_router
 from stipple.billing.wiring import register_billing
+from stipple.capabilities import router as capabilities_router
 from stipple.core.body_limit import BodyLimitMiddleware
 from stipple.core.database import MAX_REQUEST_SESSIONS
 from stipple.core.error_handlers import register_error_handlers
@@ -35,6 +36,7 @@ from stipple.user_data.router import router as user_data_router
 
 ROUTERS = (
     health_router,
+    capabilities_router,
     accounts_router,
     user_data_router,
     billing_router,

@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from stipple.core.schemas import ApiModel
+from stipple.plans.dependencies import InjectedPlanServices
 from stipple.products.dependencies import InjectedProductServices
 
 router = APIRouter(tags=["capabilities"])
@@ -15,9 +16,11 @@ class Capabilities(ApiModel):
 
 
 @router.get("/capabilities")
-def get_capabilities(products: InjectedProductServices) -> Capabilities:
+def get_capabilities(
+    products: InjectedProductServices, plans: InjectedPlanServices
+) -> Capabilities:
     return Capabilities(
         name_lookup=products.lookup is not None,
         ai_guidance=products.language_model is not None,
-        deep_research=products.lookup is not None and products.language_model is not None,
+        deep_research=plans.is_deep_research_available,
     )
