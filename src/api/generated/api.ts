@@ -1,13 +1,13 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "health",
+  "capabilities",
   "profile",
   "scans",
   "productReports",
   "entitlement",
   "plans",
   "storefront",
-  "capabilities",
   "aiGuidance",
 ] as const;
 const injectedRtkApi = api
@@ -19,6 +19,13 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      getCapabilities: build.query<
+        GetCapabilitiesApiResponse,
+        GetCapabilitiesApiArg
+      >({
+        query: () => ({ url: `/capabilities` }),
+        providesTags: ["capabilities"],
       }),
       startEmailSignIn: build.mutation<
         StartEmailSignInApiResponse,
@@ -189,13 +196,6 @@ const injectedRtkApi = api
         query: () => ({ url: `/progress` }),
         providesTags: ["scans"],
       }),
-      getCapabilities: build.query<
-        GetCapabilitiesApiResponse,
-        GetCapabilitiesApiArg
-      >({
-        query: () => ({ url: `/capabilities` }),
-        providesTags: ["capabilities"],
-      }),
       createProductReport: build.mutation<
         CreateProductReportApiResponse,
         CreateProductReportApiArg
@@ -353,6 +353,9 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type GetCapabilitiesApiResponse =
+  /** status 200 Successful Response */ Capabilities;
+export type GetCapabilitiesApiArg = void;
 export type StartEmailSignInApiResponse = unknown;
 export type StartEmailSignInApiArg = {
   emailSignInRequest: EmailSignInRequest;
@@ -426,9 +429,6 @@ export type DeleteScanApiArg = {
 export type GetProgressApiResponse =
   /** status 200 Successful Response */ Progress;
 export type GetProgressApiArg = void;
-export type GetCapabilitiesApiResponse =
-  /** status 200 Successful Response */ Capabilities;
-export type GetCapabilitiesApiArg = void;
 export type CreateProductReportApiResponse =
   /** status 202 Successful Response */ ProductReport;
 export type CreateProductReportApiArg = {
@@ -513,6 +513,11 @@ export type Health = {
 export type ErrorBody = {
   code: string;
   message: string;
+};
+export type Capabilities = {
+  nameLookup: boolean;
+  aiGuidance: boolean;
+  deepResearch: boolean;
 };
 export type EmailSignInRequest = {
   email: string;
@@ -993,11 +998,6 @@ export type Progress = {
   rollingWindowDays: number;
   measurementNoise: Scores;
 };
-export type Capabilities = {
-  nameLookup: boolean;
-  aiGuidance: boolean;
-  deepResearch: boolean;
-};
 export type ProductReportForm = {
   photo?: Blob | null;
   name?: string | null;
@@ -1072,6 +1072,7 @@ export type PlanUpdate = {
 };
 export const {
   useGetHealthQuery,
+  useGetCapabilitiesQuery,
   useStartEmailSignInMutation,
   useVerifyEmailSignInMutation,
   useListPlatformClientsQuery,
@@ -1091,7 +1092,6 @@ export const {
   useGetScanQuery,
   useDeleteScanMutation,
   useGetProgressQuery,
-  useGetCapabilitiesQuery,
   useCreateProductReportMutation,
   useListProductReportsQuery,
   useGetProductReportQuery,
