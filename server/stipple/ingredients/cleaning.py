@@ -81,4 +81,5 @@ def remove_annotations(entry: str) -> str:
     name = re.sub(r" ?\([ ,]*", " (", " ".join(name.split()))
     name = re.sub(r"\(\W?\)", "", name.replace(" )", ")"))
     name = " ".join(name.split()).strip(" .,:;-+/&'?!#=<>•")
+    name = re.sub(r"^\(([^()]*)\)$", r"\1", name)
     return f"{name}." if name.casefold().endswith(" denat") else name

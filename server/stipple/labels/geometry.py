@@ -82,7 +82,7 @@ def straighten_line(image: ByteImage, shape: LineShape) -> ByteImage:
 
 def rotate_points(points: FloatArray, angle: float) -> FloatArray:
     cosine, sine = np.cos(angle), np.sin(angle)
-    return points @ np.array([[cosine, sine], [-sine, cosine]])
+    return np.asarray(points @ [[cosine, sine], [-sine, cosine]])
 
 
 def _measure_arc_lengths(points: FloatArray) -> FloatArray:

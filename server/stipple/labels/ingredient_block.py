@@ -87,13 +87,23 @@ def _select_list_rows(block: list[TextLine]) -> list[Row]:
     list_indices = [index for index, text in enumerate(texts) if _is_list_text(text)]
     if not list_indices:
         return []
-    start = next((index for index in list_indices if has_heading(texts[index])), list_indices[0])
-    if _is_list("\n".join(texts[:start])):
-        start = list_indices[0]
+    start = _find_list_start(texts, list_indices)
     end = list_indices[-1] + 1
     while end < len(rows) and _continues_list(texts[end - 1], texts[end]):
         end += 1
     return [_drop_side_text(row) for row in rows[start:end]]
+
+
+def _find_list_start(texts: list[str], list_indices: list[int]) -> int:
+    """Skip prose that mentions ingredients, but not a list whose own heading is out of sight."""
+    first_index = next(
+        (index for index in list_indices if not any(map(has_prose_word, texts[index : index + 2]))),
+        list_indices[0],
+    )
+    heading_index = next((index for index in list_indices if has_heading(texts[index])), None)
+    if heading_index is None or _is_list("\n".join(texts[first_index:heading_index])):
+        return first_index
+    return heading_index
 
 
 def _continues_list(previous_text: str, text: str) -> bool:

@@ -10,9 +10,14 @@ from stipple.labels.ocr_models import OcrModels
 from stipple.labels.tracing import trace_upright_lines
 from stipple.labels.upright_view import UprightView
 
-# The line height, in pixels, at which the detector separates tightly set lines best.
+# Line heights in the detector's input: it separates tightly set lines best at the target, starts
+# to lose them below the minimum, and sees none below the coarse minimum.
 TARGET_LINE_HEIGHT = 42
-MAX_DETECTION_PIXEL_COUNT = 1_300_000
+MIN_LINE_HEIGHT = 18
+MIN_COARSE_LINE_HEIGHT = 13
+# The input grows beyond the preferred pixel count only to reach `MIN_LINE_HEIGHT`.
+PREFERRED_PIXEL_COUNT = 1_300_000
+MAX_PIXEL_COUNT = 4_000_000
 COARSE_SCALE_RATIO = 0.55
 MAX_LINE_COUNT = 120
 
@@ -40,14 +45,23 @@ def read_text_lines(models: OcrModels, view: UprightView) -> list[TextLine]:
 
 def _detect_lines(models: OcrModels, view: UprightView) -> list[LineShape]:
     """Average two scales, because the detector leaves gaps in curved lines at any single one."""
-    scale = min(
+    scale = _choose_scale(view)
+    probability_map = models.detect_text(view.image, scale)
+    coarse_scale = scale * COARSE_SCALE_RATIO
+    if coarse_scale * view.small_print_height >= MIN_COARSE_LINE_HEIGHT:
+        coarse_map = models.detect_text(view.image, coarse_scale)
+        probability_map = (probability_map + cv2.resize(coarse_map, probability_map.T.shape)) / 2
+    return [shape.scale(1 / scale) for shape in trace_upright_lines(probability_map)]
+
+
+def _choose_scale(view: UprightView) -> float:
+    pixel_count = view.image.shape[0] * view.image.shape[1]
+    preferred_scale = math.sqrt(PREFERRED_PIXEL_COUNT / pixel_count)
+    return min(
+        max(preferred_scale, MIN_LINE_HEIGHT / view.small_print_height),
         TARGET_LINE_HEIGHT / view.small_print_height,
-        math.sqrt(MAX_DETECTION_PIXEL_COUNT / (view.image.shape[0] * view.image.shape[1])),
+        math.sqrt(MAX_PIXEL_COUNT / pixel_count),
     )
-    fine_map = models.detect_text(view.image, scale)
-    coarse_map = models.detect_text(view.image, scale * COARSE_SCALE_RATIO)
-    mean_map = (fine_map + cv2.resize(coarse_map, fine_map.shape[::-1])) / 2
-    return [shape.scale(1 / scale) for shape in trace_upright_lines(mean_map)]
 
 
 def _recognize_line(models: OcrModels, view: UprightView, shape: LineShape) -> TextLine:

@@ -56,6 +56,23 @@ def test_keeps_unfamiliar_names_at_the_end_of_the_list():
     assert read_names(lines) == ["Aqua", "Glycerin", "Unheardofium"]
 
 
+def test_drops_prose_above_a_list_without_a_heading():
+    lines = create_column("with shea butter,", "for dry skin", "Aqua, Glycerin,", "Urea, Parfum.")
+    assert read_names(lines) == ["Aqua", "Glycerin", "Urea", "Parfum"]
+
+
+def test_reads_both_sections_of_a_drug_facts_panel():
+    lines = create_column(
+        "Active ingredient",
+        "Zinc Oxide 20%",
+        "Directions",
+        "apply before sun exposure",
+        "Inactive ingredients",
+        "Water, Glycerin",
+    )
+    assert read_names(lines) == ["Zinc Oxide", "Water", "Glycerin"]
+
+
 def test_recognizes_a_misread_heading():
     assert read_names(create_column("GREDIENTS: AQUA, PARFUM.")) == ["AQUA", "PARFUM"]
 
