@@ -46,12 +46,15 @@ class Subscription(Base):
 
 
 class AppStoreNotification(Base):
-    """A handled notification. It names no user, so a refund stays known after account deletion."""
+    """A handled notification. It names no user, so refunds and upgrades outlive the account."""
 
     __tablename__ = "app_store_notifications"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     transaction_id: Mapped[str] = mapped_column(index=True)
+    store_subscription_id: Mapped[str] = mapped_column(index=True)
+    tier: Mapped[Tier]
+    purchased_at: Mapped[datetime]
     is_refunded: Mapped[bool]
     signed_at: Mapped[datetime] = mapped_column(index=True)
 

@@ -8,18 +8,22 @@ from sqlalchemy.orm import Session
 from stipple.accounts.models import Profile
 from stipple.billing.catalog import Store
 from stipple.billing.entitlements import find_current_subscription
-from stipple.billing.errors import ReceiptOwnerError
+from stipple.billing.errors import ExpiredReceiptError, ReceiptOwnerError
 from stipple.billing.locks import acquire_lock
 from stipple.billing.models import Subscription
 from stipple.billing.purchases import RenewalState, VerifiedPurchase
+from stipple.core.clock import get_current_time
 
 
 def claim_purchase(session: Session, purchase: VerifiedPurchase, user_id: UUID) -> Subscription:
-    """Record a purchase that `user_id` sent, or raise `ReceiptOwnerError`."""
+    """Record a purchase that `user_id` sent, unless another account owns it."""
     subscription = _lock_subscription(session, purchase.store, purchase.subscription_id)
-    if _find_owner_id(session, purchase, subscription) not in (None, user_id):
-        raise ReceiptOwnerError("The purchase belongs to another account.")
-    return _save_purchase(session, purchase, subscription, user_id)
+    if _find_owner_id(session, purchase, subscription) in (None, user_id):
+        return _save_purchase(session, purchase, subscription, user_id)
+    if purchase.expires_at <= get_current_time():
+        # The app finishes an expired transaction, which would otherwise prevent its next order.
+        raise ExpiredReceiptError(f"The purchase ended at {purchase.expires_at}.")
+    raise ReceiptOwnerError("The purchase belongs to another account.")
 
 
 def apply_store_update(session: Session, purchase: VerifiedPurchase) -> Subscription | None:
@@ -81,6 +85,7 @@ def _apply_period(
     else:
         subscription.allowance_anchor = purchase.purchased_at
         subscription.will_renew = True
+        subscription.renewal_product_id = None
     subscription.tier = purchase.product.tier
     subscription.period = purchase.product.period
     subscription.purchased_at = purchase.purchased_at

@@ -30,21 +30,21 @@ def user(create_user):
 
 @pytest.fixture
 def reserve_unit(session_factory):
-    def reserve(user, resource="product_scan"):
+    def create_reservation(user, resource="product_scan"):
         reservation_id = uuid4()
         with session_factory.begin() as session:
             reserve_quota(session, user.id, Resource(resource), reservation_id)
         return reservation_id
 
-    return reserve
+    return create_reservation
 
 
 @pytest.fixture
 def consume_quota(session_factory, reserve_unit):
-    def consume(user, resource="product_scan", count=1):
+    def commit_reservations(user, resource="product_scan", count=1):
         for _ in range(count):
             reservation_id = reserve_unit(user, resource)
             with session_factory.begin() as session:
                 commit_quota(session, reservation_id)
 
-    return consume
+    return commit_reservations

@@ -64,7 +64,7 @@ def test_malformed_receipt_is_refused(user):
         pytest.param({"expiresDate": None}, id="not a subscription"),
     ],
 )
-def test_signed_receipt_for_something_else_is_refused(user, subscription, overrides):
+def test_signed_receipt_with_an_invalid_field_is_refused(user, subscription, overrides):
     receipt = CERTIFICATE_CHAIN.sign_payload(subscription.build_transaction() | overrides)
 
     assert get_error(send_transaction(user, receipt)) == INVALID
@@ -132,6 +132,24 @@ def test_replay_after_a_refund_and_account_deletion_is_refused(user, client, cre
     assert get_error(send_receipt(create_user(), original_receipt)) == EXPIRED
 
 
+def test_replay_after_an_upgrade_and_account_deletion_is_refused(user, client, create_user, clock):
+    subscription = buy_product(user, PRO_MONTHLY)
+    original_receipt = subscription.sign_receipt()
+    clock.set_time("2027-01-11 12:00")
+    notify_server(client, subscription.change_product(MAX_MONTHLY))
+    user.client.delete("/account").raise_for_status()
+
+    assert get_error(send_receipt(create_user(), original_receipt)) == EXPIRED
+
+
+def test_receipt_of_a_downgrade_is_accepted_after_a_higher_tier(user, client, clock):
+    subscription = buy_product(user, MAX_MONTHLY).change_product(PRO_MONTHLY)
+    notify_server(client, subscription)
+    clock.set_time("2027-02-10 12:00")
+
+    assert send_receipt(user, subscription.renew_period().sign_receipt()).json()["tier"] == "pro"
+
+
 def test_replay_of_an_earlier_period_does_not_undo_a_downgrade(user, client, clock):
     subscription = buy_product(user, MAX_MONTHLY)
     clock.set_time("2027-02-11 12:00")
@@ -144,6 +162,13 @@ def test_replay_by_another_user_is_refused(user, create_user):
     receipt = buy_product(user, MAX_ANNUAL).sign_receipt()
 
     assert get_error(send_receipt(create_user(), receipt)) == OTHER_ACCOUNT
+
+
+def test_expired_receipt_of_another_user_is_refused_as_expired(user, create_user, clock):
+    receipt = buy_product(user, PRO_MONTHLY).sign_receipt()
+    clock.set_time("2027-02-10 12:00")
+
+    assert get_error(send_receipt(create_user(), receipt)) == EXPIRED
 
 
 def test_unrecorded_receipt_of_another_user_is_refused(create_user, subscription):

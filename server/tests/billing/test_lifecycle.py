@@ -2,6 +2,7 @@ from dataclasses import replace
 
 import pytest
 
+from stipple.core.clock import get_current_time
 from tests.billing.allowances import get_entitlement
 from tests.billing.purchases import (
     MAX_ANNUAL,
@@ -132,6 +133,15 @@ def test_downgrade_applies_at_renewal(user, client, subscription, clock):
 
     entitlement = get_entitlement(user)
     assert (entitlement["tier"], entitlement["pendingProduct"]) == ("pro", None)
+
+
+def test_resubscription_discards_the_earlier_pending_downgrade(user, client, subscription, clock):
+    notify_server(client, subscription.change_product(PRO_MONTHLY).cancel_renewal())
+    clock.set_time("2027-02-20 12:00")
+    receipt = subscription.start_period(MAX_MONTHLY, get_current_time()).sign_receipt()
+    receipt.renewal_info = None
+
+    assert send_receipt(user, receipt).json()["pendingProduct"] is None
 
 
 def test_highest_of_two_subscriptions_applies(user, subscription):

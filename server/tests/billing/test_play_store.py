@@ -40,12 +40,12 @@ def subscriber(buyer):
 
 
 @pytest.fixture
-def poll_at(runtime, clock):
-    def poll(utc_time):
+def run_poller_at(runtime, clock):
+    def run_scheduler(utc_time):
         clock.set_time(utc_time)
         runtime.scheduler.run_tasks()
 
-    return poll
+    return run_scheduler
 
 
 def send_token(user, purchase_token=TOKEN):
@@ -109,60 +109,60 @@ def test_recorded_purchase_is_acknowledged(subscriber, play_store):
     assert play_store.is_acknowledged(TOKEN)
 
 
-def test_failed_acknowledgement_is_retried(buyer, play_store, poll_at):
+def test_failed_acknowledgement_is_retried(buyer, play_store, run_poller_at):
     play_store.failing_methods = {"POST"}
     send_token(buyer).raise_for_status()
     play_store.failing_methods = set()
 
-    poll_at("2027-01-11 00:00")
+    run_poller_at("2027-01-11 00:00")
 
     assert play_store.is_acknowledged(TOKEN)
 
 
-def test_renewal_is_found_at_expiry(subscriber, play_store, poll_at):
-    poll_at("2027-02-10 11:00")
+def test_renewal_is_found_at_expiry(subscriber, play_store, run_poller_at):
+    run_poller_at("2027-02-10 11:00")
     play_store.set_state(TOKEN, "ACTIVE", "2027-03-10T12:00:00Z")
 
-    poll_at("2027-02-10 12:00")
+    run_poller_at("2027-02-10 12:00")
 
     assert get_entitlement(subscriber)["activeUntil"] == "2027-03-10T12:00:00Z"
 
 
-def test_refund_is_found_within_12_hours(subscriber, play_store, poll_at):
+def test_refund_is_found_within_12_hours(subscriber, play_store, run_poller_at):
     play_store.set_state(TOKEN, "EXPIRED")
 
-    poll_at("2027-01-11 00:00")
+    run_poller_at("2027-01-11 00:00")
 
     assert get_entitlement(subscriber)["tier"] == "free"
 
 
-def test_recovery_from_account_hold_is_found(subscriber, play_store, poll_at):
+def test_recovery_from_account_hold_is_found(subscriber, play_store, run_poller_at):
     play_store.set_state(TOKEN, "ON_HOLD")
-    poll_at("2027-02-12 12:00")
+    run_poller_at("2027-02-12 12:00")
     play_store.set_state(TOKEN, "ACTIVE", "2027-03-12T12:00:00Z")
 
-    poll_at("2027-02-13 00:00")
+    run_poller_at("2027-02-13 00:00")
 
     assert get_entitlement(subscriber)["tier"] == "max"
 
 
-def test_failed_poll_is_retried(subscriber, play_store, poll_at):
+def test_failed_poll_is_retried(subscriber, play_store, run_poller_at):
     play_store.set_state(TOKEN, "ACTIVE", "2027-03-10T12:00:00Z")
     play_store.failing_methods = {"GET"}
-    poll_at("2027-02-10 12:00")
+    run_poller_at("2027-02-10 12:00")
     play_store.failing_methods = set()
 
-    poll_at("2027-02-10 12:05")
+    run_poller_at("2027-02-10 12:05")
 
     assert get_entitlement(subscriber)["tier"] == "max"
 
 
-def test_expired_subscription_is_not_polled_again(subscriber, play_store, poll_at):
+def test_expired_subscription_is_not_polled_again(subscriber, play_store, run_poller_at):
     play_store.set_state(TOKEN, "EXPIRED")
-    poll_at("2027-02-10 12:00")
+    run_poller_at("2027-02-10 12:00")
     expected_query_count = play_store.query_count
 
-    poll_at("2027-02-20 12:00")
+    run_poller_at("2027-02-20 12:00")
 
     assert play_store.query_count == expected_query_count
 
@@ -203,9 +203,11 @@ def test_deferred_downgrade_is_pending_until_renewal(subscriber, deferred_downgr
     assert (entitlement["tier"], entitlement["pendingProduct"]["tier"]) == ("max", "pro")
 
 
-def test_deferred_downgrade_applies_at_renewal(subscriber, deferred_downgrade, play_store, poll_at):
+def test_deferred_downgrade_applies_at_renewal(
+    subscriber, deferred_downgrade, play_store, run_poller_at
+):
     play_store.set_state("downgrade", "ACTIVE", "2027-03-10T12:00:00Z")
 
-    poll_at("2027-02-10 12:00")
+    run_poller_at("2027-02-10 12:00")
 
     assert get_entitlement(subscriber)["tier"] == "pro"

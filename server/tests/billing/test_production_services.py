@@ -29,13 +29,13 @@ def create_verifier(tmp_path, monkeypatch):
     root_path = tmp_path / "root.cer"
     root_path.write_bytes(CONFIGURED_CHAIN.root_certificate)
 
-    def create(**fields):
+    def create_from_settings(**fields):
         settings = BillingSettings(
             _env_file=None, app_store_app_id=1, app_store_root_certificate_path=root_path, **fields
         )
         return create_billing_services(settings).app_store
 
-    return create
+    return create_from_settings
 
 
 def sign_transaction(subscription, environment):

@@ -29,8 +29,10 @@ def record_app_store_receipt(
 ) -> Subscription:
     transaction = verifier.verify_transaction(request.receipt)
     purchase = _verify_purchase(verifier, transaction, request.renewal_info)
-    if transaction.is_upgraded or _was_refunded(session, transaction):
-        raise ExpiredReceiptError("The transaction was refunded or replaced by an upgrade.")
+    if _was_refunded(session, transaction):
+        raise ExpiredReceiptError("The transaction was refunded.")
+    if transaction.is_upgraded or _was_upgraded(session, purchase):
+        raise ExpiredReceiptError("The transaction was replaced by an upgrade.")
     subscription = claim_purchase(session, purchase, user_id)
     session.commit()
     return subscription
@@ -43,7 +45,7 @@ def handle_notification(session: Session, verifier: AppStoreVerifier, signed_pay
         return
     transaction = verifier.verify_transaction(notification.data.signed_transaction_info)
     purchase = _verify_purchase(verifier, transaction, notification.data.signed_renewal_info)
-    is_first_delivery = _save_notification(session, notification, transaction)
+    is_first_delivery = _save_notification(session, notification, transaction, purchase)
     if is_first_delivery and not transaction.is_upgraded:
         apply_store_update(session, purchase)
 
@@ -56,7 +58,10 @@ def _verify_purchase(
 
 
 def _save_notification(
-    session: Session, notification: Notification, transaction: Transaction
+    session: Session,
+    notification: Notification,
+    transaction: Transaction,
+    purchase: VerifiedPurchase,
 ) -> bool:
     """Return False if `notification` was saved before."""
     retention_start = get_current_time() - NOTIFICATION_RETENTION
@@ -68,6 +73,9 @@ def _save_notification(
         .values(
             id=notification.id,
             transaction_id=transaction.transaction_id,
+            store_subscription_id=purchase.subscription_id,
+            tier=purchase.product.tier,
+            purchased_at=purchase.purchased_at,
             is_refunded=transaction.revocation_date is not None,
             signed_at=notification.signed_date,
         )
@@ -86,3 +94,14 @@ def _was_refunded(session: Session, transaction: Transaction) -> bool:
         .limit(1)
     )
     return bool(is_refunded)
+
+
+def _was_upgraded(session: Session, purchase: VerifiedPurchase) -> bool:
+    """Apple refunds the rest of an upgraded period, but an earlier copy lacks `isUpgraded`."""
+    later_tiers = session.scalars(
+        select(AppStoreNotification.tier).where(
+            AppStoreNotification.store_subscription_id == purchase.subscription_id,
+            AppStoreNotification.purchased_at > purchase.purchased_at,
+        )
+    )
+    return any(tier.rank > purchase.product.tier.rank for tier in later_tiers)
