@@ -1,9 +1,9 @@
 import type { EntitlementDetails } from '@/api/generated/api';
-import { createMockStoreModule, TEST_STOREFRONT } from '@/features/billing/testBilling';
 import { buildEntitlement } from '@/features/billing/testEntitlements';
 import { createBillingServices } from '@/services/billing';
 
 import { launchTestApp } from './app';
+import { createMockStoreModule, TEST_STOREFRONT } from './billingStore';
 import type { MockResponse } from './server';
 import type { StoreBillingModule } from '../modules/store-billing';
 

@@ -1,6 +1,6 @@
-import { TEST_STOREFRONT } from '@/features/billing/testBilling';
 import { buildEntitlement } from '@/features/billing/testEntitlements';
 import { StoreBilling } from '@/services/billing/StoreBilling';
+import { TEST_STOREFRONT } from '@test-support/billingStore';
 
 import { TestStore } from './TestStore';
 

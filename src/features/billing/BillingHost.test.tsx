@@ -4,10 +4,10 @@ import { api, type EntitlementDetails, type Resource } from '@/api/generated/api
 import { Button } from '@/components/ui';
 import { connectivityChanged } from '@/state/device';
 import { launchBillingApp, type BillingAppOptions } from '@test-support/billingApp';
+import { TEST_TRANSACTION } from '@test-support/billingStore';
 
 import { findAllowance } from './allowances';
 import { BillingHost } from './BillingHost';
-import { TEST_TRANSACTION } from './testBilling';
 import { buildEntitlement } from './testEntitlements';
 import { fetchEntitlement } from './useEntitlement';
 import { useQuotaGate } from './useQuotaGate';

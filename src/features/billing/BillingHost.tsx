@@ -8,7 +8,7 @@ import { selectUpgradeState, upgradeDismissed } from './upgradeSlice';
 import { useEntitlement } from './useEntitlement';
 import { useTransactionSync } from './useTransactionSync';
 
-/** Keeps the server in step with the store, and shows the sheet for an exhausted allowance. */
+/** Sends store transactions to the server, and shows the sheet for an exhausted allowance. */
 export function BillingHost() {
   const dispatch = useAppDispatch();
   const { exhaustedAllowance } = useSelector(selectUpgradeState);

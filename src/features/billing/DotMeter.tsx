@@ -9,7 +9,7 @@ const PITCH = 16;
 const REMAINING_RADIUS = 5;
 const USED_RADIUS = 2;
 
-/** One dot for each unit of an allowance. A used unit shrinks to a speck. */
+/** Draws `limit` dots. The first `remaining` have the larger radius. */
 export function DotMeter({ limit, remaining }: { limit: number; remaining: number }) {
   const colors = useColors();
   const width = DOTS_PER_ROW * PITCH;

@@ -163,4 +163,6 @@ export const billingErrors = {
   receipt_of_another_account:
     'This subscription belongs to another Stipple account. Sign in to that account to use it.',
   store_unavailable: "The store isn't answering. Try again in a moment.",
+  subscription_not_checked:
+    "We couldn't check your subscription, so nothing new was bought. Try again in a moment.",
 } as const;

@@ -1,10 +1,10 @@
+import { buildEntitlement } from '@/features/billing/testEntitlements';
 import {
   createMockStoreModule,
   TEST_OFFERS,
   TEST_STOREFRONT,
   TEST_TRANSACTION,
-} from '@/features/billing/testBilling';
-import { buildEntitlement } from '@/features/billing/testEntitlements';
+} from '@test-support/billingStore';
 
 import { StoreBilling } from './StoreBilling';
 import type { BillingBackend } from './types';
@@ -74,6 +74,45 @@ test.each([
 
   expect(outcome).toEqual({ status: 'failed', errorCode: expectedCode });
   expect(storeModule.finishTransaction).not.toHaveBeenCalled();
+});
+
+describe('when the store account already has a transaction', () => {
+  const storeWithTransaction = { getTransactions: async () => [TEST_TRANSACTION] };
+
+  test.each([
+    ['unreachable', 'subscription_not_checked'],
+    ['receipt_of_another_account', 'receipt_of_another_account'],
+  ])('nothing is ordered if recording it fails with %s', async (code, expectedCode) => {
+    const { billing, storeModule } = createBilling(
+      storeWithTransaction,
+      createRefusingBackend(code),
+    );
+
+    const outcome = await billing.purchase('max', 'monthly');
+
+    expect(outcome).toEqual({ status: 'failed', errorCode: expectedCode });
+    expect(storeModule.purchaseProduct).not.toHaveBeenCalled();
+  });
+
+  test('the product that it grants is not ordered again', async () => {
+    const { billing, storeModule } = createBilling(storeWithTransaction, {
+      getEntitlement: async () => buildEntitlement('max'),
+    });
+
+    expect((await billing.purchase('max', 'monthly')).status).toBe('success');
+    expect(storeModule.purchaseProduct).not.toHaveBeenCalled();
+  });
+
+  test('an expired one does not prevent an order', async () => {
+    const { billing, storeModule } = createBilling(
+      storeWithTransaction,
+      createRefusingBackend('receipt_expired'),
+    );
+
+    await billing.purchase('max', 'monthly');
+
+    expect(storeModule.purchaseProduct).toHaveBeenCalled();
+  });
 });
 
 test('an expired transaction is finished, so that it is not sent again', async () => {

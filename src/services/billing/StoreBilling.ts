@@ -1,5 +1,5 @@
 import { isApiError } from '@/api/errors';
-import type { BillingPeriod, Tier } from '@/api/generated/api';
+import type { BillingPeriod, EntitlementDetails, Tier } from '@/api/generated/api';
 
 import { isHigherTier } from './tiers';
 import type { Billing, BillingBackend, BillingOutcome, Offer } from './types';
@@ -7,8 +7,20 @@ import type { StoreBillingModule, StoreTransaction } from '../../../modules/stor
 
 const REFUSAL_CODES = ['receipt_expired', 'receipt_invalid', 'receipt_of_another_account'];
 
+function createSuccess(entitlement: EntitlementDetails): BillingOutcome {
+  const isCancelled = entitlement.status === 'cancelled_active';
+  return { status: isCancelled ? 'cancelled_active' : 'success', entitlement };
+}
+
 function createFailure(errorCode: string): BillingOutcome {
   return { status: 'failed', errorCode };
+}
+
+/** Returns an error code if an order could replace an unrecorded or another user's subscription. */
+function findOrderConflict(outcomes: BillingOutcome[]): string | undefined {
+  const errorCodes = outcomes.map((outcome) => outcome.status === 'failed' && outcome.errorCode);
+  if (errorCodes.includes('receipt_of_another_account')) return 'receipt_of_another_account';
+  return errorCodes.includes('purchase_not_recorded') ? 'subscription_not_checked' : undefined;
 }
 
 /** Buys through a store, and lets the server decide what each transaction grants. */
@@ -36,12 +48,17 @@ export class StoreBilling implements Billing {
     const userId = this.backend.getUserId();
     if (!userId) return createFailure('unauthorized');
     try {
-      const [products, entitlement] = await Promise.all([
-        this.getVerifiableProducts(),
-        this.getEntitlement(),
-      ]);
+      const products = await this.getVerifiableProducts();
       const product = products.find((item) => item.tier === tier && item.period === period);
       if (!product) return createFailure('store_unavailable');
+
+      const conflictCode = findOrderConflict(await this.recordTransactions());
+      if (conflictCode) return createFailure(conflictCode);
+
+      const entitlement = await this.getEntitlement();
+      const isOwned = entitlement.tier === tier && entitlement.period === period;
+      if (isOwned) return createSuccess(entitlement);
+
       const result = await this.storeModule.purchaseProduct({
         productId: product.id,
         userId,
@@ -101,8 +118,7 @@ export class StoreBilling implements Billing {
     try {
       const entitlement = await this.backend.recordPurchase({ store: this.store, ...receipt });
       await this.storeModule.finishTransaction(id);
-      const isCancelled = entitlement.status === 'cancelled_active';
-      return { status: isCancelled ? 'cancelled_active' : 'success', entitlement };
+      return createSuccess(entitlement);
     } catch (error) {
       const errorCode = isApiError(error) ? error.code : 'unknown';
       if (errorCode === 'receipt_expired') await this.storeModule.finishTransaction(id);

@@ -1,4 +1,5 @@
-import { TEST_OFFERS } from '../testBilling';
+import { TEST_OFFERS } from '@test-support/billingStore';
+
 import { buildEntitlement } from '../testEntitlements';
 import { classifyPlanChange, computeAnnualSavingPercent } from './offers';
 

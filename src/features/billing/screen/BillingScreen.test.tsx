@@ -2,9 +2,9 @@ import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-li
 
 import type { EntitlementDetails } from '@/api/generated/api';
 import { launchBillingApp } from '@test-support/billingApp';
+import { TEST_OFFERS } from '@test-support/billingStore';
 
 import { PlanBanner } from '../PlanBanner';
-import { TEST_OFFERS } from '../testBilling';
 import { buildEntitlement } from '../testEntitlements';
 import { BillingScreen } from './BillingScreen';
 

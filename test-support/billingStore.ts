@@ -1,8 +1,7 @@
 import type { Storefront } from '@/api/generated/api';
-import { createBillingServices, type BillingServices } from '@/services/billing';
 import type { Offer } from '@/services/billing/types';
 
-import type { StoreBillingModule, StoreTransaction } from '../../../modules/store-billing';
+import type { StoreBillingModule, StoreTransaction } from '../modules/store-billing';
 
 export const TEST_TRANSACTION: StoreTransaction = { id: 'transaction-1', receipt: 'receipt-1' };
 
@@ -36,8 +35,4 @@ export function createMockStoreModule(overrides: Partial<StoreBillingModule> = {
     addListener: () => ({ remove: () => undefined }),
   };
   return { ...storeModule, ...overrides };
-}
-
-export function createTestBillingServices(): BillingServices {
-  return createBillingServices(createMockStoreModule());
 }
