@@ -29,7 +29,7 @@ export class MemoryNotifications implements Notifications {
 
   getPermission = async () => this.permission;
   requestPermission = jest.fn(async () => (this.permission = this.requestResult));
-  listPending = jest.fn(async () => this.pending);
+  listPendingIds = jest.fn(async () => this.pending.map(({ id }) => id));
   scheduleNotification = jest.fn(async (notification: LocalNotification) => {
     this.scheduled.set(notification.id, notification);
   });

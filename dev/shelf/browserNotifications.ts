@@ -29,7 +29,7 @@ export const browserNotifications: Notifications = {
     localStorage.setItem(NOTIFICATION_PERMISSION_KEY, 'granted');
     return 'granted';
   },
-  listPending: async () => readPending(),
+  listPendingIds: async () => readPending().map(({ id }) => id),
   scheduleNotification: async (notification) =>
     replaceNotification(notification.id, [notification]),
   cancelNotification: async (id) => replaceNotification(id, []),

@@ -39,10 +39,10 @@ test('iOS gets a calendar trigger for 09:00 without a fixed time zone', async ()
   expect(trigger).toEqual({ type: 'calendar', year: 2027, month: 6, day: 25, hour: 9, minute: 0 });
 });
 
-test('a scheduled notification is listed unchanged', async () => {
+test('a scheduled notification is listed by its id', async () => {
   expoMock.getAllScheduledNotificationsAsync.mockResolvedValue([(await captureRequest()) as never]);
 
-  expect(await notifications.listPending()).toEqual([NOTIFICATION]);
+  expect(await notifications.listPendingIds()).toEqual([NOTIFICATION.id]);
 });
 
 test('the tap that launched the app is reported and then cleared', () => {
@@ -61,6 +61,7 @@ describe('on Android', () => {
 
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   });
 
   test.each([
@@ -74,6 +75,13 @@ describe('on Android', () => {
 
     const date = new Date(localTime + offset);
     expect(trigger).toEqual({ type: 'date', date, channelId: 'shelf-reminders' });
+  });
+
+  test('permission needs no channel on Android 7', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(25);
+    mockPermission('granted', null);
+
+    expect(await notifications.getPermission()).toBe('granted');
   });
 
   test('the channel is created before permission is requested', async () => {

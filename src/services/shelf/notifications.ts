@@ -4,6 +4,9 @@ import { Platform } from 'react-native';
 
 import { ANDROID_CHANNEL_ID, createTrigger } from './trigger';
 
+/** Notification channels exist from Android 8. */
+const MIN_CHANNEL_API_LEVEL = 26;
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
@@ -19,7 +22,7 @@ export interface LocalNotification {
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  listPending(): Promise<LocalNotification[]>;
+  listPendingIds(): Promise<string[]>;
   /** Replaces a pending notification that has the same `id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
@@ -30,7 +33,7 @@ export interface Notifications {
 
 async function getPermission(): Promise<NotificationPermission> {
   const { status, granted } = await ExpoNotifications.getPermissionsAsync();
-  if (Platform.OS !== 'android') return status;
+  if (Platform.OS !== 'android' || Platform.Version < MIN_CHANNEL_API_LEVEL) return status;
 
   // Android reports "denied" before the first request too. Only a request creates the channel.
   const channel = await ExpoNotifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
@@ -64,22 +67,15 @@ export function createDeviceNotifications(): Notifications {
       return getPermission();
     },
 
-    async listPending() {
+    async listPendingIds() {
       const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier, content }) => ({
-        id: identifier,
-        title: content.title ?? '',
-        body: content.body ?? '',
-        localTime: String(content.data?.localTime),
-        timeZone: String(content.data?.timeZone),
-      }));
+      return requests.map(({ identifier }) => identifier);
     },
 
     async scheduleNotification({ id, title, body, localTime, timeZone }) {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
-        // Each platform returns a trigger in its own format, so `listPending` reads `data`.
-        content: { title, body, sound: true, data: { localTime, timeZone } },
+        content: { title, body, sound: true },
         trigger: createTrigger(localTime, timeZone),
       });
     },

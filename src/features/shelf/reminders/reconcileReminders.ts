@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
-import { shallowEqual } from 'react-redux';
 
 import { getTimeZone } from '@/api/timeZone';
+import { createSerialQueue } from '@/services/capture/serialQueue';
 import type { LocalNotification, Notifications } from '@/services/shelf/notifications';
 import { selectUserId } from '@/state/session';
 import type { AppThunk } from '@/state/thunks';
@@ -20,47 +20,45 @@ const EMPTY_SCHEDULE: Schedule = { notifications: [], records: {} };
 /** Android can delay an alarm, so a reminder is delivered only once it is no longer pending. */
 function findDeliveredRecords(
   records: ReminderRecords,
-  pending: LocalNotification[],
+  pendingIds: string[],
   now: Date,
 ): ReminderRecords {
-  const pendingIds = new Set(pending.map(({ id }) => id));
   return Object.fromEntries(
     Object.entries(records).filter(
-      ([id, { localTime }]) => parseISO(localTime) <= now && !pendingIds.has(id),
+      ([id, { localTime }]) => parseISO(localTime) <= now && !pendingIds.includes(id),
     ),
   );
 }
 
-async function replacePending(
+async function replaceNotifications(
   notifications: Notifications,
-  pending: LocalNotification[],
+  pendingIds: string[],
   expected: LocalNotification[],
 ): Promise<void> {
   const expectedIds = new Set(expected.map(({ id }) => id));
-  for (const { id } of pending) {
+  for (const id of pendingIds) {
     if (!expectedIds.has(id)) await notifications.cancelNotification(id);
   }
-  for (const notification of expected) {
-    const isPending = pending.some((other) => shallowEqual(other, notification));
-    if (!isPending) await notifications.scheduleNotification(notification);
-  }
+  // Unchanged notifications are scheduled again too: a force stop on Android cancels their alarms,
+  // but they stay listed as pending.
+  for (const notification of expected) await notifications.scheduleNotification(notification);
 }
 
 function clearReminders(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { services: { notifications } }) => {
-    await replacePending(notifications, await notifications.listPending(), []);
+    await replaceNotifications(notifications, await notifications.listPendingIds(), []);
     await notifications.dismissDelivered();
   };
 }
 
 function scheduleReminders(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { notifications } }) => {
-    const pending = await notifications.listPending();
+    const pendingIds = await notifications.listPendingIds();
     const now = new Date();
     const requiredSchedule = createSchedule({
       items: selectShelfItems(getState()),
       defaultLeadDays: selectDefaultLeadDays(getState()),
-      deliveredRecords: findDeliveredRecords(selectReminderRecords(getState()), pending, now),
+      deliveredRecords: findDeliveredRecords(selectReminderRecords(getState()), pendingIds, now),
       now,
       timeZone: getTimeZone(),
     });
@@ -70,7 +68,7 @@ function scheduleReminders(userId: string): AppThunk<Promise<void>> {
       permission = await notifications.requestPermission();
     }
     const schedule = permission === 'granted' ? requiredSchedule : EMPTY_SCHEDULE;
-    await replacePending(notifications, pending, schedule.notifications);
+    await replaceNotifications(notifications, pendingIds, schedule.notifications);
 
     if (selectUserId(getState()) !== userId) return;
     const status = permission === 'denied' ? 'permissionDenied' : 'synced';
@@ -79,15 +77,15 @@ function scheduleReminders(userId: string): AppThunk<Promise<void>> {
   };
 }
 
-let lastReconciliation: Promise<void> = Promise.resolve();
+const enqueueTask = createSerialQueue();
 
 /**
  * Makes the pending notifications equal to the signed-in user's shelf, or cancels all of them if
  * no user is signed in. Calls run in sequence. A failure sets `reminderStatus` and does not reject.
  */
 export function reconcileReminders(): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    lastReconciliation = lastReconciliation.then(async () => {
+  return (dispatch, getState) =>
+    enqueueTask(async () => {
       const userId = selectUserId(getState());
       try {
         await dispatch(userId === undefined ? clearReminders() : scheduleReminders(userId));
@@ -95,6 +93,4 @@ export function reconcileReminders(): AppThunk<Promise<void>> {
         dispatch(shelfActions.reminderStatusChanged('failed'));
       }
     });
-    return lastReconciliation;
-  };
 }
