@@ -69,7 +69,7 @@ def measure_light_imbalance(patches: FacePatches) -> float:
 
 
 def measure_blur(patches: FacePatches) -> float:
-    """Return the Gaussian sigma in mm of the eyes' sharpest edges, in the most blurred direction."""
+    """Return the Gaussian sigma in mm of the eyes' sharpest edges, in the worst direction."""
     gradients = np.concatenate([_compute_gradients(eye) for eye in patches.eyes], axis=2)
     estimates = []
     for direction in EDGE_DIRECTIONS:

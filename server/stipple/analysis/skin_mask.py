@@ -52,7 +52,7 @@ MIN_BARE_SHARES = {
     Zone.CHIN: 0.5,
 }
 MIN_UNCLIPPED_SHARE = 0.2
-MIN_HAIR_SHARE_OF_COVER = 0.3
+MIN_HAIR_SHARE_OF_COVER = 0.6
 
 
 class ZoneColors(NamedTuple):

@@ -9,7 +9,7 @@ from stipple.analysis.patch import FacePatches, ZonePatch
 from stipple.analysis.pores.detection import detect_pores
 from stipple.analysis.pores.grid import score_cells
 from stipple.analysis.pores.moments import PoreMoments, measure_moments
-from stipple.analysis.pores.shape import ShapeEstimate, classify_shape
+from stipple.analysis.pores.shape import ShapeEstimate, Sharpness, classify_shape
 from stipple.analysis.pores.size import PoreDepthMap, compute_depth_map, score_pore_size
 from stipple.analysis.pores.texture import Texture, estimate_motion, measure_skin_texture
 from stipple.analysis.quality import measure_blur
@@ -17,8 +17,6 @@ from stipple.analysis.types import GridCell, Zone
 
 MM2_PER_CM2 = 100
 FILTER_MARGIN_MM = 1.0
-MAX_SHAPE_MOTION = 0.155
-MAX_SHAPE_BLUR_MM = 0.33
 
 
 @dataclass(frozen=True)
@@ -43,14 +41,12 @@ def measure_pores(patches: FacePatches) -> dict[Zone, PoreMeasurement]:
     motion = estimate_motion(
         (features.texture for features in zone_features.values()), patches.eyes
     )
-    is_blurred = motion > MAX_SHAPE_MOTION or measure_blur(patches) > MAX_SHAPE_BLUR_MM
+    sharpness = Sharpness(patches.eyes[0].pixels_per_mm, measure_blur(patches), motion)
     return {
         zone: PoreMeasurement(
             size_score=score_pore_size(features.depth_map),
             pores_per_cm2=round(features.pores_per_cm2, 1),
-            shape_estimate=classify_shape(
-                features.moments, features.texture, is_blurred, zones[zone].pixels_per_mm
-            ),
+            shape_estimate=classify_shape(features.moments, features.texture, sharpness),
             grid=score_cells(zone, zones[zone], features.depth_map),
         )
         for zone, features in zone_features.items()

@@ -20,6 +20,8 @@ PORE_SIGMA_MM = 0.16
 WALL_SIGMA_MM = 0.3
 SALIENCE_RANGE = (5.0, 11.0)
 """A pore's weight rises from 0 to 1 over this range."""
+LINE_ELONGATION_RANGE = (0.5, 0.8)
+"""The weight falls again over this range, where a pore turns into a hair or a wrinkle."""
 
 
 class PoreMoments(NamedTuple):
@@ -53,6 +55,7 @@ def measure_moments(
     moments = _compute_moments(log_luminance, pores.centers[faces_camera], patch.pixels_per_mm)
     depths, wall_shadings, elongations, tapers = moments[0].real, *moments[1:]
     reliability = np.interp(saliences, SALIENCE_RANGE, (0, 1)) ** 3
+    reliability *= np.interp(np.abs(elongations / depths), LINE_ELONGATION_RANGE, (1, 0.01))
     # A deep mark, such as a blackhead or a hair, counts no more than the median pore.
     weights = reliability / np.maximum(depths, np.median(np.abs(depths)))
     weights /= weights @ np.abs(depths)

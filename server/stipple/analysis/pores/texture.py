@@ -23,6 +23,8 @@ from stipple.analysis.patch import ZonePatch
 PIXELS_PER_MM = 5.0
 BAND_SIGMAS_MM = (0.13, 0.27, 0.52)
 PORE_EXCLUSION_RADIUS_MM = 0.6
+PURE_TEXTURE_ENERGY_RATIO = 0.74
+SHARE_EXPONENT = 8
 STILL_EYE_ELONGATION_RATIO = 0.7
 """Fine over coarse elongation of an eye without motion."""
 
@@ -33,7 +35,12 @@ class Texture(NamedTuple):
     coarse: complex
     """At twice that scale."""
     energy_ratio: float
-    """Fine energy between the pores over that of all skin: near 1 if pores don't stand out."""
+    """Fine energy between the pores over that of all skin."""
+
+    @property
+    def share(self) -> float:
+        """From 0, where pores stand out, to 1, where they are no darker than the texture."""
+        return min(self.energy_ratio / PURE_TEXTURE_ENERGY_RATIO, 1) ** SHARE_EXPONENT
 
 
 def measure_skin_texture(
@@ -57,14 +64,14 @@ def measure_skin_texture(
     )
 
 
-def estimate_motion(textures: Iterable[Texture], eyes: Iterable[ZonePatch]) -> float:
+def estimate_motion(textures: Iterable[Texture], eyes: Iterable[ZonePatch]) -> complex:
     """Return how much more elongated the face's fine detail is than its coarse detail.
 
     Lines, lashes and light elongate both scales alike, while a short motion smears only the fine
-    one, and in the same direction everywhere. A motion of 0.5 mm gives about 0.25.
+    one, and in the same direction everywhere. A motion of 0.5 mm gives a magnitude near 0.25.
     """
     skin_excess = np.mean([texture.fine - texture.coarse for texture in textures])
-    return float(abs(skin_excess + np.mean([_measure_eye_excess(eye) for eye in eyes])))
+    return complex(skin_excess + np.mean([_measure_eye_excess(eye) for eye in eyes]))
 
 
 def _measure_eye_excess(eye: ZonePatch) -> complex:

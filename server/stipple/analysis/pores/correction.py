@@ -1,0 +1,47 @@
+"""Removes what surface tilt, side light and skin texture add to the moments of a zone's pores."""
+
+import cmath
+import math
+from typing import NamedTuple
+
+from stipple.analysis.pores.moments import PoreMoments
+from stipple.analysis.pores.texture import Texture
+
+# Fitted on composited and rendered pores.
+FORESHORTENING_GAIN = 0.33
+WALL_SHADING_NOISE = 0.07
+WALL_ELONGATION_GAIN = 0.44
+WALL_TAPER_GAIN = 0.15
+CORRECTION_ERROR = 0.2
+"""The standard error of a correction, relative to its size."""
+
+
+class CorrectedMoments(NamedTuple):
+    elongation: float
+    taper: float
+    """Along the axis of `elongation`."""
+    elongation_error: float
+
+
+def correct_moments(moments: PoreMoments, texture: Texture) -> CorrectedMoments:
+    pore_share = 1 - texture.share
+
+    # A shaded wall is a crescent, which lies across the light and tapers along it.
+    wall_contrast, light_angle = cmath.polar(moments.wall_shading)
+    wall_contrast = pore_share * max(wall_contrast - WALL_SHADING_NOISE, 0)
+    wall_correction = cmath.rect(WALL_ELONGATION_GAIN * wall_contrast, 2 * light_angle)
+    taper = moments.taper + cmath.rect(WALL_TAPER_GAIN * wall_contrast, 3 * light_angle)
+
+    tilt_correction = -pore_share * FORESHORTENING_GAIN * moments.foreshortening
+    elongation, doubled_angle = cmath.polar(moments.elongation + wall_correction + tilt_correction)
+    axis = cmath.rect(1, doubled_angle / 2)
+
+    # Faint pores take on the direction of the lines and glints around them.
+    texture_elongation = texture.share * max((texture.fine / axis**2).real, 0)
+
+    correction_size = math.hypot(abs(wall_correction), abs(tilt_correction), texture_elongation)
+    return CorrectedMoments(
+        elongation=elongation - texture_elongation,
+        taper=abs((taper / axis**3).real),
+        elongation_error=math.hypot(moments.elongation_error, CORRECTION_ERROR * correction_size),
+    )

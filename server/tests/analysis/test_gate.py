@@ -1,0 +1,121 @@
+import cv2
+import numpy as np
+import pytest
+
+from dev.faces import Pose, SkinTone, encode_jpeg
+from stipple.analysis.gate import Check
+from stipple.analysis.imaging import blur_image, reduce_image
+from stipple.analysis.thresholds import MIN_QUALITY_SCORE, Threshold
+from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from tests.analysis.photos import render_small_face
+
+
+@pytest.fixture(scope="module")
+def face_pixels():
+    return render_small_face()
+
+
+def remove_face(rgb):
+    return np.full_like(rgb, 180)
+
+
+def duplicate_face(rgb):
+    return np.hstack([rgb, rgb])
+
+
+def halve_resolution(rgb):
+    return reduce_image(rgb, 0.5)
+
+
+def crop_chin(rgb):
+    return rgb[: round(0.7 * len(rgb))]
+
+
+def underexpose(rgb):
+    return rgb // 5
+
+
+def overexpose(rgb):
+    return cv2.convertScaleAbs(rgb, alpha=2)
+
+
+def shade_one_side(rgb):
+    gains = np.interp(np.linspace(0, 1, rgb.shape[1]), (0.4, 0.6), (1, 0.35))
+    return (rgb * gains[:, np.newaxis]).astype(np.uint8)
+
+
+def convert_to_gray(rgb):
+    return cv2.transform(rgb, np.full((3, 3), 1 / 3))
+
+
+def convert_to_sepia(rgb):
+    return cv2.transform(convert_to_gray(rgb), np.diag([1.1, 0.95, 0.7]))
+
+
+def defocus(rgb):
+    return blur_image(rgb, sigma=3)
+
+
+def defocus_with_noise(rgb):
+    noisy = np.random.default_rng(0).normal(blur_image(rgb, sigma=8), 4)
+    return noisy.clip(0, 255).astype(np.uint8)
+
+
+def add_motion_blur(rgb):
+    return cv2.blur(rgb, (15, 1))
+
+
+@pytest.mark.parametrize(
+    ("apply_fault", "expected_code"),
+    [
+        (remove_face, RejectionCode.NO_FACE),
+        (duplicate_face, RejectionCode.MULTIPLE_FACES),
+        (halve_resolution, RejectionCode.FACE_TOO_SMALL),
+        (crop_chin, RejectionCode.FACE_CROPPED),
+        (underexpose, RejectionCode.TOO_DARK),
+        (overexpose, RejectionCode.TOO_BRIGHT),
+        (shade_one_side, RejectionCode.UNEVEN_LIGHT),
+        (convert_to_gray, RejectionCode.NOT_IN_COLOR),
+        (convert_to_sepia, RejectionCode.NOT_IN_COLOR),
+        (defocus, RejectionCode.BLUR),
+        (defocus_with_noise, RejectionCode.BLUR),
+        (add_motion_blur, RejectionCode.BLUR),
+    ],
+)
+def test_refuses_a_fault_with_its_reason(photo_analyzer, face_pixels, apply_fault, expected_code):
+    with pytest.raises(PhotoRejectedError, match=expected_code) as rejection:
+        photo_analyzer.analyze_photo(encode_jpeg(apply_fault(face_pixels)))
+
+    assert rejection.value.quality_score < MIN_QUALITY_SCORE
+
+
+@pytest.mark.parametrize(
+    "pose", [Pose(yaw_degrees=-30), Pose(pitch_degrees=32), Pose(roll_degrees=35)]
+)
+def test_refuses_a_turned_head(photo_analyzer, pose):
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.ANGLE):
+        photo_analyzer.analyze_photo(encode_jpeg(render_small_face(pose=pose)))
+
+
+@pytest.mark.parametrize("skin_tone", SkinTone)
+def test_accepts_every_skin_tone_in_good_light(photo_analyzer, skin_tone):
+    photo = encode_jpeg(render_small_face(skin_tone=skin_tone))
+
+    assert photo_analyzer.analyze_photo(photo).quality_score >= MIN_QUALITY_SCORE
+
+
+def test_measures_the_subject_in_front_of_a_distant_bystander(photo_analyzer, face_pixels):
+    bystander = reduce_image(face_pixels, 0.4)
+    padding = ((0, len(face_pixels) - len(bystander)), (0, 0), (0, 0))
+    photo = encode_jpeg(np.hstack([np.pad(bystander, padding, "edge"), face_pixels]))
+
+    assert photo_analyzer.analyze_photo(photo).pixels_per_mm == pytest.approx(4, rel=0.1)
+
+
+@pytest.mark.parametrize(
+    ("value", "expected_score"), [(0, 100), (5, 100), (10, 85), (15, 70), (15.01, 69), (90, 0)]
+)
+def test_score_falls_from_100_at_the_ideal_to_70_at_the_limit(value, expected_score):
+    check = Check(RejectionCode.ANGLE, value, Threshold(ideal=5, limit=15))
+
+    assert check.compute_score() == expected_score

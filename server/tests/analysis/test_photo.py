@@ -1,0 +1,110 @@
+import numpy as np
+import pytest
+from PIL import ExifTags, Image, ImageCms, ImageOps
+
+from stipple.analysis.photo import Box, decode_photo, validate_photo_header
+from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from tests.analysis.photos import encode_image
+
+SKIN_COLOR = (200, 150, 120)
+PLAIN_IMAGE = Image.new("RGB", (64, 48), SKIN_COLOR)
+NOISE_PIXELS = np.random.default_rng(0).integers(256, size=(48, 64, 3), dtype=np.uint8)
+
+
+def decode_pixels(photo):
+    decoded_photo = decode_photo(photo)
+    return decoded_photo.read_region(decoded_photo.bounds)
+
+
+@pytest.mark.parametrize(
+    ("mode", "image_format", "save_options"),
+    [
+        ("RGB", "JPEG", {}),
+        ("RGB", "JPEG", {"progressive": True}),
+        ("CMYK", "JPEG", {}),
+        ("RGB", "MPO", {"save_all": True, "append_images": [Image.new("RGB", (64, 48))]}),
+        ("RGBA", "PNG", {}),
+        ("RGB", "WEBP", {"lossless": True}),
+        ("RGB", "HEIF", {}),
+    ],
+)
+def test_decodes_each_supported_format(mode, image_format, save_options):
+    photo = encode_image(PLAIN_IMAGE.convert(mode), image_format, **save_options)
+
+    assert decode_pixels(photo)[24, 32].tolist() == pytest.approx(SKIN_COLOR, abs=3)
+
+
+def test_scales_16_bit_levels_to_8_bits():
+    photo = encode_image(np.full((8, 8), 100 * 256, np.uint16), "PNG")
+
+    assert (decode_pixels(photo) == 100).all()
+
+
+def test_composites_transparent_pixels_on_white():
+    photo = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG")
+
+    assert (decode_pixels(photo) == 255).all()
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_reads_a_region_in_upright_coordinates(orientation):
+    image = Image.fromarray(NOISE_PIXELS)
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    photo = decode_photo(encode_image(image, "PNG", exif=image.getexif()))
+    box = Box(3, 5, 20, 40)
+
+    assert np.array_equal(photo.read_region(box), ImageOps.exif_transpose(image).crop(box))
+
+
+@pytest.mark.parametrize("turn_count", [1, 2, 3])
+def test_rotates_clockwise(turn_count):
+    photo = decode_photo(encode_image(NOISE_PIXELS, "PNG"))
+
+    for _ in range(turn_count):
+        photo = photo.rotate_clockwise()
+
+    assert np.array_equal(photo.read_region(photo.bounds), np.rot90(NOISE_PIXELS, -turn_count))
+
+
+def test_converts_an_embedded_profile_to_srgb():
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    swapped_profile = b"bXYZ".join(
+        part.replace(b"bXYZ", b"rXYZ") for part in srgb_profile.split(b"rXYZ")
+    )
+    photo = encode_image(PLAIN_IMAGE, "PNG", icc_profile=swapped_profile)
+
+    assert decode_pixels(photo)[0, 0].tolist() == pytest.approx(SKIN_COLOR[::-1], abs=1)
+
+
+def test_ignores_a_damaged_profile():
+    photo = encode_image(PLAIN_IMAGE, "PNG", icc_profile=b"not a profile")
+
+    assert (decode_pixels(photo) == SKIN_COLOR).all()
+
+
+def test_decodes_a_48_megapixel_jpeg_at_half_scale():
+    photo = encode_image(Image.new("L", (8000, 6000)), "JPEG")
+
+    assert decode_photo(photo).bounds == Box(0, 0, 4000, 3000)
+
+
+@pytest.mark.parametrize("size", [(8100, 8100), (14000, 14000)])
+def test_header_check_refuses_more_than_64_megapixels(size):
+    header = encode_image(Image.new("1", size), "PNG")[:100]
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.TOO_MANY_PIXELS):
+        validate_photo_header(header)
+
+
+@pytest.mark.parametrize("content", [b"", b"plain text", b"\xff\xd8\xff\xe0 damaged"])
+def test_header_check_refuses_a_file_that_is_no_photo(content):
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.UNREADABLE_FILE):
+        validate_photo_header(content)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])
+def test_refuses_a_truncated_file(image_format):
+    photo = encode_image(NOISE_PIXELS, image_format)
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.UNREADABLE_FILE):
+        decode_photo(photo[: len(photo) // 2])
