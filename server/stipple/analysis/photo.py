@@ -38,6 +38,10 @@ class Box(NamedTuple):
     def height(self) -> int:
         return self.bottom - self.top
 
+    def contains_center(self, other: "Box") -> bool:
+        x, y = other.left + other.width / 2, other.top + other.height / 2
+        return self.left <= x < self.right and self.top <= y < self.bottom
+
     def intersect(self, other: "Box") -> "Box":
         return Box(
             max(self.left, other.left),
@@ -177,7 +181,10 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         image = image.point(lambda value: value / 256)
     if image.has_transparency_data:
-        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
+        rgba = image if image.mode == "RGBA" else image.convert("RGBA")
+        background = Image.new("RGB", image.size, "white")
+        background.paste(rgba, mask=rgba)
+        return background
     return image.convert("RGB")
 
 

@@ -1,6 +1,6 @@
 """Separates bare skin from hair, beard, glasses and other cover, and finds hidden zones.
 
-Every test is relative to the same face's skin, so none depends on skin tone or exposure.
+Cover is judged against the same face's skin, so no limit depends on skin tone or exposure.
 """
 
 from dataclasses import replace
@@ -34,6 +34,9 @@ MAX_SATURATION_EXCESS = 1.3
 MAX_LEVEL_DEFICIT = 1.9
 HIGHLIGHT_LEVEL_EXCESS = 0.35
 GLARE_LEVEL_EXCESS = 0.7
+MAX_HIGHLIGHT_SHARE = 0.67
+"""A bright gray area that covers more of a zone is a face mask or white hair, unless it clips."""
+
 DETAIL_SIGMA_MM = 1.2
 MAX_DETAIL_CONTRAST = 0.5
 TEXTURE_WINDOW_SIGMA_MM = 1.5
@@ -61,6 +64,7 @@ class ZoneColors(NamedTuple):
     level: FloatArray
     saturation: FloatArray
     zone_mask: Mask
+    is_clipped: Mask
 
 
 class SkinReference(NamedTuple):
@@ -76,11 +80,10 @@ def mask_skin(patches: FacePatches) -> FacePatches:
     for zone, colors in zone_colors.items():
         is_hair = _find_hair_texture(colors.level, reference, has_wrinkles=zone is Zone.FOREHEAD)
         is_bare = ~_select_cover(is_hair | _find_other_colors(colors, reference))
-        is_clipped = colors.level - colors.saturation >= CLIPPED_LOG_LEVEL
-        if reason := _get_hidden_reason(zone, colors.zone_mask, is_bare, is_hair, is_clipped):
+        if reason := _get_hidden_reason(zone, colors, is_bare, is_hair):
             hidden_reasons[zone] = reason
         else:
-            visible_patches[zone] = _apply_masks(patches.zones[zone], is_bare, is_clipped)
+            visible_patches[zone] = _apply_masks(patches.zones[zone], is_bare, colors.is_clipped)
     if hidden_reasons.get(Zone.CHIN) is HiddenReason.BEARD:
         for cheek in hidden_reasons.keys() & {Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK}:
             if hidden_reasons[cheek] is HiddenReason.HAIR:
@@ -91,7 +94,8 @@ def mask_skin(patches: FacePatches) -> FacePatches:
 def _extract_colors(patch: ZonePatch) -> ZoneColors:
     rgb = reduce_image(patch.rgb, PIXELS_PER_MM / patch.pixels_per_mm)
     red, green, _ = cv2.split(convert_to_log(rgb))
-    return ZoneColors(red, red - green, resize_mask(patch.zone_mask, red.shape))
+    zone_mask = resize_mask(patch.zone_mask, red.shape)
+    return ZoneColors(red, red - green, zone_mask, is_clipped=green >= CLIPPED_LOG_LEVEL)
 
 
 def _estimate_reference(zone_colors: list[ZoneColors]) -> SkinReference:
@@ -129,6 +133,8 @@ def _find_other_colors(colors: ZoneColors, reference: SkinReference) -> Mask:
         expected_saturation * MIN_SATURATION_RATIO, expected_saturation - MAX_SATURATION_DEFICIT
     )
     is_highlight = (level_excess > GLARE_LEVEL_EXCESS) | (colors.level > WASHED_OUT_LOG_LEVEL)
+    if is_gray[colors.zone_mask].mean() > MAX_HIGHLIGHT_SHARE:
+        is_highlight = colors.is_clipped
     return np.asarray(
         (is_gray & ~is_highlight)
         | (saturation > reference.saturation + MAX_SATURATION_EXCESS)
@@ -146,13 +152,14 @@ def _select_cover(candidates: Mask) -> Mask:
 
 
 def _get_hidden_reason(
-    zone: Zone, zone_mask: Mask, is_bare: Mask, is_hair: Mask, is_clipped: Mask
+    zone: Zone, colors: ZoneColors, is_bare: Mask, is_hair: Mask
 ) -> HiddenReason | None:
+    zone_mask = colors.zone_mask
     if is_bare[zone_mask].mean() < MIN_BARE_SHARES[zone]:
         if zone is Zone.NOSE or is_hair[zone_mask & ~is_bare].mean() < MIN_HAIR_SHARE_OF_COVER:
             return HiddenReason.COVERED
         return HiddenReason.BEARD if zone is Zone.CHIN else HiddenReason.HAIR
-    if (is_bare & ~is_clipped)[zone_mask].mean() < MIN_UNCLIPPED_SHARE:
+    if (is_bare & ~colors.is_clipped)[zone_mask].mean() < MIN_UNCLIPPED_SHARE:
         return HiddenReason.GLARE
     return None
 

@@ -6,7 +6,7 @@ from stipple.analysis import thresholds
 from stipple.analysis.face import Face
 from stipple.analysis.face_detector import Detection
 from stipple.analysis.face_locator import FaceLocator
-from stipple.analysis.photo import DecodedPhoto
+from stipple.analysis.photo import Box, DecodedPhoto
 from stipple.analysis.types import PhotoRejectedError, RejectionCode
 
 # The detector scores sideways and upside-down faces lower than the same faces upright.
@@ -14,12 +14,20 @@ MIN_UPRIGHT_SCORE = 0.88
 MAX_UPRIGHT_ROLL_DEGREES = 45
 # The mesh model confirms no face in profile, so a detection this certain counts without it.
 MIN_PROFILE_SCORE = 0.75
+# Beside a face that is small in the frame, the detector may have missed another of that size.
 SEARCH_ZOOMS = (2, 4)
+MAX_SEARCHED_TILE_SHARE = 0.35
 
 
 class Subject(NamedTuple):
     photo: DecodedPhoto
     face: Face
+
+
+class Candidate(NamedTuple):
+    box: Box
+    face: Face | None
+    """None for a face in profile."""
 
 
 def find_subject(locator: FaceLocator, photo: DecodedPhoto) -> Subject:
@@ -29,7 +37,8 @@ def find_subject(locator: FaceLocator, photo: DecodedPhoto) -> Subject:
         photo, detections = _rotate_upright(locator, photo, detections)
     face = _choose_face(locator, photo, detections)
     for zoom in SEARCH_ZOOMS:
-        if face and face.pixels_per_mm >= thresholds.PIXELS_PER_MM.limit:
+        tile_side = max(photo.bounds.width, photo.bounds.height) / zoom
+        if face and face.box.height > MAX_SEARCHED_TILE_SHARE * tile_side:
             break
         face = _choose_face(locator, photo, locator.detector.detect_faces(photo, zoom)) or face
     if not face:
@@ -55,20 +64,22 @@ def _rotate_upright(
 def _choose_face(
     locator: FaceLocator, photo: DecodedPhoto, detections: list[Detection]
 ) -> Face | None:
-    candidates = [
-        (detection.size, face)
-        for detection in detections
-        if (face := locator.fit_face(photo, detection)) or detection.score >= MIN_PROFILE_SCORE
-    ]
+    candidates: list[Candidate] = []
+    for detection in detections:
+        face = locator.fit_face(photo, detection)
+        box = face.box if face else detection.get_box()
+        is_duplicate = any(candidate.box.contains_center(box) for candidate in candidates)
+        if (face or detection.score >= MIN_PROFILE_SCORE) and not is_duplicate:
+            candidates.append(Candidate(box, face))
     if not candidates:
         return None
-    candidates.sort(key=lambda candidate: candidate[0], reverse=True)
-    (largest_size, largest_face), *others = candidates
-    if any(size > largest_size * thresholds.MAX_BYSTANDER_SIZE_RATIO for size, _ in others):
+    *others, largest = sorted(candidates, key=lambda candidate: candidate.box.height)
+    max_bystander_height = largest.box.height * thresholds.MAX_BYSTANDER_SIZE_RATIO
+    if any(other.box.height > max_bystander_height for other in others):
         raise PhotoRejectedError(RejectionCode.MULTIPLE_FACES)
-    if not largest_face:
+    if not largest.face:
         raise PhotoRejectedError(RejectionCode.ANGLE)
-    return largest_face
+    return largest.face
 
 
 def _get_best_score(detections: list[Detection]) -> float:

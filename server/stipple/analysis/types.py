@@ -114,7 +114,7 @@ class ZoneMeasurement:
     pore_shape: PoreShape | None = None
     no_shape_reason: NoShapeReason | None = None
     shape_confidence: float | None = None
-    """From 0 to 1; set together with `pore_shape`."""
+    """From 0 to 1, that the pores are or are not round; set together with `pore_shape`."""
     grid: tuple[GridCell, ...] = ()
 
 

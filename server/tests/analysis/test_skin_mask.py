@@ -49,7 +49,7 @@ def test_a_fringe_hides_only_the_forehead(extract_patches, skin_tone):
     assert patches.hidden_reasons == {Zone.FOREHEAD: HiddenReason.HAIR}
 
 
-@pytest.mark.parametrize("color", [(70, 110, 170), (20, 20, 20), (190, 20, 30), (200, 200, 200)])
+@pytest.mark.parametrize("color", [(70, 110, 170), (20, 20, 20), (190, 20, 30), (230, 230, 230)])
 def test_fabric_hides_a_zone_as_covered(extract_patches, face, color):
     patches = extract_patches(paint_zone(face, Zone.CHIN, color))
 

@@ -15,7 +15,7 @@ from stipple.analysis.types import GridCell, Zone
 from stipple.analysis.zones import ZONE_LANDMARK_INDICES, ZONE_OUTLINES
 
 CELL_PITCH_MM = 6.0
-MIN_BORDER_DISTANCE_MM = 1.5
+MIN_BORDER_DISTANCE_MM = 2.0
 MIN_SKIN_SHARE = 0.3
 
 
