@@ -55,7 +55,7 @@ def measure_light_level(patches: FacePatches) -> float:
 
 def measure_clipped_share(patches: FacePatches) -> float:
     """Return the share of the zones' color samples that are saturated."""
-    samples = np.concatenate([_sample_zone(patch, patch.rgb) for patch in patches.zones.values()])
+    samples = np.concatenate([_sample_colors(patch) for patch in patches.zones.values()])
     return float(np.mean(samples >= CLIPPED_LEVEL))
 
 
@@ -86,8 +86,8 @@ def _estimate_edge_blur(slopes: FloatArray, ranking: FloatArray) -> float:
     A step edge's peak slope is proportional to `1 / hypot(blur, smoothing)`, so the ratio of the
     peaks at two smoothing scales gives the blur, whatever the edge's contrast.
     """
-    edges = np.argpartition(ranking, -EDGE_PIXEL_COUNT)[-EDGE_PIXEL_COUNT:]
-    fine_peak, coarse_peak = slopes[:, edges].sum(axis=1) + 1
+    is_edge = ranking >= np.partition(ranking, -EDGE_PIXEL_COUNT)[-EDGE_PIXEL_COUNT]
+    fine_peak, coarse_peak = slopes @ is_edge + 1
     squared_ratio = max(fine_peak / coarse_peak, 1.001) ** 2
     fine_sigma, coarse_sigma = EDGE_SIGMAS_MM
     variance = (coarse_sigma**2 - squared_ratio * fine_sigma**2) / (squared_ratio - 1)
@@ -110,10 +110,10 @@ def _convert_to_luma(patch: ZonePatch) -> ByteImage:
 
 
 def _sample_luma(patch: ZonePatch) -> ByteImage:
-    return _sample_zone(patch, _convert_to_luma(patch))
+    return cv2.cvtColor(_sample_colors(patch)[np.newaxis], cv2.COLOR_RGB2GRAY).ravel()
 
 
-def _sample_zone(patch: ZonePatch, image: ByteImage) -> ByteImage:
-    """Return about one pixel of `image` for each mm² of the zone."""
+def _sample_colors(patch: ZonePatch) -> ByteImage:
+    """Return about one pixel for each mm² of the zone."""
     step = math.ceil(patch.pixels_per_mm)
-    return image[::step, ::step][patch.zone_mask[::step, ::step]]
+    return patch.rgb[::step, ::step][patch.zone_mask[::step, ::step]]

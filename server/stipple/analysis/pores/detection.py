@@ -39,11 +39,11 @@ def detect_pores(patch: ZonePatch, log_luminance: FloatArray) -> Pores:
 
     neighborhood_size = 2 * round(MIN_SPACING_MM * patch.pixels_per_mm) + 1
     is_peak = response == cv2.dilate(response, np.ones((neighborhood_size,) * 2, np.uint8))
-    indices = np.flatnonzero(is_peak & patch.unclipped_skin_mask)
+    rows, columns = divmod(np.flatnonzero(is_peak & patch.unclipped_skin_mask), response.shape[1])
 
+    # Every second row is enough for a mean over so large a window.
     window_size = round(TEXTURE_WINDOW_MM * patch.pixels_per_mm)
-    texture = cv2.blur(np.minimum(response, 0), (window_size, window_size))
-    saliences = response.take(indices) / np.hypot(texture.take(indices), TEXTURE_FLOOR)
+    texture = cv2.blur(np.minimum(response[::2], 0), (window_size, window_size // 2))
+    saliences = response[rows, columns] / np.hypot(texture[rows // 2, columns], TEXTURE_FLOOR)
     is_pore = saliences >= MIN_SALIENCE
-    rows, columns = np.unravel_index(indices[is_pore], response.shape)
-    return Pores(np.column_stack([columns, rows]), saliences[is_pore])
+    return Pores(np.column_stack([columns, rows])[is_pore], saliences[is_pore])
