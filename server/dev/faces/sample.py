@@ -12,29 +12,29 @@ def create_sample_scene(seed: int = 0) -> Scene:
     rng = np.random.default_rng(seed)
 
     def vary_amount(amount: float) -> float:
-        return amount * rng.uniform(0.88, 1.12)
+        return amount * rng.uniform(0.9, 1.1)
 
     def create_cheek() -> ZoneSkin:
         return ZoneSkin(
             Pores(PoreShape.TEARDROP, vary_amount(0.42), contrast=0.4, count_per_cm2=45),
-            oil=vary_amount(0.1),
-            redness=vary_amount(0.4),
+            oil=vary_amount(0.22),
+            redness=vary_amount(0.5),
             dark_spots_per_cm2=vary_amount(0.35),
         )
 
     zones = {
         Zone.FOREHEAD: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.38), contrast=0.38, count_per_cm2=55),
-            oil=vary_amount(0.7),
+            oil=vary_amount(1.0),
             redness=vary_amount(0.05),
-            dark_spots_per_cm2=vary_amount(0.08),
+            dark_spots_per_cm2=vary_amount(0.18),
             pimples_per_cm2=vary_amount(0.04),
             blackheads_per_cm2=vary_amount(0.3),
         ),
         Zone.NOSE: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.4), contrast=0.42, count_per_cm2=50),
-            oil=vary_amount(0.85),
-            redness=vary_amount(0.25),
+            oil=vary_amount(2.25),
+            redness=vary_amount(0.38),
             dark_spots_per_cm2=vary_amount(0.2),
             blackheads_per_cm2=vary_amount(2.5),
         ),
@@ -42,8 +42,8 @@ def create_sample_scene(seed: int = 0) -> Scene:
         Zone.RIGHT_CHEEK: create_cheek(),
         Zone.CHIN: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.38), count_per_cm2=55),
-            oil=vary_amount(0.35),
-            redness=vary_amount(0.15),
+            oil=vary_amount(0.6),
+            redness=vary_amount(0.3),
             pimples_per_cm2=vary_amount(0.1),
             blackheads_per_cm2=vary_amount(0.8),
         ),
@@ -52,7 +52,7 @@ def create_sample_scene(seed: int = 0) -> Scene:
         seed=seed,
         zones=zones,
         pore_falloff=0.6,
-        light=Light(azimuth_degrees=-10),
+        light=Light(azimuth_degrees=-5, elevation_degrees=32),
         camera=Camera(frame_size=(2400, 3200)),
     )
 

@@ -32,7 +32,7 @@ class Pores:
 class ZoneSkin:
     pores: Pores = field(default_factory=Pores)
     oil: float = 0.0
-    """From 0 (matte) to 1 (very shiny)."""
+    """0 is matte. 1 is very shiny on the forehead; the narrow nose needs about twice that."""
     redness: float = 0.0
     """From 0 to 1 (strongly flushed)."""
     dark_spots_per_cm2: float = 0.0

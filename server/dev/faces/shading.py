@@ -19,7 +19,7 @@ FILL_FRACTION = 0.5
 """The fill light's share of the light that is not the key light's. The rest is ambient."""
 SHEEN_REFLECTANCE = 0.03
 SHEEN_EXPONENT = 4
-OIL_REFLECTANCE = 0.35
+OIL_REFLECTANCE = 0.28
 OIL_EXPONENT = 14
 
 
@@ -67,5 +67,5 @@ def _create_micro_relief() -> tuple[FloatArray, FloatArray]:
     rng = np.random.default_rng(0)
     relief = 0.9 * create_noise(rng, 0.18, DETAIL_PIXELS_PER_MM)
     relief += 0.44 * create_noise(rng, 0.5, DETAIL_PIXELS_PER_MM)
-    sheen_gain, shine_gain = (np.exp(sigma * relief - sigma**2 / 2) for sigma in (0.25, 0.35))
+    sheen_gain, shine_gain = (np.exp(sigma * relief - sigma**2 / 2) for sigma in (0.25, 0.5))
     return sheen_gain, shine_gain

@@ -28,9 +28,9 @@ MIN_DEPTH = {
 }
 """Higher where a dark dot is more often a single hair."""
 OUTLIER_RATIO = 5.0
-MAX_TEXTURE_DEPTH = 0.15
+MAX_TEXTURE_DEPTH = 0.12
 """Keeps blackheads from raising their own threshold."""
-NEIGHBORHOOD_MM = 8.0
+NEIGHBORHOOD_MM = 11.0
 DEPTH_RAMP = (1.0, 1.6)
 MM2_PER_CM2 = 100
 
@@ -41,7 +41,7 @@ def measure_blackheads(zone: Zone, skin: SkinImage) -> float:
     Large pores, glints and stubble come in fields, which raise the depth that a dot needs. The
     red channel is used because the blood in a pore or a pimple barely shows in it.
     """
-    level = blur_image(convert_to_log(skin.detail_rgb[..., 0]), DOT_SIGMA_PX)
+    level = blur_image(convert_to_log(skin.detail_red), DOT_SIGMA_PX)
     depth = compute_blob_depth(level, MAX_DOT_WIDTH_PX)
     is_dot = (depth > MIN_DEPTH[zone]) & (depth == cv2.dilate(depth, DOT_KERNEL))
     dots = tuple(indices // DETAIL_SCALE for indices in np.nonzero(is_dot))

@@ -21,13 +21,14 @@ from stipple.analysis.arrays import FloatArray
 from stipple.analysis.imaging import blur_image
 from stipple.analysis.scoring import ScoreScale
 
-BREAKOUT_SCALE = ScoreScale(midpoint=0.016, steepness=1.2)
+BREAKOUT_SCALE = ScoreScale(midpoint=0.02, steepness=1.1)
 
 COLOR_SIGMA_MM = 0.6
-MIN_RED_DEPTH = 0.03
+MIN_RED_DEPTH = 0.04
 COLOR_NOISE_RATIO = 1.5
-SHADING_TOLERANCE_MM = 0.4
-RED_DEPTH_RAMP = (1.0, 2.6)
+SHADING_TOLERANCE_MM = 0.3
+RED_DEPTH_RAMP = (0.85, 2.4)
+HEMOGLOBIN_SHARE_RAMP = (0.3, 0.55)
 
 HIGHLIGHT_SIGMA_MM = 0.4
 MAX_HIGHLIGHT_WIDTH_MM = 3.5
@@ -36,8 +37,8 @@ RELIEF_OUTLIER_RATIO = 1.5
 RELIEF_RAMP = (1.0, 1.6)
 REFLECTION_SHARE_RAMP = (0.1, 0.25)
 
-NEIGHBORHOOD_PX = get_window_px(10)
-ADJACENCY_PX = get_window_px(2)
+NEIGHBORHOOD_PX = get_window_px(14)
+ADJACENCY_PX = get_window_px(1.7)
 
 
 def measure_breakouts(skin: SkinImage, pimple_map: FloatArray) -> float:
@@ -68,7 +69,10 @@ def _find_red_blobs(skin: SkinImage) -> FloatArray:
     color_noise = compute_local_mean(np.minimum(hemoglobin_depth, MIN_RED_DEPTH), NEIGHBORHOOD_PX)
     min_depth = MIN_RED_DEPTH + COLOR_NOISE_RATIO * color_noise
     min_depth += SHADING_TOLERANCE_MM * skin.shading_gradient
-    return fill_spots(compute_ramp(depth / min_depth, *RED_DEPTH_RAMP), depth)
+    # A dark mole is a little red too, but hemoglobin explains only a small share of its depth.
+    peak_depth = compute_local_max(skin.spot_depth, ADJACENCY_PX) + 1e-6
+    purity = compute_ramp(hemoglobin_depth / peak_depth, *HEMOGLOBIN_SHARE_RAMP)
+    return fill_spots(compute_ramp(depth / min_depth, *RED_DEPTH_RAMP) * purity, depth)
 
 
 def _find_bumps(skin: SkinImage) -> FloatArray:

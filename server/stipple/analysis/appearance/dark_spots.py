@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from stipple.analysis.appearance.filters import compute_local_mean, compute_ramp
+from stipple.analysis.appearance.filters import compute_local_max, compute_local_mean, compute_ramp
 from stipple.analysis.appearance.reflection import correct_dilution
 from stipple.analysis.appearance.skin_image import (
     SkinImage,
@@ -16,18 +16,23 @@ from stipple.analysis.imaging import blur_image
 from stipple.analysis.scoring import ScoreScale
 from stipple.analysis.types import Zone
 
-DARK_SPOT_SCALE = ScoreScale(midpoint=0.028, steepness=1.3)
+DARK_SPOT_SCALE = ScoreScale(midpoint=0.036, steepness=1.15)
 
 MIN_DEPTH = 0.03
 MIN_CHIN_DEPTH = 0.06
 """Higher, because beard shadow and dimples mottle the chin."""
 SHADING_TOLERANCE_MM = 0.7
 DEPTH_RAMP = (1.0, 4.0)
+MAX_PORE_DEPTH = 0.15
+DOT_RAMP = (0.8, 1.3)
+
 GAP_DEPTH_PER_REFLECTION_SHARE = 0.5
-GAP_DEPTH_PER_GRAIN = 9.0
+GAP_DEPTH_PER_GRAIN = 7.0
 PIGMENT_GRAIN = 9.0
-MIN_PIGMENT_DEPTH = 0.02
+MIN_PIGMENT_DEPTH = 0.015
 MAX_BLUE_SHARE = 0.8
+GRAIN_SIGMA_PX = 0.7
+NEIGHBORHOOD_PX = get_window_px(8)
 
 
 def measure_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) -> float:
@@ -41,6 +46,9 @@ def map_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) -> Flo
     shading_depth = SHADING_TOLERANCE_MM * skin.shading_gradient
     visibility = compute_ramp(depth / (min_depth + shading_depth), *DEPTH_RAMP)
     confidence = np.minimum(visibility, _rate_pigment_evidence(skin))
+    # A large blackhead or a clump of stubble leaves a faint spot behind when it is filled in.
+    dot_ratio = skin.dot_depth / (skin.spot_depth + MAX_PORE_DEPTH)
+    confidence *= 1 - compute_ramp(compute_local_max(dot_ratio, get_window_px(1.7)), *DOT_RAMP)
     return cv2.multiply(fill_spots(confidence, depth), clear_weight)
 
 
@@ -54,7 +62,7 @@ def _rate_pigment_evidence(skin: SkinImage) -> FloatArray:
     gap_depth += GAP_DEPTH_PER_GRAIN * _measure_grain(skin.log_channels[1])
 
     red, _, blue = cv2.split(skin.linear_rgb)
-    blue_gain = np.minimum(1, MAX_BLUE_SHARE / compute_local_mean(blue / red, get_window_px(7)))
+    blue_gain = np.minimum(1, MAX_BLUE_SHARE / compute_local_mean(blue / red, NEIGHBORHOOD_PX))
     pigment_level = np.log(np.maximum(red - blue_gain * blue, red * (1 - MAX_BLUE_SHARE) / 2))
     noise_depth = MIN_PIGMENT_DEPTH + PIGMENT_GRAIN * _measure_grain(pigment_level)
     ratio = np.maximum(skin.spot_depth / gap_depth, compute_spot_depth(pigment_level) / noise_depth)
@@ -63,5 +71,5 @@ def _rate_pigment_evidence(skin: SkinImage) -> FloatArray:
 
 def _measure_grain(log_image: FloatArray) -> FloatArray:
     """Return the local contrast of bright detail that is finer than a spot."""
-    smooth = blur_image(log_image, 0.7)
-    return compute_local_mean((smooth - cv2.medianBlur(smooth, 5)).clip(0), get_window_px(5.5))
+    smooth = blur_image(log_image, GRAIN_SIGMA_PX)
+    return compute_local_mean((smooth - cv2.medianBlur(smooth, 5)).clip(0), NEIGHBORHOOD_PX)

@@ -7,6 +7,9 @@ import numpy as np
 
 from stipple.analysis.arrays import ByteImage, FloatArray
 
+FIXED_POINT_SCALE = 3000
+"""Morphology is faster on 16-bit integers, which hold values from -10 to 10 at this scale."""
+
 
 def compute_blob_depth(image: FloatArray, max_width_px: int) -> FloatArray:
     """Return how far each pixel lies below its surroundings in the least contrasting direction.
@@ -14,19 +17,19 @@ def compute_blob_depth(image: FloatArray, max_width_px: int) -> FloatArray:
     Only a compact dark area narrower than `max_width_px` has depth. A wrinkle, a hair or the edge
     of a shadow has none, because it does not end in one of the four directions.
     """
-    flat = image - cv2.blur(image, (max_width_px, max_width_px))
+    levels = (image * FIXED_POINT_SCALE).astype(np.int16)
+    flat = cv2.subtract(levels, compute_local_mean(levels, max_width_px))
     lines = _create_lines(max_width_px)
     closings = (cv2.morphologyEx(flat, cv2.MORPH_CLOSE, line) for line in lines)
-    return cv2.subtract(reduce(cv2.min, closings), flat)
+    return cv2.subtract(reduce(cv2.min, closings), flat, dtype=cv2.CV_32F) / FIXED_POINT_SCALE
 
 
 def compute_local_mean(image: FloatArray, width_px: int) -> FloatArray:
-    """Return a mean with triangular weights, whose width at half height is `width_px`."""
-    return cv2.blur(cv2.blur(image, (width_px, width_px)), (width_px, width_px))
+    return cv2.blur(image, (width_px, width_px))
 
 
-def compute_local_max(image: FloatArray, diameter_px: int) -> FloatArray:
-    return cv2.dilate(image, cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (diameter_px,) * 2))
+def compute_local_max(image: FloatArray, width_px: int) -> FloatArray:
+    return cv2.dilate(image, np.ones((width_px, width_px), np.uint8))
 
 
 def compute_ramp(values: FloatArray, start: float, end: float) -> FloatArray:

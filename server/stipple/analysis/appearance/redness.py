@@ -14,14 +14,15 @@ from stipple.analysis.types import Zone
 
 REDNESS_SCALE = ScoreScale(midpoint=0.2, steepness=1.8)
 
-WINDOW_MM = 17
+WINDOW_MM = 21
 """Wider than the blocks in which JPEG quantizes color at the lowest accepted resolution."""
 MATTE_PERCENTILE = 15
 CALM_PERCENTILE = 45
 MAX_WHITE_SHARE = 0.7
 MIN_WEIGHT = 0.01
-SHADED_LEVEL_RATIO = 0.6
-GRAYNESS_RAMP = (0.05, 0.2)
+TYPICAL_ERYTHEMA = 0.2
+GRAYNESS_RAMP = (0.1, 0.3)
+MIN_READABLE_SHARE = 0.8
 
 
 def measure_redness(
@@ -33,16 +34,19 @@ def measure_redness(
     """
     colors = {zone: _sample_colors(skin, clear_weights[zone]) for zone, skin in skins.items()}
     face_colors = np.vstack(list(colors.values()))
+    gains = _estimate_tint_gains(face_colors)
     matte_ratio = float(np.percentile(face_colors[:, 2] / face_colors[:, 0], MATTE_PERCENTILE))
-    shaded_level = SHADED_LEVEL_RATIO * float(np.median(face_colors[:, 0]))
-    erythema = _compute_erythema(face_colors, matte_ratio)
+    erythema = _compute_erythema(face_colors * gains, matte_ratio)
     baseline = erythema[erythema <= np.percentile(erythema, CALM_PERCENTILE)].mean()
+    return {zone: _measure_excess(colors[zone] * gains, matte_ratio, baseline) for zone in colors}
 
-    def measure_zone(zone_colors: FloatArray) -> float:
-        excess = (_compute_erythema(zone_colors, matte_ratio) - baseline).clip(0)
-        return float(np.mean(excess * (1 - _rate_grayness(zone_colors, matte_ratio, shaded_level))))
 
-    return {zone: measure_zone(zone_colors) for zone, zone_colors in colors.items()}
+def _measure_excess(colors: FloatArray, matte_ratio: float, baseline: float) -> float:
+    """Skip gray skin: under shine, skylight or beard shadow, its hue is not that of its blood."""
+    red, _, blue = colors.T
+    weights = 1 - compute_ramp(compute_whiteness(red, blue, matte_ratio) / red, *GRAYNESS_RAMP)
+    excess = (_compute_erythema(colors, matte_ratio) - baseline).clip(0)
+    return float(np.mean(excess * weights) / max(weights.mean(), MIN_READABLE_SHARE))
 
 
 def _sample_colors(skin: SkinImage, clear_weight: FloatArray) -> FloatArray:
@@ -52,6 +56,12 @@ def _sample_colors(skin: SkinImage, clear_weight: FloatArray) -> FloatArray:
     sums = compute_local_mean(skin.linear_rgb[samples] * weights[samples], WINDOW_MM)
     colors: FloatArray = sums / compute_local_mean(weights[samples], WINDOW_MM)
     return np.asarray(colors[skin.mask[samples]])
+
+
+def _estimate_tint_gains(face_colors: FloatArray) -> FloatArray:
+    """Return the RGB gains that remove a green or magenta cast by giving the face a typical hue."""
+    red, green, blue = face_colors.mean(axis=0)
+    return np.array([1, np.sqrt(red * blue / np.exp(TYPICAL_ERYTHEMA)) / green, 1])
 
 
 def _compute_erythema(colors: FloatArray, matte_ratio: float) -> FloatArray:
@@ -64,13 +74,3 @@ def _compute_erythema(colors: FloatArray, matte_ratio: float) -> FloatArray:
     red, green, blue = colors.T - np.minimum(whiteness, MAX_WHITE_SHARE * colors.min(axis=1))
     erythema: FloatArray = np.log(red * blue / green**2)
     return erythema
-
-
-def _rate_grayness(colors: FloatArray, matte_ratio: float, shaded_level: float) -> FloatArray:
-    """Return 1 for skin that is pale without being bright.
-
-    That is beard shadow or blue skylight, whose purple cast would pass for redness.
-    """
-    red, _, blue = colors.T
-    unexplained = compute_whiteness(red, blue, matte_ratio) - (red - shaded_level).clip(0)
-    return compute_ramp(unexplained / red, *GRAYNESS_RAMP)

@@ -27,17 +27,19 @@ DOT_KERNEL = np.ones((5, 5), np.uint8)
 """0.8 mm of the detail image: wider than a pore, a blackhead or a hair."""
 BLACK_OFFSET = 0.002
 BORDER_MM = 1.0
+REFLECTION_WINDOW_MM = 3.0
+SHADING_WINDOW_MM = 8.0
 MAX_SPOT_WIDTH_MM = 6.0
 SPOT_SIGMA_MM = 0.47
-SPOT_FILL_MM = 3.0
+SPOT_FILL_MM = 2.3
 
 
 @dataclass(frozen=True)
 class SkinImage:
-    """Every array except `detail_rgb` is at `PIXELS_PER_MM`."""
+    """Every array except `detail_red` is at `PIXELS_PER_MM`."""
 
-    detail_rgb: ByteImage
-    """sRGB at `DETAIL_SCALE` times that resolution."""
+    detail_red: ByteImage
+    """The sRGB red channel at `DETAIL_SCALE` times that resolution."""
     mask: Mask
     """Bare skin that is at least `BORDER_MM` away from anything else."""
     linear_rgb: FloatArray
@@ -50,33 +52,39 @@ class SkinImage:
     """`reflection` as a fraction of the green channel."""
     spot_depth: FloatArray
     """The contrast of dark blobs of any color."""
+    dot_depth: FloatArray
+    """The contrast of what was filled in."""
     shading_gradient: FloatArray
     """Contrast per mm. Where it is steep, as beside the nose, a small hollow looks like a spot."""
 
 
 def create_skin_image(patch: ZonePatch) -> SkinImage:
+    patch = patch.crop_to_skin(margin_mm=MAX_SPOT_WIDTH_MM / 2 - BORDER_MM)
     scale = PIXELS_PER_MM / patch.pixels_per_mm
     height, width = (round(size * scale) for size in patch.skin_mask.shape)
     interpolation = cv2.INTER_CUBIC if DETAIL_SCALE * scale > 1 else cv2.INTER_LINEAR
     detail_size = (DETAIL_SCALE * width, DETAIL_SCALE * height)
     detail_rgb = cv2.resize(patch.rgb, detail_size, interpolation=interpolation)
+    detail_red = cv2.extractChannel(detail_rgb, 0)
     without_dots = cv2.morphologyEx(detail_rgb, cv2.MORPH_CLOSE, DOT_KERNEL)
     linear_rgb = cv2.resize(convert_to_linear(without_dots), (width, height)) + BLACK_OFFSET
+    red_with_dots = cv2.resize(convert_to_linear(detail_red), (width, height))
     mask = _remove_border(cv2.resize(patch.skin_mask.view(np.uint8), (width, height)))
 
-    smooth_rgb = compute_local_mean(linear_rgb, get_window_px(2))
+    smooth_rgb = compute_local_mean(linear_rgb, get_window_px(REFLECTION_WINDOW_MM))
     reflection = estimate_reflection(smooth_rgb, mask)
     log_channels = cv2.split(np.log(linear_rgb))
     # Both melanin and hemoglobin have more contrast in green and blue than in red.
     pigment_level = (log_channels[1] + log_channels[2]) / 2
     return SkinImage(
-        detail_rgb=detail_rgb,
+        detail_red=detail_red,
         mask=mask,
         linear_rgb=linear_rgb,
         log_channels=log_channels,
         reflection=reflection,
         reflection_share=reflection / smooth_rgb[..., 1],
         spot_depth=compute_spot_depth(pigment_level),
+        dot_depth=log_channels[0] - np.log(red_with_dots + BLACK_OFFSET),
         shading_gradient=_compute_gradient_per_mm(pigment_level),
     )
 
@@ -103,7 +111,7 @@ def fill_spots(confidence: FloatArray, depth: FloatArray) -> FloatArray:
 
 
 def _compute_gradient_per_mm(log_image: FloatArray) -> FloatArray:
-    shading = compute_local_mean(log_image, get_window_px(5.5))
+    shading = compute_local_mean(log_image, get_window_px(SHADING_WINDOW_MM))
     y_gradient, x_gradient = np.gradient(shading, 1 / PIXELS_PER_MM)
     return cv2.magnitude(x_gradient, y_gradient)
 
