@@ -13,7 +13,7 @@ test('a budget of 20 for morning and evening gives a plan within it', async ({ p
 
   await pressButton(page, 'Build my plan');
 
-  await expect(page.getByTestId('plan-total')).toHaveText('$20');
+  await expect(page.getByTestId('plan-total')).toHaveText('US$20');
 });
 
 test('product types that cost more than 20 give a plan marked over budget', async ({ page }) => {
@@ -24,7 +24,7 @@ test('product types that cost more than 20 give a plan marked over budget', asyn
 
   await pressButton(page, 'Build my plan');
 
-  await expect(page.getByText('Over budget by $6').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('Over budget by US$6').filter({ visible: true })).toBeVisible();
 });
 
 test('deeper research asks for consent and then compares products', async ({ page }) => {
@@ -45,7 +45,7 @@ test('a product that the user already has stays marked after a restart', async (
 
   await page.reload();
 
-  await expect(page.getByTestId('remaining-cost')).toContainText('$10');
+  await expect(page.getByTestId('remaining-cost')).toContainText('US$10');
 });
 
 test('a step is added to the shelf in its slot', async ({ page }) => {

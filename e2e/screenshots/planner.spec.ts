@@ -65,7 +65,7 @@ test('first plan, over budget, and the limit', async ({ page }) => {
   }
   await fillField(page, 'Budget', '');
   await pressButton(page, 'Build my plan');
-  await captureWhenVisible(page, /^Check the field/, 'form-invalid');
+  await captureWhenVisible(page, 'Check your budget.', 'form-invalid');
   await fillField(page, 'Budget', '15');
   await pressButton(page, 'Build my plan');
   await captureWhenVisible(page, 'Retinoid was left out', 'over-budget');

@@ -3,8 +3,7 @@
 from decimal import Decimal
 
 from dev.plans.samples import SAMPLE_OFFERS
-from dev.products.fakes import SampleProductLookup
-from dev.products.samples import SAMPLE_SOURCE
+from dev.products.samples import RECALLED_PRODUCT_NAME, SAMPLE_NOTICE, SAMPLE_SOURCE
 from stipple.core.schemas import Currency
 from stipple.ingredients.parser import parse_ingredient_list
 from stipple.plans.formulas import Formula, estimate_price
@@ -18,6 +17,7 @@ from stipple.plans.types import (
     Product,
     ProgressCallback,
 )
+from stipple.research.safety import SafetyCheck, SafetyStatus
 
 CHEAPEST_PLAN_INPUT = PlanInput(PlanKind.FULL, PlanSlots.BOTH, Decimal(0), Currency.USD)
 
@@ -32,8 +32,6 @@ class CheapestPlanPlanner:
 class SampleProductFinder:
     """Finds invented products of the formula's type."""
 
-    check_safety = SampleProductLookup().check_safety
-
     def find_products(self, formula: Formula, currency: Currency, max_pages: int) -> list[Product]:
         return [
             Product(
@@ -45,3 +43,8 @@ class SampleProductFinder:
             )
             for brand, name, price_usd, ingredients in SAMPLE_OFFERS.get(formula.product_type, [])
         ]
+
+    def check_safety(self, name: str, brand: str | None) -> SafetyCheck:
+        if name == RECALLED_PRODUCT_NAME:
+            return SafetyCheck(status=SafetyStatus.FOUND, notices=[SAMPLE_NOTICE])
+        return SafetyCheck(status=SafetyStatus.NONE_FOUND, notices=[])

@@ -1,7 +1,9 @@
 """Writes why a step is in a plan, and why a product type is not."""
 
 from stipple.analysis.types import PoreShape
+from stipple.guidance.ranking import STRETCHED_SHAPES
 from stipple.ingredients.avoid import find_avoid_matches
+from stipple.ingredients.concerns import Concern
 from stipple.plans.candidates import Candidate, build_candidate
 from stipple.plans.formulas import load_formulas
 from stipple.plans.needs import PORE_CONCERNS, Need
@@ -15,12 +17,18 @@ PORE_DESCRIPTIONS = {
 }
 
 
+def describe_concern(need: Need) -> str:
+    if need.concern not in PORE_CONCERNS:
+        return need.concern.replace("_", " ")
+    if need.concern is Concern.FIRMNESS_RELATED_PORES and need.pore_shape not in STRETCHED_SHAPES:
+        return "pores, with little oil"
+    return PORE_DESCRIPTIONS[need.pore_shape]
+
+
 def describe_need(need: Need) -> str:
-    is_pore_concern = need.concern in PORE_CONCERNS
-    topic = PORE_DESCRIPTIONS[need.pore_shape] if is_pore_concern else need.concern
     if need.score is None:
-        return f"You asked for help with {topic}.".replace("_", " ")
-    return f"Your {need.zone} scores {need.score} for {topic}.".replace("_", " ")
+        return f"You asked for help with {describe_concern(need)}."
+    return f"Your {need.zone.replace('_', ' ')} scores {need.score} for {describe_concern(need)}."
 
 
 def explain_step(candidate: Candidate) -> str:

@@ -100,9 +100,8 @@ def enumerate_outcomes(groups, requirements):
     for choices in product(*([None, *group] for group in groups)):
         options = list(filter(None, choices))
         unmet_count = len(requirements.difference(*(option.coverage for option in options)))
-        if unmet_count <= min(outcomes_by_unmet_count, default=unmet_count) and not has_clash(
-            options
-        ):
+        min_unmet_count = min(outcomes_by_unmet_count, default=unmet_count)
+        if unmet_count <= min_unmet_count and not has_clash(options):
             cost = sum(option.product.price for option in options)
             benefit = sum(option.benefit for option in options)
             outcomes_by_unmet_count.setdefault(unmet_count, []).append((cost, benefit))

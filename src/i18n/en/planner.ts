@@ -48,7 +48,8 @@ export const planner = {
     budgetNote: 'For one of each product. Anything you use twice a day counts once.',
     avoid: "Ingredients that haven't suited you",
     profileAvoid: 'Already left out: {{terms}}',
-    invalid: 'Check the field marked in red above.',
+    invalidBudget: 'Check your budget.',
+    invalidAvoid: 'Check your ingredients.',
     submit: 'Build my plan',
     deepDescription: 'Compares more products and checks safety notices. Takes longer.',
     deepUnavailable: "Deeper research isn't available on this server.",
@@ -79,6 +80,7 @@ export const planner = {
     title: 'Your plan',
     fromScans: 'Built on {{date}} from your recent scans.',
     fromGoals: 'Built on {{date}} from your goals. Scan first for a plan matched to each zone.',
+    withDeepResearch: 'Products were compared with deeper research.',
     emptySlot: 'Nothing you chose belongs at this time of day.',
     noSteps: {
       title: 'Nothing to plan yet',

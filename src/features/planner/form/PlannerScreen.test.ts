@@ -39,7 +39,7 @@ test('an unreadable budget is not sent', async () => {
 
   await pressControl('Build my plan');
 
-  expect(screen.getByText('Check the field marked in red above.')).toBeOnTheScreen();
+  expect(screen.getByText('Check your budget.')).toBeOnTheScreen();
   expect(listRequests('POST /plans')).toEqual([]);
 });
 

@@ -30,7 +30,8 @@ function FormFooter({ form }: { form: PlanFormState }) {
   const isOnline = useIsOnline();
   return (
     <>
-      {form.hasFieldError && <Banner tone="danger" message={t('planner.form.invalid')} />}
+      {form.budgetError && <Banner tone="danger" message={t('planner.form.invalidBudget')} />}
+      {form.avoidInput.error && <Banner tone="danger" message={t('planner.form.invalidAvoid')} />}
       <ErrorBanner error={form.submissionError} />
       <Button
         label={t('planner.form.submit')}

@@ -50,7 +50,6 @@ export function usePlanForm(profile: UserProfile) {
     budgetError,
     avoidInput,
     hasDeepResearch,
-    hasFieldError: Boolean(budgetError ?? avoidInput.error),
     hasUnsavedInput: hasTypedInput && !isCreated,
     isSubmitting: submission.isPending || isCreated,
     submissionError: submission.error,

@@ -3,8 +3,9 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Zone } from '@/api/generated/api';
 import { FaceLines } from '@/components/face/FaceLines';
-import { FACE_BOUNDS, formatViewBox, ZONE_PATHS } from '@/components/face/paths';
+import { FACE_BOUNDS, formatViewBox, HEAD_PATH, ZONE_PATHS } from '@/components/face/paths';
 import type { ColorToken } from '@/constants/colors';
+import { ZONES } from '@/constants/skin';
 import { useColors } from '@/state/theme';
 
 const HEIGHT = 84;
@@ -17,9 +18,13 @@ export function ApplicationMap({ zones, tint }: { zones: readonly Zone[]; tint: 
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT} viewBox={formatViewBox(FACE_BOUNDS)}>
         <FaceLines stroke={colors.primary} fill={colors.background} strokeWidth={2} />
-        {zones.map((zone) => (
-          <Path key={zone} d={ZONE_PATHS[zone]} fill={colors[tint]} fillOpacity={0.7} />
-        ))}
+        {zones.length === ZONES.length ? (
+          <Path d={HEAD_PATH} fill={colors[tint]} fillOpacity={0.3} />
+        ) : (
+          zones.map((zone) => (
+            <Path key={zone} d={ZONE_PATHS[zone]} fill={colors[tint]} fillOpacity={0.7} />
+          ))
+        )}
       </Svg>
     </View>
   );

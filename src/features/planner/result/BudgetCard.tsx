@@ -15,7 +15,7 @@ export function BudgetCard({ plan }: { plan: Plan }) {
   return (
     <Card className="gap-2">
       <ProductLineup productTypes={plan.products.map((item) => item.productType)} height={92} />
-      <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className="mt-1 flex-row flex-wrap-reverse items-center justify-between gap-2">
         <Text variant="overline" color="textMuted">
           {t(`planner.budget.${hasEstimates ? 'estimatedTotal' : 'total'}`)}
         </Text>
@@ -37,6 +37,7 @@ export function BudgetCard({ plan }: { plan: Plan }) {
       )}
       <Text variant="caption" color="textMuted">
         {t(`planner.plan.${plan.hasSkinProfile ? 'fromScans' : 'fromGoals'}`, { date })}
+        {plan.depth === 'deep' && ` ${t('planner.plan.withDeepResearch')}`}
       </Text>
     </Card>
   );
