@@ -12,6 +12,8 @@ class Treatment:
     ingredients: tuple[str, ...] = ()
     """The INCI name of every ingredient that `product_type` or `instruction` mentions."""
     may_irritate: bool = False
+    family_id: str | None = None
+    """Set if `product_type` stands for any member of an ingredient family."""
 
 
 SALICYLIC_ACID = Treatment(
@@ -25,6 +27,7 @@ RETINOID = Treatment(
     "A gentle retinoid helps skin look firmer. Use it on its own, a few evenings a week.",
     ("Retinol",),
     may_irritate=True,
+    family_id="retinoid",
 )
 BENZOYL_PEROXIDE = Treatment(
     "Benzoyl peroxide spot gel",
@@ -37,6 +40,7 @@ VITAMIN_C = Treatment(
     "Vitamin C in the morning helps even out the look of your skin tone.",
     ("Ascorbic Acid",),
     may_irritate=True,
+    family_id="vitamin_c",
 )
 NIACINAMIDE = Treatment(
     "Niacinamide serum",
@@ -48,29 +52,38 @@ AZELAIC_ACID = Treatment(
     "A thin layer of azelaic acid once a day helps skin look calmer and clearer.",
     ("Azelaic Acid",),
 )
-CLAY = Treatment("Clay mask", "A clay mask once a week soaks up extra oil.", ("Kaolin",))
+CLAY = Treatment(
+    "Clay mask", "A clay mask once a week soaks up extra oil.", ("Kaolin",), family_id="clay"
+)
 PHA = Treatment(
     "PHA toner",
     "A mild PHA toner, a few evenings a week, gently clears the surface.",
     ("Gluconolactone",),
+    family_id="pha",
 )
 PEPTIDES = Treatment(
     "Peptide serum",
     "A daily peptide serum is a gentle way to help skin look firmer.",
     ("Palmitoyl Tripeptide-1",),
+    family_id="peptide",
 )
 HYALURONIC_ACID = Treatment(
     "Hydrating serum",
     "Hyaluronic acid on damp skin plumps the surface, so pores show less.",
     ("Hyaluronic Acid", "Sodium Hyaluronate"),
+    family_id="hyaluronic_acid",
 )
 CENTELLA = Treatment(
     "Soothing serum",
     "Wash with lukewarm water, then smooth on a soothing serum with centella.",
     ("Centella Asiatica Extract",),
+    family_id="soothing",
 )
 CERAMIDES = Treatment(
-    "Barrier cream", "A plain cream with ceramides keeps skin comfortable.", ("Ceramide NP",)
+    "Barrier cream",
+    "A plain cream with ceramides keeps skin comfortable.",
+    ("Ceramide NP",),
+    family_id="ceramide",
 )
 SUNSCREEN = Treatment("Sunscreen", "Sunscreen every morning protects your progress.")
 CLEANSER = Treatment("Gentle cleanser", "Cleanse gently, morning and evening.")

@@ -21,7 +21,7 @@ from stipple.guidance.treatments import (
     TREATMENTS_BY_CONCERN,
     Treatment,
 )
-from stipple.ingredients.avoid import find_avoid_matches
+from stipple.ingredients.avoid import is_ingredient_avoided
 from stipple.ingredients.concerns import Concern
 from stipple.ingredients.families import find_clashes, find_family_ids, get_family
 
@@ -67,6 +67,13 @@ def requires_gentle_care(concern: Concern, scores: Scores, shape: PoreShape | No
     return is_unconfirmed or scores.redness >= MIN_SENSITIVE_REDNESS_SCORE
 
 
+def is_treatment_avoided(treatment: Treatment, avoid_terms: Sequence[str]) -> bool:
+    """Avoiding one member of a family, such as retinal, excludes the family's product type."""
+    if any(treatment.family_id in find_family_ids(term) for term in avoid_terms):
+        return True
+    return any(is_ingredient_avoided(name, avoid_terms) for name in treatment.ingredients)
+
+
 def select_treatment(
     concern: Concern,
     selected: Sequence[Treatment],
@@ -78,7 +85,7 @@ def select_treatment(
         is_excluded = (
             treatment in selected
             or (is_gentle_only and treatment.may_irritate)
-            or find_avoid_matches(treatment.ingredients, avoid_terms)
+            or is_treatment_avoided(treatment, avoid_terms)
             or find_clashes(treatment.ingredients, list_ingredients(selected))
         )
         if not is_excluded:

@@ -64,6 +64,23 @@ def test_avoided_family_is_replaced_by_the_next_treatment():
     assert guidance.product_types == ["Peptide serum", "Sunscreen"]
 
 
+@pytest.mark.parametrize(
+    ("avoid_term", "metric", "product_type"),
+    [
+        ("retinal", "pore_size", "Retinoid serum"),
+        ("Ascorbyl Glucoside", "dark_spots", "Vitamin C serum"),
+        ("madecassoside", "redness", "Soothing serum"),
+    ],
+)
+def test_avoided_ingredient_excludes_the_product_type_of_its_family(
+    avoid_term, metric, product_type
+):
+    default_guidance = build_guidance(PoreShape.TEARDROP, **{metric: 70})
+    guidance = build_guidance(PoreShape.TEARDROP, avoid_terms=[avoid_term], **{metric: 70})
+
+    assert set(default_guidance.product_types) - set(guidance.product_types) == {product_type}
+
+
 def test_high_redness_excludes_irritating_treatments():
     guidance = build_guidance(redness=80, blackheads=70)
 
