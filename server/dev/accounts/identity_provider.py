@@ -69,7 +69,7 @@ class LocalJwksClient(jwt.PyJWKClient):
         return {"keys": [{**jwk, "kid": KEY_ID, "alg": "RS256", "use": "sig"}]}
 
 
-def answer_apple_request(_: httpx.Request) -> httpx.Response:
+def handle_apple_request(_: httpx.Request) -> httpx.Response:
     return httpx.Response(HTTPStatus.OK, json={"refresh_token": "stand-in-refresh-token"})
 
 
@@ -85,5 +85,5 @@ def create_local_apple_sign_in(public_url: str) -> AppleSignIn:
         private_key=jwt.Key.load(ec.generate_private_key(ec.SECP256R1()), CLIENT_SECRET_ALGORITHM),
         redirect_uri=public_url + APPLE_CALLBACK_PATH,
         jwks_client=LocalJwksClient(APPLE_KEYS_URL),
-        http_client=httpx.Client(transport=httpx.MockTransport(answer_apple_request)),
+        http_client=httpx.Client(transport=httpx.MockTransport(handle_apple_request)),
     )

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from stipple.accounts.errors import AccountDeletedError
@@ -47,8 +47,21 @@ def authenticate_token(session: Session, token: str, secret: str) -> UserSession
             raise AccountDeletedError("The account is deleted.")
         raise UnauthorizedError("The session is expired or revoked.")
     if user_session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
-        user_session.expires_at = now + SESSION_LIFETIME
+        _renew_session(session, user_session.id)
     return user_session
+
+
+def _renew_session(session: Session, user_session_id: UUID) -> None:
+    """Commit at once, so that the row's lock does not block the device's other requests.
+
+    Unlike an attribute change, the statement also tolerates a concurrent sign-out.
+    """
+    session.execute(
+        update(UserSession)
+        .where(UserSession.id == user_session_id)
+        .values(expires_at=get_current_time() + SESSION_LIFETIME)
+    )
+    session.commit()
 
 
 def revoke_session(session: Session, user_session_id: UUID) -> None:

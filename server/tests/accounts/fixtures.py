@@ -5,9 +5,9 @@ import httpx
 import pytest
 
 from dev.accounts.identity_provider import (
-    answer_apple_request,
     create_local_apple_sign_in,
     create_local_google_sign_in,
+    handle_apple_request,
 )
 from dev.accounts.mailer import InboxMailer
 from stipple.accounts.dependencies import AccountServices
@@ -24,7 +24,7 @@ def mailer():
 @pytest.fixture
 def apple_server():
     """Records and answers the requests to Apple's token and revocation endpoints."""
-    return Mock(side_effect=answer_apple_request)
+    return Mock(side_effect=handle_apple_request)
 
 
 @pytest.fixture

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 import time_machine
@@ -44,7 +45,7 @@ def test_missing_profile_is_not_reported_as_deleted(create_user, session_factory
     assert get_error(user.client.get("/profile")) == UNAUTHORIZED
 
 
-def test_deletion_is_forgotten_once_every_session_has_expired(create_user, runtime):
+def test_tombstone_is_deleted_once_every_session_has_expired(create_user, runtime):
     user = create_user()
     user.client.delete("/account").raise_for_status()
 
@@ -61,10 +62,13 @@ def test_unused_session_expires_after_60_days(create_user):
         assert get_error(user.client.get("/profile")) == UNAUTHORIZED
 
 
-def test_use_renews_a_session(create_user):
+@pytest.mark.parametrize(
+    "path", ["/profile", pytest.param(f"/scans/{UUID(int=0)}", id="missing scan")]
+)
+def test_use_renews_a_session(create_user, path):
     user = create_user()
     with time_machine.travel(timedelta(days=59)):
-        user.client.get("/profile").raise_for_status()
+        user.client.get(path)
 
     with time_machine.travel(timedelta(days=118)):
         assert user.client.get("/profile").status_code == 200

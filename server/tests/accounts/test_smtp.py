@@ -1,5 +1,7 @@
 import socket
 import ssl
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack
 from datetime import timedelta
 from email import message_from_bytes, policy
 from ipaddress import ip_address
@@ -13,7 +15,7 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 from structlog.testing import capture_logs
 
 from dev.accounts.mailer import read_sign_in_message
-from stipple.accounts.email_sign_in.mailer import SmtpMailer
+from stipple.accounts.email_sign_in.mailer import MAX_CONCURRENT_DELIVERIES, SmtpMailer
 from stipple.accounts.settings import SmtpSettings
 from stipple.core.clock import get_current_time
 from tests.accounts.api import EMAIL, get_error, start_sign_in, verify_code
@@ -76,13 +78,13 @@ def smtp_port():
 def start_smtp_server(request, smtp_port):
     """Start a server and return the list that receives its messages."""
 
-    def start(recipient_reply="250 OK", **options):
+    def start_server(recipient_reply="250 OK", **options):
         controller = Controller(RecordingHandler(recipient_reply), HOST, smtp_port, **options)
         controller.start()
         request.addfinalizer(controller.stop)
         return controller.handler.messages
 
-    return start
+    return start_server
 
 
 @pytest.fixture
@@ -165,11 +167,24 @@ def test_stopped_server_answers_503(client):
     assert get_error(start_sign_in(client)) == MAIL_UNAVAILABLE
 
 
+def test_stalled_server_gets_a_limited_number_of_connections(client, smtp_port):
+    with ThreadPoolExecutor(MAX_CONCURRENT_DELIVERIES) as pool, ExitStack() as sockets:
+        listener = sockets.enter_context(socket.create_server((HOST, smtp_port)))
+        listener.settimeout(30)
+        for index in range(MAX_CONCURRENT_DELIVERIES):
+            pool.submit(start_sign_in, client, f"user{index}@example.com")
+            sockets.enter_context(listener.accept()[0])
+
+        response = start_sign_in(client)
+
+    assert "already pending" in response.json()["message"]
+
+
 @pytest.mark.parametrize(
     ("reply", "expected_error"),
     [("550 No such user", (422, "email_refused")), ("451 Try later", MAIL_UNAVAILABLE)],
 )
-def test_only_a_permanent_refusal_blames_the_address(
+def test_only_a_permanent_refusal_is_reported_as_email_refused(
     client, start_smtp_server, tls_context, reply, expected_error
 ):
     start_smtp_server(reply, tls_context=tls_context)

@@ -4,15 +4,19 @@ import smtplib
 import ssl
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
+from threading import BoundedSemaphore
 from typing import Protocol
 
 import structlog
 
 from stipple.accounts.errors import EmailRefusedError, MailUnavailableError
 from stipple.accounts.settings import SmtpSettings
+from stipple.core.database import MAX_REQUEST_SESSIONS
 
 SMTP_TIMEOUT_SECONDS = 8
 MIN_PERMANENT_REPLY_CODE = 500
+# A delivery occupies a request slot, so without a limit a stalled SMTP server blocks every route.
+MAX_CONCURRENT_DELIVERIES = MAX_REQUEST_SESSIONS // 2
 
 logger = structlog.get_logger()
 
@@ -34,8 +38,17 @@ class SmtpMailer:
         self._settings = settings
         # Without an explicit context, smtplib verifies neither the certificate nor the host name.
         self._tls_context = ssl.create_default_context()
+        self._delivery_slots = BoundedSemaphore(MAX_CONCURRENT_DELIVERIES)
 
     def send_message(self, message: EmailMessage) -> None:
+        if not self._delivery_slots.acquire(blocking=False):
+            raise MailUnavailableError(f"{MAX_CONCURRENT_DELIVERIES} messages are already pending.")
+        try:
+            self._deliver_message(message)
+        finally:
+            self._delivery_slots.release()
+
+    def _deliver_message(self, message: EmailMessage) -> None:
         sender = self._settings.mail_from
         message["From"] = f"Stipple <{sender}>"
         message["Date"] = formatdate(usegmt=True)
