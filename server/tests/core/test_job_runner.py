@@ -40,11 +40,11 @@ def handler():
 def create_process(session_factory, executor, handler):
     """Returns the runner and the scheduler of one simulated API process."""
 
-    def create():
+    def create_runner():
         runtime = Runtime(session_factory, create_executor=lambda worker_count: executor)
         return JobRunner(runtime, handler, worker_count=1, max_pending_jobs=1), runtime.scheduler
 
-    return create
+    return create_runner
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ LIMIT = RateLimit("test", max_requests=2, window=timedelta(minutes=1))
 
 @pytest.fixture
 def is_allowed(session_factory):
-    def check(subject="first"):
+    def check_rate_limit(subject="first"):
         with session_factory() as session:
             try:
                 enforce_rate_limit(session, LIMIT, subject)
@@ -19,7 +19,7 @@ def is_allowed(session_factory):
                 return False
             return True
 
-    return check
+    return check_rate_limit
 
 
 def test_request_over_the_limit_is_refused(is_allowed):

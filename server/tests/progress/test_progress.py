@@ -23,7 +23,9 @@ def user(create_user):
 def add_scan(session_factory, user):
     """Stores a scan on a day of January in which every zone has `oil`, or is hidden for None."""
 
-    def add(day, oil=50, *, hour=9, shape=PoreShape.ROUND, status=JobStatus.READY, resolution=10):
+    def insert_scan(
+        day, oil=50, *, hour=9, shape=PoreShape.ROUND, status=JobStatus.READY, resolution=10
+    ):
         captured_at = datetime(2027, 1, day, hour, tzinfo=UTC)
         zones = tuple(
             ZoneMeasurement(zone, hidden_reason=HiddenReason.HAIR)
@@ -39,7 +41,7 @@ def add_scan(session_factory, user):
         with session_factory.begin() as session:
             session.add(scan)
 
-    return add
+    return insert_scan
 
 
 def get_progress(user):

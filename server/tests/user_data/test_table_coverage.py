@@ -54,7 +54,7 @@ def list_populated_tables(session_factory):
 def create_populated_user(client, create_user, complete_scan, session_factory):
     """Create a user who has a row in every table."""
 
-    def create():
+    def populate_user():
         user = create_user(tier="max")
         email = user.client.get("/profile").json()["email"]
         sign_in_by_platform(client, "apple", sub=str(user.id), email=email).raise_for_status()
@@ -67,7 +67,7 @@ def create_populated_user(client, create_user, complete_scan, session_factory):
             session.add(PendingLabelPhoto(report_id=report["id"], content=b"photo"))
         return user
 
-    return create
+    return populate_user
 
 
 def test_populated_user_has_a_row_in_every_table(create_populated_user, session_factory):
