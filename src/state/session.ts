@@ -73,9 +73,12 @@ export function endSession({ hasExpired = false } = {}): AppThunk<Promise<void>>
 /** Signs out and deletes the user's records and files from this device. */
 export function eraseDeviceData(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _, { services, storage }) => {
-    await dispatch(endSession());
+    dispatch(sessionEnded({ hasExpired: false }));
+    await storage.closeUser();
     await storage.deleteUser(userId);
     await services.fileStore.deleteUserFiles(userId);
+    // Last, so that after an interruption the next launch gets a 401 and erases the rest.
+    await services.tokenStore.deleteCredentials();
   };
 }
 

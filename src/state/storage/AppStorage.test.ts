@@ -60,3 +60,40 @@ test('a change whose write failed is written by the next save', async () => {
   expect(results).toEqual([false, true]);
   expect((await openStorage()).states.notes).toEqual(['changed']);
 });
+
+describe('a change whose write fails at sign-out', () => {
+  async function closeUserWithUnsavedChange() {
+    const { storage, states } = await openStorage();
+    states.notes = ['changed'];
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+    await storage.closeUser();
+    return { storage, states };
+  }
+
+  test("is written to its own user's record by a later save", async () => {
+    const { storage } = await closeUserWithUnsavedChange();
+    await storage.openUser('second');
+
+    await storage.saveChanges();
+
+    expect((await openStorage('first')).states.notes).toEqual(['changed']);
+    expect((await openStorage('second')).states.notes).toEqual([]);
+  });
+
+  test('is restored at the next sign-in', async () => {
+    const { storage, states } = await closeUserWithUnsavedChange();
+
+    await storage.openUser('first');
+
+    expect(states.notes).toEqual(['changed']);
+  });
+
+  test('is not written after its user is deleted', async () => {
+    const { storage } = await closeUserWithUnsavedChange();
+    await storage.deleteUser('first');
+
+    await storage.saveChanges();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+});

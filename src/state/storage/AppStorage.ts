@@ -14,8 +14,10 @@ interface AppStorageOptions {
 
 /** Keeps the persisted slices of the store equal to the device's and the open user's records. */
 export class AppStorage {
-  user: { slices: SliceStorage; responses: ResponseCache } | null = null;
+  user: { id: string; slices: SliceStorage; responses: ResponseCache } | null = null;
   private device: SliceStorage | null = null;
+  /** By user id. Kept so that a write that failed before sign-out is still retried. */
+  private readonly closedUsers = new Map<string, { slices: SliceStorage; states: SliceStates }>();
   private lastSave = Promise.resolve(true);
 
   constructor(private readonly options: AppStorageOptions) {}
@@ -27,23 +29,29 @@ export class AppStorage {
 
   async openUser(userId: string): Promise<void> {
     const prefix = getUserPrefix(userId);
+    const closedUser = this.closedUsers.get(userId);
     const [slices, responses] = await Promise.all([
-      SliceStorage.open(`${prefix}slices/`, this.options.userStates),
+      closedUser?.slices ?? SliceStorage.open(`${prefix}slices/`, this.options.userStates),
       ResponseCache.open(`${prefix}responses`),
     ]);
-    this.user = { slices, responses };
-    this.options.replaceStates(slices.savedStates);
+    this.closedUsers.delete(userId);
+    this.user = { id: userId, slices, responses };
+    this.options.replaceStates(closedUser?.states ?? slices.savedStates);
   }
 
   /** Removes the user's slices from the store. Their records stay on the device. */
   async closeUser(): Promise<void> {
-    await this.saveChanges();
-    this.user?.responses.close();
+    if (!this.user) return;
+    const { id, slices, responses } = this.user;
+    this.closedUsers.set(id, { slices, states: this.getUserStates() });
+    responses.close();
     this.user = null;
     this.options.replaceStates(this.options.userStates);
+    await this.saveChanges();
   }
 
   async deleteUser(userId: string): Promise<void> {
+    this.closedUsers.delete(userId);
     await this.lastSave;
     await deleteRecords(getUserPrefix(userId));
   }
@@ -55,11 +63,18 @@ export class AppStorage {
       const results = await Promise.allSettled([
         this.device?.saveChangedSlices(states),
         this.user?.slices.saveChangedSlices(states),
+        ...[...this.closedUsers.values()].map((user) => user.slices.saveChangedSlices(user.states)),
       ]);
       const isSaved = results.every(({ status }) => status === 'fulfilled');
       this.options.onSaveFinished(isSaved);
       return isSaved;
     });
     return this.lastSave;
+  }
+
+  private getUserStates(): SliceStates {
+    const states = this.options.getStates();
+    const names = Object.keys(this.options.userStates);
+    return Object.fromEntries(names.map((name) => [name, states[name]]));
   }
 }
