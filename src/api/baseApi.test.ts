@@ -33,8 +33,21 @@ test('a 404 removes the stored response', async () => {
   expect((await launchAndGetScan('unreachable')).data).toBeUndefined();
 });
 
-test('deleting a resource removes its stored response', async () => {
-  const { store } = await launchTestApp({ handleRequest: () => ({ status: 204 }) });
+test('updating a resource replaces its stored response', async () => {
+  const profile = { consentAiGuidance: true };
+  const { store, requestSpy } = await launchTestApp();
+  requestSpy.mockReturnValueOnce({ data: { consentAiGuidance: false } });
+  await store.dispatch(api.endpoints.getProfile.initiate());
+  requestSpy.mockReturnValueOnce({ data: profile });
+  await store.dispatch(api.endpoints.updateProfile.initiate({ profileUpdate: profile }));
+
+  const second = await launchTestApp();
+
+  expect((await second.store.dispatch(api.endpoints.getProfile.initiate())).data).toEqual(profile);
+});
+
+test.each([204, 404])('a deletion that answers %d removes the stored response', async (status) => {
+  const { store } = await launchTestApp({ handleRequest: () => ({ status }) });
   await store.dispatch(api.endpoints.deleteScan.initiate(ARGUMENTS));
 
   expect((await launchAndGetScan('unreachable')).data).toBeUndefined();

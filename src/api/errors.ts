@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, HttpStatusCode } from 'axios';
 
 /** A failed request. Serializable, so that it can be stored in Redux. */
 export interface ApiError {
@@ -12,6 +12,10 @@ export interface ApiError {
 
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'status' in error && 'code' in error;
+}
+
+export function isNotFound(error: unknown): boolean {
+  return isApiError(error) && error.status === HttpStatusCode.NotFound;
 }
 
 export function isTimeout({ code }: AxiosError): boolean {

@@ -52,6 +52,7 @@ export function ConfirmSheet({
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="secondary"
+            isDisabled={isLoading}
             onPress={sheetProps.onClose}
           />
         </>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isNotFound } from '@/api/errors';
 import { useDeleteScanMutation, type ScanSummary } from '@/api/generated/api';
 import { ConfirmSheet } from '@/components/ui';
 import { formatDate } from '@/i18n/format';
@@ -19,7 +20,8 @@ export function DeleteScanSheet({ scan, onClose, onDeleted }: DeleteScanSheetPro
 
   async function handleConfirm() {
     const result = await deleteScan({ scanId: scan.id });
-    if (result.error) return;
+    // The retry of a request that timed out finds the scan already deleted.
+    if (result.error && !isNotFound(result.error)) return;
     dispatch(showToast({ message: t('progress.history.deleted') }));
     onClose();
     onDeleted?.();

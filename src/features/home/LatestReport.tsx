@@ -76,7 +76,7 @@ export function LatestReport() {
   const latest = useGetScanQuery(scanId ? { scanId } : skipToken);
 
   if (list.data && !scanId) return <FirstScanCard />;
-  if (latest.data?.status === 'ready') return <ReportCard scan={latest.data} />;
+  if (latest.currentData?.status === 'ready') return <ReportCard scan={latest.currentData} />;
 
   const failedQuery = [list, latest].find(({ isError }) => isError);
   if (!failedQuery) return <LoadingState cardHeights={[266]} />;

@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   next: 'Next',
   openSettings: 'Open Settings',
+  reconnect: 'Reconnect',
   remove: 'Remove {{name}}',
   retry: 'Try again',
   save: 'Save',
@@ -17,6 +18,7 @@ export const common = {
   yesterday: 'Yesterday',
   disclaimer: 'Describes visible appearance only. Not medical advice.',
   offline: { title: "You're offline", message: 'Showing what is saved on this phone.' },
+  unreachable: "Can't connect",
   loadFailed: "This didn't load",
   unsavedChanges: "Your latest changes aren't saved yet. Free up some space on this phone.",
   discard: {

@@ -20,5 +20,4 @@ export const skin = {
     mixed: 'Mixed',
     none: 'No pore type',
   },
-  poreShapes: { round: 'Round', teardrop: 'Teardrop', elongated: 'Elongated' },
 } as const;

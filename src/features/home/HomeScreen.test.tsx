@@ -1,0 +1,63 @@
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import { refetchQueries } from '@/api/baseApi';
+import { api, type Scan } from '@/api/generated/api';
+import { launchTestApp } from '@test-support/app';
+import { flushUpdates, pressControl } from '@test-support/interactions';
+import { buildReadyScan } from '@test-support/reports';
+import type { MockResponse } from '@test-support/server';
+
+import { HomeScreen } from './HomeScreen';
+
+const SCAN = buildReadyScan();
+
+function buildListResponse(scan: Scan): MockResponse {
+  return { data: { items: [scan], nextOffset: null } };
+}
+
+/** Shows `SCAN`, and then refetches the scan list with the result `listResponse`. */
+async function renderAndRefetch(listResponse: MockResponse) {
+  const responses: Record<string, MockResponse> = {
+    '/scans': buildListResponse(SCAN),
+    [`/scans/${SCAN.id}`]: { data: SCAN },
+  };
+  const { store, wrapper } = await launchTestApp({
+    handleRequest: ({ url = '' }) => responses[url] ?? 'unreachable',
+  });
+  renderRouter({ index: HomeScreen }, { wrapper });
+  await screen.findByText('Latest report');
+  responses['/scans'] = listResponse;
+  await flushUpdates(() => store.dispatch(refetchQueries()));
+  return { store, responses };
+}
+
+test('an unreachable server shows the stored report with a notice', async () => {
+  await renderAndRefetch('unreachable');
+
+  expect(screen.getByText('Latest report')).toBeOnTheScreen();
+  expect(screen.getByText("Can't connect")).toBeOnTheScreen();
+});
+
+test('reconnecting removes the notice', async () => {
+  const { responses } = await renderAndRefetch('unreachable');
+  responses['/scans'] = buildListResponse(SCAN);
+
+  await pressControl('Reconnect');
+
+  expect(screen.queryByText("Can't connect")).toBeNull();
+});
+
+test('a later success of the same request removes the notice', async () => {
+  const { store, responses } = await renderAndRefetch('unreachable');
+  responses['/scans'] = buildListResponse(SCAN);
+
+  await flushUpdates(() => store.dispatch(api.util.invalidateTags(['scans'])));
+
+  expect(screen.queryByText("Can't connect")).toBeNull();
+});
+
+test('a deleted report is not shown while the previous one fails to load', async () => {
+  await renderAndRefetch(buildListResponse(buildReadyScan({}, '2027-01-02')));
+
+  expect(await screen.findByText("This didn't load")).toBeOnTheScreen();
+});
