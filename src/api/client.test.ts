@@ -12,7 +12,12 @@ function createClient(...responses: MockResponse[]) {
     onQuotaExceeded: jest.fn(),
   };
   const client = createApiClient(options);
-  return { ...options, requestSpy, sendRequest: () => client.sendRequest({ url: '/profile' }) };
+  return {
+    ...options,
+    client,
+    requestSpy,
+    sendRequest: () => client.sendRequest({ url: '/profile' }),
+  };
 }
 
 test('a request carries the bearer token', async () => {
@@ -21,6 +26,14 @@ test('a request carries the bearer token', async () => {
   await sendRequest();
 
   expect(requestSpy.mock.calls[0]?.[0].headers.Authorization).toBe('Bearer token');
+});
+
+test("a request's timeout overrides the default", async () => {
+  const { client, requestSpy } = createClient({});
+
+  await client.sendRequest({ url: '/account/export', timeout: 50_000 });
+
+  expect(requestSpy.mock.calls[0]?.[0].timeout).toBe(50_000);
 });
 
 test('a request that timed out is retried', async () => {

@@ -3,11 +3,12 @@ import axios, { HttpStatusCode, isAxiosError, type AxiosRequestConfig } from 'ax
 import { isTimeout, toApiError, type ApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 12_000;
-const UPLOAD_TIMEOUT_MS = 90_000;
+/** For a request or response of several megabytes. */
+export const TRANSFER_TIMEOUT_MS = 90_000;
 
 export interface ApiRequest extends Pick<
   AxiosRequestConfig,
-  'method' | 'headers' | 'signal' | 'onUploadProgress'
+  'method' | 'headers' | 'signal' | 'timeout' | 'onUploadProgress'
 > {
   url: string;
   params?: Record<string, unknown>;
@@ -57,9 +58,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const isUpload = body instanceof FormData;
       try {
         const { data } = await requestWithRetry({
+          timeout: isUpload ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
           ...request,
           data: body,
-          timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
           headers: {
             ...headers,
             ...(token && { Authorization: `Bearer ${token}` }),

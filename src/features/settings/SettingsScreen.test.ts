@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { api } from '@/api/generated/api';
+import { ageConfirmed } from '@/features/auth/signInSlice';
+import { ownershipToggled } from '@/features/planner/ownedStepsSlice';
 import { selectCaptures } from '@/features/scan/captureQueueSlice';
 import { queueCapture } from '@/features/scan/queue/captureFiles';
 import { selectShelfItemCount, shelfActions } from '@/features/shelf/shelfSlice';
@@ -82,6 +84,16 @@ describe('profile', () => {
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
+
+  test('a 401 signs out although the form has a change', async () => {
+    app.responses['patch /profile'] = { status: 401, data: { code: 'unauthorized' } };
+    await flushUpdates(() => app.store.dispatch(ageConfirmed(1990)));
+    await pressControl(/Avoid list/);
+    await pressControl('Remove Lanolin');
+    await pressControl('Save');
+
+    expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+  });
 });
 
 describe('consents', () => {
@@ -97,7 +109,7 @@ describe('consents', () => {
     await pressControl('AI skincare guidance', 'switch');
 
     expect(screen.getByRole('switch', { name: 'AI skincare guidance' })).not.toBeChecked();
-    expect(screen.getByText(/Can't connect/)).toBeOnTheScreen();
+    expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
   });
 });
 
@@ -126,6 +138,17 @@ describe('export', () => {
     const userData = JSON.parse(app.fileSharer.shareJson.mock.lastCall[1]);
     expect(userData.scans).toEqual([{ id: 'scan-1' }]);
     expect(Object.values(userData.shelf.items)).toMatchObject([{ name: 'Serum' }]);
+  });
+
+  test('includes the plan steps that the user marked as owned', async () => {
+    await flushUpdates(() =>
+      app.store.dispatch(ownershipToggled({ planId: 'plan-1', productId: 'cleanser' })),
+    );
+
+    await pressControl(/Export my data/);
+
+    const userData = JSON.parse(app.fileSharer.shareJson.mock.lastCall[1]);
+    expect(userData.ownedPlanSteps).toEqual({ 'plan-1': ['cleanser'] });
   });
 
   test('shares nothing while the server is unreachable', async () => {

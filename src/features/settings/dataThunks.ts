@@ -1,20 +1,29 @@
 import { formatISO } from 'date-fns/formatISO';
 
+import { TRANSFER_TIMEOUT_MS } from '@/api/client';
 import { isApiError } from '@/api/errors';
 import { api, type UserDataExport } from '@/api/generated/api';
 import { accountDeleted } from '@/features/auth/signInSlice';
+import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
 import { discardAllCaptures } from '@/features/scan/queue/captureFiles';
 import { selectShelfExport } from '@/features/shelf/shelfSlice';
 import { eraseDeviceData, selectUserId } from '@/state/session';
 import type { AppThunk } from '@/state/thunks';
 
-/** Shares the server's export, extended with the shelf, which the server never receives. */
+/** Shares the server's export, extended with the data that only this device holds. */
 export function shareDataExport(): AppThunk<Promise<void>> {
   return async (_, getState, { apiClient, services }) => {
     // A query would put the export in the offline cache, and could return a stale one.
-    const result = await apiClient.sendRequest({ url: '/account/export' });
+    const result = await apiClient.sendRequest({
+      url: '/account/export',
+      timeout: TRANSFER_TIMEOUT_MS,
+    });
     if (result.error) throw result.error;
-    const userData = { ...(result.data as UserDataExport), shelf: selectShelfExport(getState()) };
+    const userData = {
+      ...(result.data as UserDataExport),
+      shelf: selectShelfExport(getState()),
+      ownedPlanSteps: ownedStepsSlice.selectSlice(getState()),
+    };
     const fileName = `stipple-${formatISO(Date.now(), { representation: 'date' })}.json`;
     await services.fileSharer.shareJson(fileName, JSON.stringify(userData));
   };

@@ -63,7 +63,7 @@ export const privacy = {
   },
   device: {
     title: 'Only on this phone',
-    text: 'Your shelf, with its photos, dates and reminders. A scan taken offline waits here until it can be sent.',
+    text: "Your shelf, with its photos, dates and reminders. An iPhone's own backup includes the shelf photos. A scan taken offline waits here until it can be sent, and is never backed up.",
   },
   lookups: {
     title: 'Product lookups',
