@@ -1,13 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING } from '@/constants/layout';
 import { useScheme } from '@/state/theme';
 
 import { FadeIn } from './FadeIn';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 /** The padding and spacing of a screen's content, also for a list's `contentContainerStyle`. */
 export const SCREEN_CONTENT_STYLE = {
@@ -41,9 +42,9 @@ export function Screen({ header, footer, isTab, isScrollable = true, children }:
         {header}
         <View className="flex-1" style={{ paddingBottom: footer ? 0 : bottomInset }}>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+            <KeyboardAwareScrollView>
               <FadeIn style={SCREEN_CONTENT_STYLE}>{children}</FadeIn>
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
             children
           )}

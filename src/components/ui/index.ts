@@ -13,6 +13,7 @@ export * from './Hero';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './KeyboardAwareScrollView';
 export * from './ListRow';
 export * from './PagedList';
 export * from './ProgressBar';

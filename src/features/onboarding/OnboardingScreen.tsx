@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Banner,
@@ -8,6 +8,7 @@ import {
   ErrorBanner,
   FadeIn,
   Footnote,
+  KeyboardAwareScrollView,
   ProgressBar,
   Screen,
   SCREEN_CONTENT_STYLE,
@@ -106,7 +107,7 @@ export function OnboardingScreen() {
       footer={<StepButtons onboarding={onboarding} />}
     >
       {/* The key resets the scroll position and replays the entrance on each step. */}
-      <ScrollView key={step} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView key={step}>
         <FadeIn style={SCREEN_CONTENT_STYLE}>
           <View className="gap-2 pb-2">
             <Text variant="overline" color="primary">
@@ -129,7 +130,7 @@ export function OnboardingScreen() {
             <Footnote text={t('account.onboarding.changeLater')} />
           )}
         </FadeIn>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }
