@@ -14,15 +14,15 @@ export function createScreenFillLight(): FillLight {
   let savedBrightness: number | null = null;
 
   async function raiseBrightness() {
-    savedBrightness ??= await Brightness.getBrightnessAsync();
+    // Android needs no saved value, and reading one can throw while adaptive brightness is on.
+    if (Platform.OS !== 'android') savedBrightness ??= await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(1);
   }
 
   async function restoreBrightness() {
-    if (savedBrightness === null) return;
     // On Android, setting a value would keep adaptive brightness off for this app.
     if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
-    else await Brightness.setBrightnessAsync(savedBrightness);
+    else if (savedBrightness !== null) await Brightness.setBrightnessAsync(savedBrightness);
     savedBrightness = null;
   }
 

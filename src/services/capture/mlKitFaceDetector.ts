@@ -10,7 +10,7 @@ const OPTIONS = { performanceMode: 'fast', landmarkMode: true };
 /** Android sends `FaceLandmark.LEFT_EYE` and `RIGHT_EYE` as numbers, and iOS sends their names. */
 const EYE_LANDMARK_PATTERN = /^(4|10)$|(left|right)eye$/i;
 
-/** Where the eyes lie in the box of an upright face, as shares of its size. */
+/** Where the eyes lie in the box of an upright face, as fractions of its size. */
 const EYES_IN_BOX = { leftX: 0.31, rightX: 0.69, y: 0.39 };
 
 type NativeDetector = Pick<RNMLKitFaceDetector, 'initialize' | 'detectFaces'>;
