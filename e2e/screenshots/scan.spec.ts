@@ -61,6 +61,10 @@ test('library photo, upload and analysis', async ({ page }) => {
   await page.waitForResponse('**/scans/scan-1', { timeout: 0 });
   await captureHeading(page, 'Analysing your skin', 'analysing');
 
+  await page.route(matchApiPath('/scans/scan-1'), (route) => route.abort());
+  await expect(page.getByText('Your photo has arrived.')).toBeVisible();
+  await captureScreen(page, 'scan-analysing-unreachable');
+
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Analysing your scan')).toBeVisible();
   await captureScreen(page, 'scan-home-analysing');

@@ -18,7 +18,7 @@ test('off-center face and camera failure', async ({ page, context }) => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The camera is in use.'));
   });
   await page.reload();
-  await expect(page.getByRole('heading', { name: "The camera didn't start" })).toBeVisible();
+  await expect(page.getByRole('heading', { name: "The camera isn't responding" })).toBeVisible();
   await captureScreen(page, 'scan-camera-error');
 });
 

@@ -1,9 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { AxiosProgressEvent, InternalAxiosRequestConfig } from 'axios';
 
 import type { FileStore } from '@/services/fileStore';
 import { connectivityChanged } from '@/state/device';
+import { startSession } from '@/state/session';
 import { launchTestApp } from '@test-support/app';
-import type { MockResponse } from '@test-support/server';
+import { setAppState } from '@test-support/capture';
+import type { MockResponse, RequestHandler } from '@test-support/server';
 import { createTestServices } from '@test-support/services';
 
 import { selectCaptures } from './captureQueueSlice';
@@ -15,7 +18,7 @@ const ANALYSING = { data: { id: 'scan-1', status: 'analysing' } };
 const READY = { data: { id: 'scan-1', status: 'ready' } };
 
 let fileStore: FileStore;
-let responses: { upload: MockResponse; poll: MockResponse };
+let responses: { upload: MockResponse | RequestHandler; poll: MockResponse };
 let uploadedKeys: unknown[];
 
 jest.useFakeTimers();
@@ -32,10 +35,10 @@ async function launchApp(userId?: string) {
   const { store, wrapper } = await launchTestApp({
     userId,
     services: { fileStore },
-    handleRequest({ method, headers }) {
-      if (method !== 'post') return responses.poll;
-      uploadedKeys.push(headers['Idempotency-Key']);
-      return responses.upload;
+    handleRequest(request) {
+      if (request.method !== 'post') return responses.poll;
+      uploadedKeys.push(request.headers['Idempotency-Key']);
+      return typeof responses.upload === 'function' ? responses.upload(request) : responses.upload;
     },
   });
   const { unmount } = render(
@@ -55,11 +58,18 @@ async function launchApp(userId?: string) {
 
   const setIsOnline = (isOnline: boolean) =>
     act(async () => store.dispatch(connectivityChanged(isOnline)));
-  return { takePhoto, setIsOnline, quit: unmount };
+  return { store, takePhoto, setIsOnline, unmount };
 }
 
 const isPhotoStored = async ({ filePath }: { filePath: string }) =>
   (await fileStore.getFileUri('captures', filePath)) !== null;
+
+/** Simulates a server that never answers. */
+function waitForAbort({ signal }: InternalAxiosRequestConfig): Promise<MockResponse> {
+  return new Promise((resolve) =>
+    signal?.addEventListener?.('abort', () => resolve('unreachable')),
+  );
+}
 
 it('keeps the photo until its scan ends', async () => {
   const capture = await (await launchApp()).takePhoto();
@@ -84,7 +94,7 @@ it('sends a capture after a restart, under the same idempotency key', async () =
   responses.upload = 'unreachable';
   const app = await launchApp();
   const capture = await app.takePhoto();
-  app.quit();
+  app.unmount();
 
   responses.upload = READY;
   await launchApp();
@@ -96,7 +106,7 @@ it('sends a capture after a restart, under the same idempotency key', async () =
 it('resumes polling after a restart, without another upload', async () => {
   const app = await launchApp();
   await app.takePhoto();
-  app.quit();
+  app.unmount();
 
   await launchApp();
 
@@ -115,6 +125,64 @@ it('sends at once when the network returns', async () => {
   await advanceTime(0);
 
   expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+});
+
+it('sends at once when the app returns to the foreground', async () => {
+  responses.upload = 'unreachable';
+  await (await launchApp()).takePhoto();
+  await setAppState('background');
+
+  responses.upload = READY;
+  await setAppState('active');
+
+  expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+});
+
+it('leaves a capture queued after 20 s without upload progress', async () => {
+  responses.upload = waitForAbort;
+  await (await launchApp()).takePhoto();
+
+  await advanceTime(20_000);
+
+  expect(screen.getByText('Scan waiting to send')).toBeOnTheScreen();
+});
+
+it('completes a slow upload that keeps progressing', async () => {
+  responses.upload = async ({ onUploadProgress, timeout }) => {
+    for (let percent = 10; percent <= 100; percent += 10) {
+      await new Promise((resolve) => setTimeout(resolve, 15_000));
+      onUploadProgress?.({ progress: percent / 100 } as AxiosProgressEvent);
+    }
+    return timeout ? 'timeout' : READY;
+  };
+  await (await launchApp()).takePhoto();
+
+  await advanceTime(150_000);
+
+  expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
+});
+
+it('aborts the upload of a discarded capture', async () => {
+  const handleUpload = jest.fn(waitForAbort);
+  responses.upload = handleUpload;
+  await (await launchApp()).takePhoto();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard photo' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await advanceTime(0);
+
+  expect(handleUpload.mock.lastCall?.[0].signal?.aborted).toBe(true);
+});
+
+it('does not resend an upload as an account that signs in during it', async () => {
+  responses.upload = waitForAbort;
+  const app = await launchApp();
+  await app.takePhoto();
+
+  await act(() => app.store.dispatch(startSession({ token: 'token-2', userId: 'user-2' })));
+  await advanceTime(60_000);
+
+  expect(uploadedKeys).toHaveLength(1);
 });
 
 it('sends a capture only after the one before it has ended', async () => {
@@ -146,7 +214,7 @@ it('keeps a capture through a 401 and the next sign-in', async () => {
   responses.upload = { status: 401 };
   const app = await launchApp();
   await app.takePhoto();
-  app.quit();
+  app.unmount();
 
   responses.upload = READY;
   await launchApp();
@@ -203,7 +271,7 @@ it("neither shows nor sends another account's capture", async () => {
   responses.upload = 'unreachable';
   const app = await launchApp();
   await app.takePhoto();
-  app.quit();
+  app.unmount();
 
   await launchApp('user-2');
 

@@ -50,11 +50,11 @@ function DiscardButton({ capture }: { capture: Capture }) {
   );
 }
 
-function CaptureAction({ capture, phase }: { capture: Capture; phase: CapturePhase }) {
+function CaptureAction({ capture }: { capture: Capture }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { primary } = useColors();
-  if (phase.status === 'waiting') return <DiscardButton capture={capture} />;
+  if (capture.state.status === 'queued') return <DiscardButton capture={capture} />;
   if (isUnfinished(capture)) return <ActivityIndicator aria-hidden color={primary} />;
   return (
     <IconButton
@@ -93,7 +93,7 @@ function CaptureCard({ capture }: { capture: Capture }) {
         </View>
       </Touchable>
       <View className="w-11 items-center">
-        <CaptureAction capture={capture} phase={phase} />
+        <CaptureAction capture={capture} />
       </View>
     </Card>
   );

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppState, Text, type AppStateStatus } from 'react-native';
+import { AppState, Text } from 'react-native';
 
 import { Button } from '@/components/ui';
 import { buildEntitlement } from '@/features/billing/testEntitlements';
 import type { Photo } from '@/services/photoPicker';
 import { launchTestApp } from '@test-support/app';
-import { createFace, createFakeCapture } from '@test-support/capture';
+import { createFace, createFakeCapture, setAppState } from '@test-support/capture';
 import type { MockResponse } from '@test-support/server';
 
 import { selectCaptures } from './captureQueueSlice';
@@ -35,14 +35,6 @@ const advanceTime = (durationMs = 50) => act(() => jest.advanceTimersByTimeAsync
 
 async function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-async function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  act(() =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
-  );
   await advanceTime();
 }
 
@@ -163,6 +155,28 @@ describe('camera', () => {
     expect(screen.getByText('Look into the oval')).toBeOnTheScreen();
   });
 
+  it('offers a restart when the camera never answers', async () => {
+    capture.session.takePhoto.mockReturnValue(new Promise(() => undefined));
+    await openCamera();
+
+    await pressButton('Take photo');
+    await advanceTime(20_000);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('speaks no instruction from before the tips were opened', async () => {
+    await openCamera();
+    await pressButton('Scan tips');
+    await advanceTime(3000);
+    capture.session.sampleFrame.mockReturnValue(new Promise(() => undefined));
+    capture.speech.speak.mockClear();
+
+    await pressButton('Done');
+
+    expect(capture.speech.speak).not.toHaveBeenCalled();
+  });
+
   it('deletes a photo that arrives after the user has left', async () => {
     capture.session.takePhoto.mockImplementation(
       () => new Promise((resolve) => setTimeout(resolve, 500, 'late.jpg')),
@@ -205,7 +219,28 @@ describe('camera', () => {
 });
 
 describe('permission', () => {
-  beforeEach(() => capture.faceCamera.getPermission.mockResolvedValue('blocked'));
+  beforeEach(() => {
+    capture.faceCamera.getPermission.mockResolvedValue('blocked');
+    capture.faceCamera.requestPermission.mockResolvedValue('blocked');
+  });
+
+  it('is requested again after a one-time grant has expired', async () => {
+    capture.faceCamera.getPermission.mockResolvedValue('denied');
+    capture.faceCamera.requestPermission.mockResolvedValue('granted');
+
+    await openScan();
+
+    expect(screen.getByRole('button', { name: 'Start scan' })).toBeOnTheScreen();
+  });
+
+  it('is not requested again on return from the system dialog', async () => {
+    await openScan();
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(capture.faceCamera.requestPermission).toHaveBeenCalledTimes(1);
+  });
 
   it('explains a denial and opens the system settings', async () => {
     const { services } = await openScan();
@@ -293,6 +328,15 @@ describe('after the photo', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('Report')).toBeOnTheScreen();
+  });
+
+  it('says when the server becomes unreachable during the analysis', async () => {
+    await takePhoto({ data: { id: 'scan-1', status: 'analysing' } });
+
+    scanResponse = 'unreachable';
+    await advanceTime(500);
+
+    expect(screen.getByText("Can't connect")).toBeOnTheScreen();
   });
 
   it('lists a report on Home from leaving Analysing until it is opened', async () => {

@@ -5,7 +5,7 @@ import { api } from '@/api/generated/api';
 export type CaptureState =
   /** `delayCode` is the error code of the last upload attempt. Clearing it starts another. */
   | { status: 'queued'; delayCode: string | null }
-  | { status: 'analysing'; scanId: string }
+  | { status: 'analysing'; scanId: string; hasPollFailed?: boolean }
   | { status: 'ready'; scanId: string }
   | { status: 'failed'; errorCode: string };
 

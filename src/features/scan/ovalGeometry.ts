@@ -1,4 +1,4 @@
-/** The oval around the line face, in the face's millimetres. */
+/** The oval around the line face, in the face's millimeters. */
 import { PREVIEW_ASPECT_RATIO } from './positioning/geometry';
 
 const CENTER_Y = -6;

@@ -41,7 +41,7 @@ export const scan = {
     checkPassed: '{{check}}: good',
     checkPending: '{{check}}: not yet',
     guidanceUnavailable: "Guidance isn't available right now",
-    failedTitle: "The camera didn't start",
+    failedTitle: "The camera isn't responding",
     failedMessage: 'Another app may be using it. Close that app and try again.',
     photoFailed: "That photo didn't work. Please try again.",
     saveFailed: "The photo couldn't be saved. Free up some space and try again.",
@@ -87,7 +87,7 @@ export const scan = {
   analysing: {
     title: 'Analysing your skin',
     leave: 'You can leave. Your report will be on Home.',
-    offline: 'Your photo has arrived. The report appears when you reconnect.',
+    unreachable: 'Your photo has arrived. The report appears as soon as Stipple reconnects.',
     steps: {
       taken: 'Photo taken',
       uploading: 'Sending your photo',

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,9 @@ import { Viewfinder } from './Viewfinder';
 import { ScanTips } from '../ScanTips';
 import { PrivacyFootnote, ScanHeader } from '../sharedControls';
 import type { SubmitPhoto } from '../useSubmitPhoto';
+
+/** The native camera can neither answer nor report an error, as when another app holds it. */
+const CAMERA_TIMEOUT_MS = 20_000;
 
 function HelpSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation();
@@ -49,6 +52,14 @@ export function GuidedCamera({
     isHelpOpen ? null : session,
     submitPhoto,
   );
+  const isAwaitingCamera = isRunning && (session === null || isCapturing);
+  const handleTimeout = useEffectEvent(onCameraError);
+
+  useEffect(() => {
+    if (!isAwaitingCamera) return;
+    const timer = setTimeout(() => handleTimeout(), CAMERA_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isAwaitingCamera]);
 
   useEffect(() => {
     if (!isRunning) return;

@@ -15,6 +15,15 @@ export function useCameraPermission() {
     if (isAppActive) void faceCamera.getPermission().then(setPermission);
   }, [faceCamera, isAppActive]);
 
+  // Android reports an expired one-time grant or a dismissed dialog as a denial until the next
+  // request. After a permanent denial, the request shows no dialog.
+  useEffect(() => {
+    void faceCamera.getPermission().then(async (initialPermission) => {
+      const isDenied = initialPermission === 'denied' || initialPermission === 'blocked';
+      if (isDenied) setPermission(await faceCamera.requestPermission());
+    });
+  }, [faceCamera]);
+
   return {
     permission,
     requestPermission: async () => setPermission(await faceCamera.requestPermission()),

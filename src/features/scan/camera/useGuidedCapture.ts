@@ -35,6 +35,9 @@ export function useGuidedCapture(camera: CameraSession | null, submitPhoto: Subm
     });
   }, [camera, isCapturing, faceDetector, fileStore]);
 
+  // An instruction from before a pause must not be spoken after it.
+  useEffect(() => () => setPositioning(INITIAL_POSITIONING), [camera]);
+
   const capturePhoto = useEffectEvent(async (session: CameraSession, signal: AbortSignal) => {
     try {
       const photoUri = await session.takePhoto();
@@ -54,7 +57,9 @@ export function useGuidedCapture(camera: CameraSession | null, submitPhoto: Subm
     if (!camera || !isCapturing) return;
     const controller = new AbortController();
     void capturePhoto(camera, controller.signal).then((isSubmitted) => {
-      if (!isSubmitted) setIsCapturing(false);
+      if (isSubmitted) return;
+      setPositioning(INITIAL_POSITIONING);
+      setIsCapturing(false);
     });
     return () => controller.abort();
   }, [camera, isCapturing]);

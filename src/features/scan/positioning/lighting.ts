@@ -12,13 +12,13 @@ export interface RgbaImage {
 export interface Lighting {
   /** From 0 to 255: the whites of the eyes, or the skin if that is brighter. */
   lightLevel: number;
-  /** The share of the skin's color samples that are saturated. */
-  clippedShare: number;
+  /** The fraction of the skin's color samples that are saturated. */
+  clippedFraction: number;
   /** The difference between the cheeks, in stops. */
   imbalanceStops: number;
 }
 
-/** Millimetres from the point between the eyes. A region is sampled on each side of the face. */
+/** Millimeters from the point between the eyes. A region is sampled on each side of the face. */
 type Region = { innerX: number; outerX: number; top: number; bottom: number };
 type Rgb = Uint8Array;
 
@@ -52,7 +52,7 @@ function computeLumaQuantile(pixels: Rgb[], quantile: number): number {
   return lumas.sort()[Math.floor(quantile * lumas.length)] ?? 0;
 }
 
-function computeClippedShare(pixels: Rgb[]): number {
+function computeClippedFraction(pixels: Rgb[]): number {
   let clippedCount = 0;
   for (const rgb of pixels) {
     for (const level of rgb) if (level >= CLIPPED_LEVEL) clippedCount++;
@@ -74,7 +74,7 @@ export function measureLighting(image: RgbaImage, face: DetectedFace): Lighting 
   return {
     // The eyes show that dark skin is well lit, which its own level cannot.
     lightLevel: Math.max(computeLumaQuantile(eyes, 0.9), computeLumaQuantile(skin, 0.9)),
-    clippedShare: computeClippedShare(skin),
+    clippedFraction: computeClippedFraction(skin),
     imbalanceStops: Math.abs(measureStops(cheeks[0]) - measureStops(cheeks[1])),
   };
 }

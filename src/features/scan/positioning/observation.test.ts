@@ -61,11 +61,11 @@ describe('lighting', () => {
   it('ignores a bright background', () => {
     const lighting = observeLighting((x) => (Math.abs(x - 180) < 120 ? 40 : 255));
 
-    expect(lighting).toMatchObject({ lightLevel: expect.closeTo(40, -1), clippedShare: 0 });
+    expect(lighting).toMatchObject({ lightLevel: expect.closeTo(40, -1), clippedFraction: 0 });
   });
 
   it('finds saturated skin', () => {
-    expect(observeLighting(() => 255)?.clippedShare).toBe(1);
+    expect(observeLighting(() => 255)?.clippedFraction).toBe(1);
   });
 
   it('measures one stop between cheeks at sRGB levels 188 and 137', () => {

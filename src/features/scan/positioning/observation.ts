@@ -6,7 +6,7 @@ import type { DetectedFace, Frame, Point } from '@/services/capture/types';
 import { locateFacePoint, measureEyeDistance, PREVIEW_ASPECT_RATIO } from './geometry';
 import { measureLighting, type Lighting, type RgbaImage } from './lighting';
 
-/** Lengths are shares of the preview's width. */
+/** Lengths are fractions of the preview's width. */
 export interface FaceObservation extends Lighting, Omit<DetectedFace, 'eyes'> {
   /** Positive when the face is right of the oval's center in the preview. */
   offsetX: number;
@@ -18,8 +18,8 @@ export interface FaceObservation extends Lighting, Omit<DetectedFace, 'eyes'> {
 
 const FACE_CENTER_MM = { x: 0, y: 20 };
 
-/** Another face up to this share of the user's size is background. The server allows 0.5. */
-const MAX_BYSTANDER_SIZE_RATIO = 0.4;
+/** Another face up to this fraction of the user's size is background. The server allows 0.5. */
+const MAX_BACKGROUND_FACE_RATIO = 0.4;
 
 function decodeThumbnail({ thumbnail }: Frame): RgbaImage {
   const jpeg = Uint8Array.from(atob(thumbnail.base64), (character) => character.charCodeAt(0));
@@ -51,7 +51,7 @@ export function observeFace(frame: Frame, faces: DetectedFace[]): FaceObservatio
     pitchDegrees: face.pitchDegrees,
     rollDegrees: face.rollDegrees,
     hasOtherFaces: otherFaces.some(
-      (other) => measureEyeDistance(other) > eyeDistance * MAX_BYSTANDER_SIZE_RATIO,
+      (other) => measureEyeDistance(other) > eyeDistance * MAX_BACKGROUND_FACE_RATIO,
     ),
     ...measureLighting(thumbnail, scaleFace(face, thumbnail.height / frame.height)),
   };

@@ -16,7 +16,7 @@ export const MIN_EYE_DISTANCE = 0.265;
 /** In order of priority. Directions are the user's own, which a mirrored preview preserves. */
 const RULES = [
   { correction: 'tooDark', check: 'light', quantity: 'lightLevel', min: 85 },
-  { correction: 'tooBright', check: 'light', quantity: 'clippedShare', max: 0.15 },
+  { correction: 'tooBright', check: 'light', quantity: 'clippedFraction', max: 0.15 },
   { correction: 'moveCloser', check: 'position', quantity: 'eyeDistance', min: MIN_EYE_DISTANCE },
   { correction: 'moveBack', check: 'position', quantity: 'eyeDistance', max: 0.37 },
   { correction: 'moveLeft', check: 'position', quantity: 'offsetX', max: 0.08 },
@@ -37,7 +37,7 @@ export type Correction = (typeof RULES)[number]['correction'];
 /** How far inside its limit a quantity must return before its correction is withdrawn. */
 const HYSTERESIS: Record<Quantity, number> = {
   lightLevel: 6,
-  clippedShare: 0.04,
+  clippedFraction: 0.04,
   imbalanceStops: 0.15,
   eyeDistance: 0.01,
   offsetX: 0.02,

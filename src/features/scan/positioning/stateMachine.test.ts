@@ -13,7 +13,7 @@ const CENTERED_FACE: FaceObservation = {
   pitchDegrees: 0,
   rollDegrees: 0,
   lightLevel: 160,
-  clippedShare: 0,
+  clippedFraction: 0,
   imbalanceStops: 0,
   hasOtherFaces: false,
 };
@@ -47,7 +47,7 @@ describe('instructions', () => {
     ['noFace', null],
     ['multipleFaces', { hasOtherFaces: true }],
     ['tooDark', { lightLevel: 60 }],
-    ['tooBright', { clippedShare: 0.3 }],
+    ['tooBright', { clippedFraction: 0.3 }],
     ['moveCloser', { eyeDistance: 0.2 }],
     ['moveBack', { eyeDistance: 0.42 }],
     ['moveLeft', { offsetX: 0.15 }],

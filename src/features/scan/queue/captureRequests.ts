@@ -1,13 +1,12 @@
 /** The one request that moves a capture forward: its upload, or a poll of its scan. */
 import { HttpStatusCode } from 'axios';
 
-import type { ApiResult } from '@/api/client';
 import type { ApiError } from '@/api/errors';
 import type { Scan } from '@/api/generated/api';
 import type { AppThunk } from '@/state/thunks';
 
+import { sendPhoto } from './sendPhoto';
 import type { Capture, CaptureState } from '../captureQueueSlice';
-import { uploadProgressed } from '../uploadProgressSlice';
 
 /** `error` is set if the request failed and is worth repeating. */
 export interface StepResult {
@@ -25,30 +24,6 @@ const REFUSAL_STATUSES: (number | null)[] = [
 function toCaptureState({ id, status, errorCode }: Scan): CaptureState {
   if (status === 'failed') return { status, errorCode: errorCode ?? 'unknown' };
   return { status: status === 'ready' ? 'ready' : 'analysing', scanId: id };
-}
-
-function sendPhoto(
-  capture: Capture,
-  photoUri: string,
-  signal: AbortSignal,
-): AppThunk<Promise<ApiResult>> {
-  return async (dispatch, _, { apiClient, services }) => {
-    const form = new FormData();
-    form.append('capturedAt', capture.capturedAt);
-    form.append('timeZone', capture.timeZone);
-    form.append('isMirrored', String(capture.isMirrored));
-    await services.fileStore.appendPhoto(form, 'photo', photoUri);
-    return apiClient.sendRequest({
-      method: 'POST',
-      url: '/scans',
-      headers: { 'Idempotency-Key': capture.id },
-      body: form,
-      signal,
-      onUploadProgress({ progress }) {
-        if (progress) dispatch(uploadProgressed({ captureId: capture.id, fraction: progress }));
-      },
-    });
-  };
 }
 
 function uploadCapture(capture: Capture, signal: AbortSignal): AppThunk<Promise<StepResult>> {
@@ -73,7 +48,7 @@ function pollScan(scanId: string, signal: AbortSignal): AppThunk<Promise<StepRes
     const { error } = result;
     return error.status === HttpStatusCode.NotFound
       ? { state: { status: 'failed', errorCode: error.code } }
-      : { state: { status: 'analysing', scanId }, error };
+      : { state: { status: 'analysing', scanId, hasPollFailed: true }, error };
   };
 }
 
@@ -82,5 +57,7 @@ export function requestNextState(
   signal: AbortSignal,
 ): AppThunk<Promise<StepResult>> {
   const { state } = capture;
-  return 'scanId' in state ? pollScan(state.scanId, signal) : uploadCapture(capture, signal);
+  return state.status === 'analysing'
+    ? pollScan(state.scanId, signal)
+    : uploadCapture(capture, signal);
 }

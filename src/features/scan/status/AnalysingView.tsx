@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Card, Icon, OfflineBanner, ProgressBar, Text } from '@/components/ui';
+import { Banner, Card, Icon, ProgressBar, Text } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
 import { FaceSweep } from './FaceSweep';
@@ -70,7 +70,13 @@ export function AnalysingView({ phase }: { phase: Extract<CapturePhase, { status
       title={t('scan.analysing.title')}
       message={t('scan.analysing.leave')}
     >
-      {phase.status === 'analysing' && <OfflineBanner message={t('scan.analysing.offline')} />}
+      {phase.status === 'analysing' && phase.hasPollFailed && (
+        <Banner
+          icon="cloud-offline-outline"
+          title={t('common.unreachable')}
+          message={t('scan.analysing.unreachable')}
+        />
+      )}
       <Card className="gap-3">
         {STEPS.map((step) => (
           <View key={step} className="gap-1">
