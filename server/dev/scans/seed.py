@@ -43,9 +43,9 @@ def clamp_score(score: float) -> int:
 def backdate_zone(zone: ZoneMeasurement, age_days: int, rng: Random) -> ZoneMeasurement:
     if zone.scores is None:
         return zone
-    age_share = age_days / max(SCAN_AGES_DAYS)
+    age_fraction = age_days / max(SCAN_AGES_DAYS)
     offsets = {
-        metric: rng.gauss(excess * age_share, DAILY_VARIATION)
+        metric: rng.gauss(excess * age_fraction, DAILY_VARIATION)
         for metric, excess in INITIAL_EXCESS.items()
     }
     scores = {metric.value: clamp_score(zone.scores[metric] + offsets[metric]) for metric in Metric}

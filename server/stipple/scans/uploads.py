@@ -38,6 +38,7 @@ def queue_scan(
     idempotency_key: UUID | None,
 ) -> Scan:
     captured_at = resolve_capture_time(session, profile, upload.captured_at)
+    photo = read_photo_within_limits(upload.photo)
     scan_id = uuid4()
     photo_path = f"{scan_id}{PHOTO_SUFFIX}"
     scan = Scan(
@@ -55,7 +56,7 @@ def queue_scan(
     )
     session.add(scan)
     session.flush()
-    store_photo(photo_store, photo_path, read_photo_within_limits(upload.photo))
+    store_photo(photo_store, photo_path, photo)
     return scan
 
 

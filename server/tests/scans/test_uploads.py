@@ -129,6 +129,15 @@ def test_photo_over_25_mb_is_refused(create_user, upload_scan):
     assert get_error(response) == (413, "file_too_large")
 
 
+def test_oversized_photo_is_refused_before_the_quota_check(create_user, upload_scan):
+    user = create_user()
+    upload_scan(user)
+
+    response = upload_scan(user, photo=bytes(MAX_PHOTO_BYTES + 1))
+
+    assert get_error(response) == (413, "file_too_large")
+
+
 def test_photo_over_64_megapixels_is_refused_by_its_header(create_user, upload_scan):
     file = io.BytesIO()
     Image.new("1", (9000, 8000)).save(file, "PNG")
