@@ -5,6 +5,9 @@ import { setAirplaneMode } from '../support/network';
 import { chooseFacePhoto, fetchSampleFace, listReadyScans } from '../support/scans';
 import { signIn } from '../support/sessions';
 
+const ZONE_NAMES = ['Forehead', 'Nose', 'Left cheek', 'Right cheek', 'Chin'];
+const METRIC_NAMES = ['Pores', 'Oil', 'Redness', 'Dark spots', 'Breakouts', 'Blackheads'];
+
 function countStoredFiles(page: Page): Promise<number> {
   return page.evaluate(
     async (cacheName) => (await (await caches.open(cacheName)).keys()).length,
@@ -25,13 +28,36 @@ async function dropNextUploadResponse(page: Page) {
   });
 }
 
-test('the sample face is guided into the oval, and its photo is deleted', async ({ page }) => {
-  const { token } = await signIn(page);
-
+async function scanSampleFace(page: Page) {
   await page.getByRole('button', { name: 'Scan your skin' }).click();
   await page.getByRole('button', { name: 'Start scan' }).click();
-
   await page.waitForURL('/report/*');
+}
+
+/** Matches the whole text of a zone card that has a pore type, a pore shape and six scores. */
+function buildZoneCardPattern(zoneName: string): RegExp {
+  const poreType = '(Oil-prone|Firmness-related|Mixed)';
+  const poreShape = '(Round|Teardrop|Elongated)';
+  const scores = METRIC_NAMES.map((metricName) => `${metricName}(100|\\d{1,2})`).join('');
+  return new RegExp(`^${zoneName}${poreType}.*${poreShape}.*${scores}$`);
+}
+
+test("a new Free account's first scan shows five zones with all metrics", async ({ page }) => {
+  await signIn(page, { tier: 'free' });
+  await expect(page.getByText('No scans yet')).toBeVisible();
+
+  await scanSampleFace(page);
+
+  await expect(page.getByTestId('zone-card').filter({ visible: true })).toHaveText(
+    ZONE_NAMES.map(buildZoneCardPattern),
+  );
+});
+
+test('a ready scan leaves no photo on the server or the device', async ({ page }) => {
+  const { token } = await signIn(page);
+
+  await scanSampleFace(page);
+
   expect(await listReadyScans(token)).toMatchObject([{ photoPath: null }]);
   expect(await countStoredFiles(page)).toBe(0);
 });

@@ -13,6 +13,7 @@ test('a centered face reaches a report without the shutter', async ({ page, cont
   await page.getByRole('button', { name: 'Start scan' }).click();
 
   await page.waitForURL('/report/*');
+  await expect(page.getByTestId('zone-card')).toHaveCount(5);
 });
 
 test("a face on the user's left is told to move right", async ({ page, context }) => {
