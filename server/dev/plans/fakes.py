@@ -25,6 +25,8 @@ CHEAPEST_PLAN_INPUT = PlanInput(PlanKind.FULL, PlanSlots.BOTH, Decimal(0), Curre
 class CheapestPlanPlanner:
     """Ignores its input and returns one fixed routine: cleanser, moisturizer and sunscreen."""
 
+    uses_research = False
+
     def plan_routine(self, plan_input: PlanInput, report_progress: ProgressCallback) -> Routine:
         return RoutinePlanner().plan_routine(CHEAPEST_PLAN_INPUT, report_progress)
 

@@ -3,11 +3,10 @@
 from sqlalchemy.orm import Session
 
 from stipple.accounts.models import Profile
-from stipple.core.jobs import JobStatus
 from stipple.plans.dependencies import PlanServices
 from stipple.plans.models import Plan
 from stipple.plans.planner import RoutinePlanner
-from stipple.plans.service import load_plan_input
+from stipple.plans.service import complete_plan
 from stipple.plans.types import PlanKind, PlanSlots
 
 
@@ -15,7 +14,6 @@ def seed_plans(session: Session, services: PlanServices, profile: Profile) -> No
     """Add a full routine for the seeded scans, without research or a quota reservation."""
     plan = Plan(
         user_id=profile.id,
-        status=JobStatus.READY,
         kind=PlanKind.FULL,
         slots=PlanSlots.BOTH,
         budget=profile.budget_monthly,
@@ -23,5 +21,4 @@ def seed_plans(session: Session, services: PlanServices, profile: Profile) -> No
     )
     session.add(plan)
     session.flush()
-    plan_input = load_plan_input(session, plan, profile)
-    plan.record_routine(RoutinePlanner().plan_routine(plan_input, report_progress=lambda *_: None))
+    complete_plan(session, plan, profile, RoutinePlanner())

@@ -6,14 +6,14 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from stipple.accounts.models import Profile
-from stipple.billing.quota import commit_quota, release_quota
+from stipple.billing.quota import release_quota
 from stipple.core.database import SessionFactory
 from stipple.core.errors import DomainError
 from stipple.core.job_runner import JobFailedError
 from stipple.plans.dependencies import PlanServices
 from stipple.plans.models import Plan
 from stipple.plans.schemas import Routine
-from stipple.plans.service import load_plan_input, update_expiry
+from stipple.plans.service import load_plan_input, save_routine, update_expiry
 
 
 class PlanJobHandler:
@@ -35,12 +35,7 @@ class PlanJobHandler:
         return planner.plan_routine(plan_input, partial(self._save_progress, job))
 
     def save_result(self, session: Session, job: Plan, result: Routine) -> None:
-        """A plan without steps holds only explanations, so it uses no quota."""
-        job.record_routine(result)
-        if result.steps:
-            commit_quota(session, job.id)
-        else:
-            release_quota(session, job.id)
+        save_routine(session, job, result)
 
     def save_failure(self, session: Session, job: Plan, error: JobFailedError) -> None:
         release_quota(session, job.id)

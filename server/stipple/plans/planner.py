@@ -18,6 +18,9 @@ from stipple.plans.types import PlanDepth, PlanInput, ProductType, ProgressCallb
 
 
 class Planner(Protocol):
+    uses_research: bool
+    """False if `plan_routine` does no I/O, and so can run within a request."""
+
     def plan_routine(self, plan_input: PlanInput, report_progress: ProgressCallback) -> Routine:
         """Raise `JobFailedError` if deeper research was asked for and cannot run. Thread-safe."""
         ...
@@ -28,6 +31,7 @@ class RoutinePlanner:
 
     def __init__(self, finder: ProductFinder | None = None) -> None:
         self._finder = finder
+        self.uses_research = finder is not None
 
     def plan_routine(self, plan_input: PlanInput, report_progress: ProgressCallback) -> Routine:
         needs = list_needs(plan_input)

@@ -18,7 +18,13 @@ from stipple.plans import schemas
 from stipple.plans.dependencies import InjectedPlanRunner, InjectedPlanServices
 from stipple.plans.models import Plan
 from stipple.plans.responses import build_plan, build_summary
-from stipple.plans.service import delete_plans, queue_plan, select_plans, update_expiry
+from stipple.plans.service import (
+    complete_plan,
+    delete_plans,
+    queue_plan,
+    select_plans,
+    update_expiry,
+)
 from stipple.plans.types import PlanDepth
 
 # Failed plans use no quota. The limit exceeds the largest monthly allowance.
@@ -37,16 +43,19 @@ def create_plan(
     background_tasks: BackgroundTasks,
     idempotency_key: IdempotencyKey = None,
 ) -> schemas.Plan:
-    """Queues a plan, which uses one plan of the allowance unless it fails or has no steps."""
+    """A plan without research is ready at once. One that fails or has no steps uses no quota."""
     enforce_rate_limit(session, PLAN_LIMIT, profile.id)
     plan = find_job_by_idempotency_key(session, Plan, profile.id, idempotency_key)
     if plan is None:
         if body.depth is PlanDepth.DEEP:
             require_deep_research(session, profile.id)
-        services.require_planner(body.depth, profile)
-        runner.check_capacity()
+        planner = services.require_planner(body.depth, profile)
         plan = queue_plan(session, profile, body, idempotency_key)
-        background_tasks.add_task(runner.submit_job, plan)
+        if planner.uses_research:
+            runner.check_capacity()
+            background_tasks.add_task(runner.submit_job, plan)
+        else:
+            complete_plan(session, plan, profile, planner)
     return build_plan(plan)
 
 

@@ -1,4 +1,4 @@
-"""Queues, lists, saves and deletes plans."""
+"""Queues, completes, lists, saves and deletes plans."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -8,13 +8,14 @@ from sqlalchemy.orm import Session
 
 from stipple.accounts.models import Profile
 from stipple.accounts.schemas import remove_duplicates
-from stipple.billing.quota import release_quota, reserve_quota
+from stipple.billing.quota import commit_quota, release_quota, reserve_quota
 from stipple.billing.tiers import Resource
 from stipple.core.clock import get_current_time
 from stipple.core.database import SessionFactory
 from stipple.core.jobs import JobStatus
 from stipple.plans.models import Plan
-from stipple.plans.schemas import PlanRequest
+from stipple.plans.planner import Planner
+from stipple.plans.schemas import PlanRequest, Routine
 from stipple.plans.types import PlanInput, ProductType
 from stipple.progress.service import load_rolling_profile
 
@@ -49,6 +50,22 @@ def load_plan_input(session: Session, plan: Plan, profile: Profile) -> PlanInput
         goals=profile.goals,
         rolling_profile=load_rolling_profile(session, profile.id),
     )
+
+
+def save_routine(session: Session, plan: Plan, routine: Routine) -> None:
+    """A routine without steps holds only explanations, so it uses no quota."""
+    plan.record_routine(routine)
+    if routine.steps:
+        commit_quota(session, plan.id)
+    else:
+        release_quota(session, plan.id)
+
+
+def complete_plan(session: Session, plan: Plan, profile: Profile, planner: Planner) -> None:
+    """Make `plan` ready in the caller's transaction. `planner` must use no research."""
+    plan_input = load_plan_input(session, plan, profile)
+    plan.status = JobStatus.READY
+    save_routine(session, plan, planner.plan_routine(plan_input, report_progress=lambda *_: None))
 
 
 def select_plans(user_id: UUID) -> Select[Plan]:
