@@ -8,10 +8,10 @@ import { palettes } from '../src/constants/colors';
 const { accent, background } = palettes.dark;
 
 const ICONS = [
-  { name: 'icon', size: 1024, scale: 1.05, fill: accent, background },
+  { name: 'icon', size: 1024, scale: 0.95, fill: accent, background },
   { name: 'adaptive-icon', size: 1024, scale: 0.72, fill: accent, background: 'none' },
-  { name: 'splash-icon', size: 512, scale: 1.1, fill: palettes.light.accent, background: 'none' },
-  { name: 'notification-icon', size: 96, scale: 1.45, fill: 'white', background: 'none' },
+  { name: 'splash-icon', size: 512, scale: 1, fill: palettes.light.accent, background: 'none' },
+  { name: 'notification-icon', size: 96, scale: 1.25, fill: 'white', background: 'none' },
 ];
 
 async function generateIcons(): Promise<void> {

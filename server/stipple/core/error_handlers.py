@@ -7,10 +7,17 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
-from stipple.core.errors import DomainError, ErrorBody, NotFoundError, ServiceUnavailableError
+from stipple.core.errors import (
+    DomainError,
+    ErrorBody,
+    NotFoundError,
+    ServiceUnavailableError,
+    WriteConflictError,
+)
 
 RETRY_AFTER_SECONDS = 2
 
@@ -63,6 +70,14 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
         logger.warning("database_unavailable", cause=type(error.orig).__name__)
         return await handle_domain_error(request, build_unavailable_error("The database"))
+
+    @app.exception_handler(IntegrityError)
+    @app.exception_handler(StaleDataError)
+    async def handle_concurrent_change(request: Request, error: Exception) -> JSONResponse:
+        """Another request deleted or inserted a row first, as an account deletion can."""
+        logger.warning("write_conflict", path=request.url.path, cause=type(error).__name__)
+        conflict = WriteConflictError("A concurrent request changed the same data.")
+        return await handle_domain_error(request, conflict)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:

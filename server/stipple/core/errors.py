@@ -32,6 +32,11 @@ class NotFoundError(DomainError):
     code = "not_found"
 
 
+class WriteConflictError(DomainError):
+    status = HTTPStatus.CONFLICT
+    code = "write_conflict"
+
+
 class RateLimitedError(DomainError):
     status = HTTPStatus.TOO_MANY_REQUESTS
     code = "rate_limited"

@@ -1,6 +1,9 @@
 import pytest
 
+from stipple.accounts.dependencies import get_current_profile
+from stipple.accounts.models import Profile
 from stipple.core.body_limit import MAX_TEXT_BODY_BYTES
+from stipple.core.clock import get_current_time
 from stipple.core.database import create_database_engine, create_session_factory
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -39,3 +42,12 @@ def test_nul_character_is_refused_with_the_field_name(client):
     response = client.post("/dev/sessions", json=body)
 
     assert "avoidIngredients" in response.json()["message"]
+
+
+def test_write_that_loses_a_race_with_account_deletion_answers_409(app, create_user, upload_scan):
+    user = create_user()
+    user.client.delete("/account")
+    stale_profile = Profile(id=user.id, created_at=get_current_time())
+    app.dependency_overrides[get_current_profile] = lambda: stale_profile
+
+    assert upload_scan(user).status_code == 409

@@ -8,6 +8,7 @@ import { ThemeScope, useScheme } from '@/state/theme';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useModalQueue } from './useModalQueue';
 
 const SLIDE_OFFSET = 64;
 
@@ -23,6 +24,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scheme = useScheme();
+  const isVisible = useModalQueue(isOpen);
 
   return (
     <Modal
@@ -30,7 +32,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={isOpen}
+      visible={isVisible}
       onRequestClose={onClose}
     >
       <ThemeScope scheme={scheme}>
