@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from dev.faces.scene import Camera
-from stipple.analysis.arrays import ByteImage, FloatArray
+from stipple.analysis.arrays import ByteImage, FloatArray, IntArray
 
 NOISE_TILE_SIZE = 509
 CHROMA_NOISE_RATIO = 0.5
@@ -30,7 +30,7 @@ def capture_photo(radiance: FloatArray, camera: Camera, rng: np.random.Generator
 
 def encode_srgb(linear_rgb: FloatArray) -> ByteImage:
     """Values outside 0 to 1 are clipped."""
-    levels = cv2.addWeighted(linear_rgb, 65535, linear_rgb, 0, 0, dtype=cv2.CV_16U)
+    levels: IntArray = cv2.addWeighted(linear_rgb, 65535, linear_rgb, 0, 0, dtype=cv2.CV_16U)
     encoded: ByteImage = _create_srgb_table()[levels]
     return encoded
 

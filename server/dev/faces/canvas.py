@@ -77,7 +77,8 @@ def create_curve(*points: ArrayLike, point_count: int = 48) -> FloatArray:
 def create_ellipse(center: Sequence[float], x_radius: float, y_radius: float) -> FloatArray:
     angles = np.linspace(0, 2 * np.pi, 64)
     ellipse: FloatArray = np.column_stack([x_radius * np.cos(angles), y_radius * np.sin(angles)])
-    return ellipse + np.array(center)
+    ellipse += center
+    return ellipse
 
 
 def join_curves(first: FloatArray, second: FloatArray) -> FloatArray:
@@ -86,7 +87,7 @@ def join_curves(first: FloatArray, second: FloatArray) -> FloatArray:
 
 
 def mirror_curve(curve: FloatArray) -> FloatArray:
-    return curve * np.array([-1, 1])
+    return np.column_stack([-curve[:, 0], curve[:, 1]])
 
 
 def create_pair(curve: FloatArray) -> tuple[FloatArray, FloatArray]:

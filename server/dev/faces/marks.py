@@ -63,7 +63,8 @@ def place_marks(
     is_kept = np.linspace(0, MAX_AREA_RATIO, candidate_count) < density / -normals[:, 2]
 
     ranges = np.array([style.diameter_mm, style.contrast, style.aspect_ratio, (-1.7, 1.7)])
-    diameters, contrasts, aspect_ratios, jitter = rng.uniform(*ranges.T, (candidate_count, 4)).T
+    samples = rng.uniform(ranges[:, 0], ranges[:, 1], (candidate_count, 4))
+    diameters, contrasts, aspect_ratios, jitter = samples.T
     radii = diameters / 2 * prominence**0.3
     angles = jitter * AXIS_JITTER_RADIANS
     down = np.column_stack([np.sin(angles), np.cos(angles), np.zeros_like(angles)])

@@ -44,7 +44,8 @@ def compute_reflection(scene: Scene, rotation: FloatArray) -> FloatArray:
         shine += intensity * oil * OIL_REFLECTANCE * alignment**OIL_EXPONENT
     sheen_relief, shine_relief = _create_micro_relief()
     reflection: FloatArray = upsample_texture(sheen) * sheen_relief
-    return reflection + upsample_texture(shine) * shine_relief
+    reflection += upsample_texture(shine) * shine_relief
+    return reflection
 
 
 def _list_sources(light: Light) -> list[tuple[FloatArray, float]]:

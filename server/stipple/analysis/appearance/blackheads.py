@@ -27,8 +27,8 @@ MIN_DEPTH = {
     Zone.CHIN: 0.13,
 }
 """Higher where a dark dot is more often a single hair."""
-OUTLIER_RATIO = 5.0
-MAX_TEXTURE_DEPTH = 0.12
+OUTLIER_RATIO = 6.0
+MAX_TEXTURE_DEPTH = 0.09
 """Keeps blackheads from raising their own threshold."""
 NEIGHBORHOOD_MM = 11.0
 DEPTH_RAMP = (1.0, 1.6)
@@ -51,5 +51,5 @@ def measure_blackheads(zone: Zone, skin: SkinImage) -> float:
     # The dark center of a freckle is discounted by the depth of the freckle around it.
     net_depth = depth[is_dot] - skin.spot_depth[dots]
     confidence = compute_ramp(net_depth / (MIN_DEPTH[zone] + OUTLIER_RATIO * texture), *DEPTH_RAMP)
-    area_cm2 = np.count_nonzero(skin.mask) / PIXELS_PER_MM**2 / MM2_PER_CM2
-    return float(confidence[skin.mask[dots]].sum() / area_cm2)
+    area_cm2 = skin.weights.sum() / PIXELS_PER_MM**2 / MM2_PER_CM2
+    return float(confidence @ skin.weights[dots] / area_cm2)

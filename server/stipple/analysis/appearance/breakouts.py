@@ -27,7 +27,7 @@ COLOR_SIGMA_MM = 0.6
 MIN_RED_DEPTH = 0.04
 COLOR_NOISE_RATIO = 1.5
 SHADING_TOLERANCE_MM = 0.3
-RED_DEPTH_RAMP = (0.85, 2.4)
+RED_DEPTH_RAMP = (1.1, 2.4)
 HEMOGLOBIN_SHARE_RAMP = (0.3, 0.55)
 
 HIGHLIGHT_SIGMA_MM = 0.4
@@ -36,6 +36,7 @@ MIN_RELIEF = 0.08
 RELIEF_OUTLIER_RATIO = 1.5
 RELIEF_RAMP = (1.0, 1.6)
 REFLECTION_SHARE_RAMP = (0.1, 0.25)
+BUMP_GROWTH_PX = get_window_px(1)
 
 NEIGHBORHOOD_PX = get_window_px(14)
 ADJACENCY_PX = get_window_px(1.7)
@@ -43,7 +44,7 @@ ADJACENCY_PX = get_window_px(1.7)
 
 def measure_breakouts(skin: SkinImage, pimple_map: FloatArray) -> float:
     """Return the fraction of the skin that pimples cover."""
-    return float(pimple_map[skin.mask].mean())
+    return skin.compute_mean(pimple_map)
 
 
 def map_pimples(skin: SkinImage) -> FloatArray:
@@ -72,7 +73,7 @@ def _find_red_blobs(skin: SkinImage) -> FloatArray:
     # A dark mole is a little red too, but hemoglobin explains only a small share of its depth.
     peak_depth = compute_local_max(skin.spot_depth, ADJACENCY_PX) + 1e-6
     purity = compute_ramp(hemoglobin_depth / peak_depth, *HEMOGLOBIN_SHARE_RAMP)
-    return fill_spots(compute_ramp(depth / min_depth, *RED_DEPTH_RAMP) * purity, depth)
+    return fill_spots(compute_ramp(depth / min_depth, *RED_DEPTH_RAMP) * purity, hemoglobin_depth)
 
 
 def _find_bumps(skin: SkinImage) -> FloatArray:
@@ -86,4 +87,5 @@ def _find_bumps(skin: SkinImage) -> FloatArray:
     relief = np.sqrt(compute_local_max(highlights, ADJACENCY_PX) * shadows)
     min_relief = MIN_RELIEF + RELIEF_OUTLIER_RATIO * compute_local_mean(relief, NEIGHBORHOOD_PX)
     shininess = compute_ramp(skin.reflection_share, *REFLECTION_SHARE_RAMP)
-    return cv2.multiply(compute_ramp(relief / min_relief, *RELIEF_RAMP), shininess)
+    centers = compute_ramp(relief / min_relief, *RELIEF_RAMP) * shininess
+    return compute_local_max(centers, BUMP_GROWTH_PX)

@@ -1,11 +1,17 @@
-"""Dark spots: freckles, moles and marks from about 1 to 6 mm wide."""
+"""Dark spots: freckles, moles and marks from about 1 to 12 mm wide."""
 
 import cv2
 import numpy as np
 
-from stipple.analysis.appearance.filters import compute_local_max, compute_local_mean, compute_ramp
+from stipple.analysis.appearance.filters import (
+    compute_blob_depth,
+    compute_local_max,
+    compute_local_mean,
+    compute_ramp,
+)
 from stipple.analysis.appearance.reflection import correct_dilution
 from stipple.analysis.appearance.skin_image import (
+    PIXELS_PER_MM,
     SkinImage,
     compute_spot_depth,
     fill_spots,
@@ -26,6 +32,12 @@ DEPTH_RAMP = (1.0, 4.0)
 MAX_PORE_DEPTH = 0.15
 DOT_RAMP = (0.8, 1.3)
 
+FLAT_ZONES = (Zone.FOREHEAD, Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
+"""The nose and the chin have hollows of the size and depth of a large spot."""
+MAX_LARGE_SPOT_WIDTH_MM = 15
+LARGE_DEPTH_RAMP = (0.08, 0.16)
+SHINE_RAMP = (0.35, 0.55)
+
 GAP_DEPTH_PER_REFLECTION_SHARE = 0.5
 GAP_DEPTH_PER_GRAIN = 7.0
 PIGMENT_GRAIN = 9.0
@@ -37,10 +49,6 @@ NEIGHBORHOOD_PX = get_window_px(8)
 
 def measure_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) -> float:
     """Return the fraction of the skin that spots cover."""
-    return float(map_dark_spots(zone, skin, clear_weight)[skin.mask].mean())
-
-
-def map_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) -> FloatArray:
     depth = correct_dilution(skin.spot_depth, skin.reflection_share)
     min_depth = MIN_CHIN_DEPTH if zone is Zone.CHIN else MIN_DEPTH
     shading_depth = SHADING_TOLERANCE_MM * skin.shading_gradient
@@ -49,7 +57,20 @@ def map_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) -> Flo
     # A large blackhead or a clump of stubble leaves a faint spot behind when it is filled in.
     dot_ratio = skin.dot_depth / (skin.spot_depth + MAX_PORE_DEPTH)
     confidence *= 1 - compute_ramp(compute_local_max(dot_ratio, get_window_px(1.7)), *DOT_RAMP)
-    return cv2.multiply(fill_spots(confidence, depth), clear_weight)
+    spots = fill_spots(confidence, depth)
+    if zone in FLAT_ZONES:
+        spots = np.maximum(spots, _find_large_spots(skin))
+    return skin.compute_mean(spots * clear_weight)
+
+
+def _find_large_spots(skin: SkinImage) -> FloatArray:
+    """Search the red channel, in which a flush barely shows, at 1 px/mm and away from shine."""
+    samples = np.s_[1::PIXELS_PER_MM, 1::PIXELS_PER_MM]
+    level = cv2.medianBlur(skin.log_channels[0][samples], 5)
+    depth = compute_blob_depth(level, MAX_LARGE_SPOT_WIDTH_MM)
+    shine = compute_local_max(skin.reflection_share[samples], MAX_LARGE_SPOT_WIDTH_MM)
+    spots = compute_ramp(depth, *LARGE_DEPTH_RAMP) * (1 - compute_ramp(shine, *SHINE_RAMP))
+    return cv2.resize(spots, skin.mask.shape[::-1])
 
 
 def _rate_pigment_evidence(skin: SkinImage) -> FloatArray:

@@ -1,12 +1,12 @@
 """Oil: how much light the skin reflects as a mirror does, relative to the light on the face."""
 
+import math
 from collections.abc import Iterable
 
 import numpy as np
 
 from stipple.analysis.appearance.filters import compute_blob_depth
 from stipple.analysis.appearance.skin_image import PIXELS_PER_MM, SkinImage, get_window_px
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.imaging import blur_image, convert_to_linear
 from stipple.analysis.patch import ZonePatch
 from stipple.analysis.scoring import ScoreScale
@@ -40,8 +40,8 @@ def measure_oil(zone: Zone, skin: SkinImage, white_level: float) -> float:
     """
     green = blur_image(skin.linear_rgb[..., 1], GLINT_SIGMA_MM * PIXELS_PER_MM)
     glints = compute_blob_depth(-green, get_window_px(MAX_GLINT_WIDTH_MM))
-    glint_level = _compute_rms(glints[skin.mask])
-    reflection_level = _compute_rms(skin.reflection[skin.mask])
+    glint_level = math.sqrt(skin.compute_mean(glints**2))
+    reflection_level = math.sqrt(skin.compute_mean(skin.reflection**2))
     shine: float = glint_level**GLINT_WEIGHT * reflection_level ** (1 - GLINT_WEIGHT)
     return shine / white_level / HIGHLIGHT_YIELD[zone]
 
@@ -53,7 +53,7 @@ def estimate_white_level(eyes: Iterable[ZonePatch], skins: Iterable[SkinImage]) 
     human skin bounds the result, for eyes that are closed, shaded or behind reflecting glasses.
     """
     skin_level = np.mean(
-        [(skin.linear_rgb[..., 1] - skin.reflection)[skin.mask].mean() for skin in skins]
+        [skin.compute_mean(skin.linear_rgb[..., 1] - skin.reflection) for skin in skins]
     )
     sclera_level = np.mean([_measure_sclera_level(eye) for eye in eyes])
     lowest, highest = skin_level / MAX_SKIN_TO_SCLERA_RATIO, skin_level / MIN_SKIN_TO_SCLERA_RATIO
@@ -63,7 +63,3 @@ def estimate_white_level(eyes: Iterable[ZonePatch], skins: Iterable[SkinImage]) 
 def _measure_sclera_level(eye: ZonePatch) -> float:
     green = blur_image(convert_to_linear(eye.rgb[..., 1]), SCLERA_SIGMA_MM * eye.pixels_per_mm)
     return float(np.percentile(green[eye.zone_mask], SCLERA_PERCENTILE))
-
-
-def _compute_rms(values: FloatArray) -> float:
-    return float(np.sqrt(np.mean(values**2)))

@@ -9,7 +9,7 @@ SAMPLE_STRIDE = 5
 MATTE_PERCENTILE = 25
 MAX_MATTE_RATIO = 0.6
 """Bounds the estimate's gain under blue light, where skin is nearly gray."""
-MAX_CORRECTED_SHARE = 0.5
+MAX_CORRECTED_SHARE = 0.7
 
 
 def estimate_reflection(linear_rgb: FloatArray, mask: Mask) -> FloatArray:

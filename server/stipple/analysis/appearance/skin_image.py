@@ -18,7 +18,7 @@ from stipple.analysis.appearance.filters import (
 )
 from stipple.analysis.appearance.reflection import estimate_reflection
 from stipple.analysis.arrays import ByteImage, FloatArray, Mask
-from stipple.analysis.imaging import blur_image, convert_to_linear
+from stipple.analysis.imaging import blur_image, convert_to_linear, resize_mask
 from stipple.analysis.patch import ZonePatch
 
 PIXELS_PER_MM = 3
@@ -26,7 +26,9 @@ DETAIL_SCALE = 2
 DOT_KERNEL = np.ones((5, 5), np.uint8)
 """0.8 mm of the detail image: wider than a pore, a blackhead or a hair."""
 BLACK_OFFSET = 0.002
-BORDER_MM = 1.0
+MARGIN_MM = 1.5
+FEATHER_MM = 2.5
+MIN_WEIGHT = 0.001
 REFLECTION_WINDOW_MM = 3.0
 SHADING_WINDOW_MM = 8.0
 MAX_SPOT_WIDTH_MM = 6.0
@@ -41,7 +43,8 @@ class SkinImage:
     detail_red: ByteImage
     """The sRGB red channel at `DETAIL_SCALE` times that resolution."""
     mask: Mask
-    """Bare skin that is at least `BORDER_MM` away from anything else."""
+    weights: FloatArray
+    """`mask` fading toward its border, so that a mark there does not flip in and out of a score."""
     linear_rgb: FloatArray
     """With pores, blackheads and stubble filled in."""
     log_channels: Sequence[FloatArray]
@@ -57,9 +60,13 @@ class SkinImage:
     shading_gradient: FloatArray
     """Contrast per mm. Where it is steep, as beside the nose, a small hollow looks like a spot."""
 
+    def compute_mean(self, values: FloatArray) -> float:
+        """Return the mean of a map over the zone's skin."""
+        return float(np.average(values, weights=self.weights))
+
 
 def create_skin_image(patch: ZonePatch) -> SkinImage:
-    patch = patch.crop_to_skin(margin_mm=MAX_SPOT_WIDTH_MM / 2 - BORDER_MM)
+    patch = patch.crop_to_skin(MARGIN_MM)
     scale = PIXELS_PER_MM / patch.pixels_per_mm
     height, width = (round(size * scale) for size in patch.skin_mask.shape)
     interpolation = cv2.INTER_CUBIC if DETAIL_SCALE * scale > 1 else cv2.INTER_LINEAR
@@ -69,7 +76,7 @@ def create_skin_image(patch: ZonePatch) -> SkinImage:
     without_dots = cv2.morphologyEx(detail_rgb, cv2.MORPH_CLOSE, DOT_KERNEL)
     linear_rgb = cv2.resize(convert_to_linear(without_dots), (width, height)) + BLACK_OFFSET
     red_with_dots = cv2.resize(convert_to_linear(detail_red), (width, height))
-    mask = _remove_border(cv2.resize(patch.skin_mask.view(np.uint8), (width, height)))
+    mask = resize_mask(patch.skin_mask, (height, width))
 
     smooth_rgb = compute_local_mean(linear_rgb, get_window_px(REFLECTION_WINDOW_MM))
     reflection = estimate_reflection(smooth_rgb, mask)
@@ -79,6 +86,7 @@ def create_skin_image(patch: ZonePatch) -> SkinImage:
     return SkinImage(
         detail_red=detail_red,
         mask=mask,
+        weights=_feather_mask(mask),
         linear_rgb=linear_rgb,
         log_channels=log_channels,
         reflection=reflection,
@@ -107,7 +115,8 @@ def fill_spots(confidence: FloatArray, depth: FloatArray) -> FloatArray:
     """
     window_px = get_window_px(SPOT_FILL_MM)
     relative_depth = depth / (compute_local_max(depth, window_px) + 1e-6)
-    return compute_local_max(confidence, window_px) * compute_ramp(relative_depth, 0.25, 0.75)
+    coverage = compute_ramp(relative_depth, 0.25, 0.75)
+    return cv2.multiply(compute_local_max(confidence, window_px), coverage)
 
 
 def _compute_gradient_per_mm(log_image: FloatArray) -> FloatArray:
@@ -116,7 +125,7 @@ def _compute_gradient_per_mm(log_image: FloatArray) -> FloatArray:
     return cv2.magnitude(x_gradient, y_gradient)
 
 
-def _remove_border(mask: ByteImage) -> Mask:
-    """Return all of `mask` if it is too thin to have an interior."""
-    interior = cv2.erode(mask, np.ones((get_window_px(2 * BORDER_MM),) * 2, np.uint8))
-    return (interior if interior.any() else mask).view(bool)
+def _feather_mask(mask: Mask) -> FloatArray:
+    coverage = compute_local_mean(mask.astype(np.float32), get_window_px(2 * FEATHER_MM))
+    weights: FloatArray = mask * compute_ramp(coverage, 0.6, 1).clip(MIN_WEIGHT)
+    return weights
