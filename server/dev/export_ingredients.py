@@ -5,7 +5,7 @@ from dataclasses import asdict
 from typing import Any
 
 from stipple.core.settings import SERVER_DIRECTORY
-from stipple.ingredients.avoid_terms import load_common_names
+from stipple.ingredients.avoid_vocabulary import load_common_names
 from stipple.ingredients.families import Family, load_clash_pairs, load_families
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.reference import list_equivalent_names

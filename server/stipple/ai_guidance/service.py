@@ -36,8 +36,7 @@ def build_guidance(guidance: AiGuidance, profile: Profile) -> schemas.AiGuidance
         if not mentions_ingredient(tip.text, profile.avoid_ingredients)
     ]
     retinoids = get_family("retinoid")
-    retinoid_terms = (retinoids.label, *retinoids.terms)
-    has_retinoid = any(mentions_ingredient(tip.text, retinoid_terms) for tip in tips)
+    has_retinoid = any(mentions_ingredient(tip.text, [retinoids.label]) for tip in tips)
     return schemas.AiGuidance(
         scan_id=guidance.scan_id,
         status=guidance.status,

@@ -8,6 +8,8 @@ from pydantic import BaseModel, Field
 from stipple.ai_guidance.schemas import AiTip
 from stipple.analysis.types import Zone
 from stipple.ingredients.avoid import find_avoid_matches
+from stipple.ingredients.avoid_terms import parse_avoid_term
+from stipple.ingredients.avoid_vocabulary import find_family, singularize_name
 from stipple.ingredients.normalization import normalize_name
 from stipple.research.language_model import LanguageModel
 from stipple.scans.models import ZoneResult
@@ -43,11 +45,16 @@ def generate_tips(model: LanguageModel, zone_results: Sequence[ZoneResult]) -> l
 def mentions_ingredient(text: str, ingredient_terms: Sequence[str]) -> bool:
     """Return whether a phrase of `text` names an ingredient or family in `ingredient_terms`."""
     words = normalize_name(text).split()
-    phrases = (
+    phrases = [
         " ".join(words[start : start + word_count])
         for start in range(len(words))
         for word_count in range(1, MAX_PHRASE_WORD_COUNT + 1)
         # "Fragrance-free" names what a product lacks.
         if "free" not in words[start : start + word_count + 1]
+    ]
+    # A tip, unlike a label, names an active family as a whole: "a retinoid", "alpha hydroxy acids".
+    families = [rule.family for term in ingredient_terms for rule in parse_avoid_term(term)]
+    active_families = [family for family in families if family and family.is_active]
+    return bool(find_avoid_matches(phrases, ingredient_terms)) or any(
+        find_family(singularize_name(phrase)) in active_families for phrase in phrases
     )
-    return bool(find_avoid_matches(phrases, ingredient_terms))

@@ -4,7 +4,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache
 
-from stipple.ingredients.avoid_terms import AvoidRule, parse_avoid_term, singularize_name
+from stipple.ingredients.avoid_terms import parse_avoid_term
+from stipple.ingredients.avoid_vocabulary import singularize_name
 from stipple.ingredients.families import Family, find_family_ids
 from stipple.ingredients.normalization import normalize_name, remove_absence_claims
 from stipple.ingredients.reference import list_equivalent_names
@@ -36,17 +37,9 @@ def _match_term(ingredient_name: str, avoid_term: str) -> AvoidMatch | None:
     for rule in parse_avoid_term(avoid_term):
         if rule.family and rule.family.id in find_family_ids(ingredient_name):
             return AvoidMatch(ingredient_name, avoid_term, rule.family)
-        if _matches_name(ingredient_name, rule):
+        if any(map(rule.pattern.search, _list_comparable_names(ingredient_name))):
             return AvoidMatch(ingredient_name, avoid_term, None)
     return None
-
-
-def _matches_name(ingredient_name: str, rule: AvoidRule) -> bool:
-    names = _list_comparable_names(ingredient_name)
-    if rule.family:
-        # Only the whole name counts, so "alcohol" does not catch "cetearyl alcohol".
-        return rule.phrase in names
-    return any(rule.pattern.search(name) for name in names)
 
 
 @lru_cache(maxsize=8192)

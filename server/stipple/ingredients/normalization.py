@@ -14,7 +14,7 @@ SPELLING_VARIANTS = {
 
 _TOKEN = re.compile(r"[^\W\d_]+|\d+")
 _ABSENCE_CLAIM = re.compile(
-    r"\b\w+( oils?| acid)? (free|frei)\b|\b(no|without|sans|ohne|sin|senza) (?!\d).*"
+    r"\b\w+( oils?| acid)? (free|frei|alternative)\b|\b(no|without|sans|ohne|sin|senza) (?!\d).*"
 )
 
 

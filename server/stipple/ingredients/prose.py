@@ -5,7 +5,9 @@ from functools import cache
 
 from stipple.ingredients.brackets import remove_bracketed_text
 from stipple.ingredients.data_files import read_data_file
+from stipple.ingredients.families import find_family_ids
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
+from stipple.ingredients.normalization import normalize_name, remove_absence_claims
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import get_reference_ingredient
 
@@ -17,6 +19,7 @@ _PROSE_OPENING = re.compile(
     r"""\b(?:directions?|warnings?|caution|precautions?|how\ to\ use|made\ in|distributed\ by
         |manufactured\ (?:by|for|in)|for\ external\ use|keep\ out|avoid\ contact|mode\ d'emploi
         |conseils?\ d'utilisation|fabriqu[eé]|anwendung|hergestellt|www|https?)\b
+    | \b(?:(?:also\ )?contains|traces\ of)\b (?![^()]{0,70}\))
     | (?<=[^\s,;•:-])\s (?=\*+\ ?\w)""",
     re.IGNORECASE | re.VERBOSE,
 )
@@ -24,8 +27,12 @@ _PROSE_OPENING = re.compile(
 _ABSENCE_CLAIM = re.compile(
     r"(?:\b(?:free (?:from|of)|(?:formulated|made) without|contains no|does not contain)\b"
     r"|(?<=\.\s)(?:no|without|sans|ohne) (?!\d))"
-    r"(?:[^.\n()]|(?<=[,:])\n)*",
+    r"[^.\n(),;•]*(?P<further_entries>(?:[^.\n()]|(?<=[,:])\n)*)",
     re.IGNORECASE,
+)
+# "Paraben, sulfate and fragrance free", as a sentence of its own.
+_ENUMERATED_ABSENCE_CLAIM = re.compile(
+    r"(?<=\.\s)(?:\w+-?, ){0,4}\w+-?,? (?:and|&) \w+[ -]free(?=\.|$)", re.IGNORECASE
 )
 
 
@@ -49,7 +56,15 @@ def resembles_ingredient(entry: str) -> bool:
 
 def isolate_prose(text: str) -> str:
     """Remove absence claims, and start a new sentence at each footnote or known prose phrase."""
-    return _PROSE_OPENING.sub(r". \g<0>. ", _ABSENCE_CLAIM.sub("", text))
+    text = _ENUMERATED_ABSENCE_CLAIM.sub("", _ABSENCE_CLAIM.sub(_remove_absence_claim, text))
+    return _PROSE_OPENING.sub(r". \g<0>. ", text)
+
+
+def _remove_absence_claim(claim: re.Match[str]) -> str:
+    """A claim about one ingredient ends with its entry: "Talc free from asbestos, Parfum"."""
+    entry_start = max(claim.string.rfind(separator, 0, claim.start()) for separator in ".,;•(\n")
+    subject = claim.string[entry_start + 1 : claim.start()]
+    return claim["further_entries"] if resembles_ingredient(subject) else ""
 
 
 def drop_prose(sentences: list[list[str]]) -> list[str]:
@@ -77,7 +92,17 @@ def _find_list_indices(sentences: list[list[str]]) -> set[int]:
         if is_prose:
             is_prose = not any(resemblances[:1]) and sum(resemblances) < MIN_EMBEDDED_LIST_LENGTH
         else:
-            is_prose = not any(resemblances) and any(map(has_prose_word, sentence))
+            is_prose = (
+                not any(resemblances)
+                and any(map(has_prose_word, sentence))
+                and not _starts_with_family_member(sentence[0])
+            )
         if not is_prose:
             list_indices.add(index)
     return list_indices
+
+
+def _starts_with_family_member(entry: str) -> bool:
+    """Recognize an ingredient that is printed with a description: "Fragrance of natural origin"."""
+    words = remove_absence_claims(normalize_name(entry)).split()
+    return bool(words and find_family_ids(words[0]))

@@ -26,8 +26,7 @@ _HEADING = re.compile(
     rf"""
     (?P<untitled> \b(?:key|hero|organic|natural)\s{_TITLE}\ ?: )
     | (?P<main>
-        \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:?
-        | \binactives?\ ?:
+        (?P<continued> \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:? | \binactives?\ ?: )
         | \b{_TITLE} (?:\ ?/\ ?\w+){{0,8}} (?:\ ?\(\w+\))? \s?:
         | ^(?:full\ )?{_TITLE} (?:\ ?/\ ?{_TITLE}){{0,8}} \b (?!\ (?:from|of|are|issus?|d[e'u])\b)
     )
@@ -44,11 +43,19 @@ _HEADING = re.compile(
 def split_sections(text: str) -> list[Section]:
     """Split `text` at each heading.
 
-    Text before the first, or after "Key ingredients", is `UNTITLED`.
+    Text before the first, or after "Key ingredients", is `UNTITLED`, unless a heading such as
+    "Other ingredients" continues it.
     """
     sections = []
     kind, start = SectionKind.UNTITLED, 0
     for heading in _HEADING.finditer(text):
+        if kind is SectionKind.UNTITLED and heading["continued"]:
+            kind = SectionKind.MAIN
         sections.append(Section(kind, text[start : heading.start()].strip()))
         kind, start = SectionKind(str(heading.lastgroup)), heading.end()
     return [*sections, Section(kind, text[start:].strip())]
+
+
+def has_heading(text: str) -> bool:
+    kinds = {section.kind for section in split_sections(text)}
+    return not kinds.isdisjoint({SectionKind.MAIN, SectionKind.ACTIVE})

@@ -20,11 +20,11 @@ MAX_NAME_TOKEN_COUNT = 10
 MAX_NAME_PART_COUNT = 3
 # This many different reference names in one entry show that it is a list, whatever is between them.
 MIN_LIST_NAME_COUNT = 3
+BOTANICAL_ENDINGS = ("butter", "extract", "juice", "oil", "powder", "water")
 
 # A word, with the brackets and the percentage that follow it.
 _TOKEN = re.compile(r"[^\s/\x00-]+(?: ?\x00+| [\d.,]+ ?%)*")
 _PERCENTAGE = re.compile(r"[\d.,]{1,8} ?%")
-_BOTANICAL_ENDINGS = ("butter", "extract", "juice", "oil", "powder", "water")
 _COMPOUND_ENDING = re.compile(r"(polymer|ferment|filtrate|esters?)$", re.IGNORECASE)
 
 
@@ -83,7 +83,7 @@ def _is_boundary(entry: str, first: _Segment, second: _Segment) -> bool:
     if first.reference and second.reference:
         # "PEG-8 Beeswax" is one substance.
         return first_words[:-1] not in (["peg"], ["ppg"])
-    is_first_whole = len(first_words) > 2 and first_words[-1] in _BOTANICAL_ENDINGS
+    is_first_whole = len(first_words) > 2 and first_words[-1] in BOTANICAL_ENDINGS
     is_second_whole = second.reference is not None or len(second_words) > 1
     return is_first_whole and is_second_whole and not _COMPOUND_ENDING.search(entry)
 

@@ -100,8 +100,9 @@ def test_failed_guidance_can_be_requested_again(user, scan, model):
     assert complete_guidance(user, scan)["tips"] == [TIP]
 
 
-def test_tip_with_an_avoided_ingredient_is_dropped(user, scan, model):
-    model.reply = {"tips": [TIP, {"zone": "chin", "text": "Try glycolic acid at night."}]}
+@pytest.mark.parametrize("name", ["glycolic acid", "alpha hydroxy acids"])
+def test_tip_with_an_avoided_ingredient_is_dropped(user, scan, model, name):
+    model.reply = {"tips": [TIP, {"zone": "chin", "text": f"Try {name} at night."}]}
 
     assert complete_guidance(user, scan)["tips"] == [TIP]
 

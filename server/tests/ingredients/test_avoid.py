@@ -24,6 +24,10 @@ from stipple.ingredients.families import get_family
         ("coconut", "Cocamidopropyl Betaine"),
         ("BHA", "Salicylic Acid 2%"),
         ("formaldehyde", "DMDM Hydantoin"),
+        ("essential oils", "Organic Peppermint Oil"),
+        ("sulfates", "Sodium Cetearyl Sulfate"),
+        ("vitamin C", "Ascorbyl Palmitate"),
+        ("preservatives", "Phenoxyethanol"),
     ],
 )
 def test_family_term_catches_its_members(avoid_term, ingredient):
@@ -42,6 +46,8 @@ def test_family_term_catches_its_members(avoid_term, ingredient):
         ("oats", "Avena Sativa Kernel Flour"),
         ("methyl paraben", "Methylparaben"),
         ("BHA", "BHA"),
+        ("eucalyptus oil", "Eucalyptus Radiata Leaf Oil"),
+        ("dairy", "Whey Protein"),
         ("unheardofium", "Hydrolyzed Unheardofium Extract"),
     ],
 )
@@ -66,10 +72,50 @@ def test_other_term_catches_its_words_and_synonyms(avoid_term, ingredient):
         ("parabens, silicones & talc", "Dimethicone"),
         ("lavender/mint", "Mentha Piperita Oil"),
         ("peg 100", "PEG-100 Stearate"),
+        ("natural fragrance", "Parfum"),
+        ("I'm allergic to nuts", "Prunus Amygdalus Dulcis Oil"),
+        ("parabens sulfates", "Methylparaben"),
+        ("Fragrance. Parabens.", "Methylparaben"),
+        ("no vitamin A", "Retinol"),
+        ("no unheardofium", "Unheardofium Extract"),
+        ("aloe vera gel", "Aloe Barbadensis Leaf Juice"),
+        ("lavender essential oil", "Lavandula Angustifolia Oil"),
+        ("witchhazel", "Hamamelis Virginiana Leaf Extract"),
+        ("mangoes", "Mangifera Indica Seed Butter"),
+        ("Red No. 40", "CI 16035"),
     ],
 )
 def test_understands_terms_as_people_type_them(avoid_term, ingredient):
     assert is_ingredient_avoided(ingredient, [avoid_term])
+
+
+@pytest.mark.parametrize(
+    ("avoid_term", "ingredient"),
+    [
+        ("lavendar", "Lavandula Angustifolia Oil"),
+        ("dimethacone", "Dimethicone"),
+        ("propylene glycole", "Propylene Glycol"),
+        ("salycilic acid", "Salicylic Acid"),
+    ],
+)
+def test_understands_a_misspelled_term(avoid_term, ingredient):
+    assert is_ingredient_avoided(ingredient, [avoid_term])
+
+
+@pytest.mark.parametrize(
+    ("avoid_term", "ingredient"),
+    [
+        ("zinc oxide", "Non-Nano Zinc Oxide"),
+        ("niacinamide", "Niacinamide USP"),
+        ("fragrance", "Natural Benzyl Salicylate"),
+    ],
+)
+def test_family_catches_a_member_printed_with_extra_words(avoid_term, ingredient):
+    assert is_ingredient_avoided(ingredient, [avoid_term])
+
+
+def test_family_catches_a_source_in_brackets():
+    assert is_ingredient_avoided("Tocopherol (derived from wheat)", ["gluten"])
 
 
 @pytest.mark.parametrize("ingredient", ["fragance", "Partum", "LlNALOOL", "Hexyl Cinamal"])
@@ -83,6 +129,7 @@ def test_catches_a_misspelled_ingredient(ingredient):
         ("alcohol", "Cetearyl Alcohol"),
         ("alcohol", "Benzyl Alcohol"),
         ("alcohol", "Phenoxyethanol"),
+        ("alcohol", "Unheardofyl Alcohol"),
         ("fragrance", "Fragrance-free"),
         ("fragrance", "Glycerin (no fragrance)"),
         ("talc", "Talc free"),
@@ -97,6 +144,10 @@ def test_catches_a_misspelled_ingredient(ingredient):
         ("ethylparaben", "Methylparaben"),
         ("rose", "Rosmarinus Officinalis (Rosemary) Leaf Extract"),
         ("PEG-10", "PEG-100 Stearate"),
+        ("rice water", "Aqua"),
+        ("lavender essential oil", "Mentha Piperita Oil"),
+        ("ellagic acid", "Glycolic Acid"),
+        ("retinol", "Bakuchiol (retinol alternative)"),
         ("", "Aqua"),
         (".*", "Aqua"),
     ],

@@ -169,10 +169,40 @@ def test_flags_active_ingredients(text):
         "Aqua, Urea. Free from parabens, SLS, mineral oil and fragrance.",
         "Aqua, Urea. No parabens, fragrance, talc or silicones.",
         "Aqua, Urea, fragrance-free, no parabens, 0% alcohol",
+        "Aqua, Urea. Paraben, sulfate and fragrance free.",
+        "Aqua, Urea. Water resistant for 80 minutes.",
     ],
 )
 def test_drops_the_text_around_a_list(text):
     assert parse_names(text) == ["Aqua", "Urea"]
+
+
+def test_keeps_the_entries_after_a_claim_about_one_ingredient():
+    assert parse_names("Aqua, Talc free from asbestos, Parfum") == ["Aqua", "Talc", "Parfum"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Lanolin 2%\nInactive ingredients: Aqua, Urea",
+        "Organic ingredients: Lanolin. Other ingredients: Aqua, Urea",
+    ],
+)
+def test_keeps_the_entries_before_a_heading_that_continues_the_list(text):
+    assert parse_names(text) == ["Lanolin", "Aqua", "Urea"]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_name"),
+    [
+        ("This product contains almond oil.", "almond oil"),
+        ("Also contains: Parfum", "Parfum"),
+        ("May contain traces of nuts.", "nuts"),
+        ("Fragrance of natural origin.", "Fragrance of natural origin"),
+    ],
+)
+def test_keeps_an_ingredient_that_a_closing_sentence_declares(sentence, expected_name):
+    assert parse_names(f"Aqua, Urea. {sentence}") == ["Aqua", "Urea", expected_name]
 
 
 def test_keeps_a_list_that_precedes_a_footnote_heading():
