@@ -3,7 +3,7 @@
 from itertools import pairwise
 from statistics import median
 
-from stipple.labels.headings import has_heading
+from stipple.ingredients.sections import has_heading
 from stipple.labels.layout import Row
 
 MIN_RELIABLE_CONFIDENCE = 0.85

@@ -4,8 +4,6 @@ import re
 
 from rapidfuzz import fuzz, process
 
-from stipple.ingredients.sections import SectionKind, split_sections
-
 COMMON_HEADINGS = ("ingredients", "inhaltsstoffe")
 MIN_HEADING_SIMILARITY = 70
 
@@ -22,8 +20,3 @@ def _repair_word(match: re.Match[str]) -> str:
         match[0].casefold(), COMMON_HEADINGS, scorer=fuzz.ratio, score_cutoff=MIN_HEADING_SIMILARITY
     )
     return heading[0] if heading else match[0]
-
-
-def has_heading(text: str) -> bool:
-    kinds = {section.kind for section in split_sections(text)}
-    return not kinds.isdisjoint({SectionKind.MAIN, SectionKind.ACTIVE})

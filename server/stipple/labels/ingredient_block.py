@@ -8,10 +8,11 @@ from stipple.ingredients.lexicon import is_lexicon_word, list_words
 from stipple.ingredients.parser import parse_ingredient_list
 from stipple.ingredients.prose import has_prose_word
 from stipple.ingredients.reference import resolve_names
+from stipple.ingredients.sections import has_heading
 from stipple.ingredients.spelling import correct_words
 from stipple.labels.completeness import is_list_complete
 from stipple.labels.geometry import LineShape
-from stipple.labels.headings import has_heading, repair_heading
+from stipple.labels.headings import repair_heading
 from stipple.labels.layout import Row, arrange_rows, group_blocks
 from stipple.labels.text_lines import TextLine
 

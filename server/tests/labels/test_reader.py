@@ -100,6 +100,11 @@ def test_reads_small_print_in_a_large_photo(reader):
     assert read_names(reader, image) == SAMPLE_INGREDIENTS
 
 
+def test_reads_a_list_that_spans_several_detector_bands(reader, monkeypatch):
+    monkeypatch.setattr("stipple.labels.ocr_models.MAX_BAND_PIXEL_COUNT", 300_000)
+    assert read_names(reader, draw_back_label()) == SAMPLE_INGREDIENTS
+
+
 @pytest.mark.parametrize(
     "box",
     [(0, 0, 1200, 590), (0, 0, 700, 1200), (0, 560, 1200, 1200)],
