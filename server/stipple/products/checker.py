@@ -20,9 +20,6 @@ class ProductCheck:
     safety: SafetyCheck
 
 
-EMPTY_CHECK = ProductCheck(label=None, product=None, safety=UNCHECKED_SAFETY)
-
-
 @dataclass(frozen=True)
 class ProductChecker:
     label_reader: LabelReader
@@ -51,7 +48,7 @@ class ProductChecker:
     def check_known_list(self, name: str | None, brand: str | None) -> ProductCheck:
         """Find sources and safety notices. The list needs neither, so this raises no error."""
         if self.lookup is None or not name:
-            return EMPTY_CHECK
+            return ProductCheck(label=None, product=None, safety=UNCHECKED_SAFETY)
         query = format_full_name(name, brand)
         product = None
         with suppress(ResearchError):

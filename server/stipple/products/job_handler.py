@@ -10,7 +10,7 @@ from stipple.core.clock import get_current_time
 from stipple.core.database import SessionFactory
 from stipple.core.job_runner import JobFailedError
 from stipple.core.jobs import JobStatus
-from stipple.products.checker import EMPTY_CHECK, ProductCheck, ProductChecker
+from stipple.products.checker import ProductCheck, ProductChecker
 from stipple.products.errors import AmbiguousNameError
 from stipple.products.history import compute_report_expiry
 from stipple.products.models import PendingLabelPhoto, ProductReport
@@ -34,7 +34,9 @@ class ProductJobHandler:
         except (PhotoRejectedError, ResearchError) as error:
             logger.warning("product_check_failed", cause=str(error))
             raise JobFailedError(error.code) from error
-        if job.is_refresh and check == EMPTY_CHECK:
+        # A refresh of the user's own list is paid for its safety check alone.
+        is_unchecked = check.safety.status is SafetyStatus.COULD_NOT_CHECK
+        if job.is_refresh and is_unchecked and not job.uses_web_list:
             raise JobFailedError(ResearchFailure.UNREACHABLE)
         return check
 

@@ -5,9 +5,13 @@ from itertools import groupby
 
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
 from stipple.ingredients.normalization import make_lookup_key
-from stipple.ingredients.parser import MAX_LIST_LENGTH, parse_ingredient_list
+from stipple.ingredients.parser import (
+    MAX_LIST_LENGTH,
+    MIN_UNTITLED_LIST_LENGTH,
+    parse_ingredient_list,
+)
 from stipple.ingredients.prose import resembles_ingredient
-from stipple.ingredients.sections import split_sections
+from stipple.ingredients.sections import has_heading, split_sections
 
 MIN_INGREDIENT_SHARE = 0.5
 MIN_LEXICON_WORD_SHARE = 0.25
@@ -36,6 +40,13 @@ def is_list_line(line: str, expected_keys: Set[str]) -> bool:
     return ingredient_count >= MIN_INGREDIENT_SHARE * len(entries)
 
 
+def may_be_full_list(text: str) -> bool:
+    """A few names without a heading are highlights, which would hide the other ingredients."""
+    if len(text) > MAX_LIST_LENGTH:
+        return False
+    return has_heading(text) or len(parse_ingredient_list(text)) >= MIN_UNTITLED_LIST_LENGTH
+
+
 def find_printed_lists(page_text: str, expected_keys: Set[str] = frozenset()) -> list[str]:
     """Return each run of consecutive lines that hold ingredients, as text for the parser.
 
@@ -43,4 +54,4 @@ def find_printed_lists(page_text: str, expected_keys: Set[str] = frozenset()) ->
     """
     runs = groupby(page_text.splitlines(), lambda line: is_list_line(line, expected_keys))
     printed_lists = (",\n".join(lines) for is_list, lines in runs if is_list)
-    return [text for text in printed_lists if len(text) <= MAX_LIST_LENGTH]
+    return list(filter(may_be_full_list, printed_lists))

@@ -7,6 +7,7 @@ from sqlalchemy import update
 from stipple.core.clock import get_current_time
 from stipple.products.models import ProductReport
 from stipple.products.report_router import LOOKUP_LIMIT
+from stipple.research.safety import UNCHECKED_SAFETY
 from tests.billing.allowances import get_remaining
 from tests.products.api import SAMPLE_SERUM, check_product, get_report, post_refresh, post_report
 
@@ -51,6 +52,18 @@ def test_refresh_without_quota_leaves_the_report_unchanged(create_user):
 
     assert post_refresh(user, report).status_code == 402
     assert get_report(user, report) == report
+
+
+def test_refresh_of_an_own_list_is_free_if_safety_cannot_be_checked(
+    create_user, product_lookup, monkeypatch
+):
+    user = create_user(tier="max")
+    report = check_product(user, ingredientsText="Aqua", productName=SAMPLE_SERUM)
+    monkeypatch.setattr(product_lookup, "check_safety", lambda name, brand: UNCHECKED_SAFETY)
+
+    post_refresh(user, report).raise_for_status()
+
+    assert get_remaining(user, "product_scan") == 59
 
 
 def test_refresh_of_a_running_report_is_refused(create_user, executor):

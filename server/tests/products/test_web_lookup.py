@@ -64,7 +64,7 @@ def test_safety_notice_is_reported(user, servers):
 
 
 def test_page_with_a_different_list_is_not_a_source(user, servers):
-    servers.add_page("https://old.example/serum", title=NAME, body="Aqua, Squalane")
+    servers.add_page("https://old.example/serum", title=NAME, body="Ingredients: Aqua, Squalane")
     servers.model.reply["products"].append(
         build_claim(page_index=1, ingredients=["Aqua", "Squalane"])
     )

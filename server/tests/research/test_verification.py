@@ -57,6 +57,13 @@ def test_ingredients_mentioned_in_prose_are_not_a_list():
     assert verify_claim(body, ingredients=["Niacinamide", "Glycerin"]) is None
 
 
+@pytest.mark.parametrize(
+    "text", ["Key ingredients: Niacinamide, Zinc PCA", "It contains niacinamide and zinc PCA."]
+)
+def test_highlighted_ingredients_are_not_a_full_list(text):
+    assert verify_claim(f"<p>{text}</p>", ingredients=["Niacinamide", "Zinc PCA"]) is None
+
+
 def test_list_of_other_words_is_not_an_ingredient_list():
     body = "<p>Sunday, Monday, Tuesday</p>"
 
