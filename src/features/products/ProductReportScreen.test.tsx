@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
@@ -16,6 +17,15 @@ test('progress is replaced by the report when its job ends', async () => {
   await flushUpdates(() => jest.advanceTimersByTime(1000));
 
   expect(screen.getByText('No conflicts found')).toBeOnTheScreen();
+});
+
+test('an opened report is in the history while the server is unavailable', async () => {
+  const { responses } = await renderProducts(REPORT_URL);
+
+  responses['GET /product-reports'] = { status: 503, data: {} };
+  await flushUpdates(() => router.replace('/'));
+
+  expect(screen.getByTestId('product-row')).toHaveTextContent(/Clear Serum/);
 });
 
 test('a report shows the disclaimer', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProductReport } from '@/api/generated/api';
 import { Screen, StackHeader } from '@/components/ui';
 
+import { useProductHistory } from './history/useProductHistory';
 import { LoadedReport } from './LoadedReport';
 import { ReportView } from './report/ReportView';
 import { isUnfinished } from './reportStatus';
@@ -19,6 +20,8 @@ function StatusView({ report }: { report: ProductReport }) {
 /** A report that has been checked once stays on screen while it is refreshed. */
 export function ProductReportScreen() {
   const { t } = useTranslation();
+  // Stores the history too, so that it lists this report offline even if its tab was never opened.
+  useProductHistory('');
   return (
     <LoadedReport>
       {(report) =>
