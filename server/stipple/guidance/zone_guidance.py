@@ -21,9 +21,9 @@ from stipple.guidance.treatments import (
     TREATMENTS_BY_CONCERN,
     Treatment,
 )
-from stipple.ingredients.avoid import is_ingredient_avoided
+from stipple.ingredients.avoid import find_excluding_term
 from stipple.ingredients.concerns import Concern
-from stipple.ingredients.families import find_clashes, find_family_ids, get_family
+from stipple.ingredients.families import find_clashes, list_cautions
 
 MAX_CONCERNS = 2
 MIN_SENSITIVE_REDNESS_SCORE = 65
@@ -67,13 +67,6 @@ def requires_gentle_care(concern: Concern, scores: Scores, shape: PoreShape | No
     return is_unconfirmed or scores.redness >= MIN_SENSITIVE_REDNESS_SCORE
 
 
-def is_treatment_avoided(treatment: Treatment, avoid_terms: Sequence[str]) -> bool:
-    """Avoiding one member of a family, such as retinal, excludes the family's product type."""
-    if any(treatment.family_id in find_family_ids(term) for term in avoid_terms):
-        return True
-    return any(is_ingredient_avoided(name, avoid_terms) for name in treatment.ingredients)
-
-
 def select_treatment(
     concern: Concern,
     selected: Sequence[Treatment],
@@ -85,21 +78,12 @@ def select_treatment(
         is_excluded = (
             treatment in selected
             or (is_gentle_only and treatment.may_irritate)
-            or is_treatment_avoided(treatment, avoid_terms)
+            or find_excluding_term(treatment.ingredients, treatment.family_id, avoid_terms)
             or find_clashes(treatment.ingredients, list_ingredients(selected))
         )
         if not is_excluded:
             return treatment
     return None
-
-
-def find_caution(treatments: Sequence[Treatment]) -> str | None:
-    cautions = (
-        get_family(family_id).caution
-        for name in list_ingredients(treatments)
-        for family_id in sorted(find_family_ids(name))
-    )
-    return " ".join(caution for caution in cautions if caution) or None
 
 
 def build_zone_guidance(
@@ -133,4 +117,5 @@ def build_zone_guidance(
 
     treatments.sort(key=lambda treatment: treatment is SUNSCREEN)  # Sunscreen is applied last.
     product_types = [treatment.product_type for treatment in treatments]
-    return ZoneGuidance("\n\n".join(paragraphs), product_types, find_caution(treatments))
+    caution = " ".join(list_cautions(list_ingredients(treatments))) or None
+    return ZoneGuidance("\n\n".join(paragraphs), product_types, caution)

@@ -1,45 +1,56 @@
 """Matches ingredients against a user's avoid list."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
 from stipple.ingredients.avoid_terms import parse_avoid_term
 from stipple.ingredients.avoid_vocabulary import singularize_name
-from stipple.ingredients.families import Family, find_family_ids
+from stipple.ingredients.families import collect_family_ids, find_family_ids
 from stipple.ingredients.normalization import normalize_name, remove_absence_claims
 from stipple.ingredients.reference import list_equivalent_names
 
 
 @dataclass(frozen=True)
 class AvoidMatch:
-    """`avoid_term` caught `ingredient`: as a member of `family`, or by name if that is None."""
-
     ingredient: str
     avoid_term: str
-    family: Family | None
 
 
 def find_avoid_matches(
-    ingredient_names: Iterable[str], avoid_terms: Iterable[str]
+    ingredient_names: Iterable[str], avoid_terms: Sequence[str]
 ) -> list[AvoidMatch]:
     """Return a match for each pair of ingredient and term, in ingredient order."""
-    terms = list(avoid_terms)
-    matches = (_match_term(name, term) for name in ingredient_names for term in terms)
-    return [match for match in matches if match]
+    return [
+        AvoidMatch(name, term)
+        for name in ingredient_names
+        for term in avoid_terms
+        if _matches_term(name, term)
+    ]
 
 
-def is_ingredient_avoided(ingredient_name: str, avoid_terms: Iterable[str]) -> bool:
-    return any(_match_term(ingredient_name, term) for term in avoid_terms)
+def find_excluding_term(
+    key_ingredients: Sequence[str], family_id: str | None, avoid_terms: Sequence[str]
+) -> str | None:
+    """Return the first term that excludes a generic suggestion, such as "retinoid serum".
 
-
-def _match_term(ingredient_name: str, avoid_term: str) -> AvoidMatch | None:
-    for rule in parse_avoid_term(avoid_term):
-        if rule.family and rule.family.id in find_family_ids(ingredient_name):
-            return AvoidMatch(ingredient_name, avoid_term, rule.family)
-        if any(map(rule.pattern.search, _list_comparable_names(ingredient_name))):
-            return AvoidMatch(ingredient_name, avoid_term, None)
+    A product of that description can hold any member of `family_id`, so a term that names one
+    member, such as retinal, excludes it.
+    """
+    for term in avoid_terms:
+        term_names = (term, *(rule.phrase for rule in parse_avoid_term(term)))
+        names_member = family_id in collect_family_ids(term_names)
+        if names_member or any(_matches_term(name, term) for name in key_ingredients):
+            return term
     return None
+
+
+def _matches_term(ingredient_name: str, avoid_term: str) -> bool:
+    return any(
+        (rule.family and rule.family.id in find_family_ids(ingredient_name))
+        or any(map(rule.pattern.search, _list_comparable_names(ingredient_name)))
+        for rule in parse_avoid_term(avoid_term)
+    )
 
 
 @lru_cache(maxsize=8192)

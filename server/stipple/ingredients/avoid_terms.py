@@ -28,6 +28,7 @@ _PLANT_FORMS = (*BOTANICAL_ENDINGS, "essential", "gel", "milk", "nut", "seed")
 class AvoidRule:
     """Excludes the members of `family`, and each name whose phrase matches `pattern`."""
 
+    phrase: str
     family: Family | None
     pattern: re.Pattern[str]
 
@@ -92,7 +93,7 @@ def _build_rule(phrase: str) -> AvoidRule:
         "^" + "".join(f"(?=.*{_make_phrase_pattern(word)})" for word in words)
         for words in _list_inci_word_sets(phrase)
     )
-    return AvoidRule(family, re.compile("|".join((literal_pattern, *word_set_patterns))))
+    return AvoidRule(phrase, family, re.compile("|".join((literal_pattern, *word_set_patterns))))
 
 
 def _make_phrase_pattern(phrase: str) -> str:

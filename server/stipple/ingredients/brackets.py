@@ -1,4 +1,4 @@
-"""Helpers for parenthesized text. `cleaning` converts every kind of bracket to parentheses."""
+"""Handles parenthesized text. `cleaning` converts every kind of bracket to parentheses."""
 
 import re
 

@@ -34,7 +34,7 @@ class ConcernEffect:
 
 
 @cache
-def _load_concern_effects() -> tuple[ConcernEffect, ...]:
+def load_concern_effects() -> tuple[ConcernEffect, ...]:
     return tuple(
         ConcernEffect(family_id, Concern(concern), Effect(effect), reason)
         for concern, reasons_by_effect in read_toml_file("concerns.toml").items()
@@ -43,16 +43,11 @@ def _load_concern_effects() -> tuple[ConcernEffect, ...]:
     )
 
 
-def get_concern_effects(concern: Concern) -> list[ConcernEffect]:
-    """Return the effects on `concern`, best-supported family first."""
-    return [effect for effect in _load_concern_effects() if effect.concern == concern]
-
-
 def find_concern_effects(ingredient_name: str) -> list[ConcernEffect]:
     """Return the effects of one ingredient, with one reason for each concern and effect."""
     family_ids = find_family_ids(ingredient_name)
     effects: dict[tuple[Concern, Effect], ConcernEffect] = {}
-    for effect in _load_concern_effects():
+    for effect in load_concern_effects():
         if effect.family_id in family_ids:
             effects.setdefault((effect.concern, effect.effect), effect)
     return list(effects.values())

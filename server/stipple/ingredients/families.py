@@ -89,6 +89,15 @@ def find_family_ids(printed_name: str) -> frozenset[str]:
     return frozenset(direct_ids | parent_ids)
 
 
+def collect_family_ids(printed_names: Iterable[str]) -> set[str]:
+    return {family_id for name in printed_names for family_id in find_family_ids(name)}
+
+
+def list_cautions(printed_names: Iterable[str]) -> list[str]:
+    families = map(get_family, collect_family_ids(printed_names))
+    return sorted(family.caution for family in families if family.caution)
+
+
 def _is_member(normalized_name: str, family: Family) -> bool:
     return (
         normalized_name.replace(" ", "") in _get_member_keys(family.id)
@@ -115,8 +124,8 @@ def _list_padded_members(family_id: str) -> tuple[str, ...]:
 
 def find_clashes(first_names: Iterable[str], second_names: Iterable[str]) -> list[tuple[str, str]]:
     """Return each clash between two products as (first's family id, second's family id)."""
-    first_ids = {family_id for name in first_names for family_id in find_family_ids(name)}
-    second_ids = {family_id for name in second_names for family_id in find_family_ids(name)}
+    first_ids = collect_family_ids(first_names)
+    second_ids = collect_family_ids(second_names)
     return [
         (first_id, second_id)
         for pair in load_clash_pairs()

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from stipple.analysis.types import Zone
-from stipple.ingredients.avoid import find_avoid_matches
+from stipple.ingredients.avoid import find_excluding_term
 from stipple.ingredients.concerns import Concern
 from stipple.plans.formulas import Formula, load_formulas
 from stipple.plans.needs import PORE_CONCERNS, Need, find_sensitive_zones
@@ -74,13 +74,21 @@ def list_candidate_groups(plan_input: PlanInput, needs: Sequence[Need]) -> list[
         candidate
         for formula in load_formulas()
         if any(map(plan_input.slots.includes, formula.slots))
-        and not find_avoid_matches(formula.ingredients, plan_input.avoid_terms)
+        and not find_excluding_term(formula.ingredients, formula.family_id, plan_input.avoid_terms)
         and (candidate := build_candidate(formula, plan_input, needs)).zones
     ]
     candidates.sort(key=lambda candidate: -candidate.benefit)
     if plan_input.product_types:
-        return _group_by_type(candidates, [*plan_input.product_types, ProductType.SUNSCREEN])
+        groups = _group_by_type(candidates, [*plan_input.product_types, ProductType.SUNSCREEN])
+        # Without scores, no zone is known to be free of the redness that the user reported.
+        if not plan_input.has_skin_profile and any(need.is_gentle_only for need in needs):
+            return [_remove_irritants(group) or group for group in groups]
+        return groups
     return _group_by_type(candidates, WHOLE_FACE_TYPES) + _group_treatments_by_concern(candidates)
+
+
+def _remove_irritants(candidates: Sequence[Candidate]) -> list[Candidate]:
+    return [candidate for candidate in candidates if not candidate.formula.may_irritate]
 
 
 def _group_by_type(

@@ -2,7 +2,7 @@
 
 from stipple.analysis.types import PoreShape
 from stipple.guidance.ranking import STRETCHED_SHAPES
-from stipple.ingredients.avoid import find_avoid_matches
+from stipple.ingredients.avoid import find_excluding_term
 from stipple.ingredients.concerns import Concern
 from stipple.plans.candidates import Candidate, build_candidate
 from stipple.plans.formulas import load_formulas
@@ -47,14 +47,16 @@ def explain_unmet_type(product_type: ProductType, plan_input: PlanInput) -> str:
         missing_slot = "evening" if plan_input.slots is PlanSlots.AM else "morning"
         return f"It belongs in the {missing_slot}, which this plan doesn't cover."
 
-    matches_by_formula = {
-        formula.id: find_avoid_matches(formula.ingredients, plan_input.avoid_terms)
+    excluding_terms = {
+        formula.id: find_excluding_term(
+            formula.ingredients, formula.family_id, plan_input.avoid_terms
+        )
         for formula in formulas
     }
-    allowed_formulas = [formula for formula in formulas if not matches_by_formula[formula.id]]
+    allowed_formulas = [formula for formula in formulas if not excluding_terms[formula.id]]
     if not allowed_formulas:
-        terms = dict.fromkeys(f"“{found[0].avoid_term}”" for found in matches_by_formula.values())
-        return f"Every kind we could suggest has something you avoid: {', '.join(terms)}."
+        terms = dict.fromkeys(f"“{term}”" for term in excluding_terms.values())
+        return f"Every kind we could suggest may have something you avoid: {', '.join(terms)}."
     if not any(build_candidate(formula, plan_input, []).zones for formula in allowed_formulas):
         return "Your scans show redness in every zone, and this could make it more visible."
     return "It would clash with another step at the same time of day."

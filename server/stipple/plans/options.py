@@ -6,15 +6,11 @@ from functools import cached_property
 from itertools import product as cartesian_product
 
 from stipple.ingredients.concerns import Effect
-from stipple.ingredients.families import Slot
+from stipple.ingredients.families import Slot, collect_family_ids
 from stipple.plans.candidates import Candidate, Requirement
 from stipple.plans.formulas import Formula, build_estimate
 from stipple.plans.needs import Need
-from stipple.plans.suitability import (
-    collect_family_ids,
-    find_opposing_family_ids,
-    list_ingredients_with_effect,
-)
+from stipple.plans.suitability import find_opposing_family_ids, list_ingredients_with_effect
 from stipple.plans.types import WHOLE_FACE_TYPES, PlanInput, PlanSlots, Product
 
 HELPFUL_INGREDIENT_BONUS = 2

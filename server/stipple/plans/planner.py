@@ -13,7 +13,7 @@ from stipple.plans.options import Option, list_options
 from stipple.plans.product_research import ProductFinder, ResearchResult, research_products
 from stipple.plans.routine import build_steps
 from stipple.plans.schemas import Routine, UnmetType
-from stipple.plans.search import find_best_selection
+from stipple.plans.search import Selection, find_best_selection
 from stipple.plans.types import PlanDepth, PlanInput, ProductType, ProgressCallback
 
 
@@ -45,11 +45,12 @@ class RoutinePlanner:
         ]
         requirements = list_requirements(plan_input, needs)
         selection = find_best_selection(option_groups, requirements, plan_input.budget)
-        if plan_input.depth is PlanDepth.DEEP and selection.options:
-            require_researched_product(selection.options, research)
+        options = selection.options if meets_request(selection, plan_input) else ()
+        if plan_input.depth is PlanDepth.DEEP and options:
+            require_researched_product(options, research)
 
         return Routine(
-            steps=build_steps(selection.options, list(chain.from_iterable(option_groups))),
+            steps=build_steps(options, list(chain.from_iterable(option_groups))),
             unmet_types=[
                 UnmetType(product_type=item, reason=explain_unmet_type(item, plan_input))
                 for item in ProductType
@@ -59,6 +60,12 @@ class RoutinePlanner:
             applied_avoid_terms=list(plan_input.avoid_terms),
             has_skin_profile=plan_input.has_skin_profile,
         )
+
+
+def meets_request(selection: Selection, plan_input: PlanInput) -> bool:
+    """False if every chosen type is unmet, so that the added sunscreen alone uses no quota."""
+    chosen_types = set(plan_input.product_types)
+    return not chosen_types or not chosen_types <= selection.unmet_requirements
 
 
 def require_researched_product(options: Sequence[Option], research: ResearchResult) -> None:

@@ -1,20 +1,16 @@
 """Judges a researched product by its ingredient list."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
 from stipple.ingredients.avoid import find_avoid_matches
 from stipple.ingredients.concerns import Effect, find_concern_effects
-from stipple.ingredients.families import find_family_ids, load_clash_pairs
+from stipple.ingredients.families import collect_family_ids, load_clash_pairs
 from stipple.ingredients.prohibited import find_prohibition
 from stipple.plans.formulas import Formula
 from stipple.plans.needs import Need
 from stipple.plans.types import Product
 
 MAX_LISTED_INGREDIENTS = 3
-
-
-def collect_family_ids(ingredient_names: Iterable[str]) -> set[str]:
-    return {family_id for name in ingredient_names for family_id in find_family_ids(name)}
 
 
 def find_opposing_family_ids(family_ids: set[str]) -> set[str]:

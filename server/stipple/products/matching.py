@@ -4,7 +4,6 @@ from collections.abc import Iterator, Sequence
 
 from stipple.ingredients.avoid import find_avoid_matches
 from stipple.ingredients.concerns import Effect, find_concern_effects
-from stipple.ingredients.families import find_family_ids, get_family
 from stipple.ingredients.prohibited import find_prohibition
 from stipple.products.schemas import ConflictKind, IngredientConflict, IngredientMatch
 from stipple.products.skin_context import SkinContext
@@ -23,11 +22,6 @@ def find_conflicts(names: Sequence[str], context: SkinContext) -> list[Ingredien
         for effect in find_effects(names, context, Effect.MAY_AGGRAVATE)
     )
     return [*find_exclusions(names, context), *skin_conflicts]
-
-
-def list_cautions(names: Sequence[str]) -> list[str]:
-    families = (get_family(family_id) for name in names for family_id in find_family_ids(name))
-    return sorted({family.caution for family in families if family.caution})
 
 
 def find_exclusions(names: Sequence[str], context: SkinContext) -> Iterator[IngredientConflict]:

@@ -1,9 +1,10 @@
 """Matches a stored report when it is read, so that it follows the profile at no quota cost."""
 
+from stipple.ingredients.families import list_cautions
 from stipple.ingredients.parser import ParsedIngredient, format_ingredient_list
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.products import schemas
-from stipple.products.matching import find_conflicts, find_matches, list_cautions
+from stipple.products.matching import find_conflicts, find_matches
 from stipple.products.models import ProductReport
 from stipple.products.skin_context import SkinContext
 

@@ -1,7 +1,10 @@
 import pytest
 
-from stipple.ingredients.avoid import AvoidMatch, find_avoid_matches, is_ingredient_avoided
-from stipple.ingredients.families import get_family
+from stipple.ingredients.avoid import AvoidMatch, find_avoid_matches
+
+
+def is_ingredient_avoided(ingredient, avoid_terms):
+    return bool(find_avoid_matches([ingredient], avoid_terms))
 
 
 @pytest.mark.parametrize(
@@ -156,8 +159,8 @@ def test_does_not_catch_a_similar_name(avoid_term, ingredient):
     assert not is_ingredient_avoided(ingredient, [avoid_term])
 
 
-def test_match_names_the_term_the_ingredient_and_the_family():
+def test_match_names_the_ingredient_and_the_term():
     assert find_avoid_matches(["Aqua", "PARFUM", "Talc"], ["talc", "Perfume"]) == [
-        AvoidMatch("PARFUM", "Perfume", get_family("fragrance")),
-        AvoidMatch("Talc", "talc", None),
+        AvoidMatch("PARFUM", "Perfume"),
+        AvoidMatch("Talc", "talc"),
     ]

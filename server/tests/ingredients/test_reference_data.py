@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 
-from stipple.ingredients.concerns import Concern, Effect, find_concern_effects, get_concern_effects
+from stipple.ingredients.concerns import Concern, Effect, find_concern_effects, load_concern_effects
 from stipple.ingredients.families import find_clashes, load_families
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.prohibited import find_prohibition, load_prohibitions
@@ -68,9 +68,8 @@ def test_finds_clashes_by_family(first_name, second_name, expected_clashes):
     assert find_clashes(["Aqua", first_name], [second_name]) == expected_clashes
 
 
-@pytest.mark.parametrize("concern", Concern)
-def test_concern_effects_name_existing_families(concern):
-    assert {effect.family_id for effect in get_concern_effects(concern)} <= load_families().keys()
+def test_concern_effects_name_existing_families():
+    assert {effect.family_id for effect in load_concern_effects()} <= load_families().keys()
 
 
 @pytest.mark.parametrize(

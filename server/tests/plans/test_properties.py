@@ -13,13 +13,12 @@ from stipple.analysis.types import PoreShape, Scores, Zone, ZoneMeasurement
 from stipple.core.schemas import Currency
 from stipple.guidance.ranking import GOAL_BY_METRIC
 from stipple.ingredients.avoid import find_avoid_matches
-from stipple.ingredients.families import find_clashes
+from stipple.ingredients.families import collect_family_ids, find_clashes
 from stipple.plans.candidates import list_candidate_groups, list_requirements
 from stipple.plans.formulas import PRICE_LEVELS, estimate_price
 from stipple.plans.needs import list_needs
 from stipple.plans.options import list_options
 from stipple.plans.search import find_best_selection
-from stipple.plans.suitability import collect_family_ids
 from stipple.plans.types import PlanInput, PlanKind, PlanSlots, PlanSource, Product, ProductType
 from tests.plans.inputs import run_planner
 
@@ -187,6 +186,7 @@ def test_sunscreen_ends_the_morning_unless_every_filter_is_avoided(plan_input, f
     assume(not {"zinc oxide", "octocrylene"} <= set(plan_input.avoid_terms))
 
     steps = run_planner(plan_input, finder).routine.steps
+    assume(steps)
 
     assert [step for step in steps if step.slot == "am"][-1].product_type == "sunscreen"
 

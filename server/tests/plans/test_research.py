@@ -100,19 +100,17 @@ def test_avoided_ingredient_is_caught_even_if_the_model_omits_it(create_user, ad
     assert [item["name"] for item in get_suggestions(plan)] == ["Fernhill Pore Liquid"]
 
 
-def test_research_receives_no_avoid_term_or_budget(create_user, add_offer, research_servers):
+def test_research_receives_no_profile_data(create_user, complete_scan, add_offer, research_servers):
     add_offer()
+    user = create_user(avoid_ingredients=["lanolin"])
+    complete_scan(user)
+    private_values = ("lanolin", "beeswax", "43.21", "cheek", "oil_prone", str(user.id))
 
-    create_plan(
-        create_user(avoid_ingredients=["lanolin"]),
-        avoid=["beeswax"],
-        budget=43.21,
-        **EXFOLIANT_REQUEST,
-    )
+    create_plan(user, avoid=["beeswax"], budget=43.21, **EXFOLIANT_REQUEST)
 
     sent_text = json.dumps([research_servers.search.queries, research_servers.model.requests])
     assert "salicylic acid" in sent_text
-    assert not any(secret in sent_text for secret in ("lanolin", "beeswax", "43.21"))
+    assert [value for value in private_values if value in sent_text] == []
 
 
 def test_standard_plan_falls_back_to_estimates_when_research_fails(create_user, research_servers):

@@ -116,10 +116,11 @@ def test_retry_returns_the_same_plan_and_counts_once(create_user):
     assert (len(plan_ids), get_remaining(user, "plan")) == (1, 19)
 
 
-def test_plan_without_steps_uses_no_quota(create_user):
+@pytest.mark.parametrize(("slots", "product_type"), [("pm", "sunscreen"), ("am", "retinoid")])
+def test_plan_that_meets_no_chosen_type_uses_no_quota(create_user, slots, product_type):
     user = create_user()
 
-    plan = create_plan(user, slots="pm", productTypes=["sunscreen"])
+    plan = create_plan(user, slots=slots, productTypes=[product_type])
 
     assert (plan["steps"], get_remaining(user, "plan")) == ([], 1)
 

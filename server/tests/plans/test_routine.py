@@ -1,7 +1,7 @@
 import pytest
 
 from stipple.analysis.types import HiddenReason, PoreShape, Zone, ZoneMeasurement
-from stipple.ingredients.families import find_family_ids
+from stipple.ingredients.families import find_family_ids, load_families
 from stipple.plans.formulas import load_formulas
 from tests.plans.inputs import CHEEKS, build_measurement, plan_routine
 
@@ -85,6 +85,49 @@ def test_irritants_stay_off_a_flushed_zone():
     assert get_zones_by_product(routine)["salicylic_exfoliant"] == [Zone.NOSE]
 
 
+@pytest.mark.parametrize(
+    ("product_type", "expected_id"),
+    [
+        ("exfoliant", "pha_exfoliant"),
+        ("spot_treatment", "azelaic_cream"),
+        ("retinoid", "retinol_serum"),
+    ],
+)
+def test_redness_goal_before_any_scan_gets_the_gentlest_formula_at_any_budget(
+    product_type, expected_id
+):
+    routine = plan_routine(
+        slots="pm", budget=0, product_types=[product_type], rolling_profile=[], goals=["redness"]
+    )
+
+    assert [step.product_id for step in routine.steps] == [expected_id]
+
+
+@pytest.mark.parametrize(
+    ("avoid_term", "product_id"),
+    [
+        ("retinal", "retinol_serum"),
+        ("I react to Tretinoin!", "retinol_serum"),
+        ("Ascorbyl Glucoside", "vitamin_c_serum"),
+        ("oxybenzone", "light_sunscreen"),
+    ],
+)
+def test_avoided_ingredient_excludes_the_formula_of_its_family(avoid_term, product_id):
+    profile = [build_measurement(Zone.CHIN, PoreShape.TEARDROP, pore_size=70, dark_spots=70)]
+
+    default_routine = plan_routine(rolling_profile=profile)
+    routine = plan_routine(rolling_profile=profile, avoid_terms=[avoid_term])
+
+    assert product_id in get_zones_by_product(default_routine)
+    assert product_id not in get_zones_by_product(routine)
+
+
+def test_commonly_avoided_families_exclude_no_formula():
+    avoid_terms = [family.label for family in load_families().values() if family.is_common]
+
+    assert plan_routine(avoid_terms=avoid_terms).steps == plan_routine().steps
+
+
 def test_tight_budget_drops_treatments_before_basics():
     assert list_types(plan_routine(budget=20), "am") == ["cleanser", "moisturizer", "sunscreen"]
 
@@ -114,6 +157,7 @@ def test_pore_plan_for_faint_pores_gives_the_most_visible_zone_gentle_care():
         ({"product_types": ["retinoid"], "slots": "am"}, "belongs in the evening"),
         ({"product_types": ["sunscreen"], "slots": "pm"}, "belongs in the morning"),
         ({"product_types": ["retinoid"], "avoid_terms": ["RETINOIDS"]}, "avoid: “RETINOIDS”"),
+        ({"product_types": ["retinoid"], "avoid_terms": ["retinal"]}, "avoid: “retinal”"),
         ({"product_types": ["retinoid"], "rolling_profile": FLUSHED_PROFILE}, "redness"),
         (
             {"product_types": ["retinoid", "exfoliant"], "slots": "pm", "avoid_terms": ["PHA"]},

@@ -1,5 +1,6 @@
 from stipple.analysis.types import Metric, Scores, Zone, ZoneMeasurement
-from stipple.products.matching import find_conflicts, find_matches, list_cautions
+from stipple.ingredients.families import list_cautions
+from stipple.products.matching import find_conflicts, find_matches
 from stipple.products.skin_context import build_skin_context
 
 
