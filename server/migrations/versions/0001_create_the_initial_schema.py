@@ -375,6 +375,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_scans_user_id_captured_at"), "scans", ["user_id", "captured_at"], unique=False
     )
+    op.create_index(
+        op.f("ix_scans_user_id_scan_day_captured_at_created_at"),
+        "scans",
+        ["user_id", "scan_day", "captured_at", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -564,6 +570,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_index(op.f("ix_subscriptions_next_check_at"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_scans_user_id_scan_day_captured_at_created_at"), table_name="scans")
     op.drop_index(op.f("ix_scans_user_id_captured_at"), table_name="scans")
     op.drop_index(op.f("ix_scans_status"), table_name="scans")
     op.drop_index(op.f("ix_scans_idempotency_key"), table_name="scans")
