@@ -128,9 +128,8 @@ def _find_other_colors(colors: ZoneColors, reference: SkinReference) -> Mask:
     level_excess = blur_image(colors.level, 1) - reference.level
     saturation = blur_image(colors.saturation, PIXELS_PER_MM)
     # White shine dilutes the saturation in proportion to the light that it adds.
-    expected_saturation = reference.saturation / np.exp(np.maximum(level_excess, 0))
-    is_gray = saturation < np.minimum(
-        expected_saturation * MIN_SATURATION_RATIO, expected_saturation - MAX_SATURATION_DEFICIT
+    is_gray = saturation * np.exp(np.maximum(level_excess, 0)) < min(
+        reference.saturation * MIN_SATURATION_RATIO, reference.saturation - MAX_SATURATION_DEFICIT
     )
     is_highlight = (level_excess > GLARE_LEVEL_EXCESS) | (colors.level > WASHED_OUT_LOG_LEVEL)
     if is_gray[colors.zone_mask].mean() > MAX_HIGHLIGHT_SHARE:

@@ -11,7 +11,8 @@ from stipple.analysis.pores.texture import Texture
 FORESHORTENING_GAIN = 0.33
 WALL_SHADING_NOISE = 0.07
 WALL_ELONGATION_GAIN = 0.44
-WALL_TAPER_GAIN = 0.15
+WALL_TAPER_GAIN = 0.11
+TEXTURE_GAIN = 0.47
 CORRECTION_ERROR = 0.2
 """The standard error of a correction, relative to its size."""
 
@@ -32,16 +33,23 @@ def correct_moments(moments: PoreMoments, texture: Texture) -> CorrectedMoments:
     wall_correction = cmath.rect(WALL_ELONGATION_GAIN * wall_contrast, 2 * light_angle)
     taper = moments.taper + cmath.rect(WALL_TAPER_GAIN * wall_contrast, 3 * light_angle)
 
-    tilt_correction = -pore_share * FORESHORTENING_GAIN * moments.foreshortening
-    elongation, doubled_angle = cmath.polar(moments.elongation + wall_correction + tilt_correction)
-    axis = cmath.rect(1, doubled_angle / 2)
+    foreshortening = FORESHORTENING_GAIN * moments.foreshortening
+    tilt_correction = -pore_share * foreshortening
 
     # Faint pores take on the direction of the lines and glints around them.
-    texture_elongation = texture.share * max((texture.fine / axis**2).real, 0)
+    texture_elongation = TEXTURE_GAIN * texture.fine
+    texture_correction = -texture.share * texture_elongation
+    corrections = (wall_correction, tilt_correction, texture_correction)
+    elongation, doubled_angle = cmath.polar(moments.elongation + sum(corrections))
+    axis = cmath.rect(1, doubled_angle / 2)
 
-    correction_size = math.hypot(abs(wall_correction), abs(tilt_correction), texture_elongation)
+    # For faint pores, texture or tilt along the axis could account for what remains.
+    doubtful_elongations = (texture_elongation, foreshortening - texture_elongation, 0)
+    discount = texture.share * max((doubtful / axis**2).real for doubtful in doubtful_elongations)
+
+    correction_size = math.hypot(*map(abs, corrections)) + discount
     return CorrectedMoments(
-        elongation=elongation - texture_elongation,
+        elongation=elongation - discount,
         taper=abs((taper / axis**3).real),
         elongation_error=math.hypot(moments.elongation_error, CORRECTION_ERROR * correction_size),
     )

@@ -18,6 +18,7 @@ MIN_PORE_COUNT = 25
 MAX_PORE_COUNT = 400
 WINDOW_RADIUS_MM = 0.9
 PORE_SIGMA_MM = 0.16
+TAPER_SIGMA_MM = 0.125
 WALL_SIGMA_MM = 0.3
 SALIENCE_RANGE = (5.0, 11.0)
 """A pore's weight rises from 0 to 1 over this range."""
@@ -89,14 +90,18 @@ def _compute_moments(
 
 def _build_kernels(offsets_mm: FloatArray) -> FloatArray:
     """Return one kernel for each order. None responds to uniform or linearly shaded skin."""
-    offsets = offsets_mm / PORE_SIGMA_MM
-    squared_radii = np.abs(offsets) ** 2
-    window = np.exp(-squared_radii / 2)
-    depth = (np.average(squared_radii, weights=window) - squared_radii) * window
+    squared_radii = np.abs(offsets_mm) ** 2
 
-    wall_offsets = offsets_mm / WALL_SIGMA_MM
-    squared_radii = np.abs(wall_offsets) ** 2
-    wall_window = np.exp(-squared_radii / 2)
-    wall_profile = squared_radii - np.average(squared_radii, weights=squared_radii * wall_window)
-    wall = wall_profile * wall_offsets * wall_window
-    return np.array([depth, wall, offsets**2 * window, offsets**3 * window], np.complex64)
+    def build_window(sigma_mm: float) -> FloatArray:
+        return np.asarray(np.exp(-squared_radii / (2 * sigma_mm**2)))
+
+    window = build_window(PORE_SIGMA_MM)
+    depth = (np.average(squared_radii, weights=window) - squared_radii) * window / PORE_SIGMA_MM**2
+    elongation = offsets_mm**2 * window / PORE_SIGMA_MM**2
+
+    window = build_window(WALL_SIGMA_MM)
+    wall_profile = squared_radii - np.average(squared_radii, weights=squared_radii * window)
+    wall = wall_profile * offsets_mm * window / WALL_SIGMA_MM**3
+
+    taper = offsets_mm**3 * build_window(TAPER_SIGMA_MM) / TAPER_SIGMA_MM**3
+    return np.array([depth, wall, elongation, taper], np.complex64)

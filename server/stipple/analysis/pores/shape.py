@@ -22,11 +22,11 @@ TEXTURE_CONFIDENCE_LOSS = 0.35
 # At the reference resolution, aspect ratio 1.1 gives an elongation of about 0.02, and 1.9 of 0.18.
 REFERENCE_PIXELS_PER_MM = 10.0
 MAX_ROUND_ELONGATION = 0.068
-MIN_TEARDROP_TAPER = 0.033
+MIN_TEARDROP_TAPER = 0.025
 ELONGATION_RESOLUTION_EXPONENT = 0.7
 TAPER_RESOLUTION_EXPONENT = 1.5
-TAPER_ELONGATION_GAIN = 0.5
-TAPER_ERROR_RATIO = 1.5
+TAPER_ELONGATION_GAIN = 0.6
+TAPER_ERROR_RATIO = 1.1
 NOISE_BIAS_GAIN = 18
 """Noise only inflates a magnitude, so the limit for round rises with the elongation's variance."""
 

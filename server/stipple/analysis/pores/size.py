@@ -15,7 +15,7 @@ from stipple.analysis.patch import ZonePatch
 from stipple.analysis.scoring import ScoreScale
 
 PIXELS_PER_MM = 4.0
-SIZE_SCALE = ScoreScale(midpoint=0.0051, steepness=2.0)
+SIZE_SCALE = ScoreScale(midpoint=0.0066, steepness=2.3)
 
 SMOOTHING_SIGMA_MM = 0.21
 CAMERA_BLUR_VARIANCE_PX = 0.5
@@ -23,16 +23,18 @@ MIN_SMOOTHING_VARIANCE_PX = 0.33
 MEDIAN_SIZE_PX = 5
 RIM_OFFSETS_PX = ((0, 3), (3, 0), (2, 2), (2, -2))
 """(row, column) offsets of about 0.7 mm, which reach past the rim of a large pore."""
+RIM_NOISE_ALLOWANCE = 0.015
 
 TEXTURE_WINDOW_PX = (29, 29)
-TEXTURE_FLOOR = 0.0045
-TEXTURE_DISCOUNT = 0.15
-TEXTURE_SATURATION = 0.055
+TEXTURE_FLOOR = 0.006
+TEXTURE_DISCOUNT = 0.28
 
 # A pixel's weight falls from 1 to `MIN_MARK_WEIGHT` over these ranges of log contrast.
-BLACKHEAD_CONTRAST = (0.7, 0.95)
-FRECKLE_CONTRAST = (0.11, 0.22)
-FRECKLE_WINDOW_PX = (21, 21)
+BLACKHEAD_CONTRAST = (0.56, 0.71)
+FRECKLE_CONTRAST = (0.15, 0.3)
+SURROUNDINGS_WINDOW_PX = (21, 21)
+PEAK_CONTRAST_GAINS = ((5, 7, 10), (1.41, 1.2, 1.0))
+"""Resolutions in px/mm, and the gains that restore a blackhead's blurred contrast at each."""
 MIN_MARK_WEIGHT = 0.001
 
 
@@ -52,22 +54,17 @@ def score_pore_size(depth_map: PoreDepthMap) -> int:
 def compute_depth_map(patch: ZonePatch, log_luminance: FloatArray) -> PoreDepthMap:
     luminance = _resample_luminance(log_luminance, patch.pixels_per_mm)
     background = cv2.medianBlur(luminance, MEDIAN_SIZE_PX)
-    depth = np.minimum(background, _compute_rim_level(luminance)) - luminance
+    rim_level = _compute_rim_level(luminance) + RIM_NOISE_ALLOWANCE
+    depth = np.minimum(background, rim_level) - luminance
 
     # Only shine and noise are brighter than the background, and they add false depth in proportion.
     texture = cv2.blur(np.maximum(luminance - background, 0), TEXTURE_WINDOW_PX)
     depth = np.maximum(depth - TEXTURE_DISCOUNT * texture, 0)
-    depth /= np.sqrt(1 + (texture / TEXTURE_SATURATION) ** 2)
 
-    darkest = cv2.resize(cv2.erode(log_luminance, np.ones((3, 3), np.uint8)), depth.shape[::-1])
-    surroundings = cv2.blur(background, FRECKLE_WINDOW_PX)
     weight = (
-        resize_mask(patch.unclipped_skin_mask, depth.shape)
-        * _compute_mark_weight(background - darkest, BLACKHEAD_CONTRAST, margin=2)
-        * _compute_mark_weight(surroundings - background, FRECKLE_CONTRAST, margin=1)
-        / (texture**2 + TEXTURE_FLOOR**2) ** 2
+        resize_mask(patch.unclipped_skin_mask, depth.shape) / (texture**2 + TEXTURE_FLOOR**2) ** 2
     )
-    return PoreDepthMap(depth, weight)
+    return PoreDepthMap(depth, weight * _compute_mark_weight(patch, log_luminance, background))
 
 
 def _resample_luminance(log_luminance: FloatArray, pixels_per_mm: float) -> FloatArray:
@@ -89,8 +86,21 @@ def _compute_rim_level(luminance: FloatArray) -> FloatArray:
 
 
 def _compute_mark_weight(
+    patch: ZonePatch, log_luminance: FloatArray, background: FloatArray
+) -> FloatArray:
+    """Return a weight that is low around marks that are darker or wider than a pore."""
+    surroundings = cv2.blur(background, SURROUNDINGS_WINDOW_PX)
+    darkest = cv2.erode(log_luminance, np.ones((3, 3), np.uint8))
+    peak_contrast = surroundings - cv2.resize(darkest, background.shape[::-1])
+    gain = float(np.interp(patch.pixels_per_mm, *PEAK_CONTRAST_GAINS))
+    blackhead_weight = _compute_falloff(gain * peak_contrast, BLACKHEAD_CONTRAST, margin=3)
+    freckle_weight = _compute_falloff(surroundings - background, FRECKLE_CONTRAST, margin=1)
+    return np.asarray(blackhead_weight * freckle_weight)
+
+
+def _compute_falloff(
     contrast: FloatArray, contrast_range: tuple[float, float], margin: int
 ) -> FloatArray:
     start, end = contrast_range
-    nearby_contrast = cv2.dilate(contrast, np.ones((2 * margin + 1,) * 2, np.uint8))
-    return np.asarray(((end - nearby_contrast) / (end - start)).clip(MIN_MARK_WEIGHT, 1))
+    disk = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (2 * margin + 1,) * 2)
+    return np.asarray(((end - cv2.dilate(contrast, disk)) / (end - start)).clip(MIN_MARK_WEIGHT, 1))

@@ -23,7 +23,8 @@ from stipple.analysis.patch import ZonePatch
 PIXELS_PER_MM = 5.0
 BAND_SIGMAS_MM = (0.13, 0.27, 0.52)
 PORE_EXCLUSION_RADIUS_MM = 0.6
-PURE_TEXTURE_ENERGY_RATIO = 0.74
+ENERGY_WINDOW_PX = (31, 31)
+PURE_TEXTURE_ENERGY_RATIO = 0.75
 SHARE_EXPONENT = 8
 STILL_EYE_ELONGATION_RATIO = 0.7
 """Fine over coarse elongation of an eye without motion."""
@@ -54,6 +55,8 @@ def measure_skin_texture(
     between_pores = skin_mask & ~dilate_mask(is_pore, PORE_EXCLUSION_RADIUS_MM * PIXELS_PER_MM)
     fine_band, coarse_band = _split_bands(luminance)
     energy = fine_band * fine_band + 1e-9
+    # Relative to its neighborhood, so that one highlight does not stand for the whole zone.
+    energy /= cv2.blur(energy, ENERGY_WINDOW_PX)
     texture_energy, skin_energy = (
         cv2.mean(energy, mask.view(np.uint8))[0] for mask in (between_pores, skin_mask)
     )
