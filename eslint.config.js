@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const LOWER_LAYERS = ['api', 'components', 'constants', 'i18n', 'services', 'state'].map(
+const LOWER_LAYERS = ['api', 'components', 'constants', 'hooks', 'i18n', 'services', 'state'].map(
   (directory) => `./src/${directory}`,
 );
 

@@ -3,9 +3,9 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 
 import type { UserProfile } from '@/api/generated/api';
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 
 import { launchTestApp, TEST_USER_ID } from './app';
+import { buildEntitlement } from './entitlements';
 import { flushUpdates } from './interactions';
 import type { MockResponse } from './server';
 import { MemoryNotifications } from './shelfApp';

@@ -1,12 +1,12 @@
 import { renderRouter } from 'expo-router/testing-library';
 
 import type { Plan, PlanStep, ProductType, Suggestion } from '@/api/generated/api';
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 import { PlannerScreen } from '@/features/planner/form/PlannerScreen';
 import { RoutineScreen } from '@/features/planner/list/RoutineScreen';
 import { PlanScreen } from '@/features/planner/result/PlanScreen';
 
 import { launchTestApp } from './app';
+import { buildEntitlement } from './entitlements';
 import { flushUpdates } from './interactions';
 import type { MockResponse } from './server';
 

@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
 import type { ProductReport } from '@/api/generated/api';
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 import { CorrectionScreen } from '@/features/products/editing/CorrectionScreen';
 import { RenameScreen } from '@/features/products/editing/RenameScreen';
 import { ProductsScreen } from '@/features/products/history/ProductsScreen';
@@ -13,6 +12,7 @@ import { ProductReportScreen } from '@/features/products/ProductReportScreen';
 import type { PickerResult } from '@/services/photoPicker';
 
 import { launchTestApp } from './app';
+import { buildEntitlement } from './entitlements';
 import { flushUpdates } from './interactions';
 import type { MockResponse } from './server';
 

@@ -1,7 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Tier } from '@/api/generated/api';
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 import { shelfActions } from '@/features/shelf/shelfSlice';
 import type { Placement, ShelfItem } from '@/features/shelf/types';
 import type { Services } from '@/services/context';
@@ -13,6 +12,7 @@ import type {
 } from '@/services/shelf/notifications';
 
 import { launchTestApp } from './app';
+import { buildEntitlement } from './entitlements';
 import { buildShelfItem } from './shelfItems';
 
 /** A notification counts as delivered, and is no longer pending, once its time has passed. */
@@ -42,7 +42,7 @@ export class MemoryNotifications implements Notifications {
   }
 }
 
-export interface ShelfAppOptions {
+interface ShelfAppOptions {
   tier?: Tier;
   services?: Partial<Services>;
 }

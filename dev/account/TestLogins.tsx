@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { Banner, ListRow, RowGroup } from '@/components/ui';
 import { ageConfirmed } from '@/features/auth/signInSlice';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { startSession } from '@/state/session';
 import { useAppDispatch } from '@/state/thunks';
 

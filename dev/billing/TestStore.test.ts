@@ -1,6 +1,6 @@
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 import { StoreBilling } from '@/services/billing/StoreBilling';
 import { TEST_STOREFRONT } from '@test-support/billingStore';
+import { buildEntitlement } from '@test-support/entitlements';
 
 import { TestStore } from './TestStore';
 

@@ -34,7 +34,7 @@ export interface TestStorePrompt {
   labelByChoice: Record<string, string>;
 }
 
-export interface TestStoreHost {
+interface TestStoreHost {
   /** Resolves to undefined if the prompt is dismissed. */
   requestChoice(prompt: TestStorePrompt): Promise<string | undefined>;
   fetchReceipt(url: string, body: object): Promise<PurchaseRequest>;

@@ -11,7 +11,7 @@ const KEYFRAMES = {
   offsetX: [0.14, 0.14, 0.14, 0.14, 0],
 };
 
-export interface SampleScene extends CameraSession {
+interface SampleScene extends CameraSession {
   drawFrame(canvas: HTMLCanvasElement): void;
 }
 

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { CONTAINER_SHAPES } from '@/features/shelf/photos/containerShapes';
+import { CONTAINER_SHAPES } from '@/components/product/containerShapes';
 
 import type { SampleProduct } from './sampleProducts';
 

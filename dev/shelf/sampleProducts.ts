@@ -1,4 +1,4 @@
-import type { ContainerShape } from '@/features/shelf/photos/containerShapes';
+import type { ContainerShape } from '@/components/product/containerShapes';
 import type { Placement } from '@/features/shelf/types';
 
 export interface SampleProduct {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-export type FileArea = 'captures' | 'shelf';
+type FileArea = 'captures' | 'shelf';
 
 /** Keeps photos on the device. Paths are relative, because iOS moves the container on update. */
 export interface FileStore {

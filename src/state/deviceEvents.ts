@@ -1,6 +1,7 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '@/services/appState';
 
 import { connectivityChanged } from './device';
 import type { AppDispatch } from './thunks';
@@ -14,8 +15,7 @@ export function subscribeToDeviceEvents(dispatch: AppDispatch): () => void {
     }
 
     const networkSubscription = addNetworkStateListener(handleNetworkState);
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
+    const unsubscribeFromForeground = subscribeToForeground(() => {
       dispatch(onFocus());
       // The last event received in the background can be stale.
       void getNetworkStateAsync().then(handleNetworkState);
@@ -24,7 +24,7 @@ export function subscribeToDeviceEvents(dispatch: AppDispatch): () => void {
 
     return () => {
       networkSubscription.remove();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
     };
   });
 }

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/to
 
 import { sessionEnded } from './session';
 
-export interface Toast {
+interface Toast {
   message: string;
   /** Shows an Undo button that dispatches this action. */
   undoAction?: UnknownAction;

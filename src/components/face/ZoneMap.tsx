@@ -15,7 +15,7 @@ const MAX_DOT_RADIUS = 2.2;
 const ZONE_DELAY_MS = 120;
 const UNFOCUSED_OPACITY = 0.25;
 
-export interface MappedZone
+interface MappedZone
   extends ZoneSummary, Partial<Record<Exclude<Metric, 'poreSize'>, number | null>> {
   poreShape?: PoreShape | null;
   grid?: GridCell[];

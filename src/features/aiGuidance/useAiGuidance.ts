@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { isApiError } from '@/api/errors';
 import { api, useGetAiGuidanceQuery, useRequestAiGuidanceMutation } from '@/api/generated/api';
-import { getPollingOptions, isUnfinished } from '@/features/products/reportStatus';
+import { getPollingOptions, isUnfinished } from '@/api/jobs';
 
 /** Loads a scan's AI guidance, requests it if the server has none, and polls until it ends. */
 export function useAiGuidance(scanId: string) {

@@ -5,9 +5,8 @@ import Svg, { Path } from 'react-native-svg';
 import { BrandMark } from '@/components/face/BrandMark';
 import { buildDotsPath, createHexGrid } from '@/components/face/stipple';
 import { Text } from '@/components/ui';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useColors } from '@/state/theme';
-
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const HALO_SIZE = 150;
 const MIN_HALO_WINDOW_HEIGHT = 700;

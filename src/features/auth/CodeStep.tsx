@@ -4,6 +4,7 @@ import { View, type TextStyle } from 'react-native';
 
 import { Banner, Button, ErrorBanner, TextField } from '@/components/ui';
 import { fontFamilies } from '@/constants/typography';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getErrorMessage } from '@/i18n/errorMessage';
 import { useAppDispatch } from '@/state/thunks';
 
@@ -11,7 +12,6 @@ import { CODE_LENGTH, extractCode } from './emailInput';
 import { sendSignInEmail, signInWithCode } from './sessionThunks';
 import { SignInLayout } from './SignInLayout';
 import { emailDiscarded } from './signInSlice';
-import { useAsyncAction } from './useAsyncAction';
 
 const CODE_STYLE: TextStyle = {
   fontFamily: fontFamilies.semibold,

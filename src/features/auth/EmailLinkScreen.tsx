@@ -6,13 +6,13 @@ import { useSelector } from 'react-redux';
 
 import { isApiError } from '@/api/errors';
 import { Button, ErrorBanner } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/state/thunks';
 
 import { parseEmailLink, type EmailLink } from './emailInput';
 import { signInWithCode } from './sessionThunks';
 import { SignInLayout } from './SignInLayout';
 import { selectHasPassedAgeGate, selectPendingEmail } from './signInSlice';
-import { useAsyncAction } from './useAsyncAction';
 import { WelcomeScreen } from './WelcomeScreen';
 
 const openSignIn = () => router.dismissTo('/sign-in');

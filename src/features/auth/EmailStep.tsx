@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner, Button, ErrorBanner, TextField } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { selectHasSessionExpired } from '@/state/session';
 import { useAppDispatch } from '@/state/thunks';
 
@@ -11,7 +12,6 @@ import { PlatformButtons } from './PlatformButtons';
 import { sendSignInEmail } from './sessionThunks';
 import { SignInLayout } from './SignInLayout';
 import { ageGateReopened } from './signInSlice';
-import { useAsyncAction } from './useAsyncAction';
 
 interface EmailStepProps {
   text: string;

@@ -8,11 +8,11 @@ import {
   type Provider,
 } from '@/api/generated/api';
 import { Button, ErrorBanner, Text } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/context';
 import { useAppDispatch } from '@/state/thunks';
 
 import { signInWithPlatform } from './sessionThunks';
-import { useAsyncAction } from './useAsyncAction';
 
 /** One button for each provider that the server has configured for this device. */
 export function PlatformButtons() {

@@ -1,4 +1,4 @@
-export type BirthYearError = 'malformed' | 'future' | 'tooOld';
+type BirthYearError = 'malformed' | 'future' | 'tooOld';
 
 export type AgeCheck =
   | { status: 'invalid'; error: BirthYearError }

@@ -5,10 +5,10 @@ import { Button } from '@/components/ui';
 import { connectivityChanged } from '@/state/device';
 import { launchBillingApp, type BillingAppOptions } from '@test-support/billingApp';
 import { TEST_TRANSACTION } from '@test-support/billingStore';
+import { buildEntitlement } from '@test-support/entitlements';
 
 import { findAllowance } from './allowances';
 import { BillingHost } from './BillingHost';
-import { buildEntitlement } from './testEntitlements';
 import { fetchEntitlement } from './useEntitlement';
 import { useQuotaGate } from './useQuotaGate';
 

@@ -1,8 +1,8 @@
 import type { Resource, Tier } from '@/api/generated/api';
+import { buildEntitlement, TEST_RESET_TIME } from '@test-support/entitlements';
 
 import { formatAllowance } from './allowanceLabel';
 import { findAllowance, projectEntitlement } from './allowances';
-import { buildEntitlement, TEST_RESET_TIME } from './testEntitlements';
 
 const RESET_TIME = Date.parse(TEST_RESET_TIME);
 

@@ -4,7 +4,7 @@ import { formatAllowance } from './allowanceLabel';
 import { findAllowance } from './allowances';
 import { useEntitlement } from './useEntitlement';
 
-export interface LabeledAllowance extends Allowance {
+interface LabeledAllowance extends Allowance {
   label: string;
   isExhausted: boolean;
 }

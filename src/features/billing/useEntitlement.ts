@@ -7,10 +7,10 @@ import {
   type GetEntitlementApiArg,
 } from '@/api/generated/api';
 import { getTimeZone } from '@/api/timeZone';
+import { useCurrentMinute } from '@/hooks/clock';
 import type { AppThunk } from '@/state/thunks';
 
 import { projectEntitlement } from './allowances';
-import { useCurrentMinute } from './useCurrentMinute';
 
 export function getEntitlementArg(): GetEntitlementApiArg {
   return { 'Time-Zone': getTimeZone() };

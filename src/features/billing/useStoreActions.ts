@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { BillingOutcome, Offer } from '@/services/billing/types';
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
@@ -9,6 +10,7 @@ import { useBilling } from './billingApi';
 import { formatPurchaseConfirmation } from './planStatus';
 
 type StoreAction = 'purchase' | 'restore' | 'manage';
+type StoreCall = () => Promise<BillingOutcome | undefined>;
 
 export type StoreActions = ReturnType<typeof useStoreActions>;
 
@@ -16,16 +18,13 @@ export type StoreActions = ReturnType<typeof useStoreActions>;
 export function useStoreActions() {
   const dispatch = useAppDispatch();
   const billing = useBilling();
-  const isRunningRef = useRef(false);
   const [runningAction, setRunningAction] = useState<StoreAction>();
   const [outcomes, setOutcomes] = useState<Partial<Record<StoreAction, BillingOutcome>>>({});
 
-  async function runAction(action: StoreAction, run: () => Promise<BillingOutcome | undefined>) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+  const { runAction } = useAsyncAction(async (action: StoreAction, callStore: StoreCall) => {
     setRunningAction(action);
     setOutcomes({});
-    const outcome = await run().catch((): BillingOutcome => ({
+    const outcome = await callStore().catch((): BillingOutcome => ({
       status: 'failed',
       errorCode: 'store_unavailable',
     }));
@@ -35,8 +34,7 @@ export function useStoreActions() {
     }
     setOutcomes({ [action]: outcome });
     setRunningAction(undefined);
-    isRunningRef.current = false;
-  }
+  });
 
   return {
     store: billing.store,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/services/appState';
 import { useIsOnline } from '@/state/device';
 
 import { useBilling } from './billingApi';
@@ -14,13 +14,11 @@ export function useTransactionSync(): void {
     if (!isOnline) return;
     const syncTransactions = () => void billing.syncTransactions();
     const unsubscribeFromStore = billing.subscribeToTransactions(syncTransactions);
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') syncTransactions();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(syncTransactions);
     syncTransactions();
     return () => {
       unsubscribeFromStore();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
     };
   }, [billing, isOnline]);
 }

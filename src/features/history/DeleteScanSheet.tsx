@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { isNotFound } from '@/api/errors';
 import { useDeleteScanMutation, type ScanSummary } from '@/api/generated/api';
-import { ConfirmSheet } from '@/components/ui';
+import { DeleteSheet } from '@/components/ui';
 import { formatDate } from '@/i18n/format';
-import { useAppDispatch } from '@/state/thunks';
-import { showToast } from '@/state/toast';
 
 interface DeleteScanSheetProps {
   scan: ScanSummary;
@@ -15,29 +12,15 @@ interface DeleteScanSheetProps {
 
 export function DeleteScanSheet({ scan, onClose, onDeleted }: DeleteScanSheetProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [deleteScan, { isLoading, error }] = useDeleteScanMutation();
-
-  async function handleConfirm() {
-    const result = await deleteScan({ scanId: scan.id });
-    // The retry of a request that timed out finds the scan already deleted.
-    if (result.error && !isNotFound(result.error)) return;
-    dispatch(showToast({ message: t('progress.history.deleted') }));
-    onClose();
-    onDeleted?.();
-  }
-
+  const [deleteScan] = useDeleteScanMutation();
   return (
-    <ConfirmSheet
-      isOpen
-      isDestructive
+    <DeleteSheet
       title={t('progress.history.deleteTitle')}
       message={t('progress.history.deleteMessage', { time: formatDate(scan.capturedAt) })}
-      confirmLabel={t('common.delete')}
-      isLoading={isLoading}
-      error={error}
-      onConfirm={handleConfirm}
+      deletedMessage={t('progress.history.deleted')}
+      requestDeletion={() => deleteScan({ scanId: scan.id })}
       onClose={onClose}
+      onDeleted={onDeleted}
     />
   );
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetProgressQuery } from '@/api/generated/api';
 import { IconButton, OfflineBanner, Screen, TabHeader } from '@/components/ui';
-import { useCurrentMinute } from '@/features/billing/useCurrentMinute';
 import { PendingCaptures } from '@/features/scan/PendingCaptures';
 import { NextExpiryCard } from '@/features/shelf/NextExpiryCard';
+import { useCurrentMinute } from '@/hooks/clock';
 
 import { LatestReport } from './LatestReport';
 import { ScanButton } from './ScanButton';

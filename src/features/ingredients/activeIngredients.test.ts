@@ -1,6 +1,6 @@
 import {
   activeFamilies,
-  findActiveFamily,
+  findActiveFamilies,
   findActiveIngredients,
   suggestActiveIngredients,
 } from './activeIngredients';
@@ -52,7 +52,7 @@ describe('findActiveIngredients in an ingredient list', () => {
   );
 });
 
-describe('findActiveFamily', () => {
+describe('findActiveFamilies', () => {
   it.each([
     ['retinal', 'retinoid'],
     ['Tretinoin 0.05%', 'retinoid'],
@@ -63,16 +63,16 @@ describe('findActiveFamily', () => {
     ['Ascorbic Acid', 'vitamin_c'],
     ['Citric Acid', undefined],
   ])('maps "%s" to %s', (activeIngredient, expectedId) => {
-    expect(findActiveFamily(activeIngredient)?.id).toBe(expectedId);
+    expect(findActiveFamilies(activeIngredient)[0]?.id).toBe(expectedId);
   });
 
   it.each(activeFamilies)('maps the label and every member of $id to it', (family) => {
     const names = [family.label, ...family.memberNames];
-    expect(names.filter((name) => findActiveFamily(name) !== family)).toEqual([]);
+    expect(names.filter((name) => findActiveFamilies(name)[0] !== family)).toEqual([]);
   });
 
   it('gives retinoids a pregnancy caution', () => {
-    expect(findActiveFamily('Retinol')?.caution).toContain('pregnant');
+    expect(findActiveFamilies('Retinol')[0]?.caution).toContain('pregnant');
   });
 });
 

@@ -43,10 +43,6 @@ export const findActiveFamilies = weakMapMemoize((activeIngredient: string) =>
   ),
 );
 
-export function findActiveFamily(activeIngredient: string): ActiveFamily | undefined {
-  return findActiveFamilies(activeIngredient)[0];
-}
-
 const activeCandidates = [
   ...activeFamilies.map(({ label, terms }) => createCandidate(label, terms)),
   ...activeFamilies.flatMap(({ memberNames }) => memberNames.map((name) => createCandidate(name))),

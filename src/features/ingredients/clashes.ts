@@ -2,15 +2,14 @@ import ingredientData from '@/api/generated/ingredients.json';
 
 import { type ActiveFamily, findActiveFamilies, type RoutineSlot } from './activeIngredients';
 
-export type ClashPairId =
-  'retinoid_acid' | 'retinoid_benzoyl_peroxide' | 'vitamin_c_benzoyl_peroxide';
+type ClashPairId = 'retinoid_acid' | 'retinoid_benzoyl_peroxide' | 'vitamin_c_benzoyl_peroxide';
 
 /** `am` and `pm` hold the ids of the families that belong in each slot when the two clash. */
 interface ClashPair extends Record<RoutineSlot, string[]> {
   id: ClashPairId;
 }
 
-export interface ClashSide {
+interface ClashSide {
   ingredient: string;
   family: ActiveFamily;
   betterSlot: RoutineSlot;

@@ -2,7 +2,7 @@ import { normalizeName } from './normalizeName';
 
 const MAX_SUGGESTION_COUNT = 6;
 
-export interface Candidate {
+interface Candidate {
   text: string;
   /** The normalized `text`, followed by other normalized names that lead to it. */
   searchKeys: string[];

@@ -2,10 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeletePlanMutation } from '@/api/generated/api';
-import { ConfirmSheet, IconButton } from '@/components/ui';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
-import { useAppDispatch } from '@/state/thunks';
-import { showToast } from '@/state/toast';
+import { DeleteSheet, IconButton } from '@/components/ui';
 
 interface DeletePlanButtonProps {
   planId: string;
@@ -15,40 +12,26 @@ interface DeletePlanButtonProps {
 
 export function DeletePlanButton({ planId, accessibilityLabel, onDeleted }: DeletePlanButtonProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [deletePlan] = useDeletePlanMutation();
-  const deletion = useAsyncAction(async () => {
-    await deletePlan({ planId }).unwrap();
-    setIsSheetOpen(false);
-    dispatch(showToast({ message: t('planner.delete.done') }));
-    onDeleted?.();
-  });
-
-  function openSheet() {
-    deletion.clearError();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <IconButton
         icon="trash-outline"
         variant="muted"
         accessibilityLabel={accessibilityLabel}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmSheet
-        isOpen={isSheetOpen}
-        isDestructive
-        title={t('planner.delete.title')}
-        message={t('planner.delete.message')}
-        confirmLabel={t('common.delete')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={deletion.runAction}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {isSheetOpen && (
+        <DeleteSheet
+          title={t('planner.delete.title')}
+          message={t('planner.delete.message')}
+          deletedMessage={t('planner.delete.done')}
+          requestDeletion={() => deletePlan({ planId })}
+          onClose={() => setIsSheetOpen(false)}
+          onDeleted={onDeleted}
+        />
+      )}
     </>
   );
 }

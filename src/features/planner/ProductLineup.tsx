@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { ProductType } from '@/api/generated/api';
-import { ContainerOutline } from '@/features/shelf/photos/ContainerOutline';
+import { ContainerOutline } from '@/components/product/ContainerOutline';
 
 import { PRODUCT_STYLES } from './productTypes';
 

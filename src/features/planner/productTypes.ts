@@ -1,6 +1,6 @@
 import type { ProductType } from '@/api/generated/api';
+import type { ContainerShape } from '@/components/product/containerShapes';
 import type { ColorToken } from '@/constants/colors';
-import type { ContainerShape } from '@/features/shelf/photos/containerShapes';
 
 export const PRODUCT_STYLES: Record<ProductType, { shape: ContainerShape; tint: ColorToken }> = {
   cleanser: { shape: 'pump', tint: 'oil' },

@@ -3,8 +3,7 @@ import { useEffect } from 'react';
 
 import { useCreatePlanMutation, type PlanRequest } from '@/api/generated/api';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
-
-import { useIdempotencyKey } from './useIdempotencyKey';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 
 /** Creates a plan, and replaces the current screen with it. */
 export function useCreatePlan() {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { ContainerOutline } from '@/components/product/ContainerOutline';
+import type { ContainerShape } from '@/components/product/containerShapes';
 import type { ColorToken } from '@/constants/colors';
-import { ContainerOutline } from '@/features/shelf/photos/ContainerOutline';
-import type { ContainerShape } from '@/features/shelf/photos/containerShapes';
 
 const CONTAINERS: readonly { pattern: RegExp; shape: ContainerShape; tint: ColorToken }[] = [
   { pattern: /spf|\bsun/i, shape: 'tube', tint: 'breakouts' },

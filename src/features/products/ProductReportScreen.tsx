@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProductReport } from '@/api/generated/api';
+import { isUnfinished } from '@/api/jobs';
 import { Screen, StackHeader } from '@/components/ui';
 
 import { useProductHistory } from './history/useProductHistory';
 import { LoadedReport } from './LoadedReport';
 import { ReportView } from './report/ReportView';
-import { isUnfinished } from './reportStatus';
 import { CandidatesView } from './status/CandidatesView';
 import { FailureView } from './status/FailureView';
 import { ProgressView } from './status/ProgressView';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { api, useGetProductReportQuery } from '@/api/generated/api';
-
-import { getPollingOptions, isUnfinished, useAllowanceRefetch } from './reportStatus';
+import { getPollingOptions, isUnfinished } from '@/api/jobs';
+import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
 
 /** Loads the report of the current route, and polls it while its job runs. */
 export function useProductReport() {
@@ -12,6 +12,6 @@ export function useProductReport() {
     { reportId },
     getPollingOptions(isUnfinished(report)),
   );
-  useAllowanceRefetch(report?.errorCode);
+  useAllowanceRefetch(Boolean(report?.errorCode));
   return { report, error: isFetching ? undefined : error, refetch };
 }

@@ -2,7 +2,7 @@ import type { Currency } from '@/api/generated/api';
 
 export type BudgetError = 'empty' | 'negative' | 'malformed' | 'tooPrecise' | 'tooLarge';
 
-export type ParsedBudget =
+type ParsedBudget =
   { amount: number; error?: undefined } | { amount?: undefined; error: BudgetError };
 
 const MAX_BUDGET = 1_000_000;

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
-import { findAvoidListError, mergeTerms, splitEntries, type AvoidListError } from './avoidList';
+import { mergeTerms, splitEntries } from '@/features/ingredients/termList';
+
+import { findAvoidListError, type AvoidListError } from './avoidList';
 
 export type AvoidInputState = ReturnType<typeof useAvoidInput>;
 

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import type { ZoneResult } from '@/api/generated/api';
 import { Banner, Card, Section, Tag, Text } from '@/components/ui';
-
-import { describeAreas } from './finding';
+import { describeAreas } from '@/i18n/areas';
 
 export function Guidance({ result }: { result: ZoneResult }) {
   return (
@@ -35,7 +34,9 @@ export function GuidanceSection({ zones }: { zones: readonly ZoneResult[] }) {
       {firstOfEachGroup.map((result) => (
         <Card key={result.zone} className="gap-2">
           <Text variant="overline" color="textMuted">
-            {t('report.careFor', { areas: describeAreas(findGroup(result)) })}
+            {t('report.careFor', {
+              areas: describeAreas(findGroup(result).map(({ zone }) => zone)),
+            })}
           </Text>
           <Guidance result={result} />
         </Card>

@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOnline } from '@/state/device';
 import { useAppDispatch } from '@/state/thunks';
 
 import { selectActiveCapture } from './captureQueueSlice';
 import { startCaptureSync, type CaptureSync } from './queue/captureSync';
-import { useIsAppActive } from './useIsAppActive';
 import { useVoicePromptsSync } from './voice/useVoicePrompts';
 
 /** Sends the queued captures and an offline mute, whichever screen is open. */

@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
@@ -9,16 +9,21 @@ import {
   IconButton,
   IconTile,
   ProgressBar,
+  Spinner,
   Text,
   Touchable,
   type IconName,
 } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import { formatDateTime } from '@/i18n/format';
-import { useColors } from '@/state/theme';
 import { useAppDispatch } from '@/state/thunks';
 
-import { captureRemoved, isUnfinished, selectCaptures, type Capture } from './captureQueueSlice';
+import {
+  captureRemoved,
+  isCaptureUnfinished,
+  selectCaptures,
+  type Capture,
+} from './captureQueueSlice';
 import { DiscardSheet } from './status/DiscardSheet';
 import { getRetakeReason } from './status/retakeReasons';
 import { useCapturePhase, type CapturePhase } from './status/useCapturePhase';
@@ -53,9 +58,8 @@ function DiscardButton({ capture }: { capture: Capture }) {
 function CaptureAction({ capture }: { capture: Capture }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { primary } = useColors();
   if (capture.state.status === 'queued') return <DiscardButton capture={capture} />;
-  if (isUnfinished(capture)) return <ActivityIndicator aria-hidden color={primary} />;
+  if (isCaptureUnfinished(capture)) return <Spinner />;
   return (
     <IconButton
       icon="close"

@@ -4,10 +4,10 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppState, Text } from 'react-native';
 
 import { Button } from '@/components/ui';
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 import type { Photo } from '@/services/photoPicker';
 import { launchTestApp } from '@test-support/app';
 import { createFace, createFakeCapture, setAppState } from '@test-support/capture';
+import { buildEntitlement } from '@test-support/entitlements';
 import type { MockResponse } from '@test-support/server';
 
 import { selectCaptures } from './captureQueueSlice';

@@ -21,7 +21,7 @@ export interface Capture {
   state: CaptureState;
 }
 
-export function isUnfinished({ state }: Capture): boolean {
+export function isCaptureUnfinished({ state }: Capture): boolean {
   return state.status === 'queued' || state.status === 'analysing';
 }
 
@@ -52,7 +52,7 @@ export const captureQueueSlice = createSlice({
     selectCaptures: (captures) => captures,
     selectCapture: (captures, captureId: string) => captures.find(({ id }) => id === captureId),
     /** Captures are sent in order, because the server dates none before the last ready scan. */
-    selectActiveCapture: (captures) => captures.find(isUnfinished),
+    selectActiveCapture: (captures) => captures.find(isCaptureUnfinished),
   },
 });
 

@@ -5,12 +5,13 @@ import { useSelector } from 'react-redux';
 import { useAllowance } from '@/features/billing/useAllowance';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
 
-import { isUnfinished, selectCaptures } from './captureQueueSlice';
+import { isCaptureUnfinished, selectCaptures } from './captureQueueSlice';
 
 /** Counts the captures that hold today's quota before the stored entitlement shows it. */
 function usePendingCaptureCount(): number {
   const captures = useSelector(selectCaptures);
-  return captures.filter((capture) => isUnfinished(capture) && isToday(capture.capturedAt)).length;
+  return captures.filter((capture) => isCaptureUnfinished(capture) && isToday(capture.capturedAt))
+    .length;
 }
 
 export function useScanAllowance() {

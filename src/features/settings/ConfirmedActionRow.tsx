@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ConfirmSheet, ListRow, type IconName } from '@/components/ui';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 interface ConfirmedActionRowProps {
   icon: IconName;

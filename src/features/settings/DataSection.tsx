@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { ErrorBanner, ListRow, RowGroup, Section } from '@/components/ui';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
-import { useColors } from '@/state/theme';
+import { ErrorBanner, ListRow, RowGroup, Section, Spinner } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/state/thunks';
 
 import { shareDataExport } from './dataThunks';
@@ -12,9 +10,8 @@ import { shareDataExport } from './dataThunks';
 export function DataSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { primary } = useColors();
   const dataExport = useAsyncAction(() => dispatch(shareDataExport()));
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={primary} />;
+  const spinner = <Spinner accessibilityLabel={t('common.loading')} />;
 
   return (
     <Section title={t('account.settings.sections.data')}>

@@ -14,7 +14,7 @@ import {
   TextField,
   TipsCard,
 } from '@/components/ui';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/state/thunks';
 
 import { deleteAccount } from './dataThunks';

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Card, Icon, Text } from '@/components/ui';
+import { useToday } from '@/hooks/clock';
 
 import { findNextExpiry } from './expiry';
 import { EXPIRY_COLORS, formatTimeLeft } from './expiryDisplay';
 import { openShelfItem } from './navigation';
 import { selectShelfItems } from './shelfSlice';
-import { useToday } from './useToday';
 
 /** Shows nothing while no item has an expiry. */
 export function NextExpiryCard() {

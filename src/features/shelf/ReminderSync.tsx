@@ -1,9 +1,9 @@
 import { useCalendars } from 'expo-localization';
 import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { subscribeToForeground } from '@/services/appState';
 import { useServices } from '@/services/context';
 import { selectUserId } from '@/state/session';
 import { useAppDispatch } from '@/state/thunks';
@@ -26,12 +26,7 @@ export function ReminderSync() {
     void dispatch(reconcileReminders());
   }, [dispatch, userId, items, defaultLeadDays, timeZone]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void dispatch(reconcileReminders());
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  useEffect(() => subscribeToForeground(() => void dispatch(reconcileReminders())), [dispatch]);
 
   useEffect(() => {
     if (canOpenItem) return notifications.subscribeToTaps(openShelfItem);

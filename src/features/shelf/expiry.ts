@@ -19,7 +19,7 @@ export interface Expiry {
   status: ExpiryStatus;
 }
 
-export interface ExpiringItem {
+interface ExpiringItem {
   item: ShelfItem;
   expiry: Expiry;
 }

@@ -24,7 +24,7 @@ export interface ShelfItem {
 export type ReminderStatus = 'synced' | 'permissionDenied' | 'failed';
 
 /** A reminder that was handed to the system. It outlives delivery, so that none is sent twice. */
-export interface ReminderRecord {
+interface ReminderRecord {
   /** The expiry minus the lead days, as an ISO date. */
   dueDate: string;
   /** As in `LocalNotification`. It is after `dueDate` if that had passed at scheduling. */

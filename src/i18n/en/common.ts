@@ -19,6 +19,7 @@ export const common = {
   disclaimer: 'Describes visible appearance only. Not medical advice.',
   offline: { title: "You're offline", message: 'Showing what is saved on this phone.' },
   unreachable: "Can't connect",
+  linkFailed: "That link couldn't be opened.",
   loadFailed: "This didn't load",
   unsavedChanges: "Your latest changes aren't saved yet. Free up some space on this phone.",
   discard: {

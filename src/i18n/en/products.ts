@@ -191,7 +191,6 @@ export const products = {
       showMore: 'Show {{count}} more',
     },
     sourcesTitle: 'Sources',
-    linkFailed: "That link couldn't be opened.",
     refresh: {
       action: 'Refresh',
       confirm: 'Refresh now',

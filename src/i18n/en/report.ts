@@ -17,17 +17,6 @@ export const report = {
       blackheads: 'Blackheads show most on your {{areas}}',
     },
     shapes: { teardrop: 'teardrop', stretched: 'stretched' },
-    list: '{{first}} and {{last}}',
-    areas: {
-      forehead: 'forehead',
-      nose: 'nose',
-      left_cheek: 'left cheek',
-      right_cheek: 'right cheek',
-      chin: 'chin',
-      tZone: 'T-zone',
-      cheeks: 'cheeks',
-      face: 'whole face',
-    },
   },
   limitedDetail: {
     title: 'Limited detail',

@@ -6,6 +6,17 @@ export const skin = {
     right_cheek: 'Right cheek',
     chin: 'Chin',
   },
+  areaList: '{{first}} and {{last}}',
+  areas: {
+    forehead: 'forehead',
+    nose: 'nose',
+    left_cheek: 'left cheek',
+    right_cheek: 'right cheek',
+    chin: 'chin',
+    tZone: 'T-zone',
+    cheeks: 'cheeks',
+    face: 'whole face',
+  },
   metrics: {
     poreSize: 'Pores',
     oil: 'Oil',

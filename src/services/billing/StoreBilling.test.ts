@@ -1,14 +1,14 @@
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 import {
   createMockStoreModule,
   TEST_OFFERS,
   TEST_STOREFRONT,
   TEST_TRANSACTION,
 } from '@test-support/billingStore';
+import { buildEntitlement } from '@test-support/entitlements';
 
+import type { StoreBillingModule } from '../../../modules/store-billing';
 import { StoreBilling } from './StoreBilling';
 import type { BillingBackend } from './types';
-import type { StoreBillingModule } from '../../../modules/store-billing';
 
 function createBilling(
   storeOverrides: Partial<StoreBillingModule> = {},

@@ -1,7 +1,7 @@
 import type { CameraView, PictureRef } from 'expo-camera';
 import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
 
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 import type { CameraSession, Frame } from './types';
 
 /** ML Kit asks for at least 480×360 pixels. */

@@ -1,6 +1,6 @@
 import { TEST_OFFERS } from '@test-support/billingStore';
+import { buildEntitlement } from '@test-support/entitlements';
 
-import { buildEntitlement } from '../testEntitlements';
 import { classifyPlanChange, computeAnnualSavingPercent } from './offers';
 
 const [proMonthly, proAnnual, maxMonthly] = TEST_OFFERS;

@@ -4,7 +4,7 @@ import type { Offer } from '@/services/billing/types';
 
 const MONTHS_PER_YEAR = 12;
 
-export type PlanChange = 'subscribe' | 'upgrade' | 'switch' | 'scheduled' | 'current';
+type PlanChange = 'subscribe' | 'upgrade' | 'switch' | 'scheduled' | 'current';
 
 /** An `upgrade` applies at once, and a `switch` at the next renewal. */
 export function classifyPlanChange(entitlement: EntitlementDetails, offer: Offer): PlanChange {

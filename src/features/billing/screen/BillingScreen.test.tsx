@@ -3,9 +3,9 @@ import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-li
 import type { EntitlementDetails } from '@/api/generated/api';
 import { launchBillingApp } from '@test-support/billingApp';
 import { TEST_OFFERS } from '@test-support/billingStore';
+import { buildEntitlement } from '@test-support/entitlements';
 
 import { PlanBanner } from '../PlanBanner';
-import { buildEntitlement } from '../testEntitlements';
 import { BillingScreen } from './BillingScreen';
 
 async function renderBilling(entitlement: EntitlementDetails, initialUrl = '/billing') {

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { ListRow, RowGroup, Section } from '@/components/ui';
-import { useColors } from '@/state/theme';
+import { ListRow, RowGroup, Section, Spinner } from '@/components/ui';
 
 import { OutcomeBanner } from '../OutcomeBanner';
 import type { StoreActions } from '../useStoreActions';
@@ -14,9 +12,8 @@ interface ManagementSectionProps {
 
 export function ManagementSection({ actions, canManage }: ManagementSectionProps) {
   const { t } = useTranslation();
-  const { primary } = useColors();
   const { runningAction, outcomes } = actions;
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={primary} />;
+  const spinner = <Spinner accessibilityLabel={t('common.loading')} />;
 
   return (
     <Section title={t('billing.management.title')}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlanSlots, ProductType } from '@/api/generated/api';
 import { Card, Chip, ChipGroup, FieldGroup, Text } from '@/components/ui';
-import { PLACEMENT_ICONS } from '@/features/shelf/placementIcons';
+import { SLOT_ICONS } from '@/constants/slotIcons';
 
 import { PRODUCT_TYPES } from '../productTypes';
 import type { PlanFormState } from './usePlanForm';
@@ -28,7 +28,7 @@ export function ChoicesCard({ form: { choices, updateChoices } }: { form: PlanFo
           {SLOT_CHOICES.map((slots) => (
             <Chip
               key={slots}
-              icon={PLACEMENT_ICONS[slots]}
+              icon={SLOT_ICONS[slots]}
               label={slots === 'both' ? t('planner.form.bothSlots') : t(`planner.slots.${slots}`)}
               isSelected={slots === choices.slots}
               onPress={() => updateChoices({ slots })}

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildEntitlement } from '@/features/billing/testEntitlements';
 import { connectivityChanged } from '@/state/device';
+import { buildEntitlement } from '@test-support/entitlements';
 import { fillField, flushUpdates, pressControl } from '@test-support/interactions';
 import { renderPlanner } from '@test-support/planner';
 

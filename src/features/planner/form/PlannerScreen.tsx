@@ -15,10 +15,10 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
+import { AllowanceBadge } from '@/features/billing/AllowanceBadge';
 import { AvoidInput } from '@/features/profile/AvoidInput';
 import { useIsOnline } from '@/state/device';
 
-import { AllowanceBadge } from '../AllowanceBadge';
 import { BudgetInputCard } from './BudgetInputCard';
 import { ChoicesCard } from './ChoicesCard';
 import { DeepResearchToggle } from './DeepResearchToggle';
@@ -56,7 +56,7 @@ function PlanForm({ profile }: { profile: UserProfile }) {
           <Text role="heading" variant="heading">
             {t('planner.form.heading')}
           </Text>
-          <AllowanceBadge />
+          <AllowanceBadge resource="plan" />
         </View>
         <Text color="textSecondary">{t('planner.form.message')}</Text>
       </View>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import type { PlanRequest, UserProfile } from '@/api/generated/api';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
 import { useAllowance } from '@/features/billing/useAllowance';
 import { parseBudget } from '@/features/profile/budget';
 import { useAvoidInput } from '@/features/profile/useAvoidInput';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { useCreatePlan } from '../useCreatePlan';
 

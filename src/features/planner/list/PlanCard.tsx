@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api, type PlanSummary } from '@/api/generated/api';
+import { isUnfinished } from '@/api/jobs';
 import { Badge, Card, Text, Touchable } from '@/components/ui';
-import { isUnfinished, useAllowanceRefetch } from '@/features/products/reportStatus';
+import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
 import { formatRelativeDate } from '@/i18n/format';
 
 import { BudgetBadge, BudgetBar } from '../BudgetBar';
@@ -55,7 +56,7 @@ export function PlanCard({ plan }: { plan: PlanSummary }) {
   const prefetchPlan = api.usePrefetch('getPlan', { force: true });
   const name = t(`planner.kinds.${plan.kind}.label`);
   const date = formatRelativeDate(plan.createdAt);
-  useAllowanceRefetch(plan.errorCode);
+  useAllowanceRefetch(plan.errorCode !== null);
 
   // Puts the full plan in the response cache, so that it can be opened offline.
   useEffect(() => {

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { StippledFace } from '@/components/face/StippledFace';
 import { Button, Card, Text } from '@/components/ui';
+import { AllowanceBadge } from '@/features/billing/AllowanceBadge';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
 import { useIsOnline } from '@/state/device';
-
-import { AllowanceBadge } from '../AllowanceBadge';
 
 export function PlannerCard() {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ export function PlannerCard() {
       <View className="flex-row items-center gap-3">
         <View className="flex-1 items-start gap-2">
           <Text variant="heading">{t('planner.list.pitch')}</Text>
-          <AllowanceBadge />
+          <AllowanceBadge resource="plan" />
         </View>
         <StippledFace height={100} />
       </View>

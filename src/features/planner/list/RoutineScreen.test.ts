@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildEntitlement } from '@/features/billing/testEntitlements';
+import { buildEntitlement } from '@test-support/entitlements';
 import { flushUpdates, pressControl } from '@test-support/interactions';
 import { buildPlan, renderPlanner } from '@test-support/planner';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getPollingOptions, isUnfinished } from '@/api/jobs';
 import { OfflineBanner, PagedList, Screen, Section, TabHeader, TipsCard } from '@/components/ui';
-import { getPollingOptions, isUnfinished } from '@/features/products/reportStatus';
 
 import { plannerApi } from '../plannerApi';
 import { PlanCard } from './PlanCard';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Plan } from '@/api/generated/api';
-import { Banner, RowGroup, Section } from '@/components/ui';
-import { LinkRow } from '@/features/products/report/LinkRow';
+import { Banner, LinkRow, RowGroup, Section } from '@/components/ui';
 
 export function UnmetTypeBanners({ plan }: { plan: Plan }) {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useDeletePlanMutation, type Plan, type PlanDepth } from '@/api/generated/api';
+import { isUnfinished } from '@/api/jobs';
 import { StippledFace } from '@/components/face/StippledFace';
-import { Button, EmptyState, ErrorBanner, Footnote, OfflineBanner } from '@/components/ui';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
-import { isUnfinished } from '@/features/products/reportStatus';
+import { Button, EmptyState, ErrorBanner, Footnote, OfflineBanner, Spinner } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getErrorMessage } from '@/i18n/errorMessage';
-import { useColors } from '@/state/theme';
 
 import { ResearchProgress } from '../ResearchProgress';
 import { useCreatePlan } from '../useCreatePlan';
@@ -16,7 +15,6 @@ import { UnmetTypeBanners } from './PlanNotices';
 
 function ProgressView({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
-  const colors = useColors();
   return (
     <>
       <OfflineBanner message={t('planner.progress.offline')} />
@@ -27,7 +25,7 @@ function ProgressView({ plan }: { plan: Plan }) {
           message={t('planner.progress.message')}
         >
           <ResearchProgress plan={plan} />
-          <ActivityIndicator aria-hidden color={colors.primary} />
+          <Spinner />
         </EmptyState>
       </View>
     </>

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Plan, PlanStep } from '@/api/generated/api';
+import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { Badge, Banner, Card, Text } from '@/components/ui';
-import { describeAreas } from '@/features/report/finding';
+import { describeAreas } from '@/i18n/areas';
 
 import { formatPrice } from '../prices';
 import { PRODUCT_STYLES } from '../productTypes';
-import { ApplicationMap } from './ApplicationMap';
 import { ComparisonButton } from './ComparisonButton';
 import { StepActions } from './StepActions';
 
@@ -16,7 +16,7 @@ export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
   const [suggestion] = step.suggestions;
   if (!suggestion) return null;
   const price = formatPrice(suggestion, plan.currency);
-  const areas = describeAreas(step.zones.map((zone) => ({ zone })));
+  const areas = describeAreas(step.zones);
 
   return (
     <Card testID="plan-step" hasPadding={false} className="gap-3 px-4 pt-4">
@@ -32,7 +32,11 @@ export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
             {suggestion.isEstimate ? `${t('planner.step.lookFor')} · ${price}` : price}
           </Text>
         </View>
-        <ApplicationMap zones={step.zones} tint={PRODUCT_STYLES[step.productType].tint} />
+        <HighlightedFace
+          zones={step.zones}
+          tint={PRODUCT_STYLES[step.productType].tint}
+          height={84}
+        />
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <Badge color="primary" icon="locate-outline" label={t('planner.step.areas', { areas })} />

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Currency, Suggestion } from '@/api/generated/api';
-import { Badge, Card, Icon, Text, type IconName } from '@/components/ui';
+import { Badge, Card, Icon, LinkRow, Text, type IconName } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
-import { LinkRow } from '@/features/products/report/LinkRow';
 import { formatMoney } from '@/i18n/format';
 
 import { sumAmounts } from '../prices';

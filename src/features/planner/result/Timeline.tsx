@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Plan, PlanStep } from '@/api/generated/api';
 import { Banner, SectionTitle, SegmentedControl, Text } from '@/components/ui';
-import { PLACEMENT_ICONS } from '@/features/shelf/placementIcons';
+import { SLOT_ICONS } from '@/constants/slotIcons';
 
 import { StepCard } from './StepCard';
 
@@ -36,7 +36,7 @@ export function Timeline({ plan }: { plan: Plan }) {
   const segments = SLOTS.map((slot) => ({
     value: slot,
     label: t(`planner.slots.${slot}`),
-    icon: PLACEMENT_ICONS[slot],
+    icon: SLOT_ICONS[slot],
     count: listSteps(slot).length,
   }));
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, Text } from '@/components/ui';
-import { useAllowance } from '@/features/billing/useAllowance';
+import { Button, Card, Text } from '@/components/ui';
+import { AllowanceBadge } from '@/features/billing/AllowanceBadge';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
 import { useIsOnline } from '@/state/device';
 
@@ -12,20 +12,13 @@ import { LabelIllustration } from '../LabelIllustration';
 export function ProductScanCard() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const allowance = useAllowance('product_scan');
   const runWithQuota = useQuotaGate('product_scan');
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1 items-start gap-2">
           <Text variant="heading">{t('products.history.pitch')}</Text>
-          {allowance && (
-            <Badge
-              label={allowance.label}
-              icon={allowance.isExhausted ? 'lock-closed-outline' : 'flask-outline'}
-              color={allowance.isExhausted ? 'warning' : 'primary'}
-            />
-          )}
+          <AllowanceBadge resource="product_scan" />
         </View>
         <LabelIllustration size={80} />
       </View>

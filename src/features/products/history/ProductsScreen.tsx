@@ -49,7 +49,6 @@ export function ProductsScreen() {
   const [reportToDelete, setReportToDelete] = useState<ProductReportSummary | null>(null);
   const { query, isFiltered } = useProductHistory(searchText ?? '');
   const isSearchable = searchText !== null || Boolean(query.data?.pages[0]?.items.length);
-  const closeSheet = () => setReportToDelete(null);
 
   const header = (
     <View className="gap-3">
@@ -72,7 +71,7 @@ export function ProductsScreen() {
         )}
       />
       {reportToDelete && (
-        <DeleteReportSheet report={reportToDelete} onCancel={closeSheet} onDeleted={closeSheet} />
+        <DeleteReportSheet report={reportToDelete} onClose={() => setReportToDelete(null)} />
       )}
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProductReportSummary } from '@/api/generated/api';
+import { isUnfinished } from '@/api/jobs';
 import { Badge } from '@/components/ui';
 
-import { isUnfinished } from '../reportStatus';
 import { VERDICT_STYLES } from '../verdictStyles';
 
 export function ReportBadges({ report }: { report: ProductReportSummary }) {

@@ -6,11 +6,11 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { api, type ProductReportSummary } from '@/api/generated/api';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
+import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
 import { formatRelativeDate } from '@/i18n/format';
 
 import { ProductDrawing } from '../ProductDrawing';
 import { getDisplayName } from '../productNames';
-import { useAllowanceRefetch } from '../reportStatus';
 import { ReportBadges } from './ReportBadges';
 
 interface ReportRowProps {
@@ -32,7 +32,7 @@ export function ReportRow({ report, onDelete }: ReportRowProps) {
   const name = getDisplayName(report);
   const date = formatRelativeDate(report.checkedAt ?? report.createdAt);
   useOfflineCopy(report);
-  useAllowanceRefetch(report.errorCode);
+  useAllowanceRefetch(report.errorCode !== null);
 
   function openReport() {
     if (!isSwipedRef.current) router.navigate(`/product/${report.id}`);

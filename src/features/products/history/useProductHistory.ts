@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import type { ProductReportSummary } from '@/api/generated/api';
+import { getPollingOptions, isUnfinished } from '@/api/jobs';
 import { normalizeName } from '@/features/ingredients/normalizeName';
 import { useIsOnline } from '@/state/device';
 
 import { getFullName } from '../productNames';
 import { productsApi } from '../productsApi';
-import { getPollingOptions, isUnfinished } from '../reportStatus';
 
 const SEARCH_DEBOUNCE_MS = 250;
 

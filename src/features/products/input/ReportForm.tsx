@@ -12,7 +12,7 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsOnline } from '@/state/device';
 
 interface FormState {

@@ -1,9 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { router, useNavigation } from 'expo-router';
-import { useRef } from 'react';
 
 import type { ProductReport, ProductReportForm } from '@/api/generated/api';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useServices } from '@/services/context';
 
 import { productsApi } from '../productsApi';
@@ -15,16 +14,7 @@ export function useCreateReport() {
   const navigation = useNavigation();
   const runWithQuota = useQuotaGate('product_scan');
   const [submitForm] = productsApi.useSubmitProductFormMutation();
-  const lastRequestRef = useRef({ inputJson: '', idempotencyKey: '' });
-
-  /** The same input keeps its key, so a retry after a lost response uses no second scan. */
-  function getIdempotencyKey(input: ReportInput): string {
-    const inputJson = JSON.stringify(input);
-    if (lastRequestRef.current.inputJson !== inputJson) {
-      lastRequestRef.current = { inputJson, idempotencyKey: randomUUID() };
-    }
-    return lastRequestRef.current.idempotencyKey;
-  }
+  const getIdempotencyKey = useIdempotencyKey();
 
   /** Resolves to undefined if the user has no product scan left and declines to upgrade. */
   async function createReport(input: ReportInput): Promise<ProductReport | undefined> {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
-import { findExceededLimit } from '@/features/scan/library/photoChecks';
+import { findExceededLimit } from '@/api/photoLimits';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/context';
 import type { PickerResult } from '@/services/photoPicker';
 import type { LabelSource } from '@/services/products';

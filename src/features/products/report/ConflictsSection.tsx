@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IngredientConflict } from '@/api/generated/api';
-import { IconTile, RowGroup, Section, Text } from '@/components/ui';
+import { IconTile, LinkRow, RowGroup, Section, Text } from '@/components/ui';
 
 import { describeZones, groupFindings, joinIngredientNames } from './findings';
-import { LinkRow } from './LinkRow';
 
 const KIND_STYLES = {
   avoid_list: { icon: 'hand-left-outline', color: 'danger' },

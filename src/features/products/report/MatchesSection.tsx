@@ -1,33 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import type { IngredientMatch, ProductReport, Zone } from '@/api/generated/api';
-import { FaceLines } from '@/components/face/FaceLines';
-import { FACE_BOUNDS, formatViewBox, ZONE_PATHS } from '@/components/face/paths';
+import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { Card, Footnote, Section, Text } from '@/components/ui';
-import { useColors } from '@/state/theme';
 
 import { describeZones, groupFindings, joinIngredientNames } from './findings';
 
-function HighlightedFace({ zones }: { zones: readonly Zone[] }) {
-  const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Svg width={54} height={66} viewBox={formatViewBox(FACE_BOUNDS)}>
-        <FaceLines stroke={colors.primary} fill={colors.background} strokeWidth={2.2} />
-        {zones.map((zone) => (
-          <Path key={zone} d={ZONE_PATHS[zone]} fill={colors.success} fillOpacity={0.55} />
-        ))}
-      </Svg>
-    </View>
-  );
-}
+const FACE_HEIGHT = 66;
 
 function ZoneMatchesCard({ zones, matches }: { zones: Zone[]; matches: IngredientMatch[] }) {
   return (
     <Card className="flex-row gap-3">
-      <HighlightedFace zones={zones} />
+      <HighlightedFace zones={zones} tint="success" height={FACE_HEIGHT} />
       <View className="flex-1 gap-2">
         <Text variant="overline" color="success" className="-mb-1.5">
           {describeZones(zones)}
@@ -55,7 +40,7 @@ export function MatchesSection({ report }: { report: ProductReport }) {
       ))}
       {zoneGroups.length === 0 && (
         <Card className="flex-row items-center gap-3">
-          <HighlightedFace zones={[]} />
+          <HighlightedFace zones={[]} tint="success" height={FACE_HEIGHT} />
           <Text color="textSecondary" className="flex-1">
             {t('products.report.noMatches')}
           </Text>

@@ -11,13 +11,6 @@ import { canRenameProduct } from './permissions';
 export function ReportActions({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
-
-  function handleDeleted() {
-    closeSheet();
-    navigateBack();
-  }
-
   return (
     <>
       {report.productName !== null && canRenameProduct(report) && (
@@ -35,7 +28,11 @@ export function ReportActions({ report }: { report: ProductReport }) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <DeleteReportSheet report={report} onCancel={closeSheet} onDeleted={handleDeleted} />
+        <DeleteReportSheet
+          report={report}
+          onClose={() => setIsSheetOpen(false)}
+          onDeleted={navigateBack}
+        />
       )}
     </>
   );

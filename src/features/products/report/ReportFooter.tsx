@@ -2,42 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUpdateProductReportMutation, type ProductReport } from '@/api/generated/api';
-import { Button, Footnote } from '@/components/ui';
+import { Button, Footnote, SaveButton } from '@/components/ui';
 import { useAddToShelf, useIsOnShelf } from '@/features/shelf/useAddToShelf';
-import { getErrorMessage } from '@/i18n/errorMessage';
-import { useAppDispatch } from '@/state/thunks';
-import { showToast } from '@/state/toast';
 
 import { getFullName } from '../productNames';
 
-function SaveButton({ report: { id, isSaved } }: { report: ProductReport }) {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [updateReport, { isLoading }] = useUpdateProductReportMutation();
-
-  async function toggleSaved() {
-    const { error } = await updateReport({
-      reportId: id,
-      productReportUpdate: { isSaved: !isSaved },
-    });
-    if (error) dispatch(showToast({ message: getErrorMessage(error) }));
-    else if (isSaved) dispatch(showToast({ message: t('products.report.unsavedToast') }));
-  }
-
-  return (
-    <Button
-      variant="secondary"
-      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-      label={isSaved ? t('products.report.saved') : t('common.save')}
-      accessibilityLabel={t(`products.report.${isSaved ? 'saved' : 'saveLabel'}`)}
-      isLoading={isLoading}
-      onPress={toggleSaved}
-    />
-  );
-}
-
 export function ReportFooter({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
+  const [updateReport] = useUpdateProductReportMutation();
   const addToShelf = useAddToShelf();
   const isOnShelf = useIsOnShelf(report.id);
   const prefill = {
@@ -48,7 +20,16 @@ export function ReportFooter({ report }: { report: ProductReport }) {
   return (
     <>
       <View className="flex-row gap-2">
-        <SaveButton report={report} />
+        <SaveButton
+          variant="secondary"
+          label={report.isSaved ? t('products.report.saved') : t('common.save')}
+          accessibilityLabel={t(`products.report.${report.isSaved ? 'saved' : 'saveLabel'}`)}
+          isSaved={report.isSaved}
+          unsavedMessage={t('products.report.unsavedToast')}
+          requestUpdate={(productReportUpdate) =>
+            updateReport({ reportId: report.id, productReportUpdate })
+          }
+        />
         <Button
           label={t(`products.report.${isOnShelf ? 'onShelf' : 'addToShelf'}`)}
           onPress={() => addToShelf(prefill)}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProductReport } from '@/api/generated/api';
+import { isUnfinished } from '@/api/jobs';
 import { Banner, ErrorBanner, OfflineBanner, Screen, StackHeader } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
-import { isUnfinished } from '../reportStatus';
 import { ConflictsSection } from './ConflictsSection';
 import { IngredientsSection } from './IngredientsSection';
 import { MatchesSection } from './MatchesSection';

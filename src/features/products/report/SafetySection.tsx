@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProductReport } from '@/api/generated/api';
-import { ListRow, RowGroup, Section } from '@/components/ui';
+import { LinkRow, ListRow, RowGroup, Section } from '@/components/ui';
 import { formatDate } from '@/i18n/format';
-
-import { LinkRow } from './LinkRow';
 
 const STATUS_ICONS = {
   none_found: 'shield-checkmark-outline',

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProductSource } from '@/api/generated/api';
-import { RowGroup, Section } from '@/components/ui';
-
-import { LinkRow } from './LinkRow';
+import { LinkRow, RowGroup, Section } from '@/components/ui';
 
 export function SourcesSection({ sources }: { sources: readonly ProductSource[] }) {
   const { t } = useTranslation();

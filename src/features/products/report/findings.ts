@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { IngredientMatch, ProductReport, Zone } from '@/api/generated/api';
-import { describeAreas } from '@/features/report/finding';
+import { describeAreas } from '@/i18n/areas';
 
 export const FLAG_COLORS = { conflict: 'danger', match: 'success' } as const;
 
@@ -18,7 +18,7 @@ export function flagIngredients({ matches, conflicts }: ProductReport) {
 /** "Your T-zone and chin", or "Your goals" before the first face scan. */
 export function describeZones(zones: readonly Zone[]): string {
   if (zones.length === 0) return t('products.report.forGoals');
-  return t('products.report.forAreas', { areas: describeAreas(zones.map((zone) => ({ zone }))) });
+  return t('products.report.forAreas', { areas: describeAreas(zones) });
 }
 
 export function joinIngredientNames(findings: readonly IngredientMatch[]): string {

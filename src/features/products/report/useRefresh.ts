@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useRefreshProductReportMutation } from '@/api/generated/api';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 export function useRefresh(reportId: string) {
   const runWithQuota = useQuotaGate('product_scan');

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 
 import { useDeleteProductReportMutation, type ProductReport } from '@/api/generated/api';
-import { useAsyncAction } from '@/features/auth/useAsyncAction';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { useCreateReport } from '../input/useCreateReport';
 

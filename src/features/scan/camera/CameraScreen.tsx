@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { ThemeScope } from '@/state/theme';
 
-import { GuidedCamera } from './GuidedCamera';
 import { CameraErrorNotice } from '../ScanNotices';
-import { useIsAppActive } from '../useIsAppActive';
 import type { SubmitPhoto } from '../useSubmitPhoto';
+import { GuidedCamera } from './GuidedCamera';
 
 interface CameraScreenProps {
   isPaused: boolean;

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import type { CameraPermission } from '@/services/capture/types';
 import { useServices } from '@/services/context';
-
-import { useIsAppActive } from '../useIsAppActive';
 
 /** `permission` is null until it is read, and is read again on return from the system settings. */
 export function useCameraPermission() {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { findExceededLimit } from '@/api/photoLimits';
 import {
   Banner,
   Button,
@@ -17,9 +18,9 @@ import type { DetectedFace } from '@/services/capture/types';
 import { useServices } from '@/services/context';
 import type { Photo } from '@/services/photoPicker';
 
-import { findExceededLimit, isTooSmallForPores } from './photoChecks';
 import { PrivacyFootnote } from '../sharedControls';
 import type { SubmitPhoto } from '../useSubmitPhoto';
+import { isTooSmallForPores } from './photoDetail';
 
 function DetailWarning({ photo }: { photo: Photo }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/context';
 import type { Photo } from '@/services/photoPicker';
 import { useAppDispatch } from '@/state/thunks';
@@ -12,23 +13,19 @@ export function useLibraryPhoto() {
   const dispatch = useAppDispatch();
   const { fileStore, photoPicker } = useServices();
   const [photo, setPhoto] = useState<Photo | null>(null);
-  const [isPicking, setIsPicking] = useState(false);
 
   useEffect(() => {
     if (photo) return () => void fileStore.deleteTemporaryFile(photo.uri);
   }, [fileStore, photo]);
 
-  async function pickPhoto() {
-    if (isPicking) return;
-    setIsPicking(true);
+  const { runAction: pickPhoto, isPending: isPicking } = useAsyncAction(async () => {
     try {
       const result = await photoPicker.pickPhoto('library');
       if (result.status === 'picked') setPhoto(result.photo);
     } catch {
       dispatch(showToast({ message: t('scan.library.pickFailed') }));
     }
-    setIsPicking(false);
-  }
+  });
 
   return { photo, isPicking, pickPhoto, clearPhoto: () => setPhoto(null) };
 }

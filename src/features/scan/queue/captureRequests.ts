@@ -5,11 +5,11 @@ import type { ApiError } from '@/api/errors';
 import type { Scan } from '@/api/generated/api';
 import type { AppThunk } from '@/state/thunks';
 
-import { sendPhoto } from './sendPhoto';
 import type { Capture, CaptureState } from '../captureQueueSlice';
+import { sendPhoto } from './sendPhoto';
 
 /** `error` is set if the request failed and is worth repeating. */
-export interface StepResult {
+interface StepResult {
   state: CaptureState;
   error?: ApiError;
 }

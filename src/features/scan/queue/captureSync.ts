@@ -4,13 +4,13 @@ import type { ApiError } from '@/api/errors';
 import { api } from '@/api/generated/api';
 import type { AppThunk } from '@/state/thunks';
 
-import { requestNextState } from './captureRequests';
 import {
   captureStateChanged,
-  isUnfinished,
+  isCaptureUnfinished,
   selectCapture,
   type Capture,
 } from '../captureQueueSlice';
+import { requestNextState } from './captureRequests';
 
 const POLL_INTERVAL_MS = 400;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -37,7 +37,7 @@ function advanceCapture(
   return async (dispatch, _, { services }) => {
     const { state, error } = await dispatch(requestNextState(capture, signal));
     if (signal.aborted) return;
-    if (!isUnfinished({ ...capture, state })) {
+    if (!isCaptureUnfinished({ ...capture, state })) {
       await services.fileStore.deleteFile('captures', capture.filePath);
       dispatch(api.util.invalidateTags(['scans', 'entitlement']));
     }
@@ -57,7 +57,7 @@ export function startCaptureSync(captureId: string): AppThunk<CaptureSync> {
 
     async function runStep() {
       const capture = selectCapture(getState(), captureId);
-      if (isRequesting || !capture || !isUnfinished(capture)) return;
+      if (isRequesting || !capture || !isCaptureUnfinished(capture)) return;
       clearTimeout(timer);
       isRequesting = true;
       const error = await dispatch(advanceCapture(capture, controller.signal)).catch(

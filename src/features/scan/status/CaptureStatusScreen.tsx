@@ -6,16 +6,21 @@ import { useSelector } from 'react-redux';
 import { navigateBack, Screen } from '@/components/ui';
 import { useAppDispatch } from '@/state/thunks';
 
-import { AnalysingView } from './AnalysingView';
+import {
+  captureRemoved,
+  isCaptureUnfinished,
+  selectCaptures,
+  type Capture,
+} from '../captureQueueSlice';
+import { ProgressView } from './ProgressView';
 import { RetakeView } from './RetakeView';
 import { useCapturePhase } from './useCapturePhase';
 import { WaitingView } from './WaitingView';
-import { captureRemoved, isUnfinished, selectCaptures, type Capture } from '../captureQueueSlice';
 
 function CaptureStatus({ capture }: { capture: Capture }) {
   const dispatch = useAppDispatch();
   const phase = useCapturePhase(capture);
-  const hasEnded = !isUnfinished(capture);
+  const hasEnded = !isCaptureUnfinished(capture);
   const readyScanId = phase.status === 'ready' ? phase.scanId : null;
 
   useEffect(() => {
@@ -31,7 +36,7 @@ function CaptureStatus({ capture }: { capture: Capture }) {
 
   if (phase.status === 'failed') return <RetakeView errorCode={phase.errorCode} />;
   if (phase.status === 'waiting') return <WaitingView capture={capture} reason={phase.reason} />;
-  return <AnalysingView phase={phase} />;
+  return <ProgressView phase={phase} />;
 }
 
 /** Follows one capture to its report or its retake reason. `CaptureQueueSync` does the work. */

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldGroup, SegmentedControl, Text } from '@/components/ui';
+import { useToday } from '@/hooks/clock';
 import { useServices } from '@/services/context';
 
-import type { DraftFieldProps } from './draft';
 import { formatIsoDate } from '../expiry';
-import { useToday } from '../useToday';
+import type { DraftFieldProps } from './draft';
 
 export function OpenedField({ draft: { openedAt }, onChange }: DraftFieldProps) {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner, FieldGroup } from '@/components/ui';
+import { useToday } from '@/hooks/clock';
 
-import { convertDraftToItem, type DraftFieldProps } from './draft';
 import { getExpiry } from '../expiry';
 import { EXPIRY_COLORS, formatExpiryDate } from '../expiryDisplay';
 import { LeadDayChips } from '../reminders/LeadDayChips';
 import { useReminderText } from '../reminders/useReminderText';
 import { selectDefaultLeadDays } from '../shelfSlice';
-import { useToday } from '../useToday';
+import { convertDraftToItem, type DraftFieldProps } from './draft';
 
 /** The lead days, and a preview of the expiry. Shows nothing without a period after opening. */
 export function ReminderField({ draft, onChange }: DraftFieldProps) {

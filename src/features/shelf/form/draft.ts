@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
-import { mergeTerms, splitEntries } from '@/features/profile/avoidList';
+import { mergeTerms, splitEntries } from '@/features/ingredients/termList';
 
 import type { Placement, ShelfItem } from '../types';
 
@@ -29,7 +29,7 @@ export interface DraftFieldProps {
   onChange: (changes: Partial<Draft>) => void;
 }
 
-export interface DraftErrors {
+interface DraftErrors {
   name: string | undefined;
   paoText: string | undefined;
   activeText: string | undefined;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
 import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
-import { mergeTerms } from '@/features/profile/avoidList';
+import { mergeTerms } from '@/features/ingredients/termList';
 
-import { createDraft, type Draft } from './draft';
 import { formatIsoDate } from '../expiry';
 import { PLACEMENTS, type ShelfItem } from '../types';
+import { createDraft, type Draft } from './draft';
 
 /** The query of `/shelf-item/new`. A repeated parameter arrives as an array. */
 export type PrefillParams = Partial<

@@ -12,20 +12,20 @@ import {
   Screen,
   StackHeader,
 } from '@/components/ui';
+import { useToday } from '@/hooks/clock';
 import { useAppDispatch } from '@/state/thunks';
 
-import { ActiveIngredientList } from './ActiveIngredientList';
-import { FreshnessCard } from './FreshnessCard';
-import { ItemHero } from './ItemHero';
-import { ItemNotFound } from './ItemNotFound';
-import { useRouteItem } from './useRouteItem';
 import { getExpiry } from '../expiry';
 import { openShelfItemForm } from '../navigation';
 import { PlacementControl } from '../PlacementControl';
 import { TimingTipList } from '../tips/TimingTipList';
 import { isItemInTip, selectTipsBySlot } from '../tips/timingTips';
 import { deleteItem, moveItem } from '../undoableActions';
-import { useToday } from '../useToday';
+import { ActiveIngredientList } from './ActiveIngredientList';
+import { FreshnessCard } from './FreshnessCard';
+import { ItemHero } from './ItemHero';
+import { ItemNotFound } from './ItemNotFound';
+import { useRouteItem } from './useRouteItem';
 
 export function ItemScreen() {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { ContainerOutline } from '@/components/product/ContainerOutline';
 import { Button, EmptyState, Footnote } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
-import { ContainerOutline } from '../photos/ContainerOutline';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 
 function ShelfIllustration() {

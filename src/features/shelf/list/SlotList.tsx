@@ -5,20 +5,20 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useSelector } from 'react-redux';
 
 import { Button, EmptyState, SCREEN_CONTENT_STYLE } from '@/components/ui';
+import { SLOT_ICONS } from '@/constants/slotIcons';
+import { useToday } from '@/hooks/clock';
 import { useAppDispatch } from '@/state/thunks';
 
-import { ExpiredBanner } from './ExpiredBanner';
-import { ItemActionsSheet } from './ItemActionsSheet';
-import { ShelfCard } from './ShelfCard';
-import { ShelfFooter } from './ShelfFooter';
-import type { ListedItem } from './useItemActions';
-import { PLACEMENT_ICONS } from '../placementIcons';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { selectItemsBySlot, shelfActions } from '../shelfSlice';
 import { TimingTipList } from '../tips/TimingTipList';
 import { isItemInTip, selectTipsBySlot } from '../tips/timingTips';
 import type { Slot } from '../types';
-import { useToday } from '../useToday';
+import { ExpiredBanner } from './ExpiredBanner';
+import { ItemActionsSheet } from './ItemActionsSheet';
+import { ShelfCard } from './ShelfCard';
+import { ShelfFooter } from './ShelfFooter';
+import type { ListedItem } from './useItemActions';
 
 // A drag shifts each cell by its measured height, so the cells hold the spacing and `gap` is 0.
 const LIST_CONTENT_STYLE = { ...SCREEN_CONTENT_STYLE, gap: 0 };
@@ -67,7 +67,7 @@ export function SlotList({ slot, onAdd }: { slot: Slot; onAdd: () => void }) {
         }
         ListEmptyComponent={
           <EmptyState
-            icon={PLACEMENT_ICONS[slot]}
+            icon={SLOT_ICONS[slot]}
             title={t(`shelf.emptySlots.${slot}.title`)}
             message={t(`shelf.emptySlots.${slot}.message`)}
           >

@@ -3,15 +3,15 @@ import { AccessibilityInfo } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import type { IconName } from '@/components/ui';
+import { SLOT_ICONS } from '@/constants/slotIcons';
 import { useAppDispatch } from '@/state/thunks';
 
 import { openShelfItemForm } from '../navigation';
-import { PLACEMENT_ICONS } from '../placementIcons';
 import { selectPlacement, shelfActions, type ShelfRootState } from '../shelfSlice';
 import { PLACEMENTS, type ShelfItem, type Slot } from '../types';
 import { deleteItem, moveItem } from '../undoableActions';
 
-export interface ItemAction {
+interface ItemAction {
   name: string;
   label: string;
   icon: IconName;
@@ -47,7 +47,7 @@ export function useItemActions({ item, slot, index, isLast }: ListedItem): ItemA
     ...PLACEMENTS.filter((target) => target !== placement).map((target) => ({
       name: target,
       label: t(`shelf.actions.moveTo.${target}`),
-      icon: PLACEMENT_ICONS[target],
+      icon: SLOT_ICONS[target],
       onSelect: () => dispatch(moveItem(item, target)),
     })),
     {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { ContainerOutline } from './ContainerOutline';
+import { ContainerOutline } from '@/components/product/ContainerOutline';
 
 interface ProductPhotoProps {
   uri: string | null;

@@ -1,12 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { getTimeZone } from '@/api/timeZone';
-import { createSerialQueue } from '@/services/capture/serialQueue';
+import { createSerialQueue } from '@/services/serialQueue';
 import type { LocalNotification, Notifications } from '@/services/shelf/notifications';
 import { selectUserId } from '@/state/session';
 import type { AppThunk } from '@/state/thunks';
 
-import { createSchedule, type Schedule } from './schedule';
 import {
   selectDefaultLeadDays,
   selectReminderRecords,
@@ -14,6 +13,7 @@ import {
   shelfActions,
 } from '../shelfSlice';
 import type { ReminderRecords } from '../types';
+import { createSchedule, type Schedule } from './schedule';
 
 const EMPTY_SCHEDULE: Schedule = { notifications: [], records: {} };
 

@@ -1,10 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { subscribeToAppState } from '@/services/appState';
 
 // The state is `unknown` for a moment after launch.
 function getIsAppActive(): boolean {

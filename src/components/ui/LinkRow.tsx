@@ -1,7 +1,11 @@
-import { Icon, ListRow, type IconName } from '@/components/ui';
-import { useAppDispatch } from '@/state/thunks';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
 
-import { openLink } from './openLink';
+import { useAppDispatch } from '@/state/thunks';
+import { showToast } from '@/state/toast';
+
+import { Icon, type IconName } from './Icon';
+import { ListRow } from './ListRow';
 
 interface LinkRowProps {
   url: string;
@@ -12,13 +16,19 @@ interface LinkRowProps {
 }
 
 export function LinkRow({ url, description = new URL(url).hostname, ...props }: LinkRowProps) {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
+
+  function openLink() {
+    openURL(url).catch(() => dispatch(showToast({ message: t('common.linkFailed') })));
+  }
+
   return (
     <ListRow
       {...props}
       description={description}
       trailing={<Icon name="open-outline" size={16} color="textMuted" />}
-      onPress={() => dispatch(openLink(url))}
+      onPress={openLink}
     />
   );
 }

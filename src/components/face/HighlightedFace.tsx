@@ -2,21 +2,26 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Zone } from '@/api/generated/api';
-import { FaceLines } from '@/components/face/FaceLines';
-import { FACE_BOUNDS, formatViewBox, HEAD_PATH, ZONE_PATHS } from '@/components/face/paths';
 import type { ColorToken } from '@/constants/colors';
 import { ZONES } from '@/constants/skin';
 import { useColors } from '@/state/theme';
 
-const HEIGHT = 84;
-const WIDTH = (HEIGHT * FACE_BOUNDS.width) / FACE_BOUNDS.height;
+import { FaceLines } from './FaceLines';
+import { FACE_BOUNDS, formatViewBox, HEAD_PATH, ZONE_PATHS } from './paths';
 
-/** A small face with the zones that a product goes on. Name the zones in text beside it. */
-export function ApplicationMap({ zones, tint }: { zones: readonly Zone[]; tint: ColorToken }) {
+interface HighlightedFaceProps {
+  zones: readonly Zone[];
+  tint: ColorToken;
+  height: number;
+}
+
+/** A small face with `zones` tinted. Screen readers skip it, so name the zones beside it. */
+export function HighlightedFace({ zones, tint, height }: HighlightedFaceProps) {
   const colors = useColors();
+  const width = (height * FACE_BOUNDS.width) / FACE_BOUNDS.height;
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT} viewBox={formatViewBox(FACE_BOUNDS)}>
+      <Svg width={width} height={height} viewBox={formatViewBox(FACE_BOUNDS)}>
         <FaceLines stroke={colors.primary} fill={colors.background} strokeWidth={2} />
         {zones.length === ZONES.length ? (
           <Path d={HEAD_PATH} fill={colors[tint]} fillOpacity={0.3} />

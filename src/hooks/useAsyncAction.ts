@@ -6,16 +6,16 @@ export function useAsyncAction<Args extends unknown[]>(
 ) {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>();
-  const isLocked = useRef(false);
+  const isLockedRef = useRef(false);
 
   async function runAction(...args: Args): Promise<void> {
-    if (isLocked.current) return;
-    isLocked.current = true;
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
     setIsPending(true);
     setError(undefined);
     await action(...args).catch(setError);
     setIsPending(false);
-    isLocked.current = false;
+    isLockedRef.current = false;
   }
 
   return { runAction, isPending, error, clearError: () => setError(undefined) };

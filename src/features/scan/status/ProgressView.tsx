@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Banner, Card, Icon, ProgressBar, Text } from '@/components/ui';
-import { useColors } from '@/state/theme';
+import { Banner, Card, Icon, ProgressBar, Spinner, Text } from '@/components/ui';
 
 import { FaceSweep } from './FaceSweep';
 import { StatusLayout } from './StatusLayout';
@@ -19,8 +18,7 @@ function getStepState(step: Step, currentStep: Step): StepState {
 }
 
 function StepIcon({ state }: { state: StepState }) {
-  const { primary } = useColors();
-  if (state === 'active') return <ActivityIndicator aria-hidden color={primary} />;
+  if (state === 'active') return <Spinner />;
   if (state === 'done') return <Icon name="checkmark-circle" size={22} color="success" />;
   return <Icon name="ellipse-outline" size={22} color="textMuted" />;
 }
@@ -62,7 +60,7 @@ function UploadProgress({ fraction }: { fraction: number }) {
   );
 }
 
-export function AnalysingView({ phase }: { phase: Extract<CapturePhase, { status: Step }> }) {
+export function ProgressView({ phase }: { phase: Extract<CapturePhase, { status: Step }> }) {
   const { t } = useTranslation();
   return (
     <StatusLayout

@@ -1,0 +1,42 @@
+/** True for the comma of "1,2-Hexanediol", "N,N-Dimethylglycine" and "Propane-1,3-Diol". */
+function isLocantComma(textBefore: string, textAfter: string): boolean {
+  const isInPrefix = /^\s*[\dN](,\s*[\dN])*$/i.test(textBefore);
+  return isInPrefix || (/\b\d$/.test(textBefore) && /^(\d|$)/.test(textAfter));
+}
+
+function splitAtCommas(line: string): string[] {
+  const [firstPart = '', ...otherParts] = line.split(',');
+  const entries: string[] = [];
+  let entry = firstPart;
+  for (const part of otherParts) {
+    if (isLocantComma(entry, part)) {
+      entry += `,${part}`;
+    } else {
+      entries.push(entry);
+      entry = part;
+    }
+  }
+  return [...entries, entry];
+}
+
+/** Splits `text` at list separators. The last entry is empty if `text` ends with one. */
+export function splitEntries(text: string): string[] {
+  return text.split(/[;\n\t•·|，、]/).flatMap(splitAtCommas);
+}
+
+function cleanEntry(entry: string): string {
+  return entry
+    .replace(/^\s*ingredients\s*:|^[\s*-]+|[\s.,]+$/gi, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns `terms` followed by the `entries` that are neither blank nor already listed. */
+export function mergeTerms(terms: readonly string[], entries: readonly string[]): string[] {
+  const termsByKey = new Map(terms.map((term) => [term.toLowerCase(), term]));
+  for (const term of entries.map(cleanEntry)) {
+    if (term !== '' && !termsByKey.has(term.toLowerCase()))
+      termsByKey.set(term.toLowerCase(), term);
+  }
+  return [...termsByKey.values()];
+}
