@@ -1,14 +1,20 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { TINT_OPACITY } from '@/constants/colors';
 import { useColors } from '@/state/theme';
 
 import { FaceLines } from './FaceLines';
-import { FACE_BOUNDS, formatViewBox } from './paths';
+import { FACE_BOUNDS, formatViewBox, HEAD_PATH } from './paths';
 import { buildDotsPath, createHexGrid, type Point } from './stipple';
 
-const MAX_RADIUS = 1.75;
-const MIN_RADIUS = 0.28;
+/** Dot radii, as fractions of the grid pitch. */
+const MAX_RADIUS_RATIO = 0.4;
+const MIN_RADIUS_RATIO = 0.07;
+/** Below this height, in points, the dots of the fine grid blur into each other. */
+const MIN_FINE_GRID_HEIGHT = 220;
+/** In points, so that the lines keep their weight at every height. */
+const LINE_WIDTH = 1.2;
 
 /** Elliptical areas of the right half of the face in which the dots grow toward the center. */
 const SHADED_AREAS = [
@@ -19,28 +25,35 @@ const SHADED_AREAS = [
   { x: 0, y: 76, radiusX: 34, radiusY: 19 },
 ];
 
-function computeRadius({ x, y }: Point): number {
+function computeRadiusRatio({ x, y }: Point): number {
   const distances = SHADED_AREAS.map((area) =>
     Math.hypot((Math.abs(x) - area.x) / area.radiusX, (y - area.y) / area.radiusY),
   );
-  return MAX_RADIUS * (1 - Math.min(...distances) ** 1.4);
+  return MAX_RADIUS_RATIO * (1 - Math.min(...distances) ** 1.4);
 }
 
-const DOTS_PATH = buildDotsPath(
-  createHexGrid(4.6, 110)
-    .map((point) => ({ ...point, radius: computeRadius(point) }))
-    .filter(({ radius }) => radius >= MIN_RADIUS),
-);
+function buildShadingPath(pitch: number): string {
+  return buildDotsPath(
+    createHexGrid(pitch, 110)
+      .map((point) => ({ ...point, radius: pitch * computeRadiusRatio(point) }))
+      .filter(({ radius }) => radius >= pitch * MIN_RADIUS_RATIO),
+  );
+}
+
+const FINE_DOTS_PATH = buildShadingPath(4.6);
+const COARSE_DOTS_PATH = buildShadingPath(7.2);
 
 /** The brand illustration. It shows no measurement, so it never stands in for a zone map. */
 export function StippledFace({ height }: { height: number }) {
-  const { accent } = useColors();
-  const width = (height * FACE_BOUNDS.width) / FACE_BOUNDS.height;
+  const colors = useColors();
+  const dotsPath = height < MIN_FINE_GRID_HEIGHT ? COARSE_DOTS_PATH : FINE_DOTS_PATH;
+  const scale = height / FACE_BOUNDS.height;
   return (
     <View aria-hidden>
-      <Svg width={width} height={height} viewBox={formatViewBox(FACE_BOUNDS)}>
-        <Path d={DOTS_PATH} fill={accent} />
-        <FaceLines stroke={accent} />
+      <Svg width={FACE_BOUNDS.width * scale} height={height} viewBox={formatViewBox(FACE_BOUNDS)}>
+        <Path d={HEAD_PATH} fill={colors.accent} fillOpacity={TINT_OPACITY} />
+        <Path d={dotsPath} fill={colors.accent} />
+        <FaceLines stroke={colors.gradientStart} strokeWidth={LINE_WIDTH / scale} />
       </Svg>
     </View>
   );

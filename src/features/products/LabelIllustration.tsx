@@ -1,6 +1,6 @@
-import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { RoundIllustration } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
 const BOTTLE_PATH = 'M40 34h24q14 2 14 16v48a8 8 0 0 1-8 8H34a8 8 0 0 1-8-8V50q0-14 14-16Z';
@@ -19,21 +19,18 @@ const LENS_DOTS = [
 export function LabelIllustration({ size }: { size: number }) {
   const colors = useColors();
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 120 120">
-        <Circle cx={60} cy={60} r={58} fill={colors.accent} fillOpacity={0.14} />
-        <G stroke={colors.primary} strokeWidth={1.2} strokeLinecap="round" strokeLinejoin="round">
-          <Path d={BOTTLE_PATH} fill={colors.accent} fillOpacity={0.35} />
-          <Rect x={41} y={16} width={22} height={18} rx={3} fill={colors.surface} />
-          <Rect x={33} y={51} width={38} height={45} rx={4} fill={colors.surface} stroke="none" />
-          <Path d={PRINT_PATH} stroke={colors.accent} strokeWidth={2} />
-          <Path d="M94 82l11 12" strokeWidth={5} />
-          <Circle cx={80} cy={68} r={19} fill={colors.surface} strokeWidth={2.4} />
-        </G>
-        {LENS_DOTS.map(({ color, ...dot }, index) => (
-          <Circle key={index} {...dot} fill={colors[color]} />
-        ))}
-      </Svg>
-    </View>
+    <RoundIllustration size={size}>
+      <G stroke={colors.primary} strokeWidth={1.2} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={BOTTLE_PATH} fill={colors.accent} fillOpacity={0.35} />
+        <Rect x={41} y={16} width={22} height={18} rx={3} fill={colors.surface} />
+        <Rect x={33} y={51} width={38} height={45} rx={4} fill={colors.surface} stroke="none" />
+        <Path d={PRINT_PATH} stroke={colors.accent} strokeWidth={2} />
+        <Path d="M94 82l11 12" strokeWidth={5} />
+        <Circle cx={80} cy={68} r={19} fill={colors.surface} strokeWidth={2.4} />
+      </G>
+      {LENS_DOTS.map(({ color, ...dot }, index) => (
+        <Circle key={index} {...dot} fill={colors[color]} />
+      ))}
+    </RoundIllustration>
   );
 }

@@ -23,6 +23,7 @@ import { RecentScans } from '@/features/history/RecentScans';
 import { MetricChips } from './MetricChips';
 import { ProfileCard } from './ProfileCard';
 import { TrendCard } from './TrendCard';
+import { TrendIllustration } from './TrendIllustration';
 
 function Trends({ progress }: { progress: Progress }) {
   const { t } = useTranslation();
@@ -55,7 +56,14 @@ function ProgressContent() {
 
   if (!progress && isFetching) return <LoadingState cardHeights={[340, 300]} />;
   if (!progress) return <ErrorState error={error} onRetry={refetch} />;
-  if (progress.scanDays.length === 0) return <NoScansState message={t('progress.emptyMessage')} />;
+  if (progress.scanDays.length === 0) {
+    return (
+      <NoScansState
+        illustration={<TrendIllustration size={168} />}
+        message={t('progress.emptyMessage')}
+      />
+    );
+  }
   return (
     <>
       {progress.scanDays.length > 1 ? (
@@ -63,7 +71,7 @@ function ProgressContent() {
       ) : (
         <Card hasPadding={false} className="px-4">
           <EmptyState
-            icon="trending-up"
+            illustration={<TrendIllustration size={112} />}
             title={t('progress.needsSecondDay.title')}
             message={t('progress.needsSecondDay.message')}
           />

@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StippledFace } from '@/components/face/StippledFace';
 import { Button, Card, Text } from '@/components/ui';
 import { AllowanceBadge } from '@/features/billing/AllowanceBadge';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
 import { useIsOnline } from '@/state/device';
+
+import { RoutineIllustration } from '../RoutineIllustration';
 
 export function PlannerCard() {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function PlannerCard() {
           <Text variant="heading">{t('planner.list.pitch')}</Text>
           <AllowanceBadge resource="plan" />
         </View>
-        <StippledFace height={100} />
+        <RoutineIllustration size={96} />
       </View>
       <Button
         label={t('planner.list.create')}

@@ -20,7 +20,7 @@ export function ProductScanCard() {
           <Text variant="heading">{t('products.history.pitch')}</Text>
           <AllowanceBadge resource="product_scan" />
         </View>
-        <LabelIllustration size={80} />
+        <LabelIllustration size={96} />
       </View>
       <Button
         label={t('products.scan.title')}
