@@ -40,7 +40,7 @@ test('product history', async ({ page }) => {
 test('product history while loading and after an error', async ({ page }) => {
   await page.route(matchApiPath('/product-reports'), () => undefined);
   await signIn(page, {}, '/products');
-  await captureWithText(page, 'Your reports', 'history-loading');
+  await captureWithText(page, 'Saved reports', 'history-loading');
   await page.route(matchApiPath('/product-reports'), (route) => route.abort());
   await page.reload();
   await captureWithText(page, "This didn't load", 'history-error');
@@ -132,7 +132,7 @@ test('product refresh', async ({ page }) => {
   await signIn(page, MAX_ACCOUNT, '/products');
   await getProductRow(page, 'Clear Pore Serum').click();
   await pressButton(page, 'Refresh');
-  await captureWithText(page, 'Uses one product scan', 'refresh');
+  await captureWithText(page, 'Uses one Product Scan', 'refresh');
   await overrideReport(page, {
     errorCode: 'research_timeout',
     productName: 'Clear Pore Serum with Niacinamide and Zinc for Oily and Combination Skin',

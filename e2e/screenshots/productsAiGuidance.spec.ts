@@ -38,7 +38,7 @@ test('AI guidance', async ({ page }) => {
   await captureCard(page, 'Writing tips', 'loading');
 
   await mockGuidance(page, { status: 'failed', errorCode: 'research_busy' });
-  await captureCard(page, 'The research service is busy', 'error');
+  await captureCard(page, 'Stipple is busy', 'error');
 
   await mockGuidance(page, {
     status: 'ready',

@@ -116,5 +116,5 @@ test('daily limit', async ({ page }) => {
   const account = await createAccount(page);
   await createReadyScan(account.token);
   await openApp(page, account, '/scan');
-  await captureHeading(page, "That's your scan for today", 'limit');
+  await captureHeading(page, "That's your scan for the day", 'limit');
 });

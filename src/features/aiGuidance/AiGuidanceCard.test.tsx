@@ -45,7 +45,7 @@ test('without consent nothing is shown or requested', async () => {
 test('a server without a model says so', async () => {
   await renderCard({ isAvailable: false });
 
-  expect(screen.getByText(/isn't available on this server/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn't available yet/)).toBeOnTheScreen();
 });
 
 test('failed guidance can be retried', async () => {

@@ -96,7 +96,7 @@ test('Refresh states its cost before it sends a request', async () => {
   const { listRequests } = await renderProducts(REPORT_URL);
 
   await pressControl('Refresh');
-  expect(screen.getByText('Uses one product scan')).toBeOnTheScreen();
+  expect(screen.getByText('Uses one Product Scan')).toBeOnTheScreen();
   expect(listRequests('POST /product-reports/1/refresh')).toHaveLength(0);
 
   await pressControl('Refresh now');

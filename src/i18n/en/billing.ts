@@ -37,7 +37,7 @@ export const billing = {
   currentPlan: {
     overline: { none: 'No subscription', monthly: 'Monthly plan', annual: 'Annual plan' },
     graceTitle: "Your last payment didn't go through",
-    graceMessage: 'Update your payment method by {{date}} to keep your plan.',
+    graceMessage: 'Update your payment method by {{date}} to keep your subscription.',
     graceAction: 'Update payment',
     pendingChange: 'You move to {{tier}} {{period}} on {{date}}. Nothing changes until then.',
   },
@@ -45,7 +45,7 @@ export const billing = {
     title: 'What you have left',
     dailyReset: 'Your daily scan comes back at midnight.',
     monthlyReset: "Resets on {{date}}. Unused ones don't roll over.",
-    noRollover: "Unused ones don't roll over.",
+    noReset: 'Yours to use until your subscription ends.',
   },
   comparison: {
     title: 'Compare plans',
@@ -62,10 +62,10 @@ export const billing = {
     priceUnits: { monthly: 'a month', annual: 'a year' },
     current: 'Your plan',
     lacksFeature: "Doesn't include it",
-    offline: 'Connect to see prices and change your plan.',
-    unavailable: "Plans can't be bought on this phone right now.",
+    offline: 'Connect to see prices and subscriptions.',
+    unavailable: "Subscriptions can't be bought on this phone right now.",
     loadFailed: "Prices didn't load. Check your connection and try again.",
-    otherStore: 'Your plan is billed by {{store}}. Change or cancel it there.',
+    otherStore: 'Your subscription is billed by {{store}}. Change or cancel it there.',
     actions: {
       subscribe: 'Subscribe to {{tier}}',
       upgrade: 'Upgrade to {{tier}}',
@@ -103,19 +103,20 @@ export const billing = {
       product_scan: 'Labels checked against your skin',
       plan: 'Built for your zones and your budget',
       shelf_item: 'With expiry reminders and timing tips',
-      deep_research: 'Plans that look further, with sources',
+      deep_research: 'More products compared, with sources',
     },
   },
   limits: {
     scan: {
       title: "That's your scan for the day",
-      message_one: 'Your plan includes {{count}} face scan a day. It comes back at midnight.',
-      message_other: 'Your plan includes {{count}} face scans a day. They come back at midnight.',
+      message_one: 'Free includes {{count}} face scan a day. It comes back at midnight.',
+      message_other: 'Free includes {{count}} face scans a day. They come back at midnight.',
     },
     shelf_item: {
       title: 'Your shelf is full',
-      message_one: 'Your plan holds {{count}} product. Upgrade to add the rest of your routine.',
-      message_other: 'Your plan holds {{count}} products. Upgrade to add the rest of your routine.',
+      message_one: 'A Free shelf holds {{count}} product. Upgrade to add the rest of your routine.',
+      message_other:
+        'A Free shelf holds {{count}} products. Upgrade to add the rest of your routine.',
     },
     deep_research: {
       title: 'Deeper research comes with {{tier}}',
@@ -133,7 +134,7 @@ export const billing = {
     },
     savedWork: "Everything you've saved stays available.",
     monthMessage: "You've used all {{count}}. They reset on {{date}}.",
-    lastMonthMessage: "You've used all {{count}}, and your plan ends before they reset.",
+    lastMonthMessage: "You've used all {{count}}, and your subscription ends before they reset.",
   },
   management: {
     title: 'Subscription',
@@ -145,9 +146,9 @@ export const billing = {
   outcomes: {
     active: '{{plan}} is active',
     activeUntil: '{{plan}} is active until {{date}}',
-    scheduled: 'Your plan changes on {{date}}',
+    scheduled: 'Your subscription changes on {{date}}',
     pendingTitle: 'Waiting for payment',
-    pendingMessage: 'Your plan starts as soon as the store confirms it.',
+    pendingMessage: 'Your subscription starts as soon as the store confirms it.',
   },
 } as const;
 
@@ -157,7 +158,7 @@ export const billingErrors = {
   purchase_failed: "The purchase didn't go through. Check your payment method and try again.",
   purchase_not_recorded:
     "The store has your purchase, but we couldn't confirm it yet. We'll keep trying, and you won't pay twice.",
-  quota_exceeded: "You've reached your plan's limit for this.",
+  quota_exceeded: "You've used your allowance for this.",
   receipt_expired: 'That subscription has ended. Choose a plan to start again.',
   receipt_invalid: "We couldn't confirm this purchase with the store. Try Restore purchases.",
   receipt_of_another_account:

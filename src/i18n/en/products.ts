@@ -8,7 +8,7 @@ export const products = {
     title: 'Products',
     pitch: 'Will it suit your skin?',
     offline: 'Your saved reports are here. Product Scan needs a connection.',
-    savedTitle: 'Your reports',
+    savedTitle: 'Saved reports',
     search: 'Search your reports',
     searchPlaceholder: 'Name, brand or ingredient',
     offlineSearchPlaceholder: 'Name or brand',
@@ -16,7 +16,7 @@ export const products = {
     noResults: { title: 'Nothing matches that', message: 'Try a shorter word, or the brand.' },
     empty: {
       title: 'No products checked yet',
-      conflicts: 'Spot anything on your avoid list, synonyms too',
+      conflicts: 'Spot anything on your avoid list, even by another name',
       matches: 'See which ingredients suit each zone of your face',
       saved: 'Keep every report here, even offline',
     },
@@ -32,7 +32,7 @@ export const products = {
   delete: {
     action: 'Delete {{name}}',
     title: 'Delete this report?',
-    message: "{{name}} will be removed from your account. This doesn't give a product scan back.",
+    message: "{{name}} will be removed from your account. This doesn't give a Product Scan back.",
     done: 'Report deleted',
   },
   scan: {
@@ -42,13 +42,13 @@ export const products = {
     offline: 'Product Scan needs a connection.',
     tips: {
       title: 'For a clean read',
-      frame: 'Fill the photo with the whole list',
+      frame: 'Get the whole list in view',
       light: 'Tilt the pack away from glare',
-      steady: 'Hold still until the print is sharp',
+      steady: 'Hold still for sharp print',
     },
     sources: { camera: 'Photograph label', library: 'Choose a photo' },
     typeName: 'Type name',
-    nameUnavailable: "Looking up by name isn't available on this server.",
+    nameUnavailable: "Looking up by name isn't available yet.",
     pasteList: 'Paste ingredients',
     privacy: 'Your photo is deleted once it has been read.',
     cameraDenied: {
@@ -76,7 +76,7 @@ export const products = {
     tips: {
       title: 'Good to know',
       variant: 'Add the strength or SPF if there are several',
-      free: "If we can't find it, no product scan is used",
+      free: "If we can't find it, no Product Scan is used",
       privacy: 'Only the name is looked up, never your skin profile',
     },
   },
@@ -96,7 +96,7 @@ export const products = {
   identityForm: {
     title: 'Name this product',
     heading: "What's it called?",
-    message: 'Use the name on the pack. This uses no product scan.',
+    message: 'Use the name on the pack. This uses no Product Scan.',
     submit: 'Save name',
   },
   progress: {
@@ -108,7 +108,7 @@ export const products = {
     offline: "We'll keep checking. Your report appears when you're back online.",
     tips: {
       title: 'What we check',
-      avoid: 'Your avoid list, synonyms included',
+      avoid: 'Your avoid list, by any name',
       zones: 'What each zone of your face needs',
       prohibited: 'Ingredients recently banned in the EU',
     },
@@ -124,7 +124,7 @@ export const products = {
     changeName: 'Change the name',
     otherWay: 'Try another way',
     retake: 'Try another photo',
-    free: 'No product scan was used.',
+    free: 'No Product Scan was used.',
   },
   report: {
     title: 'Product report',
@@ -140,7 +140,7 @@ export const products = {
     otherCount: '{{count}} other',
     refreshing: 'Looking for the latest information',
     refreshFailed: "Couldn't update this report",
-    refreshFailedMessage: '{{cause}} No product scan was used.',
+    refreshFailedMessage: '{{cause}} No Product Scan was used.',
     noticeAlert: 'A safety notice names this product',
     noticeAlertMessage: 'Read it under Safety notices before you use the product.',
     partial: {
@@ -181,7 +181,7 @@ export const products = {
       origins: {
         label: 'Read from your photo',
         user: 'As you entered them',
-        web: 'As listed online. Recipes change, so check your pack.',
+        web: 'As listed online. Formulas change, so check your pack.',
       },
       flags: { conflict: 'Conflict', match: 'Match' },
       uncertain: 'Unsure',
@@ -197,7 +197,7 @@ export const products = {
       title: 'Refresh this report?',
       webMessage: "We'll look up its ingredients and safety notices again.",
       ownListMessage: "We'll look for safety notices again, and keep your ingredient list.",
-      cost: 'Uses one product scan',
+      cost: 'Uses one Product Scan',
     },
     saved: 'Saved',
     saveLabel: 'Save to history',
@@ -238,7 +238,7 @@ export const products = {
     title: 'More ideas',
     badge: 'Written by AI',
     writing: 'Writing tips from your zone scores',
-    unavailable: "AI guidance isn't available on this server. Your report is complete without it.",
+    unavailable: "AI guidance isn't available yet. Your report is complete without it.",
     empty: 'No extra tips for this scan.',
     footnote: 'AI can be wrong. It sees your zone results, never your photo.',
   },
@@ -256,9 +256,9 @@ export const productsErrors = {
   product_not_found:
     "We couldn't find that product's ingredient list online. Check the name, or photograph the list.",
   report_not_ready: 'This report is still being checked. Try again in a moment.',
-  research_busy: 'The research service is busy. Try again in a few minutes.',
-  research_invalid_reply: "The research service gave an answer we couldn't use. Please try again.",
-  research_timeout: 'The research service took too long. Please try again.',
+  research_busy: 'Stipple is busy right now. Try again in a few minutes.',
+  research_invalid_reply: "We got an answer that we couldn't use. Please try again.",
+  research_timeout: 'That took too long. Please try again.',
   research_unreachable: "We couldn't reach our sources. Try again later.",
   unreadable_file: "That file isn't a photo we can open. Choose a JPEG, PNG or HEIC photo.",
 } as const;

@@ -22,9 +22,9 @@ export const scan = {
       'Fit your face to the outline and hold still for a second. The photo takes itself, or you can tap the shutter at any time.',
   },
   limit: {
-    title: "That's your scan for today",
+    title: "That's your scan for the day",
     message: 'Free includes one scan a day. Come back tomorrow, or scan without limits on Pro.',
-    action: 'See plans',
+    action: 'See Pro and Max',
   },
   permission: {
     title: 'Camera access is off',

@@ -12,7 +12,7 @@ const COUNTED_RESOURCES: Resource[] = ['scan', 'product_scan', 'plan'];
 function formatReset(allowances: Allowance[]): string {
   const monthlyAllowance = allowances.find(({ window }) => window === 'month');
   if (!monthlyAllowance) return t('billing.usage.dailyReset');
-  if (!monthlyAllowance.resetsAt) return t('billing.usage.noRollover');
+  if (!monthlyAllowance.resetsAt) return t('billing.usage.noReset');
   return t('billing.usage.monthlyReset', { date: formatDate(monthlyAllowance.resetsAt) });
 }
 

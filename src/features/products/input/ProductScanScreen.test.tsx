@@ -59,5 +59,5 @@ test('a server without name lookup says so before the form opens', async () => {
   });
 
   expect(screen.getByRole('button', { name: 'Type name' })).toBeDisabled();
-  expect(screen.getByText(/isn't available on this server/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn't available yet/)).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ export const profile = {
   budget: {
     title: 'Budget',
     question: 'What do you like to spend?',
-    explanation: "Your plans start from this amount. Good care needn't cost much.",
+    explanation: "Your routine plans start from this amount. Good care needn't cost much.",
     label: 'Budget per month',
     currency: 'Currency',
     readAs: "That's {{amount}}.",
@@ -52,7 +52,7 @@ export const profile = {
   consents: {
     title: 'Privacy',
     question: 'You decide what is shared',
-    explanation: 'Both extras are optional. Scans, label checks and plans work without them.',
+    explanation: 'Both extras are optional. Everything else works without them.',
     photoNote: "Your face photo never leaves Stipple's server, and is deleted once it's analysed.",
     unavailable: 'Not available yet, so nothing is sent',
     consentAiGuidance: {

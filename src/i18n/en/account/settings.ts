@@ -3,12 +3,12 @@ export const settings = {
   offline: 'Changes to your profile and account need a connection.',
   anonymousAccount: 'Your account',
   memberSince: 'Member since {{date}}',
-  saved: 'Saved.',
+  saved: 'Changes saved',
   none: 'None yet',
   andMore: '{{names}} and {{otherCount}} more',
   perMonth: '{{amount}} a month',
   sections: {
-    profile: 'Your skin profile',
+    profile: 'Your profile',
     preferences: 'Preferences',
     consents: 'Optional extras',
     data: 'Your data',
@@ -16,7 +16,7 @@ export const settings = {
   },
   voicePrompts: { label: 'Voice prompts', description: 'Spoken help during a face scan' },
   appearance: { label: 'Appearance', auto: 'Auto', light: 'Light', dark: 'Dark' },
-  export: { label: 'Export my data', description: 'Your account and shelf, in one JSON file' },
+  export: { label: 'Export my data', description: 'Your account and shelf, in one file' },
   version: 'Stipple {{version}}',
   signOut: {
     label: 'Sign out',
@@ -28,8 +28,8 @@ export const settings = {
     label: 'Delete history',
     title: 'Delete your history?',
     message:
-      "All your scans, product reports and plans are deleted for good. Your account and shelf stay, and used allowances don't come back.",
-    done: 'Your history is deleted.',
+      "All your scans, product reports and routine plans are deleted for good. Your account and shelf stay, and used allowances don't come back.",
+    done: 'History deleted',
   },
   deleteAccount: {
     label: 'Delete account',
@@ -38,7 +38,7 @@ export const settings = {
     listTitle: 'What is deleted',
     items: {
       profile: 'Your profile, and your sign-in on every device',
-      history: 'All scans, photos, product reports and plans',
+      history: 'All scans, photos, product reports and routine plans',
       shelf: 'Your shelf, its photos and its reminders on this phone',
     },
     billingTitle: "This doesn't cancel a subscription",
@@ -59,7 +59,7 @@ export const privacy = {
   },
   account: {
     title: 'In your account',
-    text: 'Your e-mail address, birth year, goals, budget and avoid list, your subscription status, and your scans, product reports and plans.',
+    text: 'Your e-mail address, birth year, goals, budget and avoid list, your subscription status, and your scans, product reports and routine plans.',
   },
   device: {
     title: 'Only on this phone',
@@ -97,6 +97,6 @@ export const disclaimer = {
   },
   tips: {
     title: 'Tips are general',
-    text: "Timing tips, prices and use-by dates are estimates. A product's own directions come first.",
+    text: "Timing tips, prices and expiry dates are estimates. A product's own directions come first.",
   },
 } as const;
