@@ -20,6 +20,8 @@ from stipple.app import Services
 from stipple.core.database import create_database_engine, create_session_factory
 from stipple.core.logs import configure_logging
 from stipple.core.runtime import Runtime
+from stipple.research.clients import create_language_model
+from stipple.research.settings import ResearchSettings
 
 
 def create_dev_services() -> Services:
@@ -29,6 +31,7 @@ def create_dev_services() -> Services:
         scans=create_dev_scan_services(),
         products=create_dev_product_services(),
         plans=create_dev_plan_services(),
+        language_model=create_language_model(ResearchSettings()),
     )
 
 

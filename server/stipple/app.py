@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from functools import partial
 
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
@@ -11,6 +12,8 @@ from starlette.middleware.gzip import GZipMiddleware
 from stipple.accounts.dependencies import AccountServices
 from stipple.accounts.router import router as accounts_router
 from stipple.accounts.wiring import register_accounts
+from stipple.ai_guidance.router import router as ai_guidance_router
+from stipple.ai_guidance.wiring import register_ai_guidance
 from stipple.billing.dependencies import BillingServices
 from stipple.billing.router import router as billing_router
 from stipple.billing.wiring import register_billing
@@ -29,6 +32,7 @@ from stipple.products.dependencies import ProductServices
 from stipple.products.router import router as products_router
 from stipple.products.wiring import register_products
 from stipple.progress.router import router as progress_router
+from stipple.research.language_model import LanguageModel
 from stipple.scans.dependencies import ScanServices
 from stipple.scans.router import router as scans_router
 from stipple.scans.wiring import register_scans
@@ -43,6 +47,7 @@ ROUTERS = (
     scans_router,
     progress_router,
     products_router,
+    ai_guidance_router,
     plans_router,
 )
 
@@ -56,6 +61,8 @@ class Services:
     scans: ScanServices
     products: ProductServices
     plans: PlanServices
+    language_model: LanguageModel | None
+    """Writes AI guidance. None on a server that lacks its address."""
 
 
 @asynccontextmanager
@@ -89,12 +96,13 @@ def create_app(runtime: Runtime, services: Services) -> FastAPI:
     app.add_middleware(GZipMiddleware, compresslevel=1)
     register_error_handlers(app)
     runtime.scheduler.add_task(
-        "delete_expired_counters", lambda: delete_expired_counters(runtime.session_factory)
+        "delete_expired_counters", partial(delete_expired_counters, runtime.session_factory)
     )
 
     register_accounts(app, runtime, services.accounts)
     register_billing(app, runtime, services.billing)
     register_scans(app, runtime, services.scans)
     register_products(app, runtime, services.products)
+    register_ai_guidance(app, runtime, services.language_model)
     register_plans(app, runtime, services.plans)
     return app

@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter
 
+from stipple.ai_guidance.dependencies import InjectedAiGuidanceRunner
 from stipple.core.schemas import ApiModel
 from stipple.plans.dependencies import InjectedPlanServices
 from stipple.products.dependencies import InjectedProductServices
@@ -17,10 +18,12 @@ class Capabilities(ApiModel):
 
 @router.get("/capabilities")
 def get_capabilities(
-    products: InjectedProductServices, plans: InjectedPlanServices
+    products: InjectedProductServices,
+    plans: InjectedPlanServices,
+    ai_guidance_runner: InjectedAiGuidanceRunner,
 ) -> Capabilities:
     return Capabilities(
         name_lookup=products.lookup is not None,
-        ai_guidance=products.language_model is not None,
+        ai_guidance=ai_guidance_runner is not None,
         deep_research=plans.is_deep_research_available,
     )

@@ -12,17 +12,15 @@ from stipple.core.database import create_database_engine, create_session_factory
 from stipple.core.logs import configure_logging
 from stipple.core.runtime import Runtime
 from stipple.core.settings import DatabaseSettings
-from stipple.plans.settings import PlanSettings
 from stipple.plans.wiring import create_plan_services
-from stipple.products.settings import ProductSettings
 from stipple.products.wiring import create_product_services
+from stipple.research.clients import create_language_model
+from stipple.research.settings import ResearchSettings
 from stipple.scans.settings import ScanSettings
 from stipple.scans.wiring import create_scan_services
 
 
-class Settings(
-    DatabaseSettings, AccountSettings, BillingSettings, ScanSettings, ProductSettings, PlanSettings
-):
+class Settings(DatabaseSettings, AccountSettings, BillingSettings, ScanSettings, ResearchSettings):
     """Every setting of the production server."""
 
 
@@ -47,5 +45,6 @@ def create_production_app() -> FastAPI:
         scans=create_scan_services(settings),
         products=create_product_services(settings),
         plans=create_plan_services(settings),
+        language_model=create_language_model(settings),
     )
     return create_app(runtime, services)

@@ -88,9 +88,26 @@ def runtime(session_factory, executor):
 
 
 @pytest.fixture
-def services(account_services, billing_services, scan_services, product_services, plan_services):
+def language_model():
+    return None
+
+
+@pytest.fixture
+def services(
+    account_services,
+    billing_services,
+    scan_services,
+    product_services,
+    plan_services,
+    language_model,
+):
     return Services(
-        account_services, billing_services, scan_services, product_services, plan_services
+        account_services,
+        billing_services,
+        scan_services,
+        product_services,
+        plan_services,
+        language_model,
     )
 
 

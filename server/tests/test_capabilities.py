@@ -6,9 +6,10 @@ from stipple.app import create_app
 
 
 def get_capabilities(runtime, services, *, lookup=None, language_model=None, deep_planner=None):
-    products = replace(services.products, lookup=lookup, language_model=language_model)
+    products = replace(services.products, lookup=lookup)
     plans = replace(services.plans, deep_planner=deep_planner)
-    app = create_app(runtime, replace(services, products=products, plans=plans))
+    services = replace(services, products=products, plans=plans, language_model=language_model)
+    app = create_app(runtime, services)
     capabilities = TestClient(app).get("/capabilities").raise_for_status().json()
     return [name for name, is_available in capabilities.items() if is_available]
 

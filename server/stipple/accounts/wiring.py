@@ -1,5 +1,7 @@
 """Creates the production account services and adds the feature to the application."""
 
+from functools import partial
+
 import httpx
 import jwt
 from fastapi import FastAPI
@@ -64,5 +66,5 @@ def create_account_services(settings: AccountSettings) -> AccountServices:
 def register_accounts(app: FastAPI, runtime: Runtime, services: AccountServices) -> None:
     app.state.account_services = services
     runtime.scheduler.add_task(
-        "delete_expired_account_rows", lambda: delete_expired_rows(runtime.session_factory)
+        "delete_expired_account_rows", partial(delete_expired_rows, runtime.session_factory)
     )

@@ -13,11 +13,11 @@ from sqlalchemy.orm import Session
 
 from stipple.billing.allowances import AllowanceReader
 from stipple.billing.errors import QuotaExceededError, ScanInProgressError
-from stipple.billing.locks import acquire_lock
 from stipple.billing.models import QuotaReservation
 from stipple.billing.schemas import Allowance
 from stipple.billing.tiers import Resource, Tier
 from stipple.core.clock import get_current_time
+from stipple.core.locks import acquire_lock
 
 SCAN_RETRY_SECONDS = 3
 RESERVATION_RETENTION = timedelta(days=35)

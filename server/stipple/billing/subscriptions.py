@@ -9,10 +9,10 @@ from stipple.accounts.models import Profile
 from stipple.billing.catalog import Store
 from stipple.billing.entitlements import find_current_subscription
 from stipple.billing.errors import ExpiredReceiptError, ReceiptOwnerError
-from stipple.billing.locks import acquire_lock
 from stipple.billing.models import Subscription
 from stipple.billing.purchases import RenewalState, VerifiedPurchase
 from stipple.core.clock import get_current_time
+from stipple.core.locks import acquire_lock
 
 
 def claim_purchase(session: Session, purchase: VerifiedPurchase, user_id: UUID) -> Subscription:

@@ -1,18 +1,23 @@
 """Columns and queries shared by scans, product reports and plans, whose rows are durable jobs."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, func, select
+from sqlalchemy import ForeignKey, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
+from sqlalchemy.orm.interfaces import ORMOption
 
 from stipple.core.clock import get_current_time
 from stipple.core.database import Base
 from stipple.core.errors import NotFoundError
+from stipple.core.locks import acquire_lock
 
 LEASE_DURATION = timedelta(seconds=30)
+# How long a failed `SavableJob` can still be read, and an unsaved one saved again.
+RETENTION_PERIOD = timedelta(days=1)
 
 
 class JobStatus(StrEnum):
@@ -53,6 +58,24 @@ class Job(Base):
         self.was_resumed = was_resumed
 
 
+class SavableJob(Job):
+    """A job whose result is kept for as long as the user has it saved."""
+
+    __abstract__ = True
+
+    is_saved: Mapped[bool] = mapped_column(default=True)
+    expires_at: Mapped[datetime | None] = mapped_column(index=True)
+    """When a failed or unsaved job is deleted."""
+
+    def set_saved(self, is_saved: bool) -> None:
+        self.is_saved = is_saved
+        self.update_expiry()
+
+    def update_expiry(self) -> None:
+        is_kept = self.is_saved and self.status is not JobStatus.FAILED
+        self.expires_at = None if is_kept else get_current_time() + RETENTION_PERIOD
+
+
 JobT = TypeVar("JobT", bound=Job)
 
 
@@ -65,16 +88,27 @@ def find_job_by_idempotency_key(
     """
     if idempotency_key is None:
         return None
-    lock_id = func.hashtextextended(f"{user_id}:{idempotency_key}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    acquire_lock(session, f"idempotency:{user_id}:{idempotency_key}")
     return session.scalar(
         select(model).where(model.user_id == user_id, model.idempotency_key == idempotency_key)
     )
 
 
-def get_user_job(session: Session, model: type[JobT], user_id: UUID, job_id: UUID) -> JobT:
-    """Raise `NotFoundError` if the job does not exist or belongs to another user."""
-    job = session.scalar(select(model).where(model.id == job_id, model.user_id == user_id))
+def get_user_job(
+    session: Session,
+    model: type[JobT],
+    user_id: UUID,
+    job_id: UUID,
+    *,
+    options: Sequence[ORMOption] = (),
+    for_update: bool = False,
+) -> JobT:
+    """Raise `NotFoundError` if the job does not exist or belongs to another user.
+
+    `for_update` locks the row until the transaction ends.
+    """
+    query = select(model).where(model.id == job_id, model.user_id == user_id).options(*options)
+    job = session.scalar(query.with_for_update() if for_update else query)
     if job is None:
         raise NotFoundError(f"No {model.__name__} has id {job_id}.")
     return job

@@ -13,7 +13,7 @@ from stipple.core.job_runner import JobFailedError
 from stipple.plans.dependencies import PlanServices
 from stipple.plans.models import Plan
 from stipple.plans.schemas import Routine
-from stipple.plans.service import load_plan_input, save_routine, update_expiry
+from stipple.plans.service import load_plan_input, save_routine
 
 
 class PlanJobHandler:
@@ -39,7 +39,7 @@ class PlanJobHandler:
 
     def save_failure(self, session: Session, job: Plan, error: JobFailedError) -> None:
         release_quota(session, job.id)
-        update_expiry(job)
+        job.update_expiry()
 
     def _save_progress(self, job: Plan, completed_count: int, total_count: int) -> None:
         with self._session_factory.begin() as session:

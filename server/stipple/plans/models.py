@@ -1,19 +1,18 @@
 """The plan table."""
 
-from datetime import datetime
 from decimal import Decimal
 
 from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from stipple.core.jobs import Job
+from stipple.core.jobs import SavableJob
 from stipple.core.schemas import Currency
 from stipple.plans.schemas import Routine
 from stipple.plans.types import PlanDepth, PlanKind, PlanSlots
 
 
-class Plan(Job):
+class Plan(SavableJob):
     """Its `id` is also the id of its quota reservation."""
 
     __tablename__ = "plans"
@@ -30,9 +29,6 @@ class Plan(Job):
     total_cost: Mapped[Decimal] = mapped_column(default=Decimal(0))
     completed_search_count: Mapped[int] = mapped_column(default=0)
     total_search_count: Mapped[int] = mapped_column(default=0)
-    is_saved: Mapped[bool] = mapped_column(default=True)
-    expires_at: Mapped[datetime | None] = mapped_column(index=True)
-    """When a failed or unsaved plan is deleted."""
 
     @property
     def routine(self) -> Routine:

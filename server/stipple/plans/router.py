@@ -18,13 +18,7 @@ from stipple.plans import schemas
 from stipple.plans.dependencies import InjectedPlanRunner, InjectedPlanServices
 from stipple.plans.models import Plan
 from stipple.plans.responses import build_plan, build_summary
-from stipple.plans.service import (
-    complete_plan,
-    delete_plans,
-    queue_plan,
-    select_plans,
-    update_expiry,
-)
+from stipple.plans.service import complete_plan, delete_plans, queue_plan, select_plans
 from stipple.plans.types import PlanDepth
 
 # Failed plans use no quota. The limit exceeds the largest monthly allowance.
@@ -78,9 +72,8 @@ def update_plan(
     plan_id: UUID, update: schemas.PlanUpdate, profile: CurrentProfile, session: DatabaseSession
 ) -> schemas.Plan:
     """An unsaved plan leaves the list, and is deleted after a day."""
-    plan = get_user_job(session, Plan, profile.id, plan_id)
-    plan.is_saved = update.is_saved
-    update_expiry(plan)
+    plan = get_user_job(session, Plan, profile.id, plan_id, for_update=True)
+    plan.set_saved(update.is_saved)
     return build_plan(plan)
 
 

@@ -1,6 +1,5 @@
-"""Queues, completes, lists, saves and deletes plans."""
+"""Queues, completes, lists and deletes plans."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, select
@@ -18,9 +17,6 @@ from stipple.plans.planner import Planner
 from stipple.plans.schemas import PlanRequest, Routine
 from stipple.plans.types import PlanInput, ProductType
 from stipple.progress.service import load_rolling_profile
-
-# How long a failed plan can still be seen, and an unsaved one saved again.
-RETENTION_PERIOD = timedelta(days=1)
 
 
 def queue_plan(
@@ -73,11 +69,6 @@ def select_plans(user_id: UUID) -> Select[Plan]:
     return select(Plan).where(Plan.user_id == user_id).order_by(Plan.created_at.desc(), Plan.id)
 
 
-def update_expiry(plan: Plan) -> None:
-    is_kept = plan.is_saved and plan.status is not JobStatus.FAILED
-    plan.expires_at = None if is_kept else get_current_time() + RETENTION_PERIOD
-
-
 def delete_plans(session: Session, condition: ColumnElement[bool]) -> None:
     """Delete the plans that match `condition`. Only an unfinished plan frees its quota."""
     plan_ids = session.scalars(delete(Plan).where(condition).returning(Plan.id)).all()
@@ -87,3 +78,7 @@ def delete_plans(session: Session, condition: ColumnElement[bool]) -> None:
 def delete_expired_plans(session_factory: SessionFactory) -> None:
     with session_factory.begin() as session:
         delete_plans(session, Plan.expires_at <= get_current_time())
+
+
+def delete_user_plans(session: Session, user_id: UUID) -> None:
+    delete_plans(session, Plan.user_id == user_id)

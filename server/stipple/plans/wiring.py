@@ -10,15 +10,15 @@ from stipple.plans.dependencies import PlanServices
 from stipple.plans.job_handler import PlanJobHandler
 from stipple.plans.planner import RoutinePlanner
 from stipple.plans.service import delete_expired_plans
-from stipple.plans.settings import PlanSettings
 from stipple.plans.web_finder import WebProductFinder
 from stipple.research.clients import create_research_clients
+from stipple.research.settings import ResearchSettings
 
 WORKER_COUNT = 4
 MAX_PENDING_PLANS = 100
 
 
-def create_plan_services(settings: PlanSettings) -> PlanServices:
+def create_plan_services(settings: ResearchSettings) -> PlanServices:
     clients = create_research_clients(settings)
     if clients is None:
         return PlanServices(RoutinePlanner(), deep_planner=None)

@@ -11,18 +11,15 @@ from stipple.products.checker import ProductCheck
 from stipple.products.errors import LookupUnavailableError
 from stipple.products.models import ProductReport
 from stipple.products.types import ProductLookup
-from stipple.research.language_model import LanguageModel
 
 ProductRunner = JobRunner[ProductReport, ProductCheck]
 
 
 @dataclass(frozen=True)
 class ProductServices:
-    """`lookup` and `language_model` are None on a server that lacks their addresses."""
-
     label_reader: LabelReader
     lookup: ProductLookup | None
-    language_model: LanguageModel | None
+    """None on a server that lacks the research addresses."""
 
     def require_lookup(self) -> None:
         if self.lookup is None:

@@ -1,13 +1,10 @@
-"""Exports and deletes all product reports of a user."""
-
-from uuid import UUID
+"""Exports all product reports of a user."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from stipple.accounts.models import Profile
 from stipple.products import schemas
-from stipple.products.history import delete_reports
 from stipple.products.models import ProductReport
 from stipple.products.reports import build_report
 from stipple.products.skin_context import load_skin_context
@@ -21,7 +18,3 @@ def export_products(session: Session, profile: Profile) -> list[schemas.ProductR
         .order_by(ProductReport.created_at)
     )
     return [build_report(report, context) for report in reports]
-
-
-def delete_user_products(session: Session, user_id: UUID) -> None:
-    delete_reports(session, ProductReport.user_id == user_id)

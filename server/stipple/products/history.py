@@ -1,6 +1,5 @@
-"""Lists, saves and deletes product reports."""
+"""Lists and deletes product reports."""
 
-from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, select
@@ -11,13 +10,6 @@ from stipple.core.clock import get_current_time
 from stipple.core.database import SessionFactory
 from stipple.products.models import ProductReport
 from stipple.research.product_names import split_words
-
-# How long a failed report can still be seen, and an unsaved one saved again.
-RETENTION_PERIOD = timedelta(days=1)
-
-
-def compute_report_expiry() -> datetime:
-    return get_current_time() + RETENTION_PERIOD
 
 
 def select_history(user_id: UUID, search: str) -> Select[ProductReport]:
@@ -33,11 +25,6 @@ def select_history(user_id: UUID, search: str) -> Select[ProductReport]:
     )
 
 
-def set_report_saved(report: ProductReport, *, is_saved: bool) -> None:
-    report.is_saved = is_saved
-    report.expires_at = None if is_saved else compute_report_expiry()
-
-
 def delete_reports(session: Session, condition: ColumnElement[bool]) -> None:
     """Delete the reports that match `condition`. Only an unfinished run frees its quota."""
     reservation_ids = session.scalars(
@@ -49,3 +36,7 @@ def delete_reports(session: Session, condition: ColumnElement[bool]) -> None:
 def delete_expired_reports(session_factory: SessionFactory) -> None:
     with session_factory.begin() as session:
         delete_reports(session, ProductReport.expires_at <= get_current_time())
+
+
+def delete_user_products(session: Session, user_id: UUID) -> None:
+    delete_reports(session, ProductReport.user_id == user_id)

@@ -12,7 +12,6 @@ from stipple.core.job_runner import JobFailedError
 from stipple.core.jobs import JobStatus
 from stipple.products.checker import ProductCheck, ProductChecker
 from stipple.products.errors import AmbiguousNameError
-from stipple.products.history import compute_report_expiry
 from stipple.products.models import PendingLabelPhoto, ProductReport
 from stipple.products.schemas import ProductCandidate
 from stipple.research.errors import ResearchError, ResearchFailure
@@ -59,7 +58,7 @@ class ProductJobHandler:
         if job.checked_at:
             job.status = JobStatus.READY
             return
-        job.expires_at = compute_report_expiry()
+        job.update_expiry()
         if isinstance(error, AmbiguousNameError):
             candidates = map(ProductCandidate.model_validate, error.candidates)
             job.candidates = [candidate.model_dump() for candidate in candidates]

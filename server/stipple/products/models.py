@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stipple.core.database import Base
-from stipple.core.jobs import Job
+from stipple.core.jobs import SavableJob
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.parser import ParsedIngredient
 from stipple.labels.types import LabelReading
@@ -27,7 +27,7 @@ INGREDIENT_LIST = TypeAdapter(list[ParsedIngredient])
 JsonRows = list[dict[str, object]]
 
 
-class ProductReport(Job):
+class ProductReport(SavableJob):
     """The job runs again for a refresh or a rename. `checked_at` is None until it first ends."""
 
     __tablename__ = "product_reports"
@@ -56,9 +56,6 @@ class ProductReport(Job):
     """Whether the job's latest run is a refresh."""
     refresh_key: Mapped[UUID | None]
     """The idempotency key of the latest refresh."""
-    is_saved: Mapped[bool] = mapped_column(default=True)
-    expires_at: Mapped[datetime | None] = mapped_column(index=True)
-    """When a failed or unsaved report is deleted."""
 
     @property
     def ingredients(self) -> list[ParsedIngredient]:

@@ -2,13 +2,11 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from stipple.billing.quota import reserve_quota
 from stipple.billing.tiers import Resource
-from stipple.core.errors import NotFoundError
-from stipple.core.jobs import JobStatus
+from stipple.core.jobs import JobStatus, get_user_job
 from stipple.products.creation import parse_typed_list
 from stipple.products.errors import (
     CorrectionLimitError,
@@ -23,14 +21,7 @@ from stipple.research.safety import UNCHECKED_SAFETY
 
 def lock_report(session: Session, user_id: UUID, report_id: UUID) -> ProductReport:
     """Lock the row until the transaction ends, so that concurrent requests are counted in turn."""
-    report = session.scalar(
-        select(ProductReport)
-        .where(ProductReport.id == report_id, ProductReport.user_id == user_id)
-        .with_for_update()
-    )
-    if report is None:
-        raise NotFoundError(f"No ProductReport has id {report_id}.")
-    return report
+    return get_user_job(session, ProductReport, user_id, report_id, for_update=True)
 
 
 def require_ready(report: ProductReport) -> None:

@@ -4,7 +4,6 @@ from functools import partial
 
 from fastapi import FastAPI
 
-from stipple.ai_guidance.wiring import register_ai_guidance
 from stipple.core.job_runner import JobRunner
 from stipple.core.runtime import Runtime
 from stipple.labels.reader import OcrLabelReader
@@ -12,20 +11,19 @@ from stipple.products.checker import ProductChecker
 from stipple.products.dependencies import ProductServices
 from stipple.products.history import delete_expired_reports
 from stipple.products.job_handler import ProductJobHandler
-from stipple.products.settings import ProductSettings
 from stipple.products.web_lookup import WebProductLookup
-from stipple.research.clients import create_language_model, create_research_clients
+from stipple.research.clients import create_research_clients
+from stipple.research.settings import ResearchSettings
 
 WORKER_COUNT = 4
 MAX_PENDING_REPORTS = 100
 
 
-def create_product_services(settings: ProductSettings) -> ProductServices:
+def create_product_services(settings: ResearchSettings) -> ProductServices:
     clients = create_research_clients(settings)
     return ProductServices(
         label_reader=OcrLabelReader(),
         lookup=WebProductLookup(clients) if clients else None,
-        language_model=create_language_model(settings),
     )
 
 
@@ -41,4 +39,3 @@ def register_products(app: FastAPI, runtime: Runtime, services: ProductServices)
     runtime.scheduler.add_task(
         "delete_expired_reports", partial(delete_expired_reports, runtime.session_factory)
     )
-    register_ai_guidance(app, runtime, services.language_model)

@@ -29,7 +29,7 @@ def load_rolling_profile(session: Session, user_id: UUID) -> list[ZoneMeasuremen
     scans = session.scalars(
         select_last_scan_per_day(user_id)
         .limit(ROLLING_WINDOW_DAYS)
-        .options(selectinload(Scan.zone_results).undefer(ZoneResult.grid_rows))
+        .options(selectinload(Scan.zone_results))
     )
     return [
         average_measurements([result.to_measurement() for result in results])

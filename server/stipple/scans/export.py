@@ -1,6 +1,4 @@
-"""Exports and deletes all scans of a user."""
-
-from uuid import UUID
+"""Exports all scans of a user."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -8,9 +6,8 @@ from sqlalchemy.orm import Session
 from stipple.accounts.models import Profile
 from stipple.scans import schemas
 from stipple.scans.models import Scan
-from stipple.scans.photo_store import PhotoStore
 from stipple.scans.reports import build_report
-from stipple.scans.service import WITH_GRIDS, delete_scans
+from stipple.scans.service import WITH_GRIDS
 
 
 def export_scans(session: Session, profile: Profile) -> list[schemas.Scan]:
@@ -21,7 +18,3 @@ def export_scans(session: Session, profile: Profile) -> list[schemas.Scan]:
         .options(WITH_GRIDS)
     )
     return [build_report(scan, profile) for scan in scans]
-
-
-def delete_user_scans(session: Session, user_id: UUID, photo_store: PhotoStore) -> None:
-    delete_scans(session, photo_store, Scan.user_id == user_id)

@@ -79,6 +79,7 @@ class ZoneResult(Base):
         return tuple(GridCell(*row) for row in self.grid_rows)
 
     def to_measurement(self) -> ZoneMeasurement:
+        """Omits the grid, so that `grid_rows` need not be loaded."""
         return ZoneMeasurement(
             zone=self.zone,
             hidden_reason=self.hidden_reason,
@@ -87,13 +88,15 @@ class ZoneResult(Base):
             pore_shape=self.pore_shape,
             no_shape_reason=self.no_shape_reason,
             shape_confidence=self.shape_confidence,
-            grid=self.grid,
         )
 
 
 class Scan(Job):
     __tablename__ = "scans"
-    __table_args__ = (Index(None, "user_id", "captured_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "captured_at"),
+        Index(None, "user_id", "scan_day", "captured_at", "created_at"),
+    )
 
     captured_at: Mapped[datetime]
     scan_day: Mapped[date]

@@ -18,7 +18,7 @@ from stipple.scans.dependencies import InjectedPhotoStore, InjectedScanRunner
 from stipple.scans.models import Scan
 from stipple.scans.rate_limits import UPLOAD_LIMIT, enforce_failed_scan_limit
 from stipple.scans.reports import build_report
-from stipple.scans.service import delete_scans, load_scan, select_ready_scans
+from stipple.scans.service import WITH_GRIDS, delete_scans, select_ready_scans
 from stipple.scans.uploads import queue_scan
 
 router = APIRouter(prefix="/scans", tags=["scans"])
@@ -57,7 +57,8 @@ def list_scans(
 
 @router.get("/{scan_id}")
 def get_scan(scan_id: UUID, profile: CurrentProfile, session: DatabaseSession) -> schemas.Scan:
-    return build_report(load_scan(session, profile.id, scan_id), profile)
+    scan = get_user_job(session, Scan, profile.id, scan_id, options=[WITH_GRIDS])
+    return build_report(scan, profile)
 
 
 @router.delete("/{scan_id}", status_code=HTTPStatus.NO_CONTENT)

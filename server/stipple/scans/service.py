@@ -1,4 +1,4 @@
-"""Loads and deletes scans."""
+"""Lists and deletes scans."""
 
 from uuid import UUID
 
@@ -6,22 +6,11 @@ from sqlalchemy import ColumnElement, Select, delete, select
 from sqlalchemy.orm import Session, selectinload
 
 from stipple.billing.quota import release_quota
-from stipple.core.errors import NotFoundError
 from stipple.core.jobs import JobStatus
 from stipple.scans.models import Scan, ZoneResult
 from stipple.scans.photo_store import PhotoStore
 
 WITH_GRIDS = selectinload(Scan.zone_results).undefer(ZoneResult.grid_rows)
-
-
-def load_scan(session: Session, user_id: UUID, scan_id: UUID) -> Scan:
-    """Return the scan with its grids, or raise `NotFoundError` if `user_id` has no such scan."""
-    scan = session.scalar(
-        select(Scan).where(Scan.id == scan_id, Scan.user_id == user_id).options(WITH_GRIDS)
-    )
-    if scan is None:
-        raise NotFoundError(f"No Scan has id {scan_id}.")
-    return scan
 
 
 def select_ready_scans(user_id: UUID) -> Select[Scan]:
@@ -43,3 +32,7 @@ def delete_scans(session: Session, photo_store: PhotoStore, condition: ColumnEle
         if photo_path:
             release_quota(session, scan_id)
             photo_store.delete_photo(photo_path)
+
+
+def delete_user_scans(session: Session, user_id: UUID, photo_store: PhotoStore) -> None:
+    delete_scans(session, photo_store, Scan.user_id == user_id)

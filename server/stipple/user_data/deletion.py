@@ -9,10 +9,10 @@ from stipple.accounts.email_sign_in.challenges import delete_challenges
 from stipple.accounts.models import Profile
 from stipple.accounts.sessions import SESSION_LIFETIME
 from stipple.accounts.tombstones import create_tombstone
-from stipple.plans.export import delete_user_plans
-from stipple.products.export import delete_user_products
-from stipple.scans.export import delete_user_scans
+from stipple.plans.service import delete_user_plans
+from stipple.products.history import delete_user_products
 from stipple.scans.photo_store import PhotoStore
+from stipple.scans.service import delete_user_scans
 
 
 def delete_user_history(session: Session, user_id: UUID, photo_store: PhotoStore) -> None:

@@ -41,10 +41,5 @@ def product_lookup():
 
 
 @pytest.fixture
-def language_model():
-    return None
-
-
-@pytest.fixture
-def product_services(product_label_reader, product_lookup, language_model):
-    return ProductServices(product_label_reader, product_lookup, language_model)
+def product_services(product_label_reader, product_lookup):
+    return ProductServices(product_label_reader, product_lookup)

@@ -5,9 +5,10 @@ from dev.products.samples import INGREDIENTS_BY_PRODUCT
 from dev.products.seed import seed_products
 from stipple.accounts.models import Profile
 from stipple.core.clock import get_current_time
+from stipple.core.jobs import RETENTION_PERIOD
 from stipple.core.pagination import PAGE_SIZE
-from stipple.products.export import delete_user_products, export_products
-from stipple.products.history import RETENTION_PERIOD
+from stipple.products.export import export_products
+from stipple.products.history import delete_user_products
 from tests.billing.allowances import get_remaining
 from tests.products.api import check_product, get_report, list_reports
 
@@ -156,3 +157,11 @@ def test_seeded_reports_use_no_quota(user, session_factory, product_services):
 
     assert len(list_names(user)) == len(INGREDIENTS_BY_PRODUCT)
     assert get_remaining(user, "product_scan") == 60
+
+
+def test_failed_report_expires_even_if_it_is_saved_again(user, runtime):
+    set_saved(user, check_product(user, name="serum"), True)
+
+    run_tasks_after_retention(runtime)
+
+    assert list_names(user) == []

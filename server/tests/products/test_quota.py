@@ -6,7 +6,7 @@ from sqlalchemy import update
 
 from stipple.core.clock import get_current_time
 from stipple.products.models import ProductReport
-from stipple.products.report_router import LOOKUP_LIMIT
+from stipple.products.router import LOOKUP_LIMIT
 from stipple.research.safety import UNCHECKED_SAFETY
 from tests.billing.allowances import get_remaining
 from tests.products.api import SAMPLE_SERUM, check_product, get_report, post_refresh, post_report

@@ -9,8 +9,8 @@ import time_machine
 
 from stipple.analysis.types import PhotoRejectedError, RejectionCode
 from stipple.core.clock import get_current_time
-from stipple.scans.export import delete_user_scans
 from stipple.scans.photo_store import DirectoryPhotoStore
+from stipple.scans.service import delete_user_scans
 
 
 @pytest.fixture
