@@ -15,7 +15,7 @@ from stipple.analysis.patch import ZonePatch
 from stipple.analysis.scoring import ScoreScale
 
 PIXELS_PER_MM = 4.0
-SIZE_SCALE = ScoreScale(midpoint=0.0066, steepness=2.3)
+SIZE_SCALE = ScoreScale(midpoint=0.0059, steepness=1.8)
 
 SMOOTHING_SIGMA_MM = 0.21
 CAMERA_BLUR_VARIANCE_PX = 0.5
@@ -23,11 +23,12 @@ MIN_SMOOTHING_VARIANCE_PX = 0.33
 MEDIAN_SIZE_PX = 5
 RIM_OFFSETS_PX = ((0, 3), (3, 0), (2, 2), (2, -2))
 """(row, column) offsets of about 0.7 mm, which reach past the rim of a large pore."""
-RIM_NOISE_ALLOWANCE = 0.015
+RIM_NOISE_ALLOWANCE = 0.02
+MIN_DEPTH = 0.005
 
 TEXTURE_WINDOW_PX = (29, 29)
-TEXTURE_FLOOR = 0.006
-TEXTURE_DISCOUNT = 0.28
+TEXTURE_FLOOR = 0.0045
+TEXTURE_DISCOUNT = 0.1
 
 # A pixel's weight falls from 1 to `MIN_MARK_WEIGHT` over these ranges of log contrast.
 BLACKHEAD_CONTRAST = (0.56, 0.71)
@@ -59,7 +60,7 @@ def compute_depth_map(patch: ZonePatch, log_luminance: FloatArray) -> PoreDepthM
 
     # Only shine and noise are brighter than the background, and they add false depth in proportion.
     texture = cv2.blur(np.maximum(luminance - background, 0), TEXTURE_WINDOW_PX)
-    depth = np.maximum(depth - TEXTURE_DISCOUNT * texture, 0)
+    depth = np.maximum(depth - MIN_DEPTH - TEXTURE_DISCOUNT * texture, 0)
 
     weight = (
         resize_mask(patch.unclipped_skin_mask, depth.shape) / (texture**2 + TEXTURE_FLOOR**2) ** 2
