@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -12,12 +14,17 @@ interface HeroProps {
 
 /** The opening of an intro screen: a gradient icon tile, a serif title and one sentence. */
 export function Hero({ icon, title, message }: HeroProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="items-center gap-2 pb-2">
-      <View className="mb-2 rounded-[36px] bg-accent/15 p-3">
-        <IconTile icon={icon} size={80} hasGradient />
-      </View>
-      <Text role="heading" variant="title" className="text-center">
+      {isShortWindow ? (
+        <IconTile icon={icon} size={48} hasGradient />
+      ) : (
+        <View className="mb-2 rounded-[36px] bg-accent/15 p-3">
+          <IconTile icon={icon} size={80} hasGradient />
+        </View>
+      )}
+      <Text role="heading" variant={isShortWindow ? 'heading' : 'title'} className="text-center">
         {title}
       </Text>
       <Text color="textSecondary" className="text-center">

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { BrandMark } from '@/components/face/BrandMark';
 import { buildDotsPath, createHexGrid } from '@/components/face/stipple';
 import { Text } from '@/components/ui';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useColors } from '@/state/theme';
 
 const HALO_SIZE = 150;
-const MIN_HALO_WINDOW_HEIGHT = 700;
 
 const HALO_PATH = buildDotsPath(
   createHexGrid(6, 50)
@@ -20,10 +20,10 @@ const HALO_PATH = buildDotsPath(
 export function BrandHeader() {
   const { t } = useTranslation();
   const { accent } = useColors();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  if (isKeyboardVisible || height < MIN_HALO_WINDOW_HEIGHT) {
+  if (isKeyboardVisible || isShortWindow) {
     return (
       <View className="flex-row items-center justify-center gap-3">
         <BrandMark size={40} />

@@ -41,7 +41,7 @@ export const products = {
     message: 'Check any product against your skin and your avoid list.',
     offline: 'Product Scan needs a connection.',
     tips: {
-      title: 'For a clean read',
+      title: 'For the clearest photo',
       frame: 'Get the whole list in view',
       light: 'Tilt the pack away from glare',
       steady: 'Hold still for sharp print',
@@ -50,7 +50,7 @@ export const products = {
     typeName: 'Type name',
     nameUnavailable: "Looking up by name isn't available yet.",
     pasteList: 'Paste ingredients',
-    privacy: 'Your photo is deleted once it has been read.',
+    privacy: "Your photo is deleted once it's read.",
     cameraDenied: {
       title: 'Camera access is off',
       message: 'Allow the camera in Settings to photograph a label, or choose a photo instead.',

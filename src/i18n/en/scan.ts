@@ -2,7 +2,7 @@ export const scan = {
   title: 'Face scan',
   choosePhoto: 'Choose a photo',
   backToHome: 'Back to Home',
-  privacy: 'Your photo is deleted once your report is ready.',
+  privacy: "Your photo is deleted once it's analysed.",
   intro: {
     title: 'One selfie, five zones',
     message: 'A voice guides you into the oval, and the photo takes itself.',

@@ -84,7 +84,13 @@ export function ProductScanScreen() {
       footer={footer}
     >
       <OfflineBanner message={t('products.scan.offline')} />
-      <Hero icon="flask" title={t('products.scan.heading')} message={t('products.scan.message')} />
+      <Hero
+        icon="flask-outline"
+        title={t('products.scan.heading')}
+        message={t('products.scan.message')}
+      />
+      <InputTiles options={options} isDisabled={!isOnline || labelPhoto.isPending} />
+      {!hasNameLookup && <Footnote text={t('products.scan.nameUnavailable')} />}
       <TipsCard
         title={t('products.scan.tips.title')}
         tips={[
@@ -93,8 +99,6 @@ export function ProductScanScreen() {
           { icon: 'hand-left-outline', text: t('products.scan.tips.steady') },
         ]}
       />
-      <InputTiles options={options} isDisabled={!isOnline || labelPhoto.isPending} />
-      {!hasNameLookup && <Footnote text={t('products.scan.nameUnavailable')} />}
     </Screen>
   );
 }
