@@ -17,7 +17,7 @@ def create_sample_scene(seed: int = 0) -> Scene:
     def create_cheek() -> ZoneSkin:
         return ZoneSkin(
             Pores(PoreShape.TEARDROP, vary_amount(0.42), contrast=0.4, count_per_cm2=45),
-            oil=vary_amount(0.22),
+            oil=vary_amount(0.3),
             redness=vary_amount(0.5),
             dark_spots_per_cm2=vary_amount(0.35),
         )
@@ -25,15 +25,15 @@ def create_sample_scene(seed: int = 0) -> Scene:
     zones = {
         Zone.FOREHEAD: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.38), contrast=0.38, count_per_cm2=55),
-            oil=vary_amount(1.0),
+            oil=vary_amount(1.15),
             redness=vary_amount(0.05),
-            dark_spots_per_cm2=vary_amount(0.18),
+            dark_spots_per_cm2=vary_amount(0.3),
             pimples_per_cm2=vary_amount(0.04),
             blackheads_per_cm2=vary_amount(0.3),
         ),
         Zone.NOSE: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.4), contrast=0.42, count_per_cm2=50),
-            oil=vary_amount(2.25),
+            oil=vary_amount(2.5),
             redness=vary_amount(0.38),
             dark_spots_per_cm2=vary_amount(0.2),
             blackheads_per_cm2=vary_amount(2.5),

@@ -19,8 +19,10 @@ FILL_FRACTION = 0.5
 """The fill light's share of the light that is not the key light's. The rest is ambient."""
 SHEEN_REFLECTANCE = 0.03
 SHEEN_EXPONENT = 4
-OIL_REFLECTANCE = 0.28
+OIL_REFLECTANCE = 0.35
 OIL_EXPONENT = 14
+RELIEF_SIGMAS = (0.25, 0.35)
+"""Of the log gain of sheen and of shine. The second matches the glints of real foreheads."""
 
 
 def compute_irradiance(light: Light, rotation: FloatArray) -> FloatArray:
@@ -68,5 +70,5 @@ def _create_micro_relief() -> tuple[FloatArray, FloatArray]:
     rng = np.random.default_rng(0)
     relief = 0.9 * create_noise(rng, 0.18, DETAIL_PIXELS_PER_MM)
     relief += 0.44 * create_noise(rng, 0.5, DETAIL_PIXELS_PER_MM)
-    sheen_gain, shine_gain = (np.exp(sigma * relief - sigma**2 / 2) for sigma in (0.25, 0.5))
+    sheen_gain, shine_gain = (np.exp(sigma * relief - sigma**2 / 2) for sigma in RELIEF_SIGMAS)
     return sheen_gain, shine_gain

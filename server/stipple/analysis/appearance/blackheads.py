@@ -44,12 +44,13 @@ def measure_blackheads(zone: Zone, skin: SkinImage) -> float:
     level = blur_image(convert_to_log(skin.detail_red), DOT_SIGMA_PX)
     depth = compute_blob_depth(level, MAX_DOT_WIDTH_PX)
     is_dot = (depth > MIN_DEPTH[zone]) & (depth == cv2.dilate(depth, DOT_KERNEL))
-    dots = tuple(indices // DETAIL_SCALE for indices in np.nonzero(is_dot))
+    rows, columns = np.divmod(np.flatnonzero(is_dot), is_dot.shape[1])
+    dots = rows // DETAIL_SCALE, columns // DETAIL_SCALE
 
     energy = cv2.resize(np.minimum(depth, MAX_TEXTURE_DEPTH) ** 2, skin.mask.shape[::-1])
     texture = np.sqrt(compute_local_mean(energy, get_window_px(NEIGHBORHOOD_MM))[dots])
     # The dark center of a freckle is discounted by the depth of the freckle around it.
-    net_depth = depth[is_dot] - skin.spot_depth[dots]
+    net_depth = depth[rows, columns] - skin.spot_depth[dots]
     confidence = compute_ramp(net_depth / (MIN_DEPTH[zone] + OUTLIER_RATIO * texture), *DEPTH_RAMP)
     area_cm2 = skin.weights.sum() / PIXELS_PER_MM**2 / MM2_PER_CM2
     return float(confidence @ skin.weights[dots] / area_cm2)

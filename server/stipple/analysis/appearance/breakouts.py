@@ -35,8 +35,7 @@ MAX_HIGHLIGHT_WIDTH_MM = 3.5
 MIN_RELIEF = 0.08
 RELIEF_OUTLIER_RATIO = 1.5
 RELIEF_RAMP = (1.0, 1.6)
-REFLECTION_SHARE_RAMP = (0.1, 0.25)
-BUMP_GROWTH_PX = get_window_px(1)
+REFLECTION_SHARE_RAMP = (0.38, 0.6)
 
 NEIGHBORHOOD_PX = get_window_px(14)
 ADJACENCY_PX = get_window_px(1.7)
@@ -88,4 +87,4 @@ def _find_bumps(skin: SkinImage) -> FloatArray:
     min_relief = MIN_RELIEF + RELIEF_OUTLIER_RATIO * compute_local_mean(relief, NEIGHBORHOOD_PX)
     shininess = compute_ramp(skin.reflection_share, *REFLECTION_SHARE_RAMP)
     centers = compute_ramp(relief / min_relief, *RELIEF_RAMP) * shininess
-    return compute_local_max(centers, BUMP_GROWTH_PX)
+    return compute_local_max(centers, ADJACENCY_PX)

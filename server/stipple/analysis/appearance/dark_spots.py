@@ -22,14 +22,15 @@ from stipple.analysis.imaging import blur_image
 from stipple.analysis.scoring import ScoreScale
 from stipple.analysis.types import Zone
 
-DARK_SPOT_SCALE = ScoreScale(midpoint=0.036, steepness=1.15)
+DARK_SPOT_SCALE = ScoreScale(midpoint=0.032, steepness=1.2)
 
-MIN_DEPTH = 0.03
+MIN_DEPTH = 0.042
 MIN_CHIN_DEPTH = 0.06
 """Higher, because beard shadow and dimples mottle the chin."""
-SHADING_TOLERANCE_MM = 0.7
-DEPTH_RAMP = (1.0, 4.0)
+SHADING_TOLERANCE_MM = 0.65
+DEPTH_RAMP = (0.7, 5.0)
 MAX_PORE_DEPTH = 0.15
+PORE_DEPTH_PER_REFLECTION_SHARE = 0.3
 DOT_RAMP = (0.8, 1.3)
 
 FLAT_ZONES = (Zone.FOREHEAD, Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
@@ -40,8 +41,9 @@ SHINE_RAMP = (0.35, 0.55)
 
 GAP_DEPTH_PER_REFLECTION_SHARE = 0.5
 GAP_DEPTH_PER_GRAIN = 7.0
-PIGMENT_GRAIN = 9.0
-MIN_PIGMENT_DEPTH = 0.015
+PIGMENT_DEPTH_PER_GRAIN = 6.5
+MIN_PIGMENT_DEPTH = 0.025
+EVIDENCE_RAMP = (1.0, 1.6)
 MAX_BLUE_SHARE = 0.8
 GRAIN_SIGMA_PX = 0.7
 NEIGHBORHOOD_PX = get_window_px(8)
@@ -55,7 +57,8 @@ def measure_dark_spots(zone: Zone, skin: SkinImage, clear_weight: FloatArray) ->
     visibility = compute_ramp(depth / (min_depth + shading_depth), *DEPTH_RAMP)
     confidence = np.minimum(visibility, _rate_pigment_evidence(skin))
     # A large blackhead or a clump of stubble leaves a faint spot behind when it is filled in.
-    dot_ratio = skin.dot_depth / (skin.spot_depth + MAX_PORE_DEPTH)
+    pore_depth = MAX_PORE_DEPTH + PORE_DEPTH_PER_REFLECTION_SHARE * skin.reflection_share
+    dot_ratio = skin.dot_depth / (skin.spot_depth + pore_depth)
     confidence *= 1 - compute_ramp(compute_local_max(dot_ratio, get_window_px(1.7)), *DOT_RAMP)
     spots = fill_spots(confidence, depth)
     if zone in FLAT_ZONES:
@@ -69,7 +72,8 @@ def _find_large_spots(skin: SkinImage) -> FloatArray:
     level = cv2.medianBlur(skin.log_channels[0][samples], 5)
     depth = compute_blob_depth(level, MAX_LARGE_SPOT_WIDTH_MM)
     shine = compute_local_max(skin.reflection_share[samples], MAX_LARGE_SPOT_WIDTH_MM)
-    spots = compute_ramp(depth, *LARGE_DEPTH_RAMP) * (1 - compute_ramp(shine, *SHINE_RAMP))
+    spots = compute_ramp(depth, *LARGE_DEPTH_RAMP)
+    spots *= 1 - compute_ramp(shine, *SHINE_RAMP)
     return cv2.resize(spots, skin.mask.shape[::-1])
 
 
@@ -85,9 +89,9 @@ def _rate_pigment_evidence(skin: SkinImage) -> FloatArray:
     red, _, blue = cv2.split(skin.linear_rgb)
     blue_gain = np.minimum(1, MAX_BLUE_SHARE / compute_local_mean(blue / red, NEIGHBORHOOD_PX))
     pigment_level = np.log(np.maximum(red - blue_gain * blue, red * (1 - MAX_BLUE_SHARE) / 2))
-    noise_depth = MIN_PIGMENT_DEPTH + PIGMENT_GRAIN * _measure_grain(pigment_level)
+    noise_depth = MIN_PIGMENT_DEPTH + PIGMENT_DEPTH_PER_GRAIN * _measure_grain(pigment_level)
     ratio = np.maximum(skin.spot_depth / gap_depth, compute_spot_depth(pigment_level) / noise_depth)
-    return compute_ramp(ratio, 1, 2)
+    return compute_ramp(ratio, *EVIDENCE_RAMP)
 
 
 def _measure_grain(log_image: FloatArray) -> FloatArray:

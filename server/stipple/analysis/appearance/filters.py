@@ -37,7 +37,8 @@ def compute_ramp(values: FloatArray, start: float, end: float) -> FloatArray:
 
     Unlike a threshold, a ramp lets no borderline mark flip a score between two photos.
     """
-    return np.clip((values - start) / (end - start), 0, 1)
+    ramp: FloatArray = (values - start) * (1 / (end - start))
+    return ramp.clip(0, 1, out=ramp)
 
 
 @cache

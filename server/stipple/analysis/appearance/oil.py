@@ -12,14 +12,14 @@ from stipple.analysis.patch import ZonePatch
 from stipple.analysis.scoring import ScoreScale
 from stipple.analysis.types import Zone
 
-OIL_SCALE = ScoreScale(midpoint=0.026, steepness=2.0)
+OIL_SCALE = ScoreScale(midpoint=0.038, steepness=1.8)
 
 GLINT_SIGMA_MM = 0.23
-MAX_GLINT_WIDTH_MM = 2.0
+MAX_GLINT_WIDTH_MM = 3.5
 GLINT_WEIGHT = 0.75
 HIGHLIGHT_YIELD = {
     Zone.FOREHEAD: 1.0,
-    Zone.NOSE: 0.62,
+    Zone.NOSE: 0.68,
     Zone.LEFT_CHEEK: 0.75,
     Zone.RIGHT_CHEEK: 0.75,
     Zone.CHIN: 0.8,

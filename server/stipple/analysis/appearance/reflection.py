@@ -1,12 +1,14 @@
 """Separates white surface reflection from the skin's own color (the dichromatic model)."""
 
+import math
+
 import cv2
 import numpy as np
 
 from stipple.analysis.arrays import FloatArray, Mask
 
 SAMPLE_STRIDE = 5
-MATTE_PERCENTILE = 25
+MATTE_SHARE = 0.25
 MAX_MATTE_RATIO = 0.6
 """Bounds the estimate's gain under blue light, where skin is nearly gray."""
 MAX_CORRECTED_SHARE = 0.7
@@ -21,10 +23,10 @@ def estimate_reflection(linear_rgb: FloatArray, mask: Mask) -> FloatArray:
     red, _, blue = cv2.split(linear_rgb)
     skin_red = red[mask][::SAMPLE_STRIDE]
     blue_ratios = blue[mask][::SAMPLE_STRIDE] / skin_red
-    is_matte = blue_ratios <= np.percentile(blue_ratios, MATTE_PERCENTILE)
-    matte_ratio = float(np.median(blue_ratios[is_matte]))
+    matte_indices = np.argsort(blue_ratios)[: math.ceil(MATTE_SHARE * len(blue_ratios))]
+    matte_ratio = float(blue_ratios[matte_indices].mean())
     by_color = compute_whiteness(red, blue, matte_ratio)
-    by_brightness = red - np.median(skin_red[is_matte])
+    by_brightness = red - skin_red[matte_indices].mean()
     reflection: FloatArray = np.minimum(by_color, by_brightness).clip(0)
     return reflection
 

@@ -62,7 +62,7 @@ class SkinImage:
 
     def compute_mean(self, values: FloatArray) -> float:
         """Return the mean of a map over the zone's skin."""
-        return float(np.average(values, weights=self.weights))
+        return float((values * self.weights).sum() / self.weights.sum())
 
 
 def create_skin_image(patch: ZonePatch) -> SkinImage:
@@ -121,7 +121,8 @@ def fill_spots(confidence: FloatArray, depth: FloatArray) -> FloatArray:
 
 def _compute_gradient_per_mm(log_image: FloatArray) -> FloatArray:
     shading = compute_local_mean(log_image, get_window_px(SHADING_WINDOW_MM))
-    y_gradient, x_gradient = np.gradient(shading, 1 / PIXELS_PER_MM)
+    x_gradient = cv2.Sobel(shading, -1, 1, 0, ksize=1, scale=PIXELS_PER_MM / 2)
+    y_gradient = cv2.Sobel(shading, -1, 0, 1, ksize=1, scale=PIXELS_PER_MM / 2)
     return cv2.magnitude(x_gradient, y_gradient)
 
 
