@@ -50,7 +50,7 @@ test('first product scan', async ({ page }) => {
   await signIn(page, {}, '/products');
   await captureWithText(page, 'No products checked yet', 'history-empty');
   await pressButton(page, 'Product Scan');
-  await captureWithText(page, 'For a clean read', 'scan');
+  await captureWithText(page, 'For the clearest photo', 'scan');
   await pressButton(page, 'Paste ingredients');
   await pressButton(page, 'Check product');
   await captureWithText(page, 'Enter the ingredient list.', 'paste');
