@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 
 import { CrashScreen } from '@/components/CrashScreen';
+import { NavigationTapGuard } from '@/components/ui';
 import { SessionNavigator } from '@/features/auth/SessionNavigator';
 import { ReminderSync } from '@/features/shelf/ReminderSync';
 
@@ -13,6 +14,7 @@ export default function RootLayout() {
     <>
       <SessionNavigator />
       <ReminderSync />
+      <NavigationTapGuard />
     </>
   );
 }

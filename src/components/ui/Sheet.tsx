@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope, useScheme } from '@/state/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -68,6 +69,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
             </View>
           </FadeIn>
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </ThemeScope>
     </Modal>
   );

@@ -6,6 +6,7 @@ export * from './Chip';
 export * from './ConfirmSheet';
 export * from './DeleteSheet';
 export * from './DiscardGuard';
+export * from './DoubleTapGuard';
 export * from './FadeIn';
 export * from './Footnote';
 export * from './GradientFill';

@@ -30,3 +30,7 @@ export function useModalQueue(isOpen: boolean): boolean {
 
   return isOpen && (isFirst || Platform.OS !== 'ios');
 }
+
+export function useOpenModalCount(): number {
+  return useSyncExternalStore(subscribeToQueue, () => openModalIds.length);
+}

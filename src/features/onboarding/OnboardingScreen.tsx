@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   Card,
+  DoubleTapGuard,
   ErrorBanner,
   FadeIn,
   Footnote,
@@ -89,6 +90,7 @@ function StepButtons({ onboarding }: { onboarding: Onboarding }) {
           isLoading={onboarding.isSaving}
           onPress={isLastStep ? onboarding.saveAnswers : onboarding.openNextStep}
         />
+        <DoubleTapGuard key={onboarding.step} />
       </View>
     </>
   );
