@@ -2,11 +2,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
-import { isApiError } from '@/api/errors';
+import { isApiError, isNotFound } from '@/api/errors';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { navigateBack } from './Header';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -22,7 +23,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ icon, illustration, title, message, children }: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-2 px-2 py-6">
-      {illustration}
+      {illustration && <View className="mb-2">{illustration}</View>}
       {icon && (
         <View className="mb-2 rounded-full border-2 border-dotted border-accent/60 p-2">
           <View className="h-[72px] w-[72px] items-center justify-center rounded-full bg-surfaceMuted">
@@ -47,10 +48,14 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   return (
     <EmptyState
       icon={isUnreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={t('common.loadFailed')}
+      title={t(isNotFound(error) ? 'common.missing' : 'common.loadFailed')}
       message={getErrorMessage(error)}
     >
-      <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={onRetry} />
+      {isNotFound(error) ? (
+        <Button label={t('common.goBack')} variant="secondary" onPress={navigateBack} />
+      ) : (
+        <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={onRetry} />
+      )}
     </EmptyState>
   );
 }

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Stipple',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
@@ -20,6 +21,7 @@ export const common = {
   offline: { title: "You're offline", message: 'Showing what is saved on this phone.' },
   unreachable: "Can't connect",
   linkFailed: "That link couldn't be opened.",
+  missing: "We can't find it",
   loadFailed: "This didn't load",
   unsavedChanges: "Your latest changes aren't saved yet. Free up some space on this phone.",
   discard: {
