@@ -39,7 +39,7 @@ export function BudgetInput({ input }: { input: BudgetInputState }) {
                 key={currency}
                 label={`${CURRENCY_SYMBOLS[currency]} ${currency}`}
                 isSelected={currency === input.currency}
-                onPress={() => input.setCurrency(currency)}
+                onPress={() => input.changeCurrency(currency)}
               />
             ))}
           </ChipGroup>

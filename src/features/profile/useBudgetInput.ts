@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import type { UserProfile } from '@/api/generated/api';
+import type { Currency, UserProfile } from '@/api/generated/api';
 
 import { findCurrency, parseBudget, type BudgetError } from './budget';
+import { listBudgetPresets } from './budgetPresets';
 
 export type Budget = Pick<UserProfile, 'budgetMonthly' | 'currency'>;
 export type BudgetInputState = ReturnType<typeof useBudgetInput>;
@@ -12,11 +13,19 @@ export function useBudgetInput(initialBudget: Budget) {
   const [text, setText] = useState(initialBudget.budgetMonthly.toFixed(2).replace('.00', ''));
   const [currency, setCurrency] = useState(initialBudget.currency);
   const [error, setError] = useState<BudgetError>();
+  const { amount } = parseBudget(text);
 
   function changeText(nextText: string) {
     setText(nextText);
     setError(undefined);
     setCurrency(findCurrency(nextText) ?? currency);
+  }
+
+  /** A selected preset becomes the same preset of `nextCurrency`. Any other amount is kept. */
+  function changeCurrency(nextCurrency: Currency) {
+    const presetIndex = listBudgetPresets(currency).findIndex((preset) => preset === amount);
+    if (presetIndex !== -1) setText(String(listBudgetPresets(nextCurrency)[presetIndex]));
+    setCurrency(nextCurrency);
   }
 
   /** Returns the typed budget, or sets `error` and returns null. */
@@ -28,11 +37,11 @@ export function useBudgetInput(initialBudget: Budget) {
 
   return {
     text,
-    amount: parseBudget(text).amount,
+    amount,
     currency,
     error,
     changeText,
-    setCurrency,
+    changeCurrency,
     commitBudget,
   };
 }
