@@ -31,7 +31,7 @@ export function StippledSpinner({ children }: PropsWithChildren) {
   useEffect(() => degrees.set(withRepeat(withTiming(360, ROTATION_TIMING), -1)), [degrees]);
 
   return (
-    <View aria-hidden className="mb-3 p-5">
+    <View aria-hidden className="p-5">
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
         <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
           {RING_DOTS.map((dot, index) => (

@@ -17,7 +17,7 @@ export const common = {
   today: 'Today',
   undo: 'Undo',
   yesterday: 'Yesterday',
-  disclaimer: 'Describes visible appearance only. Not medical advice.',
+  disclaimer: 'Visible appearance only. Not medical advice.',
   offline: { title: "You're offline", message: 'Showing what is saved on this phone.' },
   unreachable: "Can't connect",
   linkFailed: "That link couldn't be opened.",

@@ -5,7 +5,7 @@ export const home = {
   latestReport: 'Latest report',
   empty: {
     title: 'No scans yet',
-    message: 'One selfie maps your pores, oil and more across five zones of your face.',
+    message: 'One selfie maps your pores, oil and more across five zones.',
     action: 'Start your first scan',
   },
   shortcuts: { productScan: 'Product Scan', planner: 'Planner', shelf: 'My Shelf' },

@@ -11,7 +11,7 @@ import { ReminderBanner } from '../reminders/ReminderBanner';
 function ShelfIllustration() {
   const colors = useColors();
   return (
-    <View aria-hidden className="mb-2">
+    <View aria-hidden>
       <Svg width={250} height={168} viewBox="-40 -22 180 121">
         <Path d="M-14 88V50a64 64 0 0 1 128 0v38Z" fill={colors.surfaceMuted} />
         <Path
