@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ShelfRootState } from '@/features/shelf/shelfSlice';
 import type { ShelfItem } from '@/features/shelf/types';
 
-import { createAccount, openApp } from './sessions';
+import { createAccount, openApp, type TestAccount } from './sessions';
 import { NOTIFICATION_PERMISSION_KEY } from '../../dev/shelf/browserNotifications';
 
 async function setInitialStorageItem(page: Page, key: string, value: string) {
@@ -18,9 +18,8 @@ export function denyNotifications(page: Page) {
   return setInitialStorageItem(page, NOTIFICATION_PERMISSION_KEY, 'denied');
 }
 
-/** Opens the Shelf tab of a new account that has `items` in Evening. */
-export async function openShelf(page: Page, items: ShelfItem[], tier: 'free' | 'pro' = 'pro') {
-  const account = await createAccount(page, { tier });
+/** Stores `items` in Evening. Call it before the app opens. */
+export async function seedShelf(page: Page, account: TestAccount, items: ShelfItem[]) {
   const shelf: ShelfRootState['shelf'] = {
     items,
     order: { am: [], pm: items.map(({ id }) => id), unsorted: [] },
@@ -32,6 +31,12 @@ export async function openShelf(page: Page, items: ShelfItem[], tier: 'free' | '
   };
   const record = JSON.stringify({ version: 1, value: shelf });
   await setInitialStorageItem(page, `stipple/users/${account.userId}/slices/shelf`, record);
+}
+
+/** Opens the Shelf tab of a new account that has `items` in Evening. */
+export async function openShelf(page: Page, items: ShelfItem[], tier: 'free' | 'pro' = 'pro') {
+  const account = await createAccount(page, { tier });
+  await seedShelf(page, account, items);
   await openApp(page, account, '/shelf');
   await page.getByRole('heading', { name: 'My Shelf' }).waitFor();
 }
