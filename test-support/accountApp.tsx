@@ -8,6 +8,7 @@ import { launchTestApp, TEST_USER_ID } from './app';
 import { buildEntitlement } from './entitlements';
 import { flushUpdates } from './interactions';
 import type { MockResponse } from './server';
+import { getRouteKey } from './server';
 import { MemoryNotifications } from './shelfApp';
 
 export const EMAIL = 'sam+skin@example.com';
@@ -49,11 +50,11 @@ export async function launchAccountApp({ isSignedIn = true, isOnboarded = true }
   const profile = { ...PROFILE, isOnboarded };
   const issuedSession = { data: { token: 'token', userId: TEST_USER_ID, isOnboarded } };
   const responses: Record<string, MockResponse> = {
-    'post /auth/email/verify': issuedSession,
-    'post /auth/platform': issuedSession,
-    'get /auth/platform/clients': { data: [] },
-    'get /capabilities': { data: { aiGuidance: true, deepResearch: false } },
-    'get /entitlement': { data: buildEntitlement('free') },
+    'POST /auth/email/verify': issuedSession,
+    'POST /auth/platform': issuedSession,
+    'GET /auth/platform/clients': { data: [] },
+    'GET /capabilities': { data: { aiGuidance: true, deepResearch: false } },
+    'GET /entitlement': { data: buildEntitlement('free') },
   };
   const services = {
     platformAuth: { operatingSystem: 'ios', requestCredential: jest.fn() },
@@ -63,22 +64,16 @@ export async function launchAccountApp({ isSignedIn = true, isOnboarded = true }
   const app = await launchTestApp({
     services,
     userId: isSignedIn ? TEST_USER_ID : null,
-    handleRequest({ method, url, data }) {
-      const response = responses[`${method} ${url}`];
+    handleRequest(request) {
+      const { method, url, data } = request;
+      const response = responses[getRouteKey(request)];
       if (response || url !== '/profile') return response ?? { status: 204 };
       if (method === 'patch') Object.assign(profile, JSON.parse(data));
       return { data: { ...profile } };
     },
   });
 
-  /** Returns the JSON bodies of the requests to `route`, such as "post /auth/platform". */
-  function listRequestBodies(route: string): unknown[] {
-    return app.requestSpy.mock.calls
-      .filter(([{ method, url }]) => `${method} ${url}` === route)
-      .map(([{ data }]) => data && JSON.parse(data));
-  }
-
-  return { ...app, ...services, profile, responses, listRequestBodies };
+  return { ...app, ...services, profile, responses };
 }
 
 export type AccountApp = Awaited<ReturnType<typeof launchAccountApp>>;

@@ -6,7 +6,7 @@ import type { Services } from '@/services/context';
 import { restoreSession, startSession } from '@/state/session';
 import { createStore, type AppStore } from '@/store';
 
-import { mockServer, type RequestHandler } from './server';
+import { getRouteKey, mockServer, type RequestHandler } from './server';
 import { createTestServices } from './services';
 
 export const TEST_USER_ID = 'user-1';
@@ -41,5 +41,10 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     );
   }
 
-  return { store, services, requestSpy, wrapper: Wrapper };
+  const listRequests = (routeKey: string) =>
+    requestSpy.mock.calls.flat().filter((request) => getRouteKey(request) === routeKey);
+  const listRequestBodies = (routeKey: string) =>
+    listRequests(routeKey).map(({ data }): unknown => data && JSON.parse(data));
+
+  return { store, services, requestSpy, listRequests, listRequestBodies, wrapper: Wrapper };
 }

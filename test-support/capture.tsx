@@ -1,8 +1,7 @@
 /** Test doubles of the capture services. */
-import { act } from '@testing-library/react-native';
 import { encode as encodeJpeg } from 'jpeg-js';
 import { useEffect } from 'react';
-import { AppState, View, type AppStateStatus } from 'react-native';
+import { View } from 'react-native';
 
 import type { CaptureServices } from '@/services/capture';
 import type { CameraPermission, DetectedFace, Frame, PreviewProps } from '@/services/capture/types';
@@ -29,15 +28,6 @@ export function createFace({ x = 180, y = 206, eyeDistance = 108 } = {}): Detect
     pitchDegrees: 0,
     rollDegrees: 0,
   };
-}
-
-/** Moves the app to the foreground or the background. Requires fake timers. */
-export async function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  act(() =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
-  );
-  await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
 export function createFakeCapture() {

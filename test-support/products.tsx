@@ -15,6 +15,7 @@ import { launchTestApp } from './app';
 import { buildEntitlement } from './entitlements';
 import { flushUpdates } from './interactions';
 import type { MockResponse } from './server';
+import { getRouteKey } from './server';
 
 const ROUTES = {
   _layout: () => <Stack screenOptions={{ headerShown: false }} />,
@@ -86,7 +87,6 @@ export async function renderProducts(initialUrl: string, options: ProductAppOpti
     ...options.responses,
   };
   const pickPhoto = async () => options.pickerResult ?? ({ status: 'cancelled' } as const);
-  const getRouteKey = ({ method = '', url = '' }) => `${method.toUpperCase()} ${url}`;
   const app = await launchTestApp({
     services: { labelSources: [{ icon: 'camera', getTitle: () => 'Photograph label', pickPhoto }] },
     handleRequest: (request) => responses[getRouteKey(request)] ?? { data: report },
@@ -94,7 +94,5 @@ export async function renderProducts(initialUrl: string, options: ProductAppOpti
   renderRouter(ROUTES, { initialUrl, wrapper: app.wrapper });
   await flushUpdates();
 
-  const listRequests = (routeKey: string) =>
-    app.requestSpy.mock.calls.flat().filter((request) => getRouteKey(request) === routeKey);
-  return { ...app, responses, listRequests };
+  return { ...app, responses };
 }

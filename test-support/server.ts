@@ -20,3 +20,8 @@ export function mockServer(handleRequest: RequestHandler) {
   };
   return requestSpy;
 }
+
+/** Returns the method and path of a request, as in "GET /capabilities". */
+export function getRouteKey({ method = '', url = '' }: InternalAxiosRequestConfig): string {
+  return `${method.toUpperCase()} ${url}`;
+}

@@ -32,7 +32,7 @@ test('saves the answers with both consents off, and opens Home', async () => {
   await fillField('Ingredients to avoid', 'Shea butter');
   await pressButtons('Next', 'Finish');
 
-  expect(app.listRequestBodies('patch /profile')).toEqual([
+  expect(app.listRequestBodies('PATCH /profile')).toEqual([
     {
       goals: ['redness'],
       budgetMonthly: 20.5,
@@ -65,7 +65,7 @@ test('keeps an answer after going back', async () => {
 });
 
 test('stays open and says why if the save fails', async () => {
-  app.responses['patch /profile'] = 'unreachable';
+  app.responses['PATCH /profile'] = 'unreachable';
 
   await pressButtons('Next', 'Next', 'Next', 'Finish');
 

@@ -5,7 +5,7 @@ import type { FileStore } from '@/services/fileStore';
 import { connectivityChanged } from '@/state/device';
 import { startSession } from '@/state/session';
 import { launchTestApp } from '@test-support/app';
-import { setAppState } from '@test-support/capture';
+import { advanceTime, setAppState } from '@test-support/interactions';
 import type { MockResponse, RequestHandler } from '@test-support/server';
 import { createTestServices } from '@test-support/services';
 
@@ -28,8 +28,6 @@ beforeEach(() => {
   responses = { upload: ANALYSING, poll: READY };
   uploadedKeys = [];
 });
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function launchApp(userId?: string) {
   const { store, wrapper } = await launchTestApp({

@@ -3,18 +3,13 @@ import { AppState } from 'react-native';
 
 import { endSession, startSession } from '@/state/session';
 import { TEST_USER_ID } from '@test-support/app';
-import { flushUpdates, pressControl } from '@test-support/interactions';
+import { flushUpdates, pressControl, setAppState } from '@test-support/interactions';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
 import { renderShelf } from '@test-support/shelfRouter';
 
 import { ReminderLeadRow } from './ReminderLeadRow';
 
 let app: ShelfApp;
-
-function returnToForeground() {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  return flushUpdates(() => subscriptions.forEach(([, listener]) => listener('active')));
-}
 
 beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
@@ -91,7 +86,7 @@ describe('after permission is denied', () => {
 
   test('granting it in the system settings takes effect on return to the app', async () => {
     app.notifications.permission = 'granted';
-    await returnToForeground();
+    await setAppState('active');
 
     expect(app.notifications.pending).toHaveLength(1);
     expect(screen.queryByText('Reminders are off')).toBeNull();

@@ -1,4 +1,6 @@
+import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { Text } from 'react-native';
 
 import type { Plan, PlanStep, ProductType, Suggestion } from '@/api/generated/api';
 import { PlannerScreen } from '@/features/planner/form/PlannerScreen';
@@ -9,8 +11,15 @@ import { launchTestApp } from './app';
 import { buildEntitlement } from './entitlements';
 import { flushUpdates } from './interactions';
 import type { MockResponse } from './server';
+import { getRouteKey } from './server';
 
-const ROUTES = { index: RoutineScreen, planner: PlannerScreen, 'plan/[id]': PlanScreen };
+const ROUTES = {
+  _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+  index: RoutineScreen,
+  planner: PlannerScreen,
+  'plan/[id]': PlanScreen,
+  'shelf-item/[id]': () => <Text>Shelf item</Text>,
+};
 
 export function buildSuggestion(name: string, estPrice: number, isEstimate = true): Suggestion {
   return {
@@ -93,16 +102,11 @@ export async function renderPlanner(initialUrl: string, options: PlannerAppOptio
     'GET /profile': { data: { budgetMonthly: 45, currency: 'USD', avoidIngredients: [] } },
     ...options.responses,
   };
-  const getRouteKey = ({ method = '', url = '' }) => `${method.toUpperCase()} ${url}`;
   const app = await launchTestApp({
     handleRequest: (request) => responses[getRouteKey(request)] ?? { data: plan },
   });
   renderRouter(ROUTES, { initialUrl, wrapper: app.wrapper });
   await flushUpdates();
 
-  const listRequests = (routeKey: string) =>
-    app.requestSpy.mock.calls.flat().filter((request) => getRouteKey(request) === routeKey);
-  const listRequestBodies = (routeKey: string) =>
-    listRequests(routeKey).map(({ data }): unknown => JSON.parse(data as string));
-  return { ...app, responses, listRequests, listRequestBodies };
+  return { ...app, responses };
 }

@@ -1,0 +1,144 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFace } from '@test-support/capture';
+import { advanceTime, flushUpdates, pressControl, setAppState } from '@test-support/interactions';
+import { createScanFixture, openCamera, type ScanFixture } from '@test-support/scanApp';
+
+const DISTANT_FACE = createFace({ eyeDistance: 70 });
+
+let fixture: ScanFixture;
+
+beforeEach(() => {
+  fixture = createScanFixture();
+});
+
+test('captions and speaks the instruction', async () => {
+  fixture.capture.faceDetector.detectFaces.mockResolvedValue([DISTANT_FACE]);
+
+  await openCamera(fixture);
+
+  expect(screen.getByText('Move closer')).toBeOnTheScreen();
+  expect(fixture.capture.speech.speak.mock.calls).toEqual([['Move closer.']]);
+});
+
+test('keeps the caption and stops the voice when muted', async () => {
+  await openCamera(fixture);
+  await pressControl('Mute voice prompts');
+  fixture.capture.speech.speak.mockClear();
+
+  fixture.capture.faceDetector.detectFaces.mockResolvedValue([DISTANT_FACE]);
+  await advanceTime(500);
+  await flushUpdates();
+
+  expect(screen.getByText('Move closer')).toBeOnTheScreen();
+  expect(fixture.capture.speech.speak).not.toHaveBeenCalled();
+});
+
+test('announces through a screen reader instead of speaking', async () => {
+  fixture.capture.screenReader.watchStatus.mockImplementation((onStatus) => {
+    onStatus(true);
+    return () => undefined;
+  });
+
+  await openCamera(fixture);
+
+  expect(fixture.capture.screenReader.announce).toHaveBeenCalledWith(
+    'Bring your face into the oval.',
+  );
+  expect(fixture.capture.speech.speak).not.toHaveBeenCalled();
+});
+
+test('takes one photo after the hold and opens its report', async () => {
+  fixture.capture.faceDetector.detectFaces.mockResolvedValue([createFace()]);
+  await openCamera(fixture);
+  expect(fixture.capture.session.takePhoto).not.toHaveBeenCalled();
+
+  await advanceTime(1100);
+  await flushUpdates();
+
+  expect(screen.getByText('Report')).toBeOnTheScreen();
+  expect(fixture.capture.session.takePhoto).toHaveBeenCalledTimes(1);
+});
+
+test('falls back to the shutter when the detector fails', async () => {
+  fixture.capture.faceDetector.detectFaces.mockRejectedValue(new Error());
+  await openCamera(fixture);
+  await advanceTime(3000);
+  expect(screen.getByText('Tap the shutter')).toBeOnTheScreen();
+
+  await pressControl('Take photo');
+
+  expect(await screen.findByText('Report')).toBeOnTheScreen();
+});
+
+test('resumes guidance when a photo fails', async () => {
+  fixture.capture.session.takePhoto.mockRejectedValueOnce(new Error());
+  await openCamera(fixture);
+
+  await pressControl('Take photo');
+
+  expect(screen.getByText("That photo didn't work. Please try again.")).toBeOnTheScreen();
+  expect(screen.getByText('Look into the oval')).toBeOnTheScreen();
+});
+
+test('offers a restart when the camera never answers', async () => {
+  fixture.capture.session.takePhoto.mockReturnValue(new Promise(() => undefined));
+  await openCamera(fixture);
+
+  await pressControl('Take photo');
+  await advanceTime(20_000);
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('speaks no instruction from before the tips were opened', async () => {
+  await openCamera(fixture);
+  await pressControl('Scan tips');
+  await advanceTime(3000);
+  fixture.capture.session.sampleFrame.mockReturnValue(new Promise(() => undefined));
+  fixture.capture.speech.speak.mockClear();
+
+  await pressControl('Done');
+
+  expect(fixture.capture.speech.speak).not.toHaveBeenCalled();
+});
+
+test('deletes a photo that arrives after the user has left', async () => {
+  fixture.capture.session.takePhoto.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 500, 'late.jpg')),
+  );
+  const { services } = await openCamera(fixture);
+
+  await pressControl('Take photo');
+  await pressControl('Close');
+  await advanceTime(500);
+
+  expect(services.fileStore.deleteTemporaryFile).toHaveBeenCalledWith('late.jpg');
+});
+
+test.each([
+  ['in the background', () => setAppState('background')],
+  ['on leaving', () => pressControl('Close')],
+])('stops the camera, loop, voice and fill light %s', async (_, interruptScan) => {
+  await openCamera(fixture);
+  fixture.capture.speech.stop.mockClear();
+
+  await interruptScan();
+  fixture.capture.session.sampleFrame.mockClear();
+  await advanceTime(1000);
+
+  expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
+  expect(fixture.capture.session.sampleFrame).not.toHaveBeenCalled();
+  expect(fixture.capture.speech.stop).toHaveBeenCalled();
+  expect(fixture.capture.fillLight.turnOff).toHaveBeenCalledTimes(1);
+});
+
+test('restarts on return from the background', async () => {
+  await openCamera(fixture);
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(screen.getByText('Look into the oval')).toBeOnTheScreen();
+  expect(fixture.capture.fillLight.turnOn).toHaveBeenCalledTimes(2);
+});

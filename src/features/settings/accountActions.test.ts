@@ -1,0 +1,153 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { api } from '@/api/generated/api';
+import { ownershipToggled } from '@/features/planner/ownedStepsSlice';
+import { selectCaptures } from '@/features/scan/captureQueueSlice';
+import { queueCapture } from '@/features/scan/queue/captureFiles';
+import { selectShelfItemCount, shelfActions } from '@/features/shelf/shelfSlice';
+import { launchAccountApp, renderAccountRoutes, type AccountApp } from '@test-support/accountApp';
+import { TEST_USER_ID } from '@test-support/app';
+import { fillField, flushUpdates, pressControl } from '@test-support/interactions';
+import { buildShelfItem } from '@test-support/shelfItems';
+
+let app: AccountApp;
+
+beforeEach(async () => {
+  app = await launchAccountApp();
+  await renderAccountRoutes(app, '/settings');
+});
+
+/** Stores a shelf item with a photo and a reminder, and a queued capture. */
+async function storeDeviceData() {
+  app.notifications.permission = 'granted';
+  const photoPath = await app.services.fileStore.storeFile('shelf', TEST_USER_ID, 'serum.jpg');
+  const item = buildShelfItem('Serum', { photoPath, openedAt: '2099-01-01', paoMonths: 6 });
+  await flushUpdates(() => app.store.dispatch(shelfActions.itemSaved({ item, placement: 'pm' })));
+  await flushUpdates(() => app.store.dispatch(queueCapture('face.jpg')));
+  return { photoPath, capturePath: selectCaptures(app.store.getState())[0]!.filePath };
+}
+
+async function listUserKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(TEST_USER_ID));
+}
+
+/** Presses a row, and then the button of the same name in its sheet. */
+async function confirmAction(name: string) {
+  await pressControl(name);
+  const button = screen.getByLabelText(name);
+  await flushUpdates(() => void fireEvent.press(button));
+}
+
+describe('export', () => {
+  test("shares the server's data together with the shelf", async () => {
+    app.responses['GET /account/export'] = { data: { scans: [{ id: 'scan-1' }] } };
+    await storeDeviceData();
+
+    await pressControl(/Export my data/);
+
+    const userData = JSON.parse(app.fileSharer.shareJson.mock.lastCall[1]);
+    expect(userData.scans).toEqual([{ id: 'scan-1' }]);
+    expect(Object.values(userData.shelf.items)).toMatchObject([{ name: 'Serum' }]);
+  });
+
+  test('includes the plan steps that the user marked as owned', async () => {
+    await flushUpdates(() =>
+      app.store.dispatch(ownershipToggled({ planId: 'plan-1', productId: 'cleanser' })),
+    );
+
+    await pressControl(/Export my data/);
+
+    const userData = JSON.parse(app.fileSharer.shareJson.mock.lastCall[1]);
+    expect(userData.ownedPlanSteps).toEqual({ 'plan-1': ['cleanser'] });
+  });
+
+  test('shares nothing while the server is unreachable', async () => {
+    app.responses['GET /account/export'] = 'unreachable';
+
+    await pressControl(/Export my data/);
+
+    expect(app.fileSharer.shareJson).not.toHaveBeenCalled();
+    expect(screen.getByText(/Can't connect/)).toBeOnTheScreen();
+  });
+});
+
+test('deleting the history empties the offline cache and the queue, but not the shelf', async () => {
+  await storeDeviceData();
+  await flushUpdates(() =>
+    app.store.dispatch(api.endpoints.getScan.initiate({ scanId: 'scan-1' }, { subscribe: false })),
+  );
+  expect(await listUserKeys()).toContainEqual(expect.stringContaining('scan-1'));
+
+  await confirmAction('Delete history');
+
+  expect(await listUserKeys()).not.toContainEqual(expect.stringContaining('scan-1'));
+  expect(selectCaptures(app.store.getState())).toEqual([]);
+  expect(selectShelfItemCount(app.store.getState())).toBe(1);
+});
+
+test('deleting the history keeps the profile available offline', async () => {
+  await confirmAction('Delete history');
+
+  expect(await listUserKeys()).toContainEqual(expect.stringContaining('/profile'));
+});
+
+describe('sign-out', () => {
+  test('revokes the session', async () => {
+    await confirmAction('Sign out');
+
+    const [request] = app.listRequests('DELETE /auth/session');
+    expect(request?.headers.Authorization).toBe(`Bearer token-of-${TEST_USER_ID}`);
+  });
+
+  test('works while the server is unreachable', async () => {
+    app.responses['DELETE /auth/session'] = 'unreachable';
+
+    await confirmAction('Sign out');
+
+    expect(screen.getByText('Birth year')).toBeOnTheScreen();
+    expect(await app.services.tokenStore.loadCredentials()).toBeNull();
+  });
+});
+
+describe('account deletion', () => {
+  async function submitDeletion(confirmation: string) {
+    await pressControl(/Delete account/);
+    await fillField('Type DELETE to confirm', confirmation);
+    await pressControl('Delete my account');
+  }
+
+  test('needs the typed confirmation', async () => {
+    await submitDeletion('DEL');
+
+    expect(app.listRequestBodies('DELETE /account')).toEqual([]);
+  });
+
+  test.each([
+    ['succeeds', { status: 204 }],
+    ['finds the account already deleted', { status: 401, data: { code: 'account_deleted' } }],
+  ])("erases the device's data if the request %s", async (_, response) => {
+    app.responses['DELETE /account'] = response;
+    const { photoPath, capturePath } = await storeDeviceData();
+    expect(app.notifications.pending).toHaveLength(1);
+
+    await submitDeletion('Delete ');
+
+    expect(await listUserKeys()).toEqual([]);
+    expect(await app.services.fileStore.getFileUri('shelf', photoPath)).toBeNull();
+    expect(await app.services.fileStore.getFileUri('captures', capturePath)).toBeNull();
+    expect(app.fileSharer.deleteSharedFiles).toHaveBeenCalled();
+    expect(app.notifications.pending).toEqual([]);
+    expect(screen.getByText('Your account and its data are deleted.')).toBeOnTheScreen();
+  });
+
+  test('erases nothing while the server is unreachable', async () => {
+    app.responses['DELETE /account'] = 'unreachable';
+    await storeDeviceData();
+
+    await submitDeletion('DELETE');
+
+    expect(screen.getByText(/Can't connect/)).toBeOnTheScreen();
+    expect(selectShelfItemCount(app.store.getState())).toBe(1);
+  });
+});
