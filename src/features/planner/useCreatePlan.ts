@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useCreatePlanMutation, type PlanRequest } from '@/api/generated/api';
@@ -7,15 +7,15 @@ import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 
 /** Creates a plan, and replaces the current screen with it. */
 export function useCreatePlan() {
-  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const runWithQuota = useQuotaGate('plan');
   const getIdempotencyKey = useIdempotencyKey();
   const [postPlan, { data: createdPlan }] = useCreatePlanMutation();
 
   // An effect, so that a form's discard guard is off before the navigation.
   useEffect(() => {
-    if (createdPlan && navigation.isFocused()) router.replace(`/plan/${createdPlan.id}`);
-  }, [createdPlan, navigation]);
+    if (createdPlan && isFocused) router.replace(`/plan/${createdPlan.id}`);
+  }, [createdPlan, isFocused]);
 
   /** Resolves to undefined if the user has no plan left and declines to upgrade. */
   function createPlan(planRequest: PlanRequest) {

@@ -107,6 +107,8 @@ export const planner = {
     ownedLabel: 'I already have this: {{name}}',
     addToShelf: 'Add to Shelf',
     addToShelfLabel: 'Add to Shelf: {{name}}',
+    onShelf: 'On your shelf',
+    onShelfLabel: 'On your shelf: {{name}}',
     details: 'Ingredients and sources',
     compare: 'Compare {{count}} products',
   },

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { connectivityChanged } from '@/state/device';
 import { buildEntitlement } from '@test-support/entitlements';
-import { fillField, flushUpdates, pressControl } from '@test-support/interactions';
-import { renderPlanner } from '@test-support/planner';
+import { advanceTime, fillField, flushUpdates, pressControl } from '@test-support/interactions';
+import { buildPlan, renderPlanner } from '@test-support/planner';
 
 test('the budget starts at the monthly budget', async () => {
   await renderPlanner('/planner');
@@ -88,4 +89,18 @@ test('deeper research stays off if consent is declined', async () => {
 
   expect(screen.getByRole('switch')).not.toBeChecked();
   expect(listRequests('PATCH /profile')).toEqual([]);
+});
+
+test('a plan that is created behind another screen opens on return', async () => {
+  const { requestSpy } = await renderPlanner('/planner');
+  requestSpy.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 1000, { data: buildPlan() })),
+  );
+  await pressControl('Build my plan');
+  await flushUpdates(() => router.push('/shelf-item/item-1'));
+  await advanceTime(1000);
+
+  await flushUpdates(() => router.back());
+
+  expect(screen.getByText('Shopping list')).toBeOnTheScreen();
 });

@@ -1,7 +1,14 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useGetProfileQuery, type UserProfile } from '@/api/generated/api';
+import {
+  useGetPlanQuery,
+  useGetProfileQuery,
+  type Plan,
+  type UserProfile,
+} from '@/api/generated/api';
 import {
   Banner,
   Button,
@@ -44,9 +51,9 @@ function FormFooter({ form }: { form: PlanFormState }) {
   );
 }
 
-function PlanForm({ profile }: { profile: UserProfile }) {
+function PlanForm({ profile, previousPlan }: { profile: UserProfile; previousPlan?: Plan }) {
   const { t } = useTranslation();
-  const form = usePlanForm(profile);
+  const form = usePlanForm(profile, previousPlan);
   const { choices, updateChoices } = form;
   return (
     <Screen header={<StackHeader title={t('planner.title')} />} footer={<FormFooter form={form} />}>
@@ -86,10 +93,14 @@ function PlanForm({ profile }: { profile: UserProfile }) {
 export function PlannerScreen() {
   const { t } = useTranslation();
   const { data: profile, error, isFetching, refetch } = useGetProfileQuery();
-  if (profile) return <PlanForm profile={profile} />;
+  const { planId } = useLocalSearchParams<{ planId?: string }>();
+  const planQuery = useGetPlanQuery(planId ? { planId } : skipToken);
+  if (profile && !planQuery.isLoading) {
+    return <PlanForm profile={profile} previousPlan={planQuery.data} />;
+  }
   return (
     <Screen header={<StackHeader title={t('planner.title')} />}>
-      {isFetching ? (
+      {isFetching || planQuery.isLoading ? (
         <LoadingState cardHeights={[150, 280, 130]} />
       ) : (
         <ErrorState error={error} onRetry={refetch} />

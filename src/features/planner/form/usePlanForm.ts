@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import type { PlanRequest, UserProfile } from '@/api/generated/api';
+import type { Plan, PlanRequest, UserProfile } from '@/api/generated/api';
 import { useAllowance } from '@/features/billing/useAllowance';
 import { parseBudget } from '@/features/profile/budget';
 import { useAvoidInput } from '@/features/profile/useAvoidInput';
@@ -10,28 +11,42 @@ import { useCreatePlan } from '../useCreatePlan';
 
 type PlanChoices = Required<Pick<PlanRequest, 'kind' | 'slots' | 'productTypes' | 'depth'>>;
 
-const INITIAL_CHOICES: PlanChoices = {
+const DEFAULT_CHOICES: PlanChoices = {
   kind: 'full',
   slots: 'both',
   productTypes: [],
   depth: 'standard',
 };
 
+function getInitialValues(profile: UserProfile, previousPlan: Plan | undefined) {
+  const { kind, slots, productTypes, depth } = previousPlan ?? DEFAULT_CHOICES;
+  const budget =
+    previousPlan?.currency === profile.currency ? previousPlan.budget : profile.budgetMonthly;
+  return {
+    choices: { kind, slots, productTypes, depth },
+    budgetText: String(budget),
+    avoidTerms: previousPlan?.avoid ?? [],
+  };
+}
+
 export type PlanFormState = ReturnType<typeof usePlanForm>;
 
-export function usePlanForm(profile: UserProfile) {
-  const initialBudgetText = String(profile.budgetMonthly);
-  const [choices, setChoices] = useState(INITIAL_CHOICES);
-  const [budgetText, setBudgetText] = useState(initialBudgetText);
+/** The form starts from the request of `previousPlan`, if there is one. */
+export function usePlanForm(profile: UserProfile, previousPlan: Plan | undefined) {
+  const [initialValues] = useState(() => getInitialValues(profile, previousPlan));
+  const [choices, setChoices] = useState(initialValues.choices);
+  const [budgetText, setBudgetText] = useState(initialValues.budgetText);
   const [wasAttempted, setWasAttempted] = useState(false);
-  const avoidInput = useAvoidInput([]);
+  const avoidInput = useAvoidInput(initialValues.avoidTerms);
   const hasDeepResearch = useAllowance('deep_research')?.isExhausted === false;
   const { createPlan, isCreated } = useCreatePlan();
 
   const budget = parseBudget(budgetText);
   const budgetError = wasAttempted ? budget.error : undefined;
   const hasTypedInput =
-    budgetText !== initialBudgetText || avoidInput.terms.length > 0 || avoidInput.text !== '';
+    budgetText !== initialValues.budgetText ||
+    !shallowEqual(avoidInput.terms, initialValues.avoidTerms) ||
+    avoidInput.text !== '';
 
   const submission = useAsyncAction(async () => {
     setWasAttempted(true);

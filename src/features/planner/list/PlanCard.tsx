@@ -56,7 +56,7 @@ export function PlanCard({ plan }: { plan: PlanSummary }) {
   const prefetchPlan = api.usePrefetch('getPlan', { force: true });
   const name = t(`planner.kinds.${plan.kind}.label`);
   const date = formatRelativeDate(plan.createdAt);
-  useAllowanceRefetch(plan.errorCode !== null);
+  useAllowanceRefetch(!isUnfinished(plan) && plan.products.length === 0);
 
   // Puts the full plan in the response cache, so that it can be opened offline.
   useEffect(() => {

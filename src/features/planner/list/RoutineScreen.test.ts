@@ -24,3 +24,16 @@ test('a used free try opens the upgrade sheet instead of the form', async () => 
   expect(store.getState().upgrade.exhaustedAllowance).toMatchObject({ resource: 'plan' });
   expect(screen.queryByText('Build your routine')).toBeNull();
 });
+
+test('the allowance is read again when a plan ends without steps', async () => {
+  const { responses } = await renderPlanner('/', {
+    plan: { status: 'analysing', products: [] },
+    responses: { 'GET /entitlement': { data: buildEntitlement('max', { plan: 19 }) } },
+  });
+
+  responses['GET /plans'] = { data: { items: [buildPlan({ products: [] })], nextOffset: null } };
+  responses['GET /entitlement'] = { data: buildEntitlement('max') };
+  await flushUpdates(() => jest.advanceTimersByTime(1000));
+
+  expect(await screen.findByText('20 of 20 left')).toBeOnTheScreen();
+});

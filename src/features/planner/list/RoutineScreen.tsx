@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getPollingOptions, isUnfinished } from '@/api/jobs';
 import { OfflineBanner, PagedList, Screen, Section, TabHeader, TipsCard } from '@/components/ui';
 
-import { plannerApi } from '../plannerApi';
+import { usePlanList } from '../usePlanList';
 import { PlanCard } from './PlanCard';
 import { PlannerCard } from './PlannerCard';
 
 export function RoutineScreen() {
   const { t } = useTranslation();
-  const { data } = plannerApi.endpoints.listPlanPages.useInfiniteQueryState();
-  const shouldPoll = data?.pages.some(({ items }) => items.some(isUnfinished)) ?? false;
-  const query = plannerApi.useListPlanPagesInfiniteQuery(undefined, getPollingOptions(shouldPoll));
+  const query = usePlanList();
 
   const header = (
     <View className="gap-3">

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Currency, PlanStep, Suggestion } from '@/api/generated/api';
-import { Button, Sheet } from '@/components/ui';
+import { Banner, Button, Sheet } from '@/components/ui';
 
 import { SuggestionCard } from './SuggestionCard';
 
@@ -31,6 +31,7 @@ export function ComparisonButton({ step, ...cardProps }: ComparisonButtonProps) 
         title={t(`planner.productTypes.${step.productType}`)}
         onClose={() => setIsSheetOpen(false)}
       >
+        {step.caution !== null && <Banner tone="warning" message={step.caution} />}
         {step.suggestions.map((suggestion) => (
           <SuggestionCard key={suggestion.name} suggestion={suggestion} {...cardProps} />
         ))}

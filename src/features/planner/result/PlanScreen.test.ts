@@ -1,7 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
+import type { Plan } from '@/api/generated/api';
+import { shelfActions } from '@/features/shelf/shelfSlice';
 import { flushUpdates, pressControl } from '@test-support/interactions';
 import { buildPlan, buildStep, buildSuggestion, renderPlanner } from '@test-support/planner';
+import { buildShelfItem } from '@test-support/shelfItems';
 
 test('research progress is shown until the plan is ready', async () => {
   const { responses } = await renderPlanner('/plan/1', {
@@ -81,4 +84,66 @@ test('failed deeper research can be repeated as a standard plan', async () => {
   await pressControl('Plan without deeper research');
 
   expect(listRequestBodies('POST /plans')).toMatchObject([{ budget: 20, depth: 'standard' }]);
+});
+
+test('the shopping list shows the caution of a step in the other slot', async () => {
+  await renderPlanner('/plan/1');
+
+  expect(screen.getByText(/pregnant/)).toBeOnTheScreen();
+});
+
+test('a comparison of retinoids shows their caution', async () => {
+  const suggestions = [buildSuggestion('First', 9, false), buildSuggestion('Second', 8, false)];
+  await renderPlanner('/plan/1', { plan: { steps: [buildStep('pm', 'retinoid', suggestions)] } });
+
+  await pressControl('Compare 2 products');
+
+  expect(screen.getByLabelText('Retinoid')).toHaveTextContent(/pregnant/);
+});
+
+test('a product that is on the shelf opens its item instead of being added again', async () => {
+  const { store } = await renderPlanner('/plan/1');
+  const item = buildShelfItem('item-1', { name: 'Gel cleanser' });
+  await flushUpdates(() => store.dispatch(shelfActions.itemSaved({ item, placement: 'am' })));
+
+  await pressControl('On your shelf: Gel cleanser');
+
+  expect(screen.getByText('Shelf item')).toBeOnTheScreen();
+});
+
+test('a plan is listed offline although the Routine tab was never opened', async () => {
+  await renderPlanner('/plan/1');
+  screen.unmount();
+
+  await renderPlanner('/', { responses: { 'GET /plans': 'unreachable' } });
+
+  expect(screen.getByTestId('plan-card')).toBeOnTheScreen();
+});
+
+test('a plan that is deleted during its research says so', async () => {
+  const { responses } = await renderPlanner('/plan/1', {
+    plan: { status: 'analysing', steps: [] },
+  });
+
+  responses['GET /plans/1'] = { status: 404, data: { code: 'not_found' } };
+  await flushUpdates(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByText(/It may have been deleted/)).toBeOnTheScreen();
+});
+
+test('choosing again after a plan without steps keeps the earlier input', async () => {
+  const request: Partial<Plan> = {
+    kind: 'pore',
+    slots: 'am',
+    productTypes: ['retinoid'],
+    budget: 33,
+    avoid: ['Lanolin'],
+    depth: 'standard',
+  };
+  const { listRequestBodies } = await renderPlanner('/plan/1', { plan: { ...request, steps: [] } });
+
+  await pressControl('Choose again');
+  await pressControl('Build my plan');
+
+  expect(listRequestBodies('POST /plans')).toEqual([request]);
 });

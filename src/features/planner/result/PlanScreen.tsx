@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 
 import { DeletePlanButton } from '../DeletePlanButton';
+import { usePlanList } from '../usePlanList';
 import { BudgetCard } from './BudgetCard';
 import { PlanFooter } from './PlanFooter';
 import { ExcludedProducts, LabelReminder, UnmetTypeBanners } from './PlanNotices';
@@ -49,6 +50,8 @@ export function PlanScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { plan, error, refetch } = usePlan(id);
+  // Stores the list too, so that it has this plan offline even if its tab was never opened.
+  usePlanList();
   if (plan?.steps.length) return <PlanView plan={plan} />;
 
   function renderContent() {

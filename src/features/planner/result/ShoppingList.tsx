@@ -9,6 +9,17 @@ import { formatPrice } from '../prices';
 import { PRODUCT_STYLES } from '../productTypes';
 import { OwnershipCheckbox } from './OwnershipCheckbox';
 
+/** The timeline shows one slot at a time, so its caution can be out of view. */
+function ProductCaution({ plan, productId }: { plan: Plan; productId: string }) {
+  const caution = plan.steps.find((step) => step.productId === productId)?.caution;
+  if (!caution) return null;
+  return (
+    <Text variant="footnote" color="warning">
+      {caution}
+    </Text>
+  );
+}
+
 export function ShoppingList({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -30,6 +41,7 @@ export function ShoppingList({ plan }: { plan: Plan }) {
               <Text variant="caption" color="textMuted">
                 {`${formatPrice(product, plan.currency)} · ${t(`planner.slots.${product.slots}`)}`}
               </Text>
+              <ProductCaution plan={plan} productId={product.id} />
             </View>
             <View
               className="h-2.5 w-2.5 rounded-full"

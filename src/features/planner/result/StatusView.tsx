@@ -76,7 +76,10 @@ function NoStepsView({ plan }: { plan: Plan }) {
       message={t('planner.plan.noSteps.message')}
     >
       <UnmetTypeBanners plan={plan} />
-      <Button label={t('planner.plan.noSteps.action')} onPress={() => router.replace('/planner')} />
+      <Button
+        label={t('planner.plan.noSteps.action')}
+        onPress={() => router.replace({ pathname: '/planner', params: { planId: plan.id } })}
+      />
     </EmptyState>
   );
 }
