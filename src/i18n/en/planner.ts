@@ -19,8 +19,8 @@ export const planner = {
   deepResearch: 'Deeper research',
   estimatedPrice: '{{price}} estimate',
   list: {
-    title: 'Your routine',
-    pitch: 'The right care for each zone, on your budget',
+    title: 'Routine',
+    pitch: 'The right care, on budget',
     create: 'Plan a routine',
     offline: 'You can read your saved plans. Planning needs a connection.',
     savedTitle: 'Saved plans',
@@ -28,15 +28,15 @@ export const planner = {
     unfinished: 'Planning',
     failed: "Didn't finish",
     empty: {
-      title: 'No plans yet. Here is what you get',
-      zones: 'Steps in order, each showing where on your face it goes.',
-      budget: 'The best mix of products that your budget allows.',
-      clashes: 'Nothing from your avoid list, and no steps that clash.',
+      title: 'No plans yet',
+      zones: 'Get steps in order, with where each one goes',
+      budget: 'Find the best mix of products for your budget',
+      clashes: 'Leave out your avoid list and steps that clash',
     },
   },
   form: {
     heading: 'Build your routine',
-    message: 'Planned from your recent scans and your goals.',
+    message: 'Planned from your goals and any recent scans.',
     offline: 'Planning needs a connection. Your choices stay here.',
     kind: 'Kind of plan',
     slots: 'Time of day',
@@ -52,7 +52,7 @@ export const planner = {
     invalidAvoid: 'Check your ingredients.',
     submit: 'Build my plan',
     deepDescription: 'Compares more products and checks safety notices. Takes longer.',
-    deepUnavailable: "Deeper research isn't available on this server.",
+    deepUnavailable: "Deeper research isn't available yet.",
     consent: { title: 'Allow deeper research?', confirm: 'Allow' },
   },
   progress: {
@@ -65,7 +65,7 @@ export const planner = {
   failure: {
     titles: { standard: "Your plan didn't finish", deep: "Deeper research didn't finish" },
     withoutResearch: 'Plan without deeper research',
-    free: 'This used none of your plans.',
+    free: 'No routine plan was used.',
   },
   budget: {
     ofBudget: 'of your {{budget}} budget',
@@ -77,7 +77,7 @@ export const planner = {
     remaining: 'Left to buy',
   },
   plan: {
-    title: 'Your plan',
+    title: 'Routine plan',
     fromScans: 'Built on {{date}} from your recent scans.',
     fromGoals: 'Built on {{date}} from your goals. Scan first for a plan matched to each zone.',
     withDeepResearch: 'Products were compared with deeper research.',
@@ -130,7 +130,7 @@ export const planner = {
     action: 'Delete plan',
     cardAction: 'Delete {{name}}, {{date}}',
     title: 'Delete this plan?',
-    message: "It goes from your account and this phone. This doesn't give back a plan.",
+    message: "It will be removed from your account. This doesn't give a routine plan back.",
     done: 'Plan deleted',
   },
 } as const;

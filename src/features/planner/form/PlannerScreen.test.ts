@@ -77,7 +77,7 @@ test('deeper research is disabled on a server that lacks it', async () => {
     responses: { 'GET /capabilities': { data: { deepResearch: false } } },
   });
 
-  await screen.findByText("Deeper research isn't available on this server.");
+  await screen.findByText("Deeper research isn't available yet.");
   expect(screen.getByRole('switch')).toBeDisabled();
 });
 

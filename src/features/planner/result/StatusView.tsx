@@ -4,12 +4,19 @@ import { View } from 'react-native';
 
 import { useDeletePlanMutation, type Plan, type PlanDepth } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
-import { StippledFace } from '@/components/face/StippledFace';
-import { Button, EmptyState, ErrorBanner, Footnote, OfflineBanner, Spinner } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorBanner,
+  Footnote,
+  OfflineBanner,
+  StippledSpinner,
+} from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
 import { ResearchProgress } from '../ResearchProgress';
+import { RoutineIllustration } from '../RoutineIllustration';
 import { useCreatePlan } from '../useCreatePlan';
 import { UnmetTypeBanners } from './PlanNotices';
 
@@ -20,12 +27,15 @@ function ProgressView({ plan }: { plan: Plan }) {
       <OfflineBanner message={t('planner.progress.offline')} />
       <View aria-live="polite" className="grow">
         <EmptyState
-          illustration={<StippledFace height={190} />}
+          illustration={
+            <StippledSpinner>
+              <RoutineIllustration size={160} />
+            </StippledSpinner>
+          }
           title={t(`planner.progress.${plan.totalSearchCount > 0 ? 'researching' : 'planning'}`)}
           message={t('planner.progress.message')}
         >
           <ResearchProgress plan={plan} />
-          <Spinner />
         </EmptyState>
       </View>
     </>
