@@ -78,14 +78,14 @@ test('one session leads from sign-up to account deletion', async ({ page }) => {
     await getProductRow(page, 'Night serum').click();
     await pressButton(page, 'Add to Shelf');
     await page.getByRole('radio', { name: 'Evening' }).click();
-    await pressButton(page, 'Add to shelf');
+    await pressButton(page, 'Add product');
     await expect(getButton('On your shelf')).toBeVisible();
     await pressButton(page, 'Back');
 
     await openTab('Routine');
     await page.getByTestId('plan-card').click();
     await getButton('Add to Shelf: 2% salicylic acid').click();
-    await pressButton(page, 'Add to shelf');
+    await pressButton(page, 'Add product');
     await page.waitForURL('/plan/*');
     await pressButton(page, 'Back');
 

@@ -53,7 +53,7 @@ test('a step is added to the shelf in its slot', async ({ page }) => {
   const planPath = await createPlan(page, account, { slots: 'pm', productTypes: ['retinoid'] });
   await openApp(page, account, planPath);
   await pressButton(page, 'Add to Shelf: 0.2% retinol serum');
-  await pressButton(page, 'Add to shelf');
+  await pressButton(page, 'Add product');
   await expect(getHeading(page, 'Shopping list')).toBeVisible();
 
   await page.goto('/shelf');

@@ -79,7 +79,7 @@ test('a report is added to the shelf under its full name', async ({ page }) => {
   await pressButton(page, 'Add to Shelf');
   const nameField = page.getByRole('textbox', { name: 'Product name' });
   await expect(nameField).toHaveValue('Sample Lab Night Renewal Serum');
-  await pressButton(page, 'Add to shelf');
+  await pressButton(page, 'Add product');
 
   await expect(page.getByRole('button', { name: 'On your shelf' })).toBeVisible();
 });

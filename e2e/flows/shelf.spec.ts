@@ -18,7 +18,7 @@ async function startProduct(page: Page, name: string) {
 }
 
 async function saveProduct(page: Page) {
-  await page.getByRole('button', { name: 'Add to shelf' }).click();
+  await page.getByRole('button', { name: 'Add product' }).click();
   await page.getByRole('heading', { name: 'My Shelf' }).waitFor();
 }
 

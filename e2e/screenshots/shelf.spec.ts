@@ -39,12 +39,12 @@ test('a first product on Free', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Other' }).click();
   await page.getByLabel('Months after opening').fill('99');
-  await page.getByRole('button', { name: 'Add to shelf' }).click();
+  await page.getByRole('button', { name: 'Add product' }).click();
   await captureScreen(page, 'shelf-add-invalid');
 
   await page.getByLabel('Product name').fill('Niacinamide serum');
   await page.getByRole('radio', { name: '12M' }).click();
-  await page.getByRole('button', { name: 'Add to shelf' }).click();
+  await page.getByRole('button', { name: 'Add product' }).click();
   await expect(page.getByText('Your Free shelf is full')).toBeVisible();
   await captureScreen(page, 'shelf-limit');
 

@@ -27,7 +27,7 @@ test('a prefilled item keeps the name, report, slot and active ingredients', asy
   const app = await launchShelfApp({ tier: 'free' });
   await renderShelf(app, '/', PrefillButton);
   await pressControl('Prefill');
-  await pressControl('Add to shelf');
+  await pressControl('Add product');
 
   expect(selectItemsBySlot(app.store.getState()).pm).toMatchObject([
     { name: PREFILL.name, productReportId: 'report-1', activeIngredients: ['Glycolic Acid'] },
@@ -73,7 +73,7 @@ describe('on Free with one item', () => {
 
   test('a link to the form does not bypass the limit', async () => {
     await renderShelf(app, '/shelf-item/new?name=Toner');
-    await pressControl('Add to shelf');
+    await pressControl('Add product');
 
     expect(isUpgradeSheetOpen(app)).toBe(true);
     expect(selectShelfItemCount(app.store.getState())).toBe(1);

@@ -131,7 +131,7 @@ export const shelf = {
     },
   },
   form: {
-    add: 'Add to shelf',
+    add: 'Add product',
     save: 'Save changes',
     takePhoto: 'Take photo',
     choosePhoto: 'Choose photo',

@@ -27,21 +27,21 @@ beforeEach(async () => {
 test('the native picker sets the opened date as a local day', async () => {
   const nativeEvent = { timestamp: new Date('2026-08-31T00:30').getTime() };
   fireEvent(screen.UNSAFE_getByType('RNDateTimePicker' as never), 'change', { nativeEvent });
-  await pressControl('Add to shelf');
+  await pressControl('Add product');
 
   expect(listItems()).toMatchObject([{ openedAt: '2026-08-31' }]);
 });
 
 test('an unopened product has no opened date', async () => {
   await pressControl('Not opened yet', 'radio');
-  await pressControl('Add to shelf');
+  await pressControl('Add product');
 
   expect(listItems()).toMatchObject([{ openedAt: null }]);
 });
 
 test('a resized photo is stored in place of the original', async () => {
   await pressControl('Take photo');
-  await pressControl('Add to shelf');
+  await pressControl('Add product');
 
   const { fileStore } = app.services;
   const storedUri = await fileStore.getFileUri('shelf', listItems()[0]!.photoPath!);
@@ -67,7 +67,7 @@ test('an unreadable photo is reported', async () => {
 test('a photo that cannot be stored is reported, and the input is kept', async () => {
   jest.spyOn(app.services.fileStore, 'storeFile').mockRejectedValue(new Error('Disk full.'));
   await pressControl('Choose photo');
-  await pressControl('Add to shelf');
+  await pressControl('Add product');
 
   expect(screen.getByText(/The photo couldn't be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Retinol serum');
@@ -76,7 +76,7 @@ test('a photo that cannot be stored is reported, and the input is kept', async (
 test('a failed storage write is shown, and a retry stores the item', async () => {
   await jest.mocked(AsyncStorage.setItem).withImplementation(
     () => Promise.reject(new Error('Disk full.')),
-    () => pressControl('Add to shelf'),
+    () => pressControl('Add product'),
   );
   expect(screen.getByText(/Your latest changes aren't saved yet/)).toBeOnTheScreen();
 
