@@ -14,7 +14,7 @@ const MIN_RADIUS_RATIO = 0.07;
 /** Below this height, in points, the dots of the fine grid blur into each other. */
 const MIN_FINE_GRID_HEIGHT = 220;
 /** In points, so that the lines keep their weight at every height. */
-const LINE_WIDTH = 1.2;
+const LINE_WIDTH = 1.3;
 
 /** Elliptical areas of the right half of the face in which the dots grow toward the center. */
 const SHADED_AREAS = [

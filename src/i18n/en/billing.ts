@@ -35,7 +35,7 @@ export const billing = {
     label: 'Plan & billing: {{title}}. {{subtitle}}',
   },
   currentPlan: {
-    overline: { none: 'No subscription', monthly: 'Monthly plan', annual: 'Annual plan' },
+    overline: { none: 'No subscription', monthly: 'Billed monthly', annual: 'Billed annually' },
     graceTitle: "Your last payment didn't go through",
     graceMessage: 'Update your payment method by {{date}} to keep your subscription.',
     graceAction: 'Update payment',
@@ -99,11 +99,11 @@ export const billing = {
       deep_research: 'researched plans',
     },
     descriptions: {
-      scan: 'A five-zone report whenever you like',
+      scan: 'A full report whenever you like',
       product_scan: 'Labels checked against your skin',
-      plan: 'Built for your zones and your budget',
-      shelf_item: 'With expiry reminders and timing tips',
-      deep_research: 'More products compared, with sources',
+      plan: 'Built for your zones and budget',
+      shelf_item: 'With reminders and timing tips',
+      deep_research: 'More products, with sources',
     },
   },
   limits: {
@@ -139,7 +139,7 @@ export const billing = {
   management: {
     title: 'Subscription',
     manage: 'Manage subscription',
-    manageDescription: 'Cancel or change payment in {{store}}',
+    manageDescription: 'Change or cancel in {{store}}',
     restore: 'Restore purchases',
     restoreDescription: 'For a new phone or a new account',
   },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { EntitlementDetails } from '@/api/generated/api';
 import { StippledFace } from '@/components/face/StippledFace';
 import { Text } from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { ThemeScope } from '@/state/theme';
 
 import { formatPlanStatus } from '../planStatus';
@@ -11,6 +12,7 @@ import { formatPlanStatus } from '../planStatus';
 /** Dark in both color schemes, like Welcome, so that the gold face stands out. */
 export function CurrentPlanCard({ entitlement }: { entitlement: EntitlementDetails }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="flex-row">
       <ThemeScope scheme="dark">
@@ -19,7 +21,7 @@ export function CurrentPlanCard({ entitlement }: { entitlement: EntitlementDetai
             <Text variant="overline" color="primary">
               {t(`billing.currentPlan.overline.${entitlement.period}`)}
             </Text>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={isShortWindow ? 'heading' : 'title'}>
               {t(`billing.planNames.${entitlement.tier}`)}
             </Text>
             <Text variant="caption" color="textSecondary">
