@@ -39,7 +39,7 @@ test('buying annual Max gives its monthly allowances', async ({ page }) => {
   await page.getByRole('button', { name: 'Subscribe to Max' }).click();
   await page.getByRole('button', { name: 'Payment succeeds' }).click();
 
-  await expect(page.getByText('Annual plan')).toBeVisible();
+  await expect(page.getByText('Billed annually')).toBeVisible();
   await expect(page.getByText('60 of 60 left').filter({ visible: true })).toBeVisible();
   await expect(page.getByText('20 of 20 left').filter({ visible: true })).toBeVisible();
 });
