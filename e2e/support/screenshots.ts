@@ -49,12 +49,14 @@ function measureOverflowHeight(): number {
  * Fails the test on low contrast or a missing accessible name.
  */
 export async function captureScreen(page: Page, name: string) {
-  for (const colorScheme of ['dark', 'light'] as const) {
+  // Light comes first because the page can miss a scheme change while it is still rendering.
+  for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}.${colorScheme}.320`, SMALL_VIEWPORT);
     await saveScreenshot(page, `${name}.${colorScheme}.390`, REGULAR_VIEWPORT);
     await checkAccessibility(page, `${name} (${colorScheme})`);
   }
+  await page.emulateMedia({ colorScheme: 'light' });
   const height = REGULAR_VIEWPORT.height + (await page.evaluate(measureOverflowHeight));
   await saveScreenshot(page, `${name}.light.full`, { ...REGULAR_VIEWPORT, height });
   await page.setViewportSize(REGULAR_VIEWPORT);
