@@ -1,0 +1,69 @@
+"""The same rendered skin scores the same with any camera, light and skin tone."""
+
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from benchmarks.analysis.rendered import MAX_MEAN_CHANGE, MAX_TONE_RANGE
+from benchmarks.analysis.repeatability import MAX_PERTURBATION_CHANGE
+from benchmarks.analysis.scenes import create_varied_scene
+from benchmarks.analysis.scores import measure_photo, score_scene, select_metric, tabulate_scores
+from dev.faces import Camera, Light, SkinTone, render_photo
+from stipple.analysis.types import Metric, Zone
+
+SCENE = create_varied_scene(seed=0)
+
+
+@pytest.fixture(scope="module")
+def zones_by_tone():
+    return {tone: measure_photo(render_photo(replace(SCENE, skin_tone=tone))) for tone in SkinTone}
+
+
+@pytest.fixture(scope="module")
+def baseline_scores(zones_by_tone):
+    return tabulate_scores(zones_by_tone[SCENE.skin_tone])
+
+
+def compute_largest_mean_change(first_scores, second_scores):
+    return np.abs(second_scores - first_scores).mean(axis=0).max()
+
+
+@pytest.mark.parametrize("metric", Metric)
+def test_six_skin_tones_score_alike_on_average_over_zones(zones_by_tone, metric):
+    scores = np.array([tabulate_scores(zones) for zones in zones_by_tone.values()])
+    assert np.ptp(select_metric(scores, metric), axis=0).mean() <= MAX_TONE_RANGE
+
+
+@pytest.mark.parametrize("tone", SkinTone)
+def test_pore_shapes_are_recovered_in_every_skin_tone(zones_by_tone, tone):
+    expected = [SCENE.get_skin(zone).pores.shape for zone in Zone]
+    assert [zone.pore_shape for zone in zones_by_tone[tone]] == expected
+
+
+@pytest.mark.parametrize(
+    "camera",
+    [Camera(exposure_ev=-0.3), Camera(exposure_ev=0.3), Camera(white_balance=(1.05, 1, 0.95))],
+    ids=["darker", "brighter", "warmer"],
+)
+def test_exposure_and_white_balance_leave_scores_steady(baseline_scores, camera):
+    scores = score_scene(replace(SCENE, camera=camera))
+    assert compute_largest_mean_change(baseline_scores, scores) <= MAX_PERTURBATION_CHANGE
+
+
+def test_magenta_cast_is_not_redness(baseline_scores):
+    scores = score_scene(replace(SCENE, camera=Camera(white_balance=(1, 0.7, 0.95))))
+    assert np.abs(select_metric(scores - baseline_scores, Metric.REDNESS)).max() <= MAX_MEAN_CHANGE
+
+
+@pytest.mark.parametrize(
+    "light", [Light(azimuth_degrees=30), Light(elevation_degrees=35)], ids=["side", "above"]
+)
+def test_light_direction_leaves_scores_steady(baseline_scores, light):
+    scores = score_scene(replace(SCENE, light=light))
+    assert compute_largest_mean_change(baseline_scores, scores) <= MAX_MEAN_CHANGE
+
+
+def test_resolution_leaves_scores_steady():
+    coarse, fine = (score_scene(replace(SCENE, camera=Camera(scale))) for scale in (6, 12))
+    assert compute_largest_mean_change(coarse, fine) <= MAX_MEAN_CHANGE
