@@ -18,7 +18,7 @@ export const common = {
   undo: 'Undo',
   yesterday: 'Yesterday',
   disclaimer: 'Visible appearance only. Not medical advice.',
-  offline: { title: "You're offline", message: 'Showing what's on this phone.' },
+  offline: { title: "You're offline", message: "Showing what's on this phone." },
   unreachable: "Can't connect",
   linkFailed: "That link couldn't be opened.",
   missing: "We can't find it",
