@@ -11,6 +11,7 @@ import { FACE_BOUNDS, formatViewBox, HEAD_PATH, ZONE_PATHS } from './paths';
 
 interface HighlightedFaceProps {
   zones: readonly Zone[];
+  /** The color of single zones. A whole face is tinted in the accent color instead. */
   tint: ColorToken;
   height: number;
 }
@@ -24,7 +25,7 @@ export function HighlightedFace({ zones, tint, height }: HighlightedFaceProps) {
       <Svg width={width} height={height} viewBox={formatViewBox(FACE_BOUNDS)}>
         <FaceLines stroke={colors.primary} fill={colors.background} strokeWidth={2} />
         {zones.length === ZONES.length ? (
-          <Path d={HEAD_PATH} fill={colors[tint]} fillOpacity={0.3} />
+          <Path d={HEAD_PATH} fill={colors.accent} fillOpacity={0.35} />
         ) : (
           zones.map((zone) => (
             <Path key={zone} d={ZONE_PATHS[zone]} fill={colors[tint]} fillOpacity={0.7} />
