@@ -6,7 +6,7 @@ from stipple.analysis.appearance import AppearanceScores, measure_appearance
 from stipple.analysis.extraction import crop_patches
 from stipple.analysis.face_locator import FaceLocator
 from stipple.analysis.face_model import load_face_model
-from stipple.analysis.gate import check_framing, check_image, enforce_checks
+from stipple.analysis.gate import check_framing, check_lighting, check_sharpness, enforce_checks
 from stipple.analysis.patch import FacePatches
 from stipple.analysis.photo import decode_photo
 from stipple.analysis.pores.measurement import PoreMeasurement, measure_pores
@@ -42,13 +42,15 @@ class PhotoAnalyzer:
 
         framing_score = enforce_checks(check_framing(subject), pixels_per_mm)
         patches = crop_patches(subject, self._mesh)
-        image_score = enforce_checks(check_image(subject, patches), pixels_per_mm)
+        lighting_score = enforce_checks(check_lighting(subject, patches), pixels_per_mm)
+        patches = mask_skin(patches)
+        sharpness_score = enforce_checks(check_sharpness(patches), pixels_per_mm)
 
         return ScanAnalysis(
             analyzer_version=ANALYZER_VERSION,
-            quality_score=min(framing_score, image_score),
+            quality_score=min(framing_score, lighting_score, sharpness_score),
             pixels_per_mm=pixels_per_mm,
-            zones=measure_zones(mask_skin(patches)),
+            zones=measure_zones(patches),
         )
 
     def extract_patches(self, photo: bytes) -> FacePatches:

@@ -17,7 +17,7 @@ MARGIN_MM = 4.0
 
 def crop_patches(subject: Subject, mesh: CanonicalMesh) -> FacePatches:
     """Return the patches with each whole polygon as the skin mask."""
-    normals = (_compute_vertex_normals(mesh) @ subject.face.rotation.T).astype(np.float32)
+    normals = (mesh.vertex_normals @ subject.face.rotation.T).astype(np.float32)
     return FacePatches(
         zones={
             zone: _crop_patch(subject, indices, normals)
@@ -32,14 +32,15 @@ def _crop_patch(subject: Subject, outline_indices: list[int], normals: FloatArra
     photo, face = subject
     box = get_bounding_box(face.landmarks[outline_indices], MARGIN_MM * face.pixels_per_mm)
     box = box.intersect(photo.bounds)
-    scale = min(1.0, MAX_PIXELS_PER_MM / face.pixels_per_mm)
+    pixels_per_mm = min(face.pixels_per_mm, MAX_PIXELS_PER_MM)
+    scale = pixels_per_mm / face.pixels_per_mm
     rgb = photo.read_region(box, scale)
     landmarks = ((face.landmarks[:, :2] - (box.left, box.top)) * scale).astype(np.float32)
     zone_mask = fill_polygon(rgb.shape[:2], landmarks[outline_indices])
     down_axis = face.rotation[:2, 1]
     return ZonePatch(
         rgb=rgb,
-        pixels_per_mm=face.pixels_per_mm * scale,
+        pixels_per_mm=pixels_per_mm,
         zone_mask=zone_mask,
         skin_mask=zone_mask,
         clipped_mask=np.zeros_like(zone_mask),
@@ -47,12 +48,3 @@ def _crop_patch(subject: Subject, outline_indices: list[int], normals: FloatArra
         landmark_normals=normals,
         down_direction=down_axis / cv2.norm(down_axis),
     )
-
-
-def _compute_vertex_normals(mesh: CanonicalMesh) -> FloatArray:
-    corners = mesh.vertices[mesh.triangles]
-    triangle_normals = np.cross(corners[:, 1] - corners[:, 0], corners[:, 2] - corners[:, 0])
-    normals = np.zeros_like(mesh.vertices)
-    np.add.at(normals, mesh.triangles, triangle_normals[:, np.newaxis])
-    normals /= np.linalg.norm(normals, axis=1, keepdims=True)
-    return normals

@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from functools import cached_property
 
 import numpy as np
 
@@ -20,7 +21,7 @@ class Face:
     rotation: FloatArray
     """(3, 3), from the canonical mesh's axes to the camera's."""
 
-    @property
+    @cached_property
     def box(self) -> Box:
         return get_bounding_box(self.landmarks)
 
@@ -30,7 +31,7 @@ class Face:
         corner_offsets = self.landmarks[LEFT_EYE_CORNERS] - self.landmarks[RIGHT_EYE_CORNERS]
         return np.asarray(corner_offsets.mean(axis=0))
 
-    @property
+    @cached_property
     def pixels_per_mm(self) -> float:
         return float(np.linalg.norm(self.eye_vector)) / EYE_DISTANCE_MM
 

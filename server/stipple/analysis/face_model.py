@@ -2,6 +2,7 @@
 
 import hashlib
 from dataclasses import dataclass
+from functools import cached_property
 from pathlib import Path
 from typing import Any, NamedTuple
 
@@ -53,6 +54,15 @@ class CanonicalMesh:
     """
     triangles: IntArray
     """(898, 3) vertex indices."""
+
+    @cached_property
+    def vertex_normals(self) -> FloatArray:
+        corners = self.vertices[self.triangles]
+        triangle_normals = np.cross(corners[:, 1] - corners[:, 0], corners[:, 2] - corners[:, 0])
+        normals = np.zeros_like(self.vertices)
+        np.add.at(normals, self.triangles, triangle_normals[:, np.newaxis])
+        normals /= np.linalg.norm(normals, axis=1, keepdims=True)
+        return normals
 
 
 @dataclass(frozen=True)

@@ -33,8 +33,8 @@ def check_framing(subject: Subject) -> Iterator[Check]:
     yield Check(RejectionCode.ANGLE, abs(face.roll_degrees), thresholds.ROLL_DEGREES)
 
 
-def check_image(subject: Subject, patches: FacePatches) -> Iterator[Check]:
-    """Yield exposure first, because a wrong exposure also removes color and detail."""
+def check_lighting(subject: Subject, patches: FacePatches) -> Iterator[Check]:
+    """Yield exposure first, because a wrong exposure also removes color."""
     light_level = quality.measure_light_level(patches)
     yield Check(RejectionCode.TOO_DARK, light_level, thresholds.LIGHT_LEVEL)
     clipped_share = quality.measure_clipped_share(patches)
@@ -43,7 +43,11 @@ def check_image(subject: Subject, patches: FacePatches) -> Iterator[Check]:
     yield Check(RejectionCode.NOT_IN_COLOR, chroma_spread, thresholds.CHROMA_SPREAD)
     light_imbalance = quality.measure_light_imbalance(patches)
     yield Check(RejectionCode.UNEVEN_LIGHT, light_imbalance, thresholds.LIGHT_IMBALANCE_STOPS)
-    yield Check(RejectionCode.BLUR, quality.measure_blur(patches), thresholds.BLUR_MM)
+
+
+def check_sharpness(patches: FacePatches) -> Iterator[Check]:
+    """Yield the checks that follow `check_lighting`, because a wrong exposure removes detail."""
+    yield Check(RejectionCode.BLUR, patches.blur_mm, thresholds.BLUR_MM)
 
 
 def enforce_checks(checks: Iterable[Check], pixels_per_mm: float) -> int:

@@ -8,6 +8,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.arrays import ByteImage, FloatArray, Mask
+from stipple.analysis.blur import measure_blur
 from stipple.analysis.types import HiddenReason, Zone
 
 NORMAL_SMOOTHING_MM = 4.0
@@ -36,6 +37,10 @@ class ZonePatch:
     """(468, 3) unit vectors. A surface that faces the camera has (0, 0, -1)."""
     down_direction: FloatArray
     """The unit vector from forehead to chin."""
+
+    @cached_property
+    def luma(self) -> ByteImage:
+        return cv2.cvtColor(self.rgb, cv2.COLOR_RGB2GRAY)
 
     @cached_property
     def unclipped_skin_mask(self) -> Mask:
@@ -75,3 +80,12 @@ class FacePatches:
     eyes: list[ZonePatch]
     """Both eyes, with the opening between the lids as `zone_mask` and `skin_mask`."""
     hidden_reasons: dict[Zone, HiddenReason]
+
+    @property
+    def pixels_per_mm(self) -> float:
+        """The resolution that all patches share."""
+        return self.eyes[0].pixels_per_mm
+
+    @cached_property
+    def blur_mm(self) -> float:
+        return measure_blur((eye.luma for eye in self.eyes), self.pixels_per_mm)

@@ -1,15 +1,17 @@
 """Decodes an uploaded photo and reads upright sRGB regions from it."""
 
 import io
+import struct
 from dataclasses import dataclass, replace
 from typing import NamedTuple, Self
 
 import cv2
 import numpy as np
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 
 from stipple.analysis.arrays import ByteImage
+from stipple.analysis.color_profile import ColorConverter, build_srgb_converter
 from stipple.analysis.types import PhotoRejectedError, RejectionCode
 
 register_heif_opener()
@@ -19,7 +21,7 @@ SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_PIXEL_COUNT = 9280 * 6944
 MAX_FULL_SCALE_PIXEL_COUNT = 33_000_000
 THUMBNAIL_OVERSAMPLING = 3
-DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
 
 
 class Box(NamedTuple):
@@ -80,7 +82,7 @@ class DecodedPhoto:
 
     stored_image: Image.Image
     orientation: Orientation
-    to_srgb: ImageCms.ImageCmsTransform | None
+    convert_to_srgb: ColorConverter | None
 
     @property
     def bounds(self) -> Box:
@@ -102,10 +104,9 @@ class DecodedPhoto:
             region = region.reduce(integer_factor)
             scale *= integer_factor
         # Below a factor of 2, cubic interpolation keeps pore contrast and barely aliases.
-        rgb = cv2.resize(np.asarray(region), None, None, scale, scale, cv2.INTER_CUBIC)
-        if self.to_srgb:
-            rgb = np.asarray(self.to_srgb.apply(Image.fromarray(rgb)))
-        return self._apply_orientation(rgb)
+        rgbx = cv2.resize(_read_rgbx(region), None, None, scale, scale, cv2.INTER_CUBIC)
+        rgb = self._convert_to_upright_rgb(rgbx)
+        return self.convert_to_srgb(rgb) if self.convert_to_srgb else rgb
 
     def read_thumbnail(self, box: Box, longest_side: int) -> ByteImage:
         """Return `box` resampled from a subset of its pixels, without color conversion."""
@@ -116,7 +117,7 @@ class DecodedPhoto:
             max(round(stored_box.height * scale), 1) * THUMBNAIL_OVERSAMPLING,
         )
         samples = self.stored_image.resize(sample_size, Image.Resampling.NEAREST, stored_box)
-        return self._apply_orientation(np.asarray(samples.reduce(THUMBNAIL_OVERSAMPLING)))
+        return self._convert_to_upright_rgb(_read_rgbx(samples.reduce(THUMBNAIL_OVERSAMPLING)))
 
     def _get_stored_box(self, box: Box) -> Box:
         left, top, right, bottom = box
@@ -128,14 +129,14 @@ class DecodedPhoto:
             return Box(top, left, bottom, right)
         return Box(left, top, right, bottom)
 
-    def _apply_orientation(self, rgb: ByteImage) -> ByteImage:
+    def _convert_to_upright_rgb(self, rgbx: ByteImage) -> ByteImage:
         if self.orientation.transposes:
-            rgb = cv2.transpose(rgb)
+            rgbx = cv2.transpose(rgbx)
         if self.orientation.flips_x:
-            rgb = cv2.flip(rgb, 1)
+            rgbx = cv2.flip(rgbx, 1)
         if self.orientation.flips_y:
-            rgb = cv2.flip(rgb, 0)
-        return rgb
+            rgbx = cv2.flip(rgbx, 0)
+        return cv2.cvtColor(rgbx, cv2.COLOR_RGBA2RGB)
 
 
 def validate_photo_header(photo: bytes) -> None:
@@ -153,13 +154,12 @@ def decode_photo(photo: bytes) -> DecodedPhoto:
         image.draft(None, (image.width // 2, image.height // 2))
     try:
         image.load()
-        exif_orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
     except DECODE_ERRORS as error:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE) from error
     return DecodedPhoto(
         stored_image=_convert_to_rgb(image),
-        orientation=EXIF_ORIENTATIONS.get(exif_orientation, Orientation()),
-        to_srgb=_build_srgb_transform(image.info.get("icc_profile")),
+        orientation=_read_orientation(image),
+        convert_to_srgb=build_srgb_converter(image.info.get("icc_profile")),
     )
 
 
@@ -175,6 +175,21 @@ def _open_image(photo: bytes) -> Image.Image:
     return image
 
 
+def _read_orientation(image: Image.Image) -> Orientation:
+    """Ignore damaged EXIF data, because the face search also finds a rotated face."""
+    try:
+        exif_orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except DECODE_ERRORS:
+        return Orientation()
+    return EXIF_ORIENTATIONS.get(exif_orientation, Orientation())
+
+
+def _read_rgbx(image: Image.Image) -> ByteImage:
+    """Return (height, width, 4). Padded pixels are faster to copy, resize and transpose."""
+    pixels = np.frombuffer(image.tobytes("raw", "RGBX"), np.uint8)
+    return pixels.reshape(image.height, image.width, 4)
+
+
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "RGB":
         return image
@@ -186,18 +201,3 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
         background.paste(rgba, mask=rgba)
         return background
     return image.convert("RGB")
-
-
-def _build_srgb_transform(icc_profile: bytes | None) -> ImageCms.ImageCmsTransform | None:
-    """Return None if `icc_profile` is absent, damaged, not for RGB, or equivalent to sRGB."""
-    if not icc_profile:
-        return None
-    try:
-        transform = ImageCms.buildTransform(
-            io.BytesIO(icc_profile), ImageCms.createProfile("sRGB"), "RGB", "RGB"
-        )
-    except ImageCms.PyCMSError:
-        return None
-    probe_colors = np.array([[(200, 60, 40), (40, 160, 60), (30, 40, 90)]], np.uint8)
-    converted_colors = np.asarray(transform.apply(Image.fromarray(probe_colors)))
-    return transform if cv2.absdiff(probe_colors, converted_colors).max() > 1 else None

@@ -165,5 +165,7 @@ def _get_hidden_reason(
 
 def _apply_masks(patch: ZonePatch, is_bare: Mask, is_clipped: Mask) -> ZonePatch:
     skin_mask = patch.zone_mask & resize_mask(is_bare, patch.zone_mask.shape)
+    if not is_clipped.any():
+        return replace(patch, skin_mask=skin_mask)
     clipped_mask = skin_mask & resize_mask(is_clipped, skin_mask.shape)
     return replace(patch, skin_mask=skin_mask, clipped_mask=clipped_mask)

@@ -82,6 +82,14 @@ def test_ignores_a_damaged_profile():
     assert (decode_pixels(photo) == SKIN_COLOR).all()
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("exif", [b"Exif\0\0MM\0*", b"Exif\0\0not a TIFF header"])
+def test_ignores_damaged_exif_data(image_format, exif):
+    photo = encode_image(PLAIN_IMAGE, image_format, exif=exif)
+
+    assert decode_photo(photo).bounds == Box(0, 0, *PLAIN_IMAGE.size)
+
+
 def test_decodes_a_48_megapixel_jpeg_at_half_scale():
     photo = encode_image(Image.new("L", (8000, 6000)), "JPEG")
 

@@ -12,7 +12,6 @@ from stipple.analysis.pores.moments import PoreMoments, measure_moments
 from stipple.analysis.pores.shape import ShapeEstimate, Sharpness, classify_shape
 from stipple.analysis.pores.size import PoreDepthMap, compute_depth_map, score_pore_size
 from stipple.analysis.pores.texture import Texture, estimate_motion, measure_skin_texture
-from stipple.analysis.quality import measure_blur
 from stipple.analysis.types import GridCell, Zone
 
 MM2_PER_CM2 = 100
@@ -41,7 +40,7 @@ def measure_pores(patches: FacePatches) -> dict[Zone, PoreMeasurement]:
     motion = estimate_motion(
         (features.texture for features in zone_features.values()), patches.eyes
     )
-    sharpness = Sharpness(patches.eyes[0].pixels_per_mm, measure_blur(patches), motion)
+    sharpness = Sharpness(patches.pixels_per_mm, patches.blur_mm, motion)
     return {
         zone: PoreMeasurement(
             size_score=score_pore_size(features.depth_map),

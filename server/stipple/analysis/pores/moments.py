@@ -3,6 +3,7 @@
 Offsets are complex numbers, x + iy. A moment of angular order m turns by m times the pore's angle.
 """
 
+from functools import lru_cache
 from typing import NamedTuple
 
 import cv2
@@ -80,16 +81,19 @@ def _compute_moments(
 ) -> FloatArray:
     """Return (4, n) Gauss-Laguerre moments of angular orders 0 to 3."""
     radius = round(WINDOW_RADIUS_MM * pixels_per_mm)
-    rows, columns = np.mgrid[-radius : radius + 1, -radius : radius + 1].reshape(2, -1)
-    kernels = _build_kernels((columns + 1j * rows) / pixels_per_mm)
+    kernels = _build_kernels(radius, pixels_per_mm)
     padded = cv2.copyMakeBorder(log_luminance, radius, radius, radius, radius, cv2.BORDER_REFLECT)
     windows = sliding_window_view(padded, (2 * radius + 1,) * 2)[centers[:, 1], centers[:, 0]]
-    darkness = -windows.reshape(len(centers), -1).T
-    return np.asarray(kernels.real @ darkness + 1j * (kernels.imag @ darkness))
+    darkness = -windows.reshape(len(centers), -1)
+    real_parts, imaginary_parts = np.split(np.vstack([kernels.real, kernels.imag]) @ darkness.T, 2)
+    return np.asarray(real_parts + 1j * imaginary_parts)
 
 
-def _build_kernels(offsets_mm: FloatArray) -> FloatArray:
+@lru_cache(maxsize=4)
+def _build_kernels(radius: int, pixels_per_mm: float) -> FloatArray:
     """Return one kernel for each order. None responds to uniform or linearly shaded skin."""
+    rows, columns = np.mgrid[-radius : radius + 1, -radius : radius + 1].reshape(2, -1)
+    offsets_mm = (columns + 1j * rows) / pixels_per_mm
     squared_radii = np.abs(offsets_mm) ** 2
 
     def build_window(sigma_mm: float) -> FloatArray:

@@ -78,8 +78,7 @@ def estimate_motion(textures: Iterable[Texture], eyes: Iterable[ZonePatch]) -> c
 
 
 def _measure_eye_excess(eye: ZonePatch) -> complex:
-    luma = cv2.cvtColor(eye.rgb, cv2.COLOR_RGB2GRAY).astype(np.float32)
-    luma = reduce_image(luma, PIXELS_PER_MM / eye.pixels_per_mm)
+    luma = reduce_image(eye.luma.astype(np.float32), PIXELS_PER_MM / eye.pixels_per_mm)
     whole_patch = np.ones(luma.shape, bool)
     fine, coarse = (_measure_elongation(band, whole_patch) for band in _split_bands(luma))
     return fine - STILL_EYE_ELONGATION_RATIO * coarse

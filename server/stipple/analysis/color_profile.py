@@ -1,0 +1,62 @@
+"""Converts pixels from an embedded ICC profile to sRGB."""
+
+import io
+import itertools
+from collections.abc import Callable
+from functools import partial
+from typing import TypeAlias
+
+import cv2
+import numpy as np
+from PIL import Image, ImageCms
+
+from stipple.analysis.arrays import ByteImage
+from stipple.analysis.imaging import LINEAR_LEVELS
+
+ColorConverter: TypeAlias = Callable[[ByteImage], ByteImage]
+
+DISPLAY_P3_TO_SRGB = np.array(
+    [(1.22494, -0.22494, 0), (-0.04206, 1.04206, 0), (-0.01964, -0.07864, 1.09828)]
+)
+"""For linear light. Display P3 has the transfer curve and the white point of sRGB."""
+LINEAR_16_BIT_LEVELS = np.round(LINEAR_LEVELS * 0xFFFF).astype(np.uint16)
+ENCODED_LEVELS = np.round(np.interp(range(0x10000), LINEAR_16_BIT_LEVELS, range(256))).astype(
+    np.uint8
+)
+PROBE_COLORS = np.array([list(itertools.product((30, 110, 150, 240), repeat=3))], np.uint8)
+MAX_PROBE_ERROR = 1
+
+
+def build_srgb_converter(icc_profile: bytes | None) -> ColorConverter | None:
+    """Return None if `icc_profile` is absent, damaged, not for RGB, or equivalent to sRGB.
+
+    A profile is identified by its effect on `PROBE_COLORS`, because vendors name theirs freely.
+    """
+    if not icc_profile:
+        return None
+    try:
+        # Optimizing a transform takes several ms, which only pays off for a whole patch.
+        probe_transform = _build_transform(icc_profile, ImageCms.Flags.NOOPTIMIZE)
+    except ImageCms.PyCMSError:
+        return None
+    expected_colors = _apply_transform(probe_transform, PROBE_COLORS)
+    if cv2.absdiff(PROBE_COLORS, expected_colors).max() <= MAX_PROBE_ERROR:
+        return None
+    if cv2.absdiff(convert_display_p3(PROBE_COLORS), expected_colors).max() <= MAX_PROBE_ERROR:
+        return convert_display_p3
+    return partial(_apply_transform, _build_transform(icc_profile, ImageCms.Flags.NONE))
+
+
+def convert_display_p3(rgb: ByteImage) -> ByteImage:
+    """Convert the color space of most phones to sRGB, several times faster than `ImageCms`."""
+    linear_srgb = cv2.transform(cv2.LUT(rgb, LINEAR_16_BIT_LEVELS), DISPLAY_P3_TO_SRGB)
+    return cv2.LUT(linear_srgb, ENCODED_LEVELS)
+
+
+def _build_transform(icc_profile: bytes, flags: ImageCms.Flags) -> ImageCms.ImageCmsTransform:
+    srgb_profile = ImageCms.createProfile("sRGB")
+    return ImageCms.buildTransform(io.BytesIO(icc_profile), srgb_profile, "RGB", "RGB", flags=flags)
+
+
+def _apply_transform(transform: ImageCms.ImageCmsTransform, rgb: ByteImage) -> ByteImage:
+    return np.asarray(transform.apply(Image.fromarray(rgb)))
