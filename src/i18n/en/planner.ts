@@ -91,6 +91,8 @@ export const planner = {
     shoppingList: 'Shopping list',
     shoppingHint: 'Tick what you already have',
     excluded: 'Left out for safety',
+    avoidChanged: 'Your avoid list has changed',
+    avoidChangedMessage: 'This plan was built before you added: {{terms}}. Check each product.',
     checkLabels: 'Check each label before you buy',
     checkLabelsFor: 'Formulas and prices change. Look out for: {{terms}}.',
     checkLabelsMessage: 'Formulas and prices change. Add one new product at a time.',

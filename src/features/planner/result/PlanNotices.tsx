@@ -1,7 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Plan } from '@/api/generated/api';
+import { useGetProfileQuery, type Plan } from '@/api/generated/api';
 import { Banner, LinkRow, RowGroup, Section } from '@/components/ui';
+
+/** A stored plan is not rebuilt, so it can suggest an ingredient that the user now avoids. */
+export function AvoidListChangeBanner({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const avoidTerms = useGetProfileQuery().data?.avoidIngredients ?? [];
+  const appliedTerms = new Set(plan.appliedAvoidTerms.map((term) => term.toLowerCase()));
+  const addedTerms = avoidTerms.filter((term) => !appliedTerms.has(term.toLowerCase()));
+  if (addedTerms.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={t('planner.plan.avoidChanged')}
+      message={t('planner.plan.avoidChangedMessage', { terms: addedTerms.join(', ') })}
+    />
+  );
+}
 
 export function UnmetTypeBanners({ plan }: { plan: Plan }) {
   const { t } = useTranslation();

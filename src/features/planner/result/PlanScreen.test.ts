@@ -147,3 +147,12 @@ test('choosing again after a plan without steps keeps the earlier input', async 
 
   expect(listRequestBodies('POST /plans')).toEqual([request]);
 });
+
+test('a warning names the avoid terms that were added after the plan was built', async () => {
+  await renderPlanner('/plan/1', {
+    plan: { appliedAvoidTerms: ['fragrance'] },
+    responses: { 'GET /profile': { data: { avoidIngredients: ['Fragrance', 'Retinol'] } } },
+  });
+
+  expect(await screen.findByText(/before you added: Retinol\./)).toBeOnTheScreen();
+});

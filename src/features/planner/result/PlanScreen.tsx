@@ -15,7 +15,12 @@ import { DeletePlanButton } from '../DeletePlanButton';
 import { usePlanList } from '../usePlanList';
 import { BudgetCard } from './BudgetCard';
 import { PlanFooter } from './PlanFooter';
-import { ExcludedProducts, LabelReminder, UnmetTypeBanners } from './PlanNotices';
+import {
+  AvoidListChangeBanner,
+  ExcludedProducts,
+  LabelReminder,
+  UnmetTypeBanners,
+} from './PlanNotices';
 import { ShoppingList } from './ShoppingList';
 import { StatusView } from './StatusView';
 import { Timeline } from './Timeline';
@@ -36,6 +41,7 @@ function PlanView({ plan }: { plan: Plan }) {
       footer={<PlanFooter plan={plan} />}
     >
       <OfflineBanner />
+      <AvoidListChangeBanner plan={plan} />
       <BudgetCard plan={plan} />
       <UnmetTypeBanners plan={plan} />
       <Timeline plan={plan} />
