@@ -24,6 +24,18 @@ async function saveScreenshot(page: Page, fileName: string, viewport: typeof SMA
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
 }
 
+/** Retries until the theme's variables change, because a rendering page can miss the event. */
+async function toggleColorScheme(page: Page, currentScheme: 'light' | 'dark') {
+  const themeRoot = page.locator('[style*="--background"]').first();
+  const currentStyle = (await themeRoot.getAttribute('style'))!;
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: currentScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme: currentScheme === 'light' ? 'dark' : 'light' });
+    await expect(themeRoot).not.toHaveAttribute('style', currentStyle, { timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
+}
+
 async function checkAccessibility(page: Page, screenName: string) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -49,14 +61,12 @@ function measureOverflowHeight(): number {
  * Fails the test on low contrast or a missing accessible name.
  */
 export async function captureScreen(page: Page, name: string) {
-  // Light comes first because the page can miss a scheme change while it is still rendering.
   for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}.${colorScheme}.320`, SMALL_VIEWPORT);
     await saveScreenshot(page, `${name}.${colorScheme}.390`, REGULAR_VIEWPORT);
     await checkAccessibility(page, `${name} (${colorScheme})`);
+    await toggleColorScheme(page, colorScheme);
   }
-  await page.emulateMedia({ colorScheme: 'light' });
   const height = REGULAR_VIEWPORT.height + (await page.evaluate(measureOverflowHeight));
   await saveScreenshot(page, `${name}.light.full`, { ...REGULAR_VIEWPORT, height });
   await page.setViewportSize(REGULAR_VIEWPORT);
