@@ -20,7 +20,7 @@ export const planner = {
   estimatedPrice: '{{price}} estimate',
   list: {
     title: 'Routine',
-    pitch: 'The right care, on budget',
+    pitch: 'Good care, on your budget',
     create: 'Plan a routine',
     offline: 'You can read your saved plans. Planning needs a connection.',
     savedTitle: 'Saved plans',
@@ -29,9 +29,9 @@ export const planner = {
     failed: "Didn't finish",
     empty: {
       title: 'No plans yet',
-      zones: 'Get steps in order, with where each one goes',
-      budget: 'Find the best mix of products for your budget',
-      clashes: 'Leave out your avoid list and steps that clash',
+      zones: 'See each step and where it goes',
+      budget: 'Get the best mix for your budget',
+      clashes: 'Skip clashes and anything on your avoid list',
     },
   },
   form: {
