@@ -8,6 +8,7 @@ import { PoreTypeLegend } from '@/components/face/PoreTypeLegend';
 import { Card, SectionTitle, Text } from '@/components/ui';
 import { applyOpacity } from '@/constants/colors';
 import { MAX_SCORE, METRICS } from '@/constants/skin';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatScore } from '@/i18n/format';
 import { useColors } from '@/state/theme';
 
@@ -61,6 +62,7 @@ function Row({ label, zones, describeCell, renderCell }: RowProps) {
 
 function HeaderRow({ zones }: { zones: readonly ProfileZone[] }) {
   const { t } = useTranslation();
+  const labelGroup = useIsShortWindow() ? 'report.map.labels' : 'progress.profile.columns';
   return (
     <View aria-hidden className="flex-row items-end gap-[3px] pl-[77px]">
       {zones.map(({ zone }) => (
@@ -75,7 +77,7 @@ function HeaderRow({ zones }: { zones: readonly ProfileZone[] }) {
             color="textMuted"
             className="w-14 text-center"
           >
-            {t(`progress.profile.columns.${zone}`)}
+            {t(`${labelGroup}.${zone}`)}
           </Text>
         </View>
       ))}
