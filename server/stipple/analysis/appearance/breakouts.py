@@ -80,11 +80,13 @@ def _find_bumps(skin: SkinImage) -> FloatArray:
 
     On dark skin a pimple is often not visibly red, and shows only by how it bends the sheen.
     """
+    shininess = compute_ramp(skin.reflection_share, *REFLECTION_SHARE_RAMP)
+    if not shininess.any():
+        return np.zeros_like(shininess)
     green = blur_image(skin.log_channels[1], HIGHLIGHT_SIGMA_MM * PIXELS_PER_MM)
     highlights = compute_blob_depth(-green, get_window_px(MAX_HIGHLIGHT_WIDTH_MM))
     shadows = compute_local_max(skin.spot_depth, ADJACENCY_PX)
     relief = np.sqrt(compute_local_max(highlights, ADJACENCY_PX) * shadows)
     min_relief = MIN_RELIEF + RELIEF_OUTLIER_RATIO * compute_local_mean(relief, NEIGHBORHOOD_PX)
-    shininess = compute_ramp(skin.reflection_share, *REFLECTION_SHARE_RAMP)
     centers = compute_ramp(relief / min_relief, *RELIEF_RAMP) * shininess
     return compute_local_max(centers, ADJACENCY_PX)

@@ -18,10 +18,11 @@ def compute_blob_depth(image: FloatArray, max_width_px: int) -> FloatArray:
     of a shadow has none, because it does not end in one of the four directions.
     """
     levels = (image * FIXED_POINT_SCALE).astype(np.int16)
-    flat = cv2.subtract(levels, compute_local_mean(levels, max_width_px))
+    flat = levels - compute_local_mean(levels, max_width_px)
     lines = _create_lines(max_width_px)
     closings = (cv2.morphologyEx(flat, cv2.MORPH_CLOSE, line) for line in lines)
-    return cv2.subtract(reduce(cv2.min, closings), flat, dtype=cv2.CV_32F) / FIXED_POINT_SCALE
+    depth: FloatArray = (reduce(np.minimum, closings) - flat) / np.float32(FIXED_POINT_SCALE)
+    return depth
 
 
 def compute_local_mean(image: FloatArray, width_px: int) -> FloatArray:

@@ -61,5 +61,6 @@ def estimate_white_level(eyes: Iterable[ZonePatch], skins: Iterable[SkinImage]) 
 
 
 def _measure_sclera_level(eye: ZonePatch) -> float:
+    eye = eye.crop_to_skin(3 * SCLERA_SIGMA_MM)
     green = blur_image(convert_to_linear(eye.rgb[..., 1]), SCLERA_SIGMA_MM * eye.pixels_per_mm)
     return float(np.percentile(green[eye.zone_mask], SCLERA_PERCENTILE))
