@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ZoneResult } from '@/api/generated/api';
+import type { Zone, ZoneResult } from '@/api/generated/api';
+import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { Banner, Card, Section, Tag, Text } from '@/components/ui';
+import { getPoreTypeColor } from '@/constants/skin';
 import { describeAreas } from '@/i18n/areas';
 
 export function Guidance({ result }: { result: ZoneResult }) {
@@ -21,6 +23,21 @@ export function Guidance({ result }: { result: ZoneResult }) {
   );
 }
 
+function GuidanceCard({ result, zones }: { result: ZoneResult; zones: Zone[] }) {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <HighlightedFace zones={zones} tint={getPoreTypeColor(result.poreType)} height={52} />
+        <Text variant="bodyStrong" className="flex-1">
+          {t('report.careFor', { areas: describeAreas(zones) })}
+        </Text>
+      </View>
+      <Guidance result={result} />
+    </Card>
+  );
+}
+
 /** One card for each group of visible zones that have the same guidance. */
 export function GuidanceSection({ zones }: { zones: readonly ZoneResult[] }) {
   const { t } = useTranslation();
@@ -32,14 +49,11 @@ export function GuidanceSection({ zones }: { zones: readonly ZoneResult[] }) {
   return (
     <Section title={t('report.careTitle')}>
       {firstOfEachGroup.map((result) => (
-        <Card key={result.zone} className="gap-2">
-          <Text variant="overline" color="textMuted">
-            {t('report.careFor', {
-              areas: describeAreas(findGroup(result).map(({ zone }) => zone)),
-            })}
-          </Text>
-          <Guidance result={result} />
-        </Card>
+        <GuidanceCard
+          key={result.zone}
+          result={result}
+          zones={findGroup(result).map(({ zone }) => zone)}
+        />
       ))}
     </Section>
   );
