@@ -69,3 +69,10 @@ test('progress after an error', async ({ page }) => {
   await expect(page.getByText("This didn't load")).toBeVisible();
   await captureScreen(page, 'progress-error');
 });
+
+test('progress while loading', async ({ page }) => {
+  await page.route(matchApiPath('/progress'), () => undefined);
+  await signIn(page, {}, '/progress');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'progress-loading');
+});

@@ -44,3 +44,19 @@ test('settings without a profile', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'settings-offline');
 });
+
+test('expiry reminder setting', async ({ page }) => {
+  await signIn(page, {}, '/settings');
+  await page.getByRole('button', { name: 'Expiry reminder' }).click();
+  await expect(page.getByText('How long before a product expires')).toBeVisible();
+  await captureScreen(page, 'settings-reminder');
+});
+
+test('leaving a form with unsaved changes', async ({ page }) => {
+  await signIn(page, {}, '/settings');
+  await page.getByRole('button', { name: 'Budget' }).click();
+  await fillField(page, 'Budget per month', '35');
+  await pressButton(page, 'Back');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await captureScreen(page, 'settings-discard');
+});
