@@ -3,7 +3,7 @@
 import io
 import itertools
 from collections.abc import Callable
-from functools import partial
+from functools import lru_cache, partial
 from typing import TypeAlias
 
 import cv2
@@ -27,6 +27,7 @@ PROBE_COLORS = np.array([list(itertools.product((30, 110, 150, 240), repeat=3))]
 MAX_PROBE_ERROR = 1
 
 
+@lru_cache(maxsize=4)
 def build_srgb_converter(icc_profile: bytes | None) -> ColorConverter | None:
     """Return None if `icc_profile` is absent, damaged, not for RGB, or equivalent to sRGB.
 
@@ -35,27 +36,23 @@ def build_srgb_converter(icc_profile: bytes | None) -> ColorConverter | None:
     if not icc_profile:
         return None
     try:
-        # Optimizing a transform takes several ms, which only pays off for a whole patch.
-        probe_transform = _build_transform(icc_profile, ImageCms.Flags.NOOPTIMIZE)
+        transform = ImageCms.buildTransform(
+            io.BytesIO(icc_profile), ImageCms.createProfile("sRGB"), "RGB", "RGB"
+        )
     except ImageCms.PyCMSError:
         return None
-    expected_colors = _apply_transform(probe_transform, PROBE_COLORS)
+    expected_colors = _apply_transform(transform, PROBE_COLORS)
     if cv2.absdiff(PROBE_COLORS, expected_colors).max() <= MAX_PROBE_ERROR:
         return None
     if cv2.absdiff(convert_display_p3(PROBE_COLORS), expected_colors).max() <= MAX_PROBE_ERROR:
         return convert_display_p3
-    return partial(_apply_transform, _build_transform(icc_profile, ImageCms.Flags.NONE))
+    return partial(_apply_transform, transform)
 
 
 def convert_display_p3(rgb: ByteImage) -> ByteImage:
     """Convert the color space of most phones to sRGB, several times faster than `ImageCms`."""
     linear_srgb = cv2.transform(cv2.LUT(rgb, LINEAR_16_BIT_LEVELS), DISPLAY_P3_TO_SRGB)
     return cv2.LUT(linear_srgb, ENCODED_LEVELS)
-
-
-def _build_transform(icc_profile: bytes, flags: ImageCms.Flags) -> ImageCms.ImageCmsTransform:
-    srgb_profile = ImageCms.createProfile("sRGB")
-    return ImageCms.buildTransform(io.BytesIO(icc_profile), srgb_profile, "RGB", "RGB", flags=flags)
 
 
 def _apply_transform(transform: ImageCms.ImageCmsTransform, rgb: ByteImage) -> ByteImage:

@@ -1,6 +1,7 @@
 """Image operations that several measurements share."""
 
 import math
+from functools import lru_cache
 
 import cv2
 import numpy as np
@@ -31,8 +32,13 @@ def compute_log_luminance(rgb: ByteImage) -> FloatArray:
 
 def blur_image(image: FloatArray, sigma: float) -> FloatArray:
     """Return a Gaussian blur with `sigma` in pixels."""
-    size = 2 * math.ceil(2.3 * sigma) + 1
-    return cv2.GaussianBlur(image, (size, size), sigma)
+    kernel = _build_gaussian_kernel(sigma)
+    return cv2.sepFilter2D(image, -1, kernel, kernel)
+
+
+@lru_cache
+def _build_gaussian_kernel(sigma: float) -> FloatArray:
+    return cv2.getGaussianKernel(2 * math.ceil(2.3 * sigma) + 1, sigma, cv2.CV_32F)
 
 
 def fill_polygon(shape: tuple[int, ...], points: FloatArray) -> Mask:
@@ -46,7 +52,7 @@ def reduce_image(image: ByteImage, scale: float) -> ByteImage:
     while scale <= 0.5:
         image = cv2.resize(image, None, None, 0.5, 0.5, cv2.INTER_AREA)
         scale *= 2
-    return cv2.resize(image, None, None, scale, scale, cv2.INTER_AREA)
+    return image if scale == 1 else cv2.resize(image, None, None, scale, scale, cv2.INTER_AREA)
 
 
 def resize_mask(mask: Mask, shape: tuple[int, ...]) -> Mask:

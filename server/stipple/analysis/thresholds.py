@@ -20,7 +20,7 @@ YAW_DEGREES = Threshold(ideal=5.0, limit=18.0)
 PITCH_DEGREES = Threshold(ideal=8.0, limit=22.0)
 ROLL_DEGREES = Threshold(ideal=8.0, limit=25.0)
 
-# Each of these limits the `measure_` function of the same name in `quality`.
+# Each of these limits the `measure_` function of the same name in `quality` or `blur`.
 FRAME_MARGIN_MM = Threshold(ideal=10.0, limit=2.0)
 CHROMA_SPREAD = Threshold(ideal=0.012, limit=0.008)
 LIGHT_LEVEL = Threshold(ideal=120.0, limit=70.0)

@@ -58,7 +58,7 @@ class NoShapeReason(StrEnum):
 
 
 class RejectionCode(StrEnum):
-    """Why a photo cannot be analysed."""
+    """Why a photo cannot be analyzed."""
 
     NO_FACE = "no_face"
     MULTIPLE_FACES = "multiple_faces"
@@ -94,7 +94,7 @@ class Scores:
 class GridCell:
     """The pore score of one cell of a hexagonal grid with a pitch of about 6 mm.
 
-    `x` and `y` are the cell's centre in zone-map coordinates: millimetres on the canonical face
+    `x` and `y` are the cell's center in zone-map coordinates: millimeters on the canonical face
     mesh in mirror view, so the subject's left is negative `x`, and `y` points down.
     """
 

@@ -1,10 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 
 import numpy as np
 import pytest
+from PIL import ExifTags, Image
 
 from dev.analyze import analyze_file
 from dev.faces import ZoneSkin, create_sample_scene, render_sample_photo
+from stipple.analysis.analyzer import measure_zones
 from stipple.analysis.types import HiddenReason, NoShapeReason, Zone, ZoneMeasurement
 from tests.analysis.photos import encode_image, render_small_face
 
@@ -44,12 +47,33 @@ def test_a_hidden_zone_has_only_its_reason(photo_analyzer):
     assert zones[-1] == ZoneMeasurement(Zone.CHIN, hidden_reason=HiddenReason.BEARD)
 
 
+def test_a_single_visible_zone_is_measured(photo_analyzer, face_pixels):
+    patches = photo_analyzer.extract_patches(encode_png(face_pixels))
+    nose_only = replace(
+        patches,
+        zones={Zone.NOSE: patches.zones[Zone.NOSE]},
+        hidden_reasons=dict.fromkeys(set(Zone) - {Zone.NOSE}, HiddenReason.COVERED),
+    )
+
+    assert [zone.zone for zone in measure_zones(nose_only) if zone.scores] == [Zone.NOSE]
+
+
 def test_left_is_the_subjects_left(analysis):
     assert max(analysis.zones, key=lambda zone: zone.scores.redness).zone is Zone.LEFT_CHEEK
 
 
 def test_a_mirrored_photo_gives_the_same_result(photo_analyzer, face_pixels, analysis):
     photo = encode_png(np.fliplr(face_pixels))
+
+    assert photo_analyzer.analyze_photo(photo, is_mirrored=True) == analysis
+
+
+def test_a_mirrored_photo_with_exif_rotation_gives_the_same_result(
+    photo_analyzer, face_pixels, analysis
+):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    photo = encode_image(np.rot90(np.fliplr(face_pixels)), "PNG", exif=exif)
 
     assert photo_analyzer.analyze_photo(photo, is_mirrored=True) == analysis
 

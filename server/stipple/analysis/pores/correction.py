@@ -44,8 +44,8 @@ def correct_moments(moments: PoreMoments, texture: Texture) -> CorrectedMoments:
     axis = cmath.rect(1, doubled_angle / 2)
 
     # For faint pores, texture or tilt along the axis could account for what remains.
-    doubtful_elongations = (texture_elongation, foreshortening - texture_elongation, 0)
-    discount = texture.share * max((doubtful / axis**2).real for doubtful in doubtful_elongations)
+    confounders = (texture_elongation, foreshortening - texture_elongation, 0)
+    discount = texture.share * max((confounder / axis**2).real for confounder in confounders)
 
     correction_size = math.hypot(*map(abs, corrections)) + discount
     return CorrectedMoments(

@@ -70,7 +70,7 @@ def build_grid(zone: Zone) -> ZoneGrid:
 
 def _compute_mean_value_coordinates(points: FloatArray, polygon: FloatArray) -> FloatArray:
     """Return barycentric coordinates generalized to any polygon (Floater's construction)."""
-    spokes = (polygon - points[:, np.newaxis]) @ np.array([1, 1j])
-    half_angle_tangents = np.tan(np.angle(np.roll(spokes, -1, axis=1) / spokes) / 2)
-    weights = (half_angle_tangents + np.roll(half_angle_tangents, 1, axis=1)) / np.abs(spokes)
+    offsets = (polygon - points[:, np.newaxis]) @ np.array([1, 1j])
+    half_angle_tangents = np.tan(np.angle(np.roll(offsets, -1, axis=1) / offsets) / 2)
+    weights = (half_angle_tangents + np.roll(half_angle_tangents, 1, axis=1)) / np.abs(offsets)
     return np.asarray(weights / weights.sum(axis=1, keepdims=True))

@@ -47,17 +47,17 @@ def measure_moments(
     patch: ZonePatch, log_luminance: FloatArray, pores: Pores
 ) -> PoreMoments | None:
     """Return None if fewer than `MIN_PORE_COUNT` pores face the camera."""
-    clearest = np.argsort(pores.saliences)[-MAX_PORE_COUNT:]
-    normals = patch.interpolate_normals(pores.centers[clearest].astype(np.float32))
+    salient_indices = np.argsort(pores.saliences)[-MAX_PORE_COUNT:]
+    normals = patch.interpolate_normals(pores.centers[salient_indices].astype(np.float32))
     faces_camera = -normals[:, 2] >= np.cos(np.radians(MAX_TILT_DEGREES))
     if faces_camera.sum() < MIN_PORE_COUNT:
         return None
     normal_x, normal_y, normal_z = normals[faces_camera].T
     foreshortenings = -((normal_x + 1j * normal_y) ** 2) / (1 + normal_z**2)
-    selected = clearest[faces_camera]
-    saliences = pores.saliences[selected]
+    selected_indices = salient_indices[faces_camera]
+    saliences = pores.saliences[selected_indices]
 
-    moments = _compute_moments(log_luminance, pores.centers[selected], patch.pixels_per_mm)
+    moments = _compute_moments(log_luminance, pores.centers[selected_indices], patch.pixels_per_mm)
     depths, wall_shadings, elongations, tapers = moments[0].real, *moments[1:]
     reliability = np.interp(saliences, SALIENCE_RANGE, (0, 1)) ** 3
     reliability *= np.interp(np.abs(elongations / depths), LINE_ELONGATION_RANGE, (1, 0.01))

@@ -4,6 +4,7 @@ One pore's diameter cannot be read reliably from a photo, while this product sur
 measured at a fixed low resolution, so that it changes little with the photo's.
 """
 
+from functools import reduce
 from typing import NamedTuple
 
 import cv2
@@ -23,6 +24,7 @@ MIN_SMOOTHING_VARIANCE_PX = 0.33
 MEDIAN_SIZE_PX = 5
 RIM_OFFSETS_PX = ((0, 3), (3, 0), (2, 2), (2, -2))
 """(row, column) offsets of about 0.7 mm, which reach past the rim of a large pore."""
+RIM_RADIUS_PX = int(np.abs(RIM_OFFSETS_PX).max())
 RIM_NOISE_ALLOWANCE = 0.02
 MIN_DEPTH = 0.005
 
@@ -49,7 +51,8 @@ class PoreDepthMap(NamedTuple):
 
 
 def score_pore_size(depth_map: PoreDepthMap) -> int:
-    return SIZE_SCALE.compute_score(float(np.average(depth_map.depth, weights=depth_map.weight)))
+    depth, weight = depth_map
+    return SIZE_SCALE.compute_score(float(np.vdot(depth, weight) / weight.sum()))
 
 
 def compute_depth_map(patch: ZonePatch, log_luminance: FloatArray) -> PoreDepthMap:
@@ -77,13 +80,16 @@ def _resample_luminance(log_luminance: FloatArray, pixels_per_mm: float) -> Floa
 
 def _compute_rim_level(luminance: FloatArray) -> FloatArray:
     """Return the lowest mean of two opposite neighbors, so that a line or an edge has no depth."""
-    rim_level = np.full_like(luminance, np.inf)
-    radius = np.abs(RIM_OFFSETS_PX).max()
-    for row, column in RIM_OFFSETS_PX:
-        kernel = np.zeros((2 * radius + 1,) * 2, np.float32)
-        kernel[radius + row, radius + column] = kernel[radius - row, radius - column] = 0.5
-        rim_level = np.minimum(rim_level, cv2.filter2D(luminance, -1, kernel))
-    return rim_level
+    height, width = luminance.shape
+    padded = np.pad(luminance, RIM_RADIUS_PX, mode="reflect")
+
+    def get_neighbors(row: int, column: int) -> FloatArray:
+        return padded[RIM_RADIUS_PX + row :, RIM_RADIUS_PX + column :][:height, :width]
+
+    sums = (
+        get_neighbors(row, column) + get_neighbors(-row, -column) for row, column in RIM_OFFSETS_PX
+    )
+    return np.asarray(reduce(np.minimum, sums) / 2)
 
 
 def _compute_mark_weight(

@@ -10,7 +10,7 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray, IntArray, Mask
+from stipple.analysis.arrays import FloatArray, IntArray
 from stipple.analysis.imaging import (
     blur_image,
     compute_flat_indices,
@@ -52,17 +52,19 @@ def measure_skin_texture(
     skin_mask = resize_mask(patch.skin_mask, luminance.shape)
     is_pore = np.zeros_like(skin_mask)
     is_pore.put(compute_flat_indices((pore_centers + 0.5) * scale, is_pore.shape), True)
-    between_pores = skin_mask & ~dilate_mask(is_pore, PORE_EXCLUSION_RADIUS_MM * PIXELS_PER_MM)
+    is_near_pore = dilate_mask(is_pore, PORE_EXCLUSION_RADIUS_MM * PIXELS_PER_MM)
+    texture_weights = (skin_mask & ~is_near_pore).astype(np.float32)
     fine_band, coarse_band = _split_bands(luminance)
     energy = fine_band * fine_band + 1e-9
     # Relative to its neighborhood, so that one highlight does not stand for the whole zone.
     energy /= cv2.blur(energy, ENERGY_WINDOW_PX)
     texture_energy, skin_energy = (
-        cv2.mean(energy, mask.view(np.uint8))[0] for mask in (between_pores, skin_mask)
+        float(np.vdot(energy, weights) / max(weights.sum(), 1))
+        for weights in (texture_weights, skin_mask.astype(np.float32))
     )
     return Texture(
-        fine=_measure_elongation(fine_band, between_pores),
-        coarse=_measure_elongation(coarse_band, between_pores),
+        fine=_measure_elongation(fine_band, texture_weights),
+        coarse=_measure_elongation(coarse_band, texture_weights),
         energy_ratio=texture_energy / skin_energy,
     )
 
@@ -79,8 +81,7 @@ def estimate_motion(textures: Iterable[Texture], eyes: Iterable[ZonePatch]) -> c
 
 def _measure_eye_excess(eye: ZonePatch) -> complex:
     luma = reduce_image(eye.luma.astype(np.float32), PIXELS_PER_MM / eye.pixels_per_mm)
-    whole_patch = np.ones(luma.shape, bool)
-    fine, coarse = (_measure_elongation(band, whole_patch) for band in _split_bands(luma))
+    fine, coarse = (_measure_elongation(band) for band in _split_bands(luma))
     return fine - STILL_EYE_ELONGATION_RATIO * coarse
 
 
@@ -89,9 +90,9 @@ def _split_bands(image: FloatArray) -> tuple[FloatArray, FloatArray]:
     return fine - medium, medium - coarse
 
 
-def _measure_elongation(band: FloatArray, mask: Mask) -> complex:
-    """Return the normalized structure tensor of `band` within `mask`."""
-    x_gradient = (cv2.Scharr(band, -1, 1, 0) * mask).ravel()
-    y_gradient = (cv2.Scharr(band, -1, 0, 1) * mask).ravel()
+def _measure_elongation(band: FloatArray, weights: FloatArray | float = 1) -> complex:
+    """Return the normalized structure tensor of `band` over the pixels whose weight is 1."""
+    x_gradient = (cv2.Scharr(band, -1, 1, 0) * weights).ravel()
+    y_gradient = (cv2.Scharr(band, -1, 0, 1) * weights).ravel()
     xx, yy, xy = x_gradient @ x_gradient, y_gradient @ y_gradient, x_gradient @ y_gradient
     return complex(yy - xx, -2 * xy) / float(xx + yy + 1e-9)
