@@ -67,7 +67,7 @@ test('library photo, upload and analysis', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Analysing your scan')).toBeVisible();
-  await captureScreen(page, 'scan-home-analysing');
+  await captureHeading(page, 'Your first report is on its way', 'home-analysing');
 });
 
 test('small photo and retake reasons', async ({ page }) => {

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import {
   useGetScanQuery,
@@ -10,11 +11,21 @@ import {
   type ZoneResult,
 } from '@/api/generated/api';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
+import { StippledFace } from '@/components/face/StippledFace';
 import { ZoneMap } from '@/components/face/ZoneMap';
-import { Card, ErrorState, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
+import {
+  Card,
+  EmptyState,
+  ErrorState,
+  Icon,
+  LoadingState,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
 import { getPoreTypeColor } from '@/constants/skin';
 import { NoScansState } from '@/features/history/NoScansState';
 import { describePoreType } from '@/features/report/zoneLabels';
+import { selectActiveCapture } from '@/features/scan/captureQueueSlice';
 import { formatRelativeDate } from '@/i18n/format';
 
 function ZoneLine({ result }: { result: ZoneResult }) {
@@ -63,9 +74,18 @@ function ReportCard({ scan }: { scan: Scan }) {
 
 function FirstScanCard() {
   const { t } = useTranslation();
+  const activeCapture = useSelector(selectActiveCapture);
   return (
     <Card hasPadding={false} className="px-4">
-      <NoScansState message={t('home.empty.message')} buttonVariant="secondary" />
+      {activeCapture ? (
+        <EmptyState
+          illustration={<StippledFace height={140} />}
+          title={t('home.firstReport.title')}
+          message={t('home.firstReport.message')}
+        />
+      ) : (
+        <NoScansState message={t('home.empty.message')} buttonVariant="secondary" />
+      )}
     </Card>
   );
 }

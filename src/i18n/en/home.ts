@@ -8,6 +8,10 @@ export const home = {
     message: 'One selfie maps your pores, oil and more across five zones.',
     action: 'Start your first scan',
   },
+  firstReport: {
+    title: 'Your first report is on its way',
+    message: 'Your five zones will appear here.',
+  },
   shortcuts: { productScan: 'Product Scan', planner: 'Planner', shelf: 'My Shelf' },
   needsConnection: 'Offline',
   shelfCount_zero: 'Empty',
