@@ -28,6 +28,7 @@ test("a face on the user's left is told to move right", async ({ page, context }
 
 test('a denied camera shows an explanation and a Settings button', async ({ page, context }) => {
   await context.grantPermissions([]);
+  await showFaceToCamera();
 
   await signIn(page, {}, '/scan');
 

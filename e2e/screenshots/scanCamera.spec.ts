@@ -24,6 +24,7 @@ test('off-center face and camera failure', async ({ page, context }) => {
 
 test('permission denied', async ({ page, context }) => {
   await context.grantPermissions([]);
+  await showFaceToCamera();
   await signIn(page, {}, '/scan');
   await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
   await captureScreen(page, 'scan-permission');
