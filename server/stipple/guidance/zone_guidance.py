@@ -34,7 +34,7 @@ HIDDEN_ZONE_TEXTS = {
     HiddenReason.GLARE: "Glare washed out this zone. Try softer light, such as a shaded window.",
     HiddenReason.COVERED: "Something covered this zone. Keep it clear for your next scan.",
 }
-BALANCED_ZONE_TEXT = "Nothing stands out here, so simple care is enough."
+BALANCED_ZONE_TEXT = "None of these scores is high, so simple care is enough."
 PORE_OBSERVATIONS = {
     PoreType.OIL_PRONE: "These pores look round and the skin is shiny, which points to oil.",
     PoreType.FIRMNESS_RELATED: "These pores look stretched, not oily, which points to firmness.",
