@@ -1,11 +1,11 @@
 import type { EntitlementDetails } from '@/api/generated/api';
 import { createBillingServices } from '@/services/billing';
 
-import type { StoreBillingModule } from '../modules/store-billing';
 import { launchTestApp } from './app';
 import { createMockStoreModule, TEST_STOREFRONT } from './billingStore';
 import { buildEntitlement } from './entitlements';
 import type { MockResponse } from './server';
+import type { StoreBillingModule } from '../modules/store-billing';
 
 export interface BillingAppOptions {
   /** What the server grants when it records a purchase. */

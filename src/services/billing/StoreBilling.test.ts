@@ -6,9 +6,9 @@ import {
 } from '@test-support/billingStore';
 import { buildEntitlement } from '@test-support/entitlements';
 
-import type { StoreBillingModule } from '../../../modules/store-billing';
 import { StoreBilling } from './StoreBilling';
 import type { BillingBackend } from './types';
+import type { StoreBillingModule } from '../../../modules/store-billing';
 
 function createBilling(
   storeOverrides: Partial<StoreBillingModule> = {},
