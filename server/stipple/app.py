@@ -22,6 +22,7 @@ from stipple.core.body_limit import BodyLimitMiddleware
 from stipple.core.database import MAX_REQUEST_SESSIONS
 from stipple.core.error_handlers import register_error_handlers
 from stipple.core.errors import ErrorBody
+from stipple.core.garbage_collection import tune_garbage_collector
 from stipple.core.health import router as health_router
 from stipple.core.rate_limits import delete_expired_counters
 from stipple.core.runtime import Runtime
@@ -66,7 +67,8 @@ class Services:
 
 
 @asynccontextmanager
-async def run_scheduler(app: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    tune_garbage_collector()
     with app.state.scheduler.run_in_background():
         yield
 
@@ -76,7 +78,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Stipple API",
         version="1.0.0",
-        lifespan=run_scheduler,
+        lifespan=run_lifespan,
         docs_url=None,
         redoc_url=None,
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},

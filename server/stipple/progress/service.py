@@ -51,13 +51,14 @@ def load_scan_days(session: Session, user_id: UUID) -> list[ScanDay]:
             .scalar_subquery(),
         ).order_by(scans.c.scan_day)
     )
+    zones = list(Zone)
     return [
         ScanDay(
             scan_day,
             scan_id,
             analyzer_version,
             has_limited_detail,
-            zones=[ZoneScores(zone, *scores_by_zone[zone]) for zone in Zone],
+            zones=[ZoneScores(zone, *scores_by_zone[zone]) for zone in zones],
         )
         for scan_day, scan_id, analyzer_version, has_limited_detail, scores_by_zone in rows
     ]
