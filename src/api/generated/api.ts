@@ -957,22 +957,6 @@ export type PageScanSummary = {
   items: ScanSummary[];
   nextOffset: number | null;
 };
-export type ZoneScores = {
-  zone: Zone;
-  poreSize: number | null;
-  oil: number | null;
-  redness: number | null;
-  darkSpots: number | null;
-  breakouts: number | null;
-  blackheads: number | null;
-};
-export type ScanDay = {
-  scanDay: string;
-  scanId: string;
-  analyzerVersion: string | null;
-  hasLimitedDetail: boolean;
-  zones: ZoneScores[];
-};
 export type ProfileZone = {
   zone: Zone;
   poreSize: number | null;
@@ -992,11 +976,27 @@ export type Scores = {
   breakouts: number;
   blackheads: number;
 };
+export type ZoneScores = {
+  zone: Zone;
+  poreSize: number | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
+};
+export type ScanDay = {
+  scanDay: string;
+  scanId: string;
+  analyzerVersion: string | null;
+  hasLimitedDetail: boolean;
+  zones: ZoneScores[];
+};
 export type Progress = {
-  scanDays: ScanDay[];
   rollingProfile: ProfileZone[];
   rollingWindowDays: number;
   measurementNoise: Scores;
+  scanDays: ScanDay[];
 };
 export type ProductReportForm = {
   photo?: Blob | null;
