@@ -1,6 +1,5 @@
 """Response body of the progress route."""
 
-from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
@@ -8,9 +7,7 @@ from stipple.analysis.types import PoreShape, PoreType, Scores, Zone
 from stipple.core.schemas import ApiModel
 
 
-# Dataclasses, because years of history hold thousands of these and need no validation.
-@dataclass(slots=True)
-class ZoneScores:
+class ZoneScores(ApiModel):
     zone: Zone
     pore_size: int | None
     oil: int | None
@@ -20,14 +17,12 @@ class ZoneScores:
     blackheads: int | None
 
 
-@dataclass(slots=True)
 class ProfileZone(ZoneScores):
     pore_shape: PoreShape | None
     pore_type: PoreType | None
 
 
-@dataclass(slots=True)
-class ScanDay:
+class ScanDay(ApiModel):
     scan_day: date
     scan_id: UUID
     analyzer_version: str | None
@@ -35,10 +30,13 @@ class ScanDay:
     zones: list[ZoneScores]
 
 
-class Progress(ApiModel):
-    scan_days: list[ScanDay]
-    """The last ready scan of each day, oldest first."""
+class ProgressSummary(ApiModel):
     rolling_profile: list[ProfileZone]
     rolling_window_days: int
     measurement_noise: Scores
     """The largest change of each score that the photo's conditions alone can explain."""
+
+
+class Progress(ProgressSummary):
+    scan_days: list[ScanDay]
+    """The last ready scan of each day, oldest first."""

@@ -11,6 +11,7 @@ from stipple.analysis.types import (
     ZoneMeasurement,
 )
 from stipple.core.jobs import JobStatus
+from stipple.progress.schemas import Progress
 from stipple.scans.models import Scan
 
 
@@ -148,3 +149,11 @@ def test_progress_omits_the_scans_of_another_user(create_user, add_scan):
     add_scan(1)
 
     assert get_progress(create_user())["scanDays"] == []
+
+
+def test_response_has_exactly_the_fields_of_its_schema(user, add_scan):
+    add_scan(1)
+
+    body = get_progress(user)
+
+    assert Progress.model_validate(body).model_dump(mode="json", by_alias=True) == body
