@@ -23,6 +23,9 @@ from stipple.core.runtime import Runtime
 from stipple.research.clients import create_language_model
 from stipple.research.settings import ResearchSettings
 
+# Uvicorn's default of 5 seconds resets idle connections just as a client reuses them.
+KEEP_ALIVE_SECONDS = 900
+
 
 def create_dev_services() -> Services:
     return Services(
@@ -42,7 +45,13 @@ def serve_api(settings: DevSettings, database_url: str) -> None:
     app = create_dev_app(runtime, create_dev_services(), settings.expo_port)
     print(f"Stipple API: http://localhost:{settings.port}", flush=True)
     # Listens on every interface so that a phone on the local network can connect.
-    uvicorn.run(app, host="0.0.0.0", port=settings.port, log_level="warning")
+    uvicorn.run(
+        app,
+        host="0.0.0.0",
+        port=settings.port,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        log_level="warning",
+    )
 
 
 def main() -> None:
