@@ -1,9 +1,9 @@
 """Counts a user's reservations against the limits of their tier."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from stipple.billing.entitlements import find_current_subscription, get_granted_tier
@@ -12,9 +12,6 @@ from stipple.billing.periods import compute_allowance_month, compute_day_end
 from stipple.billing.schemas import Allowance
 from stipple.billing.tiers import LIMITS, QuotaWindow, Resource, Tier, find_upgrade_tier
 from stipple.core.clock import get_current_time
-
-RESERVATION_TIMEOUT = timedelta(hours=1)
-"""A reservation that is neither committed nor released stops counting after this time."""
 
 IS_TRIAL = QuotaReservation.tier == Tier.FREE
 
@@ -56,12 +53,10 @@ class AllowanceReader:
         return self._build_allowance(resource, used_count, month.ends_at if will_reset else None)
 
     def _count_reservations(self, resource: Resource, *conditions: ColumnElement[bool]) -> int:
-        is_recent = QuotaReservation.created_at > get_current_time() - RESERVATION_TIMEOUT
         return self._session.execute(
             select(func.count()).where(
                 QuotaReservation.user_id == self._user_id,
                 QuotaReservation.resource == resource,
-                or_(QuotaReservation.is_committed, is_recent),
                 *conditions,
             )
         ).scalar_one()

@@ -110,14 +110,6 @@ def test_rollback_discards_the_reservation(user, session_factory):
     assert get_remaining(user, "plan") == 1
 
 
-def test_abandoned_reservation_stops_counting_after_an_hour(user, reserve_unit, clock):
-    reserve_unit(user)
-
-    clock.set_time("2027-01-10 13:00")
-
-    assert get_remaining(user, "product_scan") == 1
-
-
 def test_free_trial_never_resets(user, consume_quota, clock):
     consume_quota(user, "product_scan")
 
