@@ -9,14 +9,14 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 from sqlalchemy import JSON, ColumnElement, Text, cast, func, select
 from sqlalchemy.dialects.postgresql import array
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from stipple.analysis.noise import MEASUREMENT_NOISE
 from stipple.analysis.types import Metric, Scores, Zone
 from stipple.progress.rolling_profile import ROLLING_WINDOW_DAYS
 from stipple.progress.schemas import ProfileZone, ProgressSummary
 from stipple.progress.service import load_rolling_profile, select_last_scan_per_day
-from stipple.scans.models import MIN_FULL_DETAIL_PIXELS_PER_MM, ZoneResult
+from stipple.scans.models import Scan, ZoneResult
 
 
 def build_json_object(**fields: object) -> ColumnElement[Any]:
@@ -25,23 +25,23 @@ def build_json_object(**fields: object) -> ColumnElement[Any]:
 
 
 def select_scan_days(user_id: UUID) -> ColumnElement[Any]:
-    scans = select_last_scan_per_day(user_id).subquery()
+    scans = aliased(Scan, select_last_scan_per_day(user_id).subquery())
     scores = (getattr(ZoneResult, metric).label(to_camel(metric)) for metric in Metric)
     zones = (
         select(ZoneResult.zone, *scores)
-        .where(ZoneResult.scan_id == scans.c.id)
+        .where(ZoneResult.scan_id == scans.id)
         .order_by(func.array_position(array([zone.value for zone in Zone]), ZoneResult.zone))
         .correlate(scans)
         .subquery()
     )
     scan_day = build_json_object(
-        scan_day=scans.c.scan_day,
-        scan_id=scans.c.id,
-        analyzer_version=scans.c.analyzer_version,
-        has_limited_detail=scans.c.pixels_per_mm < MIN_FULL_DETAIL_PIXELS_PER_MM,
+        scan_day=scans.scan_day,
+        scan_id=scans.id,
+        analyzer_version=scans.analyzer_version,
+        has_limited_detail=scans.has_limited_detail,
         zones=select(func.json_agg(zones.table_valued())).scalar_subquery(),
     )
-    scan_days = func.json_agg(scan_day).aggregate_order_by(scans.c.scan_day)
+    scan_days = func.json_agg(scan_day).aggregate_order_by(scans.scan_day)
     return select(func.coalesce(scan_days, func.json_build_array())).scalar_subquery()
 
 

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from stipple.analysis.pore_type import classify_pore_type
@@ -116,8 +117,9 @@ class Scan(Job):
         """`zone_results` in the order of `Zone`."""
         return sorted(self.zone_results, key=lambda result: list(Zone).index(result.zone))
 
-    @property
+    @hybrid_property
     def has_limited_detail(self) -> bool:
+        """Without `pixels_per_mm`, this is False on an instance and NULL in SQL."""
         return self.pixels_per_mm is not None and self.pixels_per_mm < MIN_FULL_DETAIL_PIXELS_PER_MM
 
     def record_analysis(self, analysis: ScanAnalysis) -> None:

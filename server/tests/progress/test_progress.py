@@ -89,6 +89,16 @@ def test_low_resolution_scan_is_marked_as_limited_detail(user, add_scan):
     assert [day["hasLimitedDetail"] for day in get_progress(user)["scanDays"]] == [True, False]
 
 
+@pytest.mark.parametrize("resolution", [5.9, 6])
+def test_scan_day_and_its_report_agree_on_limited_detail(user, add_scan, resolution):
+    add_scan(1, resolution=resolution)
+    scan_day = get_progress(user)["scanDays"][0]
+
+    report = user.client.get(f"/scans/{scan_day['scanId']}").json()
+
+    assert scan_day["hasLimitedDetail"] == report["hasLimitedDetail"]
+
+
 def test_only_the_last_capture_of_a_day_counts(user, add_scan):
     add_scan(1, oil=30, hour=20)
     add_scan(1, oil=90, hour=8)
