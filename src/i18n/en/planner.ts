@@ -65,6 +65,7 @@ export const planner = {
   failure: {
     titles: { standard: "Your plan didn't finish", deep: "Deeper research didn't finish" },
     withoutResearch: 'Plan without deeper research',
+    currencyChanged: "Your currency is now {{currency}}, so you'll confirm your budget first.",
     free: 'No routine plan was used.',
   },
   budget: {

@@ -86,6 +86,20 @@ test('failed deeper research can be repeated as a standard plan', async () => {
   expect(listRequestBodies('POST /plans')).toMatchObject([{ budget: 20, depth: 'standard' }]);
 });
 
+test('a failed plan is retried with the budget of the new currency after a change', async () => {
+  const { listRequestBodies } = await renderPlanner('/plan/1', {
+    plan: { status: 'failed', errorCode: 'interrupted', steps: [], budget: 20, currency: 'USD' },
+    responses: {
+      'GET /profile': { data: { budgetMonthly: 6000, currency: 'JPY', avoidIngredients: [] } },
+    },
+  });
+
+  await pressControl('Try again');
+  await pressControl('Build my plan');
+
+  expect(listRequestBodies('POST /plans')).toMatchObject([{ budget: 6000 }]);
+});
+
 test('the shopping list shows the caution of a step in the other slot', async () => {
   await renderPlanner('/plan/1');
 

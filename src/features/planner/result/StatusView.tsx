@@ -2,9 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDeletePlanMutation, type Plan, type PlanDepth } from '@/api/generated/api';
+import {
+  useDeletePlanMutation,
+  useGetProfileQuery,
+  type Plan,
+  type PlanDepth,
+} from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import {
+  Banner,
   Button,
   EmptyState,
   ErrorBanner,
@@ -42,7 +48,11 @@ function ProgressView({ plan }: { plan: Plan }) {
   );
 }
 
-function FailureView({ plan }: { plan: Plan }) {
+function reopenForm(plan: Plan) {
+  router.replace({ pathname: '/planner', params: { planId: plan.id } });
+}
+
+function RetryButtons({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const { createPlan } = useCreatePlan();
   const [deletePlan] = useDeletePlanMutation();
@@ -53,11 +63,7 @@ function FailureView({ plan }: { plan: Plan }) {
   });
 
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      title={t(`planner.failure.titles.${plan.depth}`)}
-      message={getErrorMessage(plan.errorCode)}
-    >
+    <>
       <ErrorBanner error={retry.error} />
       <Button
         label={t('common.retry')}
@@ -71,6 +77,30 @@ function FailureView({ plan }: { plan: Plan }) {
           isDisabled={retry.isPending}
           onPress={() => retry.runAction('standard')}
         />
+      )}
+    </>
+  );
+}
+
+function FailureView({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const { data: profile } = useGetProfileQuery();
+  // The server reads a request's budget in the profile's current currency.
+  const hasCurrencyChanged = profile !== undefined && profile.currency !== plan.currency;
+
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t(`planner.failure.titles.${plan.depth}`)}
+      message={getErrorMessage(plan.errorCode)}
+    >
+      {hasCurrencyChanged ? (
+        <>
+          <Banner message={t('planner.failure.currencyChanged', { currency: profile.currency })} />
+          <Button label={t('common.retry')} onPress={() => reopenForm(plan)} />
+        </>
+      ) : (
+        <RetryButtons plan={plan} />
       )}
       <Footnote text={t('planner.failure.free')} />
     </EmptyState>
@@ -86,10 +116,7 @@ function NoStepsView({ plan }: { plan: Plan }) {
       message={t('planner.plan.noSteps.message')}
     >
       <UnmetTypeBanners plan={plan} />
-      <Button
-        label={t('planner.plan.noSteps.action')}
-        onPress={() => router.replace({ pathname: '/planner', params: { planId: plan.id } })}
-      />
+      <Button label={t('planner.plan.noSteps.action')} onPress={() => reopenForm(plan)} />
     </EmptyState>
   );
 }
