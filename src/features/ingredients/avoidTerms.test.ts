@@ -34,6 +34,10 @@ describe('suggestAvoidTerms', () => {
     expect(suggestAvoidTerms('fra', ['FRAGRANCE'])).not.toContain('Fragrance');
   });
 
+  it('omits a family that is chosen under another of its names', () => {
+    expect(suggestAvoidTerms('', ['Parfum'])).not.toContain('Fragrance');
+  });
+
   it('returns at most six terms', () => {
     expect(suggestAvoidTerms('sodium')).toHaveLength(6);
   });

@@ -9,11 +9,18 @@ import type { AvoidInputState } from './useAvoidInput';
 
 const INPUT_STYLE = { maxHeight: 120, paddingTop: 15, paddingBottom: 15 };
 
-export function AvoidInput({ label, input }: { label: string; input: AvoidInputState }) {
+interface AvoidInputProps {
+  label: string;
+  input: AvoidInputState;
+  /** Terms that apply in addition to those of `input`, and so are not suggested. */
+  inheritedTerms?: readonly string[];
+}
+
+export function AvoidInput({ label, input, inheritedTerms = [] }: AvoidInputProps) {
   const { t } = useTranslation();
   const { terms, text, error } = input;
   const hasText = text.trim() !== '';
-  const suggestions = error ? [] : suggestAvoidTerms(text, terms);
+  const suggestions = error ? [] : suggestAvoidTerms(text, [...inheritedTerms, ...terms]);
 
   return (
     <View className="gap-3">

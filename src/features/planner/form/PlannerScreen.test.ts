@@ -34,6 +34,15 @@ test('the request has every choice, including an ingredient that was only typed'
   ]);
 });
 
+test('an ingredient that the profile avoids is not suggested', async () => {
+  const profile = { budgetMonthly: 45, currency: 'USD', avoidIngredients: ['fragrance'] };
+
+  await renderPlanner('/planner', { responses: { 'GET /profile': { data: profile } } });
+
+  expect(screen.getByRole('button', { name: 'Parabens' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Fragrance' })).toBeNull();
+});
+
 test('an unreadable budget is not sent', async () => {
   const { listRequests } = await renderPlanner('/planner');
   await fillField('Budget', 'twenty');

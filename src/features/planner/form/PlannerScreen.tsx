@@ -71,7 +71,11 @@ function PlanForm({ profile, previousPlan }: { profile: UserProfile; previousPla
       <ChoicesCard form={form} />
       <BudgetInputCard form={form} currency={profile.currency} />
       <Card className="gap-3">
-        <AvoidInput label={t('planner.form.avoid')} input={form.avoidInput} />
+        <AvoidInput
+          label={t('planner.form.avoid')}
+          input={form.avoidInput}
+          inheritedTerms={profile.avoidIngredients}
+        />
         {profile.avoidIngredients.length > 0 && (
           <Text variant="caption" color="textMuted">
             {t('planner.form.profileAvoid', { terms: profile.avoidIngredients.join(', ') })}
