@@ -61,6 +61,30 @@ test('a change whose write failed is written by the next save', async () => {
   expect((await openStorage()).states.notes).toEqual(['changed']);
 });
 
+test('a change that does not fit is written in place of the stored responses', async () => {
+  const { storage, states } = await openStorage();
+  storage.user?.responses.saveResponse('/plans', []);
+  states.notes = ['changed'];
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  const isSaved = await storage.saveChanges();
+
+  expect(isSaved).toBe(true);
+  expect(await AsyncStorage.getAllKeys()).toEqual([NOTES_KEY]);
+});
+
+test("freeing space keeps another user's slices", async () => {
+  await storeNotes();
+  const { storage, states } = await openStorage('second');
+  storage.user?.responses.saveResponse('/plans', []);
+  states.notes = ['changed'];
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  await storage.saveChanges();
+
+  expect((await openStorage('first')).states.notes).toEqual(['stored']);
+});
+
 describe('a change whose write fails at sign-out', () => {
   async function closeUserWithUnsavedChange() {
     const { storage, states } = await openStorage();

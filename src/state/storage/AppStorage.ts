@@ -1,5 +1,5 @@
 import { deleteRecords, DEVICE_PREFIX, getUserPrefix } from './records';
-import { ResponseCache } from './ResponseCache';
+import { deleteStoredResponses, ResponseCache } from './ResponseCache';
 import { SliceStorage, type SliceStates } from './SliceStorage';
 
 interface AppStorageOptions {
@@ -32,7 +32,7 @@ export class AppStorage {
     const closedUser = this.closedUsers.get(userId);
     const [slices, responses] = await Promise.all([
       closedUser?.slices ?? SliceStorage.open(`${prefix}slices/`, this.options.userStates),
-      ResponseCache.open(`${prefix}responses`),
+      ResponseCache.open(userId),
     ]);
     this.closedUsers.delete(userId);
     this.user = { id: userId, slices, responses };
@@ -59,17 +59,27 @@ export class AppStorage {
   /** Writes the changed slices after any earlier save. Resolves to false if a write failed. */
   saveChanges(): Promise<boolean> {
     this.lastSave = this.lastSave.then(async () => {
-      const states = this.options.getStates();
-      const results = await Promise.allSettled([
-        this.device?.saveChangedSlices(states),
-        this.user?.slices.saveChangedSlices(states),
-        ...[...this.closedUsers.values()].map((user) => user.slices.saveChangedSlices(user.states)),
-      ]);
-      const isSaved = results.every(({ status }) => status === 'fulfilled');
+      const isSaved = (await this.writeSlices()) || (await this.freeSpaceAndRetry());
       this.options.onSaveFinished(isSaved);
       return isSaved;
     });
     return this.lastSave;
+  }
+
+  private async writeSlices(): Promise<boolean> {
+    const states = this.options.getStates();
+    const results = await Promise.allSettled([
+      this.device?.saveChangedSlices(states),
+      this.user?.slices.saveChangedSlices(states),
+      ...[...this.closedUsers.values()].map((user) => user.slices.saveChangedSlices(user.states)),
+    ]);
+    return results.every(({ status }) => status === 'fulfilled');
+  }
+
+  /** The slices exist only on this device, whereas responses can be fetched again. */
+  private async freeSpaceAndRetry(): Promise<boolean> {
+    const deletedCount = await deleteStoredResponses().catch(() => 0);
+    return deletedCount > 0 && this.writeSlices();
   }
 
   private getUserStates(): SliceStates {

@@ -8,13 +8,20 @@ const MIGRATIONS: Migration[] = [];
 const CURRENT_VERSION = MIGRATIONS.length + 1;
 
 export const DEVICE_PREFIX = 'stipple/device/';
+const USERS_PREFIX = 'stipple/users/';
 
 export function getUserPrefix(userId: string): string {
-  return `stipple/users/${userId}/`;
+  return `${USERS_PREFIX}${userId}/`;
 }
 
 async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** Returns the id of every user who has a record on this device. */
+export async function listUserIds(): Promise<string[]> {
+  const keys = await listKeys(USERS_PREFIX);
+  return [...new Set(keys.flatMap((key) => key.slice(USERS_PREFIX.length).split('/', 1)))];
 }
 
 function decodeRecord(name: string, text: string): unknown {
@@ -43,6 +50,9 @@ export function deleteRecord(key: string): Promise<void> {
   return AsyncStorage.removeItem(key);
 }
 
-export async function deleteRecords(prefix: string): Promise<void> {
-  await AsyncStorage.multiRemove(await listKeys(prefix));
+/** Deletes every record under `prefix`, and returns their count. */
+export async function deleteRecords(prefix: string): Promise<number> {
+  const keys = await listKeys(prefix);
+  await AsyncStorage.multiRemove(keys);
+  return keys.length;
 }
