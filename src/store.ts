@@ -17,6 +17,7 @@ import {
   saveFinished,
   selectHasUnsavedChanges,
 } from '@/state/device';
+import { unsaveUndoListener } from '@/state/savedResources';
 import { endRefusedSession, selectToken, sessionSlice } from '@/state/session';
 import { AppStorage } from '@/state/storage/AppStorage';
 import type { SliceStates } from '@/state/storage/SliceStorage';
@@ -77,7 +78,9 @@ export function createStore(services: Services) {
         thunk: { extraArgument: extra },
         immutableCheck: { ignoredPaths: [baseApi.reducerPath] },
         serializableCheck: { ignoredPaths: [baseApi.reducerPath] },
-      }).concat(baseApi.middleware),
+      })
+        .prepend(unsaveUndoListener.middleware)
+        .concat(baseApi.middleware),
   });
   const dispatch = store.dispatch as AppDispatch;
 

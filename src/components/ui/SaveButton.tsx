@@ -1,23 +1,27 @@
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getErrorMessage } from '@/i18n/errorMessage';
+import { setResourceSaved, unsaveUndone, type SavableResource } from '@/state/savedResources';
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
 import { Button, type ButtonProps } from './Button';
 
 interface SaveButtonProps extends Omit<ButtonProps, 'icon' | 'isLoading' | 'onPress'> {
+  resource: SavableResource;
   isSaved: boolean;
   unsavedMessage: string;
-  requestUpdate: (update: { isSaved: boolean }) => Promise<{ error?: unknown }>;
 }
 
-/** Toggles `isSaved` of a server resource, and reports a removal or a failure in a toast. */
-export function SaveButton({ isSaved, unsavedMessage, requestUpdate, ...props }: SaveButtonProps) {
+/** Toggles `isSaved` of `resource`. A toast reports a failure, or offers to undo a removal. */
+export function SaveButton({ resource, isSaved, unsavedMessage, ...props }: SaveButtonProps) {
   const dispatch = useAppDispatch();
   const toggle = useAsyncAction(async () => {
-    const { error } = await requestUpdate({ isSaved: !isSaved });
-    if (error) dispatch(showToast({ message: getErrorMessage(error) }));
-    else if (isSaved) dispatch(showToast({ message: unsavedMessage }));
+    const { error } = await dispatch(setResourceSaved(resource, !isSaved));
+    if (error) {
+      dispatch(showToast({ message: getErrorMessage(error) }));
+    } else if (isSaved) {
+      dispatch(showToast({ message: unsavedMessage, undoAction: unsaveUndone(resource) }));
+    }
   });
 
   return (

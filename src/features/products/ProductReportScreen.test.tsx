@@ -111,6 +111,27 @@ test('Saved removes the report from the history', async () => {
   expect(JSON.parse(listRequests('PATCH /product-reports/1')[0]?.data)).toEqual({ isSaved: false });
 });
 
+test('Undo saves a removed report again, also after its screen was left', async () => {
+  const { listRequestBodies } = await renderProducts(REPORT_URL);
+  await pressControl('Saved');
+  await flushUpdates(() => router.replace('/'));
+
+  await pressControl('Undo');
+
+  expect(listRequestBodies('PATCH /product-reports/1').at(-1)).toEqual({ isSaved: true });
+});
+
+test('an Undo that fails is offered again', async () => {
+  const { responses } = await renderProducts(REPORT_URL);
+  await pressControl('Saved');
+  responses['PATCH /product-reports/1'] = 'unreachable';
+
+  await pressControl('Undo');
+
+  expect(screen.getByText(/Can't connect/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 test('a name that was not found returns to the form', async () => {
   await renderProducts(REPORT_URL, {
     report: {

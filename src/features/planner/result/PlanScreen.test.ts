@@ -76,6 +76,15 @@ test('the Saved button unsaves the plan', async () => {
   expect(listRequestBodies('PATCH /plans/1')).toEqual([{ isSaved: false }]);
 });
 
+test('Undo saves an unsaved plan again', async () => {
+  const { listRequestBodies } = await renderPlanner('/plan/1');
+  await pressControl('Saved');
+
+  await pressControl('Undo');
+
+  expect(listRequestBodies('PATCH /plans/1').at(-1)).toEqual({ isSaved: true });
+});
+
 test('failed deeper research can be repeated as a standard plan', async () => {
   const { listRequestBodies } = await renderPlanner('/plan/1', {
     plan: { status: 'failed', errorCode: 'research_busy', depth: 'deep', steps: [] },

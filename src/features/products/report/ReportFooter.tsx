@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useUpdateProductReportMutation, type ProductReport } from '@/api/generated/api';
+import type { ProductReport } from '@/api/generated/api';
 import { Button, Footnote, SaveButton } from '@/components/ui';
 import { useAddToShelf, useIsOnShelf } from '@/features/shelf/useAddToShelf';
 
@@ -9,7 +9,6 @@ import { getFullName } from '../productNames';
 
 export function ReportFooter({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
-  const [updateReport] = useUpdateProductReportMutation();
   const addToShelf = useAddToShelf();
   const isOnShelf = useIsOnShelf(report.id);
   const prefill = {
@@ -24,11 +23,9 @@ export function ReportFooter({ report }: { report: ProductReport }) {
           variant="secondary"
           label={report.isSaved ? t('products.report.saved') : t('common.save')}
           accessibilityLabel={t(`products.report.${report.isSaved ? 'saved' : 'saveLabel'}`)}
+          resource={{ type: 'productReport', id: report.id }}
           isSaved={report.isSaved}
           unsavedMessage={t('products.report.unsavedToast')}
-          requestUpdate={(productReportUpdate) =>
-            updateReport({ reportId: report.id, productReportUpdate })
-          }
         />
         <Button
           label={t(`products.report.${isOnShelf ? 'onShelf' : 'addToShelf'}`)}
