@@ -7,7 +7,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.app import create_dev_app
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, migrate_database
 from stipple.app import Services
 from stipple.core.database import Base, create_database_engine, create_session_factory
 from stipple.core.runtime import Runtime
@@ -63,8 +63,8 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def engine(database_url):
+    migrate_database(database_url)
     engine = create_database_engine(database_url)
-    Base.metadata.create_all(engine)
     yield engine
     engine.dispose()
 

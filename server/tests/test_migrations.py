@@ -2,9 +2,12 @@ import pytest
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import inspect
+from sqlalchemy import inspect, text
+from sqlalchemy.orm import Session
 
 from dev.databases import create_alembic_config, create_temporary_database, migrate_database
+from dev.products.seed import seed_products
+from stipple.accounts.models import Profile
 from stipple.core.database import Base, create_database_engine
 
 
@@ -27,3 +30,21 @@ def test_downgrade_removes_every_table(migrated_database_url):
 
     table_names = inspect(create_database_engine(migrated_database_url)).get_table_names()
     assert table_names == ["alembic_version"]
+
+
+def test_upgrade_from_0001_keeps_product_reports(migrated_database_url, product_services):
+    engine = create_database_engine(migrated_database_url)
+    query = text("SELECT * FROM product_reports ORDER BY id")
+    with Session(engine) as session, session.begin():
+        profile = Profile(auth_uid="kim", birth_year=1990)
+        session.add(profile)
+        session.flush()
+        seed_products(session, product_services, profile)
+    command.downgrade(create_alembic_config(migrated_database_url), "0001")
+    with engine.connect() as connection:
+        expected_rows = connection.execute(query).all()
+
+    migrate_database(migrated_database_url)
+
+    with engine.connect() as connection:
+        assert connection.execute(query).all() == expected_rows != []

@@ -31,7 +31,15 @@ class ProductReport(SavableJob):
     """The job runs again for a refresh or a rename. `checked_at` is None until it first ends."""
 
     __tablename__ = "product_reports"
-    __table_args__ = (Index(None, "user_id", "created_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
 
     input: Mapped[ProductInput]
     query: Mapped[str] = mapped_column(default="")

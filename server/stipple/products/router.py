@@ -11,13 +11,13 @@ from stipple.accounts.dependencies import CurrentProfile
 from stipple.billing.schemas import QUOTA_RESPONSES
 from stipple.core.database import DatabaseSession
 from stipple.core.jobs import find_job_by_idempotency_key, get_user_job
-from stipple.core.pagination import Page, PageOffset, fetch_page
+from stipple.core.pagination import Page, PageOffset
 from stipple.core.rate_limits import RateLimit, enforce_rate_limit
 from stipple.core.schemas import IdempotencyKey
 from stipple.products import schemas
 from stipple.products.creation import queue_report
 from stipple.products.dependencies import InjectedProductRunner, InjectedProductServices
-from stipple.products.history import delete_reports, select_history
+from stipple.products.history import delete_reports, fetch_history_page
 from stipple.products.models import ProductReport
 from stipple.products.reports import build_report, build_summary
 from stipple.products.skin_context import load_skin_context
@@ -60,7 +60,7 @@ def list_product_reports(
     offset: PageOffset = 0,
 ) -> Page[schemas.ProductReportSummary]:
     """Lists saved reports, newest first, including unfinished and recently failed ones."""
-    reports, next_offset = fetch_page(session, select_history(profile.id, search), offset)
+    reports, next_offset = fetch_history_page(session, profile.id, search, offset)
     context = load_skin_context(session, profile)
     items = [build_summary(report, context) for report in reports]
     return Page(items=items, next_offset=next_offset)
