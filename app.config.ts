@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { withIosSourceMap } from './plugins/withIosSourceMap';
 import { palettes } from './src/constants/colors';
 
 const APPLICATION_ID = 'app.stipple';
@@ -83,4 +84,4 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.PUBLIC_URL },
 };
 
-export default config;
+export default withIosSourceMap(config);

@@ -1,9 +1,19 @@
-/** Fails if an exported production bundle holds dev code or is too large. */
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+/** Fails if a production bundle, as a release ships it, holds dev code or is too large. */
+import { execFileSync } from 'node:child_process';
+import {
+  copyFileSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
 const DEV_SOURCE_PATTERN = /^\/(dev|e2e|test-support)\//;
+const NESTED_APP_CONFIG = "import 'tsx/cjs'; export { default } from '../../app.config';";
 
 function checkBundle(platform: string): void {
   const directory = `dist/_expo/static/js/${platform}`;
@@ -21,4 +31,25 @@ function checkBundle(platform: string): void {
   if (size > MAX_BUNDLE_BYTES) throw new Error(`${platform} exceeds ${MAX_BUNDLE_BYTES} bytes.`);
 }
 
+/** Returns the Xcode project that `expo prebuild` generates, without touching `ios/`. */
+function generateXcodeProject(): string {
+  const projectRoot = mkdtempSync('dist/prebuild-');
+  try {
+    copyFileSync('package.json', path.join(projectRoot, 'package.json'));
+    writeFileSync(path.join(projectRoot, 'app.config.ts'), NESTED_APP_CONFIG);
+    execFileSync('npx', ['expo', 'prebuild', projectRoot, '--platform', 'ios', '--no-install']);
+    return readFileSync(path.join(projectRoot, 'ios/Stipple.xcodeproj/project.pbxproj'), 'utf8');
+  } finally {
+    rmSync(projectRoot, { recursive: true });
+  }
+}
+
+/** The bundles are exported with source maps, so their sizes hold only for a release with one. */
+function checkIosReleaseSourceMap(): void {
+  if (!generateXcodeProject().includes('SOURCEMAP_FILE')) {
+    throw new Error('The Xcode project lacks SOURCEMAP_FILE, so a release ships a larger bundle.');
+  }
+}
+
+checkIosReleaseSourceMap();
 ['ios', 'android'].forEach(checkBundle);
