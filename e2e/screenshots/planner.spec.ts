@@ -35,6 +35,8 @@ test('saved plans and a plan', async ({ page }) => {
   await page.getByRole('radio', { name: /Evening/ }).click();
   await page.getByRole('checkbox').first().check();
   await captureScreen(page, 'planner-evening');
+  await pressButton(page, 'Saved');
+  await captureWhenVisible(page, 'Removed from your saved plans', 'unsaved');
   await pressButton(page, 'Delete plan');
   await captureWhenVisible(page, 'Delete this plan?', 'delete');
 });
@@ -85,6 +87,13 @@ test('plans without steps', async ({ page }) => {
   await captureWhenVisible(page, 'Researching products', 'progress');
   await editApiResponse<Plan>(page, PLAN_PATH, (plan) => ({ ...plan, ...FAILED_PLAN }));
   await captureWhenVisible(page, "Deeper research didn't finish", 'failed');
+  await editApiResponse<Plan>(page, PLAN_PATH, (plan) => ({
+    ...plan,
+    ...FAILED_PLAN,
+    currency: 'JPY',
+  }));
+  await page.reload();
+  await captureWhenVisible(page, 'Your currency is now', 'failed-currency');
 });
 
 test('list states', async ({ page }) => {

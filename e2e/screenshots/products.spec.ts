@@ -128,6 +128,13 @@ test('product reports', async ({ page }) => {
   }
 });
 
+test('unsaved product report', async ({ page }) => {
+  await signIn(page, MAX_ACCOUNT, '/products');
+  await getProductRow(page, 'Clear Pore Serum').click();
+  await pressButton(page, 'Saved');
+  await captureWithText(page, 'Removed from your history', 'report-unsaved');
+});
+
 test('product refresh', async ({ page }) => {
   await signIn(page, MAX_ACCOUNT, '/products');
   await getProductRow(page, 'Clear Pore Serum').click();

@@ -14,7 +14,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 6000;
-const TAB_BAR_CLEARANCE = 84;
+/** Clears the tab bar, and a screen footer with one row of buttons and a footnote. */
+const BOTTOM_CLEARANCE = 108;
 
 interface SnackbarProps {
   message: string;
@@ -22,7 +23,7 @@ interface SnackbarProps {
 }
 
 function Snackbar({ message, action }: SnackbarProps) {
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
