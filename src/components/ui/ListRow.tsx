@@ -44,21 +44,15 @@ function RowLabel({ label, description, icon, isDestructive }: RowLabelProps) {
 }
 
 interface ListRowProps extends RowLabelProps {
-  value?: string;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ value, trailing, onPress, ...labelProps }: ListRowProps) {
+export function ListRow({ trailing, onPress, ...labelProps }: ListRowProps) {
   const content = (
     <>
       <RowLabel {...labelProps} />
-      {value !== undefined && (
-        <Text color="textMuted" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </Text>
-      )}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={16} color="textMuted" />)}
     </>
   );

@@ -5,6 +5,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Lower than that of other text, because the segments share one row. */
+const MAX_SEGMENT_FONT_SCALE = 1.2;
+
 interface Segment<Value> {
   value: Value;
   label: string;
@@ -45,11 +48,20 @@ export function SegmentedControl<Value extends string>({
               )}
             >
               {segment.icon && <Icon name={segment.icon} size={15} color={color} />}
-              <Text variant="captionStrong" color={color} className="shrink text-center">
+              <Text
+                variant="captionStrong"
+                color={color}
+                maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
+                className="shrink text-center"
+              >
                 {segment.label}
               </Text>
               {segment.count !== undefined && (
-                <Text variant="caption" color={color}>
+                <Text
+                  variant="caption"
+                  color={color}
+                  maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
+                >
                   {segment.count}
                 </Text>
               )}

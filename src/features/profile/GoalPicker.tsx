@@ -4,10 +4,13 @@ import { View } from 'react-native';
 
 import type { Goal } from '@/api/generated/api';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { GoalSwatch } from './GoalSwatch';
 
 const GOALS: readonly Goal[] = ['pores', 'oil', 'redness', 'spots', 'breakouts', 'blackheads'];
+/** Fits the longest goal name at a font scale of 1. */
+const MIN_TILE_WIDTH = 112;
 
 interface GoalPickerProps {
   goals: readonly Goal[];
@@ -16,6 +19,7 @@ interface GoalPickerProps {
 
 export function GoalPicker({ goals, onChange }: GoalPickerProps) {
   const { t } = useTranslation();
+  const minWidth = MIN_TILE_WIDTH * useFontScale();
 
   function toggleGoal(toggledGoal: Goal) {
     onChange(
@@ -35,6 +39,7 @@ export function GoalPicker({ goals, onChange }: GoalPickerProps) {
             aria-label={name}
             aria-checked={isSelected}
             onPress={() => toggleGoal(goal)}
+            style={{ minWidth }}
             className={clsx(
               'grow basis-2/5 rounded-card border-2 bg-surface p-3',
               isSelected ? 'border-primary' : 'border-surfaceMuted',

@@ -41,3 +41,11 @@ test('a day on which the zone was hidden has no point', async () => {
 
   expect(screen.getAllByTestId('chart-point')).toHaveLength(1);
 });
+
+test('large text does not enlarge the score axis', async () => {
+  await renderChart([buildReadyScan({ nose: { poreSize: 99 } }, '2027-01-02'), buildReadyScan()]);
+
+  const axisLabel = screen.getByText('100', { includeHiddenElements: true });
+
+  expect(axisLabel).toHaveProp('allowFontScaling', false);
+});

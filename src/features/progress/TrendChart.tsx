@@ -70,6 +70,8 @@ function Plot({
           maxValue={axis.span}
           noOfSections={axis.sectionCount}
           yAxisLabelWidth={AXIS_WIDTH}
+          // Scaled labels would be clipped to AXIS_WIDTH.
+          allowFontScaling={false}
           yAxisThickness={0}
           yAxisTextStyle={{ ...textStyles.footnote, color: colors.textMuted }}
           rulesType="solid"

@@ -21,7 +21,7 @@ export function ReminderLeadRow() {
       <ListRow
         icon="notifications-outline"
         label={t('shelf.reminders.settingLabel')}
-        value={t('shelf.reminders.leadDaysBefore', { count: defaultLeadDays })}
+        description={t('shelf.reminders.leadDaysBefore', { count: defaultLeadDays })}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet

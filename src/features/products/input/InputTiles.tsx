@@ -2,6 +2,10 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { IconTile, Text, Touchable, type IconName } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
+
+/** At a font scale of 1. */
+const MIN_TILE_WIDTH = 160;
 
 export interface InputOption {
   icon: IconName;
@@ -11,13 +15,15 @@ export interface InputOption {
 }
 
 function InputTile({ icon, label, isDisabled, onPress }: InputOption) {
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
+      style={{ flexBasis }}
       className={clsx(
-        'grow basis-[160px] flex-row items-center gap-2.5 p-3',
+        'grow flex-row items-center gap-2.5 p-3',
         'rounded-card border border-textPrimary/8 bg-surface',
         isDisabled && 'opacity-40',
       )}

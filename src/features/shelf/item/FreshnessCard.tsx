@@ -56,7 +56,7 @@ export function FreshnessCard({ item, expiry }: { item: ShelfItem; expiry: Expir
             <DateColumn
               label={t(`shelf.expiry.${expiry.status === 'expired' ? 'expired' : 'expires'}`)}
               date={expiry.date}
-              className="items-end"
+              className="ml-auto items-end"
             />
           )}
         </View>
