@@ -11,7 +11,7 @@ from stipple.analysis.patch import FacePatches
 from stipple.analysis.photo import decode_photo
 from stipple.analysis.pores.measurement import PoreMeasurement, measure_pores
 from stipple.analysis.skin_mask import mask_skin
-from stipple.analysis.subject import find_subject
+from stipple.analysis.subject import Subject, find_subject
 from stipple.analysis.types import (
     PhotoRejectedError,
     RejectionCode,
@@ -21,7 +21,7 @@ from stipple.analysis.types import (
     ZoneMeasurement,
 )
 
-ANALYZER_VERSION = "1.0"
+ANALYZER_VERSION = "1.1"
 """Scores are compared only within one version, so raise it with any change that moves them."""
 
 
@@ -34,10 +34,7 @@ class PhotoAnalyzer:
         self._locator = FaceLocator(model)
 
     def analyze_photo(self, photo: bytes, *, is_mirrored: bool = False) -> ScanAnalysis:
-        decoded_photo = decode_photo(photo)
-        if is_mirrored:
-            decoded_photo = decoded_photo.flip_horizontally()
-        subject = find_subject(self._locator, decoded_photo)
+        subject = self.find_subject(photo, is_mirrored=is_mirrored)
         pixels_per_mm = round(subject.face.pixels_per_mm, 2)
 
         framing_score = enforce_checks(check_framing(subject), pixels_per_mm)
@@ -55,8 +52,13 @@ class PhotoAnalyzer:
 
     def extract_patches(self, photo: bytes) -> FacePatches:
         """Return the patches that `analyze_photo` measures, without applying the quality gate."""
-        subject = find_subject(self._locator, decode_photo(photo))
-        return mask_skin(crop_patches(subject, self._mesh))
+        return mask_skin(crop_patches(self.find_subject(photo), self._mesh))
+
+    def find_subject(self, photo: bytes, *, is_mirrored: bool = False) -> Subject:
+        decoded_photo = decode_photo(photo)
+        if is_mirrored:
+            decoded_photo = decoded_photo.flip_horizontally()
+        return find_subject(self._locator, decoded_photo)
 
 
 def measure_zones(patches: FacePatches) -> tuple[ZoneMeasurement, ...]:

@@ -12,8 +12,10 @@ _SRGB_LEVELS = np.arange(256, dtype=np.float32) / 255
 LINEAR_LEVELS = np.where(
     _SRGB_LEVELS <= 0.04045, _SRGB_LEVELS / 12.92, ((_SRGB_LEVELS + 0.055) / 1.055) ** 2.4
 )
-# The offset stops the logarithm from amplifying noise in near-black pixels.
-LOG_LEVELS = np.log(LINEAR_LEVELS + 0.002)
+BLACK_OFFSET = 0.002
+"""Stops a logarithm or a ratio from amplifying noise in near-black pixels."""
+LOG_LEVELS = np.log(LINEAR_LEVELS + BLACK_OFFSET)
+CAMERA_BLUR_VARIANCE_PX = 0.5
 
 
 def convert_to_linear(srgb: ByteImage) -> FloatArray:

@@ -10,7 +10,7 @@ import numpy as np
 from stipple.analysis.arrays import FloatArray
 from stipple.analysis.imaging import compute_flat_indices
 from stipple.analysis.patch import ZonePatch
-from stipple.analysis.pores.size import PIXELS_PER_MM, SIZE_SCALE, PoreDepthMap
+from stipple.analysis.pores.size import PIXELS_PER_MM, PoreDepthMap, score_mean_depth
 from stipple.analysis.types import GridCell, Zone
 from stipple.analysis.zones import ZONE_LANDMARK_INDICES, ZONE_OUTLINES
 
@@ -29,17 +29,16 @@ class ZoneGrid(NamedTuple):
 def score_cells(zone: Zone, patch: ZonePatch, depth_map: PoreDepthMap) -> tuple[GridCell, ...]:
     """Score the skin around each cell. A cell that is mostly hair, frame or glare is left out."""
     centers = locate_cells(zone, patch.landmarks) * PIXELS_PER_MM / patch.pixels_per_mm
-    depth, weight = depth_map
-    indices = compute_flat_indices(centers, depth.shape)
+    pit_depth, speck_height, weight = depth_map
+    indices = compute_flat_indices(centers, weight.shape)
     window = (round(CELL_PITCH_MM * PIXELS_PER_MM),) * 2
-    skin_shares, weights, weighted_depths = (
-        cv2.blur(values, window).take(indices).tolist()
-        for values in (np.sign(weight), weight, weight * depth)
-    )
+    maps = cv2.merge([np.sign(weight), weight, weight * pit_depth, weight * speck_height])
+    cell_means = cv2.blur(maps, window).reshape(-1, 4)[indices]
+    cells = zip(build_grid(zone).map_points.tolist(), cell_means.tolist(), strict=True)
     return tuple(
-        GridCell(x, y, SIZE_SCALE.compute_score(weighted_depths[index] / weights[index]))
-        for index, (x, y) in enumerate(build_grid(zone).map_points.tolist())
-        if skin_shares[index] >= MIN_SKIN_SHARE
+        GridCell(x, y, score_mean_depth(pit_sum / weight_sum, speck_sum / weight_sum))
+        for (x, y), (skin_share, weight_sum, pit_sum, speck_sum) in cells
+        if skin_share >= MIN_SKIN_SHARE
     )
 
 

@@ -50,3 +50,9 @@ def test_light_direction_moves_the_score_by_at_most_5_points(score_scene):
 
 def test_6_and_12_pixels_per_mm_score_within_5_points(score_scene):
     assert np.abs(score_scene(camera=Camera(6)) - score_scene(camera=Camera(12))).mean() <= 5
+
+
+def test_gaps_between_glints_on_very_dark_skin_are_not_pores(score_scene):
+    skin = ZoneSkin(Pores(count_per_cm2=0), oil=1)
+
+    assert score_scene(skin_tone=SkinTone.VERY_DARK, skin=skin).max() <= 15
