@@ -1,56 +1,83 @@
 """Blackheads: dots under 1 mm wide that are much darker than the pores around them."""
 
+import math
+
 import cv2
 import numpy as np
 
-from stipple.analysis.appearance.filters import compute_blob_depth, compute_local_mean, compute_ramp
+from stipple.analysis.appearance.filters import (
+    compute_blob_depth,
+    compute_local_max,
+    compute_local_mean,
+    compute_ramp,
+)
+from stipple.analysis.appearance.reflection import SkinLayers
 from stipple.analysis.appearance.skin_image import (
     DETAIL_SCALE,
-    DOT_KERNEL,
     PIXELS_PER_MM,
     SkinImage,
     get_window_px,
 )
-from stipple.analysis.imaging import blur_image, convert_to_log
+from stipple.analysis.arrays import FloatArray
+from stipple.analysis.imaging import CAMERA_BLUR_VARIANCE_PX, blur_image, convert_to_log
 from stipple.analysis.scoring import ScoreScale
 from stipple.analysis.types import Zone
 
 BLACKHEAD_SCALE = ScoreScale(midpoint=2.5, steepness=0.9)
 
-DOT_SIGMA_PX = 1.1
+DOT_SIGMA_MM = 0.15
+MIN_SMOOTHING_SIGMA_MM = 0.08
 MAX_DOT_WIDTH_PX = 9
-MIN_DEPTH = {
-    Zone.FOREHEAD: 0.08,
-    Zone.NOSE: 0.05,
-    Zone.LEFT_CHEEK: 0.08,
-    Zone.RIGHT_CHEEK: 0.08,
-    Zone.CHIN: 0.13,
+MIN_DOT_SPACING_PX = 5
+DEPTH_RAMP = (0.2, 0.65)
+"""A faint dot counts as a part of a blackhead, because a large pore can be as dark."""
+MIN_OUTLIER_DEPTH = {
+    Zone.FOREHEAD: 0.075,
+    Zone.NOSE: 0.045,
+    Zone.LEFT_CHEEK: 0.075,
+    Zone.RIGHT_CHEEK: 0.075,
+    Zone.CHIN: 0.12,
 }
 """Higher where a dark dot is more often a single hair."""
-OUTLIER_RATIO = 6.0
-MAX_TEXTURE_DEPTH = 0.09
+OUTLIER_RATIO = 7.2
+OUTLIER_RAMP = (1.0, 1.25)
+MAX_TEXTURE_DEPTH = 0.2
 """Keeps blackheads from raising their own threshold."""
 NEIGHBORHOOD_MM = 11.0
-DEPTH_RAMP = (1.0, 1.6)
+FRECKLE_DISCOUNT = 0.3
 MM2_PER_CM2 = 100
 
 
-def measure_blackheads(zone: Zone, skin: SkinImage) -> float:
+def measure_blackheads(zone: Zone, skin: SkinLayers) -> float:
     """Return blackheads per cm².
 
-    Large pores, glints and stubble come in fields, which raise the depth that a dot needs. The
-    red channel is used because the blood in a pore or a pimple barely shows in it.
+    Large pores, glints and stubble come in fields, which raise the depth that a dot needs.
     """
-    level = blur_image(convert_to_log(skin.detail_red), DOT_SIGMA_PX)
-    depth = compute_blob_depth(level, MAX_DOT_WIDTH_PX)
-    is_dot = (depth > MIN_DEPTH[zone]) & (depth == cv2.dilate(depth, DOT_KERNEL))
+    image = skin.image
+    depth = _compute_dot_depth(image)
+    is_dot = (depth > DEPTH_RAMP[0]) & (depth == compute_local_max(depth, MIN_DOT_SPACING_PX))
     rows, columns = np.divmod(np.flatnonzero(is_dot), is_dot.shape[1])
+    dot_depths = depth[rows, columns]
     dots = rows // DETAIL_SCALE, columns // DETAIL_SCALE
 
-    energy = cv2.resize(np.minimum(depth, MAX_TEXTURE_DEPTH) ** 2, skin.mask.shape[::-1])
+    energy = cv2.resize(np.minimum(depth, MAX_TEXTURE_DEPTH) ** 2, image.mask.shape[::-1])
     texture = np.sqrt(compute_local_mean(energy, get_window_px(NEIGHBORHOOD_MM))[dots])
     # The dark center of a freckle is discounted by the depth of the freckle around it.
-    net_depth = depth[rows, columns] - skin.spot_depth[dots]
-    confidence = compute_ramp(net_depth / (MIN_DEPTH[zone] + OUTLIER_RATIO * texture), *DEPTH_RAMP)
-    area_cm2 = skin.weights.sum() / PIXELS_PER_MM**2 / MM2_PER_CM2
-    return float(confidence @ skin.weights[dots] / area_cm2)
+    freckle_depths = skin.brightness.depth[dots] * (1 - skin.reflection_share[dots])
+    net_depths = dot_depths - FRECKLE_DISCOUNT * freckle_depths
+    saliences = net_depths / (MIN_OUTLIER_DEPTH[zone] + OUTLIER_RATIO * texture)
+    counts = np.minimum(
+        compute_ramp(saliences, *OUTLIER_RAMP), compute_ramp(dot_depths, *DEPTH_RAMP)
+    )
+    return float(counts @ image.weights[dots] * MM2_PER_CM2 / image.compute_area_mm2(image.mask))
+
+
+def _compute_dot_depth(image: SkinImage) -> FloatArray:
+    """Search the red channel, in which the blood in a pore or a pimple barely shows.
+
+    A photo of lower resolution is smoothed less, which gives a dot the same depth in both.
+    """
+    variance_mm2 = DOT_SIGMA_MM**2 - CAMERA_BLUR_VARIANCE_PX / image.source_pixels_per_mm**2
+    sigma_mm = math.sqrt(max(variance_mm2, MIN_SMOOTHING_SIGMA_MM**2))
+    level = blur_image(convert_to_log(image.detail_red), sigma_mm * DETAIL_SCALE * PIXELS_PER_MM)
+    return compute_blob_depth(level, MAX_DOT_WIDTH_PX)

@@ -3,90 +3,87 @@
 import cv2
 import numpy as np
 
-from stipple.analysis.appearance.filters import (
-    compute_blob_depth,
-    compute_local_max,
-    compute_local_mean,
-    compute_ramp,
-)
-from stipple.analysis.appearance.reflection import correct_dilution
-from stipple.analysis.appearance.skin_image import (
-    PIXELS_PER_MM,
-    SkinImage,
-    compute_spot_depth,
-    fill_spots,
-    get_window_px,
-)
+from stipple.analysis.appearance.channel import Channel, fill_blobs
+from stipple.analysis.appearance.filters import compute_local_max, compute_ramp
+from stipple.analysis.appearance.reflection import SkinLayers
+from stipple.analysis.appearance.skin_color import HEMOGLOBIN_ABSORBANCE
+from stipple.analysis.appearance.skin_image import get_window_px
 from stipple.analysis.arrays import FloatArray
-from stipple.analysis.imaging import blur_image
 from stipple.analysis.scoring import ScoreScale
 
-BREAKOUT_SCALE = ScoreScale(midpoint=0.02, steepness=1.1)
+BREAKOUT_SCALE = ScoreScale(midpoint=24, steepness=1.1)
+"""For an area in mm² and not a share of the zone, so that one pimple scores alike in every zone."""
 
-COLOR_SIGMA_MM = 0.6
-MIN_RED_DEPTH = 0.04
-COLOR_NOISE_RATIO = 1.5
-SHADING_TOLERANCE_MM = 0.3
-RED_DEPTH_RAMP = (1.1, 2.4)
-HEMOGLOBIN_SHARE_RAMP = (0.3, 0.55)
+HUE_WEIGHTS = (-0.38, 1, -0.62)
+"""Cancel white reflection, and nearly cancel shading and melanin."""
+HUE_SIGMA_MM = 0.85
+DEPTH_RAMP = (0.045, 0.1)
+THRESHOLD_PER_MOTTLE = 11.0
+QUANTIZATION_DEPTH = 0.57
+"""The false depth from JPEG's color blocks on white at 1 px/mm. It falls with resolution²."""
+SALIENCE_RAMP = (1.0, 1.6)
+GAP_DEPTH_PER_MOTTLE = 14.0
+HEMOGLOBIN_SHARE_RAMP = (0.2, 0.4)
 
-HIGHLIGHT_SIGMA_MM = 0.4
-MAX_HIGHLIGHT_WIDTH_MM = 3.5
-MIN_RELIEF = 0.08
-RELIEF_OUTLIER_RATIO = 1.5
-RELIEF_RAMP = (1.0, 1.6)
-REFLECTION_SHARE_RAMP = (0.38, 0.6)
+MIN_RELIEF = 0.09
+RELIEF_PER_GRAIN = 6.0
+RELIEF_WINDOW_MM = 2.3
+RELIEF_RAMP = (1.0, 1.5)
+REFLECTION_SHARE_RAMP = (0.35, 0.55)
 
-NEIGHBORHOOD_PX = get_window_px(14)
-ADJACENCY_PX = get_window_px(1.7)
-
-
-def measure_breakouts(skin: SkinImage, pimple_map: FloatArray) -> float:
-    """Return the fraction of the skin that pimples cover."""
-    return skin.compute_mean(pimple_map)
+RIM_WINDOW_PX = get_window_px(1.7)
+PROBABLE_PIMPLE_RAMP = (0, 0.5)
 
 
-def map_pimples(skin: SkinImage) -> FloatArray:
+def map_pimples(skin: SkinLayers) -> FloatArray:
     """Return from 0 to 1 how certainly each pixel belongs to a pimple."""
     return cv2.max(_find_red_blobs(skin), _find_bumps(skin))
 
 
 def compute_clear_weight(pimple_map: FloatArray) -> FloatArray:
     """Return 0 on probable pimples and their rims, which other metrics skip, and 1 elsewhere."""
-    return 1 - compute_local_max(compute_ramp(pimple_map, 0, 0.6), ADJACENCY_PX)
+    return 1 - compute_local_max(compute_ramp(pimple_map, *PROBABLE_PIMPLE_RAMP), RIM_WINDOW_PX)
 
 
-def _find_red_blobs(skin: SkinImage) -> FloatArray:
-    """Find blobs that are darker, redder and richer in hemoglobin than the skin around them.
+def _find_red_blobs(skin: SkinLayers) -> FloatArray:
+    """Find blobs with the hue of hemoglobin, which no highlight hides.
 
-    A freckle passes only the first two tests, and JPEG color noise only the last two.
+    JPEG's color blocks are not dark, so a blob that is not dark either must be redder to count.
     """
-    red, green, blue = skin.log_channels
-    red_depth = compute_spot_depth(green - red, COLOR_SIGMA_MM)
-    hemoglobin_depth = compute_spot_depth(2 * green - red - blue, COLOR_SIGMA_MM)
-    depth = np.minimum(skin.spot_depth, np.minimum(red_depth, hemoglobin_depth))
-    depth = correct_dilution(depth, skin.reflection_share)
-    color_noise = compute_local_mean(np.minimum(hemoglobin_depth, MIN_RED_DEPTH), NEIGHBORHOOD_PX)
-    min_depth = MIN_RED_DEPTH + COLOR_NOISE_RATIO * color_noise
-    min_depth += SHADING_TOLERANCE_MM * skin.shading_gradient
-    # A dark mole is a little red too, but hemoglobin explains only a small share of its depth.
-    peak_depth = compute_local_max(skin.spot_depth, ADJACENCY_PX) + 1e-6
-    purity = compute_ramp(hemoglobin_depth / peak_depth, *HEMOGLOBIN_SHARE_RAMP)
-    return fill_spots(compute_ramp(depth / min_depth, *RED_DEPTH_RAMP) * purity, hemoglobin_depth)
+    hue = skin.mix_channel(HUE_WEIGHTS, HEMOGLOBIN_ABSORBANCE, HUE_SIGMA_MM)
+    dark_depth = np.minimum(hue.depth, skin.brightness.depth)
+    quantization_depth = _estimate_quantization_depth(skin)
+    depth = np.maximum(dark_depth, hue.depth - quantization_depth)
+    threshold = THRESHOLD_PER_MOTTLE * hue.mottle + quantization_depth
+    confidence = np.minimum(
+        compute_ramp(depth, *DEPTH_RAMP), compute_ramp(depth / threshold, *SALIENCE_RAMP)
+    )
+    return fill_blobs(confidence * _rate_hemoglobin_share(hue, skin.brightness), hue.depth)
 
 
-def _find_bumps(skin: SkinImage) -> FloatArray:
+def _estimate_quantization_depth(skin: SkinLayers) -> FloatArray:
+    """One encoded level spans linear light in proportion to about its square root."""
+    level_step = np.sqrt(skin.image.smooth_rgb[..., 1]) / skin.diffuse_red
+    return np.asarray(QUANTIZATION_DEPTH / skin.image.source_pixels_per_mm**2 * level_step)
+
+
+def _rate_hemoglobin_share(hue: Channel, brightness: Channel) -> FloatArray:
+    """Return 0 on a dark mole, which is a little red too, but far darker than blood explains."""
+    pigment_depth = np.maximum(brightness.depth - GAP_DEPTH_PER_MOTTLE * brightness.mottle, 1e-6)
+    share = hue.depth / compute_local_max(pigment_depth, RIM_WINDOW_PX)
+    return compute_ramp(share, *HEMOGLOBIN_SHARE_RAMP)
+
+
+def _find_bumps(skin: SkinLayers) -> FloatArray:
     """Find a highlight beside a shadow, where both are far stronger than the surrounding glints.
 
     On dark skin a pimple is often not visibly red, and shows only by how it bends the sheen.
     """
     shininess = compute_ramp(skin.reflection_share, *REFLECTION_SHARE_RAMP)
-    if not shininess.any():
+    if not shininess[skin.image.mask].any():
         return np.zeros_like(shininess)
-    green = blur_image(skin.log_channels[1], HIGHLIGHT_SIGMA_MM * PIXELS_PER_MM)
-    highlights = compute_blob_depth(-green, get_window_px(MAX_HIGHLIGHT_WIDTH_MM))
-    shadows = compute_local_max(skin.spot_depth, ADJACENCY_PX)
-    relief = np.sqrt(compute_local_max(highlights, ADJACENCY_PX) * shadows)
-    min_relief = MIN_RELIEF + RELIEF_OUTLIER_RATIO * compute_local_mean(relief, NEIGHBORHOOD_PX)
-    centers = compute_ramp(relief / min_relief, *RELIEF_RAMP) * shininess
-    return compute_local_max(centers, ADJACENCY_PX)
+    green = Channel(np.log(skin.image.linear_rgb[..., 1]))
+    highlights = compute_local_max(green.height, get_window_px(RELIEF_WINDOW_MM))
+    shadows = compute_local_max(green.depth, get_window_px(RELIEF_WINDOW_MM))
+    salience = np.sqrt(highlights * shadows) / (MIN_RELIEF + RELIEF_PER_GRAIN * green.grain)
+    return compute_local_max(compute_ramp(salience, *RELIEF_RAMP) * shininess, RIM_WINDOW_PX)

@@ -1,43 +1,77 @@
 """Separates white surface reflection from the skin's own color (the dichromatic model)."""
 
-import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray, Mask
+from stipple.analysis.appearance.channel import Channel
+from stipple.analysis.appearance.skin_color import (
+    MELANIN_ABSORBANCE,
+    SkinColor,
+    average_matte_colors,
+)
+from stipple.analysis.appearance.skin_image import SkinImage
+from stipple.analysis.arrays import FloatArray
 
-SAMPLE_STRIDE = 5
-MATTE_SHARE = 0.25
-MAX_MATTE_RATIO = 0.6
-"""Bounds the estimate's gain under blue light, where skin is nearly gray."""
-MAX_CORRECTED_SHARE = 0.7
+BRIGHTNESS_WEIGHTS = (0, 1, 1)
+"""Both melanin and hemoglobin have more contrast in green and blue than in red."""
+MIN_PIGMENT_RESPONSE = 0.1
+MAX_MATTE_REFLECTION_SHARE = 0.15
+MAX_REFLECTION_SHARE = 0.8
 
 
-def estimate_reflection(linear_rgb: FloatArray, mask: Mask) -> FloatArray:
-    """Return the white light that each pixel has beyond the most saturated skin in `mask`.
+@dataclass(frozen=True)
+class SkinLayers:
+    """A zone as colored diffuse light under white reflection. Both maps are smooth."""
 
-    Reflection makes a pixel both paler and brighter. Shading does only the second, and a beard
-    shadow only the first, so the smaller of the two estimates counts.
+    image: SkinImage
+    color: SkinColor
+    diffuse_red: FloatArray
+    reflection_share: FloatArray
+    """The reflection as a fraction of the green channel."""
+
+    @cached_property
+    def brightness(self) -> Channel:
+        """Shows dark marks of any color, but also glints."""
+        return self.mix_channel(BRIGHTNESS_WEIGHTS, MELANIN_ABSORBANCE)
+
+    def mix_channel(
+        self, weights: Sequence[float], absorbance: FloatArray, sigma_mm: float = Channel.sigma_mm
+    ) -> Channel:
+        """Return a weighted sum of R, G and B, scaled to the contrast of one pigment.
+
+        The scale refers to the diffuse light alone, so a mark has the same contrast on any skin
+        tone and under any reflection. If `weights` sum to 0, glints cancel as well.
+        """
+        untinted_weights = np.multiply(weights, (1, self.color.green_gain, 1))
+        response = float(np.dot(weights, self.color.matte_rgb * absorbance))
+        mean_level = self.image.compute_mean(self.diffuse_red)
+        return Channel(
+            image=cv2.transform(self.image.linear_rgb, untinted_weights[np.newaxis] / mean_level),
+            gain=mean_level / max(response, MIN_PIGMENT_RESPONSE) / self.diffuse_red,
+            sigma_mm=sigma_mm,
+        )
+
+
+def separate_reflection(image: SkinImage, color: SkinColor) -> SkinLayers:
+    """Take the smaller of two estimates, because reflection makes skin both paler and brighter.
+
+    Shading does only the second, and a beard shadow only the first.
     """
-    red, _, blue = cv2.split(linear_rgb)
-    skin_red = red[mask][::SAMPLE_STRIDE]
-    blue_ratios = blue[mask][::SAMPLE_STRIDE] / skin_red
-    matte_indices = np.argsort(blue_ratios)[: math.ceil(MATTE_SHARE * len(blue_ratios))]
-    matte_ratio = float(blue_ratios[matte_indices].mean())
-    by_color = compute_whiteness(red, blue, matte_ratio)
-    by_brightness = red - skin_red[matte_indices].mean()
-    reflection: FloatArray = np.minimum(by_color, by_brightness).clip(0)
-    return reflection
+    red, green, blue = cv2.split(image.smooth_rgb)
+    green *= color.green_gain
+    matte_red = float(average_matte_colors(image.sample_colors())[0])
+    by_color = compute_whiteness(red, blue, color.blue_ratio)
+    by_brightness = red - (1 - MAX_MATTE_REFLECTION_SHARE) * matte_red
+    max_reflection = MAX_REFLECTION_SHARE * np.minimum(red, green)
+    reflection = np.minimum(by_color, by_brightness).clip(0, max_reflection)
+    return SkinLayers(image, color, red - reflection, reflection / green)
 
 
-def compute_whiteness(red: FloatArray, blue: FloatArray, matte_ratio: float) -> FloatArray:
-    """Return the white light whose removal would leave `blue / red` at `matte_ratio`."""
-    whiteness: FloatArray = (blue - matte_ratio * red) / (1 - min(matte_ratio, MAX_MATTE_RATIO))
+def compute_whiteness(red: FloatArray, blue: FloatArray, blue_ratio: float) -> FloatArray:
+    """Return the white light whose removal would leave `blue / red` at `blue_ratio`."""
+    whiteness: FloatArray = (blue - blue_ratio * red) / (1 - blue_ratio)
     return whiteness
-
-
-def correct_dilution(contrast: FloatArray, reflection_share: FloatArray) -> FloatArray:
-    """Return the contrast that pigment would have without the reflection on top of it."""
-    corrected: FloatArray = contrast / (1 - np.minimum(reflection_share, MAX_CORRECTED_SHARE))
-    return corrected
