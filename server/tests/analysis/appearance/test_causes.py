@@ -1,6 +1,6 @@
 """Each metric follows its own rendered cause and no other."""
 
-from functools import cache
+from functools import cache, partial
 
 import pytest
 
@@ -11,15 +11,18 @@ from stipple.analysis.types import Metric, Zone
 
 CASES = [
     (Metric.PORE_SIZE, Zone.FOREHEAD),
+    (Metric.PORE_SIZE, Zone.RIGHT_CHEEK),
     (Metric.OIL, Zone.FOREHEAD),
+    (Metric.OIL, Zone.RIGHT_CHEEK),
     (Metric.REDNESS, Zone.LEFT_CHEEK),
     (Metric.DARK_SPOTS, Zone.RIGHT_CHEEK),
+    (Metric.DARK_SPOTS, Zone.NOSE),
     (Metric.BREAKOUTS, Zone.CHIN),
     (Metric.BLACKHEADS, Zone.NOSE),
 ]
 APPEARANCE_METRICS = [metric for metric in Metric if metric is not Metric.PORE_SIZE]
 
-get_response = cache(measure_response)
+get_response = cache(partial(measure_response, seed=2))
 
 
 @pytest.fixture(scope="module")
