@@ -13,9 +13,9 @@ MIN_FAINT_PORE_PIXELS_PER_MM = 7.0
 MIN_FAINT_PORE_TEXTURE_SHARE = 0.4
 MAX_BLUR_MM = 0.33
 MAX_MOTION = 0.155
-MAX_MOTION_ALONG_PORES = 0.095
+MAX_MOTION_ALONG_PORES = 0.11
 MAX_WALL_SHADING = 0.7
-MIN_CONFIDENCE = 0.6
+MIN_CONFIDENCE = 0.65
 TEXTURE_CONFIDENCE_LOSS = 0.35
 """Discounting the texture also discounts elongated pores that are no darker than it."""
 
@@ -27,7 +27,7 @@ ELONGATION_RESOLUTION_EXPONENT = 0.7
 TAPER_RESOLUTION_EXPONENT = 1.5
 TAPER_ELONGATION_GAIN = 0.6
 TAPER_ERROR_RATIO = 1.1
-NOISE_BIAS_GAIN = 18
+NOISE_BIAS_GAIN = 10
 """Noise only inflates a magnitude, so the limit for round rises with the elongation's variance."""
 
 
