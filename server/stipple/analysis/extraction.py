@@ -41,6 +41,7 @@ def _crop_patch(subject: Subject, outline_indices: list[int], normals: FloatArra
     return ZonePatch(
         rgb=rgb,
         pixels_per_mm=pixels_per_mm,
+        quantization_step=photo.quantization_step,
         zone_mask=zone_mask,
         skin_mask=zone_mask,
         clipped_mask=np.zeros_like(zone_mask),

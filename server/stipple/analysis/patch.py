@@ -25,6 +25,8 @@ class ZonePatch:
     rgb: ByteImage
     """(height, width, 3) sRGB."""
     pixels_per_mm: float
+    quantization_step: float
+    """As in `DecodedPhoto`."""
     zone_mask: Mask
     """The zone's polygon."""
     skin_mask: Mask

@@ -8,6 +8,7 @@ from typing import NamedTuple, Self
 import cv2
 import numpy as np
 from PIL import ExifTags, Image
+from PIL.JpegImagePlugin import JpegImageFile
 from pillow_heif import register_heif_opener
 
 from stipple.analysis.arrays import ByteImage
@@ -21,6 +22,7 @@ SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_PIXEL_COUNT = 9280 * 6944
 MAX_FULL_SCALE_PIXEL_COUNT = 33_000_000
 THUMBNAIL_OVERSAMPLING = 3
+JPEG_BLOCK_SIZE = 8
 DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
 
 
@@ -83,6 +85,8 @@ class DecodedPhoto:
     stored_image: Image.Image
     orientation: Orientation
     convert_to_srgb: ColorConverter | None
+    quantization_step: float
+    """The 8-bit levels by which JPEG rounds the mean color of a block. 0 for other formats."""
 
     @property
     def bounds(self) -> Box:
@@ -160,6 +164,7 @@ def decode_photo(photo: bytes) -> DecodedPhoto:
         stored_image=_convert_to_rgb(image),
         orientation=_read_orientation(image),
         convert_to_srgb=build_srgb_converter(image.info.get("icc_profile")),
+        quantization_step=_read_quantization_step(image),
     )
 
 
@@ -182,6 +187,12 @@ def _read_orientation(image: Image.Image) -> Orientation:
     except DECODE_ERRORS:
         return Orientation()
     return EXIF_ORIENTATIONS.get(exif_orientation, Orientation())
+
+
+def _read_quantization_step(image: Image.Image) -> float:
+    if not isinstance(image, JpegImageFile):
+        return 0.0
+    return max(table[0] for table in image.quantization.values()) / JPEG_BLOCK_SIZE
 
 
 def _read_rgbx(image: Image.Image) -> ByteImage:

@@ -58,18 +58,20 @@ def measure_blackheads(zone: Zone, skin: SkinLayers) -> float:
     is_dot = (depth > DEPTH_RAMP[0]) & (depth == compute_local_max(depth, MIN_DOT_SPACING_PX))
     rows, columns = np.divmod(np.flatnonzero(is_dot), is_dot.shape[1])
     dot_depths = depth[rows, columns]
-    dots = rows // DETAIL_SCALE, columns // DETAIL_SCALE
+    dot_indices = rows // DETAIL_SCALE, columns // DETAIL_SCALE
 
     energy = cv2.resize(np.minimum(depth, MAX_TEXTURE_DEPTH) ** 2, image.mask.shape[::-1])
-    texture = np.sqrt(compute_local_mean(energy, get_window_px(NEIGHBORHOOD_MM))[dots])
+    texture = np.sqrt(compute_local_mean(energy, get_window_px(NEIGHBORHOOD_MM))[dot_indices])
     # The dark center of a freckle is discounted by the depth of the freckle around it.
-    freckle_depths = skin.brightness.depth[dots] * (1 - skin.reflection_share[dots])
+    freckle_depths = skin.brightness.depth[dot_indices] * (1 - skin.reflection_share[dot_indices])
     net_depths = dot_depths - FRECKLE_DISCOUNT * freckle_depths
     saliences = net_depths / (MIN_OUTLIER_DEPTH[zone] + OUTLIER_RATIO * texture)
     counts = np.minimum(
         compute_ramp(saliences, *OUTLIER_RAMP), compute_ramp(dot_depths, *DEPTH_RAMP)
     )
-    return float(counts @ image.weights[dots] * MM2_PER_CM2 / image.compute_area_mm2(image.mask))
+    return float(
+        counts @ image.weights[dot_indices] * MM2_PER_CM2 / image.compute_area_mm2(image.mask)
+    )
 
 
 def _compute_dot_depth(image: SkinImage) -> FloatArray:

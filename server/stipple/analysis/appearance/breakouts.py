@@ -18,10 +18,15 @@ HUE_WEIGHTS = (-0.38, 1, -0.62)
 """Cancel white reflection, and nearly cancel shading and melanin."""
 HUE_SIGMA_MM = 0.85
 DEPTH_RAMP = (0.045, 0.1)
-THRESHOLD_PER_MOTTLE = 11.0
-QUANTIZATION_DEPTH = 0.57
-"""The false depth from JPEG's color blocks on white at 1 px/mm. It falls with resolution²."""
-SALIENCE_RAMP = (1.0, 1.6)
+HUE_ONLY_PENALTY = 0.5
+"""The depth, in thresholds, that a blob loses if it is not dark."""
+GLINT_LEAK = 0.2
+"""The share of a glint that passes for hemoglobin if the light is blue, as from the sky."""
+THRESHOLD_PER_MOTTLE = 17.0
+COLOR_BLUR_THRESHOLD = 0.65
+"""At 1 px/mm. Color is stored coarsely, and its errors fall with the square of the resolution."""
+THRESHOLD_PER_QUANTIZATION_STEP = 0.027
+SALIENCE_RAMP = (1.0, 2.0)
 GAP_DEPTH_PER_MOTTLE = 14.0
 HEMOGLOBIN_SHARE_RAMP = (0.2, 0.4)
 
@@ -48,23 +53,25 @@ def compute_clear_weight(pimple_map: FloatArray) -> FloatArray:
 def _find_red_blobs(skin: SkinLayers) -> FloatArray:
     """Find blobs with the hue of hemoglobin, which no highlight hides.
 
-    JPEG's color blocks are not dark, so a blob that is not dark either must be redder to count.
+    One that is also dark counts in full. Any other may be color noise or a colored glint.
     """
     hue = skin.mix_channel(HUE_WEIGHTS, HEMOGLOBIN_ABSORBANCE, HUE_SIGMA_MM)
-    dark_depth = np.minimum(hue.depth, skin.brightness.depth)
-    quantization_depth = _estimate_quantization_depth(skin)
-    depth = np.maximum(dark_depth, hue.depth - quantization_depth)
-    threshold = THRESHOLD_PER_MOTTLE * hue.mottle + quantization_depth
+    threshold = _compute_hue_threshold(skin, hue)
+    false_depth = GLINT_LEAK * skin.brightness.height + HUE_ONLY_PENALTY * threshold
+    depth = np.clip(skin.brightness.depth, hue.depth - false_depth, hue.depth)
     confidence = np.minimum(
         compute_ramp(depth, *DEPTH_RAMP), compute_ramp(depth / threshold, *SALIENCE_RAMP)
     )
     return fill_blobs(confidence * _rate_hemoglobin_share(hue, skin.brightness), hue.depth)
 
 
-def _estimate_quantization_depth(skin: SkinLayers) -> FloatArray:
-    """One encoded level spans linear light in proportion to about its square root."""
-    level_step = np.sqrt(skin.image.smooth_rgb[..., 1]) / skin.diffuse_red
-    return np.asarray(QUANTIZATION_DEPTH / skin.image.source_pixels_per_mm**2 * level_step)
+def _compute_hue_threshold(skin: SkinLayers, hue: Channel) -> FloatArray:
+    image = skin.image
+    noise_depth = THRESHOLD_PER_MOTTLE * hue.mottle
+    noise_depth += COLOR_BLUR_THRESHOLD / image.source_pixels_per_mm**2
+    # One 8-bit level spans linear light in proportion to about its square root.
+    step_contrast = image.quantization_step * np.sqrt(image.smooth_rgb[..., 1]) / skin.diffuse_red
+    return cv2.max(noise_depth, THRESHOLD_PER_QUANTIZATION_STEP * step_contrast)
 
 
 def _rate_hemoglobin_share(hue: Channel, brightness: Channel) -> FloatArray:

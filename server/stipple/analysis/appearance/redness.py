@@ -13,17 +13,16 @@ from stipple.analysis.appearance.skin_color import (
     SkinColor,
     compute_erythema,
 )
-from stipple.analysis.appearance.skin_image import PIXELS_PER_MM
+from stipple.analysis.appearance.skin_image import MM_GRID
 from stipple.analysis.arrays import FloatArray
 from stipple.analysis.scoring import ScoreScale
 from stipple.analysis.types import Zone
 
-REDNESS_SCALE = ScoreScale(midpoint=0.2, steepness=1.8)
+REDNESS_SCALE = ScoreScale(midpoint=0.21, steepness=2.0)
 
-SAMPLE_GRID = np.s_[::PIXELS_PER_MM, ::PIXELS_PER_MM]
-WINDOW_MM = 21
+WINDOW_MM = 31
 """Wider than the blocks in which JPEG quantizes color at the lowest accepted resolution."""
-CALM_PERCENTILE = 60
+BASELINE_PERCENTILE = 60
 MAX_WHITE_SHARE = 0.7
 MIN_WEIGHT = 0.01
 GRAYNESS_RAMP = (0.05, 0.25)
@@ -46,7 +45,7 @@ def measure_redness(
     """
     samples = {zone: _sample_skin(skin, clear_weights[zone]) for zone, skin in skins.items()}
     hemoglobin = np.concatenate([zone_samples.hemoglobin for zone_samples in samples.values()])
-    baseline = hemoglobin[hemoglobin <= np.percentile(hemoglobin, CALM_PERCENTILE)].mean()
+    baseline = hemoglobin[hemoglobin <= np.percentile(hemoglobin, BASELINE_PERCENTILE)].mean()
     return {zone: _measure_excess(samples[zone], baseline) for zone in samples}
 
 
@@ -58,10 +57,10 @@ def _measure_excess(samples: SkinSamples, baseline: float) -> float:
 
 
 def _sample_skin(skin: SkinLayers, clear_weight: FloatArray) -> SkinSamples:
-    weights = cv2.merge([clear_weight[SAMPLE_GRID].clip(MIN_WEIGHT)] * 3)
-    sums = compute_local_mean(skin.image.linear_rgb[SAMPLE_GRID] * weights, WINDOW_MM)
-    colors = (sums / compute_local_mean(weights, WINDOW_MM))[skin.image.mask[SAMPLE_GRID]]
-    colors[:, 1] *= skin.color.green_gain
+    weights = cv2.merge([clear_weight[MM_GRID].clip(MIN_WEIGHT)] * 3)
+    sums = compute_local_mean(skin.image.linear_rgb[MM_GRID] * weights, WINDOW_MM)
+    colors = (sums / compute_local_mean(weights, WINDOW_MM))[skin.image.mask[MM_GRID]]
+    colors *= skin.color.gains
     red, _, blue = colors.T
     return SkinSamples(
         hemoglobin=_compute_matte_erythema(colors, skin.color) / _compute_sensitivity(skin.color),

@@ -18,7 +18,8 @@ from stipple.analysis.arrays import FloatArray
 
 BRIGHTNESS_WEIGHTS = (0, 1, 1)
 """Both melanin and hemoglobin have more contrast in green and blue than in red."""
-MIN_PIGMENT_RESPONSE = 0.1
+MIN_PIGMENT_RESPONSE = 0.15
+"""Bounds the gain of a channel in which a pigment barely shows."""
 MAX_MATTE_REFLECTION_SHARE = 0.15
 MAX_REFLECTION_SHARE = 0.8
 
@@ -46,11 +47,11 @@ class SkinLayers:
         The scale refers to the diffuse light alone, so a mark has the same contrast on any skin
         tone and under any reflection. If `weights` sum to 0, glints cancel as well.
         """
-        untinted_weights = np.multiply(weights, (1, self.color.green_gain, 1))
+        balanced_weights = self.color.gains * weights
         response = float(np.dot(weights, self.color.matte_rgb * absorbance))
         mean_level = self.image.compute_mean(self.diffuse_red)
         return Channel(
-            image=cv2.transform(self.image.linear_rgb, untinted_weights[np.newaxis] / mean_level),
+            image=cv2.transform(self.image.linear_rgb, balanced_weights[np.newaxis] / mean_level),
             gain=mean_level / max(response, MIN_PIGMENT_RESPONSE) / self.diffuse_red,
             sigma_mm=sigma_mm,
         )
@@ -61,13 +62,12 @@ def separate_reflection(image: SkinImage, color: SkinColor) -> SkinLayers:
 
     Shading does only the second, and a beard shadow only the first.
     """
-    red, green, blue = cv2.split(image.smooth_rgb)
-    green *= color.green_gain
-    matte_red = float(average_matte_colors(image.sample_colors())[0])
-    by_color = compute_whiteness(red, blue, color.blue_ratio)
-    by_brightness = red - (1 - MAX_MATTE_REFLECTION_SHARE) * matte_red
+    red, green, blue = cv2.split(cv2.transform(image.smooth_rgb, np.diag(color.gains)))
+    matte_red = float(average_matte_colors(image.sample_colors() * color.gains)[0])
+    whiteness = compute_whiteness(red, blue, color.blue_ratio)
+    excess_brightness = red - (1 - MAX_MATTE_REFLECTION_SHARE) * matte_red
     max_reflection = MAX_REFLECTION_SHARE * np.minimum(red, green)
-    reflection = np.minimum(by_color, by_brightness).clip(0, max_reflection)
+    reflection = np.minimum(whiteness, excess_brightness).clip(0, max_reflection)
     return SkinLayers(image, color, red - reflection, reflection / green)
 
 

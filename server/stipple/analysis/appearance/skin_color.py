@@ -15,14 +15,14 @@ HEMOGLOBIN_ABSORBANCE = np.array([0.2, 1.0, 0.85])
 
 MATTE_SHARE = 0.25
 MAX_BLUE_RATIO = 0.6
-"""Bounds the gain of the reflection estimate under blue light, where skin is nearly gray."""
+"""Of the palest skin. A face that is bluer than this is taken to be under blue light."""
 TYPICAL_ERYTHEMA = 0.2
 """A face whose mean differs from this is taken to be under green or magenta light."""
 
 
 class SkinColor(NamedTuple):
-    green_gain: float
-    """Removes a green or magenta cast."""
+    gains: FloatArray
+    """The gains of R, G and B that remove the light's color cast."""
     matte_rgb: FloatArray
     """Calm skin without reflection or cast, scaled so that red is 1."""
 
@@ -38,8 +38,9 @@ def estimate_skin_color(images: Iterable[SkinImage]) -> SkinColor:
     # A flush saturates the skin, beside which calm skin would seem to have reflection.
     flush = (erythema - np.median(erythema)).clip(0)
     red, green, blue = average_matte_colors(colors * np.exp(np.outer(flush, HEMOGLOBIN_ABSORBANCE)))
-    matte_rgb = np.array([1, green_gain * green / red, min(blue / red, MAX_BLUE_RATIO)])
-    return SkinColor(green_gain, matte_rgb)
+    red_gain = math.sqrt(max(blue / red / MAX_BLUE_RATIO, 1))
+    gains = np.array([red_gain, green_gain, 1 / red_gain])
+    return SkinColor(gains, gains * (red, green, blue) / (red_gain * red))
 
 
 def average_matte_colors(colors: FloatArray) -> FloatArray:

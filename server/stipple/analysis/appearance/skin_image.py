@@ -15,7 +15,8 @@ DETAIL_SCALE = 2
 MARGIN_MM = 1.5
 FEATHER_MM = 5.0
 SMOOTHING_WINDOW_MM = 5.0
-SAMPLE_GRID = np.s_[::4, ::4]
+MM_GRID = np.s_[1::PIXELS_PER_MM, 1::PIXELS_PER_MM]
+"""Selects one pixel per mm, so that a width in mm is also a width in pixels."""
 
 
 @dataclass(frozen=True)
@@ -23,6 +24,7 @@ class SkinImage:
     """Every array except `detail_red` is at `PIXELS_PER_MM`."""
 
     source_pixels_per_mm: float
+    quantization_step: float
     detail_red: ByteImage
     """The sRGB red channel at `DETAIL_SCALE` times that resolution."""
     mask: Mask
@@ -42,7 +44,7 @@ class SkinImage:
 
     def sample_colors(self) -> FloatArray:
         """Return (n, 3) values of `smooth_rgb` from all over the skin."""
-        return np.asarray(self.smooth_rgb[SAMPLE_GRID][self.mask[SAMPLE_GRID]])
+        return np.asarray(self.smooth_rgb[MM_GRID][self.mask[MM_GRID]])
 
 
 def create_skin_image(patch: ZonePatch) -> SkinImage:
@@ -57,6 +59,7 @@ def create_skin_image(patch: ZonePatch) -> SkinImage:
     border_distance = cv2.distanceTransform(mask.view(np.uint8), cv2.DIST_L2, cv2.DIST_MASK_3)
     return SkinImage(
         source_pixels_per_mm=patch.pixels_per_mm,
+        quantization_step=patch.quantization_step,
         detail_red=cv2.extractChannel(detail_rgb, 0),
         mask=mask,
         weights=np.minimum(border_distance / (FEATHER_MM * PIXELS_PER_MM), 1),

@@ -36,8 +36,10 @@ def score_cells(zone: Zone, patch: ZonePatch, depth_map: PoreDepthMap) -> tuple[
     cell_means = cv2.blur(maps, window).reshape(-1, 4)[indices]
     cells = zip(build_grid(zone).map_points.tolist(), cell_means.tolist(), strict=True)
     return tuple(
-        GridCell(x, y, score_mean_depth(pit_sum / weight_sum, speck_sum / weight_sum))
-        for (x, y), (skin_share, weight_sum, pit_sum, speck_sum) in cells
+        GridCell(
+            x, y, score_mean_depth(weighted_depth / mean_weight, weighted_height / mean_weight)
+        )
+        for (x, y), (skin_share, mean_weight, weighted_depth, weighted_height) in cells
         if skin_share >= MIN_SKIN_SHARE
     )
 

@@ -1,7 +1,8 @@
 """Measures how visible pores are: their contrast times the share of the skin that they cover.
 
 One pore's diameter cannot be read reliably from a photo, while this product survives blur. It is
-measured at a fixed low resolution, so that it changes little with the photo's.
+measured at a fixed low resolution, so that it changes little with the photo's. The gaps between
+glints look like pores, so their share is estimated from the glints and removed.
 """
 
 import math

@@ -35,6 +35,14 @@ def test_six_skin_tones_score_alike_on_average_over_zones(zones_by_tone, metric)
     assert np.ptp(select_metric(scores, metric), axis=0).mean() <= MAX_TONE_RANGE
 
 
+@pytest.mark.parametrize(
+    "metric", [Metric.PORE_SIZE, Metric.OIL, Metric.REDNESS, Metric.BLACKHEADS]
+)
+def test_six_skin_tones_score_alike_in_every_zone(zones_by_tone, metric):
+    scores = np.array([tabulate_scores(zones) for zones in zones_by_tone.values()])
+    assert np.ptp(select_metric(scores, metric), axis=0).max() <= MAX_TONE_RANGE
+
+
 @pytest.mark.parametrize("tone", SkinTone)
 def test_pore_shapes_are_recovered_in_every_skin_tone(zones_by_tone, tone):
     expected = [SCENE.get_skin(zone).pores.shape for zone in Zone]

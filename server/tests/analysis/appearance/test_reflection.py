@@ -1,10 +1,16 @@
-"""Pigment keeps its contrast under reflection and on any skin tone."""
+"""Reflection neither hides pigment nor passes for it, on any skin tone."""
 
 import numpy as np
 import pytest
 
-from benchmarks.analysis.scores import load_analyzer, score_scene, select_metric
-from dev.faces import Camera, Scene, SkinTone, ZoneSkin, render_photo
+from benchmarks.analysis.scores import (
+    load_analyzer,
+    measure_photo,
+    score_scene,
+    select_metric,
+    tabulate_scores,
+)
+from dev.faces import Camera, Scene, SkinTone, ZoneSkin, encode_jpeg, render_face, render_photo
 from stipple.analysis.appearance.measurement import create_skin_layers
 from stipple.analysis.types import Metric, Zone
 
@@ -46,3 +52,31 @@ def test_marks_under_oil_on_very_dark_skin_score_as_on_matte_light_skin(metric, 
     expected = score_forehead(metric, SkinTone.LIGHT, **marks)
     score = score_forehead(metric, SkinTone.VERY_DARK, oil=0.8, **marks)
     assert score == pytest.approx(expected, abs=8)
+
+
+@pytest.mark.parametrize("skin_tone", [SkinTone.VERY_LIGHT, SkinTone.VERY_DARK])
+@pytest.mark.parametrize("metric", [Metric.DARK_SPOTS, Metric.BREAKOUTS])
+def test_glints_of_blue_light_are_not_marks(metric, skin_tone):
+    camera = Camera(white_balance=(0.85, 1, 1.15))
+    scores = score_scene(Scene(skin_tone=skin_tone, skin=ZoneSkin(oil=0.7), camera=camera))
+    assert select_metric(scores, metric).max() <= 8
+
+
+def test_jpeg_color_blocks_on_very_dark_skin_are_not_pimples():
+    scene = Scene(skin_tone=SkinTone.VERY_DARK, skin=ZoneSkin(oil=0.4), camera=Camera(7))
+    scores = tabulate_scores(measure_photo(encode_jpeg(render_face(scene).rgb, quality=50)))
+    assert select_metric(scores, Metric.BREAKOUTS).max() <= 8
+
+
+def test_pimples_on_dark_skin_score_at_low_resolution():
+    scene = Scene(skin_tone=SkinTone.DARK, skin=ZoneSkin(pimples_per_cm2=0.3), camera=Camera(3.5))
+    assert select_metric(score_scene(scene), Metric.BREAKOUTS).mean() >= 30
+
+
+def test_flush_on_pale_skin_scores_under_strong_blue_light():
+    scene = Scene(
+        skin_tone=SkinTone.VERY_LIGHT,
+        zones={Zone.LEFT_CHEEK: ZoneSkin(redness=1)},
+        camera=Camera(white_balance=(0.75, 0.95, 1.3)),
+    )
+    assert select_metric(score_scene(scene), Metric.REDNESS).max() >= 40
