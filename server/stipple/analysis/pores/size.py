@@ -33,6 +33,8 @@ MIN_SPECK_HEIGHT = 0.008
 MAX_SPECK_HEIGHT = 0.2
 """A lone sparkle, unlike a field of glints, has no dark gaps."""
 GAP_DEPTH_PER_SPECK_HEIGHT = 0.6
+MIN_PORE_SHARE = 0.22
+"""Of the pit depth. Under strong glints the subtraction is too noisy to rule pores out."""
 
 TEXTURE_WINDOW_PX = (29, 29)
 TEXTURE_FLOOR = 0.0145
@@ -65,7 +67,8 @@ def score_pore_size(depth_map: PoreDepthMap) -> int:
 def score_mean_depth(pit_depth: float, speck_height: float) -> int:
     """Score the depth that remains without the gaps between glints, which add in quadrature."""
     gap_depth = GAP_DEPTH_PER_SPECK_HEIGHT * speck_height
-    return SIZE_SCALE.compute_score(math.sqrt(max(pit_depth**2 - gap_depth**2, 0)))
+    pore_depth = math.sqrt(max(pit_depth**2 - gap_depth**2, 0))
+    return SIZE_SCALE.compute_score(max(pore_depth, MIN_PORE_SHARE * pit_depth))
 
 
 def compute_depth_map(patch: ZonePatch, log_luminance: FloatArray) -> PoreDepthMap:
