@@ -17,7 +17,7 @@ BREAKOUT_SCALE = ScoreScale(midpoint=24, steepness=1.1)
 HUE_WEIGHTS = (-0.38, 1, -0.62)
 """Cancel white reflection, and nearly cancel shading and melanin."""
 HUE_SIGMA_MM = 0.85
-DEPTH_RAMP = (0.045, 0.1)
+DEPTH_RAMP = (0.036, 0.105)
 HUE_ONLY_PENALTY = 0.5
 """The depth, in thresholds, that a blob loses if it is not dark."""
 GLINT_LEAK = 0.2
@@ -37,7 +37,7 @@ RELIEF_RAMP = (1.0, 1.5)
 REFLECTION_SHARE_RAMP = (0.35, 0.55)
 
 RIM_WINDOW_PX = get_window_px(1.7)
-PROBABLE_PIMPLE_RAMP = (0, 0.5)
+PROBABLE_PIMPLE_RAMP = (0, 0.15)
 
 
 def map_pimples(skin: SkinLayers) -> FloatArray:
