@@ -7,8 +7,8 @@ from stipple.analysis.types import Metric
 MEASUREMENT_NOISE: Mapping[Metric, int] = {
     Metric.PORE_SIZE: 5,
     Metric.OIL: 11,
-    Metric.REDNESS: 9,
-    Metric.DARK_SPOTS: 9,
+    Metric.REDNESS: 7,
+    Metric.DARK_SPOTS: 7,
     Metric.BREAKOUTS: 6,
     Metric.BLACKHEADS: 5,
 }
