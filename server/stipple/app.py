@@ -77,7 +77,7 @@ def create_api() -> FastAPI:
     """Return the routes without services, which suffices to generate the OpenAPI document."""
     app = FastAPI(
         title="Stipple API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_lifespan,
         docs_url=None,
         redoc_url=None,
