@@ -16,6 +16,7 @@ BLACK_OFFSET = 0.002
 """Stops a logarithm or a ratio from amplifying noise in near-black pixels."""
 LOG_LEVELS = np.log(LINEAR_LEVELS + BLACK_OFFSET)
 CAMERA_BLUR_VARIANCE_PX = 0.5
+MM2_PER_CM2 = 100
 
 
 def convert_to_linear(srgb: ByteImage) -> FloatArray:
@@ -36,6 +37,11 @@ def blur_image(image: FloatArray, sigma: float) -> FloatArray:
     """Return a Gaussian blur with `sigma` in pixels."""
     kernel = _build_gaussian_kernel(sigma)
     return cv2.sepFilter2D(image, -1, kernel, kernel)
+
+
+def compute_added_blur_mm(total_sigma_mm: float, pixels_per_mm: float) -> float:
+    """Return the sigma that raises a camera's own blur to `total_sigma_mm`, or 0 if none does."""
+    return math.sqrt(max(total_sigma_mm**2 - CAMERA_BLUR_VARIANCE_PX / pixels_per_mm**2, 0))
 
 
 @lru_cache

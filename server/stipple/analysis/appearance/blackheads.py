@@ -1,7 +1,5 @@
 """Blackheads: dots under 1 mm wide that are much darker than the pores around them."""
 
-import math
-
 import cv2
 import numpy as np
 
@@ -19,7 +17,7 @@ from stipple.analysis.appearance.skin_image import (
     get_window_px,
 )
 from stipple.analysis.arrays import FloatArray
-from stipple.analysis.imaging import CAMERA_BLUR_VARIANCE_PX, blur_image, convert_to_log
+from stipple.analysis.imaging import MM2_PER_CM2, blur_image, compute_added_blur_mm, convert_to_log
 from stipple.analysis.scoring import ScoreScale
 from stipple.analysis.types import Zone
 
@@ -45,7 +43,6 @@ MAX_TEXTURE_DEPTH = 0.2
 """Keeps blackheads from raising their own threshold."""
 NEIGHBORHOOD_MM = 11.0
 FRECKLE_DISCOUNT = 0.3
-MM2_PER_CM2 = 100
 
 
 def measure_blackheads(zone: Zone, skin: SkinLayers) -> float:
@@ -79,7 +76,7 @@ def _compute_dot_depth(image: SkinImage) -> FloatArray:
 
     A photo of lower resolution is smoothed less, which gives a dot the same depth in both.
     """
-    variance_mm2 = DOT_SIGMA_MM**2 - CAMERA_BLUR_VARIANCE_PX / image.source_pixels_per_mm**2
-    sigma_mm = math.sqrt(max(variance_mm2, MIN_SMOOTHING_SIGMA_MM**2))
+    added_blur_mm = compute_added_blur_mm(DOT_SIGMA_MM, image.source_pixels_per_mm)
+    sigma_mm = max(added_blur_mm, MIN_SMOOTHING_SIGMA_MM)
     level = blur_image(convert_to_log(image.detail_red), sigma_mm * DETAIL_SCALE * PIXELS_PER_MM)
     return compute_blob_depth(level, MAX_DOT_WIDTH_PX)

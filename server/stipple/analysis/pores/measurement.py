@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from stipple.analysis.imaging import compute_log_luminance
+from stipple.analysis.imaging import MM2_PER_CM2, compute_log_luminance
 from stipple.analysis.patch import FacePatches, ZonePatch
 from stipple.analysis.pores.detection import detect_pores
 from stipple.analysis.pores.grid import score_cells
@@ -14,7 +14,6 @@ from stipple.analysis.pores.size import PoreDepthMap, compute_depth_map, score_p
 from stipple.analysis.pores.texture import Texture, estimate_motion, measure_skin_texture
 from stipple.analysis.types import GridCell, Zone
 
-MM2_PER_CM2 = 100
 FILTER_MARGIN_MM = 1.0
 
 

@@ -13,7 +13,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.arrays import FloatArray
-from stipple.analysis.imaging import CAMERA_BLUR_VARIANCE_PX, blur_image, resize_mask
+from stipple.analysis.imaging import blur_image, compute_added_blur_mm, resize_mask
 from stipple.analysis.patch import ZonePatch
 from stipple.analysis.scoring import ScoreScale
 
@@ -93,8 +93,8 @@ def compute_depth_map(patch: ZonePatch, log_luminance: FloatArray) -> PoreDepthM
 
 
 def _resample_luminance(log_luminance: FloatArray, pixels_per_mm: float) -> FloatArray:
-    variance = (SMOOTHING_SIGMA_MM * pixels_per_mm) ** 2 - CAMERA_BLUR_VARIANCE_PX
-    smoothed = blur_image(log_luminance, max(variance, MIN_SMOOTHING_VARIANCE_PX) ** 0.5)
+    sigma_px = compute_added_blur_mm(SMOOTHING_SIGMA_MM, pixels_per_mm) * pixels_per_mm
+    smoothed = blur_image(log_luminance, max(sigma_px, math.sqrt(MIN_SMOOTHING_VARIANCE_PX)))
     scale = PIXELS_PER_MM / pixels_per_mm
     return cv2.resize(smoothed, None, None, scale, scale, cv2.INTER_CUBIC)
 
