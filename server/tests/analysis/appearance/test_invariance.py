@@ -25,22 +25,25 @@ def baseline_scores(zones_by_tone):
     return tabulate_scores(zones_by_tone[SCENE.skin_tone])
 
 
+@pytest.fixture(scope="module")
+def tone_ranges(zones_by_tone):
+    return np.ptp([tabulate_scores(zones) for zones in zones_by_tone.values()], axis=0)
+
+
 def compute_largest_mean_change(first_scores, second_scores):
     return np.abs(second_scores - first_scores).mean(axis=0).max()
 
 
 @pytest.mark.parametrize("metric", Metric)
-def test_six_skin_tones_score_alike_on_average_over_zones(zones_by_tone, metric):
-    scores = np.array([tabulate_scores(zones) for zones in zones_by_tone.values()])
-    assert np.ptp(select_metric(scores, metric), axis=0).mean() <= MAX_TONE_RANGE
+def test_six_skin_tones_score_alike_on_average_over_zones(tone_ranges, metric):
+    assert select_metric(tone_ranges, metric).mean() <= MAX_TONE_RANGE
 
 
 @pytest.mark.parametrize(
     "metric", [Metric.PORE_SIZE, Metric.OIL, Metric.REDNESS, Metric.BLACKHEADS]
 )
-def test_six_skin_tones_score_alike_in_every_zone(zones_by_tone, metric):
-    scores = np.array([tabulate_scores(zones) for zones in zones_by_tone.values()])
-    assert np.ptp(select_metric(scores, metric), axis=0).max() <= MAX_TONE_RANGE
+def test_six_skin_tones_score_alike_in_every_zone(tone_ranges, metric):
+    assert select_metric(tone_ranges, metric).max() <= MAX_TONE_RANGE
 
 
 @pytest.mark.parametrize("tone", SkinTone)
