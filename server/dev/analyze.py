@@ -9,7 +9,8 @@ import cv2
 
 from dev.settings import FACE_MODEL_PATH
 from stipple.analysis.analyzer import PhotoAnalyzer
-from stipple.analysis.types import PhotoRejectedError, ScanAnalysis, ScanAnalyzer
+from stipple.analysis.types import ScanAnalysis, ScanAnalyzer
+from stipple.photos.errors import PhotoRejectedError
 from stipple.scans.schemas import MeasuredZone
 
 

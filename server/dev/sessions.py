@@ -14,13 +14,14 @@ from dev.billing.seed import seed_entitlement
 from dev.plans.seed import seed_plans
 from dev.products.seed import seed_products
 from dev.scans.seed import seed_scans
-from stipple.accounts.models import Goal, Profile
+from stipple.accounts.models import Profile
 from stipple.accounts.sessions import create_session_token
 from stipple.app import Services
 from stipple.billing.tiers import Tier
 from stipple.core.clock import get_current_time
 from stipple.core.database import DatabaseSession
 from stipple.core.schemas import ApiModel
+from stipple.domain.skin import Goal
 
 ACCOUNT_AGE = timedelta(days=90)
 

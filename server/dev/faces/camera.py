@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from dev.faces.scene import Camera
-from stipple.analysis.arrays import ByteImage, FloatArray, IntArray
+from stipple.photos.arrays import ByteImage, FloatArray, IntArray
 
 NOISE_TILE_SIZE = 509
 CHROMA_NOISE_RATIO = 0.5

@@ -9,7 +9,7 @@ from numpy.typing import ArrayLike
 
 from dev.faces.spline import interpolate_spline
 from dev.faces.texture import DETAIL_PIXELS_PER_MM, DETAIL_SIZE, convert_to_texels
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 Color: TypeAlias = tuple[float, float, float]
 """Linear RGB."""

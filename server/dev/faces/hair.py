@@ -10,7 +10,7 @@ from dev.faces.canvas import (
     create_symmetric_outline,
     join_curves,
 )
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 HAIR_COLOR = (0.03, 0.017, 0.011)
 STRAND_COLORS = [(0.01, 0.006, 0.004), (0.075, 0.042, 0.024)]

@@ -10,8 +10,8 @@ from dev.faces.projection import Projection
 from dev.faces.regions import REGION_OUTLINES, create_region_weight
 from dev.faces.surface import load_surface
 from dev.faces.texture import get_nearest_texels
-from stipple.analysis.arrays import FloatArray, IntArray
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray, IntArray
 
 MAX_AREA_RATIO = 2.0
 """Surface area per frontal area up to which the density of marks is exact."""

@@ -15,7 +15,7 @@ from dev.faces.canvas import (
     create_symmetric_outline,
 )
 from dev.faces.texture import create_point_grid, upsample_texture
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 BACKDROP_CENTER_COLOR = np.array([0.7, 0.72, 0.69], np.float32)
 BACKDROP_EDGE_COLOR = np.array([0.47, 0.53, 0.51], np.float32)

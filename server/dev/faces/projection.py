@@ -8,7 +8,7 @@ import numpy as np
 from dev.faces.scene import Camera, Pose
 from dev.faces.surface import BACKDROP_DEPTH_MM, load_surface
 from dev.faces.texture import DETAIL_PIXELS_PER_MM, DETAIL_SIZE, convert_to_texels, sample_texture
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 CLOSE_FRAME_SIZE_MM = (186, 248)
 RAY_STEP_MM = 3.0

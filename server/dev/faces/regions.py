@@ -7,8 +7,8 @@ import numpy as np
 
 from dev.faces.canvas import mirror_curve
 from dev.faces.texture import SIZE_MM, convert_to_texels
-from stipple.analysis.arrays import FloatArray
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray
 
 FEATHER_MM = 2.0
 LEFT_CHEEK_OUTLINE = np.array(

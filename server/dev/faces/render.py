@@ -14,8 +14,8 @@ from dev.faces.shading import compute_irradiance, compute_reflection
 from dev.faces.skin import ZoneMarks, create_skin_color, place_zone_marks
 from dev.faces.surface import load_surface
 from dev.faces.texture import upsample_texture
-from stipple.analysis.arrays import ByteImage, FloatArray
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import ByteImage, FloatArray
 
 
 @dataclass(frozen=True)

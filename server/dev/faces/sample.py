@@ -4,7 +4,7 @@ import numpy as np
 
 from dev.faces.render import render_photo
 from dev.faces.scene import Camera, Light, Pores, Scene, ZoneSkin
-from stipple.analysis.types import PoreShape, Zone
+from stipple.domain.skin import PoreShape, Zone
 
 
 def create_sample_scene(seed: int = 0) -> Scene:

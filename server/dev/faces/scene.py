@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from enum import Enum
 
-from stipple.analysis.types import PoreShape, Zone
+from stipple.domain.skin import PoreShape, Zone
 
 
 class SkinTone(Enum):

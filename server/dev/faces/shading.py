@@ -11,8 +11,8 @@ from dev.faces.regions import paint_regions
 from dev.faces.scene import Light, Scene
 from dev.faces.surface import load_surface
 from dev.faces.texture import DETAIL_PIXELS_PER_MM, create_noise, upsample_texture
-from stipple.analysis.arrays import FloatArray
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray
 
 VIEW_DIRECTION = np.array([0, 0, -1])
 FILL_FRACTION = 0.5

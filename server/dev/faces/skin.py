@@ -9,8 +9,8 @@ from dev.faces.marks import Marks, MarkStyle, place_marks
 from dev.faces.regions import paint_regions
 from dev.faces.scene import Pores, Scene
 from dev.faces.texture import create_noise
-from stipple.analysis.arrays import FloatArray
-from stipple.analysis.types import PoreShape, Zone
+from stipple.domain.skin import PoreShape, Zone
+from stipple.photos.arrays import FloatArray
 
 # Melanin absorbs more toward blue; hemoglobin absorbs most in green.
 MELANIN_ABSORBANCE = (0.75, 1.0, 1.22)

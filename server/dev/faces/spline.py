@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 
 def interpolate_spline(

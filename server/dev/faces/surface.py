@@ -9,8 +9,8 @@ import numpy as np
 from dev.faces.spline import interpolate_spline
 from dev.faces.texture import SIZE_MM, create_point_grid, get_nearest_texels
 from dev.settings import FACE_MODEL_PATH
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.face_model import load_face_model
+from stipple.photos.arrays import FloatArray
 
 BACKDROP_DEPTH_MM = 25.0
 SKULL_VERTICES = np.array(

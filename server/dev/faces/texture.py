@@ -7,7 +7,7 @@ A texture is an image of this plane at any resolution.
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 ORIGIN_MM = np.array([-130, -170], np.float32)
 SIZE_MM = (260, 340)

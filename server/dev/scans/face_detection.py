@@ -7,8 +7,8 @@ from dev.settings import FACE_MODEL_PATH
 from stipple.analysis.face import LEFT_EYE_CORNERS, RIGHT_EYE_CORNERS, Face
 from stipple.analysis.face_locator import FaceLocator
 from stipple.analysis.face_model import load_face_model
-from stipple.analysis.photo import decode_photo
 from stipple.core.schemas import ApiModel
+from stipple.photos.decoding import decode_photo
 
 
 class Point(ApiModel):

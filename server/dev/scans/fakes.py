@@ -2,15 +2,10 @@
 
 from collections.abc import Iterator
 
-from stipple.analysis.types import (
-    GridCell,
-    PoreShape,
-    ScanAnalysis,
-    Scores,
-    Zone,
-    ZoneMeasurement,
-)
+from stipple.analysis.types import ScanAnalysis
 from stipple.core.clock import get_current_time
+from stipple.domain.measurements import GridCell, Scores, ZoneMeasurement
+from stipple.domain.skin import PoreShape, Zone
 from stipple.scans.photo_store import StoredPhoto
 
 

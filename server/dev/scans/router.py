@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query, Response, UploadFile
 
 from dev.scans.face_detection import DetectedFace, detect_faces
 from dev.scans.sample_face import render_framed_sample
-from stipple.analysis.types import PhotoRejectedError
 from stipple.core.errors import DomainError
+from stipple.photos.errors import PhotoRejectedError
 
 router = APIRouter()
 

@@ -10,9 +10,11 @@ from sqlalchemy.orm import Session
 
 from dev.scans.sample_face import render_framed_sample
 from stipple.accounts.models import Profile
-from stipple.analysis.types import Metric, ScanAnalysis, Scores, ZoneMeasurement
+from stipple.analysis.types import ScanAnalysis
 from stipple.core.clock import get_current_time
 from stipple.core.jobs import JobStatus
+from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.skin import Metric
 from stipple.scans.dependencies import ScanServices
 from stipple.scans.models import Scan
 
@@ -51,6 +53,8 @@ def backdate_zone(zone: ZoneMeasurement, age_days: int, rng: Random) -> ZoneMeas
     scores = {metric.value: clamp_score(zone.scores[metric] + offsets[metric]) for metric in Metric}
     grid = tuple(
         replace(cell, pore_size=clamp_score(cell.pore_size + offsets[Metric.PORE_SIZE]))
+        if cell.pore_size is not None
+        else cell
         for cell in zone.grid
     )
     return replace(zone, scores=Scores(**scores), grid=grid)

@@ -13,15 +13,6 @@ from stipple.core.database import Base
 from stipple.core.schemas import Currency
 
 
-class Goal(StrEnum):
-    PORES = "pores"
-    OIL = "oil"
-    REDNESS = "redness"
-    SPOTS = "spots"
-    BREAKOUTS = "breakouts"
-    BLACKHEADS = "blackheads"
-
-
 class Provider(StrEnum):
     APPLE = "apple"
     GOOGLE = "google"

@@ -8,8 +8,9 @@ from uuid import UUID
 from email_validator import validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
-from stipple.accounts.models import Goal, Provider
+from stipple.accounts.models import Provider
 from stipple.core.schemas import ApiModel, Currency, Money
+from stipple.domain.skin import Goal
 
 MAX_AVOID_TERMS = 100
 MAX_AVOID_TERM_LENGTH = 100

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from stipple.analysis.types import Zone
 from stipple.core.jobs import JobStatus
 from stipple.core.schemas import ApiModel
+from stipple.domain.skin import Zone
 
 MAX_TIP_LENGTH = 400
 

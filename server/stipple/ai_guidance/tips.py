@@ -6,7 +6,7 @@ from dataclasses import asdict
 from pydantic import BaseModel, Field
 
 from stipple.ai_guidance.schemas import AiTip
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
 from stipple.ingredients.avoid import find_avoid_matches
 from stipple.ingredients.avoid_terms import parse_avoid_term
 from stipple.ingredients.avoid_vocabulary import find_family, singularize_name

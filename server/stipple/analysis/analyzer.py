@@ -8,18 +8,14 @@ from stipple.analysis.face_locator import FaceLocator
 from stipple.analysis.face_model import load_face_model
 from stipple.analysis.gate import check_framing, check_lighting, check_sharpness, enforce_checks
 from stipple.analysis.patch import FacePatches
-from stipple.analysis.photo import decode_photo
 from stipple.analysis.pores.measurement import PoreMeasurement, measure_pores
 from stipple.analysis.skin_mask import mask_skin
 from stipple.analysis.subject import Subject, find_subject
-from stipple.analysis.types import (
-    PhotoRejectedError,
-    RejectionCode,
-    ScanAnalysis,
-    Scores,
-    Zone,
-    ZoneMeasurement,
-)
+from stipple.analysis.types import ScanAnalysis
+from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.skin import Zone
+from stipple.photos.decoding import decode_photo
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
 ANALYZER_VERSION = "1.1"
 """Scores are compared only within one version, so raise it with any change that moves them."""

@@ -6,8 +6,8 @@ from collections.abc import Iterable
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage, FloatArray
 from stipple.analysis.imaging import blur_image
+from stipple.photos.arrays import ByteImage, FloatArray
 
 EDGE_PIXELS_PER_MM = 6.0
 EDGE_SIGMAS_MM = (0.17, 0.42)

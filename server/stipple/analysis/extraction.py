@@ -3,13 +3,13 @@
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.face import get_bounding_box
 from stipple.analysis.face_model import CanonicalMesh
 from stipple.analysis.imaging import fill_polygon
 from stipple.analysis.patch import FacePatches, ZonePatch
 from stipple.analysis.subject import Subject
 from stipple.analysis.zones import EYE_LANDMARK_INDICES, ZONE_LANDMARK_INDICES
+from stipple.photos.arrays import FloatArray
 
 MAX_PIXELS_PER_MM = 10.0
 MARGIN_MM = 4.0

@@ -6,8 +6,8 @@ from functools import cached_property
 
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
-from stipple.analysis.photo import Box
+from stipple.photos.arrays import FloatArray
+from stipple.photos.decoding import Box
 
 RIGHT_EYE_CORNERS = [33, 133]
 LEFT_EYE_CORNERS = [362, 263]

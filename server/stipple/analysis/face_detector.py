@@ -6,9 +6,9 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.network import Network
-from stipple.analysis.photo import Box, DecodedPhoto
+from stipple.photos.arrays import FloatArray
+from stipple.photos.decoding import Box, DecodedPhoto
 
 INPUT_SIZE = 128
 ANCHOR_LAYERS = ((16, 2), (8, 6))

@@ -5,12 +5,12 @@ import math
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.face import Face, fit_rotation
 from stipple.analysis.face_detector import Detection, FaceDetector
 from stipple.analysis.face_model import FaceModel
 from stipple.analysis.network import Network
-from stipple.analysis.photo import Box, DecodedPhoto
+from stipple.photos.arrays import FloatArray
+from stipple.photos.decoding import Box, DecodedPhoto
 
 INPUT_SIZE = 192
 CROP_SIZE_FACTOR = 1.5

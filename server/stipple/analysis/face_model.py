@@ -10,7 +10,7 @@ import numpy as np
 from google.protobuf.empty_pb2 import Empty
 from google.protobuf.unknown_fields import UnknownFieldSet
 
-from stipple.analysis.arrays import FloatArray, IntArray
+from stipple.photos.arrays import FloatArray, IntArray
 
 
 class Asset(NamedTuple):

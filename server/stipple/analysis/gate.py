@@ -8,7 +8,7 @@ from stipple.analysis import quality, thresholds
 from stipple.analysis.patch import FacePatches
 from stipple.analysis.subject import Subject
 from stipple.analysis.thresholds import MIN_QUALITY_SCORE, Threshold
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
 
 class Check(NamedTuple):

@@ -6,12 +6,9 @@ from functools import lru_cache
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage, FloatArray, IntArray, Mask
+from stipple.photos.arrays import ByteImage, FloatArray, IntArray, Mask
+from stipple.photos.srgb import LINEAR_LEVELS
 
-_SRGB_LEVELS = np.arange(256, dtype=np.float32) / 255
-LINEAR_LEVELS = np.where(
-    _SRGB_LEVELS <= 0.04045, _SRGB_LEVELS / 12.92, ((_SRGB_LEVELS + 0.055) / 1.055) ** 2.4
-)
 BLACK_OFFSET = 0.002
 """Stops a logarithm or a ratio from amplifying noise in near-black pixels."""
 LOG_LEVELS = np.log(LINEAR_LEVELS + BLACK_OFFSET)

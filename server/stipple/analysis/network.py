@@ -6,7 +6,7 @@ from collections.abc import Sequence
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 
 class Network:

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 
-from stipple.analysis.types import Metric
+from stipple.domain.skin import Metric
 
 MEASUREMENT_NOISE: Mapping[Metric, int] = {
     Metric.PORE_SIZE: 5,

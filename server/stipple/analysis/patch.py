@@ -7,9 +7,10 @@ from typing import Self
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage, FloatArray, Mask
 from stipple.analysis.blur import measure_blur
-from stipple.analysis.types import HiddenReason, Zone
+from stipple.domain.measurements import HiddenReason
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import ByteImage, FloatArray, Mask
 
 NORMAL_SMOOTHING_MM = 4.0
 

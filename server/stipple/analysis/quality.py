@@ -5,12 +5,12 @@ import math
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage
 from stipple.analysis.imaging import LOG_LEVELS, blur_image
 from stipple.analysis.patch import FacePatches, ZonePatch
 from stipple.analysis.subject import Subject
-from stipple.analysis.types import Zone
 from stipple.analysis.zones import ZONE_LANDMARK_INDICES
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import ByteImage
 
 CLIPPED_LEVEL = 250
 CHROMA_THUMBNAIL_SIDE = 64

@@ -9,7 +9,6 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray, Mask
 from stipple.analysis.imaging import (
     LOG_LEVELS,
     blur_image,
@@ -19,7 +18,9 @@ from stipple.analysis.imaging import (
     resize_mask,
 )
 from stipple.analysis.patch import FacePatches, ZonePatch
-from stipple.analysis.types import HiddenReason, Zone
+from stipple.domain.measurements import HiddenReason
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray, Mask
 
 PIXELS_PER_MM = 2.5
 CLIPPED_LOG_LEVEL = LOG_LEVELS[236]

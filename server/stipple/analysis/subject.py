@@ -6,8 +6,8 @@ from stipple.analysis import thresholds
 from stipple.analysis.face import Face
 from stipple.analysis.face_detector import Detection
 from stipple.analysis.face_locator import FaceLocator
-from stipple.analysis.photo import Box, DecodedPhoto
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from stipple.photos.decoding import Box, DecodedPhoto
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
 # The detector scores sideways and upside-down faces lower than the same faces upright.
 MIN_UPRIGHT_SCORE = 0.88

@@ -2,7 +2,7 @@
 
 from typing import TypeAlias
 
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
 
 Outline: TypeAlias = dict[int, tuple[float, float]]
 """Maps each mesh vertex of a zone's border to the matching border point on the zone map."""

@@ -3,22 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from stipple.analysis.pore_type import MIN_MIXED_OIL_SCORE
-from stipple.analysis.types import Metric, PoreShape, ZoneMeasurement
-from stipple.ingredients.concerns import Concern
+from stipple.domain.measurements import ZoneMeasurement
+from stipple.domain.pore_type import MIN_MIXED_OIL_SCORE
+from stipple.domain.skin import GOAL_BY_METRIC, Concern, Metric, PoreShape
 
 MIN_PRIORITY = 50
 GOAL_BONUS = 15
 STRETCHED_SHAPES = (PoreShape.TEARDROP, PoreShape.ELONGATED)
-
-GOAL_BY_METRIC = {
-    Metric.PORE_SIZE: "pores",
-    Metric.OIL: "oil",
-    Metric.REDNESS: "redness",
-    Metric.DARK_SPOTS: "spots",
-    Metric.BREAKOUTS: "breakouts",
-    Metric.BLACKHEADS: "blackheads",
-}
 
 
 @dataclass(frozen=True)

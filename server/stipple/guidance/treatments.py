@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from stipple.ingredients.concerns import Concern
+from stipple.domain.skin import Concern
 
 
 @dataclass(frozen=True)

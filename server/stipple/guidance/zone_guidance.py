@@ -3,15 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from stipple.analysis.pore_type import classify_pore_type
-from stipple.analysis.types import (
-    HiddenReason,
-    Metric,
-    PoreShape,
-    PoreType,
-    Scores,
-    ZoneMeasurement,
-)
+from stipple.domain.measurements import HiddenReason, Scores, ZoneMeasurement
+from stipple.domain.pore_type import classify_pore_type
+from stipple.domain.skin import Concern, Metric, PoreShape, PoreType
 from stipple.guidance.ranking import STRETCHED_SHAPES, rank_concerns
 from stipple.guidance.treatments import (
     CLEANSER,
@@ -22,7 +16,6 @@ from stipple.guidance.treatments import (
     Treatment,
 )
 from stipple.ingredients.avoid import find_excluding_term
-from stipple.ingredients.concerns import Concern
 from stipple.ingredients.families import find_clashes, list_cautions
 
 MAX_CONCERNS = 2

@@ -4,18 +4,9 @@ from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
 
+from stipple.domain.skin import Concern
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.families import find_family_ids
-
-
-class Concern(StrEnum):
-    OIL_PRONE_PORES = "oil_prone_pores"
-    FIRMNESS_RELATED_PORES = "firmness_related_pores"
-    OIL = "oil"
-    REDNESS = "redness"
-    DARK_SPOTS = "dark_spots"
-    BREAKOUTS = "breakouts"
-    BLACKHEADS = "blackheads"
 
 
 class Effect(StrEnum):

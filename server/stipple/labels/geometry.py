@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage, FloatArray
+from stipple.photos.arrays import ByteImage, FloatArray
 
 STRIP_HEIGHT = 48
 MAX_STRIP_WIDTH = 3200

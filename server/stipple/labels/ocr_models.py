@@ -9,7 +9,7 @@ import numpy as np
 from onnxruntime import InferenceSession, SessionOptions
 from rapidocr import RapidOCR
 
-from stipple.analysis.arrays import ByteImage, FloatArray
+from stipple.photos.arrays import ByteImage, FloatArray
 
 # RapidOCR downloads a model only when it is given no path.
 MODEL_DIRECTORY = files("rapidocr") / "models"

@@ -5,9 +5,6 @@ from dataclasses import replace
 
 import cv2
 
-from stipple.analysis.arrays import ByteImage
-from stipple.analysis.photo import decode_photo
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import parse_ingredient_list
 from stipple.labels.correction import correct_ingredient, is_legible
@@ -17,6 +14,9 @@ from stipple.labels.product_identity import find_product_identity
 from stipple.labels.text_lines import TextLine, read_text_lines
 from stipple.labels.types import LabelIngredient, LabelReading
 from stipple.labels.upright_view import UprightView, create_upright_view
+from stipple.photos.arrays import ByteImage
+from stipple.photos.decoding import decode_photo
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
 MAX_PHOTO_SIDE = 4096
 MAX_CLOSE_UP_AREA_RATIO = 0.6

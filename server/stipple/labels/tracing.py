@@ -5,8 +5,8 @@ from collections.abc import Iterator
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray, IntArray, Mask
 from stipple.labels.geometry import LineShape, rotate_points
+from stipple.photos.arrays import FloatArray, IntArray, Mask
 
 TEXT_PROBABILITY_THRESHOLD = 0.3
 MIN_REGION_AREA = 20

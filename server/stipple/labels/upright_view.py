@@ -6,10 +6,10 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage, FloatArray
 from stipple.labels.geometry import LineShape, rotate_points, straighten_line
 from stipple.labels.ocr_models import OcrModels
 from stipple.labels.tracing import trace_lines
+from stipple.photos.arrays import ByteImage, FloatArray
 
 PREVIEW_SCALE = 0.4
 PREVIEW_PIXEL_COUNT_RANGE = (250_000, 1_600_000)

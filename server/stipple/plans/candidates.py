@@ -4,9 +4,8 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Concern, Zone
 from stipple.ingredients.avoid import find_excluding_term
-from stipple.ingredients.concerns import Concern
 from stipple.plans.formulas import Formula, load_formulas
 from stipple.plans.needs import PORE_CONCERNS, Need, find_sensitive_zones
 from stipple.plans.types import WHOLE_FACE_TYPES, PlanInput, PlanKind, ProductType

@@ -1,9 +1,8 @@
 """Writes why a step is in a plan, and why a product type is not."""
 
-from stipple.analysis.types import PoreShape
+from stipple.domain.skin import Concern, PoreShape
 from stipple.guidance.ranking import STRETCHED_SHAPES
 from stipple.ingredients.avoid import find_excluding_term
-from stipple.ingredients.concerns import Concern
 from stipple.plans.candidates import Candidate, build_candidate
 from stipple.plans.formulas import load_formulas
 from stipple.plans.needs import PORE_CONCERNS, Need

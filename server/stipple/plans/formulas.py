@@ -10,7 +10,7 @@ from typing import NamedTuple
 from pydantic import TypeAdapter
 
 from stipple.core.schemas import Currency
-from stipple.ingredients.concerns import Concern
+from stipple.domain.skin import Concern
 from stipple.ingredients.families import Slot
 from stipple.plans.types import Product, ProductType
 

@@ -3,15 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from stipple.analysis.types import Metric, PoreShape, Zone, ZoneMeasurement
+from stipple.domain.measurements import ZoneMeasurement
+from stipple.domain.skin import GOAL_BY_METRIC, Concern, Metric, PoreShape, Zone
 from stipple.guidance.ranking import (
-    GOAL_BY_METRIC,
     MIN_PRIORITY,
     classify_pore_concern,
     rank_concerns,
 )
 from stipple.guidance.zone_guidance import MIN_SENSITIVE_REDNESS_SCORE, requires_gentle_care
-from stipple.ingredients.concerns import Concern
 from stipple.plans.types import PlanInput, PlanKind
 
 PORE_CONCERNS = frozenset({Concern.OIL_PRONE_PORES, Concern.FIRMNESS_RELATED_PORES})

@@ -8,9 +8,9 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, Field
 
 from stipple.accounts.schemas import AvoidTerms, remove_duplicates
-from stipple.analysis.types import Zone
 from stipple.core.jobs import JobStatus
 from stipple.core.schemas import ApiModel, Currency, Money
+from stipple.domain.skin import Zone
 from stipple.ingredients.families import Slot
 from stipple.plans.types import PlanDepth, PlanKind, PlanSlots, PlanSource, ProductType
 from stipple.research.safety import SafetyNotice, SafetyStatus

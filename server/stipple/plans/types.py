@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
 
-from stipple.analysis.types import ZoneMeasurement
 from stipple.core.schemas import ApiModel, Currency
+from stipple.domain.measurements import ZoneMeasurement
 from stipple.ingredients.families import Slot
 from stipple.research.product_names import format_full_name
 from stipple.research.safety import SafetyCheck

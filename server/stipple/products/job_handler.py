@@ -4,12 +4,12 @@ import structlog
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from stipple.analysis.types import PhotoRejectedError
 from stipple.billing.quota import commit_quota, release_quota
 from stipple.core.clock import get_current_time
 from stipple.core.database import SessionFactory
 from stipple.core.job_runner import JobFailedError
 from stipple.core.jobs import JobStatus
+from stipple.photos.errors import PhotoRejectedError
 from stipple.products.checker import ProductCheck, ProductChecker
 from stipple.products.errors import AmbiguousNameError
 from stipple.products.models import PendingLabelPhoto, ProductReport

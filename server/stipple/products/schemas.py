@@ -8,9 +8,9 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field, model_validator
 
-from stipple.analysis.types import Zone
 from stipple.core.jobs import JobStatus
 from stipple.core.schemas import ApiModel
+from stipple.domain.skin import Zone
 from stipple.ingredients.parser import MAX_LIST_LENGTH
 from stipple.ingredients.reference_table import Role
 from stipple.products.types import IngredientSource, ProductInput, ProductSource

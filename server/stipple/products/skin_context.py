@@ -5,20 +5,11 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
-from stipple.accounts.models import Goal, Profile
-from stipple.analysis.types import Zone, ZoneMeasurement
+from stipple.accounts.models import Profile
+from stipple.domain.measurements import ZoneMeasurement
+from stipple.domain.skin import CONCERNS_BY_GOAL, Concern, Zone
 from stipple.guidance.ranking import rank_concerns
-from stipple.ingredients.concerns import Concern
 from stipple.progress.service import load_rolling_profile
-
-CONCERNS_BY_GOAL: dict[str, tuple[Concern, ...]] = {
-    Goal.PORES: (Concern.OIL_PRONE_PORES, Concern.FIRMNESS_RELATED_PORES),
-    Goal.OIL: (Concern.OIL,),
-    Goal.REDNESS: (Concern.REDNESS,),
-    Goal.SPOTS: (Concern.DARK_SPOTS,),
-    Goal.BREAKOUTS: (Concern.BREAKOUTS,),
-    Goal.BLACKHEADS: (Concern.BLACKHEADS,),
-}
 
 
 @dataclass(frozen=True)

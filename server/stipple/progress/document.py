@@ -12,7 +12,8 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session, aliased
 
 from stipple.analysis.noise import MEASUREMENT_NOISE
-from stipple.analysis.types import Metric, Scores, Zone
+from stipple.domain.measurements import Scores
+from stipple.domain.skin import Metric, Zone
 from stipple.progress.rolling_profile import ROLLING_WINDOW_DAYS
 from stipple.progress.schemas import ProfileZone, ProgressSummary
 from stipple.progress.service import load_rolling_profile, select_last_scan_per_day

@@ -4,7 +4,8 @@ import math
 from collections.abc import Sequence
 from statistics import fmean, mode
 
-from stipple.analysis.types import Metric, Scores, ZoneMeasurement
+from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.skin import Metric
 
 ROLLING_WINDOW_DAYS = 7
 

@@ -3,8 +3,9 @@
 from datetime import date
 from uuid import UUID
 
-from stipple.analysis.types import PoreShape, PoreType, Scores, Zone
 from stipple.core.schemas import ApiModel
+from stipple.domain.measurements import Scores
+from stipple.domain.skin import PoreShape, PoreType, Zone
 
 
 class ZoneScores(ApiModel):

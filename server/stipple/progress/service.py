@@ -6,8 +6,8 @@ from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, selectinload
 
-from stipple.analysis.types import ZoneMeasurement
 from stipple.core.jobs import JobStatus
+from stipple.domain.measurements import ZoneMeasurement
 from stipple.progress.rolling_profile import ROLLING_WINDOW_DAYS, average_measurements
 from stipple.scans.models import Scan
 

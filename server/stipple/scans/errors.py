@@ -2,8 +2,8 @@
 
 from http import HTTPStatus
 
-from stipple.analysis.types import RejectionCode
 from stipple.core.errors import DomainError
+from stipple.photos.errors import RejectionCode
 
 
 class CaptureExpiredError(DomainError):

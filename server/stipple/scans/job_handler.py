@@ -2,9 +2,10 @@
 
 from sqlalchemy.orm import Session
 
-from stipple.analysis.types import PhotoRejectedError, ScanAnalysis, ScanAnalyzer
+from stipple.analysis.types import ScanAnalysis, ScanAnalyzer
 from stipple.billing.quota import commit_quota, release_quota
 from stipple.core.job_runner import JobFailedError
+from stipple.photos.errors import PhotoRejectedError
 from stipple.scans.models import Scan
 from stipple.scans.photo_store import PhotoStore
 

@@ -10,23 +10,19 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from stipple.analysis.pore_type import classify_pore_type
-from stipple.analysis.types import (
-    GridCell,
-    HiddenReason,
-    Metric,
-    NoShapeReason,
-    PoreShape,
-    PoreType,
-    ScanAnalysis,
-    Scores,
-    Zone,
-    ZoneMeasurement,
-)
+from stipple.analysis.types import ScanAnalysis
 from stipple.core.database import Base
 from stipple.core.jobs import Job
-
-MIN_FULL_DETAIL_PIXELS_PER_MM = 6
+from stipple.domain.measurements import (
+    MIN_FULL_DETAIL_PIXELS_PER_MM,
+    GridCell,
+    HiddenReason,
+    NoShapeReason,
+    Scores,
+    ZoneMeasurement,
+)
+from stipple.domain.pore_type import classify_pore_type
+from stipple.domain.skin import Metric, PoreShape, PoreType, Zone
 
 
 class ZoneResult(Base):

@@ -7,16 +7,10 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import AwareDatetime
 
-from stipple.analysis.types import (
-    HiddenReason,
-    NoShapeReason,
-    PoreShape,
-    PoreType,
-    Zone,
-    ZoneMeasurement,
-)
 from stipple.core.jobs import JobStatus
 from stipple.core.schemas import ApiModel, TimeZoneName
+from stipple.domain.measurements import HiddenReason, NoShapeReason, ZoneMeasurement
+from stipple.domain.skin import PoreShape, PoreType, Zone
 from stipple.scans import models
 
 

@@ -10,8 +10,6 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from stipple.accounts.models import Profile
-from stipple.analysis.photo import validate_photo_header
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
 from stipple.billing.entitlements import get_effective_tier
 from stipple.billing.quota import reserve_scan_quota
 from stipple.billing.tiers import Tier
@@ -19,6 +17,8 @@ from stipple.core.body_limit import MAX_PHOTO_BYTES, BodyTooLargeError
 from stipple.core.clock import get_current_time
 from stipple.core.errors import ServiceUnavailableError
 from stipple.core.jobs import JobStatus
+from stipple.photos.decoding import validate_photo_header
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from stipple.scans.errors import CaptureExpiredError, TooManyPixelsError
 from stipple.scans.models import Scan
 from stipple.scans.photo_store import PHOTO_SUFFIX, PhotoStore

@@ -5,7 +5,7 @@ import pytest
 from stipple.accounts.models import Profile
 from stipple.ai_guidance.export import export_ai_guidance
 from stipple.ai_guidance.tips import mentions_ingredient
-from stipple.analysis.types import Metric
+from stipple.domain.skin import Metric
 
 TIP = {"zone": "nose", "text": "A clay mask once a week can soften shine."}
 

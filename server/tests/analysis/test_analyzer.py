@@ -8,7 +8,8 @@ from PIL import ExifTags, Image
 from dev.analyze import analyze_file
 from dev.faces import ZoneSkin, create_sample_scene, render_sample_photo
 from stipple.analysis.analyzer import measure_zones
-from stipple.analysis.types import HiddenReason, NoShapeReason, Zone, ZoneMeasurement
+from stipple.domain.measurements import HiddenReason, NoShapeReason, ZoneMeasurement
+from stipple.domain.skin import Zone
 from tests.analysis.photos import encode_image, render_small_face
 
 

@@ -4,7 +4,7 @@ from dev.faces import Pose, encode_jpeg
 from dev.settings import FACE_MODEL_PATH
 from stipple.analysis.face_locator import FaceLocator
 from stipple.analysis.face_model import load_face_model
-from stipple.analysis.photo import decode_photo
+from stipple.photos.decoding import decode_photo
 from tests.analysis.photos import render_small_face
 
 

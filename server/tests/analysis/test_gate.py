@@ -6,7 +6,7 @@ from dev.faces import Pose, SkinTone, encode_jpeg
 from stipple.analysis.gate import Check
 from stipple.analysis.imaging import blur_image, reduce_image
 from stipple.analysis.thresholds import MIN_QUALITY_SCORE, Threshold
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from tests.analysis.photos import render_small_face
 
 

@@ -5,8 +5,9 @@ import pytest
 from dev.faces import Camera, Scene, SkinTone, ZoneSkin, encode_jpeg, render_face
 from stipple.analysis.face import get_bounding_box
 from stipple.analysis.imaging import blur_image
-from stipple.analysis.types import HiddenReason, Zone
 from stipple.analysis.zones import ZONE_LANDMARK_INDICES
+from stipple.domain.measurements import HiddenReason
+from stipple.domain.skin import Zone
 from tests.analysis.photos import render_small_face
 
 PIXELS_PER_MM = 4

@@ -1,6 +1,6 @@
 import pytest
 
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from tests.billing.allowances import get_allowance, get_remaining
 from tests.billing.purchases import PRO_MONTHLY, buy_product, get_error
 

@@ -20,9 +20,9 @@ from dev.settings import FACE_MODEL_PATH
 from stipple.analysis.face_locator import FaceLocator
 from stipple.analysis.face_model import load_face_model
 from stipple.analysis.imaging import convert_to_linear
-from stipple.analysis.photo import decode_photo
 from stipple.analysis.subject import find_subject
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.decoding import decode_photo
 
 SMALL_SCENE = Scene(camera=Camera(pixels_per_mm=3))
 RIGHT_CHEEK_LANDMARK = 50

@@ -2,8 +2,8 @@ import pytest
 
 from benchmarks.analysis.scores import load_analyzer
 from dev.faces import create_sample_scene, render_sample_photo
-from stipple.analysis.pore_type import classify_pore_type
-from stipple.analysis.types import PoreType, Zone
+from stipple.domain.pore_type import classify_pore_type
+from stipple.domain.skin import PoreType, Zone
 
 
 @pytest.mark.parametrize("seed", [0, 1])

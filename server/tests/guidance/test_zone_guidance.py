@@ -2,7 +2,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from stipple.analysis.types import HiddenReason, Metric, PoreShape, Scores, Zone, ZoneMeasurement
+from stipple.domain.measurements import HiddenReason, Scores, ZoneMeasurement
+from stipple.domain.skin import Metric, PoreShape, Zone
 from stipple.guidance.zone_guidance import build_zone_guidance
 
 AVOID_TERMS = [

@@ -3,7 +3,8 @@ from datetime import date
 
 import pytest
 
-from stipple.ingredients.concerns import Concern, Effect, find_concern_effects, load_concern_effects
+from stipple.domain.skin import Concern
+from stipple.ingredients.concerns import Effect, find_concern_effects, load_concern_effects
 from stipple.ingredients.families import find_clashes, load_families
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.prohibited import find_prohibition, load_prohibitions

@@ -17,9 +17,9 @@ from dev.labels import (
     render_front_label,
     render_sample_label,
 )
-from stipple.analysis.types import PhotoRejectedError
 from stipple.labels.reader import OcrLabelReader
 from stipple.labels.types import LabelReading
+from stipple.photos.errors import PhotoRejectedError
 
 
 @pytest.fixture(scope="module")

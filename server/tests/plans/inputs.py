@@ -2,8 +2,9 @@
 
 from decimal import Decimal
 
-from stipple.analysis.types import Metric, PoreShape, Scores, Zone, ZoneMeasurement
 from stipple.core.schemas import Currency
+from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.skin import Metric, PoreShape, Zone
 from stipple.plans.models import Plan
 from stipple.plans.planner import RoutinePlanner
 from stipple.plans.types import PlanInput, PlanKind, PlanSlots, ProductType

@@ -9,8 +9,9 @@ from random import Random
 from hypothesis import HealthCheck, assume, given, settings
 from hypothesis import strategies as st
 
-from stipple.analysis.types import PoreShape, Scores, Zone, ZoneMeasurement
 from stipple.core.schemas import Currency
+from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.skin import PoreShape, Zone
 from stipple.guidance.ranking import GOAL_BY_METRIC
 from stipple.ingredients.avoid import find_avoid_matches
 from stipple.ingredients.families import collect_family_ids, find_clashes

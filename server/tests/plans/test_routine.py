@@ -1,6 +1,7 @@
 import pytest
 
-from stipple.analysis.types import HiddenReason, PoreShape, Zone, ZoneMeasurement
+from stipple.domain.measurements import HiddenReason, ZoneMeasurement
+from stipple.domain.skin import PoreShape, Zone
 from stipple.ingredients.families import find_family_ids, load_families
 from stipple.plans.formulas import load_formulas
 from tests.plans.inputs import CHEEKS, build_measurement, plan_routine

@@ -1,4 +1,5 @@
-from stipple.analysis.types import Metric, Scores, Zone, ZoneMeasurement
+from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.skin import Metric, Zone
 from stipple.ingredients.families import list_cautions
 from stipple.products.matching import find_conflicts, find_matches
 from stipple.products.skin_context import build_skin_context

@@ -2,15 +2,10 @@ from datetime import UTC, datetime
 
 import pytest
 
-from stipple.analysis.types import (
-    HiddenReason,
-    PoreShape,
-    ScanAnalysis,
-    Scores,
-    Zone,
-    ZoneMeasurement,
-)
+from stipple.analysis.types import ScanAnalysis
 from stipple.core.jobs import JobStatus
+from stipple.domain.measurements import HiddenReason, Scores, ZoneMeasurement
+from stipple.domain.skin import PoreShape, Zone
 from stipple.progress.schemas import Progress
 from stipple.scans.models import Scan
 

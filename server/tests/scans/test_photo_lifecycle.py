@@ -7,8 +7,8 @@ from unittest.mock import patch
 import pytest
 import time_machine
 
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
 from stipple.core.clock import get_current_time
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from stipple.scans.photo_store import DirectoryPhotoStore
 from stipple.scans.service import delete_user_scans
 

@@ -6,9 +6,9 @@ import pytest
 import time_machine
 from PIL import Image
 
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
 from stipple.core.body_limit import MAX_PHOTO_BYTES
 from stipple.core.clock import get_current_time
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from stipple.scans.rate_limits import FAILED_SCAN_WINDOW, MAX_FAILED_SCANS
 from stipple.scans.wiring import MAX_PENDING_SCANS_PER_WORKER
 

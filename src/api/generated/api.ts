@@ -620,6 +620,7 @@ export type PoreType = "oil_prone" | "firmness_related" | "mixed";
 export type PoreShape = "round" | "teardrop" | "elongated";
 export type HiddenReason = "hair" | "beard" | "glare" | "covered";
 export type NoShapeReason =
+  | "fine_pores"
   | "too_few_pores"
   | "low_resolution"
   | "motion_blur"

@@ -16,10 +16,10 @@ from stipple.analysis.appearance.skin_image import (
     SkinImage,
     get_window_px,
 )
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.imaging import MM2_PER_CM2, blur_image, compute_added_blur_mm, convert_to_log
 from stipple.analysis.scoring import ScoreScale
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray
 
 BLACKHEAD_SCALE = ScoreScale(midpoint=2.5, steepness=0.9)
 

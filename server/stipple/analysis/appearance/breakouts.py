@@ -8,8 +8,8 @@ from stipple.analysis.appearance.filters import compute_local_max, compute_ramp
 from stipple.analysis.appearance.reflection import SkinLayers
 from stipple.analysis.appearance.skin_color import HEMOGLOBIN_ABSORBANCE
 from stipple.analysis.appearance.skin_image import get_window_px
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.scoring import ScoreScale
+from stipple.photos.arrays import FloatArray
 
 BREAKOUT_SCALE = ScoreScale(midpoint=24, steepness=1.1)
 """For an area in mm² and not a share of the zone, so that one pimple scores alike in every zone."""

@@ -13,8 +13,8 @@ from stipple.analysis.appearance.filters import (
     compute_ramp,
 )
 from stipple.analysis.appearance.skin_image import PIXELS_PER_MM, get_window_px
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.imaging import blur_image
+from stipple.photos.arrays import FloatArray
 
 DOT_KERNEL = np.ones((3, 3), np.uint8)
 """1 mm: wider than a pore, a blackhead or a hair."""

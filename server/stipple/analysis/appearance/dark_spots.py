@@ -13,9 +13,9 @@ from stipple.analysis.appearance.filters import (
 from stipple.analysis.appearance.reflection import SkinLayers
 from stipple.analysis.appearance.skin_color import MELANIN_ABSORBANCE
 from stipple.analysis.appearance.skin_image import MM_GRID, PIXELS_PER_MM, get_window_px
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.scoring import ScoreScale
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray
 
 DARK_SPOT_SCALE = ScoreScale(midpoint=0.028, steepness=1.45)
 

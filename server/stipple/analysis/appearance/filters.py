@@ -5,7 +5,7 @@ from functools import cache, reduce
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import ByteImage, FloatArray
+from stipple.photos.arrays import ByteImage, FloatArray
 
 FIXED_POINT_SCALE = 3000
 """Morphology is faster on 16-bit integers, which hold values from -10 to 10 at this scale."""

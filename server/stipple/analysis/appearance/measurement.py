@@ -12,7 +12,7 @@ from stipple.analysis.appearance.reflection import SkinLayers, separate_reflecti
 from stipple.analysis.appearance.skin_color import estimate_skin_color
 from stipple.analysis.appearance.skin_image import create_skin_image
 from stipple.analysis.patch import ZonePatch
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
 
 
 @dataclass(frozen=True)

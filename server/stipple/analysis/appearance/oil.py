@@ -10,7 +10,7 @@ from stipple.analysis.appearance.reflection import SkinLayers
 from stipple.analysis.imaging import blur_image, convert_to_linear
 from stipple.analysis.patch import ZonePatch
 from stipple.analysis.scoring import ScoreScale
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
 
 OIL_SCALE = ScoreScale(midpoint=0.028, steepness=1.8)
 

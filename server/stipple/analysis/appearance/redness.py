@@ -14,9 +14,9 @@ from stipple.analysis.appearance.skin_color import (
     compute_erythema,
 )
 from stipple.analysis.appearance.skin_image import MM_GRID
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.scoring import ScoreScale
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray
 
 REDNESS_SCALE = ScoreScale(midpoint=0.21, steepness=2.0)
 

@@ -14,7 +14,7 @@ from stipple.analysis.appearance.skin_color import (
     average_matte_colors,
 )
 from stipple.analysis.appearance.skin_image import SkinImage
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 BRIGHTNESS_WEIGHTS = (0, 1, 1)
 """Both melanin and hemoglobin have more contrast in green and blue than in red."""

@@ -7,7 +7,7 @@ from typing import NamedTuple
 import numpy as np
 
 from stipple.analysis.appearance.skin_image import SkinImage
-from stipple.analysis.arrays import FloatArray
+from stipple.photos.arrays import FloatArray
 
 # The drop in log R, G and B per unit of contrast.
 MELANIN_ABSORBANCE = np.array([0.69, 0.93, 1.13])

@@ -6,9 +6,9 @@ import cv2
 import numpy as np
 
 from stipple.analysis.appearance.filters import compute_local_mean
-from stipple.analysis.arrays import ByteImage, FloatArray, Mask
 from stipple.analysis.imaging import BLACK_OFFSET, convert_to_linear, resize_mask
 from stipple.analysis.patch import ZonePatch
+from stipple.photos.arrays import ByteImage, FloatArray, Mask
 
 PIXELS_PER_MM = 3
 DETAIL_SCALE = 2

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray, IntArray
 from stipple.analysis.imaging import blur_image
 from stipple.analysis.patch import ZonePatch
+from stipple.photos.arrays import FloatArray, IntArray
 
 CENTER_SIGMA_MM = 0.11
 MIN_CENTER_SIGMA_PX = 0.6

@@ -7,12 +7,13 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.imaging import compute_flat_indices
 from stipple.analysis.patch import ZonePatch
 from stipple.analysis.pores.size import PIXELS_PER_MM, PoreDepthMap, score_mean_depth
-from stipple.analysis.types import GridCell, Zone
 from stipple.analysis.zones import ZONE_LANDMARK_INDICES, ZONE_OUTLINES
+from stipple.domain.measurements import GridCell
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray
 
 CELL_PITCH_MM = 6.0
 MIN_BORDER_DISTANCE_MM = 2.0

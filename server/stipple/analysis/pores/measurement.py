@@ -12,7 +12,8 @@ from stipple.analysis.pores.moments import PoreMoments, measure_moments
 from stipple.analysis.pores.shape import ShapeEstimate, Sharpness, classify_shape
 from stipple.analysis.pores.size import PoreDepthMap, compute_depth_map, score_pore_size
 from stipple.analysis.pores.texture import Texture, estimate_motion, measure_skin_texture
-from stipple.analysis.types import GridCell, Zone
+from stipple.domain.measurements import GridCell
+from stipple.domain.skin import Zone
 
 FILTER_MARGIN_MM = 1.0
 

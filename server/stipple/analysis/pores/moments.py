@@ -10,9 +10,9 @@ import cv2
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 
-from stipple.analysis.arrays import FloatArray, IntArray
 from stipple.analysis.patch import ZonePatch
 from stipple.analysis.pores.detection import Pores
+from stipple.photos.arrays import FloatArray, IntArray
 
 MAX_TILT_DEGREES = 45
 MIN_PORE_COUNT = 25

@@ -6,7 +6,8 @@ from typing import NamedTuple
 from stipple.analysis.pores.correction import CorrectedMoments, correct_moments
 from stipple.analysis.pores.moments import PoreMoments
 from stipple.analysis.pores.texture import Texture
-from stipple.analysis.types import NoShapeReason, PoreShape
+from stipple.domain.measurements import NoShapeReason
+from stipple.domain.skin import PoreShape
 
 MIN_PIXELS_PER_MM = 6.0
 MIN_FAINT_PORE_PIXELS_PER_MM = 7.0

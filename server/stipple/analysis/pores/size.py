@@ -12,10 +12,10 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray
 from stipple.analysis.imaging import blur_image, compute_added_blur_mm, resize_mask
 from stipple.analysis.patch import ZonePatch
 from stipple.analysis.scoring import ScoreScale
+from stipple.photos.arrays import FloatArray
 
 PIXELS_PER_MM = 4.0
 SIZE_SCALE = ScoreScale(midpoint=0.0041, steepness=1.3)

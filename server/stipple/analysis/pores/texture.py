@@ -10,7 +10,6 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.arrays import FloatArray, IntArray
 from stipple.analysis.imaging import (
     blur_image,
     compute_flat_indices,
@@ -19,6 +18,7 @@ from stipple.analysis.imaging import (
     resize_mask,
 )
 from stipple.analysis.patch import ZonePatch
+from stipple.photos.arrays import FloatArray, IntArray
 
 PIXELS_PER_MM = 5.0
 BAND_SIGMAS_MM = (0.13, 0.27, 0.52)

@@ -7,7 +7,7 @@ import pytest
 from benchmarks.analysis.rendered import MAX_UNRELATED_CHANGE, MIN_SPEARMAN, measure_response
 from benchmarks.analysis.scores import score_scene, select_metric
 from dev.faces import Scene, ZoneSkin
-from stipple.analysis.types import Metric, Zone
+from stipple.domain.skin import Metric, Zone
 
 CASES = [
     (Metric.PORE_SIZE, Zone.FOREHEAD),

@@ -10,7 +10,7 @@ from benchmarks.analysis.repeatability import MAX_PERTURBATION_CHANGE
 from benchmarks.analysis.scenes import create_varied_scene
 from benchmarks.analysis.scores import measure_photo, score_scene, select_metric, tabulate_scores
 from dev.faces import Camera, Light, SkinTone, render_photo
-from stipple.analysis.types import Metric, Zone
+from stipple.domain.skin import Metric, Zone
 
 SCENE = create_varied_scene(seed=0)
 

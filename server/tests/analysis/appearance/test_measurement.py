@@ -11,7 +11,7 @@ from dev.faces import Camera, Scene, SkinTone, ZoneSkin, render_photo
 from dev.faces.camera import encode_srgb
 from stipple.analysis.appearance import measure_appearance
 from stipple.analysis.imaging import blur_image, convert_to_linear
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
 
 CHEEK = Zone.LEFT_CHEEK
 

@@ -12,7 +12,7 @@ from benchmarks.analysis.scores import (
 )
 from dev.faces import Camera, Scene, SkinTone, ZoneSkin, encode_jpeg, render_face, render_photo
 from stipple.analysis.appearance.measurement import create_skin_layers
-from stipple.analysis.types import Metric, Zone
+from stipple.domain.skin import Metric, Zone
 
 FOREHEAD_INDEX = list(Zone).index(Zone.FOREHEAD)
 

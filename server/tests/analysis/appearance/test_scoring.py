@@ -2,7 +2,7 @@ import pytest
 
 from stipple.analysis.noise import MEASUREMENT_NOISE
 from stipple.analysis.scoring import ScoreScale
-from stipple.analysis.types import Metric
+from stipple.domain.skin import Metric
 
 
 @pytest.mark.parametrize(

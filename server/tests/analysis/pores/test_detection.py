@@ -9,7 +9,7 @@ from benchmarks.analysis.pores_compositor import (
 )
 from benchmarks.analysis.pores_detection import Sample, compute_f1, locate_pores
 from dev.faces import Pores, Scene, ZoneSkin, render_photo
-from stipple.analysis.types import PoreShape, Zone
+from stipple.domain.skin import PoreShape, Zone
 
 
 @pytest.fixture(scope="module")

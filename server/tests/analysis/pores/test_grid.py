@@ -3,8 +3,8 @@ import pytest
 from scipy.spatial.distance import pdist
 
 from stipple.analysis.pores.grid import CELL_PITCH_MM, build_grid
-from stipple.analysis.types import Zone
 from stipple.analysis.zones import ZONE_OUTLINES
+from stipple.domain.skin import Zone
 
 
 @pytest.mark.parametrize("zone", Zone)

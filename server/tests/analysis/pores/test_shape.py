@@ -4,7 +4,8 @@ import pytest
 from benchmarks.analysis.pores_compositor import STRONG_CONTRAST, Condition
 from benchmarks.analysis.pores_shape import run_trials
 from dev.faces import Camera, Pores, Pose, Scene, SkinTone, ZoneSkin, render_photo
-from stipple.analysis.types import NoShapeReason, PoreShape, Zone
+from stipple.domain.measurements import NoShapeReason
+from stipple.domain.skin import PoreShape, Zone
 
 PORELESS_SKIN = ZoneSkin(Pores(count_per_cm2=0))
 

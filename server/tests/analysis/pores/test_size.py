@@ -3,7 +3,7 @@ import pytest
 
 from dev.faces import Camera, Light, Pores, SkinTone, ZoneSkin
 from stipple.analysis.pores.size import score_mean_depth
-from stipple.analysis.types import Zone
+from stipple.domain.skin import Zone
 
 
 @pytest.fixture

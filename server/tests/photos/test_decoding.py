@@ -2,8 +2,8 @@ import numpy as np
 import pytest
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
-from stipple.analysis.photo import Box, decode_photo, validate_photo_header
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from stipple.photos.decoding import Box, decode_photo, validate_photo_header
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from tests.analysis.photos import encode_image
 
 SKIN_COLOR = (200, 150, 120)

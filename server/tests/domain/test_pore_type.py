@@ -1,7 +1,7 @@
 import pytest
 
-from stipple.analysis.pore_type import classify_pore_type
-from stipple.analysis.types import PoreShape, PoreType
+from stipple.domain.pore_type import classify_pore_type
+from stipple.domain.skin import PoreShape, PoreType
 
 
 @pytest.mark.parametrize(

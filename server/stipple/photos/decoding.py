@@ -11,9 +11,9 @@ from PIL import ExifTags, Image
 from PIL.JpegImagePlugin import JpegImageFile
 from pillow_heif import register_heif_opener
 
-from stipple.analysis.arrays import ByteImage
-from stipple.analysis.color_profile import ColorConverter, build_srgb_converter
-from stipple.analysis.types import PhotoRejectedError, RejectionCode
+from stipple.photos.arrays import ByteImage
+from stipple.photos.color_profile import ColorConverter, build_srgb_converter
+from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
 register_heif_opener()
 

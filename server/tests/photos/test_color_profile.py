@@ -6,7 +6,7 @@ import numpy as np
 import pytest
 from PIL import Image, ImageCms
 
-from stipple.analysis.color_profile import build_srgb_converter, convert_display_p3
+from stipple.photos.color_profile import build_srgb_converter, convert_display_p3
 
 SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB"))
 DISPLAY_P3_COLORANTS = {

@@ -10,8 +10,8 @@ import cv2
 import numpy as np
 from PIL import Image, ImageCms
 
-from stipple.analysis.arrays import ByteImage
-from stipple.analysis.imaging import LINEAR_LEVELS
+from stipple.photos.arrays import ByteImage
+from stipple.photos.srgb import LINEAR_LEVELS
 
 ColorConverter: TypeAlias = Callable[[ByteImage], ByteImage]
 

@@ -1,6 +1,6 @@
 """Derives a zone's pore type from its pore shape and oil score."""
 
-from stipple.analysis.types import PoreShape, PoreType
+from stipple.domain.skin import PoreShape, PoreType
 
 MIN_OIL_PRONE_SCORE = 60
 MIN_MIXED_OIL_SCORE = 40

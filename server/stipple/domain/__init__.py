@@ -1,0 +1,1 @@
+"""The vocabulary that every feature shares: zones, metrics, goals and measurements."""

@@ -1,0 +1,1 @@
+"""Decodes uploaded photos, within the upload limits."""
