@@ -23,6 +23,10 @@ class LabelReading:
     is_partial: bool
     product_name: str | None
     brand: str | None
+    unread_texts: tuple[str, ...] = ()
+    """Text in or beside the list that was not understood."""
+    other_text: str = ""
+    """The remaining lines of the photo, such as directions and claims."""
 
 
 class LabelReader(Protocol):

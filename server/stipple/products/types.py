@@ -35,6 +35,8 @@ class FoundProduct:
     brand: str | None
     ingredients: tuple[ParsedIngredient, ...]
     sources: tuple[ProductSource, ...]
+    unread_texts: tuple[str, ...] = ()
+    """Text in or beside the list that was not understood."""
 
     @property
     def full_name(self) -> str:

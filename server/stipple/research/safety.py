@@ -4,6 +4,8 @@ import datetime
 import re
 from enum import StrEnum
 
+from pydantic import Field
+
 from stipple.core.schemas import ApiModel
 from stipple.research.clients import ResearchClients
 from stipple.research.errors import ResearchError
@@ -21,6 +23,7 @@ SITE_FILTER = " OR ".join(f"site:{item.domain}{item.path_prefix}" for item in RE
 
 class SafetyStatus(StrEnum):
     FOUND = "found"
+    POSSIBLY_RELATED = "possibly_related"
     NONE_FOUND = "none_found"
     COULD_NOT_CHECK = "could_not_check"
 
@@ -30,6 +33,9 @@ class SafetyNotice(ApiModel):
     issuer: str
     date: datetime.date | None
     url: str
+    is_possibly_related: bool = Field(
+        default=False, description="It names a similar product of the brand, such as another SPF."
+    )
 
 
 class SafetyCheck(ApiModel):
@@ -38,6 +44,15 @@ class SafetyCheck(ApiModel):
 
 
 UNCHECKED_SAFETY = SafetyCheck(status=SafetyStatus.COULD_NOT_CHECK, notices=[])
+
+
+def build_safety_check(notices: list[SafetyNotice]) -> SafetyCheck:
+    """Return the result of a completed check, with the notices that name the product first."""
+    if not notices:
+        return SafetyCheck(status=SafetyStatus.NONE_FOUND, notices=[])
+    notices = sorted(notices, key=lambda notice: notice.is_possibly_related)
+    status = SafetyStatus.POSSIBLY_RELATED if notices[0].is_possibly_related else SafetyStatus.FOUND
+    return SafetyCheck(status=status, notices=notices)
 
 
 def check_safety_notices(clients: ResearchClients, name: str, brand: str | None) -> SafetyCheck:

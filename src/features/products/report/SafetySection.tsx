@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ProductReport } from '@/api/generated/api';
+import type { ProductReport, SafetyNotice } from '@/api/generated/api';
 import { LinkRow, ListRow, RowGroup, Section } from '@/components/ui';
 import { formatDate } from '@/i18n/format';
 
@@ -9,27 +9,39 @@ const STATUS_ICONS = {
   could_not_check: 'help-circle-outline',
 } as const;
 
+function NoticeRow({ notice }: { notice: SafetyNotice }) {
+  const { t } = useTranslation();
+  const { title, issuer, date, url, isPossiblyRelated } = notice;
+  const details = [
+    isPossiblyRelated && t('products.report.safety.possiblyRelated'),
+    issuer,
+    date !== null && formatDate(date),
+  ];
+  return (
+    <LinkRow
+      url={url}
+      icon="megaphone-outline"
+      label={title}
+      description={details.filter(Boolean).join(' · ')}
+    />
+  );
+}
+
 export function SafetySection({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
   const { safetyStatus, safetyNotices } = report;
   return (
     <Section title={t('products.report.safety.title')}>
       <RowGroup>
-        {safetyStatus !== 'found' && (
+        {(safetyStatus === 'none_found' || safetyStatus === 'could_not_check') && (
           <ListRow
             icon={STATUS_ICONS[safetyStatus]}
             label={t(`products.report.safety.${safetyStatus}.label`)}
             description={t(`products.report.safety.${safetyStatus}.description`)}
           />
         )}
-        {safetyNotices.map(({ title, issuer, date, url }) => (
-          <LinkRow
-            key={url}
-            url={url}
-            icon="megaphone-outline"
-            label={title}
-            description={date === null ? issuer : `${issuer} · ${formatDate(date)}`}
-          />
+        {safetyNotices.map((notice) => (
+          <NoticeRow key={notice.url} notice={notice} />
         ))}
       </RowGroup>
     </Section>
