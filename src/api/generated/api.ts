@@ -676,7 +676,8 @@ export type AiGuidance = {
   createdAt: string;
 };
 export type ProductInput = "photo" | "name" | "text";
-export type SafetyStatus = "found" | "none_found" | "could_not_check";
+export type SafetyStatus =
+  "found" | "possibly_related" | "none_found" | "could_not_check";
 export type ProductVerdict = "conflicts" | "no_conflicts" | "incomplete";
 export type IngredientSource = "label" | "user" | "web";
 export type SafetyNotice = {
@@ -684,6 +685,8 @@ export type SafetyNotice = {
   issuer: string;
   date: string | null;
   url: string;
+  /** It names a similar product of the brand, such as another SPF. */
+  isPossiblyRelated: boolean;
 };
 export type ProductSource = {
   title: string;
