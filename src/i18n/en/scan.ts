@@ -9,6 +9,10 @@ export const scan = {
     start: 'Start scan',
     offline: 'You can still scan. The photo is sent when you reconnect.',
   },
+  flash: {
+    label: 'Screen flash',
+    description: 'Lights every scan the same way. Oil is only compared between scans lit alike.',
+  },
   tips: {
     title: 'For the clearest result',
     light: 'Face a window or a soft lamp',
@@ -140,9 +144,18 @@ export const scan = {
       eyeLevel: 'Hold the phone upright, at eye level',
       lookAhead: 'Look straight into the camera',
       steady: 'Rest your elbows on something steady',
-      lens: 'Wipe the lens, and move back a little',
+      lens: 'Wipe the lens with a soft, dry cloth',
+      furtherBack: 'Hold the phone a little further away, where it can focus',
+      turnAround: 'Turn round, so that the light falls on your face',
+      plainWall: 'Keep windows and lamps out of the picture',
+      lampsOff: 'Turn off coloured lamps, and move away from screens',
+      daylight: 'Use daylight or a white lamp',
+      steam: 'After a shower, let the steam clear',
+      moreLight: 'Move closer to a window, or turn on more lights',
+      screenFlash: "Use Stipple's camera with the screen flash on",
+      bareSkin: 'Take off any mask, and rinse off cream',
       window: 'Face a window or a lamp, with no bright light behind you',
-      shade: 'Step out of direct sun, and turn off the flash',
+      shade: 'Step out of direct sun, or further from the lamp',
       bothCheeks: 'Turn until both cheeks look equally bright',
       noFilter: 'Turn off filters and beauty modes',
       useCamera: "Take the photo with Stipple's camera",
@@ -151,7 +164,7 @@ export const scan = {
     reasons: {
       no_face: {
         title: "We couldn't find a face",
-        message: 'Your whole face needs to be in view.',
+        message: 'Your whole face needs to be in view, in enough light to see it.',
       },
       multiple_faces: {
         title: 'More than one face',
@@ -181,6 +194,26 @@ export const scan = {
       uneven_light: {
         title: 'The light was uneven',
         message: 'One side of your face was in shadow.',
+      },
+      backlight: {
+        title: 'The light was behind you',
+        message: 'A bright background left your face in shadow.',
+      },
+      colored_light: {
+        title: 'The light was too colourful',
+        message: 'Its colour would be read as redness or dark spots.',
+      },
+      haze: {
+        title: 'A little hazy',
+        message: 'A smudge, steam or glare on the lens hid the fine detail.',
+      },
+      noise: {
+        title: 'A little grainy',
+        message: 'In dim light, the camera adds specks that look like pores.',
+      },
+      face_covered: {
+        title: 'Your face was covered',
+        message: 'Too little bare skin was in view to measure.',
       },
       not_in_color: {
         title: 'We need a colour photo',

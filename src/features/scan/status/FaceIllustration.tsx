@@ -1,5 +1,6 @@
+import type { ComponentType } from 'react';
 import { View } from 'react-native';
-import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
 import { FaceLines } from '@/components/face/FaceLines';
 import { IconTile, type IconName } from '@/components/ui';
@@ -13,28 +14,8 @@ export interface Illustration {
   /** One SVG transform for each face that is drawn. */
   faceTransforms?: readonly string[];
   faceOpacity?: number;
-  shadow?: 'full' | 'half';
-}
-
-const SHADOW_OPACITY = 0.55;
-
-function Shadow({ extent }: { extent: Illustration['shadow'] }) {
-  const { scrim } = useColors();
-  return (
-    <>
-      <Defs>
-        <LinearGradient id="shadow">
-          <Stop
-            offset={0.35}
-            stopColor={scrim}
-            stopOpacity={extent === 'full' ? SHADOW_OPACITY : 0}
-          />
-          <Stop offset={0.9} stopColor={scrim} stopOpacity={SHADOW_OPACITY} />
-        </LinearGradient>
-      </Defs>
-      <Rect {...OVAL_BOUNDS} fill="url(#shadow)" />
-    </>
-  );
+  /** SVG elements that are drawn above the faces. */
+  Fault?: ComponentType;
 }
 
 /** Draws the line face as it appeared in the photo, with an icon on the ring. */
@@ -43,7 +24,7 @@ export function FaceIllustration({
   icon,
   faceTransforms = ['scale(1)'],
   faceOpacity = 1,
-  shadow,
+  Fault,
 }: Illustration & { height: number }) {
   const { primary } = useColors();
   const drawing = (
@@ -53,7 +34,7 @@ export function FaceIllustration({
           <FaceLines stroke={primary} strokeWidth={1.4} />
         </G>
       ))}
-      {shadow && <Shadow extent={shadow} />}
+      {Fault && <Fault />}
     </>
   );
   return (
