@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { CaptureServices } from '@/services/capture';
 import type { CameraPermission, DetectedFace, Frame, PreviewProps } from '@/services/capture/types';
+import type { Photo } from '@/services/photoPicker';
 
 /** `getLevel` returns the gray level at a pixel of the 360×480 frame. */
 export function createFrame(getLevel: (x: number, y: number) => number = () => 160): Frame {
@@ -50,6 +51,7 @@ export function createFakeCapture() {
     },
     faceDetector: { detectFaces: jest.fn(async (): Promise<DetectedFace[]> => []) },
     fillLight: { turnOn: jest.fn(), turnOff: jest.fn() },
+    readPendingPhoto: jest.fn(async (): Promise<Photo | null> => null),
     screenReader: {
       watchStatus: jest.fn((_onStatus: (isEnabled: boolean) => void) => () => undefined),
       announce: jest.fn(),

@@ -7,6 +7,7 @@ import { frontCamera } from '@/services/capture/frontCamera';
 import { createSystemSpeech, systemScreenReader } from '@/services/capture/speech';
 import type { ScreenReader } from '@/services/capture/types';
 import { deviceFileStore } from '@/services/fileStore';
+import { readPendingPhoto } from '@/services/photoPicker';
 
 import { createBrowserCamera } from './browserCamera';
 import { createServerFaceDetector } from './serverFaceDetector';
@@ -29,6 +30,7 @@ export function createDevCaptureServices(): CaptureServices {
     faceCamera: isBrowser ? createBrowserCamera() : frontCamera,
     faceDetector: createServerFaceDetector(isBrowser ? browserFileStore : deviceFileStore),
     fillLight: createScreenFillLight(),
+    readPendingPhoto,
     screenReader: isBrowser ? absentScreenReader : systemScreenReader,
     speech: createSystemSpeech(),
   };

@@ -24,6 +24,12 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+function toPhoto({ assets }: ImagePicker.ImagePickerResult): Photo | null {
+  if (!assets?.[0]) return null;
+  const { uri, width, height, fileSize } = assets[0];
+  return { uri, width, height, fileSize };
+}
+
 export const systemPhotoPicker: PhotoPicker = {
   async pickPhoto(source) {
     if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
@@ -31,9 +37,14 @@ export const systemPhotoPicker: PhotoPicker = {
     }
     const launchPicker =
       source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const photo = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
-    if (!photo) return { status: 'cancelled' };
-    const { uri, width, height, fileSize } = photo;
-    return { status: 'picked', photo: { uri, width, height, fileSize } };
+    const photo = toPhoto(await launchPicker(PICKER_OPTIONS));
+    return photo ? { status: 'picked', photo } : { status: 'cancelled' };
   },
 };
+
+/** Returns, once, the photo of a picker that outlived its Android activity. */
+export async function readPendingPhoto(): Promise<Photo | null> {
+  // It rejects if the system has since revoked or deleted the file.
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  return result && 'assets' in result ? toPhoto(result) : null;
+}

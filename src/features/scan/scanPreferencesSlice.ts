@@ -2,11 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface ScanPreferences {
   hasSeenIntro: boolean;
+  isFlashEnabled: boolean;
   /** The user's choice of `Profile.voicePrompts`, until the server has stored it. */
   unsyncedVoicePrompts: boolean | null;
 }
 
-const initialState: ScanPreferences = { hasSeenIntro: false, unsyncedVoicePrompts: null };
+const initialState: ScanPreferences = {
+  hasSeenIntro: false,
+  isFlashEnabled: true,
+  unsyncedVoicePrompts: null,
+};
 
 export const scanPreferencesSlice = createSlice({
   name: 'scanPreferences',
@@ -14,6 +19,9 @@ export const scanPreferencesSlice = createSlice({
   reducers: {
     introSeen(state) {
       state.hasSeenIntro = true;
+    },
+    flashToggled(state, { payload: isEnabled }: PayloadAction<boolean>) {
+      state.isFlashEnabled = isEnabled;
     },
     voicePromptsChanged(state, { payload: isEnabled }: PayloadAction<boolean>) {
       state.unsyncedVoicePrompts = isEnabled;
@@ -24,9 +32,12 @@ export const scanPreferencesSlice = createSlice({
   },
   selectors: {
     selectHasSeenIntro: (state) => state.hasSeenIntro,
+    selectIsFlashEnabled: (state) => state.isFlashEnabled,
     selectUnsyncedVoicePrompts: (state) => state.unsyncedVoicePrompts,
   },
 });
 
-export const { introSeen, voicePromptsChanged, voicePromptsSynced } = scanPreferencesSlice.actions;
-export const { selectHasSeenIntro, selectUnsyncedVoicePrompts } = scanPreferencesSlice.selectors;
+export const { introSeen, flashToggled, voicePromptsChanged, voicePromptsSynced } =
+  scanPreferencesSlice.actions;
+export const { selectHasSeenIntro, selectIsFlashEnabled, selectUnsyncedVoicePrompts } =
+  scanPreferencesSlice.selectors;

@@ -1,6 +1,7 @@
 // This import throws where ML Kit's native module is absent, so no other file makes it.
 import { RNMLKitFaceDetector } from '@infinitered/react-native-mlkit-face-detection';
 
+import { readPendingPhoto } from '../photoPicker';
 import { createScreenFillLight } from './fillLight';
 import { frontCamera } from './frontCamera';
 import { createMlKitFaceDetector } from './mlKitFaceDetector';
@@ -11,6 +12,7 @@ export interface CaptureServices {
   faceCamera: FaceCamera;
   faceDetector: FaceDetector;
   fillLight: FillLight;
+  readPendingPhoto: typeof readPendingPhoto;
   screenReader: ScreenReader;
   speech: Speech;
 }
@@ -20,6 +22,7 @@ export function createCaptureServices(): CaptureServices {
     faceCamera: frontCamera,
     faceDetector: createMlKitFaceDetector(RNMLKitFaceDetector),
     fillLight: createScreenFillLight(),
+    readPendingPhoto,
     screenReader: systemScreenReader,
     speech: createSystemSpeech(),
   };

@@ -21,6 +21,20 @@ export interface CameraSession {
   takePhoto(): Promise<string>;
 }
 
+export interface CameraOptics {
+  /** The shorter side of a full-size photo, in pixels. */
+  photoWidth: number;
+  /** The 35 mm equivalent that the photo's EXIF data states, if it is plausible. */
+  focalLengthMm: number | null;
+}
+
+export interface CameraProfile {
+  /** Null until the camera has been measured. */
+  optics: CameraOptics | null;
+  /** False once a change of the picture size has failed. */
+  canChangeSize: boolean;
+}
+
 export interface PreviewProps {
   onReady: (session: CameraSession) => void;
   onError: () => void;

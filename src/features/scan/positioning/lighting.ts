@@ -9,6 +9,20 @@ export interface RgbaImage {
   data: Uint8Array;
 }
 
+/** The light on a face. Differences are in stops. */
+export interface LightSummary {
+  /** From 0 to 255: the whites of the eyes, or the skin if that is brighter. */
+  lightLevel: number;
+  /** The user's left cheek relative to the right cheek. */
+  sideStops: number;
+  /** The forehead relative to the skin under the eyes and on the chin. */
+  overheadStops: number;
+  /** The skin's red channel relative to its blue channel. */
+  warmthStops: number;
+  /** The background beside and above the head relative to `lightLevel`. */
+  backlightStops: number;
+}
+
 export interface Lighting {
   /** From 0 to 255: the whites of the eyes, or the skin if that is brighter. */
   lightLevel: number;
