@@ -1,4 +1,4 @@
-"""Sign-in errors. A refused credential is a 422, because the app reads 401 as a lost session."""
+"""Account errors. A refused credential is a 422, because the app reads 401 as a lost session."""
 
 from http import HTTPStatus
 
@@ -41,3 +41,7 @@ class InvalidIdTokenError(DomainError):
 
 class ProviderUnavailableError(ServiceUnavailableError):
     code = "provider_unavailable"
+
+
+class AvoidListFullError(DomainError):
+    code = "avoid_list_full"

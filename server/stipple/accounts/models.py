@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stipple.core.clock import get_current_time
@@ -29,6 +29,8 @@ class Profile(Base):
     budget_monthly: Mapped[Decimal] = mapped_column(default=Decimal(0))
     currency: Mapped[Currency] = mapped_column(default=Currency.USD)
     avoid_ingredients: Mapped[list[str]] = mapped_column(default=list)
+    has_sensitive_skin: Mapped[bool] = mapped_column(default=False, server_default=false())
+    has_dry_skin: Mapped[bool] = mapped_column(default=False, server_default=false())
     consent_ai_guidance: Mapped[bool] = mapped_column(default=False)
     consent_deep_research: Mapped[bool] = mapped_column(default=False)
     voice_prompts: Mapped[bool] = mapped_column(default=True)
@@ -41,6 +43,8 @@ class UserSession(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(Profile.id, ondelete="CASCADE"), index=True)
+    has_stale_profile: Mapped[bool] = mapped_column(default=False, server_default=false())
+    """Whether another session has changed the profile since this session last read it."""
     expires_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 

@@ -2,20 +2,25 @@
 
 from fastapi import APIRouter
 
-from stipple.accounts.dependencies import CurrentProfile
+from stipple.accounts.dependencies import CurrentProfile, CurrentUserSession
+from stipple.accounts.profiles import apply_profile_update, mark_profile_read
 from stipple.accounts.schemas import ProfileUpdate, UserProfile
+from stipple.core.database import DatabaseSession
 
 router = APIRouter(prefix="/profile", tags=["profile"])
 
 
 @router.get("")
-def get_profile(profile: CurrentProfile) -> UserProfile:
+def get_profile(
+    profile: CurrentProfile, user_session: CurrentUserSession, session: DatabaseSession
+) -> UserProfile:
+    mark_profile_read(session, user_session)
     return UserProfile.model_validate(profile)
 
 
 # Scan guidance and product conflicts follow the profile, so an update makes them stale.
 @router.patch("", tags=["scans", "productReports"])
-def update_profile(body: ProfileUpdate, profile: CurrentProfile) -> UserProfile:
-    for field_name, value in body.model_dump(exclude_none=True).items():
-        setattr(profile, field_name, value)
-    return UserProfile.model_validate(profile)
+def update_profile(
+    body: ProfileUpdate, user_session: CurrentUserSession, session: DatabaseSession
+) -> UserProfile:
+    return UserProfile.model_validate(apply_profile_update(session, user_session, body))

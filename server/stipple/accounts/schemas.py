@@ -52,6 +52,8 @@ class UserProfile(ApiModel):
     budget_monthly: Money
     currency: Currency
     avoid_ingredients: list[str]
+    has_sensitive_skin: bool
+    has_dry_skin: bool
     consent_ai_guidance: bool
     consent_deep_research: bool
     voice_prompts: bool
@@ -59,13 +61,23 @@ class UserProfile(ApiModel):
     created_at: datetime
 
 
-class ProfileUpdate(ApiModel):
-    """An omitted or null field keeps its value."""
-
+class ProfileLists(ApiModel):
     goals: Goals | None = None
+    avoid_ingredients: AvoidTerms | None = None
+
+
+class ProfileUpdate(ProfileLists):
+    """An omitted or null field keeps its value.
+
+    `baseLists` holds each list as it was before the user edited it. Only the difference is applied,
+    so changes made on another device are kept.
+    """
+
+    base_lists: ProfileLists | None = None
     budget_monthly: Money | None = None
     currency: Currency | None = None
-    avoid_ingredients: AvoidTerms | None = None
+    has_sensitive_skin: bool | None = None
+    has_dry_skin: bool | None = None
     consent_ai_guidance: bool | None = None
     consent_deep_research: bool | None = None
     voice_prompts: bool | None = None

@@ -1,9 +1,24 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
+
+from tests.accounts.api import create_session_client, get_error
 
 
 @pytest.fixture
 def user(create_user):
     return create_user(avoid_ingredients=["Lanolin"])
+
+
+@pytest.fixture
+def second_phone(client, user):
+    email = user.client.get("/profile").json()["email"]
+    return create_session_client(client, client.post("/dev/sessions", json={"email": email}).json())
+
+
+def save_avoid_list(client, terms, base_terms=None):
+    body = {"avoidIngredients": terms, "baseLists": {"avoidIngredients": base_terms}}
+    return client.patch("/profile", json=body)
 
 
 def test_update_changes_only_the_given_fields(user):
@@ -13,6 +28,15 @@ def test_update_changes_only_the_given_fields(user):
     user.client.patch("/profile", json={**changes, "avoidIngredients": None})
 
     assert user.client.get("/profile").json() == original_profile | changes
+
+
+@pytest.mark.parametrize("field_name", ["hasSensitiveSkin", "hasDrySkin"])
+def test_skin_context_is_off_until_it_is_chosen(user, field_name):
+    assert user.client.get("/profile").json()[field_name] is False
+
+    user.client.patch("/profile", json={field_name: True})
+
+    assert user.client.get("/profile").json()[field_name] is True
 
 
 def test_update_cannot_change_the_identity(user):
@@ -52,3 +76,79 @@ def test_invalid_value_is_refused_by_name(user, field_name, value):
 
     assert response.status_code == 422
     assert field_name in response.json()["message"]
+
+
+def test_yen_budget_with_decimals_is_refused(user):
+    response = user.client.patch("/profile", json={"budgetMonthly": 3000.5, "currency": "JPY"})
+
+    assert response.status_code == 422
+    assert user.client.get("/profile").json()["currency"] == "USD"
+
+
+def test_stale_list_keeps_a_term_added_on_another_phone(user, second_phone):
+    save_avoid_list(user.client, ["Lanolin", "Peanut"], ["Lanolin"])
+
+    response = save_avoid_list(second_phone, ["Talc"], ["Lanolin"])
+
+    assert response.json()["avoidIngredients"] == ["Talc", "Peanut"]
+
+
+def test_stale_list_does_not_restore_a_term_removed_on_another_phone(user, second_phone):
+    save_avoid_list(user.client, [], ["Lanolin"])
+
+    response = save_avoid_list(second_phone, ["Lanolin", "Talc"], ["Lanolin"])
+
+    assert response.json()["avoidIngredients"] == ["Talc"]
+
+
+def test_term_added_on_both_phones_is_stored_once(user, second_phone):
+    save_avoid_list(user.client, ["Lanolin", "talc"], ["Lanolin"])
+
+    response = save_avoid_list(second_phone, ["Lanolin", "Talc"], ["Lanolin"])
+
+    assert response.json()["avoidIngredients"] == ["Lanolin", "Talc"]
+
+
+def test_stale_goals_keep_a_goal_added_on_another_phone(user, second_phone):
+    base_lists = {"goals": ["pores", "oil"]}
+    user.client.patch(
+        "/profile", json={"goals": ["pores", "oil", "spots"], "baseLists": base_lists}
+    )
+
+    response = second_phone.patch("/profile", json={"goals": ["pores"], "baseLists": base_lists})
+
+    assert response.json()["goals"] == ["pores", "spots"]
+
+
+def test_stale_list_without_a_base_removes_nothing(user, second_phone):
+    save_avoid_list(user.client, ["Lanolin", "Peanut"])
+
+    response = save_avoid_list(second_phone, ["Lanolin", "Talc"])
+
+    assert response.json()["avoidIngredients"] == ["Lanolin", "Talc", "Peanut"]
+
+
+def test_list_without_a_base_replaces_the_list_that_its_session_has_read(user, second_phone):
+    save_avoid_list(user.client, ["Lanolin", "Peanut"])
+    second_phone.get("/profile")
+
+    response = save_avoid_list(second_phone, ["Lanolin"])
+
+    assert response.json()["avoidIngredients"] == ["Lanolin"]
+
+
+def test_concurrent_updates_lose_no_term(user):
+    terms = [f"PEG-{index}" for index in range(12)]
+
+    with ThreadPoolExecutor(len(terms)) as executor:
+        list(executor.map(lambda term: save_avoid_list(user.client, [term], []), terms))
+
+    assert set(user.client.get("/profile").json()["avoidIngredients"]) == {"Lanolin", *terms}
+
+
+def test_merged_list_over_the_limit_is_refused(user, second_phone):
+    save_avoid_list(user.client, [f"PEG-{index}" for index in range(100)], ["Lanolin"])
+
+    response = save_avoid_list(second_phone, ["Lanolin", "Talc"], ["Lanolin"])
+
+    assert get_error(response) == (422, "avoid_list_full")

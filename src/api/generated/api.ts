@@ -561,17 +561,26 @@ export type UserProfile = {
   budgetMonthly: number;
   currency: Currency;
   avoidIngredients: string[];
+  hasSensitiveSkin: boolean;
+  hasDrySkin: boolean;
   consentAiGuidance: boolean;
   consentDeepResearch: boolean;
   voicePrompts: boolean;
   isOnboarded: boolean;
   createdAt: string;
 };
+export type ProfileLists = {
+  goals?: Goal[] | null;
+  avoidIngredients?: string[] | null;
+};
 export type ProfileUpdate = {
   goals?: Goal[] | null;
+  avoidIngredients?: string[] | null;
+  baseLists?: ProfileLists | null;
   budgetMonthly?: number | string | null;
   currency?: Currency | null;
-  avoidIngredients?: string[] | null;
+  hasSensitiveSkin?: boolean | null;
+  hasDrySkin?: boolean | null;
   consentAiGuidance?: boolean | null;
   consentDeepResearch?: boolean | null;
   voicePrompts?: boolean | null;

@@ -1,0 +1,64 @@
+"""Profile updates that keep the changes made on the user's other devices."""
+
+from sqlalchemy import update
+from sqlalchemy.orm import Session
+
+from stipple.accounts.errors import AccountDeletedError, AvoidListFullError
+from stipple.accounts.models import Profile, UserSession
+from stipple.accounts.schemas import MAX_AVOID_TERMS, ProfileLists, ProfileUpdate
+from stipple.core.errors import DomainError
+from stipple.core.schemas import Currency
+
+
+def _fold_case(entries: list[str]) -> set[str]:
+    return {entry.casefold() for entry in entries}
+
+
+def merge_lists(base: list[str], edited: list[str], stored: list[str]) -> list[str]:
+    """Three-way merge of `edited` and `stored`, which both derive from `base`. Ignores case."""
+    removed_elsewhere = _fold_case(base) - _fold_case(stored)
+    added_elsewhere = _fold_case(stored) - _fold_case(base) - _fold_case(edited)
+    return [
+        *(entry for entry in edited if entry.casefold() not in removed_elsewhere),
+        *(entry for entry in stored if entry.casefold() in added_elsewhere),
+    ]
+
+
+def mark_profile_read(session: Session, user_session: UserSession) -> None:
+    if user_session.has_stale_profile:
+        session.execute(
+            update(UserSession)
+            .where(UserSession.id == user_session.id)
+            .values(has_stale_profile=False)
+        )
+
+
+def apply_profile_update(
+    session: Session, user_session: UserSession, profile_update: ProfileUpdate
+) -> Profile:
+    profile = session.get(Profile, user_session.user_id, with_for_update={"key_share": True})
+    if profile is None:
+        raise AccountDeletedError("The account is deleted.")
+
+    changes = profile_update.model_dump(exclude_none=True)
+    base_lists = changes.pop("base_lists", {})
+    for name in changes.keys() & ProfileLists.model_fields.keys():
+        stored = getattr(profile, name)
+        # Without a base, a stale session's removals cannot be told from entries it never saw.
+        default_base = [] if user_session.has_stale_profile else stored
+        changes[name] = merge_lists(base_lists.get(name, default_base), changes[name], stored)
+    for name, value in changes.items():
+        setattr(profile, name, value)
+
+    if len(profile.avoid_ingredients) > MAX_AVOID_TERMS:
+        raise AvoidListFullError(f"avoidIngredients would hold over {MAX_AVOID_TERMS} terms.")
+    has_fractional_yen = profile.currency is Currency.JPY and profile.budget_monthly % 1 != 0
+    if has_fractional_yen and changes.keys() & {"budget_monthly", "currency"}:
+        raise DomainError("budgetMonthly must be an integer when currency is JPY.")
+
+    session.execute(
+        update(UserSession)
+        .where(UserSession.user_id == profile.id, UserSession.id != user_session.id)
+        .values(has_stale_profile=True)
+    )
+    return profile
