@@ -40,7 +40,6 @@ const PROFILE: UserProfile = {
   avoidIngredients: ['Lanolin'],
   consentAiGuidance: false,
   consentDeepResearch: false,
-  literalAvoidTerms: [],
   hasSensitiveSkin: false,
   hasDrySkin: false,
   voicePrompts: true,
