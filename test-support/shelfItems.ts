@@ -1,16 +1,6 @@
-import type { ShelfItem } from '@/features/shelf/types';
+import { ITEM_DEFAULTS, type ShelfItem } from '@/features/shelf/types';
 
 /** Builds an unopened item whose id and default name are `id`. */
 export function buildShelfItem(id: string, overrides: Partial<ShelfItem> = {}): ShelfItem {
-  return {
-    id,
-    productReportId: null,
-    name: id,
-    photoPath: null,
-    openedAt: null,
-    paoMonths: null,
-    remindLeadDays: null,
-    activeIngredients: [],
-    ...overrides,
-  };
+  return { ...ITEM_DEFAULTS, id, name: id, ...overrides };
 }

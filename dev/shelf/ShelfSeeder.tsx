@@ -11,7 +11,7 @@ import { useGetProfileQuery } from '@/api/generated/api';
 import { formatIsoDate } from '@/features/shelf/expiry';
 import { storePhoto } from '@/features/shelf/photos/photoFiles';
 import { shelfActions } from '@/features/shelf/shelfSlice';
-import type { ShelfItem } from '@/features/shelf/types';
+import { ITEM_DEFAULTS, type ShelfItem } from '@/features/shelf/types';
 import { selectUserId } from '@/state/session';
 import { useAppDispatch, type AppThunk } from '@/state/thunks';
 
@@ -27,7 +27,7 @@ function createSampleItem(product: SampleProduct, photoPath: string): ShelfItem 
   const { name, activeIngredients, paoMonths, daysLeft } = product;
   return {
     id: randomUUID(),
-    productReportId: null,
+    ...ITEM_DEFAULTS,
     name,
     photoPath,
     openedAt:
@@ -35,7 +35,6 @@ function createSampleItem(product: SampleProduct, photoPath: string): ShelfItem 
         ? null
         : formatIsoDate(addMonths(addDays(new Date(), daysLeft), -paoMonths)),
     paoMonths,
-    remindLeadDays: null,
     activeIngredients,
   };
 }

@@ -1,8 +1,11 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { api } from '@/api/generated/api';
 import { sessionEnded } from '@/state/session';
 
+import { inferProductType } from './inferProductType';
 import {
+  ITEM_DEFAULTS,
   SLOTS,
   type Placement,
   type ReminderRecords,
@@ -34,6 +37,8 @@ interface ItemSnapshot {
   positions: { slot: Slot; index: number }[];
 }
 
+export type ItemUpdate = Pick<ShelfItem, 'id'> & Partial<Omit<ShelfItem, 'photoPath'>>;
+
 const initialState: ShelfState = {
   items: [],
   order: { am: [], pm: [], unsorted: [] },
@@ -44,8 +49,23 @@ const initialState: ShelfState = {
   reminderRecords: {},
 };
 
+/** Adds the defaults of the slice's and its items' fields that the `stored` record lacks. */
+export function restoreShelfState(stored: unknown): ShelfState {
+  const state = { ...initialState, ...(stored as Partial<ShelfState>) };
+  const items = state.items.map((item: Pick<ShelfItem, 'id' | 'name'>) => ({
+    ...ITEM_DEFAULTS,
+    productType: inferProductType(item.name),
+    ...item,
+  }));
+  return { ...state, items };
+}
+
 function findItem(state: ShelfState, itemId: string): ShelfItem | undefined {
   return state.items.find(({ id }) => id === itemId);
+}
+
+export function isActive(item: ShelfItem): boolean {
+  return !item.pausedAt;
 }
 
 function findSlots(state: ShelfState, itemId: string): Slot[] {
@@ -94,9 +114,11 @@ export const shelfSlice = createSlice({
       const itemIds = state.order[payload.slot];
       itemIds.splice(payload.toIndex, 0, ...itemIds.splice(payload.fromIndex, 1));
     },
-    itemOpened(state, { payload }: PayloadAction<{ itemId: string; openedAt: string }>) {
-      const item = findItem(state, payload.itemId);
-      if (item) item.openedAt = payload.openedAt;
+    itemsUpdated(state, { payload: updates }: PayloadAction<ItemUpdate[]>) {
+      for (const update of updates) {
+        const item = findItem(state, update.id);
+        if (item) Object.assign(item, update);
+      }
     },
     itemDeleted(state, { payload: itemId }: PayloadAction<string>) {
       state.items = state.items.filter(({ id }) => id !== itemId);
@@ -124,12 +146,34 @@ export const shelfSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(sessionEnded, (state) => {
-      // Sign-out cancels the pending reminders, so they must not count as delivered later.
-      state.reminderRecords = {};
-    }),
+    builder
+      .addCase(sessionEnded, (state) => {
+        // Sign-out cancels the pending reminders, so they must not count as delivered later.
+        state.reminderRecords = {};
+      })
+      .addMatcher(api.endpoints.deleteProductReport.matchFulfilled, (state, { meta }) => {
+        for (const item of state.items) {
+          if (item.productReportId === meta.arg.originalArgs.reportId) item.productReportId = null;
+        }
+      })
+      .addMatcher(api.endpoints.deleteHistory.matchFulfilled, (state) => {
+        for (const item of state.items) {
+          item.productReportId = null;
+          item.planLinks = [];
+        }
+      }),
   selectors: {
     selectShelfItems: (state) => state.items,
+    /** The items that are not paused. */
+    selectActiveItems: createSelector([(state: ShelfState) => state.items], (items) =>
+      items.filter(isActive),
+    ),
+    /** The items that are in the morning or evening routine and not paused. */
+    selectRoutineItems: createSelector(
+      [(state: ShelfState) => state.items, (state: ShelfState) => state.order.unsorted],
+      (items, unsortedIds) =>
+        items.filter((item) => isActive(item) && !unsortedIds.includes(item.id)),
+    ),
     selectShelfItemCount: (state) => state.items.length,
     selectShelfItem: findItem,
     selectItemByReportId: (state, productReportId: string | undefined) =>
@@ -176,6 +220,7 @@ export const shelfSlice = createSlice({
 export const shelfActions = shelfSlice.actions;
 
 export const {
+  selectActiveItems,
   selectDefaultLeadDays,
   selectItemByReportId,
   selectItemsBySlot,
@@ -183,6 +228,7 @@ export const {
   selectPlacement,
   selectReminderRecords,
   selectReminderStatus,
+  selectRoutineItems,
   selectSelectedSlot,
   selectShelfExport,
   selectShelfItem,

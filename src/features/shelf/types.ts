@@ -1,9 +1,27 @@
+import type { ProductType, Zone } from '@/api/generated/api';
+
 export const SLOTS = ['am', 'pm', 'unsorted'] as const;
 export type Slot = (typeof SLOTS)[number];
 
 /** The slots that hold an item: one slot, or both routines. */
 export const PLACEMENTS = ['am', 'pm', 'both', 'unsorted'] as const;
 export type Placement = (typeof PLACEMENTS)[number];
+
+export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export interface Schedule {
+  /** At least one, in the order of `WEEKDAYS`. */
+  weekdays: Weekday[];
+  /** A gradual start: a subset of `weekdays` that applies before the ISO date `endsAt`. */
+  intro: { weekdays: Weekday[]; endsAt: string } | null;
+}
+
+/** Identifies a product of a plan. */
+export interface PlanLink {
+  planId: string;
+  productId: string;
+}
 
 export interface ShelfItem {
   id: string;
@@ -18,7 +36,32 @@ export interface ShelfItem {
   /** Null follows the shelf's `defaultLeadDays`. */
   remindLeadDays: number | null;
   activeIngredients: string[];
+  /** The whole ingredient list, or empty if it is unknown. */
+  ingredientNames: string[];
+  productType: ProductType | null;
+  /** Null for the whole face. */
+  zones: Zone[] | null;
+  /** Null until the user chooses days, and the item is then used daily. */
+  schedule: Schedule | null;
+  /** The ISO date on which the user paused the item, or null if it is in use. */
+  pausedAt: string | null;
+  planLinks: PlanLink[];
 }
+
+export const ITEM_DEFAULTS: Omit<ShelfItem, 'id' | 'name'> = {
+  productReportId: null,
+  photoPath: null,
+  openedAt: null,
+  paoMonths: null,
+  remindLeadDays: null,
+  activeIngredients: [],
+  ingredientNames: [],
+  productType: null,
+  zones: null,
+  schedule: null,
+  pausedAt: null,
+  planLinks: [],
+};
 
 /** The outcome of the latest reconciliation of reminders. */
 export type ReminderStatus = 'synced' | 'permissionDenied' | 'failed';

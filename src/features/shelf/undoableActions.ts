@@ -26,7 +26,7 @@ export function moveItem({ id, name }: ShelfItem, placement: Placement): AppThun
 }
 
 export function markItemOpened({ id }: ShelfItem): AppThunk {
-  const action = shelfActions.itemOpened({ itemId: id, openedAt: formatIsoDate(new Date()) });
+  const action = shelfActions.itemsUpdated([{ id, openedAt: formatIsoDate(new Date()) }]);
   return dispatchWithUndo(id, action, t('shelf.toasts.opened'));
 }
 

@@ -125,6 +125,7 @@ export const planner = {
     ingredients: 'Ingredients: {{names}}',
     safety: {
       found: 'Has a safety notice',
+      possibly_related: 'A safety notice names a similar product',
       none_found: 'No safety notices found',
       could_not_check: "Couldn't check for safety notices",
     },

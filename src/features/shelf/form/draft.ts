@@ -47,15 +47,12 @@ function parsePaoMonths(text: string): number | null {
 }
 
 export function convertDraftToItem(draft: Draft): ShelfItem {
+  const { placement, pickedPhotoUri, paoText, activeText, ...item } = draft;
   return {
-    id: draft.id,
-    productReportId: draft.productReportId,
-    name: draft.name.trim().replace(/\s+/g, ' '),
-    photoPath: draft.photoPath,
-    openedAt: draft.openedAt,
-    paoMonths: parsePaoMonths(draft.paoText),
-    remindLeadDays: draft.remindLeadDays,
-    activeIngredients: mergeTerms(draft.activeIngredients, splitEntries(draft.activeText)),
+    ...item,
+    name: item.name.trim().replace(/\s+/g, ' '),
+    paoMonths: parsePaoMonths(paoText),
+    activeIngredients: mergeTerms(item.activeIngredients, splitEntries(activeText)),
   };
 }
 

@@ -4,7 +4,7 @@ import { findActiveIngredients } from '@/features/ingredients/activeIngredients'
 import { mergeTerms } from '@/features/ingredients/termList';
 
 import { formatIsoDate } from '../expiry';
-import { PLACEMENTS, type ShelfItem } from '../types';
+import { ITEM_DEFAULTS, PLACEMENTS, type ShelfItem } from '../types';
 import { createDraft, type Draft } from './draft';
 
 /** The query of `/shelf-item/new`. A repeated parameter arrives as an array. */
@@ -28,13 +28,11 @@ function parseStringArray(json: string): string[] {
 export function createPrefilledDraft(params: PrefillParams, today: Date): Draft {
   const name = isString(params.name) ? params.name : '';
   const item: ShelfItem = {
+    ...ITEM_DEFAULTS,
     id: randomUUID(),
     productReportId: (isString(params.productReportId) && params.productReportId) || null,
     name,
-    photoPath: null,
     openedAt: formatIsoDate(today),
-    paoMonths: null,
-    remindLeadDays: null,
     activeIngredients: mergeTerms(
       parseStringArray(String(params.activeIngredients)),
       findActiveIngredients(name),

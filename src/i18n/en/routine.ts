@@ -1,0 +1,3 @@
+export const routine = {
+  title: 'Routine',
+} as const;
