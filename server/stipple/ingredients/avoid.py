@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from stipple.ingredients.avoid_terms import parse_avoid_term
-from stipple.ingredients.avoid_vocabulary import singularize_name
+from stipple.ingredients.avoid_vocabulary import find_family, is_known_term, singularize_name
 from stipple.ingredients.families import collect_family_ids, find_family_ids
 from stipple.ingredients.normalization import normalize_name, remove_absence_claims
 from stipple.ingredients.reference import list_equivalent_names
@@ -43,6 +43,33 @@ def find_excluding_term(
         if names_member or any(_matches_term(name, term) for name in key_ingredients):
             return term
     return None
+
+
+def find_mentioned_terms(text: str, avoid_terms: Sequence[str]) -> list[str]:
+    """Return the terms that running `text` names outside an absence claim."""
+    words = remove_absence_claims(normalize_name(text)).split()
+    phrases = [
+        " ".join(words[start : start + word_count])
+        for start in range(len(words))
+        for word_count in (1, 2, 3)
+    ]
+    families = [find_family(singularize_name(phrase)) for phrase in phrases]
+    return [
+        term
+        for term in avoid_terms
+        if find_avoid_matches(phrases, [term])
+        or any(rule.family and rule.family in families for rule in parse_avoid_term(term))
+    ]
+
+
+def list_unchecked_terms(avoid_terms: Sequence[str]) -> list[str]:
+    """Return the terms that are not understood, unless they are quoted."""
+    return [
+        term
+        for term in avoid_terms
+        if not term.startswith('"')
+        and not any(is_known_term(rule.phrase) for rule in parse_avoid_term(term))
+    ]
 
 
 def _matches_term(ingredient_name: str, avoid_term: str) -> bool:

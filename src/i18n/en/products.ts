@@ -166,6 +166,7 @@ export const products = {
     goalsOnly: 'Based on your goals. Scan your face to see matches by zone.',
     safety: {
       title: 'Safety notices',
+      possiblyRelated: 'Possibly related',
       none_found: {
         label: 'None found',
         description: 'We searched regulators in the US, EU, UK, Canada and Australia.',
@@ -258,6 +259,7 @@ export const productsErrors = {
   report_not_ready: 'This report is still being checked. Try again in a moment.',
   research_busy: 'Stipple is busy right now. Try again in a few minutes.',
   research_invalid_reply: "We got an answer that we couldn't use. Please try again.",
+  research_misconfigured: "Our lookup service isn't working right now. Try again later.",
   research_timeout: 'That took too long. Please try again.',
   research_unreachable: "We couldn't reach our sources. Try again later.",
   unreadable_file: "That file isn't a photo we can open. Choose a JPEG, PNG or HEIC photo.",
