@@ -34,7 +34,7 @@ def test_downgrade_removes_every_table(migrated_database_url):
 
 def test_upgrade_from_0001_keeps_product_reports(migrated_database_url, product_services):
     engine = create_database_engine(migrated_database_url)
-    query = text("SELECT * FROM product_reports ORDER BY id")
+    query = text("SELECT id, search_text, ingredient_rows FROM product_reports ORDER BY id")
     with Session(engine) as session, session.begin():
         profile = Profile(auth_uid="kim", birth_year=1990)
         session.add(profile)

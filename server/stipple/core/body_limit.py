@@ -6,7 +6,8 @@ from fastapi import HTTPException
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-MAX_PHOTO_BYTES = 25 * 1024 * 1024
+from stipple.photos.limits import MAX_PHOTO_BYTES
+
 MAX_TEXT_BODY_BYTES = 512 * 1024
 
 

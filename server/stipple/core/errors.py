@@ -4,6 +4,8 @@ from http import HTTPStatus
 
 from stipple.core.schemas import ApiModel
 
+INTERNAL_ERROR_CODE = "internal_error"
+
 
 class ErrorBody(ApiModel):
     code: str

@@ -1,19 +1,38 @@
-"""Executes durable jobs in a bounded executor and recovers those of a dead process."""
+"""Executes the durable jobs of one table, and takes over those of a stopped or dead process."""
 
-from concurrent.futures import Future
+import math
+import time
+from collections.abc import Callable, Mapping
+from contextvars import Context
+from functools import partial
 from typing import Generic, Protocol, TypeVar
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select, update
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from stipple.core.clock import get_current_time
-from stipple.core.errors import ServiceUnavailableError
-from stipple.core.jobs import UNFINISHED_STATUSES, JobStatus, JobT, compute_lease_expiry
+from stipple.core import job_leases
+from stipple.core.errors import INTERNAL_ERROR_CODE, ServiceUnavailableError
+from stipple.core.jobs import LEASE_DURATION, JobStatus, JobT
+from stipple.core.logs import list_exception_chain
 from stipple.core.runtime import Runtime
+from stipple.core.workers import (
+    JobCancelledError,
+    JobRun,
+    WorkerPool,
+    Workload,
+    acquire_worker,
+    current_run,
+    raise_if_cancelled,
+)
 
 BUSY_RETRY_SECONDS = 5
+MAX_PENDING_FRACTION_PER_USER = 0.75
+POLL_INTERVAL_SECONDS = 1
+"""How soon a process notices that a job was released or deleted."""
+DATABASE_RETRY_INTERVAL_SECONDS = 0.25
+DATABASE_RETRY_TIMEOUT_SECONDS = 600
 
 ResultT = TypeVar("ResultT")
 
@@ -29,10 +48,12 @@ class JobFailedError(Exception):
 
 
 class JobHandler(Protocol[JobT, ResultT]):
+    """A save is repeated if its transaction loses the connection."""
+
     model: type[JobT]
 
     def execute_job(self, job: JobT) -> ResultT:
-        """Do the slow work outside any transaction, or raise `JobFailedError`."""
+        """Do the work, each slow step inside `acquire_worker`, or raise `JobFailedError`."""
         ...
 
     def save_result(self, session: Session, job: JobT, result: ResultT) -> None:
@@ -40,7 +61,7 @@ class JobHandler(Protocol[JobT, ResultT]):
         ...
 
     def save_failure(self, session: Session, job: JobT, error: JobFailedError) -> None:
-        """Release what `job` holds, in the transaction that marks it failed."""
+        """Release what `job` holds, in the transaction that calls `Job.record_failure`."""
         ...
 
 
@@ -50,112 +71,180 @@ class JobRunner(Generic[JobT, ResultT]):
         runtime: Runtime,
         handler: JobHandler[JobT, ResultT],
         *,
-        worker_count: int,
+        worker_counts: Mapping[Workload, int] | None = None,
+        worker_count: int = 0,
         max_pending_jobs: int,
     ) -> None:
-        self._session_factory = runtime.session_factory
-        self._executor = runtime.create_executor(worker_count)
+        self._holds_worker_throughout = worker_counts is None
+        worker_counts = worker_counts or dict.fromkeys(Workload, worker_count)
+        self.model = handler.model
         self._handler = handler
-        self._model = handler.model
+        self._session_factory = runtime.session_factory
+        self._executor = runtime.create_executor(max_pending_jobs)
+        self._pools = {
+            workload: WorkerPool(workload, count) for workload, count in worker_counts.items()
+        }
         self._max_pending_jobs = max_pending_jobs
-        self._held_lease_ids: set[UUID] = set()
-        table_name = handler.model.__tablename__
-        runtime.scheduler.add_task(f"renew_{table_name}_leases", self._renew_leases)
-        runtime.scheduler.add_task(f"recover_{table_name}", self._recover_expired_jobs)
+        self._runs_by_lease_id: dict[UUID, JobRun] = {}
+        self._outage_grace_ends_at = 0.0
 
-    def check_capacity(self) -> None:
-        """Raise `ServiceUnavailableError` if this process must not accept another job."""
-        if len(self._held_lease_ids) >= self._max_pending_jobs:
+        table_name = self.model.__tablename__
+        scheduler = runtime.scheduler
+        scheduler.add_task(f"renew_{table_name}_leases", self._renew_leases)
+        scheduler.add_task(f"claim_{table_name}", self._claim_jobs, POLL_INTERVAL_SECONDS)
+        scheduler.add_task(f"cancel_{table_name}", self._cancel_lost_runs, POLL_INTERVAL_SECONDS)
+        scheduler.add_shutdown_task(f"release_{table_name}", self._release_jobs)
+
+    def check_capacity(self, user_id: UUID | None = None) -> None:
+        """Raise `ServiceUnavailableError` if this process cannot take another job of `user_id`."""
+        user_ids = [run.user_id for run in self._runs_by_lease_id.copy().values()]
+        max_per_user = math.ceil(self._max_pending_jobs * MAX_PENDING_FRACTION_PER_USER)
+        if len(user_ids) >= self._max_pending_jobs or (
+            user_id and user_ids.count(user_id) >= max_per_user
+        ):
             raise ServiceUnavailableError(
-                f"{self._max_pending_jobs} {self._model.__tablename__} are already pending.",
+                f"{len(user_ids)} {self.model.__tablename__} are already pending.",
                 retry_after_seconds=BUSY_RETRY_SECONDS,
             )
 
     def submit_job(self, job: JobT) -> None:
         """Start a queued job. Call it after the job's row is committed."""
-        lease_id = job.lease_id
+        run = JobRun(job.user_id, self._pools, partial(self._mark_started, job.lease_id))
+        self._runs_by_lease_id[job.lease_id] = run
+        self._executor.submit(Context().run, self._run_job, run, job.id, job.lease_id)
 
-        def release_lease(future: Future[None]) -> None:
-            self._held_lease_ids.discard(lease_id)
-            if error := future.exception():
-                logger.error("job_not_saved", job_id=str(job.id), exc_info=error)
+    def _run_job(self, run: JobRun, job_id: UUID, lease_id: UUID) -> None:
+        current_run.set(run)
+        structlog.contextvars.bind_contextvars(kind=self.model.__tablename__, job_id=str(job_id))
+        started_at = time.monotonic()
 
-        self._held_lease_ids.add(lease_id)
-        self._executor.submit(self._run_job, job.id, lease_id).add_done_callback(release_lease)
+        def log_outcome(outcome: str, **fields: object) -> None:
+            duration_ms = round((time.monotonic() - started_at) * 1000)
+            log = logger.error if "exc_info" in fields else logger.info
+            log("job_ended", outcome=outcome, duration_ms=duration_ms, **fields)
 
-    def _run_job(self, job_id: UUID, lease_id: UUID) -> None:
-        with self._session_factory.begin() as session:
-            job = self._lock_leased_job(session, job_id, lease_id)
-            if job is None:
-                return
+        try:
+            if error := self._complete_job(lease_id):
+                log_outcome("failed", error_code=error.code, **describe_cause(error))
+            else:
+                log_outcome("ready")
+        except JobCancelledError:
+            log_outcome("cancelled")
+        except Exception as save_error:
+            log_outcome("not_saved", exc_info=save_error)
+        finally:
+            del self._runs_by_lease_id[lease_id]
+
+    def _complete_job(self, lease_id: UUID) -> JobFailedError | None:
+        """Execute the job and save its outcome. Returns its failure, if any."""
+        job = self._update_job(lease_id, lambda session, job: None)
+        try:
+            result = self._execute_job(job)
+        except JobFailedError as error:
+            self._update_job(lease_id, partial(self._save_failure, error=error))
+            return error
+        self._update_job(lease_id, partial(self._save_result, result=result))
+        return None
+
+    def _execute_job(self, job: JobT) -> ResultT:
+        try:
+            if self._holds_worker_throughout:
+                with acquire_worker(Workload.CPU):
+                    return self._handler.execute_job(job)
+            return self._handler.execute_job(job)
+        except (JobFailedError, JobCancelledError):
+            raise
+        except Exception as error:
+            raise JobFailedError(INTERNAL_ERROR_CODE) from error
+
+    def _mark_started(self, lease_id: UUID) -> None:
+        def set_status(session: Session, job: JobT) -> None:
             job.status = JobStatus.ANALYSING
 
-        outcome = self._execute_job(job)
+        self._update_job(lease_id, set_status)
 
-        with self._session_factory.begin() as session:
-            job = self._lock_leased_job(session, job_id, lease_id)
-            if job is None:
-                return
-            if isinstance(outcome, JobFailedError):
-                self._fail_job(session, job, outcome)
-            else:
-                job.status = JobStatus.READY
-                self._handler.save_result(session, job, outcome)
+    def _save_result(self, session: Session, job: JobT, result: ResultT) -> None:
+        job.status = JobStatus.READY
+        self._handler.save_result(session, job, result)
 
-    def _execute_job(self, job: JobT) -> ResultT | JobFailedError:
-        try:
-            return self._handler.execute_job(job)
-        except JobFailedError as error:
-            return error
-        except Exception:
-            logger.exception("job_crashed", job_id=str(job.id))
-            return JobFailedError("internal_error")
-
-    def _lock_leased_job(self, session: Session, job_id: UUID, lease_id: UUID) -> JobT | None:
-        """Return None if the job was deleted, ended or leased to another process."""
-        return session.scalar(
-            select(self._model)
-            .where(
-                self._model.id == job_id,
-                self._model.lease_id == lease_id,
-                self._model.status.in_(UNFINISHED_STATUSES),
-            )
-            .with_for_update()
-        )
-
-    def _fail_job(self, session: Session, job: JobT, error: JobFailedError) -> None:
-        job.status = JobStatus.FAILED
-        job.error_code = error.code
+    def _save_failure(self, session: Session, job: JobT, error: JobFailedError) -> None:
+        job.record_failure(error.code)
         self._handler.save_failure(session, job, error)
 
-    def _renew_leases(self) -> None:
-        with self._session_factory.begin() as session:
-            session.execute(
-                update(self._model)
-                .where(
-                    self._model.status.in_(UNFINISHED_STATUSES),
-                    self._model.lease_id.in_(self._held_lease_ids.copy()),
-                )
-                .values(lease_expires_at=compute_lease_expiry())
-            )
+    def _update_job(self, lease_id: UUID, apply_update: Callable[[Session, JobT], None]) -> JobT:
+        """Commit `apply_update` under the lease, or raise `JobCancelledError` if it is lost.
 
-    def _recover_expired_jobs(self) -> None:
-        """Resume a job whose lease expired, and fail it if that happens a second time."""
-        resumed_jobs = []
-        with self._session_factory.begin() as session:
-            expired_jobs = session.scalars(
-                select(self._model)
-                .where(
-                    self._model.status.in_(UNFINISHED_STATUSES),
-                    self._model.lease_expires_at < get_current_time(),
+        Retries while the database is unavailable, because the result may exist only in memory.
+        """
+        deadline = time.monotonic() + DATABASE_RETRY_TIMEOUT_SECONDS
+        while True:
+            try:
+                with self._session_factory.begin() as session:
+                    job = job_leases.lock_leased_job(session, self.model, lease_id)
+                    if job is None:
+                        raise JobCancelledError
+                    apply_update(session, job)
+                return job
+            except OperationalError:
+                if time.monotonic() > deadline:
+                    raise
+                time.sleep(DATABASE_RETRY_INTERVAL_SECONDS)
+                raise_if_cancelled()
+
+    def _renew_leases(self) -> None:
+        if lease_ids := list(self._runs_by_lease_id):
+            with self._session_factory.begin() as session:
+                job_leases.renew_leases(session, self.model, lease_ids)
+
+    def _cancel_lost_runs(self) -> None:
+        if runs := self._runs_by_lease_id.copy():
+            with self._session_factory() as session:
+                valid_lease_ids = job_leases.list_valid_leases(session, self.model, list(runs))
+            for lease_id in runs.keys() - valid_lease_ids:
+                runs[lease_id].cancel()
+
+    def _release_jobs(self) -> None:
+        """Hand the unfinished jobs to the other processes, or to the next one that starts."""
+        if runs := self._runs_by_lease_id.copy():
+            for run in runs.values():
+                run.cancel()
+            with self._session_factory.begin() as session:
+                job_ids = job_leases.release_leases(session, self.model, list(runs))
+            for job_id in job_ids:
+                logger.info("job_released", kind=self.model.__tablename__, job_id=str(job_id))
+
+    def _claim_jobs(self) -> None:
+        try:
+            with self._session_factory.begin() as session:
+                includes_expired = time.monotonic() > self._outage_grace_ends_at
+                jobs = job_leases.lock_claimable_jobs(
+                    session, self.model, includes_expired=includes_expired
                 )
-                .with_for_update(skip_locked=True)
-            ).all()
-            for job in expired_jobs:
-                if job.was_resumed:
-                    self._fail_job(session, job, JobFailedError("interrupted"))
-                else:
-                    job.requeue(was_resumed=True)
-                    resumed_jobs.append(job)
-        for job in resumed_jobs:
-            self.submit_job(job)
+                for job in jobs:
+                    self._claim_job(session, job)
+        except OperationalError:
+            # Live processes cannot renew their leases during an outage, so they get time to.
+            self._outage_grace_ends_at = time.monotonic() + LEASE_DURATION.total_seconds()
+            raise
+        for job in jobs:
+            if job.status is JobStatus.QUEUED:
+                self.submit_job(job)
+
+    def _claim_job(self, session: Session, job: JobT) -> None:
+        """Requeue `job`. One whose lease expired twice fails, because it may kill its process."""
+        log = logger.bind(kind=self.model.__tablename__, job_id=str(job.id))
+        if job.lease_id == job_leases.RELEASED_LEASE_ID:
+            job.requeue(was_resumed=job.was_resumed)
+        elif job.was_resumed:
+            self._save_failure(session, job, JobFailedError("interrupted"))
+            log.error("job_ended", outcome="failed", error_code="interrupted", cause="LeaseExpired")
+        else:
+            job.requeue(was_resumed=True)
+            log.warning("job_resumed", cause="LeaseExpired")
+
+
+def describe_cause(error: JobFailedError) -> dict[str, object]:
+    """Return log fields: the stack of an unexpected error, or the types of an expected one."""
+    if error.code == INTERNAL_ERROR_CODE:
+        return {"exc_info": error.__cause__}
+    return {"cause": " < ".join(type(item).__name__ for item in list_exception_chain(error))}

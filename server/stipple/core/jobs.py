@@ -42,6 +42,8 @@ class Job(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
     idempotency_key: Mapped[UUID | None] = mapped_column(index=True)
+    request_hash: Mapped[str | None]
+    """The hash of the body that came with `idempotency_key`. None matches any body."""
     status: Mapped[JobStatus] = mapped_column(default=JobStatus.QUEUED, index=True)
     error_code: Mapped[str | None]
     lease_id: Mapped[UUID] = mapped_column(default=uuid4)
@@ -57,6 +59,11 @@ class Job(Base):
         self.lease_expires_at = compute_lease_expiry()
         self.was_resumed = was_resumed
 
+    def record_failure(self, error_code: str) -> None:
+        """End the job's run. A job that keeps the result of an earlier run overrides this."""
+        self.status = JobStatus.FAILED
+        self.error_code = error_code
+
 
 class SavableJob(Job):
     """A job whose result is kept for as long as the user has it saved."""
@@ -66,6 +73,10 @@ class SavableJob(Job):
     is_saved: Mapped[bool] = mapped_column(default=True)
     expires_at: Mapped[datetime | None] = mapped_column(index=True)
     """When a failed or unsaved job is deleted."""
+
+    def record_failure(self, error_code: str) -> None:
+        super().record_failure(error_code)
+        self.update_expiry()
 
     def set_saved(self, is_saved: bool) -> None:
         self.is_saved = is_saved

@@ -6,20 +6,25 @@ import traceback
 import structlog
 
 
-def format_exception(error: BaseException) -> str:
-    """Return the stack and type of `error` and of its causes, innermost first.
-
-    Messages and local variables are omitted, because they can hold a token, address or photo.
-    """
+def list_exception_chain(error: BaseException) -> list[BaseException]:
+    """Return `error` and its causes, outermost first."""
     chain: list[BaseException] = []
     cause: BaseException | None = error
     while cause is not None and cause not in chain:
         chain.append(cause)
         cause = cause.__cause__ or cause.__context__
+    return chain
+
+
+def format_exception(error: BaseException) -> str:
+    """Return the stack and type of `error` and of its causes, innermost first.
+
+    Messages and local variables are omitted, because they can hold a token, address or photo.
+    """
     return "\n".join(
         "".join(traceback.format_tb(item.__traceback__))
         + f"{type(item).__module__}.{type(item).__qualname__}"
-        for item in reversed(chain)
+        for item in reversed(list_exception_chain(error))
     )
 
 
@@ -33,6 +38,7 @@ def remove_exception_message(record: logging.LogRecord) -> bool:
 def configure_logging() -> None:
     structlog.configure(
         processors=[
+            structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
             structlog.processors.ExceptionRenderer(lambda exc_info: format_exception(exc_info[1])),

@@ -1,45 +1,78 @@
-"""Runs maintenance tasks in a background thread of each API process."""
+"""Runs maintenance tasks in background threads of each API process."""
 
-from collections.abc import Callable, Iterator
+from collections import defaultdict
+from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
 from threading import Event, Thread
 
 import structlog
+from sqlalchemy.exc import OperationalError
 
-INTERVAL_SECONDS = 10
+DEFAULT_INTERVAL_SECONDS = 10
+SHUTDOWN_TIMEOUT_SECONDS = 5
+
+Task = Callable[[], None]
 
 logger = structlog.get_logger()
 
 
 class Scheduler:
     def __init__(self) -> None:
-        self._tasks: dict[str, Callable[[], None]] = {}
+        self._tasks_by_interval: dict[float, dict[str, Task]] = defaultdict(dict)
+        self._shutdown_tasks: dict[str, Task] = {}
 
-    def add_task(self, name: str, task: Callable[[], None]) -> None:
+    def add_task(
+        self, name: str, task: Task, interval_seconds: float = DEFAULT_INTERVAL_SECONDS
+    ) -> None:
         """Register `task`. It must be quick, and safe to run in several processes at once."""
-        self._tasks[name] = task
+        self._tasks_by_interval[interval_seconds][name] = task
+
+    def add_shutdown_task(self, name: str, task: Task) -> None:
+        """Register `task` to run once, after the periodic tasks have stopped."""
+        self._shutdown_tasks[name] = task
 
     def run_tasks(self) -> None:
-        for name, task in self._tasks.items():
-            try:
-                task()
-            except Exception:
-                logger.exception("scheduled_task_failed", task=name)
+        """Run each periodic task once."""
+        for tasks in self._tasks_by_interval.values():
+            _run_each_task(tasks)
+
+    def run_shutdown_tasks(self) -> None:
+        _run_each_task(self._shutdown_tasks)
 
     @contextmanager
     def run_in_background(self) -> Iterator[None]:
-        """Run the tasks once, then every `INTERVAL_SECONDS` until the context exits."""
+        """Run each task at once and then at its interval. A hung task cannot block the exit."""
         stop_event = Event()
 
-        def run_until_stopped() -> None:
-            while not stop_event.wait(INTERVAL_SECONDS):
-                self.run_tasks()
+        def repeat_tasks(interval_seconds: float, tasks: Mapping[str, Task]) -> None:
+            _run_each_task(tasks)
+            while not stop_event.wait(interval_seconds):
+                _run_each_task(tasks)
 
-        self.run_tasks()
-        thread = Thread(target=run_until_stopped, name="scheduler", daemon=True)
-        thread.start()
+        def stop_tasks() -> None:
+            stop_event.set()
+            for thread in threads:
+                thread.join()
+            self.run_shutdown_tasks()
+
+        threads = [_start_thread(repeat_tasks, *item) for item in self._tasks_by_interval.items()]
         try:
             yield
         finally:
-            stop_event.set()
-            thread.join()
+            _start_thread(stop_tasks).join(SHUTDOWN_TIMEOUT_SECONDS)
+
+
+def _start_thread(target: Callable[..., None], *arguments: object) -> Thread:
+    thread = Thread(target=target, args=arguments, name="scheduler", daemon=True)
+    thread.start()
+    return thread
+
+
+def _run_each_task(tasks: Mapping[str, Task]) -> None:
+    for name, task in tasks.items():
+        try:
+            task()
+        except OperationalError as error:
+            logger.warning("database_unavailable", task=name, cause=type(error.orig).__name__)
+        except Exception:
+            logger.exception("scheduled_task_failed", task=name)

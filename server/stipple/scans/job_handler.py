@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 from stipple.analysis.types import ScanAnalysis, ScanAnalyzer
 from stipple.billing.quota import commit_quota, release_quota
 from stipple.core.job_runner import JobFailedError
+from stipple.core.workers import Workload, acquire_worker
 from stipple.photos.errors import PhotoRejectedError
 from stipple.scans.models import Scan
 from stipple.scans.photo_store import PhotoStore
@@ -18,6 +19,10 @@ class ScanJobHandler:
         self._photo_store = photo_store
 
     def execute_job(self, job: Scan) -> ScanAnalysis:
+        with acquire_worker(Workload.CPU):
+            return self._analyze_scan(job)
+
+    def _analyze_scan(self, job: Scan) -> ScanAnalysis:
         photo = self._photo_store.read_photo(job.photo_path) if job.photo_path else None
         if photo is None:
             raise JobFailedError("interrupted")

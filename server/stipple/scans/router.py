@@ -4,19 +4,19 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, File
+from fastapi import APIRouter, File
 
 from stipple.accounts.dependencies import CurrentProfile
 from stipple.billing.schemas import QUOTA_RESPONSES
 from stipple.core.database import DatabaseSession
-from stipple.core.jobs import find_job_by_idempotency_key, get_user_job
+from stipple.core.job_submission import InjectedJobSubmitter
+from stipple.core.jobs import get_user_job
 from stipple.core.pagination import Page, PageOffset, fetch_page
-from stipple.core.rate_limits import enforce_rate_limit
 from stipple.core.schemas import IdempotencyKey
 from stipple.scans import schemas
 from stipple.scans.dependencies import InjectedPhotoStore, InjectedScanRunner
 from stipple.scans.models import Scan
-from stipple.scans.rate_limits import UPLOAD_LIMIT, enforce_failed_scan_limit
+from stipple.scans.rate_limits import UPLOAD_LIMIT
 from stipple.scans.reports import build_report
 from stipple.scans.service import WITH_GRIDS, delete_scans, select_ready_scans
 from stipple.scans.uploads import queue_scan
@@ -31,17 +31,18 @@ def create_scan(
     session: DatabaseSession,
     photo_store: InjectedPhotoStore,
     runner: InjectedScanRunner,
-    background_tasks: BackgroundTasks,
+    submitter: InjectedJobSubmitter,
     idempotency_key: IdempotencyKey = None,
 ) -> schemas.Scan:
     """Queues a photo for analysis. A photo that is refused for its content ends as failed."""
-    enforce_rate_limit(session, UPLOAD_LIMIT, profile.id)
-    scan = find_job_by_idempotency_key(session, Scan, profile.id, idempotency_key)
-    if scan is None:
-        enforce_failed_scan_limit(session, profile.id)
-        runner.check_capacity()
-        scan = queue_scan(session, photo_store, profile, upload, idempotency_key)
-        background_tasks.add_task(runner.submit_job, scan)
+    scan = submitter.create_job(
+        runner,
+        lambda: queue_scan(session, photo_store, profile, upload),
+        user_id=profile.id,
+        body=upload,
+        idempotency_key=idempotency_key,
+        rate_limit=UPLOAD_LIMIT,
+    )
     return build_report(scan, profile)
 
 

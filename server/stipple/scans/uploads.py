@@ -1,11 +1,10 @@
 """Turns an upload into a queued scan that holds a quota reservation and a stored photo."""
 
 from datetime import UTC, datetime, timedelta
-from uuid import UUID, uuid4
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import structlog
-from fastapi import UploadFile
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
@@ -13,15 +12,14 @@ from stipple.accounts.models import Profile
 from stipple.billing.entitlements import get_effective_tier
 from stipple.billing.quota import reserve_scan_quota
 from stipple.billing.tiers import Tier
-from stipple.core.body_limit import MAX_PHOTO_BYTES, BodyTooLargeError
 from stipple.core.clock import get_current_time
 from stipple.core.errors import ServiceUnavailableError
 from stipple.core.jobs import JobStatus
-from stipple.photos.decoding import validate_photo_header
-from stipple.photos.errors import PhotoRejectedError, RejectionCode
-from stipple.scans.errors import CaptureExpiredError, TooManyPixelsError
+from stipple.core.photo_uploads import read_photo_within_limits as read_photo_within_limits
+from stipple.scans.errors import CaptureExpiredError
 from stipple.scans.models import Scan
 from stipple.scans.photo_store import PHOTO_SUFFIX, PhotoStore
+from stipple.scans.rate_limits import enforce_failed_scan_limit
 from stipple.scans.schemas import ScanUpload
 
 MAX_CAPTURE_AGE = timedelta(days=7)
@@ -31,12 +29,9 @@ logger = structlog.get_logger()
 
 
 def queue_scan(
-    session: Session,
-    photo_store: PhotoStore,
-    profile: Profile,
-    upload: ScanUpload,
-    idempotency_key: UUID | None,
+    session: Session, photo_store: PhotoStore, profile: Profile, upload: ScanUpload
 ) -> Scan:
+    enforce_failed_scan_limit(session, profile.id)
     captured_at = resolve_capture_time(session, profile, upload.captured_at)
     photo = read_photo_within_limits(upload.photo)
     scan_id = uuid4()
@@ -44,7 +39,6 @@ def queue_scan(
     scan = Scan(
         id=scan_id,
         user_id=profile.id,
-        idempotency_key=idempotency_key,
         captured_at=captured_at,
         scan_day=captured_at.astimezone(ZoneInfo(upload.time_zone)).date(),
         photo_path=photo_path,
@@ -74,19 +68,6 @@ def resolve_capture_time(session: Session, profile: Profile, reported_at: dateti
         )
     )
     return max(captured_at, profile.created_at, last_captured_at or captured_at)
-
-
-def read_photo_within_limits(file: UploadFile) -> bytes:
-    """Refuse an oversized photo without decoding it. The analyzer reports any other defect."""
-    photo = file.file.read()
-    if len(photo) > MAX_PHOTO_BYTES:
-        raise BodyTooLargeError(MAX_PHOTO_BYTES)
-    try:
-        validate_photo_header(photo)
-    except PhotoRejectedError as rejection:
-        if rejection.code is RejectionCode.TOO_MANY_PIXELS:
-            raise TooManyPixelsError("The photo has more than 64 megapixels.") from rejection
-    return photo
 
 
 def store_photo(photo_store: PhotoStore, photo_path: str, photo: bytes) -> None:

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from stipple.analysis.analyzer import PhotoAnalyzer
 from stipple.core.job_runner import JobRunner
 from stipple.core.runtime import Runtime
+from stipple.core.workers import Workload
 from stipple.scans.dependencies import ScanServices
 from stipple.scans.job_handler import ScanJobHandler
 from stipple.scans.photo_cleanup import delete_orphaned_photos, delete_overdue_photos
@@ -36,6 +37,6 @@ def register_scans(app: FastAPI, runtime: Runtime, services: ScanServices) -> No
     app.state.scan_runner = JobRunner(
         runtime,
         ScanJobHandler(services.analyzer, photo_store),
-        worker_count=services.worker_count,
+        worker_counts={Workload.CPU: services.worker_count},
         max_pending_jobs=services.worker_count * MAX_PENDING_SCANS_PER_WORKER,
     )

@@ -3,8 +3,8 @@ import io
 import pytest
 from PIL import Image
 
-from stipple.core.body_limit import MAX_PHOTO_BYTES
 from stipple.labels.reader import OcrLabelReader
+from stipple.photos.limits import MAX_PHOTO_BYTES
 from tests.accounts.api import get_error
 from tests.billing.allowances import get_remaining
 from tests.products.api import check_product, post_report
