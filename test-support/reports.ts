@@ -3,6 +3,8 @@ import { ZONES } from '@/constants/skin';
 
 type ZoneOverrides = Partial<Record<Zone, Partial<ZoneResult>>>;
 
+const SCORES = { poreSize: 31, oil: 42, redness: 23, darkSpots: 14, breakouts: 5, blackheads: 6 };
+
 export const HIDDEN_ZONE: Partial<ZoneResult> = {
   hiddenReason: 'hair',
   noShapeReason: null,
@@ -16,6 +18,8 @@ export const HIDDEN_ZONE: Partial<ZoneResult> = {
   blackheads: null,
   poresPerCm2: null,
   shapeConfidence: null,
+  isShapeClear: false,
+  uncertainty: null,
   grid: [],
   guidance: 'Hair covered this zone. Tie or clip it back for your next scan.',
   productTypes: [],
@@ -27,17 +31,15 @@ export function buildZones(overrides: ZoneOverrides = {}): ZoneResult[] {
     zone,
     poreType: 'mixed',
     poreShape: 'round',
-    poreSize: 31,
-    oil: 42,
-    redness: 23,
-    darkSpots: 14,
-    breakouts: 5,
-    blackheads: 6,
+    ...SCORES,
+    uncertainty: { poreSize: 4, oil: 4, redness: 4, darkSpots: 4, breakouts: 4, blackheads: 4 },
     hiddenReason: null,
     noShapeReason: null,
     poresPerCm2: 30,
     shapeConfidence: 0.9,
-    grid: [{ x: 0, y: 0, poreSize: 30 }],
+    shapeEvidence: null,
+    isShapeClear: false,
+    grid: [{ x: 0, y: 0, ...SCORES }],
     guidance: 'Simple care is enough.',
     productTypes: ['Gentle cleanser'],
     caution: null,
@@ -56,8 +58,10 @@ export function buildReadyScan(overrides: ZoneOverrides = {}, scanDay = '2027-01
     qualityScore: 92,
     pixelsPerMm: 10,
     hasLimitedDetail: false,
+    isFlashUsed: false,
     analyzerVersion: '1',
     zones: buildZones(overrides),
+    carePlan: { steps: [], basics: ['a gentle cleanser', 'sunscreen'], exclusions: [] },
   };
 }
 

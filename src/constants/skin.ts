@@ -1,9 +1,9 @@
-import type { PoreType, Scores, Zone } from '@/api/generated/api';
+import type { MetricValues, PoreType, Zone } from '@/api/generated/api';
 
 import type { ColorToken } from './colors';
 
 /** Each metric is also the name of its color token. */
-export type Metric = keyof Scores;
+export type Metric = keyof MetricValues;
 
 export const METRICS: readonly Metric[] = [
   'poreSize',

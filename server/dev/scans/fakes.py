@@ -1,12 +1,20 @@
 """Fixed-result stand-ins for tests."""
 
 from collections.abc import Iterator
+from dataclasses import asdict
 
 from stipple.analysis.types import ScanAnalysis
 from stipple.core.clock import get_current_time
-from stipple.domain.measurements import GridCell, Scores, ZoneMeasurement
-from stipple.domain.skin import PoreShape, Zone
+from stipple.domain.findings import Findings, Mark, Region, ZoneFindings
+from stipple.domain.measurements import GridCell, Scores, ShapeEvidence, ZoneMeasurement
+from stipple.domain.skin import Metric, PoreShape, Zone
 from stipple.scans.photo_store import StoredPhoto
+
+EVIDENCE_BY_SHAPE = {
+    PoreShape.ROUND: ShapeEvidence(elongation=-0.1, taper=0, standard_error=0.02),
+    PoreShape.TEARDROP: ShapeEvidence(elongation=0.3, taper=0.2, standard_error=0.02),
+    PoreShape.ELONGATED: ShapeEvidence(elongation=0.3, taper=0, standard_error=0.02),
+}
 
 
 def create_measurement(
@@ -15,12 +23,27 @@ def create_measurement(
     return ZoneMeasurement(
         zone=zone,
         scores=scores,
+        uncertainty=Scores(5, 5, 5, 4, 4, 4),
         pores_per_cm2=32.0,
         pore_shape=shape,
-        shape_confidence=0.9,
-        grid=(GridCell(*cell_center, scores.pore_size),),
+        shape_confidence=1.0,
+        shape_evidence=EVIDENCE_BY_SHAPE[shape],
+        grid=(GridCell(*cell_center, **asdict(scores)),),
     )
 
+
+FIXED_FINDINGS = Findings(
+    face_box=(0.2, 0.15, 0.8, 0.85),
+    quarter_turn_count=0,
+    zones=(
+        ZoneFindings(
+            Zone.FOREHEAD,
+            outline=((0.3, 0.2), (0.7, 0.2), (0.7, 0.35), (0.3, 0.35)),
+            marks=(Mark(Metric.BREAKOUTS, x=0.45, y=0.25, radius=0.01),),
+            regions=(Region(Metric.OIL, ((0.5, 0.22), (0.6, 0.3), (0.4, 0.3))),),
+        ),
+    ),
+)
 
 FIXED_ANALYSIS = ScanAnalysis(
     analyzer_version="fake",
@@ -39,6 +62,7 @@ FIXED_ANALYSIS = ScanAnalysis(
         ),
         create_measurement(Zone.CHIN, PoreShape.ROUND, Scores(36, 48, 20, 10, 24, 16), (0, 76)),
     ),
+    findings=FIXED_FINDINGS,
 )
 
 

@@ -1,10 +1,11 @@
 """Seeds six weeks of scans that improve toward one real analysis of the sample face."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import replace
 from datetime import timedelta
 from functools import cache
 from random import Random
+from typing import TypeVar
 
 from sqlalchemy.orm import Session
 
@@ -13,7 +14,7 @@ from stipple.accounts.models import Profile
 from stipple.analysis.types import ScanAnalysis
 from stipple.core.clock import get_current_time
 from stipple.core.jobs import JobStatus
-from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.measurements import GridCell, Scores, ZoneMeasurement
 from stipple.domain.skin import Metric
 from stipple.scans.dependencies import ScanServices
 from stipple.scans.models import Scan
@@ -32,14 +33,21 @@ INITIAL_EXCESS = {
 
 DAILY_VARIATION = 1.5
 
+ScoredT = TypeVar("ScoredT", Scores, GridCell)
+
 
 @cache
 def analyze_sample_face(analyze_photo: Callable[[bytes], ScanAnalysis]) -> ScanAnalysis:
-    return analyze_photo(render_framed_sample(0))
+    return replace(analyze_photo(render_framed_sample(0)), findings=None)
 
 
-def clamp_score(score: float) -> int:
-    return min(max(round(score), 0), 100)
+def shift_scores(values: ScoredT, offsets: Mapping[Metric, float]) -> ScoredT:
+    scores = {
+        metric.value: min(max(round(score + offset), 0), 100)
+        for metric, offset in offsets.items()
+        if (score := getattr(values, metric)) is not None
+    }
+    return replace(values, **scores)
 
 
 def backdate_zone(zone: ZoneMeasurement, age_days: int, rng: Random) -> ZoneMeasurement:
@@ -50,14 +58,8 @@ def backdate_zone(zone: ZoneMeasurement, age_days: int, rng: Random) -> ZoneMeas
         metric: rng.gauss(excess * age_fraction, DAILY_VARIATION)
         for metric, excess in INITIAL_EXCESS.items()
     }
-    scores = {metric.value: clamp_score(zone.scores[metric] + offsets[metric]) for metric in Metric}
-    grid = tuple(
-        replace(cell, pore_size=clamp_score(cell.pore_size + offsets[Metric.PORE_SIZE]))
-        if cell.pore_size is not None
-        else cell
-        for cell in zone.grid
-    )
-    return replace(zone, scores=Scores(**scores), grid=grid)
+    grid = tuple(shift_scores(cell, offsets) for cell in zone.grid)
+    return replace(zone, scores=shift_scores(zone.scores, offsets), grid=grid)
 
 
 def seed_scans(session: Session, services: ScanServices, profile: Profile) -> None:

@@ -1,15 +1,139 @@
-"""Decides which concerns of a zone need care, and in which order."""
+"""Decides which concerns of a face need care, in which zones and in which order."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from math import hypot
+from statistics import fmean
+from typing import NamedTuple
 
-from stipple.domain.measurements import ZoneMeasurement
-from stipple.domain.pore_type import MIN_MIXED_OIL_SCORE
-from stipple.domain.skin import GOAL_BY_METRIC, Concern, Metric, PoreShape
+from stipple.domain.bands import Band, classify_band, needs_care
+from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.skin import GOAL_BY_METRIC, Concern, Metric, PoreShape, Zone
 
 MIN_PRIORITY = 50
 GOAL_BONUS = 15
 STRETCHED_SHAPES = (PoreShape.TEARDROP, PoreShape.ELONGATED)
+CHEEKS = (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
+
+MAX_NOISE_DEVIATIONS = 2
+"""Two scores differ by noise alone up to this many standard deviations of their difference."""
+
+DEFAULT_UNCERTAINTY = Scores(*[8] * len(Metric))
+"""For a measurement that has none, in points."""
+
+
+class VisibleZone(NamedTuple):
+    zone: Zone
+    scores: Scores
+    uncertainty: Scores
+    pore_shape: PoreShape | None
+
+
+@dataclass(frozen=True)
+class FaceConcern:
+    concern: Concern
+    metric: Metric
+    zones: tuple[Zone, ...]
+    score: int
+    """The highest score among `zones`."""
+    priority: int
+    """`score`, plus `GOAL_BONUS` if the metric is one of the user's goals."""
+    has_stretched_pores: bool
+    has_marked_redness: bool
+
+    @property
+    def band(self) -> Band:
+        return classify_band(self.score)
+
+    @property
+    def justifies_irritant(self) -> bool:
+        """False for a mild concern, and for firming care that no measured pore shape supports."""
+        if self.concern is Concern.FIRMNESS_RELATED_PORES:
+            return self.has_stretched_pores
+        return self.band is not Band.MILD
+
+    @property
+    def is_gentle_only(self) -> bool:
+        return self.has_marked_redness or not self.justifies_irritant
+
+
+def classify_pore_concern(shape: PoreShape | None, oil_score: float) -> Concern:
+    """Pores get oil control unless they are stretched or the zone is not oily."""
+    if shape in STRETCHED_SHAPES or not needs_care(Metric.OIL, oil_score):
+        return Concern.FIRMNESS_RELATED_PORES
+    return Concern.OIL_PRONE_PORES
+
+
+def rank_face_concerns(
+    measurements: Sequence[ZoneMeasurement], goals: Sequence[str]
+) -> list[FaceConcern]:
+    """Return every concern that needs care, highest priority first. `goals` only reorder them."""
+    zones_by_concern: dict[tuple[Concern, Metric], list[VisibleZone]] = defaultdict(list)
+    groups = list(_group_visible_zones(measurements))
+    for metric in Metric:
+        for group in groups:
+            if zones := _select_zones_to_treat(group, metric):
+                zones_by_concern[_classify_concern(group, metric), metric].extend(zones)
+
+    concerns = []
+    for (concern, metric), zones in zones_by_concern.items():
+        score = max(zone.scores[metric] for zone in zones)
+        redness_score = max(zone.scores.redness for zone in zones)
+        concerns.append(
+            FaceConcern(
+                concern,
+                metric,
+                zones=tuple(zone.zone for zone in zones),
+                score=score,
+                priority=score + (GOAL_BONUS if GOAL_BY_METRIC[metric] in goals else 0),
+                has_stretched_pores=any(zone.pore_shape in STRETCHED_SHAPES for zone in zones),
+                has_marked_redness=classify_band(redness_score) is Band.MARKED,
+            )
+        )
+    return sorted(concerns, key=lambda concern: concern.priority, reverse=True)
+
+
+def _group_visible_zones(measurements: Sequence[ZoneMeasurement]) -> Iterator[list[VisibleZone]]:
+    """Yield the cheeks together, and every other zone alone."""
+    groups: dict[Zone, list[VisibleZone]] = defaultdict(list)
+    for item in measurements:
+        if item.scores:
+            uncertainty = item.uncertainty or DEFAULT_UNCERTAINTY
+            group = groups[CHEEKS[0] if item.zone in CHEEKS else item.zone]
+            group.append(VisibleZone(item.zone, item.scores, uncertainty, item.pore_shape))
+    for group in groups.values():
+        shape = _find_common_shape(group)
+        yield [zone._replace(pore_shape=shape) for zone in group]
+
+
+def _find_common_shape(group: Sequence[VisibleZone]) -> PoreShape | None:
+    """Return None if one zone's pores are round and another's are not."""
+    shapes = [zone.pore_shape for zone in group if zone.pore_shape]
+    return shapes[0] if len({shape is PoreShape.ROUND for shape in shapes}) == 1 else None
+
+
+def _classify_concern(group: Sequence[VisibleZone], metric: Metric) -> Concern:
+    if metric is not Metric.PORE_SIZE:
+        return Concern(metric)
+    return classify_pore_concern(group[0].pore_shape, fmean(zone.scores.oil for zone in group))
+
+
+def _select_zones_to_treat(group: Sequence[VisibleZone], metric: Metric) -> list[VisibleZone]:
+    """Return the zones that need care, and those that differ from one by noise alone."""
+    highest = max(group, key=lambda zone: zone.scores[metric])
+    if not needs_care(metric, highest.scores[metric]):
+        return []
+    return [
+        zone
+        for zone in group
+        if needs_care(metric, zone.scores[metric]) or _is_within_noise(zone, highest, metric)
+    ]
+
+
+def _is_within_noise(first: VisibleZone, second: VisibleZone, metric: Metric) -> bool:
+    deviation = hypot(first.uncertainty[metric], second.uncertainty[metric])
+    return abs(first.scores[metric] - second.scores[metric]) <= MAX_NOISE_DEVIATIONS * deviation
 
 
 @dataclass(frozen=True)
@@ -19,13 +143,6 @@ class RankedConcern:
     score: int
     priority: int
     """`score`, plus `GOAL_BONUS` if the metric is one of the user's goals."""
-
-
-def classify_pore_concern(shape: PoreShape | None, oil_score: int) -> Concern:
-    """Pores get oil control unless they are stretched or the zone is not oily."""
-    if shape in STRETCHED_SHAPES or oil_score < MIN_MIXED_OIL_SCORE:
-        return Concern.FIRMNESS_RELATED_PORES
-    return Concern.OIL_PRONE_PORES
 
 
 def rank_concerns(measurement: ZoneMeasurement, goals: Sequence[str]) -> list[RankedConcern]:

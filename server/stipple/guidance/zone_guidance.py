@@ -1,46 +1,17 @@
-"""Writes a zone's guidance from its measurements, the user's goals and the avoid list."""
+"""Writes each zone's part of the care plan, without repeating a paragraph."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
+from stipple.domain.bands import Band, classify_band, needs_care
 from stipple.domain.measurements import HiddenReason, Scores, ZoneMeasurement
-from stipple.domain.pore_type import classify_pore_type
-from stipple.domain.skin import Concern, Metric, PoreShape, PoreType
-from stipple.guidance.ranking import STRETCHED_SHAPES, rank_concerns
-from stipple.guidance.treatments import (
-    CLEANSER,
-    MOISTURIZER,
-    SUN_SENSITIVE_CONCERNS,
-    SUNSCREEN,
-    TREATMENTS_BY_CONCERN,
-    Treatment,
-)
-from stipple.ingredients.avoid import find_excluding_term
-from stipple.ingredients.families import find_clashes, list_cautions
-
-MAX_CONCERNS = 2
-MIN_SENSITIVE_REDNESS_SCORE = 65
-
-HIDDEN_ZONE_TEXTS = {
-    HiddenReason.HAIR: "Hair covered this zone. Tie or clip it back for your next scan.",
-    HiddenReason.BEARD: "Facial hair covers this zone, so the skin under it can't be measured.",
-    HiddenReason.GLARE: "Glare washed out this zone. Try softer light, such as a shaded window.",
-    HiddenReason.COVERED: "Something covered this zone. Keep it clear for your next scan.",
-}
-BALANCED_ZONE_TEXT = "None of these scores is high, so simple care is enough."
-PORE_OBSERVATIONS = {
-    PoreType.OIL_PRONE: "These pores look round and the skin is shiny, which points to oil.",
-    PoreType.FIRMNESS_RELATED: "These pores look stretched, not oily, which points to firmness.",
-    PoreType.MIXED: "These pores show for more than one reason, so keep your care light.",
-    None: "Pores are easy to see here.",
-}
-OBSERVATIONS = {
-    Metric.OIL: "Shine builds up in this zone.",
-    Metric.REDNESS: "The skin here looks flushed.",
-    Metric.DARK_SPOTS: "Some darker spots show here.",
-    Metric.BREAKOUTS: "A few blemishes show here.",
-    Metric.BLACKHEADS: "Some pores here look clogged.",
-}
+from stipple.domain.skin import Concern, Metric, PoreShape, Zone
+from stipple.guidance import zone_texts
+from stipple.guidance.care_plan import CarePlan, CareStep
+from stipple.guidance.ranking import CHEEKS, STRETCHED_SHAPES
+from stipple.guidance.treatments import SUN_SENSITIVE_CONCERNS, SUNSCREEN, Treatment
+from stipple.ingredients.families import list_cautions
 
 
 @dataclass(frozen=True)
@@ -50,65 +21,81 @@ class ZoneGuidance:
     caution: str | None
 
 
-def list_ingredients(treatments: Sequence[Treatment]) -> list[str]:
-    return [name for treatment in treatments for name in treatment.ingredients]
+def build_zone_guidance(measurement: ZoneMeasurement, plan: CarePlan) -> ZoneGuidance:
+    """The text says what was seen, what to use, and one habit that suits the zone."""
+    zone, scores = measurement.zone, measurement.scores
+    if scores is None:
+        template = zone_texts.HIDDEN_ZONE[measurement.hidden_reason or HiddenReason.COVERED]
+        return ZoneGuidance(template.format(zone=_get_zone_name(zone)), [], caution=None)
+
+    steps = _list_zone_steps(zone, plan)
+    if steps:
+        text = f"{_describe_scores(zone, scores)} {_describe_care(zone, plan)}"
+        treatments = [step.treatment for step in steps]
+        if any(step.concern.concern in SUN_SENSITIVE_CONCERNS for step in steps):
+            treatments.append(SUNSCREEN)
+    else:
+        text = f"{_describe_scores(zone, scores)} {zone_texts.BASIC_CARE}"
+        treatments = plan.basics
+    product_types = list(dict.fromkeys(treatment.product_type for treatment in treatments))
+    return ZoneGuidance(text, product_types, describe_cautions(treatments))
+
+
+def describe_cautions(treatments: Iterable[Treatment]) -> str | None:
+    ingredients = (name for treatment in treatments for name in treatment.ingredients)
+    return " ".join(list_cautions(ingredients)) or None
+
+
+def _list_zone_steps(zone: Zone, plan: CarePlan) -> list[CareStep]:
+    return [step for step in plan.steps if zone in step.concern.zones]
+
+
+def _get_zone_name(zone: Zone) -> str:
+    return zone.replace("_", " ")
+
+
+def _join_phrases(phrases: Sequence[str]) -> str:
+    *leading, last = phrases
+    return f"{', '.join(leading)} and {last}" if leading else last
+
+
+def _describe_scores(zone: Zone, scores: Scores) -> str:
+    """Name each score that needs care with its band, highest band first."""
+    nouns_by_band: dict[Band, list[str]] = defaultdict(list)
+    for metric in sorted(Metric, key=lambda metric: scores[metric], reverse=True):
+        if needs_care(metric, scores[metric]):
+            nouns_by_band[classify_band(scores[metric])].append(zone_texts.METRIC_NOUNS[metric])
+    if not nouns_by_band:
+        return f"Nothing stands out on your {_get_zone_name(zone)}."
+    first, *others = (f"{band} {_join_phrases(nouns)}" for band, nouns in nouns_by_band.items())
+    suffix = f", with {', and '.join(others)}" if others else ""
+    return f"Your {_get_zone_name(zone)} shows {first}{suffix}."
+
+
+def _describe_care(zone: Zone, plan: CarePlan) -> str:
+    steps = _list_zone_steps(zone, plan)
+    left_cheek, right_cheek = CHEEKS
+    preceding_steps = _list_zone_steps(left_cheek, plan) if zone is right_cheek else []
+    if steps == preceding_steps:
+        return zone_texts.SAME_CHEEK_CARE
+
+    nouns_by_treatment: dict[Treatment, list[str]] = defaultdict(list)
+    for step in steps:
+        nouns_by_treatment[step.treatment].append(zone_texts.METRIC_NOUNS[step.concern.metric])
+    uses = [
+        f"{treatment.short_name} for the {_join_phrases(nouns)}"
+        for treatment, nouns in nouns_by_treatment.items()
+    ]
+    sentences = [f"Use {_join_phrases(uses)}."]
+    if own_steps := [step for step in steps if step not in preceding_steps]:
+        sentences.append(zone_texts.HABITS[zone][own_steps[0].concern.metric])
+    return " ".join(sentences)
+
+
+MIN_SENSITIVE_REDNESS_SCORE = 65
 
 
 def requires_gentle_care(concern: Concern, scores: Scores, shape: PoreShape | None) -> bool:
     """True for flushed skin, and for firming care that no measured pore shape supports."""
     is_unconfirmed = concern is Concern.FIRMNESS_RELATED_PORES and shape not in STRETCHED_SHAPES
     return is_unconfirmed or scores.redness >= MIN_SENSITIVE_REDNESS_SCORE
-
-
-def select_treatment(
-    concern: Concern,
-    selected: Sequence[Treatment],
-    avoid_terms: Sequence[str],
-    is_gentle_only: bool,
-) -> Treatment | None:
-    """Return the best treatment for `concern` that is safe to add to `selected`."""
-    for treatment in TREATMENTS_BY_CONCERN[concern]:
-        is_excluded = (
-            treatment in selected
-            or (is_gentle_only and treatment.may_irritate)
-            or find_excluding_term(treatment.ingredients, treatment.family_id, avoid_terms)
-            or find_clashes(treatment.ingredients, list_ingredients(selected))
-        )
-        if not is_excluded:
-            return treatment
-    return None
-
-
-def build_zone_guidance(
-    measurement: ZoneMeasurement, goals: Sequence[str], avoid_terms: Sequence[str]
-) -> ZoneGuidance:
-    """The text has one paragraph per concern: what was seen, then what helps."""
-    scores, shape = measurement.scores, measurement.pore_shape
-    if scores is None:
-        reason = measurement.hidden_reason or HiddenReason.COVERED
-        return ZoneGuidance(HIDDEN_ZONE_TEXTS[reason], product_types=[], caution=None)
-
-    pore_type = classify_pore_type(shape, scores.oil) if shape else None
-    observations = OBSERVATIONS | {Metric.PORE_SIZE: PORE_OBSERVATIONS[pore_type]}
-    paragraphs: list[str] = []
-    treatments: list[Treatment] = []
-
-    def add_paragraph(observation: str, *candidates: Treatment | None) -> None:
-        additions = [item for item in dict.fromkeys(candidates) if item and item not in treatments]
-        treatments.extend(additions)
-        paragraphs.append(" ".join([observation, *(item.instruction for item in additions)]))
-
-    for ranked in rank_concerns(measurement, goals)[:MAX_CONCERNS]:
-        is_gentle_only = requires_gentle_care(ranked.concern, scores, shape)
-        add_paragraph(
-            observations[ranked.metric],
-            select_treatment(ranked.concern, treatments, avoid_terms, is_gentle_only),
-            SUNSCREEN if ranked.concern in SUN_SENSITIVE_CONCERNS else None,
-        )
-    if not paragraphs:
-        add_paragraph(BALANCED_ZONE_TEXT, CLEANSER, MOISTURIZER)
-
-    treatments.sort(key=lambda treatment: treatment is SUNSCREEN)  # Sunscreen is applied last.
-    product_types = [treatment.product_type for treatment in treatments]
-    caution = " ".join(list_cautions(list_ingredients(treatments))) or None
-    return ZoneGuidance("\n\n".join(paragraphs), product_types, caution)

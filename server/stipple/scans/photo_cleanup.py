@@ -1,13 +1,13 @@
-"""Deletes the photos that the end of a scan did not."""
+"""Deletes the photos and findings that outlive their use."""
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from stipple.core.clock import get_current_time
 from stipple.core.database import SessionFactory
 from stipple.core.jobs import UNFINISHED_STATUSES
-from stipple.scans.models import Scan
+from stipple.scans.models import Scan, ScanFindings
 from stipple.scans.photo_store import PhotoStore
 
 MAX_PHOTO_AGE = timedelta(minutes=55)
@@ -21,6 +21,15 @@ def delete_overdue_photos(photo_store: PhotoStore) -> None:
     """Delete photos by age alone, which works while the database is unavailable."""
     for photo_path in list_photos_older_than(photo_store, MAX_PHOTO_AGE):
         photo_store.delete_photo(photo_path)
+
+
+def delete_overdue_findings(session_factory: SessionFactory) -> None:
+    """Delete findings that no phone has fetched. Their age counts from the upload."""
+    cutoff = get_current_time() - MAX_PHOTO_AGE
+    with session_factory.begin() as session:
+        session.execute(
+            delete(ScanFindings).where(ScanFindings.scan_id == Scan.id, Scan.created_at < cutoff)
+        )
 
 
 def delete_orphaned_photos(photo_store: PhotoStore, session_factory: SessionFactory) -> None:

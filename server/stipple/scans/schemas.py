@@ -9,9 +9,15 @@ from pydantic import AwareDatetime
 
 from stipple.core.jobs import JobStatus
 from stipple.core.schemas import ApiModel, TimeZoneName
-from stipple.domain.measurements import HiddenReason, NoShapeReason, ZoneMeasurement
-from stipple.domain.skin import PoreShape, PoreType, Zone
-from stipple.scans import models
+from stipple.domain.bands import Band
+from stipple.domain.findings import ZoneFindings
+from stipple.domain.measurements import HiddenReason, NoShapeReason, ShapeEvidence, ZoneMeasurement
+from stipple.domain.pore_shape import is_shape_clear
+from stipple.domain.pore_type import classify_pore_type
+from stipple.domain.schedule import INTRO_WEEK_COUNT, Weekday
+from stipple.domain.skin import Concern, PoreShape, PoreType, Zone
+from stipple.guidance.context import ExclusionReason
+from stipple.ingredients.families import Slot
 
 
 class ScanUpload(ApiModel):
@@ -20,42 +26,88 @@ class ScanUpload(ApiModel):
     time_zone: TimeZoneName
     is_mirrored: bool = False
     """The photo shows the face as a mirror does."""
+    is_flash_used: bool = False
 
 
-class GridCell(ApiModel):
+class MetricValues(ApiModel):
+    """A value is null where its metric was not measured."""
+
+    pore_size: int | None = None
+    oil: int | None = None
+    redness: int | None = None
+    dark_spots: int | None = None
+    breakouts: int | None = None
+    blackheads: int | None = None
+
+
+class GridCell(MetricValues):
     x: float
     y: float
-    pore_size: int
 
 
-class ZoneSummary(ApiModel):
+class ZoneSummary(MetricValues):
     zone: Zone
-    pore_type: PoreType | None
-    pore_size: int | None
+    pore_type: PoreType | None = None
+    pore_shape: PoreShape | None
+
+    @classmethod
+    def from_measurement(cls, measurement: ZoneMeasurement) -> Self:
+        scores, shape = measurement.scores, measurement.pore_shape
+        fields = vars(measurement) | (vars(scores) if scores else {})
+        if scores and shape:
+            fields["pore_type"] = classify_pore_type(shape, scores.oil)
+            fields["is_shape_clear"] = is_shape_clear(measurement.shape_evidence)
+        return cls.model_validate(fields)
 
 
 class MeasuredZone(ZoneSummary):
-    pore_shape: PoreShape | None
-    oil: int | None
-    redness: int | None
-    dark_spots: int | None
-    breakouts: int | None
-    blackheads: int | None
+    uncertainty: MetricValues | None
+    """The standard deviation of each score between photos of unchanged skin, in points."""
     hidden_reason: HiddenReason | None
     no_shape_reason: NoShapeReason | None
     pores_per_cm2: float | None
     shape_confidence: float | None
+    shape_evidence: ShapeEvidence | None
+    is_shape_clear: bool = False
+    """A second photo is expected to agree on whether the pores are round."""
     grid: list[GridCell]
-
-    @classmethod
-    def from_measurement(cls, measurement: ZoneMeasurement) -> Self:
-        return cls.model_validate(models.ZoneResult.from_measurement(measurement))
 
 
 class ZoneResult(MeasuredZone):
     guidance: str
     product_types: list[str]
     caution: str | None
+
+
+class CareStep(ApiModel):
+    """One concern of the face, and its treatment."""
+
+    concern: Concern
+    band: Band
+    zones: list[Zone]
+    has_stretched_pores: bool
+    product_type: str
+    short_name: str
+    instruction: str
+    slots: list[Slot]
+    weekdays: list[Weekday]
+    intro_weekdays: list[Weekday]
+    """Replaces `weekdays` for the first `introWeekCount` weeks, unless empty."""
+    intro_week_count: int = INTRO_WEEK_COUNT
+    caution: str | None
+
+
+class ExcludedTreatment(ApiModel):
+    short_name: str
+    reason: ExclusionReason
+
+
+class CarePlan(ApiModel):
+    steps: list[CareStep]
+    """Highest priority first."""
+    basics: list[str]
+    """The short names of the daily products for the whole face."""
+    exclusions: list[ExcludedTreatment]
 
 
 class ScanFields(ApiModel):
@@ -68,6 +120,7 @@ class ScanFields(ApiModel):
     quality_score: int | None
     pixels_per_mm: float | None
     has_limited_detail: bool
+    is_flash_used: bool
     analyzer_version: str | None
 
 
@@ -78,3 +131,14 @@ class ScanSummary(ScanFields):
 class Scan(ScanFields):
     zones: list[ZoneResult]
     """All five zones when `status` is ready, and none otherwise."""
+    care_plan: CarePlan
+
+
+class ScanFindings(ApiModel):
+    """Positions are fractions of the photo's width and height, after its EXIF orientation."""
+
+    face_box: tuple[float, float, float, float]
+    """Left, top, right and bottom."""
+    quarter_turn_count: int
+    """The clockwise quarter turns that make the face upright."""
+    zones: list[ZoneFindings]

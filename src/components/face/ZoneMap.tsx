@@ -16,7 +16,7 @@ const ZONE_DELAY_MS = 120;
 const UNFOCUSED_OPACITY = 0.25;
 
 interface MappedZone
-  extends ZoneSummary, Partial<Record<Exclude<Metric, 'poreSize'>, number | null>> {
+  extends Pick<ZoneSummary, 'zone' | 'poreType'>, Partial<Record<Metric, number | null>> {
   poreShape?: PoreShape | null;
   grid?: GridCell[];
 }
@@ -32,7 +32,8 @@ interface ZoneMapProps {
 }
 
 function toDot({ x, y, poreSize }: GridCell): Dot {
-  const radius = MIN_DOT_RADIUS + (MAX_DOT_RADIUS - MIN_DOT_RADIUS) * (poreSize / MAX_SCORE) ** 1.5;
+  const radius =
+    MIN_DOT_RADIUS + (MAX_DOT_RADIUS - MIN_DOT_RADIUS) * ((poreSize ?? 0) / MAX_SCORE) ** 1.5;
   return { x, y, radius };
 }
 

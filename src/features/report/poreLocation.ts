@@ -10,7 +10,7 @@ type PoreLocation = 'even' | 'center' | 'nearNose' | 'sides' | 'top' | 'bottom';
 function compareHalves(grid: readonly GridCell[], getPosition: (cell: GridCell) => number): number {
   const scores = [...grid]
     .sort((first, second) => getPosition(first) - getPosition(second))
-    .map(({ poreSize }) => poreSize);
+    .map(({ poreSize }) => poreSize ?? 0);
   const halfCount = Math.floor(scores.length / 2);
   return computeMean(scores.slice(-halfCount)) - computeMean(scores.slice(0, halfCount));
 }

@@ -46,6 +46,7 @@ export const report = {
   poreShapes: { round: 'Round pores', teardrop: 'Teardrop pores', elongated: 'Elongated pores' },
   noShape: 'Shape unclear',
   noShapeReasons: {
+    fine_pores: 'Pores are too fine to show a shape',
     too_few_pores: 'Too few visible pores to tell their shape',
     low_resolution: 'Too little detail to tell the pore shape',
     motion_blur: 'A slight movement blurred the pore shape',

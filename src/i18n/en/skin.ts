@@ -25,6 +25,7 @@ export const skin = {
     breakouts: 'Breakouts',
     blackheads: 'Blackheads',
   },
+  band: { minimal: 'Barely visible', mild: 'Mild', moderate: 'Moderate', marked: 'Marked' },
   poreTypes: {
     oil_prone: 'Oil-prone',
     firmness_related: 'Firmness-related',
