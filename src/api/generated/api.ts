@@ -627,6 +627,14 @@ export type JobStatus = "queued" | "analysing" | "ready" | "failed";
 export type Zone = "forehead" | "nose" | "left_cheek" | "right_cheek" | "chin";
 export type PoreType = "oil_prone" | "firmness_related" | "mixed";
 export type PoreShape = "round" | "teardrop" | "elongated";
+export type MetricValues = {
+  poreSize: number | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
+};
 export type HiddenReason = "hair" | "beard" | "glare" | "covered";
 export type NoShapeReason =
   | "fine_pores"
@@ -635,29 +643,77 @@ export type NoShapeReason =
   | "motion_blur"
   | "side_light"
   | "inconclusive";
-export type GridCell = {
-  x: number;
-  y: number;
-  poreSize: number;
+export type ShapeEvidence = {
+  elongation: number;
+  taper: number;
+  standardError: number;
 };
-export type ZoneResult = {
-  zone: Zone;
-  poreType: PoreType | null;
+export type GridCell = {
   poreSize: number | null;
-  poreShape: PoreShape | null;
   oil: number | null;
   redness: number | null;
   darkSpots: number | null;
   breakouts: number | null;
   blackheads: number | null;
+  x: number;
+  y: number;
+};
+export type ZoneResult = {
+  poreSize: number | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
+  zone: Zone;
+  poreType: PoreType | null;
+  poreShape: PoreShape | null;
+  uncertainty: MetricValues | null;
   hiddenReason: HiddenReason | null;
   noShapeReason: NoShapeReason | null;
   poresPerCm2: number | null;
   shapeConfidence: number | null;
+  shapeEvidence: ShapeEvidence | null;
+  isShapeClear: boolean;
   grid: GridCell[];
   guidance: string;
   productTypes: string[];
   caution: string | null;
+};
+export type Concern =
+  | "oil_prone_pores"
+  | "firmness_related_pores"
+  | "oil"
+  | "redness"
+  | "dark_spots"
+  | "breakouts"
+  | "blackheads";
+export type Band = "minimal" | "mild" | "moderate" | "marked";
+export type Weekday = "mon" | "tue" | "wed" | "thu" | "fri" | "sat" | "sun";
+export type CareStep = {
+  concern: Concern;
+  band: Band;
+  zones: Zone[];
+  hasStretchedPores: boolean;
+  productType: string;
+  shortName: string;
+  instruction: string;
+  slots: ("am" | "pm")[];
+  weekdays: Weekday[];
+  introWeekdays: Weekday[];
+  introWeekCount: number;
+  caution: string | null;
+};
+export type ExclusionReason =
+  "avoid_list" | "sensitive_skin" | "dry_skin" | "redness";
+export type ExcludedTreatment = {
+  shortName: string;
+  reason: ExclusionReason;
+};
+export type CarePlan = {
+  steps: CareStep[];
+  basics: string[];
+  exclusions: ExcludedTreatment[];
 };
 export type Scan = {
   id: string;
@@ -669,8 +725,10 @@ export type Scan = {
   qualityScore: number | null;
   pixelsPerMm: number | null;
   hasLimitedDetail: boolean;
+  isFlashUsed: boolean;
   analyzerVersion: string | null;
   zones: ZoneResult[];
+  carePlan: CarePlan;
 };
 export type AiTip = {
   zone: Zone;
@@ -947,11 +1005,18 @@ export type ScanUpload = {
   capturedAt: string;
   timeZone: string;
   isMirrored?: boolean;
+  isFlashUsed?: boolean;
 };
 export type ZoneSummary = {
+  poreSize: number | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
   zone: Zone;
   poreType: PoreType | null;
-  poreSize: number | null;
+  poreShape: PoreShape | null;
 };
 export type ScanSummary = {
   id: string;
@@ -963,6 +1028,7 @@ export type ScanSummary = {
   qualityScore: number | null;
   pixelsPerMm: number | null;
   hasLimitedDetail: boolean;
+  isFlashUsed: boolean;
   analyzerVersion: string | null;
   zones: ZoneSummary[];
 };
