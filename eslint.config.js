@@ -1,9 +1,30 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const LOWER_LAYERS = ['api', 'components', 'constants', 'hooks', 'i18n', 'services', 'state'].map(
-  (directory) => `./src/${directory}`,
-);
+/** Lowest first. A layer imports neither values nor types from a later one. */
+const LAYERS = [
+  'src/api',
+  'src/constants',
+  'src/i18n',
+  'src/hooks',
+  'src/components/ui',
+  'src/services',
+  'src/state',
+  'src/components/connected',
+  'src/features',
+  'src/store.ts',
+  'src/Root.tsx',
+  'app',
+];
+
+/** Modules that import no layer above `src/constants`, so that hooks and the UI kit can use them. */
+const LEAF_MODULES = { 'src/services': ['./appState.ts'], 'src/state': ['./theme.tsx'] };
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: LAYERS.slice(0, index + 1),
+  from: layer,
+  except: LEAF_MODULES[layer] ?? [],
+}));
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'output', 'server', 'src/api/generated']),
@@ -43,11 +64,8 @@ module.exports = defineConfig([
           zones: [
             { target: '.', from: ['./dev', './e2e', './test-support'] },
             { target: './src', from: './app' },
-            { target: LOWER_LAYERS, from: './src/features' },
-            {
-              target: [...LOWER_LAYERS, './src/features'],
-              from: ['./src/store.ts', './src/Root.tsx'],
-            },
+            { target: './src/components', from: './src/features' },
+            ...layerZones,
           ],
         },
       ],

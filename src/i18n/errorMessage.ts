@@ -1,7 +1,5 @@
 import { t } from 'i18next';
 
-import { isApiError } from '@/api/errors';
-
 import { en } from './en';
 
 function isKnownCode(code: unknown): code is keyof typeof en.errors {
@@ -10,6 +8,6 @@ function isKnownCode(code: unknown): code is keyof typeof en.errors {
 
 /** Returns the text for an `ApiError`, a job's `errorCode` or any other thrown value. */
 export function getErrorMessage(error: unknown): string {
-  const code = isApiError(error) ? error.code : error;
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : error;
   return t(`errors.${isKnownCode(code) ? code : 'unknown'}`);
 }

@@ -1,14 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { refetchQueries } from '@/api/baseApi';
 import { applyOpacity, TINT_OPACITY, type ColorToken } from '@/constants/colors';
 import { getErrorMessage } from '@/i18n/errorMessage';
-import { selectHasStaleResponses, useIsOnline } from '@/state/device';
 import { useColors } from '@/state/theme';
-import { useAppDispatch } from '@/state/thunks';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -74,31 +69,4 @@ export function Banner({ tone = 'info', icon, title, message, action, children }
 /** Shows why an action failed, and nothing while `error` is undefined. */
 export function ErrorBanner({ error }: { error: unknown }) {
   return error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null;
-}
-
-function StaleResponsesBanner() {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  if (!useSelector(selectHasStaleResponses)) return null;
-  return (
-    <Banner
-      icon="cloud-offline-outline"
-      title={t('common.unreachable')}
-      message={t('common.offline.message')}
-      action={{ label: t('common.reconnect'), onPress: () => dispatch(refetchQueries()) }}
-    />
-  );
-}
-
-/** Says that the device is offline, or that the server failed and stored responses are shown. */
-export function OfflineBanner({ message }: { message?: string }) {
-  const { t } = useTranslation();
-  if (useIsOnline()) return <StaleResponsesBanner />;
-  return (
-    <Banner
-      icon="cloud-offline-outline"
-      title={t('common.offline.title')}
-      message={message ?? t('common.offline.message')}
-    />
-  );
 }

@@ -2,12 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
-import { isApiError, isNotFound } from '@/api/errors';
-import { getErrorMessage } from '@/i18n/errorMessage';
-
-import { Button } from './Button';
 import { Card } from './Card';
-import { navigateBack } from './Header';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -39,24 +34,6 @@ export function EmptyState({ icon, illustration, title, message, children }: Emp
       </Text>
       {children && <View className="mt-3 w-full max-w-72 gap-2">{children}</View>}
     </View>
-  );
-}
-
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const { t } = useTranslation();
-  const isUnreachable = isApiError(error) && error.status === null;
-  return (
-    <EmptyState
-      icon={isUnreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={t(isNotFound(error) ? 'common.missing' : 'common.loadFailed')}
-      message={getErrorMessage(error)}
-    >
-      {isNotFound(error) ? (
-        <Button label={t('common.goBack')} variant="secondary" onPress={navigateBack} />
-      ) : (
-        <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={onRetry} />
-      )}
-    </EmptyState>
   );
 }
 

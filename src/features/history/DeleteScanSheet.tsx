@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteScanMutation, type ScanSummary } from '@/api/generated/api';
-import { DeleteSheet } from '@/components/ui';
+import { DeleteSheet } from '@/components/connected';
 import { formatDate } from '@/i18n/format';
 
 interface DeleteScanSheetProps {

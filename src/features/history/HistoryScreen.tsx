@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScanSummary } from '@/api/generated/api';
-import { OfflineBanner, PagedList, Screen, StackHeader } from '@/components/ui';
+import { OfflineBanner, PagedList } from '@/components/connected';
+import { Screen, StackHeader } from '@/components/ui';
 
 import { DeleteScanSheet } from './DeleteScanSheet';
 import { useListScanPagesInfiniteQuery } from './historyApi';

@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useGetProgressQuery } from '@/api/generated/api';
-import { IconButton, OfflineBanner, Screen, TabHeader } from '@/components/ui';
+import { OfflineBanner } from '@/components/connected';
+import { IconButton, Screen, TabHeader } from '@/components/ui';
 import { PendingCaptures } from '@/features/scan/PendingCaptures';
 import { NextExpiryCard } from '@/features/shelf/NextExpiryCard';
 import { useCurrentMinute } from '@/hooks/clock';

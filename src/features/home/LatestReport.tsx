@@ -10,18 +10,11 @@ import {
   type Scan,
   type ZoneResult,
 } from '@/api/generated/api';
+import { ErrorState } from '@/components/connected';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
 import { StippledFace } from '@/components/face/StippledFace';
 import { ZoneMap } from '@/components/face/ZoneMap';
-import {
-  Card,
-  EmptyState,
-  ErrorState,
-  Icon,
-  LoadingState,
-  SectionTitle,
-  Text,
-} from '@/components/ui';
+import { Card, EmptyState, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
 import { getPoreTypeColor } from '@/constants/skin';
 import { NoScansState } from '@/features/history/NoScansState';
 import { describePoreType } from '@/features/report/zoneLabels';

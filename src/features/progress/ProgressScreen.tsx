@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useGetProgressQuery, type Progress } from '@/api/generated/api';
+import { ErrorState, OfflineBanner } from '@/components/connected';
 import {
   Card,
   Chip,
   ChipRow,
   EmptyState,
-  ErrorState,
   IconButton,
   LoadingState,
-  OfflineBanner,
   Screen,
   TabHeader,
 } from '@/components/ui';

@@ -4,9 +4,10 @@ import { FlatList } from 'react-native';
 
 import { getErrorMessage } from '@/i18n/errorMessage';
 
-import { Banner } from './Banner';
-import { SCREEN_CONTENT_STYLE } from './Screen';
-import { ErrorState, LoadingState } from './States';
+import { ErrorState } from './ErrorState';
+import { Banner } from '../ui/Banner';
+import { SCREEN_CONTENT_STYLE } from '../ui/Screen';
+import { LoadingState } from '../ui/States';
 
 const SKELETON_HEIGHT = 80;
 

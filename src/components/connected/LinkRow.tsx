@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
-import { Icon, type IconName } from './Icon';
-import { ListRow } from './ListRow';
+import { Icon, type IconName } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
 
 interface LinkRowProps {
   url: string;

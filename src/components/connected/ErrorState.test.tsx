@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { ErrorState } from './States';
+import { ErrorState } from './ErrorState';
 
 function renderErrorState(status: number, code: string) {
   render(<ErrorState error={{ status, code }} onRetry={jest.fn()} />);

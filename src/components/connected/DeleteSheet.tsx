@@ -5,7 +5,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 interface DeleteSheetProps {
   title: string;
