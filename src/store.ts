@@ -20,7 +20,8 @@ import {
 import { unsaveUndoListener } from '@/state/savedResources';
 import { endRefusedSession, selectToken, sessionSlice } from '@/state/session';
 import { AppStorage } from '@/state/storage/AppStorage';
-import type { SliceStates } from '@/state/storage/SliceStorage';
+import type { ResponseMigration } from '@/state/storage/responseMigration';
+import type { SliceRestorers, SliceStates } from '@/state/storage/SliceStorage';
 import type { AppDispatch, ThunkExtra } from '@/state/thunks';
 import { toastSlice } from '@/state/toast';
 
@@ -34,6 +35,9 @@ const MEMORY_SLICES = [
   upgradeSlice,
   uploadProgressSlice,
 ] as const;
+
+const SLICE_RESTORERS: SliceRestorers = {};
+const RESPONSE_MIGRATIONS: ResponseMigration[] = [];
 
 const reduceSlices = combineSlices(...DEVICE_SLICES, ...USER_SLICES, ...MEMORY_SLICES);
 const statesReplaced = createAction<SliceStates>('storage/statesReplaced');
@@ -62,6 +66,9 @@ export function createStore(services: Services) {
     storage: new AppStorage({
       deviceStates: getInitialStates(DEVICE_SLICES),
       userStates: getInitialStates(USER_SLICES),
+      restorers: SLICE_RESTORERS,
+      responseStore: services.responseStore,
+      responseMigrations: RESPONSE_MIGRATIONS,
       getStates: () => store.getState(),
       replaceStates: (states) => dispatch(statesReplaced(states)),
       onSaveFinished(isSaved) {

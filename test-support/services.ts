@@ -4,6 +4,8 @@ import type { CoreServices, Services } from '@/services/context';
 import type { FileStore } from '@/services/fileStore';
 import type { Credentials, TokenStore } from '@/services/tokenStore';
 
+import { memoryResponseStore } from './responseStore';
+
 function createMemoryTokenStore(): TokenStore {
   let storedCredentials: Credentials | null = null;
   return {
@@ -45,6 +47,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     apiUrl: 'http://api.test',
     tokenStore: createMemoryTokenStore(),
     fileStore: createMemoryFileStore(),
+    responseStore: memoryResponseStore,
     photoPicker: { pickPhoto: async () => ({ status: 'cancelled' }) },
     openSystemSettings: jest.fn(async () => undefined),
   };

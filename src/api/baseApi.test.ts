@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { launchTestApp } from '@test-support/app';
+import { launchTestApp, TEST_USER_ID } from '@test-support/app';
+import { memoryResponseStore } from '@test-support/responseStore';
 import type { MockResponse } from '@test-support/server';
 
 import { api } from './generated/api';
@@ -66,4 +67,40 @@ test("the slow server's answer then replaces the stored response", async () => {
 
   const selectScan = api.endpoints.getScan.select(ARGUMENTS);
   await waitFor(() => expect(selectScan(store.getState() as never).data).toEqual(freshScan));
+});
+
+describe('a scan that another device deleted', () => {
+  async function listScansAndGetStoredUrls(page: object, offset = 0) {
+    await memoryResponseStore.writeResponse(TEST_USER_ID, '/scans?offset=40', '{}');
+    await memoryResponseStore.writeResponse(TEST_USER_ID, '/progress?range=all', '{}');
+    const { store } = await launchTestApp({ handleRequest: () => ({ data: page }) });
+    await store.dispatch(api.endpoints.listScans.initiate({ offset }));
+    return memoryResponseStore.listUrls(TEST_USER_ID);
+  }
+
+  test('leaves no response after a complete list omits it', async () => {
+    const urls = await listScansAndGetStoredUrls({ items: [], nextOffset: null });
+
+    expect(urls).toEqual(['/scans?offset=0']);
+  });
+
+  test.each([
+    ['lists it', { items: [SCAN], nextOffset: null }, 0],
+    ['has a next page', { items: [], nextOffset: 20 }, 0],
+    ['is a later page', { items: [], nextOffset: null }, 20],
+  ])('is not inferred from a list that %s', async (_, page, offset) => {
+    const urls = await listScansAndGetStoredUrls(page, offset);
+
+    expect(urls).toEqual(expect.arrayContaining(['/scans/scan-1', '/progress?range=all']));
+  });
+});
+
+test('a search without results deletes no stored report', async () => {
+  await memoryResponseStore.writeResponse(TEST_USER_ID, '/product-reports/1', '{}');
+  const emptyPage = { items: [], nextOffset: null };
+  const { store } = await launchTestApp({ handleRequest: () => ({ data: emptyPage }) });
+
+  await store.dispatch(api.endpoints.listProductReports.initiate({ search: 'cream' }));
+
+  expect(await memoryResponseStore.listUrls(TEST_USER_ID)).toContain('/product-reports/1');
 });

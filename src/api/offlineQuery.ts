@@ -2,37 +2,83 @@ import { createAction } from '@reduxjs/toolkit';
 import type { BaseQueryApi, BaseQueryFn } from '@reduxjs/toolkit/query';
 import axios, { HttpStatusCode } from 'axios';
 
-import type { ResponseCache } from '@/state/storage/ResponseCache';
-import type { ThunkExtra } from '@/state/thunks';
-
-import type { ApiRequest, ApiResult } from './client';
+import type { ApiClient, ApiRequest, ApiResult } from './client';
 import { isNotFound, type ApiError } from './errors';
+import { getCollectionIds } from './pagination';
 
 const SLOW_RESPONSE_MS = 600;
+
+/** By collection, the responses under another path that hold data of its resources. */
+const DERIVED_URL_PREFIXES: Record<string, string> = { '/scans': '/progress?' };
+
+export interface OfflineCache {
+  getResponse(url: string): Promise<unknown>;
+  isRefreshed(url: string): boolean;
+  saveResponse(url: string, data: unknown): Promise<void>;
+  deleteResponses(urlPrefix: string, shouldKeep?: (url: string) => boolean): Promise<number>;
+}
+
+/** What the base query reads from the store's thunk argument. */
+export interface QueryExtra {
+  apiClient: ApiClient;
+  storage: { user: { responses: OfflineCache } | null };
+}
 
 /** `isStale` is true if the request failed and its stored response was substituted. */
 export const queryFinished = createAction<{ url: string; isStale: boolean }>(
   'offlineQuery/finished',
 );
 
+/** Deletes what is stored of the resources under `collectionUrl` whose id is not in `ids`. */
+export async function deleteUnlistedResources(
+  cache: OfflineCache,
+  collectionUrl: string,
+  ids: readonly string[],
+): Promise<void> {
+  const listedIds = new Set(ids);
+  const isListed = (url: string) => url.split(/[/?]/).some((segment) => listedIds.has(segment));
+  const deletedCount = await cache.deleteResponses(`${collectionUrl}/`, isListed);
+  const derivedUrlPrefix = DERIVED_URL_PREFIXES[collectionUrl];
+  if (deletedCount > 0 && derivedUrlPrefix) await cache.deleteResponses(derivedUrlPrefix);
+}
+
+function getCacheUrl({ url, params }: ApiRequest): string {
+  return axios.getUri({ url, params });
+}
+
+/** A response that lists a whole collection also reveals what another device has deleted. */
+async function storeResponse(cache: OfflineCache, request: ApiRequest, data: unknown) {
+  const ids = getCollectionIds(request, data);
+  if (ids) {
+    await deleteUnlistedResources(cache, request.url, ids);
+    await cache.deleteResponses(`${request.url}?`);
+  }
+  await cache.saveResponse(getCacheUrl(request), data);
+}
+
 /** Stores a successful response, and substitutes the stored one if the server gave no answer. */
-function reconcileWithCache(cache: ResponseCache, url: string, result: ApiResult): ApiResult {
+async function reconcileWithCache(
+  cache: OfflineCache,
+  request: ApiRequest,
+  result: ApiResult,
+): Promise<ApiResult> {
   if (!result.error) {
-    cache.saveResponse(url, result.data);
+    await storeResponse(cache, request, result.data);
     return result;
   }
-  if (isNotFound(result.error)) cache.deleteResponses(url);
+  const url = getCacheUrl(request);
+  if (isNotFound(result.error)) await cache.deleteResponses(url);
   const { status } = result.error;
   const isUnavailable = status === null || status >= HttpStatusCode.InternalServerError;
-  const data = isUnavailable ? cache.getResponse(url) : undefined;
+  const data = isUnavailable ? await cache.getResponse(url) : undefined;
   return data === undefined ? result : { data };
 }
 
 /** Updates the stored resource, because the refetch that follows a mutation can fail. */
-function applyMutation(cache: ResponseCache, { method, url }: ApiRequest, result: ApiResult): void {
-  if (method === 'PATCH' && !result.error) cache.saveResponse(url, result.data);
+async function applyMutation(cache: OfflineCache, { method, url }: ApiRequest, result: ApiResult) {
+  if (method === 'PATCH' && !result.error) await cache.saveResponse(url, result.data);
   if (method === 'DELETE' && (!result.error || isNotFound(result.error))) {
-    cache.deleteResponses(url);
+    await cache.deleteResponses(url);
   }
 }
 
@@ -54,30 +100,30 @@ export function createOfflineQuery(
   onLateResponse: (query: BaseQueryApi) => void,
 ): BaseQueryFn<ApiRequest, unknown, ApiError> {
   return async (request, query) => {
-    const { apiClient, storage } = query.extra as ThunkExtra;
+    const { apiClient, storage } = query.extra as QueryExtra;
     const cache = storage.user?.responses;
     const response = apiClient.sendRequest({ ...request, signal: query.signal });
 
     if (!cache) return response;
     if ((request.method ?? 'GET') !== 'GET') {
-      applyMutation(cache, request, await response);
+      await applyMutation(cache, request, await response);
       return response;
     }
 
-    const url = axios.getUri({ url: request.url, params: request.params });
-    const result = response.then((received) => {
-      const served = reconcileWithCache(cache, url, received);
+    const url = getCacheUrl(request);
+    const result = response.then(async (received) => {
+      const served = await reconcileWithCache(cache, request, received);
       if (!query.signal.aborted)
         query.dispatch(queryFinished({ url, isStale: served !== received }));
       return served;
     });
-    if (!cache.isFromEarlierLaunch(url)) return result;
+    if (cache.isRefreshed(url) || !(await isSlow(response))) return result;
 
-    const data = cache.getResponse(url);
-    if (!(await isSlow(result))) return result;
-    // The refetch waits for the server, because the response is then no longer an earlier one.
-    void result.then(() => {
-      if (!cache.isFromEarlierLaunch(url)) onLateResponse(query);
+    const data = await cache.getResponse(url);
+    if (data === undefined) return result;
+    // The refetch waits for the server, because the stored response is then refreshed or deleted.
+    void result.then(({ error }) => {
+      if (cache.isRefreshed(url) || isNotFound(error)) onLateResponse(query);
     });
     return { data };
   };

@@ -6,6 +6,7 @@ import type { CaptureServices } from './capture';
 import type { FileStore } from './fileStore';
 import type { PhotoPicker } from './photoPicker';
 import type { ProductServices } from './products';
+import type { ResponseStore } from './responseStore';
 import type { ShelfServices } from './shelf';
 import type { TokenStore } from './tokenStore';
 
@@ -13,6 +14,7 @@ export interface CoreServices {
   apiUrl: string;
   tokenStore: TokenStore;
   fileStore: FileStore;
+  responseStore: ResponseStore;
   photoPicker: PhotoPicker;
   openSystemSettings: () => Promise<void>;
 }

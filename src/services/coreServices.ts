@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import type { CoreServices } from './context';
 import { deviceFileStore } from './fileStore';
 import { systemPhotoPicker } from './photoPicker';
+import { deviceResponseStore } from './responseStore';
 import { secureTokenStore } from './tokenStore';
 
 export function createCoreServices(apiUrl: string): CoreServices {
@@ -10,6 +11,7 @@ export function createCoreServices(apiUrl: string): CoreServices {
     apiUrl,
     tokenStore: secureTokenStore,
     fileStore: deviceFileStore,
+    responseStore: deviceResponseStore,
     photoPicker: systemPhotoPicker,
     openSystemSettings: openSettings,
   };

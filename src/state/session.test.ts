@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { api } from '@/api/generated/api';
 import { launchTestApp, TEST_USER_ID } from '@test-support/app';
+import { memoryResponseStore } from '@test-support/responseStore';
 import type { MockResponse } from '@test-support/server';
 
 import {
@@ -73,10 +74,12 @@ test('an interrupted erasure is finished after the next launch', async () => {
 test('erasing device data leaves no record of the user', async () => {
   const { store } = await launchTestApp({ handleRequest: () => ({ data: {} }) });
   await store.dispatch(api.endpoints.getProfile.initiate());
-  expect(await AsyncStorage.getAllKeys()).not.toEqual([]);
+  await AsyncStorage.setItem(`stipple/users/${TEST_USER_ID}/slices/shelf`, '{}');
+  expect(await memoryResponseStore.listUrls(TEST_USER_ID)).toEqual(['/profile']);
 
   await store.dispatch(eraseDeviceData(TEST_USER_ID));
 
+  expect(await memoryResponseStore.listUrls(TEST_USER_ID)).toEqual([]);
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain(TEST_USER_ID);
 });
 

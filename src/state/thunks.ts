@@ -1,14 +1,13 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch } from 'react-redux';
 
-import type { ApiClient } from '@/api/client';
+import type { QueryExtra } from '@/api/offlineQuery';
 import type { Services } from '@/services/context';
 
 import type { AppStorage } from './storage/AppStorage';
 
-export interface ThunkExtra {
+export interface ThunkExtra extends QueryExtra {
   services: Services;
-  apiClient: ApiClient;
   storage: AppStorage;
 }
 

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { memoryResponseStore } from '@test-support/responseStore';
+
 import { AppStorage } from './AppStorage';
 import type { SliceStates } from './SliceStorage';
 
@@ -10,6 +12,9 @@ async function openStorage(userId = 'first') {
   const storage = new AppStorage({
     deviceStates: {},
     userStates: { notes: [] },
+    restorers: {},
+    responseStore: memoryResponseStore,
+    responseMigrations: [],
     getStates: () => states,
     replaceStates: (replacements) => Object.assign(states, replacements),
     onSaveFinished: jest.fn(),
@@ -63,20 +68,31 @@ test('a change whose write failed is written by the next save', async () => {
 
 test('a change that does not fit is written in place of the stored responses', async () => {
   const { storage, states } = await openStorage();
-  storage.user?.responses.saveResponse('/plans', []);
+  await storage.user?.responses.saveResponse('/plans', []);
   states.notes = ['changed'];
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
 
   const isSaved = await storage.saveChanges();
 
   expect(isSaved).toBe(true);
-  expect(await AsyncStorage.getAllKeys()).toEqual([NOTES_KEY]);
+  expect(await memoryResponseStore.listUrls('first')).toEqual([]);
+});
+
+test("deleting a user deletes only that user's responses", async () => {
+  await memoryResponseStore.writeResponse('first', '/plans', '[]');
+  await memoryResponseStore.writeResponse('second', '/plans', '[]');
+  const { storage } = await openStorage('second');
+
+  await storage.deleteUser('first');
+
+  expect(await memoryResponseStore.listUrls('first')).toEqual([]);
+  expect(await memoryResponseStore.listUrls('second')).toEqual(['/plans']);
 });
 
 test("freeing space keeps another user's slices", async () => {
   await storeNotes();
   const { storage, states } = await openStorage('second');
-  storage.user?.responses.saveResponse('/plans', []);
+  await storage.user?.responses.saveResponse('/plans', []);
   states.notes = ['changed'];
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
 

@@ -1,12 +1,18 @@
+import type { ResponseStore } from '@/services/responseStore';
+
 import { deleteRecords, DEVICE_PREFIX, getUserPrefix } from './records';
-import { deleteStoredResponses, ResponseCache } from './ResponseCache';
-import { SliceStorage, type SliceStates } from './SliceStorage';
+import { ResponseCache } from './ResponseCache';
+import { moveResponsesToFiles, type ResponseMigration } from './responseMigration';
+import { SliceStorage, type SliceRestorers, type SliceStates } from './SliceStorage';
 
 interface AppStorageOptions {
   /** Initial states of the slices that every account on the device shares. */
   deviceStates: SliceStates;
   /** Initial states of the slices that are stored per user. */
   userStates: SliceStates;
+  restorers: SliceRestorers;
+  responseStore: ResponseStore;
+  responseMigrations: readonly ResponseMigration[];
   getStates: () => SliceStates;
   replaceStates: (states: SliceStates) => void;
   onSaveFinished: (isSaved: boolean) => void;
@@ -23,19 +29,20 @@ export class AppStorage {
   constructor(private readonly options: AppStorageOptions) {}
 
   async openDevice(): Promise<void> {
-    this.device = await SliceStorage.open(DEVICE_PREFIX, this.options.deviceStates);
+    const { deviceStates, restorers, responseStore, responseMigrations } = this.options;
+    await moveResponsesToFiles(responseStore, responseMigrations);
+    this.device = await SliceStorage.open(DEVICE_PREFIX, deviceStates, restorers);
     this.options.replaceStates(this.device.savedStates);
   }
 
   async openUser(userId: string): Promise<void> {
-    const prefix = getUserPrefix(userId);
+    const { userStates, restorers, responseStore } = this.options;
     const closedUser = this.closedUsers.get(userId);
-    const [slices, responses] = await Promise.all([
-      closedUser?.slices ?? SliceStorage.open(`${prefix}slices/`, this.options.userStates),
-      ResponseCache.open(userId),
-    ]);
+    const slices =
+      closedUser?.slices ??
+      (await SliceStorage.open(`${getUserPrefix(userId)}slices/`, userStates, restorers));
     this.closedUsers.delete(userId);
-    this.user = { id: userId, slices, responses };
+    this.user = { id: userId, slices, responses: new ResponseCache(responseStore, userId) };
     this.options.replaceStates(closedUser?.states ?? slices.savedStates);
   }
 
@@ -44,16 +51,16 @@ export class AppStorage {
     if (!this.user) return;
     const { id, slices, responses } = this.user;
     this.closedUsers.set(id, { slices, states: this.getUserStates() });
-    responses.close();
     this.user = null;
     this.options.replaceStates(this.options.userStates);
-    await this.saveChanges();
+    await Promise.all([responses.close(), this.saveChanges()]);
   }
 
   async deleteUser(userId: string): Promise<void> {
     this.closedUsers.delete(userId);
     await this.lastSave;
     await deleteRecords(getUserPrefix(userId));
+    await this.options.responseStore.deleteUserResponses(userId);
   }
 
   /** Writes the changed slices after any earlier save. Resolves to false if a write failed. */
@@ -78,7 +85,7 @@ export class AppStorage {
 
   /** The slices exist only on this device, whereas responses can be fetched again. */
   private async freeSpaceAndRetry(): Promise<boolean> {
-    const deletedCount = await deleteStoredResponses().catch(() => 0);
+    const deletedCount = (await this.user?.responses.deleteResponses('/')) ?? 0;
     return deletedCount > 0 && this.writeSlices();
   }
 

@@ -1,85 +1,63 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { MAX_CACHE_LENGTH, ResponseCache } from './ResponseCache';
+import { memoryResponseStore } from '@test-support/responseStore';
 
-const FIRST_USER_KEY = 'stipple/users/first/responses/plans';
-const SECOND_USER_KEY = 'stipple/users/second/responses/plans';
+import { ResponseCache } from './ResponseCache';
 
-/** Writes a version 1 record that fills `cacheFraction` of the cache. */
-async function storeResponse(key: string, cacheFraction: number, savedAt = 0) {
-  const data = 'x'.repeat(MAX_CACHE_LENGTH * cacheFraction);
-  const value = { data, jsonLength: JSON.stringify(data).length, savedAt };
-  await AsyncStorage.setItem(key, JSON.stringify({ version: 1, value }));
-}
+const openCache = (userId = 'first') => new ResponseCache(memoryResponseStore, userId);
 
-test('the oldest response is evicted when the cache is full', async () => {
-  const cache = await ResponseCache.open('first');
-  const urls = ['/1', '/2', '/3'];
-  const nowSpy = jest.spyOn(Date, 'now');
+test("responses beyond Android's 6 MB are kept, and none in AsyncStorage", async () => {
+  const data = 'x'.repeat(7_000_000);
 
-  urls.forEach((url, index) => {
-    nowSpy.mockReturnValueOnce(index);
-    cache.saveResponse(url, 'x'.repeat(MAX_CACHE_LENGTH * 0.4));
-  });
+  await openCache().saveResponse('/plans', data);
 
-  const reopenedCache = await ResponseCache.open('first');
-  expect(urls.filter((url) => reopenedCache.getResponse(url))).toEqual(['/2', '/3']);
+  expect(await openCache().getResponse('/plans')).toHaveLength(data.length);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('the oldest responses are evicted when the cache is full', async () => {
+  const cache = new ResponseCache(memoryResponseStore, 'first', 250);
+
+  for (let index = 1; index <= 100; index++) await cache.saveResponse(`/${index}`, 'x'.repeat(100));
+
+  expect(await cache.listUrls()).toEqual(['/99', '/100']);
+});
+
+test('a read returns a response whose write is still pending', async () => {
+  const cache = openCache();
+
+  void cache.saveResponse('/plans', ['new']);
+
+  expect(await cache.getResponse('/plans')).toEqual(['new']);
 });
 
 test('a closed cache stores nothing', async () => {
-  const cache = await ResponseCache.open('first');
+  const cache = openCache();
 
-  cache.close();
-  cache.saveResponse('/profile', {});
+  await cache.close();
+  await cache.saveResponse('/profile', {});
 
-  expect((await ResponseCache.open('first')).getResponse('/profile')).toBeUndefined();
+  expect(await openCache().getResponse('/profile')).toBeUndefined();
 });
 
-describe("another user's response", () => {
-  test('is not served', async () => {
-    await storeResponse(FIRST_USER_KEY, 0.1);
+test("another user's response is not served", async () => {
+  await openCache('first').saveResponse('/plans', []);
 
-    expect((await ResponseCache.open('second')).getResponse('/plans')).toBeUndefined();
-  });
+  expect(await openCache('second').getResponse('/plans')).toBeUndefined();
+});
 
-  test('is kept while there is room', async () => {
-    await storeResponse(FIRST_USER_KEY, 0.6);
+test('a truncated file counts as no response', async () => {
+  await memoryResponseStore.writeResponse('first', '/plans', '{"items":');
 
-    (await ResponseCache.open('second')).saveResponse('/plans', []);
+  expect(await openCache().getResponse('/plans')).toBeUndefined();
+});
 
-    expect(await AsyncStorage.getAllKeys()).toEqual([FIRST_USER_KEY, SECOND_USER_KEY]);
-  });
+test('a failed write does not block the next one', async () => {
+  const cache = openCache();
+  jest.spyOn(memoryResponseStore, 'writeResponse').mockRejectedValueOnce(new Error('Disk full'));
 
-  test('is evicted when both users together fill the cache', async () => {
-    await storeResponse(FIRST_USER_KEY, 0.7);
+  await cache.saveResponse('/plans', []);
+  await cache.saveResponse('/profile', {});
 
-    (await ResponseCache.open('second')).saveResponse('/plans', 'x'.repeat(MAX_CACHE_LENGTH * 0.4));
-
-    expect(await AsyncStorage.getAllKeys()).toEqual([SECOND_USER_KEY]);
-  });
-
-  test('is evicted on opening if the stored responses exceed the limit', async () => {
-    await storeResponse(FIRST_USER_KEY, 0.9, 1);
-    await storeResponse(SECOND_USER_KEY, 0.9, 2);
-
-    await ResponseCache.open('second');
-
-    expect(await AsyncStorage.getAllKeys()).toEqual([SECOND_USER_KEY]);
-  });
-
-  test("is evicted before the open user's older one", async () => {
-    await storeResponse(FIRST_USER_KEY, 0.9, 2);
-    await storeResponse(SECOND_USER_KEY, 0.9, 1);
-
-    await ResponseCache.open('second');
-
-    expect(await AsyncStorage.getAllKeys()).toEqual([SECOND_USER_KEY]);
-  });
-
-  test('does not prevent opening if it is unreadable', async () => {
-    await AsyncStorage.setItem(FIRST_USER_KEY, '{');
-    await storeResponse(SECOND_USER_KEY, 0.1);
-
-    expect((await ResponseCache.open('second')).getResponse('/plans')).toBeDefined();
-  });
+  expect(await cache.listUrls()).toEqual(['/profile']);
 });

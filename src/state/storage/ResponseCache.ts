@@ -1,112 +1,79 @@
-import {
-  deleteRecord,
-  deleteRecords,
-  getUserPrefix,
-  listUserIds,
-  readRecords,
-  writeRecord,
-} from './records';
+import type { OfflineCache } from '@/api/offlineQuery';
+import type { ResponseStore } from '@/services/responseStore';
+import { createSerialQueue } from '@/services/serialQueue';
 
-// Android allows 6 MB in total and 2 MB per row, and the shelf and the queue need their share.
-export const MAX_CACHE_LENGTH = 3_000_000;
-const MAX_RESPONSE_LENGTH = 1_500_000;
-
-interface CachedResponse {
-  data: unknown;
-  jsonLength: number;
-  savedAt: number;
-}
-
-// The server holds the original, so a failed write costs only its offline copy.
-const ignoreWriteError = () => undefined;
-
-function getResponsePrefix(userId: string): string {
-  return `${getUserPrefix(userId)}responses`;
-}
-
-/** Returns the user's responses with their storage keys. */
-async function readResponses(userId: string): Promise<[string, CachedResponse][]> {
-  const prefix = getResponsePrefix(userId);
-  const records = await readRecords(prefix);
-  return [...records].map(([url, response]) => [prefix + url, response as CachedResponse]);
-}
-
-/** Deletes every user's stored responses, and returns their count. An open cache stays readable. */
-export async function deleteStoredResponses(): Promise<number> {
-  let deletedCount = 0;
-  for (const userId of await listUserIds()) {
-    deletedCount += await deleteRecords(getResponsePrefix(userId));
-  }
-  return deletedCount;
-}
+const MAX_CACHE_BYTES = 100_000_000;
+/** Eviction reads the size of every file, which is too slow to do at launch or on each write. */
+const WRITES_PER_EVICTION = 25;
 
 /**
- * Serves one user's latest GET responses by URL, for offline reading. All users of the device
- * share `MAX_CACHE_LENGTH`: other users' responses are evicted first, then the oldest.
+ * Serves one user's latest GET responses by URL, for offline reading. Operations run in call
+ * order and never reject: the server holds the original, so a failure costs only an offline copy.
  */
-export class ResponseCache {
+export class ResponseCache implements OfflineCache {
   private isClosed = false;
+  private writeCount = 0;
   private readonly refreshedUrls = new Set<string>();
+  private readonly enqueue = createSerialQueue();
 
-  private constructor(
-    private readonly prefix: string,
-    /** Every user's responses, by storage key. */
-    private readonly responses: Map<string, CachedResponse>,
+  constructor(
+    private readonly store: ResponseStore,
+    private readonly userId: string,
+    private readonly maxByteCount = MAX_CACHE_BYTES,
   ) {}
 
-  static async open(userId: string): Promise<ResponseCache> {
-    const otherUserIds = (await listUserIds()).filter((otherId) => otherId !== userId);
-    const responses = await Promise.all([
-      readResponses(userId),
-      // Another user's unreadable record must not block this user's sign-in.
-      ...otherUserIds.map((otherId) => readResponses(otherId).catch(() => [])),
-    ]);
-    const cache = new ResponseCache(getResponsePrefix(userId), new Map(responses.flat()));
-    cache.evictExcessResponses();
-    return cache;
+  /** Resolves to undefined if `url` has no readable response. */
+  getResponse(url: string): Promise<unknown> {
+    return this.enqueue(async (): Promise<unknown> => {
+      const json = await this.store.readResponse(this.userId, url);
+      return json === null ? undefined : JSON.parse(json);
+    }).catch(() => undefined);
   }
 
-  getResponse(url: string): unknown {
-    return this.responses.get(this.prefix + url)?.data;
+  listUrls(): Promise<string[]> {
+    return this.enqueue(() => this.store.listUrls(this.userId)).catch(() => []);
   }
 
-  isFromEarlierLaunch(url: string): boolean {
-    return this.responses.has(this.prefix + url) && !this.refreshedUrls.has(url);
+  /** Whether the server has answered `url` since this cache was opened. */
+  isRefreshed(url: string): boolean {
+    return this.refreshedUrls.has(url);
   }
 
-  saveResponse(url: string, data: unknown): void {
+  async saveResponse(url: string, data: unknown): Promise<void> {
     this.refreshedUrls.add(url);
-    const response = { data, jsonLength: JSON.stringify(data).length, savedAt: Date.now() };
-    if (this.isClosed || response.jsonLength > MAX_RESPONSE_LENGTH) return;
-    this.responses.set(this.prefix + url, response);
-    this.evictExcessResponses();
-    writeRecord(this.prefix + url, response).catch(ignoreWriteError);
+    if (this.isClosed) return;
+    await this.enqueue(async () => {
+      await this.store.writeResponse(this.userId, url, JSON.stringify(data));
+      if (++this.writeCount % WRITES_PER_EVICTION === 0) await this.evictOldestResponses();
+    }).catch(() => undefined);
   }
 
-  deleteResponses(urlPrefix: string): void {
-    for (const key of this.responses.keys()) {
-      if (key.startsWith(this.prefix + urlPrefix)) this.deleteResponse(key);
-    }
+  /** Deletes the responses under `urlPrefix` that `shouldKeep` rejects. Resolves to their count. */
+  deleteResponses(urlPrefix: string, shouldKeep?: (url: string) => boolean): Promise<number> {
+    return this.enqueue(async () => {
+      const storedUrls = await this.store.listUrls(this.userId);
+      const urls = storedUrls.filter((url) => url.startsWith(urlPrefix) && !shouldKeep?.(url));
+      await Promise.all(urls.map((url) => this.store.deleteResponse(this.userId, url)));
+      return urls.length;
+    }).catch(() => 0);
   }
 
-  /** Stops a response that arrives after sign-out or account deletion from being stored. */
-  close(): void {
+  /** Stops responses that arrive later from being stored, and waits for the pending writes. */
+  close(): Promise<void> {
     this.isClosed = true;
+    return this.enqueue(async () => undefined);
   }
 
-  private deleteResponse(key: string): void {
-    this.responses.delete(key);
-    deleteRecord(key).catch(ignoreWriteError);
-  }
-
-  private evictExcessResponses(): void {
-    const newestFirst = [...this.responses].sort(([, a], [, b]) => b.savedAt - a.savedAt);
-    const ownResponses = newestFirst.filter(([key]) => key.startsWith(this.prefix));
-    const otherResponses = newestFirst.filter(([key]) => !key.startsWith(this.prefix));
-    let totalLength = 0;
-    for (const [key, { jsonLength }] of [...ownResponses, ...otherResponses]) {
-      totalLength += jsonLength;
-      if (totalLength > MAX_CACHE_LENGTH) this.deleteResponse(key);
+  private async evictOldestResponses(): Promise<void> {
+    const { store, userId } = this;
+    const urls = await store.listUrls(userId);
+    const responses = await Promise.all(
+      urls.map(async (url) => ({ url, ...(await store.getResponseInfo(userId, url)) })),
+    );
+    let totalByteCount = 0;
+    for (const { url, byteCount } of responses.sort((a, b) => b.savedAt - a.savedAt)) {
+      totalByteCount += byteCount;
+      if (totalByteCount > this.maxByteCount) await store.deleteResponse(userId, url);
     }
   }
 }

@@ -46,13 +46,6 @@ export function writeRecord(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify({ version: CURRENT_VERSION, value }));
 }
 
-export function deleteRecord(key: string): Promise<void> {
-  return AsyncStorage.removeItem(key);
-}
-
-/** Deletes every record under `prefix`, and returns their count. */
-export async function deleteRecords(prefix: string): Promise<number> {
-  const keys = await listKeys(prefix);
-  await AsyncStorage.multiRemove(keys);
-  return keys.length;
+export async function deleteRecords(prefix: string): Promise<void> {
+  await AsyncStorage.multiRemove(await listKeys(prefix));
 }
