@@ -4,11 +4,15 @@ import { baseApi } from '@/api/baseApi';
 import { createApiClient } from '@/api/client';
 import { signInSlice } from '@/features/auth/signInSlice';
 import { quotaExceeded, upgradeSlice } from '@/features/billing/upgradeSlice';
+import { photoRecoverySlice } from '@/features/photoRecovery/photoRecoverySlice';
 import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
+import { routineSlice } from '@/features/routine/routineSlice';
+import { cameraSlice } from '@/features/scan/camera/cameraSlice';
 import { captureQueueSlice } from '@/features/scan/captureQueueSlice';
 import { scanPreferencesSlice } from '@/features/scan/scanPreferencesSlice';
 import { uploadProgressSlice } from '@/features/scan/uploadProgressSlice';
-import { shelfSlice } from '@/features/shelf/shelfSlice';
+import { usualLightSlice } from '@/features/scan/usualLight/usualLightSlice';
+import { restoreShelfState, shelfSlice } from '@/features/shelf/shelfSlice';
 import type { Services } from '@/services/context';
 import { appearanceSlice } from '@/state/appearance';
 import {
@@ -25,8 +29,16 @@ import type { SliceRestorers, SliceStates } from '@/state/storage/SliceStorage';
 import type { AppDispatch, ThunkExtra } from '@/state/thunks';
 import { toastSlice } from '@/state/toast';
 
-const DEVICE_SLICES = [appearanceSlice, signInSlice] as const;
-const USER_SLICES = [captureQueueSlice, scanPreferencesSlice, shelfSlice, ownedStepsSlice] as const;
+const DEVICE_SLICES = [appearanceSlice, signInSlice, cameraSlice] as const;
+const USER_SLICES = [
+  captureQueueSlice,
+  scanPreferencesSlice,
+  shelfSlice,
+  ownedStepsSlice,
+  routineSlice,
+  usualLightSlice,
+  photoRecoverySlice,
+] as const;
 const MEMORY_SLICES = [
   baseApi,
   deviceSlice,
@@ -36,7 +48,7 @@ const MEMORY_SLICES = [
   uploadProgressSlice,
 ] as const;
 
-const SLICE_RESTORERS: SliceRestorers = {};
+const SLICE_RESTORERS: SliceRestorers = { [shelfSlice.name]: restoreShelfState };
 const RESPONSE_MIGRATIONS: ResponseMigration[] = [];
 
 const reduceSlices = combineSlices(...DEVICE_SLICES, ...USER_SLICES, ...MEMORY_SLICES);

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { BillingHost } from '@/features/billing/BillingHost';
+import { PhotoRecoveryHost } from '@/features/photoRecovery/PhotoRecoveryHost';
 import { CaptureQueueSync } from '@/features/scan/CaptureQueueSync';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -18,6 +19,7 @@ export default function SignedInLayout() {
         })}
       />
       <CaptureQueueSync />
+      <PhotoRecoveryHost />
       <BillingHost />
     </>
   );

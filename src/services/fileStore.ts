@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-type FileArea = 'captures' | 'shelf';
+const FILE_AREAS = ['captures', 'scanPhotos', 'shelf'] as const;
+
+type FileArea = (typeof FILE_AREAS)[number];
 
 /** Keeps photos on the device. Paths are relative, because iOS moves the container on update. */
 export interface FileStore {
@@ -17,7 +19,7 @@ export interface FileStore {
 }
 
 function getAreaDirectory(area: FileArea): Directory {
-  // iOS backs up the document directory, and a face photo must not reach a backup.
+  // iOS backs up the document directory, which a face photo reaches only if the user keeps it.
   return new Directory(area === 'captures' ? Paths.cache : Paths.document, area);
 }
 
@@ -44,8 +46,9 @@ export const deviceFileStore: FileStore = {
   deleteTemporaryFile: (uri) => deleteIfPresent(new File(uri)),
 
   async deleteUserFiles(userId) {
-    await deleteIfPresent(new Directory(getAreaDirectory('captures'), userId));
-    await deleteIfPresent(new Directory(getAreaDirectory('shelf'), userId));
+    for (const area of FILE_AREAS) {
+      await deleteIfPresent(new Directory(getAreaDirectory(area), userId));
+    }
   },
 
   async appendPhoto(form, fieldName, uri) {

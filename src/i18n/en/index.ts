@@ -1,11 +1,13 @@
 import { account, accountErrors } from './account';
 import { billing, billingErrors } from './billing';
 import { common, commonErrors } from './common';
+import { comparison } from './comparison';
 import { home } from './home';
 import { planner, plannerErrors } from './planner';
 import { products, productsErrors } from './products';
 import { progress } from './progress';
 import { report } from './report';
+import { routine } from './routine';
 import { scan, scanErrors } from './scan';
 import { shelf, shelfErrors } from './shelf';
 import { skin } from './skin';
@@ -14,11 +16,13 @@ export const en = {
   account,
   billing,
   common,
+  comparison,
   home,
   planner,
   products,
   progress,
   report,
+  routine,
   scan,
   shelf,
   skin,
