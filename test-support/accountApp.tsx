@@ -44,6 +44,7 @@ const PROFILE: UserProfile = {
   hasDrySkin: false,
   voicePrompts: true,
   isOnboarded: true,
+  historyDeletedAt: null,
   createdAt: '2026-10-01T09:00:00Z',
 };
 

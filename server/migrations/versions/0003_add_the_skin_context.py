@@ -1,4 +1,4 @@
-"""Add the skin context and the stale-profile flag."""
+"""Add the skin context, and the columns for sign-in retries and for use on several devices."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -14,6 +14,8 @@ FLAG_COLUMNS = (
 
 
 def upgrade() -> None:
+    op.add_column("profiles", sa.Column("history_deleted_at", sa.DateTime(timezone=True)))
+    op.add_column("email_challenges", sa.Column("idempotency_key_hash", sa.Text()))
     for table_name, column_name in FLAG_COLUMNS:
         op.add_column(
             table_name,
@@ -24,3 +26,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     for table_name, column_name in FLAG_COLUMNS:
         op.drop_column(table_name, column_name)
+    op.drop_column("email_challenges", "idempotency_key_hash")
+    op.drop_column("profiles", "history_deleted_at")

@@ -19,6 +19,10 @@ class UnderageError(DomainError):
     code = "underage"
 
 
+class BirthYearRequiredError(DomainError):
+    code = "birth_year_required"
+
+
 class InvalidCodeError(DomainError):
     code = "invalid_code"
 

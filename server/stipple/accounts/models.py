@@ -35,6 +35,8 @@ class Profile(Base):
     consent_deep_research: Mapped[bool] = mapped_column(default=False)
     voice_prompts: Mapped[bool] = mapped_column(default=True)
     is_onboarded: Mapped[bool] = mapped_column(default=False)
+    history_deleted_at: Mapped[datetime | None]
+    """Tells the user's other devices to erase their copies of the history."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
@@ -68,6 +70,8 @@ class EmailChallenge(Base):
     short_code_hash: Mapped[str]
     email_hash: Mapped[str] = mapped_column(index=True)
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    idempotency_key_hash: Mapped[str | None]
+    """Set when a code is used. Only a retry with the same key can use it again."""
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 

@@ -1,5 +1,6 @@
 """Request and response bodies of the account routes."""
 
+import unicodedata
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -26,11 +27,13 @@ def remove_duplicates(values: list[str]) -> list[str]:
 
 def normalize_email(text: str) -> str:
     """Return the lowercase ASCII form of the address in `text`, or raise `ValueError`."""
+    # Address books and chat apps add zero-width and bidirectional marks to copied text.
+    visible_text = "".join(char for char in text if unicodedata.category(char) != "Cf").strip()
     # The To header would decode an RFC 2047 encoded word into a different recipient.
-    if "=?" in text:
+    if "=?" in visible_text:
         raise ValueError("must not contain an encoded word")
     address = validate_email(
-        text, allow_display_name=True, allow_smtputf8=False, check_deliverability=False
+        visible_text, allow_display_name=True, allow_smtputf8=False, check_deliverability=False
     )
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
@@ -58,6 +61,7 @@ class UserProfile(ApiModel):
     consent_deep_research: bool
     voice_prompts: bool
     is_onboarded: bool
+    history_deleted_at: datetime | None
     created_at: datetime
 
 
@@ -85,7 +89,8 @@ class ProfileUpdate(ProfileLists):
 
 
 class AgeDeclaration(ApiModel):
-    birth_year: int = Field(ge=1900, le=9999)
+    birth_year: int | None = Field(default=None, ge=1900, le=9999)
+    """Required if the sign-in creates an account."""
     has_turned_18: bool = False
     """Decides the case of a user whose 18th birthday is in the current year."""
 

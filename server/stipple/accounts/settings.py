@@ -45,3 +45,11 @@ class PlatformSettings(EnvironmentSettings):
 class AccountSettings(SmtpSettings, PlatformSettings):
     session_secret: str = Field(min_length=32)
     public_url: Annotated[str, AfterValidator(validate_public_url)]
+
+    @model_validator(mode="after")
+    def require_apple_beside_google_on_ios(self) -> Self:
+        if self.google_ios_client_id and not self.apple_sign_in_services_id:
+            raise ValueError(
+                "GOOGLE_IOS_CLIENT_ID requires the APPLE_SIGN_IN_* settings (App Review rule 4.8)"
+            )
+        return self

@@ -21,9 +21,10 @@ def request_codes(client, email=EMAIL):
     return message["code"], parse_qs(urlsplit(message["link"]).fragment)["code"][0]
 
 
-def verify_code(client, code, email=EMAIL, **fields):
+def verify_code(client, code, email=EMAIL, idempotency_key=None, **fields):
     body = {"email": email, "code": code, "birthYear": 1990, **fields}
-    return client.post("/auth/email/verify", json=body)
+    headers = {"Idempotency-Key": str(idempotency_key)} if idempotency_key else {}
+    return client.post("/auth/email/verify", json=body, headers=headers)
 
 
 def sign_in_by_email(client, email=EMAIL):

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -39,7 +40,16 @@ def test_first_sign_in_creates_a_profile_with_consents_off(client):
     assert (profile["consentAiGuidance"], profile["consentDeepResearch"]) == (False, False)
 
 
-@pytest.mark.parametrize("typed_email", [EMAIL, " Sam@EXAMPLE.com ", "Sam <sam@example.com>"])
+@pytest.mark.parametrize(
+    "typed_email",
+    [
+        EMAIL,
+        " Sam@EXAMPLE.com ",
+        "Sam <sam@example.com>",
+        "\u202asam@example.com\u202c",
+        "\ufeff sam\u200b@example.com\u200e",
+    ],
+)
 def test_every_spelling_of_an_address_reaches_one_account(client, typed_email):
     assert sign_in_by_email(client)["userId"] == sign_in_by_email(client, typed_email)["userId"]
 
@@ -81,6 +91,34 @@ def test_using_the_link_consumes_both_codes(client):
 
     assert get_error(verify_code(client, link_code)) == INVALID_CODE
     assert get_error(verify_code(client, short_code)) == INVALID_CODE
+
+
+def test_retry_with_the_same_idempotency_key_signs_in(client):
+    short_code, _ = request_codes(client)
+    key = uuid4()
+    first_session = verify_code(client, short_code, idempotency_key=key).json()
+
+    retry = verify_code(client, short_code, idempotency_key=key)
+
+    assert retry.json()["userId"] == first_session["userId"]
+
+
+@pytest.mark.parametrize("has_key", [False, True])
+def test_used_code_is_refused_without_its_idempotency_key(client, has_key):
+    short_code, _ = request_codes(client)
+    verify_code(client, short_code, idempotency_key=uuid4())
+
+    response = verify_code(client, short_code, idempotency_key=uuid4() if has_key else None)
+
+    assert get_error(response) == INVALID_CODE
+
+
+def test_idempotency_key_does_not_replace_the_code(client):
+    short_code, _ = request_codes(client)
+    key = uuid4()
+    verify_code(client, short_code, idempotency_key=key)
+
+    assert get_error(verify_code(client, "wrong", idempotency_key=key)) == INVALID_CODE
 
 
 def test_concurrent_requests_use_a_code_once(client):

@@ -46,6 +46,9 @@ const injectedRtkApi = api
           url: `/auth/email/verify`,
           method: "POST",
           body: queryArg.emailVerification,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -363,6 +366,7 @@ export type StartEmailSignInApiArg = {
 export type VerifyEmailSignInApiResponse =
   /** status 200 Successful Response */ IssuedSession;
 export type VerifyEmailSignInApiArg = {
+  "Idempotency-Key"?: string | null;
   emailVerification: EmailVerification;
 };
 export type ListPlatformClientsApiResponse =
@@ -528,7 +532,7 @@ export type IssuedSession = {
   isOnboarded: boolean;
 };
 export type EmailVerification = {
-  birthYear: number;
+  birthYear?: number | null;
   hasTurned18?: boolean;
   email: string;
   code: string;
@@ -542,7 +546,7 @@ export type PlatformClient = {
   redirectUri: string;
 };
 export type PlatformSignInRequest = {
-  birthYear: number;
+  birthYear?: number | null;
   hasTurned18?: boolean;
   provider: Provider;
   idToken: string;
@@ -567,6 +571,7 @@ export type UserProfile = {
   consentDeepResearch: boolean;
   voicePrompts: boolean;
   isOnboarded: boolean;
+  historyDeletedAt: string | null;
   createdAt: string;
 };
 export type ProfileLists = {

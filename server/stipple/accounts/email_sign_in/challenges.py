@@ -5,6 +5,7 @@ import re
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
@@ -46,8 +47,15 @@ def create_challenge(session: Session, email: str, secret: str) -> SignInCodes:
     return codes
 
 
-def consume_code(session: Session, email: str, code: str, secret: str) -> None:
-    """Delete every challenge of `email` if `code` matches one. Otherwise count a failure and raise.
+def delete_challenge(session: Session, codes: SignInCodes, secret: str) -> None:
+    link_code_hash = compute_keyed_hash(codes.link_code, secret)
+    session.execute(delete(EmailChallenge).where(EmailChallenge.link_code_hash == link_code_hash))
+
+
+def consume_code(
+    session: Session, email: str, code: str, idempotency_key: UUID | None, secret: str
+) -> None:
+    """End every challenge of `email` if `code` matches one. Otherwise count a failure and raise.
 
     The challenges are locked, so concurrent requests can neither share a code nor skip the count.
     """
@@ -61,14 +69,20 @@ def consume_code(session: Session, email: str, code: str, secret: str) -> None:
         .with_for_update()
     ).all()
     code_hash = compute_keyed_hash(re.sub(r"[\s-]", "", code), secret)
-    if any(_accepts_code(challenge, code_hash) for challenge in challenges):
-        delete_challenges(session, email, secret)
+    # Without a key, the stored hash matches no later request.
+    key_hash = compute_keyed_hash(str(idempotency_key or uuid4()), secret)
+    if any(_accepts_code(challenge, code_hash, key_hash) for challenge in challenges):
+        for challenge in challenges:
+            challenge.idempotency_key_hash = key_hash
         return
 
-    for challenge in challenges:
+    unused_challenges = [
+        challenge for challenge in challenges if not challenge.idempotency_key_hash
+    ]
+    for challenge in unused_challenges:
         challenge.failed_attempt_count += 1
     session.commit()
-    if challenges and not any(_has_attempts_left(challenge) for challenge in challenges):
+    if unused_challenges and not any(map(_has_attempts_left, unused_challenges)):
         raise TooManyAttemptsError(f"The code is locked after {MAX_FAILED_ATTEMPTS} failures.")
     raise InvalidCodeError("The code is wrong, expired or already used.")
 
@@ -77,8 +91,10 @@ def _has_attempts_left(challenge: EmailChallenge) -> bool:
     return challenge.failed_attempt_count < MAX_FAILED_ATTEMPTS
 
 
-def _accepts_code(challenge: EmailChallenge, code_hash: str) -> bool:
+def _accepts_code(challenge: EmailChallenge, code_hash: str, key_hash: str) -> bool:
     """The link's code cannot be guessed, so a stranger's failed attempts never lock it."""
+    if challenge.idempotency_key_hash not in (None, key_hash):
+        return False
     return hmac.compare_digest(challenge.link_code_hash, code_hash) or (
         _has_attempts_left(challenge) and hmac.compare_digest(challenge.short_code_hash, code_hash)
     )

@@ -1,23 +1,10 @@
-"""Renders the sign-in e-mail and the page that its link opens."""
+"""Renders the sign-in e-mail."""
 
-import html
 from base64 import urlsafe_b64encode
 from email.message import EmailMessage
-from pathlib import Path
-from string import Template
 
 from stipple.accounts.email_sign_in.challenges import CHALLENGE_LIFETIME_MINUTES, SignInCodes
-
-TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
-
-
-def _load_template(file_name: str) -> Template:
-    return Template((TEMPLATE_DIRECTORY / file_name).read_text(encoding="utf-8"))
-
-
-def _render_html(file_name: str, **values: str) -> str:
-    escaped_values = {name: html.escape(value) for name, value in values.items()}
-    return _load_template(file_name).substitute(escaped_values)
+from stipple.accounts.templating import load_template, render_html
 
 
 def build_sign_in_link(public_url: str, email: str, link_code: str) -> str:
@@ -40,10 +27,6 @@ def build_sign_in_message(public_url: str, email: str, codes: SignInCodes) -> Em
     message["To"] = email
     message["Subject"] = "Sign in to Stipple"
     message["Auto-Submitted"] = "auto-generated"
-    message.set_content(_load_template("message.txt").substitute(values))
-    message.add_alternative(_render_html("message.html", **values), subtype="html")
+    message.set_content(load_template("message.txt").substitute(values))
+    message.add_alternative(render_html("message.html", **values), subtype="html")
     return message
-
-
-def render_landing_page(app_url: str, csp_nonce: str) -> str:
-    return _render_html("landing_page.html", app_link=f"{app_url}email-link", nonce=csp_nonce)

@@ -1,11 +1,9 @@
 """E-mail sign-in routes."""
 
-import secrets
 from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter
-from fastapi.responses import HTMLResponse
 
 from stipple.accounts.age import require_adult
 from stipple.accounts.dependencies import ClientAddress, InjectedAccountServices
@@ -14,12 +12,13 @@ from stipple.accounts.email_sign_in.challenges import (
     consume_code,
     create_challenge,
 )
-from stipple.accounts.email_sign_in.rendering import build_sign_in_message, render_landing_page
+from stipple.accounts.email_sign_in.rendering import build_sign_in_message
 from stipple.accounts.registration import get_or_create_profile
 from stipple.accounts.schemas import EmailSignInRequest, EmailVerification, IssuedSession
 from stipple.accounts.sessions import issue_session
 from stipple.core.database import DatabaseSession
 from stipple.core.rate_limits import RateLimit, enforce_rate_limit
+from stipple.core.schemas import IdempotencyKey
 
 SENDS_PER_CLIENT = RateLimit("email_sends_per_client", 60, timedelta(hours=1))
 SENDS_PER_RECIPIENT = RateLimit("email_sends_per_recipient", 5, timedelta(minutes=10))
@@ -52,10 +51,12 @@ def verify_email_sign_in(
     session: DatabaseSession,
     services: InjectedAccountServices,
     client_address: ClientAddress,
+    idempotency_key: IdempotencyKey = None,
 ) -> IssuedSession:
+    """A code works once. A retry with the same Idempotency-Key succeeds until the code expires."""
     enforce_rate_limit(session, ATTEMPTS_PER_CLIENT, client_address)
     require_adult(body)
-    consume_code(session, body.email, body.code, services.session_secret)
+    consume_code(session, body.email, body.code, idempotency_key, services.session_secret)
     profile = get_or_create_profile(
         session,
         auth_uid=f"email:{body.email}",
@@ -63,17 +64,3 @@ def verify_email_sign_in(
         birth_year=body.birth_year,
     )
     return issue_session(session, profile, services.session_secret)
-
-
-@router.get("/link", include_in_schema=False)
-def get_landing_page(services: InjectedAccountServices) -> HTMLResponse:
-    """Consumes nothing, because mail scanners open links."""
-    nonce = secrets.token_urlsafe()
-    policy = (
-        f"default-src 'none'; script-src 'nonce-{nonce}'; style-src 'nonce-{nonce}'; "
-        "frame-ancestors 'none'"
-    )
-    return HTMLResponse(
-        render_landing_page(services.app_url, nonce),
-        headers={"Content-Security-Policy": policy, "Cache-Control": "no-store"},
-    )

@@ -12,7 +12,7 @@ from stipple.accounts.registration import get_or_create_profile
 
 
 def link_identity(
-    session: Session, provider: Provider, identity: VerifiedIdentity, birth_year: int
+    session: Session, provider: Provider, identity: VerifiedIdentity, birth_year: int | None
 ) -> Profile:
     """Return the profile of `identity`. Only its first sign-in is matched by e-mail address."""
     profile = session.scalar(
