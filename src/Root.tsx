@@ -4,6 +4,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -16,7 +17,13 @@ import { subscribeToDeviceEvents } from '@/state/deviceEvents';
 import { restoreSession } from '@/state/session';
 import { createStore } from '@/store';
 
-const FONTS = { Fraunces_500Medium, Inter_400Regular, Inter_600SemiBold, ...Ionicons.font };
+const FONTS = {
+  Fraunces_500Medium,
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Roboto_500Medium,
+  ...Ionicons.font,
+};
 
 const routes = require.context('../app');
 
