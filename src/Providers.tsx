@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { ToastHost } from '@/components/ui/ToastHost';
+import { ToastHost } from '@/components/connected/ToastHost';
 import { palettes } from '@/constants/colors';
 import { ServicesContext, type Services } from '@/services/context';
 import { usePreferredScheme } from '@/state/appearance';

@@ -3,7 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, OfflineBanner, Screen, StackHeader, Text } from '@/components/ui';
+import { OfflineBanner } from '@/components/connected';
+import { Button, Card, Screen, StackHeader, Text } from '@/components/ui';
 
 import { BrandHeader } from './BrandHeader';
 

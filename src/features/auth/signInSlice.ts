@@ -26,7 +26,7 @@ const initialState: SignInState = {
   wasAccountDeleted: false,
 };
 
-const isProfileReceived = isAnyOf(
+export const isProfileReceived = isAnyOf(
   api.endpoints.getProfile.matchFulfilled,
   api.endpoints.updateProfile.matchFulfilled,
 );

@@ -2,14 +2,13 @@ import { useEffect, useState, type ComponentType, type PropsWithChildren } from 
 import { useTranslation } from 'react-i18next';
 
 import { useGetProfileQuery, type UserProfile } from '@/api/generated/api';
+import { ErrorState, OfflineBanner } from '@/components/connected';
 import {
   Button,
   DiscardGuard,
   ErrorBanner,
-  ErrorState,
   LoadingState,
   navigateBack,
-  OfflineBanner,
   Screen,
   StackHeader,
   Text,

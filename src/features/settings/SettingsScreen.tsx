@@ -2,14 +2,8 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
 import { useGetProfileQuery } from '@/api/generated/api';
-import {
-  ErrorState,
-  Footnote,
-  LoadingState,
-  OfflineBanner,
-  Screen,
-  StackHeader,
-} from '@/components/ui';
+import { ErrorState, OfflineBanner } from '@/components/connected';
+import { Footnote, LoadingState, Screen, StackHeader } from '@/components/ui';
 import { PlanBanner } from '@/features/billing/PlanBanner';
 
 import { AccountCard } from './AccountCard';

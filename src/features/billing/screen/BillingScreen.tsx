@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EntitlementDetails } from '@/api/generated/api';
-import { ErrorState, LoadingState, OfflineBanner, Screen, StackHeader } from '@/components/ui';
+import { ErrorState, OfflineBanner } from '@/components/connected';
+import { LoadingState, Screen, StackHeader } from '@/components/ui';
 
 import { ComparisonTable } from './ComparisonTable';
 import { CurrentPlanCard } from './CurrentPlanCard';
