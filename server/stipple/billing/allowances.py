@@ -44,6 +44,13 @@ class AllowanceReader:
             return self._get_monthly_allowance(resource, self.subscription)
         return self._build_allowance(resource)
 
+    def list_used_trials(self) -> list[Resource]:
+        return [
+            resource
+            for resource, limit in LIMITS[Tier.FREE].items()
+            if limit.window is QuotaWindow.LIFETIME and self._count_reservations(resource, IS_TRIAL)
+        ]
+
     def _get_monthly_allowance(self, resource: Resource, subscription: Subscription) -> Allowance:
         month = compute_allowance_month(subscription.allowance_anchor, get_current_time())
         used_count = self._count_reservations(

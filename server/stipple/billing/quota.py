@@ -85,6 +85,11 @@ def release_quota(session: Session, *reservation_ids: UUID) -> None:
     )
 
 
+def refund_quota(session: Session, reservation_id: UUID) -> None:
+    """Return a reservation to its allowance, even if it is committed."""
+    session.execute(delete(QuotaReservation).where(QuotaReservation.id == reservation_id))
+
+
 def require_deep_research(session: Session, user_id: UUID) -> None:
     """Raise `QuotaExceededError` unless the user's tier includes deeper research."""
     _require_remaining(AllowanceReader(session, user_id).get_allowance(Resource.DEEP_RESEARCH))

@@ -70,8 +70,11 @@ class Entitlement(ApiModel):
 
 
 class EntitlementDetails(Entitlement):
+    """`usedTrials` are the Free tier's trials that are used, whatever the current tier."""
+
     allowances: list[Allowance]
     limits: list[TierLimit]
+    used_trials: list[Resource]
 
 
 class Storefront(ApiModel):

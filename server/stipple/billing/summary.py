@@ -47,6 +47,7 @@ def build_entitlement_details(
         **dict(build_entitlement(reader.subscription)),
         allowances=allowances,
         limits=TIER_LIMITS,
+        used_trials=reader.list_used_trials(),
     )
 
 

@@ -13,15 +13,16 @@ from stipple.core.job_submission import InjectedJobSubmitter
 from stipple.core.jobs import get_user_job
 from stipple.core.pagination import Page, PageOffset, fetch_page
 from stipple.core.schemas import IdempotencyKey
-from stipple.scans import schemas
+from stipple.scans import findings_router, schemas
 from stipple.scans.dependencies import InjectedPhotoStore, InjectedScanRunner
 from stipple.scans.models import Scan
 from stipple.scans.rate_limits import UPLOAD_LIMIT
 from stipple.scans.reports import build_report
 from stipple.scans.service import WITH_GRIDS, delete_scans, select_ready_scans
-from stipple.scans.uploads import queue_scan
+from stipple.scans.uploads import discard_scan, queue_scan
 
 router = APIRouter(prefix="/scans", tags=["scans"])
+router.include_router(findings_router.router)
 
 
 @router.post("", status_code=HTTPStatus.ACCEPTED, tags=["entitlement"], responses=QUOTA_RESPONSES)
@@ -44,6 +45,19 @@ def create_scan(
         rate_limit=UPLOAD_LIMIT,
     )
     return build_report(scan, profile)
+
+
+@router.delete(
+    "/uploads/{idempotency_key}", status_code=HTTPStatus.NO_CONTENT, tags=["entitlement"]
+)
+def discard_upload(
+    idempotency_key: UUID,
+    profile: CurrentProfile,
+    session: DatabaseSession,
+    photo_store: InjectedPhotoStore,
+) -> None:
+    """Deletes the scan, if any, of an upload whose response was lost. Refunds one scan a day."""
+    discard_scan(session, photo_store, profile.id, idempotency_key)
 
 
 @router.get("")

@@ -10,7 +10,11 @@ from stipple.core.runtime import Runtime
 from stipple.core.workers import Workload
 from stipple.scans.dependencies import ScanServices
 from stipple.scans.job_handler import ScanJobHandler
-from stipple.scans.photo_cleanup import delete_orphaned_photos, delete_overdue_photos
+from stipple.scans.photo_cleanup import (
+    delete_orphaned_photos,
+    delete_overdue_findings,
+    delete_overdue_photos,
+)
 from stipple.scans.photo_store import DirectoryPhotoStore
 from stipple.scans.settings import ScanSettings
 
@@ -33,6 +37,9 @@ def register_scans(app: FastAPI, runtime: Runtime, services: ScanServices) -> No
     runtime.scheduler.add_task(
         "delete_orphaned_photos",
         partial(delete_orphaned_photos, photo_store, runtime.session_factory),
+    )
+    runtime.scheduler.add_task(
+        "delete_overdue_findings", partial(delete_overdue_findings, runtime.session_factory)
     )
     app.state.scan_runner = JobRunner(
         runtime,

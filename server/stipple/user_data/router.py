@@ -6,6 +6,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from stipple.accounts.dependencies import CurrentProfile, InjectedAccountServices
 from stipple.accounts.platform_sign_in.identities import list_identities
+from stipple.core.clock import get_current_time
 from stipple.core.database import DatabaseSession
 from stipple.scans.dependencies import InjectedPhotoStore
 from stipple.user_data.deletion import delete_user, delete_user_history
@@ -29,6 +30,7 @@ def delete_history(
 ) -> None:
     """Deletes scans, product reports and plans. Used allowances stay used."""
     delete_user_history(session, profile.id, photo_store)
+    profile.history_deleted_at = get_current_time()
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)

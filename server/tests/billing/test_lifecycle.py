@@ -175,3 +175,12 @@ def test_renewal_reaches_the_account_that_restored(user, client, create_user, su
     notify_server(client, subscription.renew_period())
 
     assert get_entitlement(new_user)["tier"] == "max"
+
+
+def test_paid_entitlement_lists_the_used_trials(user, consume_quota):
+    consume_quota(user, "plan")
+    buy_product(user, PRO_MONTHLY)
+
+    consume_quota(user, "product_scan")
+
+    assert get_entitlement(user)["usedTrials"] == ["plan"]

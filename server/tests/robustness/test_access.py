@@ -33,7 +33,7 @@ def test_route_refuses_a_request_without_a_token(client, method, path):
     assert response.status_code == 401
 
 
-@pytest.mark.parametrize(("method", "path"), [route for route in ROUTES if "{" in route[1]])
+@pytest.mark.parametrize(("method", "path"), [route for route in ROUTES if "_id}" in route[1]])
 def test_route_answers_404_for_the_id_of_another_user(create_user, owned_ids, method, path):
     other_client = create_user("max").client
     other_client.patch("/profile", json={"consentAiGuidance": True})

@@ -86,3 +86,11 @@ def test_history_deletion_refunds_nothing(create_user, complete_scan):
     user.client.delete("/account/history").raise_for_status()
 
     assert (get_remaining(user, "scan"), get_remaining(user, "product_scan")) == (0, 0)
+
+
+def test_history_deletion_is_visible_to_other_phones(create_user):
+    user = create_user()
+
+    user.client.delete("/account/history")
+
+    assert user.client.get("/profile").json()["historyDeletedAt"] is not None

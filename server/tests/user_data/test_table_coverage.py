@@ -24,7 +24,7 @@ EXPORTED_ROWS_BY_TABLE = {
     "plans": lambda export: export["plans"],
 }
 # Rows that live for minutes: deleted with the account, but not exported.
-TRANSIENT_TABLES = {"email_challenges", "pending_label_photos"}
+TRANSIENT_TABLES = {"email_challenges", "pending_label_photos", "scan_findings"}
 # Rows that name no user and must outlive the account.
 ANONYMOUS_TABLES = {"rate_limit_counters", "app_store_notifications", "account_tombstones"}
 ACCOUNT_TABLES = {
