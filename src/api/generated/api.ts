@@ -162,6 +162,25 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getScanFindings: build.query<
+        GetScanFindingsApiResponse,
+        GetScanFindingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.scanId))}/findings`,
+        }),
+        providesTags: ["scans"],
+      }),
+      deleteScanFindings: build.mutation<
+        DeleteScanFindingsApiResponse,
+        DeleteScanFindingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.scanId))}/findings`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["scans"],
+      }),
       createScan: build.mutation<CreateScanApiResponse, CreateScanApiArg>({
         query: (queryArg) => ({
           url: `/scans`,
@@ -181,6 +200,16 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["scans"],
+      }),
+      discardUpload: build.mutation<
+        DiscardUploadApiResponse,
+        DiscardUploadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/scans/uploads/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["scans", "entitlement"],
       }),
       getScan: build.query<GetScanApiResponse, GetScanApiArg>({
         query: (queryArg) => ({
@@ -412,6 +441,15 @@ export type ReceiveAppStoreNotificationApiResponse = unknown;
 export type ReceiveAppStoreNotificationApiArg = {
   appStoreNotificationRequest: AppStoreNotificationRequest;
 };
+export type GetScanFindingsApiResponse =
+  /** status 200 Successful Response */ ScanFindings;
+export type GetScanFindingsApiArg = {
+  scanId: string;
+};
+export type DeleteScanFindingsApiResponse = unknown;
+export type DeleteScanFindingsApiArg = {
+  scanId: string;
+};
 export type CreateScanApiResponse = /** status 202 Successful Response */ Scan;
 export type CreateScanApiArg = {
   "Idempotency-Key"?: string | null;
@@ -421,6 +459,10 @@ export type ListScansApiResponse =
   /** status 200 Successful Response */ PageScanSummary;
 export type ListScansApiArg = {
   offset?: number;
+};
+export type DiscardUploadApiResponse = unknown;
+export type DiscardUploadApiArg = {
+  idempotencyKey: string;
 };
 export type GetScanApiResponse = /** status 200 Successful Response */ Scan;
 export type GetScanApiArg = {
@@ -980,6 +1022,7 @@ export type EntitlementDetails = {
   pendingProduct: StoreProduct | null;
   allowances: Allowance[];
   limits: TierLimit[];
+  usedTrials: Resource[];
 };
 export type Storefront = {
   stores: Store[];
@@ -994,6 +1037,29 @@ export type PurchaseRequest = {
 };
 export type AppStoreNotificationRequest = {
   signedPayload: string;
+};
+export type Metric =
+  "pore_size" | "oil" | "redness" | "dark_spots" | "breakouts" | "blackheads";
+export type Mark = {
+  metric: Metric;
+  x: number;
+  y: number;
+  radius: number;
+};
+export type Region = {
+  metric: Metric;
+  outline: [number, number][];
+};
+export type ZoneFindings = {
+  zone: Zone;
+  outline: [number, number][];
+  marks: Mark[];
+  regions: Region[];
+};
+export type ScanFindings = {
+  faceBox: [number, number, number, number];
+  quarterTurnCount: number;
+  zones: ZoneFindings[];
 };
 export type QuotaExceededBody = {
   code: string;
@@ -1171,8 +1237,11 @@ export const {
   useGetStorefrontQuery,
   useRecordPurchaseMutation,
   useReceiveAppStoreNotificationMutation,
+  useGetScanFindingsQuery,
+  useDeleteScanFindingsMutation,
   useCreateScanMutation,
   useListScansQuery,
+  useDiscardUploadMutation,
   useGetScanQuery,
   useDeleteScanMutation,
   useGetProgressQuery,
