@@ -1,4 +1,4 @@
-import type { Progress, Scan, Zone, ZoneResult } from '@/api/generated/api';
+import type { CareStep, Progress, Scan, ScanFindings, Zone, ZoneResult } from '@/api/generated/api';
 import { ZONES } from '@/constants/skin';
 
 type ZoneOverrides = Partial<Record<Zone, Partial<ZoneResult>>>;
@@ -21,7 +21,7 @@ export const HIDDEN_ZONE: Partial<ZoneResult> = {
   isShapeClear: false,
   uncertainty: null,
   grid: [],
-  guidance: 'Hair covered this zone. Tie or clip it back for your next scan.',
+  guidance: 'Hair covered your forehead. Tie or clip it back for your next scan.',
   productTypes: [],
   caution: null,
 };
@@ -64,6 +64,51 @@ export function buildReadyScan(overrides: ZoneOverrides = {}, scanDay = '2027-01
     carePlan: { steps: [], basics: ['a gentle cleanser', 'sunscreen'], exclusions: [] },
   };
 }
+
+export function buildCareStep(overrides: Partial<CareStep> = {}): CareStep {
+  return {
+    concern: 'oil_prone_pores',
+    band: 'marked',
+    zones: ['forehead', 'nose'],
+    hasStretchedPores: false,
+    productType: 'Salicylic acid exfoliant',
+    shortName: 'salicylic acid',
+    instruction: 'Salicylic acid helps keep pores clear.',
+    slots: ['pm'],
+    weekdays: ['mon', 'thu'],
+    introWeekdays: ['mon'],
+    introWeekCount: 2,
+    caution: null,
+    ...overrides,
+  };
+}
+
+/** An upright face with one breakout and one patch of shine on its forehead. */
+export const FINDINGS: ScanFindings = {
+  faceBox: [0.2, 0.1, 0.8, 0.9],
+  quarterTurnCount: 0,
+  zones: [
+    {
+      zone: 'forehead',
+      outline: [
+        [0.3, 0.2],
+        [0.7, 0.2],
+        [0.5, 0.4],
+      ],
+      marks: [{ metric: 'breakouts', x: 0.4, y: 0.25, radius: 0.01 }],
+      regions: [
+        {
+          metric: 'oil',
+          outline: [
+            [0.5, 0.2],
+            [0.6, 0.2],
+            [0.5, 0.3],
+          ],
+        },
+      ],
+    },
+  ],
+};
 
 export function buildProgress(scans: readonly Scan[]): Progress {
   return {

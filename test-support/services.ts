@@ -19,23 +19,35 @@ function createMemoryTokenStore(): TokenStore {
   };
 }
 
+/** A stored file's content is its source URI. */
 function createMemoryFileStore(): FileStore {
-  const uriByPath = new Map<string, string>();
+  let files: { area: string; path: string; content: string }[] = [];
+
+  async function writeFile(area: string, userId: string, content: string) {
+    const path = `${userId}/${randomUUID()}`;
+    files.push({ area, path, content });
+    return path;
+  }
+
+  async function readFile(area: string, path: string) {
+    return files.find((file) => file.area === area && file.path === path)?.content ?? null;
+  }
+
   return {
-    async storeFile(_, userId, sourceUri) {
-      const path = `${userId}/${randomUUID()}`;
-      uriByPath.set(path, sourceUri);
-      return path;
-    },
-    getFileUri: async (_, path) => uriByPath.get(path) ?? null,
-    async deleteFile(_, path) {
-      uriByPath.delete(path);
+    storeFile: writeFile,
+    storeText: writeFile,
+    getFileUri: readFile,
+    readText: readFile,
+    listFiles: async (area) =>
+      files
+        .filter((file) => file.area === area)
+        .map(({ path, content }) => ({ path, byteCount: content.length })),
+    async deleteFile(area, path) {
+      files = files.filter((file) => file.area !== area || file.path !== path);
     },
     deleteTemporaryFile: jest.fn(async () => undefined),
     async deleteUserFiles(userId) {
-      for (const path of uriByPath.keys()) {
-        if (path.startsWith(`${userId}/`)) uriByPath.delete(path);
-      }
+      files = files.filter(({ path }) => !path.startsWith(`${userId}/`));
     },
     appendPhoto: async (form, fieldName, uri) => form.append(fieldName, uri),
   };
@@ -49,6 +61,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     fileStore: createMemoryFileStore(),
     responseStore: memoryResponseStore,
     photoPicker: { pickPhoto: async () => ({ status: 'cancelled' }) },
+    cropPhoto: async (uri) => ({ uri: `${uri}#cropped`, width: 1000, height: 1000 }),
     openSystemSettings: jest.fn(async () => undefined),
   };
   return { ...coreServices, ...overrides } as Services;

@@ -60,6 +60,18 @@ const dark: Palette = {
 
 export const palettes: Record<ColorScheme, Palette> = { light, dark };
 
+/** Drawn over a photo in either scheme, on a `shadow` that sets them off from any skin tone. */
+export const photoColors = {
+  outline: '#FFFFFF',
+  shadow: '#1A1714',
+  poreSize: '#E9DEFF',
+  oil: '#9DF0BC',
+  redness: '#FFC2C2',
+  darkSpots: '#FFEBD1',
+  breakouts: '#FFDF8A',
+  blackheads: '#D3E2FF',
+};
+
 /** The strongest tint on which text of the same color keeps a contrast of 4.5:1. */
 export const TINT_OPACITY = 0.08;
 

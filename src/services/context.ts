@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { AccountServices } from './account';
 import type { BillingServices } from './billing';
 import type { CaptureServices } from './capture';
+import type { CropPhoto } from './cropPhoto';
 import type { FileStore } from './fileStore';
 import type { PhotoPicker } from './photoPicker';
 import type { ProductServices } from './products';
@@ -16,6 +17,7 @@ export interface CoreServices {
   fileStore: FileStore;
   responseStore: ResponseStore;
   photoPicker: PhotoPicker;
+  cropPhoto: CropPhoto;
   openSystemSettings: () => Promise<void>;
 }
 

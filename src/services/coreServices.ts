@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking';
 
 import type { CoreServices } from './context';
+import { cropPhoto } from './cropPhoto';
 import { deviceFileStore } from './fileStore';
 import { systemPhotoPicker } from './photoPicker';
 import { deviceResponseStore } from './responseStore';
@@ -13,6 +14,7 @@ export function createCoreServices(apiUrl: string): CoreServices {
     fileStore: deviceFileStore,
     responseStore: deviceResponseStore,
     photoPicker: systemPhotoPicker,
+    cropPhoto,
     openSystemSettings: openSettings,
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-const FILE_AREAS = ['captures', 'scanPhotos', 'shelf'] as const;
+const FILE_AREAS = ['captures', 'recentScanPhotos', 'keptScanPhotos', 'shelf'] as const;
 
 type FileArea = (typeof FILE_AREAS)[number];
 
@@ -9,8 +9,13 @@ type FileArea = (typeof FILE_AREAS)[number];
 export interface FileStore {
   /** Moves a camera or picker file into the user's directory and returns its path. */
   storeFile(area: FileArea, userId: string, sourceUri: string): Promise<string>;
+  storeText(area: FileArea, userId: string, text: string): Promise<string>;
   /** Returns null if the file no longer exists. */
   getFileUri(area: FileArea, path: string): Promise<string | null>;
+  /** Returns null if the file no longer exists. */
+  readText(area: FileArea, path: string): Promise<string | null>;
+  /** Lists the files of every user. */
+  listFiles(area: FileArea): Promise<{ path: string; byteCount: number }[]>;
   deleteFile(area: FileArea, path: string): Promise<void>;
   /** Deletes a camera, picker or image manipulator file that was not stored. */
   deleteTemporaryFile(uri: string): Promise<void>;
@@ -20,7 +25,14 @@ export interface FileStore {
 
 function getAreaDirectory(area: FileArea): Directory {
   // iOS backs up the document directory, which a face photo reaches only if the user keeps it.
-  return new Directory(area === 'captures' ? Paths.cache : Paths.document, area);
+  const isCached = area === 'captures' || area === 'recentScanPhotos';
+  return new Directory(isCached ? Paths.cache : Paths.document, area);
+}
+
+function prepareFile(area: FileArea, path: string): File {
+  const file = new File(getAreaDirectory(area), path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
 }
 
 async function deleteIfPresent(entry: File | Directory): Promise<void> {
@@ -30,15 +42,40 @@ async function deleteIfPresent(entry: File | Directory): Promise<void> {
 export const deviceFileStore: FileStore = {
   async storeFile(area, userId, sourceUri) {
     const path = `${userId}/${randomUUID()}.jpg`;
-    const destination = new File(getAreaDirectory(area), path);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(sourceUri).move(destination);
+    await new File(sourceUri).move(prepareFile(area, path));
+    return path;
+  },
+
+  async storeText(area, userId, text) {
+    const path = `${userId}/${randomUUID()}.txt`;
+    prepareFile(area, path).write(text);
     return path;
   },
 
   async getFileUri(area, path) {
     const file = new File(getAreaDirectory(area), path);
     return file.exists ? file.uri : null;
+  },
+
+  async readText(area, path) {
+    const file = new File(getAreaDirectory(area), path);
+    return file.exists ? file.text() : null;
+  },
+
+  async listFiles(area) {
+    const directory = getAreaDirectory(area);
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((entry) => entry instanceof Directory)
+      .flatMap((userDirectory) =>
+        userDirectory
+          .list()
+          .map(({ name, size }) => ({
+            path: `${userDirectory.name}/${name}`,
+            byteCount: size ?? 0,
+          })),
+      );
   },
 
   deleteFile: (area, path) => deleteIfPresent(new File(getAreaDirectory(area), path)),

@@ -9,7 +9,9 @@ from stipple.scans.models import Scan, ZoneResult
 
 
 def build_report(scan: Scan, profile: Profile) -> schemas.Scan:
-    context = CareContext(profile.goals, profile.avoid_ingredients)
+    context = CareContext(
+        profile.goals, profile.avoid_ingredients, profile.has_sensitive_skin, profile.has_dry_skin
+    )
     plan = build_care_plan([result.to_measurement() for result in scan.zones], context)
     return schemas.Scan(
         **dict(schemas.ScanFields.model_validate(scan)),

@@ -7,7 +7,7 @@ import { getPoreTypeColor, PORE_TYPES } from '@/constants/skin';
 import { useColors } from '@/state/theme';
 
 /** Names the colors that `zones` use. */
-export function PoreTypeLegend({ zones }: { zones: readonly ZoneSummary[] }) {
+export function PoreTypeLegend({ zones }: { zones: readonly Pick<ZoneSummary, 'poreType'>[] }) {
   const { t } = useTranslation();
   const colors = useColors();
   const usedTypes = [...PORE_TYPES, null].filter((poreType) =>

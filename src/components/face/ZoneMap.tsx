@@ -10,8 +10,8 @@ import { FaceLines } from './FaceLines';
 import { FACE_BOUNDS, formatViewBox, ZONE_PATHS, type Bounds } from './paths';
 import { buildDotsPath, type Dot } from './stipple';
 
-const MIN_DOT_RADIUS = 0.4;
-const MAX_DOT_RADIUS = 2.2;
+const MIN_DOT_RADIUS = 0.25;
+const MAX_DOT_RADIUS = 2.4;
 const ZONE_DELAY_MS = 120;
 const UNFOCUSED_OPACITY = 0.25;
 
@@ -23,7 +23,7 @@ interface MappedZone
 
 interface ZoneMapProps {
   zones: readonly MappedZone[];
-  /** Pores are drawn as dots in the pore type's color. Any other metric shades the zones. */
+  /** Drawn as a dot for each grid cell. A zone whose grid lacks it is shaded instead. */
   metric?: Metric;
   bounds?: Bounds;
   /** Fades the other zones. */
@@ -31,10 +31,14 @@ interface ZoneMapProps {
   strokeWidth?: number;
 }
 
-function toDot({ x, y, poreSize }: GridCell): Dot {
-  const radius =
-    MIN_DOT_RADIUS + (MAX_DOT_RADIUS - MIN_DOT_RADIUS) * ((poreSize ?? 0) / MAX_SCORE) ** 1.5;
-  return { x, y, radius };
+export function computeDotRadius(score: number): number {
+  return MIN_DOT_RADIUS + ((MAX_DOT_RADIUS - MIN_DOT_RADIUS) * score) / MAX_SCORE;
+}
+
+function listDots(grid: readonly GridCell[], metric: Metric): Dot[] {
+  return grid.flatMap(({ x, y, [metric]: score }) =>
+    score === null ? [] : { x, y, radius: computeDotRadius(score) },
+  );
 }
 
 export function computeShadeOpacity(score: number): number {
@@ -56,7 +60,8 @@ export function ZoneMap({
     score: result[metric] ?? null,
     color: colors[metric === 'poreSize' ? getPoreTypeColor(result.poreType) : metric],
     opacity: focusedZone && focusedZone !== result.zone ? UNFOCUSED_OPACITY : 1,
-    dots: metric === 'poreSize' ? result.grid?.map(toDot) : undefined,
+    dots: listDots(result.grid ?? [], metric),
+    dotShape: (metric === 'poreSize' && result.poreShape) || 'round',
   }));
 
   return (
@@ -69,7 +74,7 @@ export function ZoneMap({
             d={ZONE_PATHS[zone]}
             opacity={opacity}
             fill={score === null ? 'none' : color}
-            fillOpacity={dots ? 0.13 : computeShadeOpacity(score ?? 0)}
+            fillOpacity={dots.length > 0 ? 0.13 : computeShadeOpacity(score ?? 0)}
             stroke={color}
             strokeOpacity={0.6}
             strokeWidth={0.6}
@@ -78,8 +83,8 @@ export function ZoneMap({
         ))}
       </Svg>
       {layers.map(
-        ({ zone, poreShape, color, opacity, dots }, index) =>
-          dots && (
+        ({ zone, dotShape, color, opacity, dots }, index) =>
+          dots.length > 0 && (
             <FadeIn
               key={zone}
               offset={0}
@@ -87,11 +92,7 @@ export function ZoneMap({
               style={StyleSheet.absoluteFill}
             >
               <Svg {...svgProps}>
-                <Path
-                  d={buildDotsPath(dots, poreShape ?? 'round')}
-                  opacity={opacity}
-                  fill={color}
-                />
+                <Path d={buildDotsPath(dots, dotShape)} opacity={opacity} fill={color} />
               </Svg>
             </FadeIn>
           ),

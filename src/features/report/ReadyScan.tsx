@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetScanQuery, type Scan } from '@/api/generated/api';
-import { Button, EmptyState, ErrorState, LoadingState, navigateBack } from '@/components/ui';
+import { ErrorState } from '@/components/connected';
+import { Button, EmptyState, LoadingState, navigateBack } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
 interface ReadyScanProps {

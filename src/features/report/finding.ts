@@ -1,37 +1,104 @@
 import { t } from 'i18next';
 
-import type { ZoneResult } from '@/api/generated/api';
-import { METRICS } from '@/constants/skin';
+import type { Zone, ZoneSummary } from '@/api/generated/api';
+import { getBand, needsCare } from '@/constants/bands';
+import { METRICS, type Metric } from '@/constants/skin';
 import { describeAreas } from '@/i18n/areas';
 
-const MIN_NOTABLE_SCORE = 50;
+import { capitalizeSentence } from './care/careLabels';
 
-function describeHighestScore(results: readonly ZoneResult[]): string {
-  const [highest] = results
-    .flatMap((result) => METRICS.map((metric) => ({ result, metric, score: result[metric] ?? 0 })))
+const MIN_WHOLE_FACE_ZONE_COUNT = 4;
+
+/** A clause names one of these at most, which keeps the sentence short. */
+const AREAS: Zone[][] = [['forehead', 'nose'], ['left_cheek', 'right_cheek'], ['chin']];
+
+/** A metric that needs care. */
+interface Observation {
+  metric: Metric;
+  score: number;
+  /** The zones that share the band of `score`, highest first. */
+  results: ZoneSummary[];
+}
+
+const isOilProne = ({ poreType }: ZoneSummary) => poreType === 'oil_prone';
+
+function listObservations(zones: readonly ZoneSummary[]): Observation[] {
+  return METRICS.map((metric) => {
+    const getScore = (result: ZoneSummary) => result[metric] ?? 0;
+    const score = Math.max(...zones.map(getScore));
+    const results = zones
+      .filter((result) => getBand(getScore(result)) === getBand(score))
+      .sort((first, second) => getScore(second) - getScore(first));
+    return { metric, score, results };
+  })
+    .filter(({ metric, score }) => needsCare(metric, score))
     .sort((first, second) => second.score - first.score);
-  if (!highest || highest.score < MIN_NOTABLE_SCORE) return t('report.findings.balanced');
-  return t(`report.findings.highest.${highest.metric}`, {
-    areas: describeAreas([highest.result.zone]),
+}
+
+function describeSubject({ metric, score, results }: Observation): string {
+  if (metric === 'poreSize' && results.every(({ poreType }) => poreType === 'firmness_related')) {
+    const isTeardrop = results.every(({ poreShape }) => poreShape === 'teardrop');
+    return t(isTeardrop ? 'report.findings.teardrop' : 'report.findings.stretched');
+  }
+  return t(`report.findings.bands.${getBand(score)}`, {
+    noun: t(`report.findings.nouns.${metric}`),
   });
 }
 
-/** Sums a report up in one sentence: its pore types, or else its highest score. */
-export function describeFinding(results: readonly ZoneResult[]): string {
-  const oily = results.filter(({ poreType }) => poreType === 'oil_prone');
-  const stretched = results.filter(({ poreType }) => poreType === 'firmness_related');
-  const oilyAreas = describeAreas(oily.map(({ zone }) => zone));
-  const firmnessAreas = describeAreas(stretched.map(({ zone }) => zone));
+function describeHighestArea(observation: Observation): string {
+  const highestZone = observation.results[0]?.zone;
+  const area = AREAS.find((zones) => zones.some((zone) => zone === highestZone));
+  const results = observation.results.filter(({ zone }) => area?.includes(zone));
+  return t('report.findings.inAreas', {
+    subject: describeSubject({ ...observation, results }),
+    areas: describeAreas(results.map(({ zone }) => zone)),
+  });
+}
 
-  if (oily.length > 0 && stretched.length > 0) {
-    const isTeardrop = stretched.every(({ poreShape }) => poreShape === 'teardrop');
-    return t('report.findings.oilAndFirmness', {
-      oilyAreas,
-      shape: t(`report.findings.shapes.${isTeardrop ? 'teardrop' : 'stretched'}`),
-      firmnessAreas,
-    });
-  }
-  if (oily.length > 0) return t('report.findings.oil', { areas: oilyAreas });
-  if (stretched.length > 0) return t('report.findings.firmness', { areas: firmnessAreas });
-  return describeHighestScore(results);
+function describeObservation(observation: Observation): string {
+  return observation.results.length >= MIN_WHOLE_FACE_ZONE_COUNT
+    ? t('report.findings.acrossFace', { subject: describeSubject(observation) })
+    : describeHighestArea(observation);
+}
+
+function joinClauses(first: string, second: string | undefined): string {
+  return capitalizeSentence(second ? t('report.findings.pair', { first, second }) : first);
+}
+
+/** "Oil-prone" already says that a zone has shine and pores, so the second clause omits them. */
+function describeOilProneFace(zones: readonly ZoneSummary[]): string {
+  const oilyZones = zones.filter(isOilProne).map(({ zone }) => zone);
+  const [other] = listObservations(
+    zones.map((result) => ({
+      ...result,
+      oil: null,
+      poreSize: isOilProne(result) ? null : result.poreSize,
+    })),
+  );
+  return joinClauses(
+    oilyZones.length >= MIN_WHOLE_FACE_ZONE_COUNT
+      ? t('report.findings.oilProneFace')
+      : t('report.findings.oilProne', { areas: describeAreas(oilyZones) }),
+    other && describeObservation(other),
+  );
+}
+
+/** A list that version 1.1.0 stored has pore scores only, and those support no such claim. */
+function describeBalancedFace(zones: readonly ZoneSummary[]): string {
+  const hasAllScores = (result: ZoneSummary) => METRICS.every((metric) => result[metric] !== null);
+  if (!zones.some(hasAllScores)) return t('report.title');
+  return t(
+    zones.every(hasAllScores) ? 'report.findings.balanced' : 'report.findings.balancedInPart',
+  );
+}
+
+/** Sums a report up in one sentence: its oil-prone zones and its highest scores that need care. */
+export function describeFinding(zones: readonly ZoneSummary[]): string {
+  if (zones.some(isOilProne)) return describeOilProneFace(zones);
+
+  const [first, second] = listObservations(zones);
+  if (!first) return describeBalancedFace(zones);
+  return getBand(first.score) === 'mild'
+    ? joinClauses(t('report.findings.mostlyCalm'), describeObservation(first))
+    : joinClauses(describeObservation(first), second && describeHighestArea(second));
 }

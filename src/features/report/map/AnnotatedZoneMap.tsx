@@ -76,7 +76,7 @@ export function AnnotatedZoneMap({ zones, metric, onZonePress }: AnnotatedZoneMa
   const { textMuted } = useColors();
   return (
     <View
-      className="w-full max-w-md self-center"
+      className="max-w-full flex-1 self-center"
       style={{ aspectRatio: ANNOTATED_BOUNDS.width / ANNOTATED_BOUNDS.height }}
     >
       <ZoneMap zones={zones} metric={metric} bounds={ANNOTATED_BOUNDS} />

@@ -1,0 +1,1 @@
+export { ScanComparisonScreen as default } from '@/features/report/ScanComparisonScreen';
