@@ -1,5 +1,7 @@
 """Generates the tips of a queued AI guidance row."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -10,6 +12,7 @@ from stipple.ai_guidance.schemas import AiTip
 from stipple.ai_guidance.tips import generate_tips
 from stipple.core.database import SessionFactory
 from stipple.core.job_runner import JobFailedError
+from stipple.core.workers import Workload, acquire_worker
 from stipple.research.errors import ResearchError
 from stipple.research.language_model import LanguageModel
 from stipple.scans.models import ZoneResult
@@ -23,6 +26,19 @@ class AiGuidanceJobHandler:
         self._session_factory = session_factory
 
     def execute_job(self, job: AiGuidance) -> list[AiTip]:
+        try:
+            with acquire_worker(Workload.NETWORK):
+                return generate_tips(self._language_model, self._load_zone_results(job))
+        except ResearchError as error:
+            raise JobFailedError(error.code) from error
+
+    def save_result(self, session: Session, job: AiGuidance, result: list[AiTip]) -> None:
+        job.tips = [tip.model_dump(mode="json") for tip in result]
+
+    def save_failure(self, session: Session, job: AiGuidance, error: JobFailedError) -> None:
+        """Guidance holds no quota and no file."""
+
+    def _load_zone_results(self, job: AiGuidance) -> Sequence[ZoneResult]:
         with self._session_factory() as session:
             # Consent can be withdrawn while the job is queued.
             has_consent = session.scalar(
@@ -33,13 +49,4 @@ class AiGuidanceJobHandler:
             ).all()
         if not has_consent:
             raise JobFailedError(AiConsentRequiredError.code)
-        try:
-            return generate_tips(self._language_model, zone_results)
-        except ResearchError as error:
-            raise JobFailedError(error.code) from error
-
-    def save_result(self, session: Session, job: AiGuidance, result: list[AiTip]) -> None:
-        job.tips = [tip.model_dump(mode="json") for tip in result]
-
-    def save_failure(self, session: Session, job: AiGuidance, error: JobFailedError) -> None:
-        """Guidance holds no quota and no file."""
+        return zone_results

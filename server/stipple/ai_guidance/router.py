@@ -4,16 +4,21 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter
 
 from stipple.accounts.dependencies import CurrentProfile
 from stipple.ai_guidance import schemas
 from stipple.ai_guidance.dependencies import InjectedAiGuidanceRunner
-from stipple.ai_guidance.errors import AiGuidanceUnavailableError, ScanNotReadyError
-from stipple.ai_guidance.models import AiGuidance
-from stipple.ai_guidance.service import build_guidance, load_guidance, require_consent
+from stipple.ai_guidance.errors import AiGuidanceUnavailableError
+from stipple.ai_guidance.service import (
+    build_guidance,
+    load_guidance,
+    queue_guidance,
+    require_consent,
+)
 from stipple.core.database import DatabaseSession
-from stipple.core.jobs import JobStatus, find_job_by_idempotency_key, get_user_job
+from stipple.core.job_submission import InjectedJobSubmitter
+from stipple.core.jobs import get_user_job
 from stipple.core.rate_limits import RateLimit, enforce_rate_limit
 from stipple.scans.models import Scan
 
@@ -28,7 +33,7 @@ def request_ai_guidance(
     profile: CurrentProfile,
     session: DatabaseSession,
     runner: InjectedAiGuidanceRunner,
-    background_tasks: BackgroundTasks,
+    submitter: InjectedJobSubmitter,
 ) -> schemas.AiGuidance:
     """Queues a ready scan's guidance. Asking again reruns it only if it failed."""
     scan = get_user_job(session, Scan, profile.id, scan_id)
@@ -36,20 +41,9 @@ def request_ai_guidance(
     if runner is None:
         raise AiGuidanceUnavailableError("LANGUAGE_MODEL_URL is not set.")
     enforce_rate_limit(session, REQUEST_LIMIT, profile.id)
-    if scan.status is not JobStatus.READY:
-        raise ScanNotReadyError(f"The scan's status is {scan.status}, not ready.")
-
-    guidance = find_job_by_idempotency_key(session, AiGuidance, profile.id, scan_id)
-    if guidance is None or guidance.status is JobStatus.FAILED:
-        runner.check_capacity()
-        guidance = guidance or AiGuidance(
-            user_id=profile.id, scan_id=scan_id, idempotency_key=scan_id
-        )
-        guidance.requeue()
-        session.add(guidance)
-        session.flush()
-        background_tasks.add_task(runner.submit_job, guidance)
-    return build_guidance(guidance, profile)
+    if queued_guidance := queue_guidance(session, scan):
+        submitter.submit_job(runner, queued_guidance)
+    return build_guidance(load_guidance(session, profile.id, scan_id), profile)
 
 
 @router.get("", tags=["profile"])

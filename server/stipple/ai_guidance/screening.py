@@ -1,0 +1,44 @@
+"""Decides which of the model's tips may be shown. The prompt alone guarantees nothing."""
+
+import re
+from collections.abc import Sequence
+
+from stipple.ingredients.avoid import find_mentioned_terms
+from stipple.ingredients.normalization import normalize_name
+
+LINK = re.compile(r"://|\]\(|<a\b|\w@\w|\w\w\.(?:[a-z]{2,}|COM|ORG|NET)\b|\bdot com\b")
+# These two patterns match normalized text.
+DIAGNOSIS = re.compile(
+    r"""\b(?:
+        \w+(?:itis|osis|oses|iasis|ectasias?) | (?:melan|carcin|angi|syring|chloas|melas)o?mas?
+        | acne\w* | rosacea | eczema\w* | couperose | erythema\w* | lupus | impetigo | herpes
+        | vitiligo | urticaria | hives | tinea | ringworm | seborrh\w+ | milia | lentig\w+ | pcos
+        | cold\ sores? | cyst(?:s|ic)? | (?:pre)?cancer\w* | tumou?rs? | lesions? | infect\w+
+        | fungal | demodex | diagnos\w+ | diseases? | disorders? | syndromes? | symptoms?
+        | deficienc\w+ | hormonal | allergic\ reactions?
+    )\b""",
+    re.VERBOSE,
+)
+MEDICINE = re.compile(
+    r"""\b(?:
+        \w*(?:tretinoin|mycin|cycline|cillin|conazole|nidazole|crolimus|cortisone|steroids?)
+        | \w+(?:asone|isone|solone|nolone|etasol|ciclovir|cyclovir)
+        | anti\ ?(?:biotic|histamine|viral|fungal)s? | adapalene | tazarotene | trifarotene
+        | spironolactone | ivermectin | dapsone | brimonidine | oxymetazoline | clascoterone
+        | hydroquinone | mupirocin | fusidic | ibuprofen | aspirin | botulinum
+        | (?:ro)?accutane | differin | epiduo | retin\ a | botox
+        | prescri\w+ | medicines? | medicat\w+ | drugs? | pills? | tablets? | contracepti\w+
+        | birth\ control | injections?
+    )\b""",
+    re.VERBOSE,
+)
+
+
+def is_cosmetic_tip(text: str) -> bool:
+    """Return False if `text` holds a link, a diagnosis or a medicine."""
+    words = normalize_name(text)
+    return not (LINK.search(text) or DIAGNOSIS.search(words) or MEDICINE.search(words))
+
+
+def is_suitable_tip(text: str, avoid_terms: Sequence[str]) -> bool:
+    return is_cosmetic_tip(text) and not find_mentioned_terms(text, avoid_terms)
