@@ -2,10 +2,9 @@
 
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
+from contextvars import copy_context
 from dataclasses import dataclass, field, replace
 from typing import NamedTuple, Protocol
-
-import structlog
 
 from stipple.core.schemas import Currency
 from stipple.plans.candidates import Candidate
@@ -19,8 +18,6 @@ from stipple.research.safety import SafetyCheck
 
 PARALLEL_SEARCH_COUNT = 3
 MAX_FAILED_SEARCHES = 3
-
-logger = structlog.get_logger()
 
 
 class ResearchScope(NamedTuple):
@@ -97,7 +94,12 @@ def research_products(
     executor = ThreadPoolExecutor(PARALLEL_SEARCH_COUNT)
     try:
         searches = [
-            (formula, executor.submit(find_suitable_products, finder, formula, plan_input))
+            (
+                formula,
+                executor.submit(
+                    copy_context().run, find_suitable_products, finder, formula, plan_input
+                ),
+            )
             for formula in formulas
         ]
         for completed_count, (formula, search) in enumerate(searches, start=1):
@@ -105,7 +107,6 @@ def research_products(
                 for product in search.result():
                     result.add_product(product, formula)
             except ResearchError as error:
-                logger.warning("plan_search_failed", cause=str(error))
                 result.errors.append(error)
             if result.is_aborted:
                 break

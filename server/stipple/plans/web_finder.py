@@ -1,45 +1,60 @@
-"""Finds products on the web. Each claim of the model is checked against the page that it cites."""
+"""Finds products on the web. The model is asked only if page structure yields too few."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
 from pydantic import BaseModel, Field
 
 from stipple.core.schemas import Currency
+from stipple.ingredients.parser import parse_ingredient_list
 from stipple.plans.formulas import Formula, estimate_price
-from stipple.plans.prices import find_stated_prices
+from stipple.plans.prices import find_product_prices
+from stipple.plans.product_types import infer_product_type, is_routine_product
 from stipple.plans.types import PlanSource, Product, ProductType
 from stipple.research.clients import ResearchClients
-from stipple.research.extraction import EXTRACTION_RULES, ExtractedProduct, build_page_excerpts
-from stipple.research.pages import WebPage
+from stipple.research.errors import ResearchError
+from stipple.research.language_model import LanguageModel
+from stipple.research.listings import Listing
+from stipple.research.model_claims import CLAIM_RULES, ProductClaim, build_excerpts, verify_claim
 from stipple.research.product_names import split_words
-from stipple.research.retrieval import retrieve_pages
+from stipple.research.retrieval import retrieve_listings
 from stipple.research.safety import SafetyCheck, check_safety_notices
-from stipple.research.verification import verify_product
 
-MAX_EXTRACTED_OFFERS = 12
-MAX_PRICES_PER_PAGE = 20
+MIN_COMPARED_OFFER_COUNT = 2
+MAX_CLAIMS = 8
+MAX_PRICES_PER_PAGE = 8
 # A price further from the estimate is a unit price, a delivery fee or a misreading.
 MIN_PRICE_RATIO = Decimal("0.2")
 MAX_PRICE_RATIO = Decimal(20)
 
-INSTRUCTIONS = f"""You extract cosmetic products from shop pages. For each of `pages`, list the \
+INSTRUCTIONS = f"""You identify cosmetic products on shop pages. For each of `pages`, list the \
 product that it sells, if that product fits `description`.
-{EXTRACTION_RULES}
+{CLAIM_RULES}
 Also give:
 - product_type: what the product is. A leave-on product based on retinol or retinal is a retinoid.
 - price: the price of one pack in `currency`. It must be one of that page's `prices`."""
 
 
-class ExtractedOffer(ExtractedProduct):
+class OfferClaim(ProductClaim):
     product_type: ProductType
     price: float
 
 
-class ExtractedOffers(BaseModel):
-    products: list[ExtractedOffer] = Field(max_length=MAX_EXTRACTED_OFFERS)
+class OfferClaims(BaseModel):
+    products: list[OfferClaim] = Field(max_length=MAX_CLAIMS)
+
+
+@dataclass(frozen=True)
+class Offer:
+    listing: Listing
+    prices: list[Decimal]
+    product_type: ProductType | None
+
+    @property
+    def is_certain(self) -> bool:
+        return self.listing.has_one_list and len(self.prices) == 1 and self.product_type is not None
 
 
 class WebProductFinder:
@@ -48,50 +63,68 @@ class WebProductFinder:
 
     def find_products(self, formula: Formula, currency: Currency, max_pages: int) -> list[Product]:
         query = f"buy {formula.description} price {currency} ingredients"
-        pages = retrieve_pages(self._clients, query, max_pages)
-        page_prices = [list_plausible_prices(page, formula, currency) for page in pages]
-        if not any(page_prices):
-            return []
-        excerpts = [
-            {**excerpt, "prices": list(map(float, prices))}
-            for excerpt, prices in zip(build_page_excerpts(pages), page_prices, strict=True)
+        offers = [
+            offer
+            for listing in retrieve_listings(self._clients, query, max_pages)
+            if (offer := read_offer(listing, formula, currency))
         ]
-        data = {"description": formula.description, "currency": currency, "pages": excerpts}
-        reply = self._clients.model.generate_reply(INSTRUCTIONS, data, ExtractedOffers)
-        listings = (
-            verify_offer(offer, pages, page_prices)
-            for offer in reply.products
-            if offer.product_type is formula.product_type
-        )
-        return merge_listings(filter(None, listings))
+        certain_offers = [offer for offer in offers if offer.is_certain]
+        uncertain_offers = [offer for offer in offers if not offer.is_certain]
+        model = self._clients.model
+        if model and uncertain_offers and len(certain_offers) < MIN_COMPARED_OFFER_COUNT:
+            try:
+                certain_offers += settle_offers(model, uncertain_offers, formula, currency)
+            except ResearchError:
+                if not certain_offers:
+                    raise
+        return merge_listings(filter(None, map(build_product, certain_offers)))
 
     def check_safety(self, name: str, brand: str | None) -> SafetyCheck:
         return check_safety_notices(self._clients, name, brand)
 
 
-def list_plausible_prices(page: WebPage, formula: Formula, currency: Currency) -> list[Decimal]:
+def read_offer(listing: Listing, formula: Formula, currency: Currency) -> Offer | None:
+    """Return None if the listing has no plausible price, or is another type of product."""
     estimate = estimate_price(formula.price_usd, currency)
-    return sorted(
-        round(price, 2)
-        for price in find_stated_prices(page, currency)
+    prices = [
+        price
+        for price in find_product_prices(listing, currency)
         if MIN_PRICE_RATIO <= price / estimate <= MAX_PRICE_RATIO
-    )[:MAX_PRICES_PER_PAGE]
+    ]
+    product_type = infer_product_type(listing.name) or infer_product_type(listing.category)
+    if prices and is_routine_product(listing.name) and product_type in (formula.product_type, None):
+        return Offer(listing, prices[:MAX_PRICES_PER_PAGE], product_type)
+    return None
 
 
-def verify_offer(
-    offer: ExtractedOffer, pages: Sequence[WebPage], page_prices: Sequence[Sequence[Decimal]]
-) -> Product | None:
-    """Return None unless the cited page prints the product, its ingredients and its price."""
-    verified = verify_product(offer, pages)
-    price = Decimal(str(offer.price))
-    if verified is None or price not in page_prices[offer.page_index]:
-        return None
+def settle_offers(
+    model: LanguageModel, offers: Sequence[Offer], formula: Formula, currency: Currency
+) -> list[Offer]:
+    """Keep the claims whose name, list and price the cited page has."""
+    listings = [offer.listing for offer in offers]
+    excerpts = [
+        {**excerpt, "prices": list(map(float, offers[index].prices))}
+        for index, excerpt in enumerate(build_excerpts(listings))
+    ]
+    data = {"description": formula.description, "currency": currency, "pages": excerpts}
+    return [
+        Offer(listing, [price], claim.product_type)
+        for claim in model.generate_reply(INSTRUCTIONS, data, OfferClaims).products
+        if claim.product_type is formula.product_type
+        and (listing := verify_claim(claim, listings))
+        and (price := Decimal(str(claim.price))) in offers[claim.page_index].prices
+    ]
+
+
+def build_product(offer: Offer) -> Product | None:
+    listing = offer.listing
+    ingredients = parse_ingredient_list(listing.ingredient_texts[0])
     return Product(
-        name=verified.name,
-        brand=verified.brand,
-        price=price,
-        ingredients=tuple(ingredient.printed_name for ingredient in verified.ingredients),
-        sources=(PlanSource(title=verified.page.title, url=verified.page.url),),
+        name=listing.name,
+        brand=listing.brand,
+        price=offer.prices[0],
+        ingredients=tuple(ingredient.printed_name for ingredient in ingredients),
+        sources=(PlanSource(title=listing.page.title, url=listing.page.url),),
     )
 
 

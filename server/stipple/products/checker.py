@@ -4,6 +4,7 @@ from contextlib import suppress
 from dataclasses import dataclass, replace
 
 from stipple.core.job_runner import JobFailedError
+from stipple.core.workers import Workload, acquire_worker
 from stipple.labels.types import LabelReader, LabelReading
 from stipple.products.errors import AmbiguousNameError, LookupUnavailableError, ReportFailure
 from stipple.products.selection import list_candidates, select_match
@@ -27,7 +28,8 @@ class ProductChecker:
 
     def check_photo(self, photo: bytes) -> ProductCheck:
         """Use the photographed list, or look up the name on a photo that shows none."""
-        label = self.label_reader.read_label(photo)
+        with acquire_worker(Workload.CPU):
+            label = self.label_reader.read_label(photo)
         if label.ingredients:
             return replace(self.check_known_list(label.product_name, label.brand), label=label)
         if not label.product_name or self.lookup is None:
@@ -37,10 +39,11 @@ class ProductChecker:
     def check_name(self, query: str) -> ProductCheck:
         if self.lookup is None:
             raise JobFailedError(LookupUnavailableError.code)
-        products = self.lookup.find_products(query)
-        if product := select_match(query, products):
-            safety = self.lookup.check_safety(product.name, product.brand)
-            return ProductCheck(label=None, product=product, safety=safety)
+        with acquire_worker(Workload.NETWORK):
+            products = self.lookup.find_products(query)
+            if product := select_match(query, products):
+                safety = self.lookup.check_safety(product.name, product.brand)
+                return ProductCheck(label=None, product=product, safety=safety)
         if candidates := list_candidates(query, products):
             raise AmbiguousNameError(candidates)
         raise JobFailedError(ReportFailure.PRODUCT_NOT_FOUND)
@@ -51,10 +54,10 @@ class ProductChecker:
             return ProductCheck(label=None, product=None, safety=UNCHECKED_SAFETY)
         query = format_full_name(name, brand)
         product = None
-        with suppress(ResearchError):
-            product = select_match(query, self.lookup.find_products(query))
-        if product:
-            name, brand = product.name, product.brand
-        return ProductCheck(
-            label=None, product=product, safety=self.lookup.check_safety(name, brand)
-        )
+        with acquire_worker(Workload.NETWORK):
+            with suppress(ResearchError):
+                product = select_match(query, self.lookup.find_products(query))
+            if product:
+                name, brand = product.name, product.brand
+            safety = self.lookup.check_safety(name, brand)
+        return ProductCheck(label=None, product=product, safety=safety)

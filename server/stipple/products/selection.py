@@ -2,43 +2,34 @@
 
 from collections.abc import Sequence
 
-from rapidfuzz import fuzz
-
 from stipple.products.types import FoundProduct
-from stipple.research.product_names import split_words
+from stipple.research.product_names import find_missing_words, split_words
 
 MAX_CANDIDATES = 5
-# Accepts "moisturiser" for "moisturizer", and one typing error in a word of seven letters.
-MIN_WORD_SIMILARITY = 85
 MIN_CANDIDATE_QUERY_COVERAGE = 0.5
-MIN_MATCH_NAME_COVERAGE = 0.6
+# Any other word that the query lacks may mark a variant with its own formula: "Fragrance Free".
+OPTIONAL_NAME_WORDS = frozenset(("face", "facial", "skin", "tube", "jar", "pump", "bottle"))
 
 
 def compute_coverage(text: str, other_text: str) -> float:
-    """Return the share of the words of `text` that `other_text` also has."""
-    words, other_words = split_words(text), split_words(other_text)
-    shared_word_count = sum(
-        any(fuzz.ratio(word, other_word) >= MIN_WORD_SIMILARITY for other_word in other_words)
-        for word in words
-    )
-    return shared_word_count / len(words) if words else 0
+    """Return the fraction of the words of `text` that `other_text` also has."""
+    words = split_words(text)
+    return 1 - len(find_missing_words(words, split_words(other_text))) / len(words) if words else 0
 
 
 def select_match(query: str, products: Sequence[FoundProduct]) -> FoundProduct | None:
-    """Return the product that `query` names in full, or the only one that it names mostly.
+    """Return the product that `query` names, with no word more or less."""
+    matches = (product for product in products if is_match(query, product))
+    return min(matches, key=lambda product: len(split_words(product.full_name)), default=None)
 
-    `query` must include the brand, because many brands sell a "Daily Moisturizer".
-    """
-    matches = [
-        product
-        for product in products
-        if compute_coverage(query, product.full_name) == 1
+
+def is_match(query: str, product: FoundProduct) -> bool:
+    """`query` must include the brand, because many brands sell a "Daily Moisturizer"."""
+    name_words = split_words(product.name) - split_words(product.brand or "") - OPTIONAL_NAME_WORDS
+    return (
+        compute_coverage(query, product.full_name) == 1
+        and not find_missing_words(name_words, split_words(query))
         and (product.brand is None or compute_coverage(product.brand, query) > 0)
-    ]
-    min_name_coverage = MIN_MATCH_NAME_COVERAGE if len(matches) == 1 else 1
-    return next(
-        (item for item in matches if compute_coverage(item.full_name, query) >= min_name_coverage),
-        None,
     )
 
 

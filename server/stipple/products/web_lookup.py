@@ -1,27 +1,33 @@
-"""Looks a product up on the web: search, read pages, have the model extract, then verify."""
+"""Looks a product up on the web. The model is asked only where the pages leave doubt."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
+from itertools import takewhile
 
 from pydantic import BaseModel, Field
 
+from stipple.ingredients.parser import parse_ingredient_list
+from stipple.products.selection import list_candidates, select_match
 from stipple.products.types import FoundProduct, ProductSource
 from stipple.research.clients import ResearchClients
-from stipple.research.extraction import EXTRACTION_RULES, ExtractedProduct, build_page_excerpts
+from stipple.research.errors import ResearchError
+from stipple.research.language_model import LanguageModel
+from stipple.research.listings import Listing, collect_lookup_keys, is_excerpt, split_title
+from stipple.research.model_claims import CLAIM_RULES, ProductClaim, build_excerpts, verify_claim
 from stipple.research.product_names import split_words
-from stipple.research.retrieval import retrieve_pages
+from stipple.research.retrieval import retrieve_listings
 from stipple.research.safety import SafetyCheck, check_safety_notices
-from stipple.research.verification import VerifiedProduct, collect_lookup_keys, verify_product
 
 MAX_PAGES = 4
-MAX_EXTRACTED_PRODUCTS = 8
+MAX_CLAIMS = 8
 
-INSTRUCTIONS = f"""You extract cosmetic products from web pages. For each of `pages`, list the \
-product that `query` could refer to.
-{EXTRACTION_RULES}"""
+INSTRUCTIONS = f"""You identify cosmetic products on web pages. For each of `pages`, list the \
+products that `query` could refer to.
+{CLAIM_RULES}"""
 
 
-class ExtractedProducts(BaseModel):
-    products: list[ExtractedProduct] = Field(max_length=MAX_EXTRACTED_PRODUCTS)
+class ProductClaims(BaseModel):
+    products: list[ProductClaim] = Field(max_length=MAX_CLAIMS)
 
 
 class WebProductLookup:
@@ -29,31 +35,80 @@ class WebProductLookup:
         self._clients = clients
 
     def find_products(self, query: str) -> list[FoundProduct]:
-        pages = retrieve_pages(self._clients, f"{query} ingredients", MAX_PAGES)
-        if not pages:
-            return []
-        data = {"query": query, "pages": build_page_excerpts(pages)}
-        reply = self._clients.model.generate_reply(INSTRUCTIONS, data, ExtractedProducts)
-        claims = sorted(reply.products, key=lambda claim: claim.page_index)
-        return merge_listings(filter(None, (verify_product(claim, pages) for claim in claims)))
+        listings = [
+            add_title_brand(listing, query)
+            for listing in retrieve_listings(self._clients, f"{query} ingredients", MAX_PAGES)
+        ]
+        one_list_products = merge_listings(item for item in listings if item.has_one_list)
+        if select_match(query, one_list_products):
+            return one_list_products
+        products = merge_listings(listings)
+        if self._clients.model is None or all(listing.is_certain for listing in listings):
+            return products
+        try:
+            return merge_listings(settle_listings(self._clients.model, query, listings))
+        except ResearchError:
+            if list_candidates(query, products):
+                return products
+            raise
 
     def check_safety(self, name: str, brand: str | None) -> SafetyCheck:
         return check_safety_notices(self._clients, name, brand)
 
 
-def merge_listings(listings: Iterable[VerifiedProduct]) -> list[FoundProduct]:
-    listings_by_name: dict[frozenset[str], list[VerifiedProduct]] = {}
-    for listing in listings:
-        listings_by_name.setdefault(split_words(listing.full_name), []).append(listing)
-    return [build_found_product(group) for group in listings_by_name.values()]
+def add_title_brand(listing: Listing, query: str) -> Listing:
+    """Take the brand from a title such as "Day Cream | Fernhollow", if `query` names it too."""
+    if listing.brand:
+        return listing
+    brand_words = split_words(query) - split_words(listing.name)
+    for title_part in split_title(listing.page.title):
+        words = takewhile(lambda word: split_words(word) <= brand_words, title_part.split())
+        if split_words(brand := " ".join(words)):
+            return replace(listing, brand=brand)
+    return listing
 
 
-def build_found_product(listings: list[VerifiedProduct]) -> FoundProduct:
-    """Take the list of the best-ranked page, and cite only the pages that print the same one."""
-    best = listings[0]
+def settle_listings(model: LanguageModel, query: str, listings: Sequence[Listing]) -> list[Listing]:
+    """Replace the uncertain listings with the model's verified claims about them."""
+    uncertain_listings = [listing for listing in listings if not listing.is_certain]
+    data = {"query": query, "pages": build_excerpts(uncertain_listings)}
+    reply = model.generate_reply(INSTRUCTIONS, data, ProductClaims)
+    claims = sorted(reply.products, key=lambda claim: claim.page_index)
+    return [
+        *(listing for listing in listings if listing.is_certain),
+        *filter(None, (verify_claim(claim, uncertain_listings) for claim in claims)),
+    ]
+
+
+def merge_listings(listings: Iterable[Listing]) -> list[FoundProduct]:
+    products_by_name: dict[frozenset[str], list[FoundProduct]] = {}
+    for product in map(build_found_product, listings):
+        products_by_name.setdefault(split_words(product.full_name), []).append(product)
+    return [merge_sources(products) for products in products_by_name.values()]
+
+
+def build_found_product(listing: Listing) -> FoundProduct:
+    """Of several lists, the first is taken for the product's and the others are unread."""
+    text, *other_texts = listing.ingredient_texts
+    return FoundProduct(
+        listing.name,
+        listing.brand,
+        tuple(parse_ingredient_list(text)),
+        sources=(ProductSource(title=listing.page.title, url=listing.page.url),),
+        unread_texts=tuple(other_texts),
+    )
+
+
+def merge_sources(products: Sequence[FoundProduct]) -> FoundProduct:
+    """Take the best-ranked list, or a longer one that holds it. Cite the pages that print it."""
+    best = max(
+        (item for item in products if is_excerpt(products[0].ingredients, item.ingredients)),
+        key=lambda item: len(item.ingredients),
+    )
     sources = {
-        listing.page.url: ProductSource(title=listing.page.title, url=listing.page.url)
-        for listing in listings
-        if collect_lookup_keys(listing.ingredients) == collect_lookup_keys(best.ingredients)
+        source.url: source
+        for product in products
+        for source in product.sources
+        if collect_lookup_keys(product.ingredients) == collect_lookup_keys(best.ingredients)
     }
-    return FoundProduct(best.name, best.brand, best.ingredients, tuple(sources.values()))
+    return replace(best, sources=tuple(sources.values()))

@@ -6,36 +6,69 @@ from enum import StrEnum
 from http import HTTPStatus
 
 import httpx
+import structlog
 from pydantic import ValidationError
 
-BUSY_STATUSES = (HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.SERVICE_UNAVAILABLE)
+logger = structlog.get_logger()
+
+
+class ResearchService(StrEnum):
+    LANGUAGE_MODEL = "language_model"
+    SEARCH = "search"
+    PAGES = "pages"
 
 
 class ResearchFailure(StrEnum):
     TIMEOUT = "research_timeout"
     BUSY = "research_busy"
     INVALID_REPLY = "research_invalid_reply"
+    MISCONFIGURED = "research_misconfigured"
     UNREACHABLE = "research_unreachable"
 
 
+FAILURES_BY_STATUS: dict[int, ResearchFailure] = {
+    HTTPStatus.BAD_REQUEST: ResearchFailure.MISCONFIGURED,
+    HTTPStatus.UNAUTHORIZED: ResearchFailure.MISCONFIGURED,
+    HTTPStatus.FORBIDDEN: ResearchFailure.MISCONFIGURED,
+    HTTPStatus.NOT_FOUND: ResearchFailure.MISCONFIGURED,
+    HTTPStatus.TOO_MANY_REQUESTS: ResearchFailure.BUSY,
+    HTTPStatus.SERVICE_UNAVAILABLE: ResearchFailure.BUSY,
+}
+
+
 class ResearchError(Exception):
+    """`cause` is logged, so it must hold no query, URL or reply text."""
+
     def __init__(self, code: ResearchFailure, cause: str) -> None:
         super().__init__(f"Research failed: code={code}, cause={cause}")
         self.code = code
+        self.cause = cause
+
+
+def convert_error(error: Exception) -> ResearchError:
+    """The messages of HTTP and validation errors quote the URL or the reply, so none is kept."""
+    match error:
+        case ResearchError():
+            return error
+        case TimeoutError():
+            return ResearchError(ResearchFailure.TIMEOUT, "deadline exceeded")
+        case httpx.HTTPStatusError(response=httpx.Response(status_code=status)):
+            code = FAILURES_BY_STATUS.get(status, ResearchFailure.UNREACHABLE)
+            return ResearchError(code, f"HTTP {status}")
+        case ValidationError():
+            cause = f"{error.title}: {error.errors()[0]['type']}"
+            return ResearchError(ResearchFailure.INVALID_REPLY, cause)
+        case _:
+            return ResearchError(ResearchFailure.UNREACHABLE, type(error).__name__)
 
 
 @contextmanager
-def convert_client_errors(service_name: str) -> Iterator[None]:
-    """Raise `ResearchError` for an HTTP or validation error. The message holds no user text."""
+def report_failures(service: ResearchService) -> Iterator[None]:
+    """Log a failure of `service`, and raise it as a `ResearchError`."""
     try:
         yield
-    except httpx.TimeoutException as error:
-        raise ResearchError(ResearchFailure.TIMEOUT, service_name) from error
-    except httpx.HTTPStatusError as error:
-        status = error.response.status_code
-        code = ResearchFailure.BUSY if status in BUSY_STATUSES else ResearchFailure.UNREACHABLE
-        raise ResearchError(code, f"{service_name} answered {status}") from error
-    except httpx.HTTPError as error:
-        raise ResearchError(ResearchFailure.UNREACHABLE, service_name) from error
-    except ValidationError as error:
-        raise ResearchError(ResearchFailure.INVALID_REPLY, service_name) from error
+    except (ResearchError, TimeoutError, httpx.HTTPError, ValidationError) as error:
+        failure = convert_error(error)
+        log = logger.error if failure.code is ResearchFailure.MISCONFIGURED else logger.warning
+        log("research_failed", service=service, code=failure.code, cause=failure.cause)
+        raise failure from None

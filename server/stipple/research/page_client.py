@@ -8,7 +8,7 @@ from typing import Protocol
 
 import httpx
 import structlog
-from bs4 import ParserRejectedMarkup
+from lxml.etree import LxmlError
 
 from stipple.research.addresses import (
     HostResolver,
@@ -16,22 +16,18 @@ from stipple.research.addresses import (
     resolve_host_with_dns,
     resolve_public_address,
 )
+from stipple.research.errors import ResearchError, convert_error
+from stipple.research.http_calls import REQUEST_HEADERS, create_transport, read_body, run_call
 from stipple.research.pages import WebPage, parse_page
 
-MAX_PAGE_BYTES = 3 * 1024 * 1024
 MAX_REDIRECTS = 4
 PAGE_TIMEOUT_SECONDS = 10
 
-REQUEST_HEADERS = {
-    "Accept": "text/html",
-    # The body is never decompressed, because a small one could expand far past MAX_PAGE_BYTES.
-    "Accept-Encoding": "identity",
-    "User-Agent": "Mozilla/5.0 (compatible; Stipple/1.0; ingredient lookup)",
-}
 # OSError includes TimeoutError and DNS failures. UnicodeError is an invalid host name.
 PAGE_ERRORS = (
     PageRefusedError,
-    ParserRejectedMarkup,
+    ResearchError,
+    LxmlError,
     httpx.HTTPError,
     httpx.InvalidURL,
     OSError,
@@ -50,18 +46,13 @@ class PageClient(Protocol):
 async def read_html(response: httpx.Response) -> bytes:
     if "html" not in response.raise_for_status().headers.get("Content-Type", "").lower():
         raise PageRefusedError("Content-Type must be HTML")
-    html = bytearray()
-    async for chunk in response.aiter_raw():
-        html += chunk
-        if len(html) > MAX_PAGE_BYTES:
-            raise PageRefusedError(f"body exceeds {MAX_PAGE_BYTES} bytes")
-    return bytes(html)
+    return await read_body(response)
 
 
 @dataclass(frozen=True)
 class PublicPageClient:
     resolve_host: HostResolver = resolve_host_with_dns
-    create_transport: Callable[[], httpx.AsyncBaseTransport] = httpx.AsyncHTTPTransport
+    create_transport: Callable[[], httpx.AsyncBaseTransport] = create_transport
     timeout_seconds: float = PAGE_TIMEOUT_SECONDS
     """Deadline for one page, including its redirects."""
 
@@ -69,14 +60,14 @@ class PublicPageClient:
         async def fetch_concurrently() -> list[WebPage | None]:
             return await asyncio.gather(*map(self._fetch_page, urls))
 
-        return [page for page in asyncio.run(fetch_concurrently()) if page]
+        return [page for page in run_call(fetch_concurrently()) if page]
 
     async def _fetch_page(self, url: str) -> WebPage | None:
         try:
             async with asyncio.timeout(self.timeout_seconds):
                 return await self._follow_redirects(httpx.URL(url))
         except PAGE_ERRORS as error:
-            logger.info("page_not_read", cause=type(error).__name__)
+            logger.info("page_not_read", cause=convert_error(error).cause)
             return None
 
     async def _follow_redirects(self, url: httpx.URL) -> WebPage:
@@ -102,7 +93,7 @@ class PublicPageClient:
             client.stream(
                 "GET",
                 url.copy_with(host=address),
-                headers={**REQUEST_HEADERS, "Host": url.netloc.decode()},
+                headers={**REQUEST_HEADERS, "Accept": "text/html", "Host": url.netloc.decode()},
                 extensions={"sni_hostname": url.raw_host.decode()},
             ) as response,
         ):

@@ -1,57 +1,163 @@
-"""Finds the passages of a page that are ingredient lists."""
+"""Finds the passages of a page's text that are ingredient lists."""
 
-from collections.abc import Set
-from itertools import groupby
+import re
+from collections.abc import Iterator, Sequence
+from functools import lru_cache
+from itertools import pairwise
 
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
-from stipple.ingredients.normalization import make_lookup_key
-from stipple.ingredients.parser import (
-    MAX_LIST_LENGTH,
-    MIN_UNTITLED_LIST_LENGTH,
-    parse_ingredient_list,
-)
+from stipple.ingredients.parser import MAX_LIST_LENGTH, parse_ingredient_list
 from stipple.ingredients.prose import resembles_ingredient
+from stipple.ingredients.reference import find_reference_ingredient
+from stipple.ingredients.reference_table import Role
 from stipple.ingredients.sections import has_heading, split_sections
+from stipple.research.text_blocks import CELL_SEPARATOR, TextBlock
 
-MIN_INGREDIENT_SHARE = 0.5
-MIN_LEXICON_WORD_SHARE = 0.25
+MIN_INGREDIENT_FRACTION = 0.5
+MIN_LEXICON_WORD_FRACTION = 0.25
+MAX_CAPTION_WORD_COUNT = 8
+MAX_INTERRUPTION_BLOCK_COUNT = 2
+SECTION_HEADING_LEVEL = 2
+MIN_UNTITLED_LIST_LENGTH = 5
+# A formula has ingredients with these roles. A menu or a list of highlights names actives alone.
+BASE_ROLES = frozenset((Role.SOLVENT, Role.PRESERVATIVE, Role.EMULSIFIER, Role.TEXTURE))
+MIN_BASE_INGREDIENT_COUNT = 2
+
+ELLIPSIS = re.compile(r"…|\.{3}")
+# What follows such a caption is not the product's list.
+OTHER_CAPTION = re.compile(
+    r"\b(?:free (?:from|of)|without|leave out|not? (?:in|contain|use)|never|key|hero|star|featured"
+    r"|highlights?|benefits|shop by|categor(?:y|ies)|directions?|how to|reviews?|also like|ohne"
+    r"|sans|anwendung)\b",
+    re.IGNORECASE,
+)
+ADDENDUM = re.compile(r"\W*(?:(?:also |may )?contains?|allerg|\+/-)", re.IGNORECASE)
+LIST_PART_HEADING = re.compile(r"\b(?:inactive|active|other|medicinal) ingr", re.IGNORECASE)
+WATER_OPENING = re.compile(r"(?:[\w ]+: ?)?(?:aqua|water|eau)\b", re.IGNORECASE)
 
 
-def is_heading(line: str) -> bool:
-    return not any(section.text for section in split_sections(line))
+def find_printed_lists(blocks: Sequence[TextBlock]) -> Iterator[str]:
+    """Yield each list as text for the parser."""
+    start = 0
+    while start < len(blocks):
+        if not is_list_block(blocks[start]):
+            start += 1
+            continue
+        end = find_list_end(blocks, start)
+        text = join_blocks(blocks[start:end])
+        if is_product_list(blocks[start:end], text, blocks[start - 1] if start else None):
+            yield text
+        start = end
 
 
-def may_hold_ingredients(line: str, expected_keys: Set[str]) -> bool:
-    """A fast filter, because parsing every line of a long page takes seconds."""
-    words, line_key = list_words(line), make_lookup_key(line)
-    has_lexicon_words = sum(map(is_lexicon_word, words)) >= MIN_LEXICON_WORD_SHARE * len(words)
-    return has_lexicon_words or any(key in line_key for key in expected_keys)
+def find_list_end(blocks: Sequence[TextBlock], start: int) -> int:
+    """A list continues past a subheading such as "Less than 1%", and past unfamiliar names."""
+    end = start + 1
+    for index in range(start + 1, len(blocks)):
+        block = blocks[index]
+        if ends_list(blocks[start:end], block):
+            break
+        if is_list_block(block) or (index == end and continues_list(blocks[end - 1], block)):
+            end = index + 1
+        elif not is_caption(block) or index - end >= MAX_INTERRUPTION_BLOCK_COUNT:
+            break
+    return end
 
 
-def is_list_line(line: str, expected_keys: Set[str]) -> bool:
-    is_candidate = may_hold_ingredients(line, expected_keys)
-    entries = parse_ingredient_list(line[:MAX_LIST_LENGTH]) if is_candidate else []
-    if not entries:
-        return is_heading(line)
-    ingredient_count = sum(
-        make_lookup_key(entry.name) in expected_keys or resembles_ingredient(entry.printed_name)
-        for entry in entries
+def ends_list(list_blocks: Sequence[TextBlock], block: TextBlock) -> bool:
+    """Return whether `block` starts another section, or the next list of a set of products."""
+    first_entry = next((item.text for item in list_blocks if not is_heading(item.text)), None)
+    if is_other_caption(block):
+        return True
+    if has_heading(block.text):
+        return first_entry is not None and not LIST_PART_HEADING.search(block.text)
+    if block.heading_level and not is_list_block(block):
+        return block.heading_level <= (list_blocks[0].heading_level or SECTION_HEADING_LEVEL)
+    return all(WATER_OPENING.match(text or "") for text in (first_entry, block.text))
+
+
+def continues_list(previous: TextBlock, block: TextBlock) -> bool:
+    """Return whether a block without familiar names belongs to the list above it."""
+    is_next_item = (
+        block.parent_index == previous.parent_index
+        and ", " not in get_entry_text(previous.text)
+        and is_caption(block)
     )
-    return ingredient_count >= MIN_INGREDIENT_SHARE * len(entries)
-
-
-def may_be_full_list(text: str) -> bool:
-    """A few names without a heading are highlights, which would hide the other ingredients."""
-    if len(text) > MAX_LIST_LENGTH:
+    if block.heading_level or is_heading(previous.text):
         return False
-    return has_heading(text) or len(parse_ingredient_list(text)) >= MIN_UNTITLED_LIST_LENGTH
+    return is_next_item or previous.text.endswith(",") or bool(ADDENDUM.match(block.text))
 
 
-def find_printed_lists(page_text: str, expected_keys: Set[str] = frozenset()) -> list[str]:
-    """Return each run of consecutive lines that hold ingredients, as text for the parser.
+def join_blocks(blocks: Sequence[TextBlock]) -> str:
+    """Leave out tab labels, subheadings, and a preview that the next block repeats in full."""
+    texts = [
+        get_entry_text(block.text)
+        for block in blocks
+        if is_list_block(block) or not is_subheading(block)
+    ]
+    leading_texts = [
+        ELLIPSIS.sub("", text).rstrip(", ")
+        for text, next_text in pairwise(texts)
+        if not (ELLIPSIS.search(text) and ELLIPSIS.sub("", text).strip() in next_text)
+    ]
+    lines = (f"{text}\n" if is_heading(text) else f"{text},\n" for text in leading_texts)
+    # A final ellipsis stays, because it shows that the list is cut off.
+    return "".join(lines) + re.sub(rf"(?:{ELLIPSIS.pattern})(?!$)", "", texts[-1])
 
-    A name whose lookup key is in `expected_keys` counts as an ingredient even if it is unfamiliar.
-    """
-    runs = groupby(page_text.splitlines(), lambda line: is_list_line(line, expected_keys))
-    printed_lists = (",\n".join(lines) for is_list, lines in runs if is_list)
-    return list(filter(may_be_full_list, printed_lists))
+
+def is_product_list(blocks: Sequence[TextBlock], text: str, caption: TextBlock | None) -> bool:
+    entry_blocks = [block for block in blocks if not is_heading(block.text)]
+    if not entry_blocks or len(text) > MAX_LIST_LENGTH:
+        return False
+    if has_heading(text) and not entry_blocks[0].is_link:
+        return True
+    return is_formula(text) and (has_heading(text) or not (caption and is_other_caption(caption)))
+
+
+def is_formula(text: str) -> bool:
+    entries = [find_reference_ingredient(item.printed_name) for item in parse_ingredient_list(text)]
+    base_count = sum(not BASE_ROLES.isdisjoint(entry.roles) for entry in entries if entry)
+    return len(entries) >= MIN_UNTITLED_LIST_LENGTH and base_count >= MIN_BASE_INGREDIENT_COUNT
+
+
+def is_list_block(block: TextBlock) -> bool:
+    """A heading such as "Night Balm" has an ingredient word, but is no entry."""
+    if block.heading_level and is_caption(block) and not has_heading(block.text):
+        return is_heading(block.text) or find_reference_ingredient(block.text) is not None
+    return is_list_text(block.text)
+
+
+@lru_cache(maxsize=256)
+def is_list_text(text: str) -> bool:
+    """Return whether `text` is a list's heading, or consists mostly of ingredient names."""
+    text = get_entry_text(text)[:MAX_LIST_LENGTH]
+    words = list_words(text)
+    # Parsing every block of a long page would take seconds.
+    has_lexicon_words = sum(map(is_lexicon_word, words)) > MIN_LEXICON_WORD_FRACTION * len(words)
+    entries = parse_ingredient_list(text) if has_lexicon_words or has_heading(text) else []
+    if not entries:
+        return is_heading(text)
+    ingredient_count = sum(resembles_ingredient(entry.printed_name) for entry in entries)
+    return ingredient_count >= MIN_INGREDIENT_FRACTION * len(entries)
+
+
+def get_entry_text(text: str) -> str:
+    """A table row holds a heading and the list, or one ingredient and remarks about it."""
+    first_cell, _, other_cells = text.partition(CELL_SEPARATOR)
+    return f"{first_cell}\n{other_cells}" if other_cells and is_heading(first_cell) else first_cell
+
+
+def is_heading(text: str) -> bool:
+    return not any(section.text for section in split_sections(text))
+
+
+def is_caption(block: TextBlock) -> bool:
+    return len(get_entry_text(block.text).split()) <= MAX_CAPTION_WORD_COUNT
+
+
+def is_subheading(block: TextBlock) -> bool:
+    return bool(block.heading_level) or block.is_control or block.text.endswith((":", "%"))
+
+
+def is_other_caption(block: TextBlock) -> bool:
+    return is_caption(block) and bool(OTHER_CAPTION.search(block.text)) and ", " not in block.text

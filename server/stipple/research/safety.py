@@ -9,13 +9,19 @@ from pydantic import Field
 from stipple.core.schemas import ApiModel
 from stipple.research.clients import ResearchClients
 from stipple.research.errors import ResearchError
+from stipple.research.notice_matching import (
+    SPF,
+    NoticeMatch,
+    ProductPattern,
+    build_product_pattern,
+    match_page,
+)
 from stipple.research.pages import WebPage
-from stipple.research.product_names import contains_phrase, format_full_name, split_words
+from stipple.research.product_names import PACK_SIZE, format_full_name
 from stipple.research.regulators import REGULATORS, find_regulator
+from stipple.research.text_blocks import TextBlock
 
 MAX_NOTICE_PAGES = 8
-# Without a brand, a shorter name such as "Night Cream" would match other makers' notices.
-MIN_UNBRANDED_WORD_COUNT = 3
 
 NOTICE_TERM = re.compile(r"recall|rappel|alert|warn|safety|advisor|notification", re.IGNORECASE)
 SITE_FILTER = " OR ".join(f"site:{item.domain}{item.path_prefix}" for item in REGULATORS)
@@ -57,35 +63,44 @@ def build_safety_check(notices: list[SafetyNotice]) -> SafetyCheck:
 
 def check_safety_notices(clients: ResearchClients, name: str, brand: str | None) -> SafetyCheck:
     """A notice counts if it was retrieved from a regulator's address and names the product."""
-    if brand is None and len(split_words(name)) < MIN_UNBRANDED_WORD_COUNT:
+    pattern = build_product_pattern(name, brand)
+    if pattern is None:
         return UNCHECKED_SAFETY
+    # A notice often covers every size and SPF without naming them.
+    search_name = SPF.sub(" ", PACK_SIZE.sub(" ", format_full_name(name, brand)))
     try:
-        results = clients.search.search_web(f"{format_full_name(name, brand)} recall {SITE_FILTER}")
+        all_results = clients.search.search_web(f"{search_name} recall {SITE_FILTER}")
     except ResearchError:
         return UNCHECKED_SAFETY
-    results = [result for result in results if find_regulator(result.url)][:MAX_NOTICE_PAGES]
-    pages = clients.pages.fetch_pages([result.url for result in results])
+    results = [result for result in all_results if find_regulator(result.url)][:MAX_NOTICE_PAGES]
+    # An engine that ignores `site:` has not searched the regulators.
+    if all_results and not results:
+        return UNCHECKED_SAFETY
 
+    pages = clients.pages.fetch_pages([result.url for result in results])
+    regulator_pages = [(item, page) for page in pages if (item := find_regulator(page.url))]
     dates = {result.url: result.published_at.date() for result in results if result.published_at}
     notices = {
         page.url: SafetyNotice(
-            title=page.title, issuer=regulator.name, date=dates.get(page.url), url=page.url
+            title=page.title,
+            issuer=regulator.name,
+            date=dates.get(page.url),
+            url=page.url,
+            is_possibly_related=match is NoticeMatch.NEAR,
         )
-        for page in pages
-        if (regulator := find_regulator(page.url)) and is_product_notice(page, name, brand)
+        for regulator, page in regulator_pages
+        if (match := match_notice(page, pattern))
     }
-    if notices:
-        return SafetyCheck(status=SafetyStatus.FOUND, notices=list(notices.values()))
-
     # A page that renders its text with scripts names the product only in the search snippet.
-    snippets = (WebPage(result.url, result.title, result.content or "") for result in results)
-    if len(pages) < len(results) or any(is_product_notice(item, name, brand) for item in snippets):
+    snippets = (WebPage(item.url, item.title, (TextBlock(item.content or ""),)) for item in results)
+    if not notices and (
+        len(regulator_pages) < len(results) or any(match_notice(item, pattern) for item in snippets)
+    ):
         return UNCHECKED_SAFETY
-    return SafetyCheck(status=SafetyStatus.NONE_FOUND, notices=[])
+    return build_safety_check(list(notices.values()))
 
 
-def is_product_notice(page: WebPage, name: str, brand: str | None) -> bool:
-    text = f"{page.title} {page.text}"
-    return bool(NOTICE_TERM.search(f"{page.url} {page.title}")) and all(
-        contains_phrase(text, phrase) for phrase in (name, brand) if phrase
-    )
+def match_notice(page: WebPage, pattern: ProductPattern) -> NoticeMatch:
+    headlines = (block.text for block in page.blocks if block.heading_level == 1)
+    is_notice = any(map(NOTICE_TERM.search, (page.url, page.title, *headlines)))
+    return match_page(page, pattern) if is_notice else NoticeMatch.NONE

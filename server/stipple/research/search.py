@@ -6,7 +6,8 @@ from typing import Protocol
 import httpx
 from pydantic import BaseModel, Field
 
-from stipple.research.errors import ResearchError, ResearchFailure, convert_client_errors
+from stipple.research.errors import ResearchError, ResearchFailure, ResearchService, report_failures
+from stipple.research.http_calls import call_api
 
 SEARCH_TIMEOUT_SECONDS = 15
 # SearXNG reads a word with one of these prefixes as an engine, language or timeout directive.
@@ -33,14 +34,15 @@ class SearchEngine(Protocol):
 
 class SearxngClient:
     def __init__(self, base_url: str, *, timeout_seconds: float = SEARCH_TIMEOUT_SECONDS) -> None:
-        self._client = httpx.Client(base_url=base_url, timeout=timeout_seconds, trust_env=False)
+        self._url = f"{base_url.rstrip('/')}/search"
+        self._timeout_seconds = timeout_seconds
 
     def search_web(self, query: str) -> list[SearchResult]:
         literal_query = " ".join(word.lstrip(DIRECTIVE_PREFIXES) for word in query.split())
-        with convert_client_errors("search"):
-            response = self._client.get("search", params={"q": literal_query, "format": "json"})
-            body = SearchResponse.model_validate_json(response.raise_for_status().content)
-        # SearXNG answers 200 when its engines fail.
-        if body.unresponsive_engines and not body.results:
-            raise ResearchError(ResearchFailure.UNREACHABLE, "search engines are unresponsive")
+        request = httpx.Request("GET", self._url, params={"q": literal_query, "format": "json"})
+        with report_failures(ResearchService.SEARCH):
+            body = SearchResponse.model_validate_json(call_api(request, self._timeout_seconds))
+            # SearXNG answers 200 when its engines fail.
+            if body.unresponsive_engines and not body.results:
+                raise ResearchError(ResearchFailure.UNREACHABLE, "search engines are unresponsive")
         return body.results

@@ -1,6 +1,14 @@
 """Addresses of the self-hosted language model and search engine. Both are optional."""
 
-from pydantic import Field, HttpUrl, PositiveFloat, SecretStr, ValidationInfo, field_validator
+from pydantic import (
+    Field,
+    HttpUrl,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+)
 
 from stipple.core.settings import EnvironmentSettings
 
@@ -11,6 +19,7 @@ class ResearchSettings(EnvironmentSettings):
     language_model_name: str = Field(default="", validate_default=True)
     language_model_api_key: SecretStr | None = None
     language_model_timeout_seconds: PositiveFloat = 90
+    language_model_parallel_requests: PositiveInt = 1
     searxng_url: HttpUrl | None = None
 
     @field_validator("language_model_name")

@@ -3,10 +3,23 @@ from decimal import Decimal
 import pytest
 
 from stipple.core.schemas import Currency
-from stipple.plans.prices import find_stated_prices
-from stipple.research.pages import WebPage
+from stipple.plans.prices import find_product_prices
+from tests.research.shop_pages import (
+    HEADLINE,
+    LIST_SECTION,
+    PAGE_URL,
+    build_json_ld,
+    build_listing,
+    build_meta_tags,
+)
 
-SHOP_URL = "https://shop.example/serum"
+
+def find_prices(body, currency="USD", url=PAGE_URL):
+    return find_product_prices(build_listing(body + LIST_SECTION, url=url), Currency(currency))
+
+
+def build_offer(price, currency="USD", **properties):
+    return build_json_ld(offers={"price": price, "priceCurrency": currency, **properties})
 
 
 @pytest.mark.parametrize(
@@ -15,7 +28,7 @@ SHOP_URL = "https://shop.example/serum"
         ("Now $12.99.", "USD", ["12.99"]),
         ("SPF 50 $9", "USD", ["9"]),
         ("30 ml, 12,5 €", "EUR", ["12.50"]),
-        ("£8 (was £10.00)", "GBP", ["8", "10"]),
+        ("£8 (was £10.00)", "GBP", ["8"]),
         ("$17.00 CAD", "CAD", ["17"]),
         ("A$24", "AUD", ["24"]),
         ("Rs. 1,299.00", "INR", ["1299"]),
@@ -27,19 +40,55 @@ SHOP_URL = "https://shop.example/serum"
     ],
 )
 def test_text_prices_are_read_only_in_their_own_currency(text, currency, expected_prices):
-    prices = find_stated_prices(WebPage(SHOP_URL, "", text), Currency(currency))
-
-    assert prices == set(map(Decimal, expected_prices))
+    assert find_prices(text, currency) == list(map(Decimal, expected_prices))
 
 
 @pytest.mark.parametrize(
-    "page",
+    ("body", "url"),
     [
-        WebPage("https://shop.example.au/serum", "", "$14.50"),
-        WebPage(SHOP_URL, "", "$14.50", '{"priceCurrency": "AUD"}'),
-        WebPage(SHOP_URL, "", "", '{"offers": {"price": "14.50", "priceCurrency": "AUD"}}'),
+        ("$14.50", "https://shop.example.au/serum"),
+        (build_offer("14.50", "AUD") + "$14.50", PAGE_URL),
     ],
 )
-def test_domain_or_structured_data_decides_which_dollar_is_meant(page):
-    assert find_stated_prices(page, Currency.AUD) == {Decimal("14.50")}
-    assert find_stated_prices(page, Currency.USD) == set()
+def test_domain_or_structured_data_decides_which_dollar_is_meant(body, url):
+    assert find_prices(body, "AUD", url) == [Decimal("14.50")]
+    assert find_prices(body, "USD", url) == []
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        f"<p>Gifts at $25</p>{HEADLINE}<p>$12.99</p>",
+        f"{HEADLINE}<p>Free delivery on orders over $35</p><p>$12.99</p>",
+        f"{HEADLINE}<p>$12.99, free shipping over $35</p>",
+        f"{HEADLINE}<p>Spend $35 for a gift. $12.99</p>",
+        f"{HEADLINE}<p><del>$15.99</del> $12.99 ($25.98 / 100 ml)</p>",
+        f"{HEADLINE}<p>$12.99 or 4 payments of $3.25</p>",
+        f"{HEADLINE}<p>$5 off with the app</p><p>$12.99</p><p>Gift wrap $4</p>",
+        build_offer(12.99) + "<p>$35</p>",
+        build_offer("12,99"),
+        build_json_ld(offers=[{"priceSpecification": {"price": 12.99, "priceCurrency": "USD"}}]),
+        build_json_ld(name="Eye Gel", offers={"price": 5, "priceCurrency": "USD"})
+        + build_offer(12.99),
+        build_meta_tags({"og:price:amount": "12.99", "og:price:currency": "USD"}),
+        '<div itemscope itemtype="https://schema.org/Product"><b itemprop="name">Day Cream</b>'
+        '<p itemprop="offers" itemscope><meta itemprop="price" content="12.99">'
+        '<meta itemprop="priceCurrency" content="USD"></p></div>',
+    ],
+)
+def test_price_is_that_of_the_product(body):
+    assert find_prices(body) == [Decimal("12.99")]
+
+
+def test_open_graph_restores_a_truncated_price():
+    tags = build_meta_tags({"product:price:amount": "3.49", "product:price:currency": "EUR"})
+
+    assert find_prices(tags + build_offer(3, "EUR"), "EUR") == [Decimal("3.49")]
+
+
+def test_delivery_threshold_alone_is_no_price():
+    assert find_prices(f"{HEADLINE}<p>Free delivery over $35</p>") == []
+
+
+def test_sold_out_product_has_no_price():
+    assert find_prices(build_offer(9, availability="https://schema.org/OutOfStock") + "$9") == []

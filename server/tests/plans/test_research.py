@@ -5,12 +5,15 @@ from dataclasses import replace
 
 import pytest
 
+from stipple.core.schemas import Currency
 from stipple.plans.dependencies import PlanServices
+from stipple.plans.formulas import load_formulas
 from stipple.plans.planner import RoutinePlanner
 from stipple.plans.web_finder import WebProductFinder
 from tests.accounts.api import get_error
 from tests.billing.allowances import get_remaining
 from tests.plans.api import create_plan, get_plan, post_plan, update_profile
+from tests.research.shop_pages import build_json_ld
 
 EXFOLIANT_REQUEST = {"slots": "pm", "productTypes": ["exfoliant"]}
 DEEP_REQUEST = EXFOLIANT_REQUEST | {"depth": "deep"}
@@ -30,13 +33,13 @@ def add_offer(research_servers):
 
     def add(name="Pore Liquid", price=12.99, ingredients=INGREDIENTS, claims=None):
         index = len(claims_by_title)
-        title, url = f"Fernhill {name} at shop {index}", f"http://shop{index}.example/product"
+        title, url = f"Fernhill {name} | Shop {index}", f"http://shop{index}.example/product"
         body = f"<h1>Fernhill {name}</h1><p>${price}</p><p>Ingredients: {ingredients}</p>"
         research_servers.add_page(url, title=title, body=body, query_word="salicylic")
         claims_by_title[title] = {
             "brand": "Fernhill",
             "name": name,
-            "ingredients": ingredients.split(", "),
+            "list_index": 0,
             "product_type": "exfoliant",
             "price": price,
         } | (claims or {})
@@ -91,13 +94,37 @@ def test_unverified_or_unsuitable_product_gives_way_to_an_estimate(create_user, 
     assert suggestion["isEstimate"] is True
 
 
-def test_avoided_ingredient_is_caught_even_if_the_model_omits_it(create_user, add_offer):
-    add_offer("Rose Peel", 5, f"{INGREDIENTS}, Parfum", {"ingredients": INGREDIENTS.split(", ")})
+def test_avoided_ingredient_excludes_a_product(create_user, add_offer):
+    add_offer("Rose Peel", 5, f"{INGREDIENTS}, Parfum")
     add_offer("Pore Liquid")
 
     plan = create_plan(create_user(avoid_ingredients=["fragrance"]), **EXFOLIANT_REQUEST)
 
     assert [item["name"] for item in get_suggestions(plan)] == ["Fernhill Pore Liquid"]
+
+
+def test_structured_page_needs_no_model(research_servers):
+    offer = {"price": "9.50", "priceCurrency": "USD"}
+    body = build_json_ld(name="BHA Exfoliant", offers=offer, ingredients=INGREDIENTS)
+    research_servers.add_page("http://shop.example/bha", body=body)
+    finder = WebProductFinder(replace(research_servers.clients, model=None))
+    formula = next(item for item in load_formulas() if item.product_type == "exfoliant")
+
+    (product,) = finder.find_products(formula, Currency.USD, max_pages=3)
+
+    assert (product.full_name, product.price) == ("Fernhollow BHA Exfoliant", 9.5)
+
+
+@pytest.mark.parametrize("name", ["BHA Peel", "Salicylic Acid Cleanser", "BHA Body Peel"])
+def test_model_is_not_asked_about_a_name_that_states_its_type(
+    create_user, add_offer, research_servers, name
+):
+    add_offer(name)
+
+    (suggestion,) = get_suggestions(create_plan(create_user(), **EXFOLIANT_REQUEST))
+
+    assert suggestion["isEstimate"] == (name != "BHA Peel")
+    assert research_servers.model.requests == []
 
 
 def test_research_receives_no_profile_data(create_user, complete_scan, add_offer, research_servers):

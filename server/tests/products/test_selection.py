@@ -26,6 +26,28 @@ def test_vague_or_different_name_selects_nothing(query):
     assert select_match(query, PRODUCTS) is None
 
 
+@pytest.mark.parametrize(
+    ("query", "name"),
+    [
+        ("Fernhill Daily Day Cream", "Daily Day Cream Fragrance Free"),
+        ("Fernhill Daily Day Cream", "Daily Day Cream SPF 15"),
+        ("Fernhill Daily Day Cream", "Tinted Daily Day Cream"),
+        ("Fernhill Scented Day Cream", "Unscented Day Cream"),
+    ],
+)
+def test_other_variant_is_only_a_candidate(query, name):
+    products = [FoundProduct(name, "Fernhill", ingredients=(), sources=())]
+
+    assert select_match(query, products) is None
+    assert list_candidates(query, products) == products
+
+
+def test_apostrophes_conjunctions_and_pack_sizes_are_ignored():
+    product = FoundProduct("Calm + Clear™ Gel", "L'Étang", ingredients=(), sources=())
+
+    assert select_match("letang calm and clear gel 50ml", [product]) == product
+
+
 def test_name_without_its_brand_selects_nothing():
     assert select_match("Foaming Facial Cleanser", PRODUCTS) is None
 

@@ -28,15 +28,20 @@ class MockResponse:
     status: int = 200
     headers: dict = field(default_factory=lambda: {"Content-Type": "text/html; charset=utf-8"})
     is_stalled: bool = False
+    is_endless: bool = False
+    """The body is preceded by whitespace that never stops arriving."""
 
 
 class MockJsonApi:
     status = 200
     is_stalled = False
+    is_endless = False
 
     def build_response(self, body):
         headers = {"Content-Type": "application/json"}
-        return MockResponse(json.dumps(body).encode(), self.status, headers, self.is_stalled)
+        return MockResponse(
+            json.dumps(body).encode(), self.status, headers, self.is_stalled, self.is_endless
+        )
 
 
 class MockModel(MockJsonApi):
@@ -45,6 +50,7 @@ class MockModel(MockJsonApi):
     def __init__(self):
         self.reply = {}
         self.raw_content = None
+        self.finish_reason = "stop"
         self.requests = []
         self.authorization = None
 
@@ -57,7 +63,8 @@ class MockModel(MockJsonApi):
         data = json.loads(body["messages"][-1]["content"])
         reply = self.reply(data) if callable(self.reply) else self.reply
         message = {"role": "assistant", "content": self.raw_content or json.dumps(reply)}
-        return self.build_response({"choices": [{"index": 0, "message": message}]})
+        choice = {"index": 0, "message": message, "finish_reason": self.finish_reason}
+        return self.build_response({"choices": [choice]})
 
 
 class MockSearch(MockJsonApi):
@@ -140,6 +147,8 @@ def serve_on_loopback(mock):
                 self.send_header(name, value)
             with suppress(ConnectionError):
                 self.end_headers()
+                while response.is_endless and not stop_event.wait(0.05):
+                    self.wfile.write(b" ")
                 self.wfile.write(response.body)
 
         def do_POST(self):

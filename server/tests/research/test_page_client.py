@@ -4,7 +4,8 @@ import gzip
 
 import pytest
 
-from stipple.research.page_client import MAX_PAGE_BYTES, MAX_REDIRECTS
+from stipple.research.http_calls import MAX_BODY_BYTES
+from stipple.research.page_client import MAX_REDIRECTS
 from tests.research.mock_servers import PUBLIC_ADDRESS, MockResponse
 
 URL = "https://shop.example/serum"
@@ -99,8 +100,10 @@ def test_stops_a_redirect_loop(web, fetch_pages):
 @pytest.mark.parametrize(
     "response",
     [
-        pytest.param(MockResponse(b"a" * (MAX_PAGE_BYTES + 1)), id="oversized"),
+        pytest.param(MockResponse(b"a" * (MAX_BODY_BYTES + 1)), id="oversized"),
         pytest.param(MockResponse(is_stalled=True), id="timeout"),
+        pytest.param(MockResponse(is_endless=True), id="endless"),
+        pytest.param(MockResponse(), id="empty"),
         pytest.param(MockResponse(status=403), id="forbidden"),
         pytest.param(MockResponse(headers={"Content-Type": "application/pdf"}), id="pdf"),
     ],
@@ -113,7 +116,7 @@ def test_omits_an_unreadable_page_and_keeps_the_others(web, fetch_pages, respons
 
 def test_does_not_expand_a_compressed_body(web, fetch_pages):
     headers = {"Content-Type": "text/html", "Content-Encoding": "gzip"}
-    body = gzip.compress(b"a" * 10 * MAX_PAGE_BYTES)
+    body = gzip.compress(b"a" * 10 * MAX_BODY_BYTES)
     web.add_response(URL, MockResponse(body, headers=headers))
 
     assert sum(len(page.text) for page in fetch_pages(URL)) <= len(body)

@@ -15,10 +15,10 @@ def test_scripts_and_navigation_are_not_text():
     assert parse_page(URL, html).text == "Aqua"
 
 
-def test_structured_data_is_kept_separately():
-    html = b'<script type="application/ld+json">{"price": "9.50"}</script>'
+def test_table_row_is_one_line():
+    html = b"<table><tr><td>Fernhill<td>Serum<tr><td>Oakmere<td>Toner</table>"
 
-    assert parse_page(URL, html).json_ld == '{"price": "9.50"}'
+    assert parse_page(URL, html).text == "Fernhill | Serum\nOakmere | Toner"
 
 
 def test_declared_encoding_is_applied():

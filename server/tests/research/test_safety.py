@@ -32,7 +32,6 @@ def test_regulator_page_that_names_the_product_is_a_notice(research_servers):
 @pytest.mark.parametrize(
     ("url", "title"),
     [
-        ("https://blog.example/recalls", NOTICE_TITLE),
         (NOTICE_URL, "Fernhill recalls Night Cream"),
         (NOTICE_URL, "Oakmere recalls Clear Serum"),
         ("https://www.fda.gov/listings/1", "Fernhill Clear Serum product listing"),
@@ -44,12 +43,40 @@ def test_other_page_is_not_a_notice(research_servers, url, title):
     assert check_serum(research_servers).status == SafetyStatus.NONE_FOUND
 
 
-def test_redirect_away_from_the_regulator_is_not_a_notice(research_servers):
+def test_search_with_only_other_sites_could_not_check(research_servers):
+    research_servers.add_page("https://blog.example/recalls", title=NOTICE_TITLE)
+
+    assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
+
+
+def test_search_without_results_finds_none(research_servers):
+    assert check_serum(research_servers).status == SafetyStatus.NONE_FOUND
+
+
+def test_notice_about_another_spf_is_possibly_related(research_servers):
+    research_servers.add_page(NOTICE_URL, title=f"{NOTICE_TITLE} SPF 15")
+
+    check = check_serum(research_servers)
+
+    assert check.status == SafetyStatus.POSSIBLY_RELATED
+    assert [notice.is_possibly_related for notice in check.notices] == [True]
+
+
+def test_notice_that_names_the_product_comes_first(research_servers):
+    research_servers.add_page(f"{NOTICE_URL}-spf", title=f"{NOTICE_TITLE} SPF 15")
+    research_servers.add_page(NOTICE_URL, title=NOTICE_TITLE)
+
+    check = check_serum(research_servers)
+
+    assert (check.status, check.notices[0].url) == (SafetyStatus.FOUND, NOTICE_URL)
+
+
+def test_redirect_away_from_the_regulator_could_not_check(research_servers):
     research_servers.search.add_result(NOTICE_URL)
     research_servers.web.add_redirect(NOTICE_URL, "https://blog.example/recalls")
     research_servers.serve_page("https://blog.example/recalls", title=NOTICE_TITLE)
 
-    assert check_serum(research_servers).notices == []
+    assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
 
 
 def test_failed_search_could_not_check(research_servers):
