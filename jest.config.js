@@ -17,7 +17,7 @@ process.env.TZ = 'Europe/London';
 module.exports = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   setupFilesAfterEnv: ['<rootDir>/test-support/setup.ts'],

@@ -3,6 +3,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { CrashScreen } from '@/components/CrashScreen';
 import { NavigationTapGuard } from '@/components/ui';
 import { SessionNavigator } from '@/features/auth/SessionNavigator';
+import { ScanPhotoSync } from '@/features/report/photos/ScanPhotoSync';
 import { ReminderSync } from '@/features/shelf/ReminderSync';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
@@ -14,6 +15,7 @@ export default function RootLayout() {
     <>
       <SessionNavigator />
       <ReminderSync />
+      <ScanPhotoSync />
       <NavigationTapGuard />
     </>
   );

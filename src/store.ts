@@ -3,15 +3,21 @@ import { combineSlices, configureStore, createAction, type UnknownAction } from 
 import { baseApi } from '@/api/baseApi';
 import { createApiClient } from '@/api/client';
 import { signInSlice } from '@/features/auth/signInSlice';
+import { transactionSyncSlice } from '@/features/billing/transactionSyncSlice';
 import { quotaExceeded, upgradeSlice } from '@/features/billing/upgradeSlice';
+import { onboardingSlice } from '@/features/onboarding/onboardingSlice';
 import { photoRecoverySlice } from '@/features/photoRecovery/photoRecoverySlice';
 import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
+import { pregnancySlice } from '@/features/profile/pregnancy/pregnancySlice';
+import { scanPhotosSlice } from '@/features/report/photos/scanPhotosSlice';
+import { SCAN_RESPONSE_MIGRATIONS } from '@/features/report/responseMigrations';
 import { routineSlice } from '@/features/routine/routineSlice';
 import { cameraSlice } from '@/features/scan/camera/cameraSlice';
 import { captureQueueSlice } from '@/features/scan/captureQueueSlice';
 import { scanPreferencesSlice } from '@/features/scan/scanPreferencesSlice';
 import { uploadProgressSlice } from '@/features/scan/uploadProgressSlice';
 import { usualLightSlice } from '@/features/scan/usualLight/usualLightSlice';
+import { historyErasureSlice } from '@/features/settings/historyErasureSlice';
 import { restoreShelfState, shelfSlice } from '@/features/shelf/shelfSlice';
 import type { Services } from '@/services/context';
 import { appearanceSlice } from '@/state/appearance';
@@ -38,18 +44,23 @@ const USER_SLICES = [
   routineSlice,
   usualLightSlice,
   photoRecoverySlice,
+  scanPhotosSlice,
+  onboardingSlice,
+  pregnancySlice,
+  historyErasureSlice,
 ] as const;
 const MEMORY_SLICES = [
   baseApi,
   deviceSlice,
   sessionSlice,
   toastSlice,
+  transactionSyncSlice,
   upgradeSlice,
   uploadProgressSlice,
 ] as const;
 
 const SLICE_RESTORERS: SliceRestorers = { [shelfSlice.name]: restoreShelfState };
-const RESPONSE_MIGRATIONS: ResponseMigration[] = [];
+const RESPONSE_MIGRATIONS: ResponseMigration[] = [...SCAN_RESPONSE_MIGRATIONS];
 
 const reduceSlices = combineSlices(...DEVICE_SLICES, ...USER_SLICES, ...MEMORY_SLICES);
 const statesReplaced = createAction<SliceStates>('storage/statesReplaced');
