@@ -60,6 +60,7 @@ export function buildProductReport(overrides: Partial<ProductReport> = {}): Prod
       isActive: false,
       mayContain: false,
       isUncertain: false,
+      isIrritant: false,
     })),
     ingredientsText: ingredients.join(', '),
     matches: [],

@@ -1,14 +1,28 @@
-"""Matches ingredients against a user's avoid list."""
+"""Matches ingredients, suggestions and running text against a user's avoid list."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
-from stipple.ingredients.avoid_terms import parse_avoid_term
-from stipple.ingredients.avoid_vocabulary import find_family, is_known_term, singularize_name
-from stipple.ingredients.families import collect_family_ids, find_family_ids
-from stipple.ingredients.normalization import normalize_name, remove_absence_claims
-from stipple.ingredients.reference import list_equivalent_names
+from stipple.ingredients.avoid_terms import TermStatus, resolve_avoid_term
+from stipple.ingredients.avoid_vocabulary import Rules, find_rules, split_terms
+from stipple.ingredients.claims import remove_claims, remove_single_claims
+from stipple.ingredients.cleaning import normalize_characters
+from stipple.ingredients.families import (
+    add_parent_ids,
+    find_family_ids,
+    find_text_family_ids,
+    get_family,
+)
+from stipple.ingredients.lexicon import load_prose_words
+from stipple.ingredients.normalization import normalize_name, singularize_name
+from stipple.ingredients.recognition import is_recognized_name
+from stipple.ingredients.reference import find_reference_ingredient, list_equivalent_names
+from stipple.ingredients.sources import find_sources
+from stipple.ingredients.translation import translate_words
+
+_CLAUSE_SEPARATOR = re.compile(r"[;:!?•()]|[.,](?!\d)")
 
 
 @dataclass(frozen=True)
@@ -17,15 +31,57 @@ class AvoidMatch:
     avoid_term: str
 
 
+@dataclass(frozen=True)
+class _Contents:
+    """What a name or a text holds, in the three forms that an `AvoidRule` can exclude."""
+
+    family_ids: frozenset[str] = frozenset()
+    sources: frozenset[str] = frozenset()
+    phrases: frozenset[str] = frozenset()
+
+
+class _AvoidMatcher:
+    """An avoid list, indexed so that matching a name needs no pattern search for most terms."""
+
+    def __init__(self, avoid_terms: Sequence[str]) -> None:
+        self._avoid_terms = avoid_terms
+        self._terms_by_family_id: dict[str, set[str]] = {}
+        self._terms_by_source: dict[str, set[str]] = {}
+        self._terms_by_phrase_key: dict[str, set[str]] = {}
+        for term in avoid_terms:
+            for rule in _list_rules(term):
+                if rule.family_id:
+                    self._terms_by_family_id.setdefault(rule.family_id, set()).add(term)
+                if rule.source:
+                    self._terms_by_source.setdefault(rule.source, set()).add(term)
+                for phrase in rule.phrases:
+                    self._terms_by_phrase_key.setdefault(phrase.replace(" ", ""), set()).add(term)
+
+    def find_terms(self, contents: _Contents) -> list[str]:
+        """Return the terms that exclude something in `contents`, in the avoid list's order."""
+        terms: set[str] = set()
+        for family_id in contents.family_ids:
+            terms.update(self._terms_by_family_id.get(family_id, ()))
+        for source in contents.sources:
+            terms.update(self._terms_by_source.get(source, ()))
+        text = "|".join(contents.phrases)
+        unspaced_text = text.replace(" ", "")
+        for key in filter(unspaced_text.__contains__, self._terms_by_phrase_key):
+            # Whole words only, however they are spaced: "witch hazel" or "witchhazel".
+            if re.search(rf"\b{' ?'.join(key)}\b", text):
+                terms.update(self._terms_by_phrase_key[key])
+        return sorted(terms, key=self._avoid_terms.index)
+
+
 def find_avoid_matches(
     ingredient_names: Iterable[str], avoid_terms: Sequence[str]
 ) -> list[AvoidMatch]:
     """Return a match for each pair of ingredient and term, in ingredient order."""
+    matcher = _get_matcher(tuple(avoid_terms))
     return [
         AvoidMatch(name, term)
         for name in ingredient_names
-        for term in avoid_terms
-        if _matches_term(name, term)
+        for term in matcher.find_terms(_describe_name(name))
     ]
 
 
@@ -37,52 +93,105 @@ def find_excluding_term(
     A product of that description can hold any member of `family_id`, so a term that names one
     member, such as retinal, excludes it.
     """
-    for term in avoid_terms:
-        term_names = (term, *(rule.phrase for rule in parse_avoid_term(term)))
-        names_member = family_id in collect_family_ids(term_names)
-        if names_member or any(_matches_term(name, term) for name in key_ingredients):
-            return term
-    return None
+    terms = {match.avoid_term for match in find_avoid_matches(key_ingredients, avoid_terms)}
+    return next(
+        (term for term in avoid_terms if term in terms or family_id in _find_term_family_ids(term)),
+        None,
+    )
 
 
 def find_mentioned_terms(text: str, avoid_terms: Sequence[str]) -> list[str]:
-    """Return the terms that running `text` names outside an absence claim."""
-    words = remove_absence_claims(normalize_name(text)).split()
-    phrases = [
-        " ".join(words[start : start + word_count])
-        for start in range(len(words))
-        for word_count in (1, 2, 3)
-    ]
-    families = [find_family(singularize_name(phrase)) for phrase in phrases]
+    """Return the terms that running `text` names outside an absence claim.
+
+    Text can name an active family as a whole ("a retinoid"), which mentions each of its members.
+    """
+    if not text:
+        return []
+    contents, active_family_ids = _describe_text(text)
+    terms = _get_matcher(tuple(avoid_terms)).find_terms(contents)
     return [
         term
         for term in avoid_terms
-        if find_avoid_matches(phrases, [term])
-        or any(rule.family and rule.family in families for rule in parse_avoid_term(term))
+        if term in terms or not active_family_ids.isdisjoint(_find_term_family_ids(term))
     ]
 
 
 def list_unchecked_terms(avoid_terms: Sequence[str]) -> list[str]:
-    """Return the terms that are not understood, unless they are quoted."""
-    return [
-        term
-        for term in avoid_terms
-        if not term.startswith('"')
-        and not any(is_known_term(rule.phrase) for rule in parse_avoid_term(term))
-    ]
+    """Return the terms that are not understood, whose absence from a list proves nothing."""
+    unchecked_statuses = (TermStatus.MISSPELLED, TermStatus.UNKNOWN)
+    return [term for term in avoid_terms if resolve_avoid_term(term).status in unchecked_statuses]
 
 
-def _matches_term(ingredient_name: str, avoid_term: str) -> bool:
-    return any(
-        (rule.family and rule.family.id in find_family_ids(ingredient_name))
-        or any(map(rule.pattern.search, _list_comparable_names(ingredient_name)))
-        for rule in parse_avoid_term(avoid_term)
-    )
+@lru_cache(maxsize=1024)
+def _get_matcher(avoid_terms: tuple[str, ...]) -> _AvoidMatcher:
+    return _AvoidMatcher(avoid_terms)
+
+
+def _list_rules(avoid_term: str) -> Rules:
+    resolved_term = resolve_avoid_term(avoid_term)
+    return resolved_term.rules + resolved_term.literal_rules
 
 
 @lru_cache(maxsize=8192)
-def _list_comparable_names(ingredient_name: str) -> frozenset[str]:
-    names = (ingredient_name, *list_equivalent_names(ingredient_name))
+def _find_term_family_ids(avoid_term: str) -> frozenset[str]:
+    """Return the families that `avoid_term` names, or names a member of."""
     return frozenset(
-        singularize_name(remove_absence_claims(normalize_name(name))) for name in names
+        family_id
+        for rule in _list_rules(avoid_term)
+        for family_id in ([rule.family_id] if rule.family_id else find_family_ids(rule.label))
     )
+
+
+def _merge_contents(*items: _Contents) -> _Contents:
+    return _Contents(
+        frozenset().union(*(item.family_ids for item in items)),
+        frozenset().union(*(item.sources for item in items)),
+        frozenset().union(*(item.phrases for item in items)),
+    )
+
+
+def _describe_texts(texts: Iterable[str], family_ids: frozenset[str]) -> _Contents:
+    normalized_texts = set(map(normalize_name, texts))
+    sources = frozenset().union(*map(find_sources, normalized_texts))
+    return _Contents(family_ids, sources, frozenset(map(singularize_name, normalized_texts)))
+
+
+@lru_cache(maxsize=8192)
+def _describe_name(printed_name: str) -> _Contents:
+    name = remove_single_claims(printed_name)
+    contents = _describe_texts((name, *list_equivalent_names(name)), find_family_ids(name))
+    # An entry can also be a family's or a trade name, or a name among other words.
+    is_term = not find_reference_ingredient(name) and find_rules(singularize_name(name))
+    if is_term or not is_recognized_name(name):
+        return _merge_contents(contents, _describe_terms([name])[0])
+    return contents
+
+
+@lru_cache(maxsize=512)
+def _describe_text(text: str) -> tuple[_Contents, frozenset[str]]:
+    """Return what `text` names, and the ids of the active families that it names as a whole."""
+    clauses = _CLAUSE_SEPARATOR.split(remove_claims(normalize_characters(text)))
+    readings = {normalize_name(clause) for clause in clauses}
+    readings |= {" ".join(translate_words(clause)) for clause in readings}
+    family_ids = frozenset().union(*map(find_text_family_ids, readings))
+    term_contents, active_family_ids = _describe_terms(readings)
+    return _merge_contents(_describe_texts(readings, family_ids), term_contents), active_family_ids
+
+
+def _describe_terms(clauses: Iterable[str]) -> tuple[_Contents, frozenset[str]]:
+    """Return what the known terms in `clauses` stand for, and the active families among them."""
+    rules = {
+        rule
+        for clause in clauses
+        for phrase, rules in split_terms(singularize_name(clause))
+        # German "mit" is also the abbreviation of methylisothiazolinone.
+        if phrase not in load_prose_words()
+        for rule in rules
+    }
+    named_ids = {rule.family_id for rule in rules if rule.family_id}
+    covered_ids = named_ids.union(*(get_family(family_id).includes for family_id in named_ids))
+    active_ids = frozenset(item for item in covered_ids if get_family(item).is_active)
+    names = [rule.label for rule in rules if not rule.family_id]
+    family_ids = add_parent_ids(active_ids | named_ids).union(*map(find_family_ids, names))
+    equivalent_names = (item for name in names for item in list_equivalent_names(name))
+    return _describe_texts(equivalent_names, family_ids), active_ids

@@ -1,113 +1,238 @@
-"""Interprets an avoid term as people type it: "Sulphates!", "no perfume", "AHA/BHA".
-
-A phrase is text in the form that `singularize_name` returns.
-"""
+"""Interprets an avoid term as people type it: "Sulphates!", "no perfume", "AHA/BHA"."""
 
 import re
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from functools import lru_cache
+from enum import StrEnum
+from functools import cache, lru_cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
 
 from stipple.ingredients.avoid_vocabulary import (
-    correct_term_word,
-    find_family,
-    is_known_term,
-    load_common_names,
-    load_filler_words,
-    singularize_name,
+    AvoidRule,
+    Rules,
+    find_rules,
+    is_chemical_word,
+    is_name_fragment,
+    is_plant_word,
+    load_vocabulary,
+    make_literal_rule,
+    split_terms,
 )
-from stipple.ingredients.families import Family
-from stipple.ingredients.names import split_printed_name
-from stipple.ingredients.segmentation import BOTANICAL_ENDINGS
-from stipple.ingredients.splitting import split_entries, split_sentences
+from stipple.ingredients.brackets import find_bracket_spans, remove_bracketed_text
+from stipple.ingredients.cleaning import normalize_characters, remove_annotations
+from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.families import find_text_family_ids
+from stipple.ingredients.lexicon import is_plausible_word, list_words, load_lexicon, load_words
+from stipple.ingredients.normalization import singularize_name
+from stipple.ingredients.recognition import is_recognized_name
+from stipple.ingredients.sources import find_sources
+from stipple.ingredients.translation import find_cognate, translate_name
 
-# After a plant's name these give its form, and are no term: the "water" of "rice water".
-_PLANT_FORMS = (*BOTANICAL_ENDINGS, "essential", "gel", "milk", "nut", "seed")
+# A shorter word is too easily one typing error away from an unrelated one.
+MIN_LENGTH_FOR_ONE_ERROR = 5
+MIN_LENGTH_FOR_TWO_ERRORS = 8
+
+_SEPARATOR = re.compile(r"[,;/&+•]|\.\s|\s(?:and|or|-)\s", re.IGNORECASE)
+
+
+class TermStatus(StrEnum):
+    KNOWN = "known"
+    MISSPELLED = "misspelled"
+    """It is matched as its likely correction, which the user has not confirmed."""
+    UNKNOWN = "unknown"
+    AS_TYPED = "as_typed"
+    """It is unknown, and the user chose a literal match by putting it in double quotes."""
 
 
 @dataclass(frozen=True)
-class AvoidRule:
-    """Excludes the members of `family`, and each name whose phrase matches `pattern`."""
+class ResolvedTerm:
+    status: TermStatus
+    rules: Rules
+    """What the understood parts of the term exclude."""
+    literal_rules: Rules = ()
+    """The words as typed, wherever they are not exactly a known term."""
+    is_pregnancy: bool = False
 
-    phrase: str
-    family: Family | None
-    pattern: re.Pattern[str]
+
+@lru_cache(maxsize=8192)
+def resolve_avoid_term(avoid_term: str) -> ResolvedTerm:
+    is_quoted = len(avoid_term) > 2 and avoid_term[0] == avoid_term[-1] == '"'
+    text = remove_annotations(normalize_characters(avoid_term))
+    parts = [_resolve_name(name, allows_correction=not is_quoted) for name in _split_names(text)]
+    # A part made of filler words adds nothing: the second of "Lanolin (allergy)".
+    parts = [part for part in parts if part.rules or part.literal_rules]
+    statuses = {part.status for part in parts}
+    if TermStatus.UNKNOWN in statuses or not parts:
+        status = TermStatus.AS_TYPED if is_quoted else TermStatus.UNKNOWN
+        parts.append(ResolvedTerm(status, (), _make_literal_rules(text)))
+    else:
+        status = TermStatus.MISSPELLED if TermStatus.MISSPELLED in statuses else TermStatus.KNOWN
+    return ResolvedTerm(
+        status,
+        _merge_rules(part.rules for part in parts),
+        _merge_rules(part.literal_rules for part in parts),
+        any(part.is_pregnancy for part in parts),
+    )
 
 
-@lru_cache(maxsize=4096)
-def parse_avoid_term(avoid_term: str) -> tuple[AvoidRule, ...]:
-    """Return one rule for each ingredient or family that `avoid_term` names."""
+def _merge_rules(rule_groups: Iterable[Rules]) -> Rules:
+    return tuple(dict.fromkeys(rule for rules in rule_groups for rule in rules))
+
+
+def _make_literal_rules(text: str) -> Rules:
+    return (make_literal_rule(text),) if singularize_name(text) else ()
+
+
+def _split_names(text: str) -> list[str]:
+    """Split at brackets and separators, except those inside a known name."""
+    if find_rules(singularize_name(text)):
+        return [text]
+    if spans := find_bracket_spans(text):
+        parts = [remove_bracketed_text(text), *(text[start + 1 : end - 1] for start, end in spans)]
+        return [name for part in parts for name in _split_names(part)]
+    if find_rules(_strip_fillers(singularize_name(text))):
+        return [text]
+    return _SEPARATOR.split(text)
+
+
+def _resolve_name(name: str, *, allows_correction: bool) -> ResolvedTerm:
+    phrase, pregnancy_rules = _extract_pregnancy(singularize_name(name))
+    literal_rules = _make_literal_rules(_strip_fillers(phrase))
+    status = TermStatus.KNOWN
+    rules = _interpret_phrase(phrase) or _interpret_foreign_name(name) or _interpret_inci_name(name)
+    if not rules and literal_rules:
+        corrected_phrase, corrected_pregnancy_rules = _extract_pregnancy(_correct_phrase(phrase))
+        if allows_correction:
+            rules = _interpret_phrase(corrected_phrase) or corrected_pregnancy_rules
+        status = TermStatus.MISSPELLED if rules else TermStatus.UNKNOWN
+        rules = rules or _find_embedded_rules(phrase)
+    # A family's term is not matched literally, so "no alcohol" does not catch Cetearyl Alcohol.
+    if status is TermStatus.KNOWN and any(rule.family_id for rule in rules):
+        literal_rules = ()
+    return ResolvedTerm(status, (*pregnancy_rules, *rules), literal_rules, bool(pregnancy_rules))
+
+
+@cache
+def _load_pregnancy() -> tuple[re.Pattern[str], Rules]:
+    words = read_toml_file("word_classes.toml")
     phrases = (
-        phrase
-        for sentence in split_sentences(avoid_term)
-        for entry in split_entries(sentence)
-        for name in _split_alternatives(entry)
-        for phrase in _list_interpretations(singularize_name(name))
+        " ?".join(singularize_name(text).replace(" ", "")) for text in words["pregnancy_phrases"]
     )
-    return tuple(_build_rule(phrase) for phrase in dict.fromkeys(phrases) if phrase)
+    rules = _merge_rules(find_rules(singularize_name(term)) for term in words["pregnancy_terms"])
+    return re.compile(rf"\b(?:{'|'.join(phrases)})\b"), rules
 
 
-def _split_alternatives(entry: str) -> tuple[str, ...]:
-    parts = tuple(entry.split("/"))
-    if all(is_known_term(singularize_name(part)) for part in parts):
-        return parts
-    return split_printed_name(entry)
+def _extract_pregnancy(phrase: str) -> tuple[str, Rules]:
+    """Return `phrase` without words such as "pregnant", and the rules that they stand for."""
+    pattern, rules = _load_pregnancy()
+    remainder, match_count = pattern.subn("", phrase)
+    return " ".join(remainder.split()), rules if match_count else ()
 
 
-def _list_interpretations(phrase: str) -> list[str]:
-    """Return `phrase`, and unless it is a known term, what else it probably means."""
-    if is_known_term(phrase):
-        return [phrase]
-    corrected_words = [correct_term_word(word) for word in phrase.split()]
-    if terms := _split_known_terms(corrected_words):
-        return [phrase, *terms]
-    return [phrase, _strip_filler_words(phrase.split()), _strip_filler_words(corrected_words)]
+@cache
+def _load_fillers() -> frozenset[str]:
+    return frozenset(map(singularize_name, load_words("fillers", "descriptors", "product_types")))
 
 
-def _split_known_terms(words: list[str]) -> list[str]:
-    """Return the terms of "no paraben sulfate", or nothing if a word is neither term nor filler."""
-    terms: list[str] = []
-    while words:
-        prefixes = (" ".join(words[:word_count]) for word_count in range(len(words), 0, -1))
-        if words[0] in _PLANT_FORMS and terms and terms[-1] in load_common_names():
-            words = words[1:]
-        elif term := next(filter(is_known_term, prefixes), None):
-            terms.append(term)
-            words = words[len(term.split()) :]
-        elif words[0] in load_filler_words():
-            words = words[1:]
-        else:
-            return []
-    return terms
+def _is_filler(word: str) -> bool:
+    return word in _load_fillers()
 
 
-def _strip_filler_words(words: list[str]) -> str:
-    indices = [index for index, word in enumerate(words) if word not in load_filler_words()]
-    return " ".join(words[indices[0] : indices[-1] + 1]) if indices else ""
+def _strip_fillers(phrase: str) -> str:
+    words = phrase.split()
+    indices = [index for index, word in enumerate(words) if not _is_filler(word)]
+    has_word = any(not words[index].isdigit() or len(words[index]) > 3 for index in indices)
+    return " ".join(words[indices[0] : indices[-1] + 1]) if has_word else ""
 
 
-def _build_rule(phrase: str) -> AvoidRule:
-    family = find_family(phrase)
-    # A family's term counts only as a whole name, so "alcohol" does not catch "cetearyl alcohol".
-    literal_pattern = f"^{phrase}$" if family else _make_phrase_pattern(phrase)
-    word_set_patterns = (
-        "^" + "".join(f"(?=.*{_make_phrase_pattern(word)})" for word in words)
-        for words in _list_inci_word_sets(phrase)
+def _interpret_phrase(phrase: str) -> Rules:
+    """Return the rules of "no parabens sulfates", or nothing if a word is not understood."""
+    terms = list(split_terms(phrase))
+    other_words = [text for text, rules in terms if not rules and not _is_filler(text)]
+    rules = _merge_rules(rules for _, rules in terms)
+    if not other_words or _are_grades(other_words, terms[0]):
+        return rules
+    fragment = _strip_fillers(phrase)
+    if not is_name_fragment(fragment):
+        return ()
+    # "Arachis hypogaea" is a genus and its species, and means the plant.
+    source_rules = [rule for rule in terms[0][1] if rule.source and len(fragment.split()) == 2]
+    return (*source_rules, make_literal_rule(fragment.capitalize()))
+
+
+def _are_grades(words: Sequence[str], first_term: tuple[str, Rules]) -> bool:
+    """Return whether `words` are the short codes after a trade name: "Kathon CG", "Tween 80"."""
+    text, rules = first_term
+    is_trade_name = bool(rules) and text not in load_lexicon() and " " not in text
+    return is_trade_name and all(word.isdigit() or len(word) <= 2 for word in words)
+
+
+def _interpret_foreign_name(name: str) -> Rules:
+    translated_phrase = singularize_name(translate_name(name) or "")
+    cognate = find_cognate(" ".join(word for word in name.split() if not _is_filler(word.lower())))
+    cognate_rules = find_rules(singularize_name(cognate.inci_name)) if cognate else ()
+    return find_rules(translated_phrase) or cognate_rules or _interpret_phrase(translated_phrase)
+
+
+def _interpret_inci_name(name: str) -> Rules:
+    """Understand an INCI name that the reference lacks, if its family or its source is known."""
+    words = list_words(name)
+    if not words or not all(map(is_plausible_word, words)) or not is_recognized_name(name):
+        return ()
+    sources = sorted(find_sources(" ".join(words))) if is_plant_word(words[-1]) else []
+    if not sources and not find_text_family_ids(" ".join(words)):
+        return ()
+    return (
+        *(AvoidRule(source.capitalize(), source=source) for source in sources),
+        *(
+            rule
+            for _, rules in split_terms(singularize_name(name))
+            for rule in rules
+            if rule.family_id
+        ),
+        make_literal_rule(name),
     )
-    return AvoidRule(phrase, family, re.compile("|".join((literal_pattern, *word_set_patterns))))
 
 
-def _make_phrase_pattern(phrase: str) -> str:
-    """Match `phrase` as whole words, however it is spaced: "witch hazel" or "witchhazel"."""
-    return rf"\b{' ?'.join(phrase.replace(' ', ''))}\b"
+def _find_embedded_rules(phrase: str) -> Rules:
+    """Return the known terms among other words, unless together they are one chemical name."""
+    terms = list(split_terms(phrase))
+    if any(is_chemical_word(text) for text, rules in terms if not rules):
+        return ()
+    return _merge_rules(rules for _, rules in terms)
 
 
-def _list_inci_word_sets(phrase: str) -> list[list[str]]:
-    """Return the words that an INCI name for `phrase` holds: "rosa" and "oil" for "rose oil"."""
-    word_sets = []
-    for common_name, inci_words in load_common_names().items():
-        if match := re.match(_make_phrase_pattern(singularize_name(common_name)), phrase):
-            other_words = phrase[match.end() :].split()
-            word_sets += [
-                [singularize_name(word), *other_words] for word in (common_name, *inci_words)
-            ]
-    return word_sets
+@cache
+def _index_term_words() -> dict[str, list[str]]:
+    """Return the known words by initial. Whole terms come first, so that they win a tie."""
+    phrases = sorted(load_vocabulary(), key=lambda phrase: not find_rules(phrase)[0].family_id)
+    words = (
+        *(phrase.replace(" ", "") for phrase in phrases if phrase.count(" ") < 2),
+        *" ".join(phrases).split(),
+        *read_toml_file("word_classes.toml")["pregnancy_phrases"],
+        *sorted(_load_fillers()),
+    )
+    words_by_initial: dict[str, list[str]] = {}
+    for word in dict.fromkeys(words):
+        words_by_initial.setdefault(word[0], []).append(word)
+    return words_by_initial
+
+
+def _correct_phrase(phrase: str) -> str:
+    return " ".join(map(_correct_word, phrase.split()))
+
+
+def _correct_word(word: str) -> str:
+    """Return the nearest known word with the same initial, or `word` if none is near."""
+    if len(word) < MIN_LENGTH_FOR_ONE_ERROR:
+        return word
+    allows_two_errors = len(word) >= MIN_LENGTH_FOR_TWO_ERRORS and not is_plausible_word(word)
+    match = process.extractOne(
+        word,
+        _index_term_words().get(word[0], []),
+        scorer=OSA.distance,
+        score_cutoff=2 if allows_two_errors else 1,
+    )
+    return match[0] if match else word

@@ -1,86 +1,141 @@
-"""The terms that avoid matching understands: families, everyday names and reference names."""
+"""The terms that avoid matching understands: families, sources, reference names and aliases."""
 
-import re
+from collections.abc import Iterator
+from dataclasses import dataclass
 from functools import cache
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
-
-from stipple.ingredients.data_files import read_data_file, read_toml_file
-from stipple.ingredients.families import Family, load_families
-from stipple.ingredients.lexicon import is_plausible_word, load_lexicon
-from stipple.ingredients.normalization import normalize_name
+from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.families import find_family_ids, load_families
+from stipple.ingredients.lexicon import is_plausible_word, load_words
+from stipple.ingredients.normalization import match_longest_phrases, singularize_name
 from stipple.ingredients.reference_table import load_reference
+from stipple.ingredients.sources import index_sources
 
-# A shorter word is too easily one typing error away from an unrelated one.
-MIN_LENGTH_FOR_ONE_ERROR = 6
-MIN_LENGTH_FOR_TWO_ERRORS = 9
+MAX_TERM_WORD_COUNT = 8
 
-_PLURAL_ENDING = re.compile(r"(?:(?<=\w{3}o)es|(?<=ch)es|(?<=\w{3})s)\b")
-# "Red No. 40" is "Red 40".
-_NUMBER_ABBREVIATION = re.compile(r"\bno (?=\d)")
-
-
-def singularize_name(text: str) -> str:
-    """Normalize `text` and drop plural endings. Terms and names are compared in this form."""
-    name = _NUMBER_ABBREVIATION.sub("", normalize_name(text))
-    return _PLURAL_ENDING.sub("", name.replace("berries", "berry"))
+# After a chemical word, these end a longer name instead of being a term: "ellagic acid".
+_GENERIC_WORDS = frozenset(("acid", "alcohol", "glucoside", "sulfate", "water", "salt"))
+_CHEMICAL_ENDINGS = ("ic", "yl", "ium", "fatty")
 
 
-def _make_term_key(text: str) -> str:
-    return singularize_name(text).replace(" ", "")
+@dataclass(frozen=True)
+class AvoidRule:
+    """Excludes a family, everything made from a source, or each name that holds a phrase.
+
+    A phrase is text in the form that `singularize_name` returns.
+    """
+
+    label: str
+    family_id: str | None = None
+    source: str | None = None
+    phrases: tuple[str, ...] = ()
 
 
-@cache
-def load_common_names() -> dict[str, list[str]]:
-    """Return the INCI words for each everyday name, such as "lavandula" for "lavender"."""
-    return read_toml_file("common_names.toml")
+Rules = tuple[AvoidRule, ...]
 
 
-@cache
-def load_filler_words() -> frozenset[str]:
-    """Return the words of a term that name no ingredient: "I'm allergic to", "strong"."""
-    return frozenset(singularize_name(read_data_file("filler_words.txt")).split())
+def make_literal_rule(text: str) -> AvoidRule:
+    return AvoidRule(text, phrases=(singularize_name(text),))
 
 
-@cache
-def _index_families() -> dict[str, Family]:
-    return {
-        _make_term_key(term): family
-        for family in load_families().values()
-        for term in (family.label, *family.terms)
-    }
-
-
-def find_family(phrase: str) -> Family | None:
-    return _index_families().get(phrase.replace(" ", ""))
+def _list_keys(phrase: str) -> tuple[str, str]:
+    """One key ignores spacing. The other ignores word order: "balsam of Peru", "Peru balsam"."""
+    words = phrase.split()
+    is_ordered = words[0] == "of" or words[-1] == "of" or any(map(str.isdigit, words))
+    sorted_words = words if is_ordered else sorted(word for word in words if word != "of")
+    return "".join(words), " ".join(sorted_words)
 
 
 @cache
-def _load_term_keys() -> frozenset[str]:
-    reference_names = (name for entry in load_reference() for name in entry.names)
-    name_keys = map(_make_term_key, (*load_common_names(), *reference_names))
-    return frozenset((*_index_families(), *name_keys))
+def load_vocabulary() -> dict[str, Rules]:
+    """Return the rules of every known term, by its phrase."""
+    rules_by_phrase: dict[str, Rules] = {}
+    for name, (source, *_) in index_sources().items():
+        rules_by_phrase[singularize_name(name)] = (AvoidRule(source.capitalize(), source=source),)
+    for entry in load_reference():
+        rule = AvoidRule(entry.inci_name, phrases=tuple(map(singularize_name, entry.names)))
+        for phrase in rule.phrases:
+            rules_by_phrase[phrase] = (*_find_source_rules(phrase, rule, rules_by_phrase), rule)
+    for family in load_families().values():
+        for term in (family.label, *family.terms):
+            phrase = singularize_name(term)
+            # "BHA" is also the INCI name of an antioxidant, which is no member of that family.
+            other_rules = [
+                rule
+                for rule in rules_by_phrase.get(phrase, ())
+                if rule.phrases and family.id not in find_family_ids(rule.label)
+            ]
+            rules_by_phrase[phrase] = (AvoidRule(family.label, family.id), *other_rules)
+    for phrase, rules in list(rules_by_phrase.items()):
+        if phrase.endswith("ic acid"):
+            rules_by_phrase.setdefault(phrase.removesuffix(" acid"), rules)
+    for alias, targets in read_toml_file("aliases.toml").items():
+        rules = rules_by_phrase.get(singularize_name(alias), ())
+        for target in targets:
+            rules += rules_by_phrase.get(singularize_name(target), (make_literal_rule(target),))
+        rules_by_phrase[singularize_name(alias)] = rules
+    return rules_by_phrase
 
 
-def is_known_term(phrase: str) -> bool:
-    return phrase.replace(" ", "") in _load_term_keys()
-
-
-@cache
-def _load_term_words() -> tuple[str, ...]:
-    """Family terms come first, so that they win a tie between two corrections."""
-    words = singularize_name(" ".join((*load_common_names(), *sorted(load_lexicon())))).split()
-    return (*_index_families(), *words, *sorted(load_filler_words()))
-
-
-def correct_term_word(word: str) -> str:
-    """Return the nearest known word with the same initial, or `word` if none is near."""
-    if len(word) < MIN_LENGTH_FOR_ONE_ERROR or is_known_term(word):
-        return word
-    allows_two_errors = len(word) >= MIN_LENGTH_FOR_TWO_ERRORS and not is_plausible_word(word)
-    candidates = [candidate for candidate in _load_term_words() if candidate[0] == word[0]]
-    match = process.extractOne(
-        word, candidates, scorer=OSA.distance, score_cutoff=2 if allows_two_errors else 1
+def _find_source_rules(phrase: str, rule: AvoidRule, rules_by_phrase: dict[str, Rules]) -> Rules:
+    """An everyday name, such as "almond oil", means its whole source. An INCI name does not."""
+    words = [word for word in phrase.split() if not is_plant_word(word)]
+    rules = rules_by_phrase.get(phrase) or rules_by_phrase.get(" ".join(words), ())
+    is_inci_name = phrase == rule.phrases[0]
+    return tuple(
+        item for item in rules if item.source and (not is_inci_name or item.source == phrase)
     )
-    return match[0] if match else word
+
+
+def is_plant_word(word: str) -> bool:
+    return word in load_words("plant_parts", "plant_forms")
+
+
+@cache
+def _index_vocabulary() -> dict[str, Rules]:
+    return {key: rules for phrase, rules in load_vocabulary().items() for key in _list_keys(phrase)}
+
+
+def find_rules(phrase: str) -> Rules:
+    """Return the rules of `phrase` if the whole of it is a known term."""
+    if not phrase:
+        return ()
+    if rules := load_vocabulary().get(phrase):
+        return rules
+    return next(filter(None, map(_index_vocabulary().get, _list_keys(phrase))), ())
+
+
+def split_terms(phrase: str) -> Iterator[tuple[str, Rules]]:
+    """Yield the known terms of `phrase` with their rules, and each other word with none."""
+    follows_chemical_word = follows_source = follows_family = False
+    for text, rules in match_longest_phrases(phrase.split(), find_rules, MAX_TERM_WORD_COUNT):
+        is_form = all(map(is_plant_word, text.split()))
+        if is_form and (follows_source or (follows_family and not rules)):
+            continue
+        yield text, () if follows_chemical_word and text in _GENERIC_WORDS else rules or ()
+        follows_source = any(rule.source or rule.family_id == "coconut" for rule in rules or ())
+        follows_family = any(rule.family_id for rule in rules or ())
+        follows_chemical_word = not rules and is_chemical_word(text)
+
+
+def is_chemical_word(word: str) -> bool:
+    if word in load_words("fillers", "descriptors", "product_types"):
+        return False
+    return word.endswith(_CHEMICAL_ENDINGS) or (len(word) > 3 and is_plausible_word(word))
+
+
+@cache
+def _load_name_fragments() -> frozenset[str]:
+    names = (singularize_name(name).split() for entry in load_reference() for name in entry.names)
+    return frozenset(
+        "".join(words[start:end])
+        for words in names
+        for start in range(len(words))
+        for end in range(start + 1, len(words) + 1)
+    )
+
+
+def is_name_fragment(phrase: str) -> bool:
+    """Return whether reference names hold `phrase`, as they hold "glycol" and "EDTA"."""
+    key = phrase.replace(" ", "")
+    return len(key) > 2 and key in _load_name_fragments()

@@ -23,6 +23,8 @@ def find_bracket_spans(text: str) -> list[tuple[int, int]]:
 
 def mask_brackets(text: str) -> str:
     """Overwrite each bracket pair and its content with `MASK_CHARACTER`, keeping the length."""
+    if "(" not in text:
+        return text
     characters = list(text)
     for start, end in find_bracket_spans(text):
         characters[start:end] = MASK_CHARACTER * (end - start)

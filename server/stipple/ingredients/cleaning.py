@@ -44,7 +44,8 @@ _TEXT_REPLACEMENTS = [
         # Spaces around a hyphen that is part of a name: "PEG - 40", "C12 - 15"
         (r"(\bpeg|\bppg|eth|quaternium|glyceryl|peptide|nylon|\bc\d+) ?- ?(?=\d)", r"\1-"),
         # Drug Facts leaders: "Zinc Oxide 20% ..... Sunscreen"
-        (r"\.{3,} ?(?:sunscreen|acne (?:treatment|medication)|skin protectant)?", ", "),
+        (r"(?:\.{3,}|(?<=%)) ?(?:sunscreen|acne (?:treatment|medication)|skin protectant)", ", "),
+        (r"\.{5,}", ", "),
     )
 ]
 

@@ -9,15 +9,18 @@ from typing import Literal
 from pydantic import TypeAdapter
 
 from stipple.ingredients.brackets import find_bracket_spans
+from stipple.ingredients.claims import remove_single_claims
 from stipple.ingredients.data_files import read_toml_file
-from stipple.ingredients.normalization import make_lookup_key, normalize_name, remove_absence_claims
+from stipple.ingredients.normalization import match_longest_phrases, normalize_name
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.reference_table import Role, get_reference_ingredient
+from stipple.ingredients.sources import find_sources
 
 Slot = Literal["am", "pm"]
 
+MAX_MEMBER_WORD_COUNT = 6
 # These members also end the names of unrelated substances, such as "Isocetyl Alcohol".
-_GENERIC_MEMBERS = ("Alcohol", "Camphor")
+_GENERIC_MEMBERS = ("Alcohol", "Camphor", "Glycerin", "Urea")
 
 
 @dataclass(frozen=True)
@@ -29,10 +32,12 @@ class Family:
     terms: tuple[str, ...] = ()
     members: tuple[str, ...] = ()
     patterns: tuple[re.Pattern[str], ...] = ()
+    sources: tuple[str, ...] = ()
     role: Role | None = None
     includes: tuple[str, ...] = ()
     is_common: bool = False
     is_active: bool = False
+    is_irritant: bool = False
     better_slot: Slot | None = None
     caution: str | None = None
 
@@ -61,36 +66,48 @@ def get_family(family_id: str) -> Family:
     return load_families()[family_id]
 
 
-@cache
-def _get_member_keys(family_id: str) -> frozenset[str]:
-    return frozenset(map(make_lookup_key, get_family(family_id).members))
-
-
 @lru_cache(maxsize=8192)
 def find_family_ids(printed_name: str) -> frozenset[str]:
     """Return the ids of all families that the ingredient `printed_name` belongs to.
 
     Bracketed text counts too, because it can name the source: "Tocopherol (from wheat)".
     """
-    entries = resolve_names(printed_name)
-    roles = {role for entry in entries for role in entry.roles}
-    notes = (printed_name[start:end] for start, end in find_bracket_spans(printed_name))
-    names = [
-        remove_absence_claims(normalize_name(name))
-        for name in (*(entry.inci_name for entry in entries), *notes)
-    ]
+    name = remove_single_claims(printed_name)
+    entries = resolve_names(name)
+    texts = (
+        *(text for entry in entries for text in (entry.names[:1] if entry.roles else entry.names)),
+        *(name[start:end] for start, end in find_bracket_spans(name)),
+    )
+    return frozenset().union(*map(find_text_family_ids, set(map(normalize_name, texts))))
+
+
+def find_text_family_ids(normalized_text: str) -> frozenset[str]:
+    """Return the ids of the families with a member in `normalized_text`, spelled as it is."""
+    reference = get_reference_ingredient(normalized_text)
+    member_names = (
+        [normalize_name(reference.inci_name)] if reference else _list_members(normalized_text)
+    )
+    keys = (*member_names, *find_sources(normalized_text), *(reference.roles if reference else ()))
+    direct_ids = {family_id for key in keys for family_id in _index_family_ids().get(key, ())}
+    direct_ids.update(
+        family_id for family_id, pattern in _list_patterns() if pattern.search(normalized_text)
+    )
+    return add_parent_ids(frozenset(direct_ids))
+
+
+@cache
+def add_parent_ids(family_ids: frozenset[str]) -> frozenset[str]:
     families = load_families().values()
-    direct_ids = {
-        family.id
-        for family in families
-        if family.role in roles or any(_is_member(name, family) for name in names)
-    }
-    parent_ids = {family.id for family in families if direct_ids.intersection(family.includes)}
-    return frozenset(direct_ids | parent_ids)
+    return family_ids | {item.id for item in families if family_ids.intersection(item.includes)}
 
 
 def collect_family_ids(printed_names: Iterable[str]) -> set[str]:
     return {family_id for name in printed_names for family_id in find_family_ids(name)}
+
+
+def is_common_irritant(printed_name: str) -> bool:
+    """Return whether the ingredient is a common irritant or contact allergen."""
+    return any(get_family(family_id).is_irritant for family_id in find_family_ids(printed_name))
 
 
 def list_cautions(printed_names: Iterable[str]) -> list[str]:
@@ -98,28 +115,36 @@ def list_cautions(printed_names: Iterable[str]) -> list[str]:
     return sorted(family.caution for family in families if family.caution)
 
 
-def _is_member(normalized_name: str, family: Family) -> bool:
-    return (
-        normalized_name.replace(" ", "") in _get_member_keys(family.id)
-        or any(pattern.search(normalized_name) for pattern in family.patterns)
-        or _is_qualified_member(normalized_name, family)
-    )
-
-
-def _is_qualified_member(normalized_name: str, family: Family) -> bool:
-    """Recognize a member that is printed with extra words: "Non-Nano Zinc Oxide USP"."""
-    padded_name = f" {normalized_name} "
-    return (
-        any(member in padded_name for member in _list_padded_members(family.id))
-        and "polymer" not in normalized_name
-        and get_reference_ingredient(normalized_name) is None
-    )
+@cache
+def _index_family_ids() -> dict[str, list[str]]:
+    """Return the family ids for each normalized member name, source and role."""
+    family_ids_by_key: dict[str, list[str]] = {}
+    for family in load_families().values():
+        for key in (*map(normalize_name, family.members), *family.sources, family.role):
+            if key:
+                family_ids_by_key.setdefault(key, []).append(family.id)
+    return family_ids_by_key
 
 
 @cache
-def _list_padded_members(family_id: str) -> tuple[str, ...]:
-    members = get_family(family_id).members
-    return tuple(f" {normalize_name(name)} " for name in members if name not in _GENERIC_MEMBERS)
+def _list_patterns() -> list[tuple[str, re.Pattern[str]]]:
+    return [(item.id, pattern) for item in load_families().values() for pattern in item.patterns]
+
+
+@cache
+def _load_specific_members() -> frozenset[str]:
+    members = (name for family in load_families().values() for name in family.members)
+    return frozenset(normalize_name(name) for name in members if name not in _GENERIC_MEMBERS)
+
+
+def _list_members(normalized_text: str) -> list[str]:
+    """Find the members that are printed with extra words: "Zinc Oxide Dispersion"."""
+    if "polymer" in normalized_text:
+        return []
+    phrases = match_longest_phrases(
+        normalized_text.split(), _load_specific_members().__contains__, MAX_MEMBER_WORD_COUNT
+    )
+    return [phrase for phrase, is_member in phrases if is_member]
 
 
 def find_clashes(first_names: Iterable[str], second_names: Iterable[str]) -> list[tuple[str, str]]:

@@ -2,6 +2,7 @@
 
 import re
 from functools import cache, lru_cache
+from typing import Literal
 
 from stipple.ingredients.data_files import read_data_file, read_toml_file
 from stipple.ingredients.normalization import normalize_name
@@ -9,6 +10,28 @@ from stipple.ingredients.reference_table import load_reference
 
 MIN_STEM_LENGTH = 3
 MAX_WORD_LENGTH = 80
+
+WordClass = Literal["descriptors", "fillers", "plant_forms", "plant_parts", "product_types"]
+
+
+@cache
+def load_words(*word_classes: WordClass) -> frozenset[str]:
+    """Return the words of `word_classes`, which `data/word_classes.toml` describes."""
+    words_by_class = read_toml_file("word_classes.toml")
+    return frozenset(word for name in word_classes for word in words_by_class[name].split())
+
+
+@cache
+def load_prose_words() -> frozenset[str]:
+    """Return the words that mark directions, footnotes, addresses, titles and a shop's captions."""
+    title_words = load_words("product_types") - load_lexicon()
+    return title_words.union(read_data_file("prose_words.txt").split())
+
+
+def remove_descriptors(name: str) -> str:
+    """Normalize `name`, and reduce "Organic Virgin Argan Oil" to "argan oil"."""
+    words = normalize_name(name).split()
+    return " ".join(word for word in words if word not in load_words("descriptors"))
 
 
 @cache
@@ -54,11 +77,11 @@ def _load_inflected_words() -> frozenset[str]:
     return frozenset(words)
 
 
-@lru_cache(maxsize=8192)
+@lru_cache(maxsize=16_384)
 def _is_derived_word(word: str) -> bool:
+    prefixes = _load_prefixes()
     return word in _load_inflected_words() or any(
-        word[:index] in _load_prefixes() and _is_derived_word(word[index:])
-        for index in range(1, len(word))
+        word[:index] in prefixes and _is_derived_word(word[index:]) for index in range(1, len(word))
     )
 
 

@@ -1,9 +1,11 @@
 """Parser stage: decides whether a line break separates two entries, two words or two syllables."""
 
 import re
+from itertools import pairwise
 
 from stipple.ingredients.lexicon import is_lexicon_word
 from stipple.ingredients.prose import has_prose_word, resembles_ingredient
+from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.splitting import split_entries
 
 _LIST_MARKER = re.compile(r"^(?:[-*•] ?|\d{1,3}[.)] )", re.MULTILINE)
@@ -16,12 +18,25 @@ def join_lines(text: str) -> str:
     entries_by_line = [split_entries(line) for line in lines]
     is_one_per_line = _has_one_entry_per_line(lines, entries_by_line)
     joined_lines = []
-    for line, entries in zip(lines, entries_by_line, strict=True):
+    for line, (entries, next_entries) in zip(lines, pairwise([*entries_by_line, []]), strict=True):
         if _is_prose_line(line, entries):
             joined_lines.append(f". {line}. ")
+        elif is_one_per_line:
+            joined_lines.append(f"{_LIST_MARKER.sub('', line)},")
         else:
-            joined_lines.append(f"{_LIST_MARKER.sub('', line)}," if is_one_per_line else line)
+            is_boundary = entries and next_entries and _is_boundary(entries[-1], next_entries[0])
+            joined_lines.append(f"{line}," if is_boundary and _is_balanced(line) else line)
     return " ".join(joined_lines)
+
+
+def _is_boundary(last_entry: str, next_entry: str) -> bool:
+    """Return whether joining two lines would spoil a name that ends or starts at the break."""
+    has_whole_name = is_recognized_name(last_entry) or is_recognized_name(next_entry)
+    return has_whole_name and not is_recognized_name(f"{last_entry} {next_entry}")
+
+
+def _is_balanced(line: str) -> bool:
+    return line.count("(") == line.count(")")
 
 
 def _has_one_entry_per_line(lines: list[str], entries_by_line: list[list[str]]) -> bool:
@@ -34,10 +49,9 @@ def _has_one_entry_per_line(lines: list[str], entries_by_line: list[list[str]]) 
 
 
 def _is_prose_line(line: str, entries: list[str]) -> bool:
-    has_open_bracket = line.count("(") != line.count(")")
     return (
         has_prose_word(line)
-        and not has_open_bracket
+        and _is_balanced(line)
         and not any(map(resembles_ingredient, (*entries, line.split(".")[0])))
     )
 

@@ -2,29 +2,49 @@
 
 import re
 import unicodedata
+from collections.abc import Callable, Iterator, Sequence
+from functools import lru_cache
+from typing import TypeVar
 
-# British spellings and their INCI equivalents.
+# British and foreign spellings and ligatures, and their INCI equivalents.
 SPELLING_VARIANTS = {
     "sulph": "sulf",
     "aluminium": "aluminum",
     "hydrolysed": "hydrolyzed",
     "colour": "color",
     "flavour": "flavor",
+    "vitamine ": "vitamin ",
+    "vitamina ": "vitamin ",
+    "œ": "oe",
+    "æ": "ae",
 }
+# Longer texts are pages and whole lists, which do not recur.
+MAX_CACHED_LENGTH = 200
 
-_TOKEN = re.compile(r"[^\W\d_]+|\d+")
-_ABSENCE_CLAIM = re.compile(
-    r"\b\w+( oils?| acid)? (free|frei|alternative)\b|\b(no|without|sans|ohne|sin|senza) (?!\d).*"
-)
+ValueT = TypeVar("ValueT")
+
+TOKEN = re.compile(r"[^\W\d_]+|\d+")
+_PLURAL_ENDING = re.compile(r"(?:(?<=\w{3}o)es|(?<=ch)es|(?<=\w{3})s)\b")
+# "Red No. 40" is "Red 40", and "FD&C" or "D&C" only names its certification.
+_COLOR_NAME_PARTS = re.compile(r"\bno (?=\d)|\bf? ?d (?:and )?c (?=[a-z]{3,6} (?:no )?\d)")
 
 
 def normalize_name(text: str) -> str:
     """Return the words and numbers of `text` in lower case, unaccented and space-separated."""
-    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
-    unaccented_text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
+    return _normalize_text(text) if len(text) > MAX_CACHED_LENGTH else _normalize_cached(text)
+
+
+def _normalize_text(text: str) -> str:
+    if not text.isascii():
+        decomposed_text = unicodedata.normalize("NFKD", text)
+        text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
+    text = text.casefold()
     for variant, spelling in SPELLING_VARIANTS.items():
-        unaccented_text = unaccented_text.replace(variant, spelling)
-    return " ".join(_TOKEN.findall(unaccented_text))
+        text = text.replace(variant, spelling)
+    return " ".join(TOKEN.findall(text))
+
+
+_normalize_cached = lru_cache(maxsize=32_768)(_normalize_text)
 
 
 def make_lookup_key(text: str) -> str:
@@ -32,6 +52,28 @@ def make_lookup_key(text: str) -> str:
     return normalize_name(text).replace(" ", "")
 
 
-def remove_absence_claims(normalized_name: str) -> str:
-    """Remove "fragrance free" and "no parabens", which name what a product lacks."""
-    return _ABSENCE_CLAIM.sub("", normalized_name).strip()
+def shorten_color_name(text: str) -> str:
+    """Normalize `text`, and reduce "FD&C Yellow No. 5" to "yellow 5"."""
+    return _COLOR_NAME_PARTS.sub("", normalize_name(text))
+
+
+def singularize_name(text: str) -> str:
+    """Normalize `text` and drop plural endings. Terms and names are compared in this form."""
+    return _PLURAL_ENDING.sub("", shorten_color_name(text).replace("berries", "berry"))
+
+
+def match_longest_phrases(
+    words: Sequence[str], find_value: Callable[[str], ValueT | None], max_word_count: int
+) -> Iterator[tuple[str, ValueT | None]]:
+    """Cover `words` from the left with the longest phrases for which `find_value` has a value.
+
+    A word that starts no such phrase is yielded with None.
+    """
+    start = 0
+    while start < len(words):
+        for end in range(min(start + max_word_count, len(words)), start, -1):
+            phrase = " ".join(words[start:end])
+            if value := find_value(phrase):
+                break
+        yield phrase, value or None
+        start = end

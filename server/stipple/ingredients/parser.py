@@ -1,27 +1,33 @@
 """Parses an ingredient list as printed on a label or a web page.
 
-The stages are `cleaning`, `sections`, `line_breaks`, `splitting`, `segmentation` and `prose`.
+The stages are `cleaning`, `sections`, `claims`, `line_breaks`, `splitting`, `segmentation` and
+`prose`. `reading` accounts for the text that they drop.
 """
 
 import re
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import groupby
 
+from stipple.ingredients.claims import remove_claims
 from stipple.ingredients.cleaning import clean_text, find_percentage, remove_annotations
 from stipple.ingredients.lexicon import list_words
 from stipple.ingredients.line_breaks import join_lines
 from stipple.ingredients.names import split_printed_name
-from stipple.ingredients.normalization import make_lookup_key, normalize_name, remove_absence_claims
-from stipple.ingredients.prose import drop_prose, isolate_prose
+from stipple.ingredients.normalization import make_lookup_key
+from stipple.ingredients.prose import drop_prose, isolate_prose, trim_captions
 from stipple.ingredients.reference import find_reference_ingredient
-from stipple.ingredients.sections import SectionKind, split_sections
+from stipple.ingredients.reference_table import WATER
+from stipple.ingredients.sections import Section, SectionKind, split_other_products, split_sections
 from stipple.ingredients.segmentation import rejoin_split_names, split_run_on_entry
 from stipple.ingredients.splitting import split_entries, split_sentences
 
 MAX_LIST_LENGTH = 20_000
-# Text above the heading is marketing copy, unless it names this many reference ingredients.
+# Text above the heading is marketing copy, unless it starts with water or names this many
+# reference ingredients.
 MIN_UNTITLED_LIST_LENGTH = 5
+# With fewer entries above "You may also like", the product's own list may follow that heading.
+MIN_OWN_LIST_LENGTH = 3
 
 _SECTION_HEADINGS = {
     SectionKind.ACTIVE: "Active ingredients: ",
@@ -53,49 +59,88 @@ class ParsedIngredient:
     may_contain: bool = False
 
 
+@dataclass(frozen=True)
+class ParsedSection:
+    """`section.text` has no absence claims. `entries` pairs parts of it with their ingredient."""
+
+    section: Section
+    entries: list[tuple[str, ParsedIngredient]]
+
+
 def parse_ingredient_list(text: str) -> list[ParsedIngredient]:
     """Return the distinct ingredients of `text` in printed order.
 
     Raises `IngredientListTooLongError` if `text` has more than `MAX_LIST_LENGTH` characters.
     """
+    return list_ingredients(parse_sections(text))
+
+
+def parse_sections(text: str) -> list[ParsedSection]:
+    """Return every section of `text`, including those that hold no ingredient list."""
     if len(text) > MAX_LIST_LENGTH:
         raise IngredientListTooLongError(len(text))
-    ingredients = (
-        _parse_entry(entry, kind)
-        for kind, entries in _list_sections(clean_text(text))
-        for entry in entries
-    )
-    return _deduplicate(filter(None, ingredients))
+    cleaned_text = clean_text(text)
+    own_text, other_products_text = split_other_products(cleaned_text)
+    sections = _parse_sections(own_text)
+    if not other_products_text:
+        return sections
+    if sum(len(item.entries) for item in sections) < MIN_OWN_LIST_LENGTH:
+        return _parse_sections(cleaned_text)
+    other_products = Section(SectionKind.UNTITLED, remove_claims(other_products_text))
+    return [*sections, ParsedSection(other_products, [])]
 
 
-def _deduplicate(ingredients: Iterable[ParsedIngredient]) -> list[ParsedIngredient]:
+def list_ingredients(sections: Iterable[ParsedSection]) -> list[ParsedIngredient]:
     ingredients_by_key: dict[str, ParsedIngredient] = {}
-    for ingredient in ingredients:
-        ingredients_by_key.setdefault(make_lookup_key(ingredient.printed_name), ingredient)
+    for section in sections:
+        for _, ingredient in section.entries:
+            ingredients_by_key.setdefault(make_lookup_key(ingredient.printed_name), ingredient)
     return list(ingredients_by_key.values())
 
 
-def _list_sections(text: str) -> list[tuple[SectionKind, list[str]]]:
-    sections = [(section.kind, _list_entries(section.text)) for section in split_sections(text)]
-    titled_count = sum(len(entries) for kind, entries in sections if kind is SectionKind.MAIN)
+def _parse_sections(text: str) -> list[ParsedSection]:
+    sections = list(map(_parse_section, split_sections(text)))
+    titled_count = sum(
+        len(item.entries) for item in sections if item.section.kind is SectionKind.MAIN
+    )
     min_name_count = min(MIN_UNTITLED_LIST_LENGTH, 2 * titled_count)
     return [
-        (kind, entries)
-        for kind, entries in sections
-        if kind is not SectionKind.UNTITLED or _count_reference_names(entries) >= min_name_count
+        item if _holds_list(item, min_name_count) else replace(item, entries=[])
+        for item in sections
     ]
+
+
+def _parse_section(section: Section) -> ParsedSection:
+    text = remove_claims(section.text)
+    entries = [
+        (entry, ingredient)
+        for entry in _list_entries(text)
+        if (ingredient := _parse_entry(entry, section.kind))
+    ]
+    return ParsedSection(replace(section, text=text), entries)
 
 
 def _list_entries(section_text: str) -> list[str]:
     entries_by_sentence = [
-        [name for entry in split_entries(sentence) for name in split_run_on_entry(entry)]
+        [
+            name
+            for entry in trim_captions(split_entries(sentence))
+            for name in split_run_on_entry(entry)
+        ]
         for sentence in split_sentences(join_lines(isolate_prose(section_text)))
     ]
     return rejoin_split_names(drop_prose(entries_by_sentence))
 
 
-def _count_reference_names(entries: list[str]) -> int:
-    return sum(find_reference_ingredient(entry) is not None for entry in entries)
+def _holds_list(parsed: ParsedSection, min_name_count: int) -> bool:
+    references = list(
+        filter(None, (find_reference_ingredient(entry) for entry, _ in parsed.entries))
+    )
+    return (
+        parsed.section.kind is not SectionKind.UNTITLED
+        or len(references) >= min_name_count
+        or (len(references) >= MIN_OWN_LIST_LENGTH and references[0].inci_name == WATER)
+    )
 
 
 def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
@@ -104,7 +149,7 @@ def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
         printed_name = colorant
     name, *synonyms = split_printed_name(printed_name)
     percentage = find_percentage(entry)
-    if percentage == 0 or not list_words(printed_name) or _is_absence_claim(name):
+    if not list_words(printed_name):
         return None
     return ParsedIngredient(
         printed_name=printed_name,
@@ -114,10 +159,6 @@ def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
         is_active=kind is SectionKind.ACTIVE,
         may_contain=kind is SectionKind.MAY_CONTAIN,
     )
-
-
-def _is_absence_claim(name: str) -> bool:
-    return not remove_absence_claims(normalize_name(name))
 
 
 def format_ingredient_list(ingredients: Iterable[ParsedIngredient]) -> str:

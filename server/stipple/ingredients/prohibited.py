@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date
-from functools import cache
+from functools import cache, lru_cache
 
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.normalization import make_lookup_key
@@ -31,6 +31,7 @@ def load_prohibitions() -> dict[str, Prohibition]:
     }
 
 
+@lru_cache(maxsize=8192)
 def find_prohibition(printed_name: str) -> Prohibition | None:
     prohibitions = load_prohibitions()
     keys = map(make_lookup_key, list_equivalent_names(printed_name))

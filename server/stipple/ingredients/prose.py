@@ -1,16 +1,22 @@
 """Tells ingredient names from the directions, claims, footnotes and addresses around them."""
 
 import re
-from functools import cache
+from collections.abc import Iterable
 
 from stipple.ingredients.brackets import remove_bracketed_text
-from stipple.ingredients.data_files import read_data_file
 from stipple.ingredients.families import find_family_ids
-from stipple.ingredients.lexicon import is_lexicon_word, list_words
-from stipple.ingredients.normalization import normalize_name, remove_absence_claims
+from stipple.ingredients.lexicon import (
+    is_lexicon_word,
+    list_words,
+    load_prose_words,
+    remove_descriptors,
+)
+from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import get_reference_ingredient
 
+MAX_NAME_WORD_COUNT = 8
+MIN_TRIMMED_LIST_LENGTH = 2
 # A sentence within prose is a list again if this many of its entries resemble ingredients.
 MIN_EMBEDDED_LIST_LENGTH = 3
 
@@ -23,48 +29,56 @@ _PROSE_OPENING = re.compile(
     | (?<=[^\s,;•:-])\s (?=\*+\ ?\w)""",
     re.IGNORECASE | re.VERBOSE,
 )
-# "Free from parabens, SLS and mineral oil" names what the product lacks.
-_ABSENCE_CLAIM = re.compile(
-    r"(?:\b(?:free (?:from|of)|(?:formulated|made) without|contains no|does not contain)\b"
-    r"|(?<=\.\s)(?:no|without|sans|ohne) (?!\d))"
-    r"[^.\n(),;•]*(?P<further_entries>(?:[^.\n()]|(?<=[,:])\n)*)",
-    re.IGNORECASE,
-)
-# "Paraben, sulfate and fragrance free", as a sentence of its own.
-_ENUMERATED_ABSENCE_CLAIM = re.compile(
-    r"(?<=\.\s)(?:\w+-?, ){0,4}\w+-?,? (?:and|&) \w+[ -]free(?=\.|$)", re.IGNORECASE
-)
-
-
-@cache
-def _load_prose_words() -> frozenset[str]:
-    return frozenset(read_data_file("prose_words.txt").split())
 
 
 def has_prose_word(text: str) -> bool:
-    return not _load_prose_words().isdisjoint(list_words(remove_bracketed_text(text)))
+    return not load_prose_words().isdisjoint(list_words(remove_bracketed_text(text)))
 
 
 def resembles_ingredient(entry: str) -> bool:
-    """Return whether `entry` is in the reference or is mostly made of ingredient words."""
+    """Return whether `entry` is a recognized name or is mostly made of ingredient words."""
     if find_reference_ingredient(entry):
         return True
-    words = list_words(remove_bracketed_text(entry))
-    lexicon_word_count = sum(map(is_lexicon_word, words))
-    return 2 * lexicon_word_count >= len(words) > 0 and not has_prose_word(entry)
+    name = remove_descriptors(remove_bracketed_text(entry))
+    if has_prose_word(name):
+        return False
+    words = list_words(name)
+    return 2 * sum(map(is_lexicon_word, words)) >= len(words) > 0 or is_recognized_name(entry)
 
 
 def isolate_prose(text: str) -> str:
-    """Remove absence claims, and start a new sentence at each footnote or known prose phrase."""
-    text = _ENUMERATED_ABSENCE_CLAIM.sub("", _ABSENCE_CLAIM.sub(_remove_absence_claim, text))
+    """Start a new sentence at each footnote or known prose phrase."""
     return _PROSE_OPENING.sub(r". \g<0>. ", text)
 
 
-def _remove_absence_claim(claim: re.Match[str]) -> str:
-    """A claim about one ingredient ends with its entry: "Talc free from asbestos, Parfum"."""
-    entry_start = max(claim.string.rfind(separator, 0, claim.start()) for separator in ".,;•(\n")
-    subject = claim.string[entry_start + 1 : claim.start()]
-    return claim["further_entries"] if resembles_ingredient(subject) else ""
+def find_leading_name(text: str) -> str | None:
+    """Return the longest recognized name at the start of `text`."""
+    words = text.split()[:MAX_NAME_WORD_COUNT]
+    return _find_first_name(" ".join(words[:end]) for end in range(len(words), 0, -1))
+
+
+def _find_trailing_name(text: str) -> str | None:
+    words = text.split()[-MAX_NAME_WORD_COUNT:]
+    return _find_first_name(" ".join(words[start:]) for start in range(len(words)))
+
+
+def _find_first_name(candidates: Iterable[str]) -> str | None:
+    names = (name for name in candidates if not has_prose_word(name) and is_recognized_name(name))
+    return next(names, None)
+
+
+def trim_captions(entries: list[str]) -> list[str]:
+    """Cut prose from the entries of a list that run into it: "Parfum Free shipping"."""
+    if sum(map(resembles_ingredient, entries)) < MIN_TRIMMED_LIST_LENGTH:
+        return entries
+    trimmed_entries = []
+    for index, entry in enumerate(entries):
+        names: list[str | None] = []
+        if has_prose_word(entry) and not is_recognized_name(entry):
+            names.append(find_leading_name(entry) if index > 0 else None)
+            names.append(_find_trailing_name(entry) if index < len(entries) - 1 else None)
+        trimmed_entries += list(filter(None, names)) or [entry]
+    return trimmed_entries
 
 
 def drop_prose(sentences: list[list[str]]) -> list[str]:
@@ -104,5 +118,4 @@ def _find_list_indices(sentences: list[list[str]]) -> set[int]:
 
 def _starts_with_family_member(entry: str) -> bool:
     """Recognize an ingredient that is printed with a description: "Fragrance of natural origin"."""
-    words = remove_absence_claims(normalize_name(entry)).split()
-    return bool(words and find_family_ids(words[0]))
+    return is_recognized_name(entry) and bool(find_family_ids(entry.split()[0]))

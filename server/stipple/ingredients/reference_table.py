@@ -8,6 +8,8 @@ from functools import cache
 from stipple.ingredients.data_files import read_data_file
 from stipple.ingredients.normalization import make_lookup_key
 
+WATER = "Aqua"
+
 
 class Role(StrEnum):
     """What an ingredient does in a formula."""

@@ -16,6 +16,8 @@ class SectionKind(StrEnum):
 class Section:
     kind: SectionKind
     text: str
+    is_highlights: bool = False
+    """True after a heading such as "Key ingredients"."""
 
 
 _TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list)? | inhaltsstoffe | bestandteile
@@ -24,10 +26,16 @@ _TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list)? | inhalts
 
 _HEADING = re.compile(
     rf"""
-    (?P<untitled> \b(?:key|hero|organic|natural)\s{_TITLE}\ ?: )
+    (?P<untitled>
+        \b(?:organic|natural)\s{_TITLE}\ ?:
+        | (?P<highlights>
+            \b(?:key|hero|star|main|featured|highlighted)\s(?:actives?\s?)?{_TITLE}?
+            | \b{_TITLE}\s(?:cl[eé]s?|phares?|claves?|chiave|principa\w+)
+        ) \ ?(?::|$)
+    )
     | (?P<main>
         (?P<continued> \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:? | \binactives?\ ?: )
-        | \b{_TITLE} (?:\ ?/\ ?\w+){{0,8}} (?:\ ?\(\w+\))? \s?:
+        | (?<!these\ )(?<!following\ )\b{_TITLE} (?:\ ?/\ ?\w+){{0,8}} (?:\ ?\(\w+\))? \s?:
         | ^(?:full\ )?{_TITLE} (?:\ ?/\ ?{_TITLE}){{0,8}} \b (?!\ (?:from|of|are|issus?|d[e'u])\b)
     )
     | (?P<active> \b(?:active|medicinal)\s{_TITLE}\b(?:\(s\))?(?:\ purpose)?\ ?:? | \bactives?\ ?: )
@@ -38,6 +46,21 @@ _HEADING = re.compile(
     """,
     re.IGNORECASE | re.VERBOSE | re.MULTILINE,
 )
+_OTHER_PRODUCTS_HEADING = re.compile(
+    r"""\b(?: you\ (?:may|might)\ (?:also\ )?(?:like|love) | customers\ (?:also|who)
+    | (?:related|similar|recommended)\ (?:products|items) | (?:frequently|often)\ bought
+    | recently\ viewed | complete\ (?:your|the)\ (?:routine|look) | pairs?\ (?:it|well)\ with
+    | vous\ aimerez | kunden\ kauften | tambi[eé]n\ te\ puede | potrebbe\ piacerti
+    | voc[eê]\ tamb[eé]m )\b""",
+    re.IGNORECASE | re.VERBOSE,
+)
+
+
+def split_other_products(text: str) -> tuple[str, str]:
+    """Return the text before a shop's heading for other products, and the text from it on."""
+    heading = _OTHER_PRODUCTS_HEADING.search(text)
+    index = heading.start() if heading else len(text)
+    return text[:index], text[index:]
 
 
 def split_sections(text: str) -> list[Section]:
@@ -47,13 +70,14 @@ def split_sections(text: str) -> list[Section]:
     "Other ingredients" continues it.
     """
     sections = []
-    kind, start = SectionKind.UNTITLED, 0
+    kind, start, is_highlights = SectionKind.UNTITLED, 0, False
     for heading in _HEADING.finditer(text):
         if kind is SectionKind.UNTITLED and heading["continued"]:
-            kind = SectionKind.MAIN
-        sections.append(Section(kind, text[start : heading.start()].strip()))
+            kind, is_highlights = SectionKind.MAIN, False
+        sections.append(Section(kind, text[start : heading.start()].strip(), is_highlights))
         kind, start = SectionKind(str(heading.lastgroup)), heading.end()
-    return [*sections, Section(kind, text[start:].strip())]
+        is_highlights = bool(heading["highlights"])
+    return [*sections, Section(kind, text[start:].strip(), is_highlights)]
 
 
 def has_heading(text: str) -> bool:

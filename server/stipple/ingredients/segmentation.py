@@ -37,6 +37,8 @@ class _Segment:
 
 def split_run_on_entry(entry: str) -> list[str]:
     """Split "Parfum Limonene" in two. An entry that may be a single name is returned whole."""
+    if get_reference_ingredient(entry):
+        return [entry]
     segments = _find_segments(entry)
     references = {segment.reference for segment in segments}
     are_distinct = all(_is_boundary(entry, *pair) for pair in pairwise(segments))
@@ -70,7 +72,8 @@ def rejoin_split_names(entries: list[str]) -> list[str]:
 
 def _is_one_name(text: str) -> bool:
     name = remove_bracketed_text(text)
-    if any(map(is_lexicon_word, name.split())):
+    words = name.split()
+    if 0 < sum(map(is_lexicon_word, words)) >= len(words) - 1:
         name = correct_spelling(name)
     return get_reference_ingredient(name) is not None
 

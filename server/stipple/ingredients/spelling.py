@@ -5,6 +5,7 @@ A plausible word is never replaced, so one real ingredient is not turned into a 
 """
 
 import re
+from collections.abc import Iterable
 from functools import cache, lru_cache
 
 from rapidfuzz import process
@@ -47,20 +48,53 @@ def make_shape_key(text: str) -> str:
     return make_lookup_key(text).translate(_LOOKALIKE_CHARACTERS)
 
 
-@cache
-def _index_names() -> dict[str, str]:
-    return {make_shape_key(name): name for entry in load_reference() for name in entry.names}
+def resembles_lexicon_word(word: str) -> bool:
+    """Return whether `word` may be a misspelling, even if it is too doubtful to correct."""
+    return bool(_index_words().list_nearest_keys(make_shape_key(word))[0])
+
+
+class _SpellingIndex:
+    """Spellings by shape key, grouped by length so that a search compares few of them."""
+
+    def __init__(self, spellings: Iterable[str]) -> None:
+        self.spellings_by_key = {make_shape_key(spelling): spelling for spelling in spellings}
+        self._keys_by_query_length: dict[int, list[str]] = {}
+        for key in self.spellings_by_key:
+            for length in range(max(len(key) - 2, MIN_CORRECTED_LENGTH), len(key) + 2):
+                if len(key) - length <= self._get_max_distance(length):
+                    self._keys_by_query_length.setdefault(length, []).append(key)
+
+    def list_nearest_keys(self, key: str) -> tuple[list[str], int]:
+        """Return the keys that are nearest to `key`, and their edit distance."""
+        matches = process.extract(
+            key,
+            self._keys_by_query_length.get(len(key), []),
+            scorer=OSA.distance,
+            score_cutoff=self._get_max_distance(len(key)),
+        )
+        distance = min((match[1] for match in matches), default=0)
+        return [match[0] for match in matches if match[1] == distance], int(distance)
+
+    @staticmethod
+    def _get_max_distance(key_length: int) -> int:
+        return 2 if key_length >= MIN_LENGTH_FOR_TWO_LOST_LETTERS else 1
 
 
 @cache
-def _index_words() -> dict[str, str]:
-    return {make_shape_key(word): word for word in sorted(load_lexicon())}
+def _index_names() -> _SpellingIndex:
+    return _SpellingIndex(name for entry in load_reference() for name in entry.names)
 
 
+@cache
+def _index_words() -> _SpellingIndex:
+    return _SpellingIndex(sorted(load_lexicon()))
+
+
+@lru_cache(maxsize=8192)
 def _find_reference_name(name: str) -> str | None:
     key = make_shape_key(name)
-    if key in _index_names():
-        return _index_names()[key]
+    if reference_name := _index_names().spellings_by_key.get(key):
+        return reference_name
     words = list_words(name)
     plausible_words = list(filter(is_plausible_word, words))
     if plausible_words == words:
@@ -77,6 +111,7 @@ def _list_numbers(name: str) -> list[str]:
     return re.findall(r"\d+", name)
 
 
+@lru_cache(maxsize=8192)
 def _correct_word(printed_word: str) -> str:
     word = normalize_name(printed_word)
     if len(word) > MAX_WORD_LENGTH or is_plausible_word(word):
@@ -91,24 +126,19 @@ def _correct_word(printed_word: str) -> str:
     return corrected_word.title() if printed_word[1:].islower() else corrected_word.upper()
 
 
-def _find_nearest(key: str, spellings_by_key: dict[str, str], allows_any_edit: bool) -> str | None:
+def _find_nearest(key: str, index: _SpellingIndex, allows_any_edit: bool) -> str | None:
     """Return the spelling whose key is nearest to `key`, unless two are equally near.
 
     `key` may lack one or two letters. With `allows_any_edit` it may instead have one wrong, extra
     or swapped letter after the first.
     """
-    if key in spellings_by_key or len(key) < MIN_CORRECTED_LENGTH:
-        return spellings_by_key.get(key)
-    max_distance = 2 if len(key) >= MIN_LENGTH_FOR_TWO_LOST_LETTERS else 1
-    matches = process.extract(
-        key, spellings_by_key.keys(), scorer=OSA.distance, score_cutoff=max_distance
-    )
-    distance = min((match[1] for match in matches), default=0)
-    nearest_keys = [match[0] for match in matches if match[1] == distance]
+    if spelling := index.spellings_by_key.get(key):
+        return spelling
+    nearest_keys, distance = index.list_nearest_keys(key)
     candidates = [other for other in nearest_keys if len(other) - len(key) == distance]
     if not candidates and allows_any_edit and distance == 1:
         candidates = [other for other in nearest_keys if other[0] == key[0]]
-    return spellings_by_key[candidates[0]] if len(candidates) == 1 else None
+    return index.spellings_by_key[candidates[0]] if len(candidates) == 1 else None
 
 
 @lru_cache(maxsize=8192)

@@ -3,7 +3,8 @@
 import re
 
 from stipple.ingredients.brackets import split_outside_brackets
-from stipple.ingredients.prose import resembles_ingredient
+from stipple.ingredients.prose import find_leading_name, has_prose_word, resembles_ingredient
+from stipple.ingredients.recognition import is_recognized_name
 
 _FULL_STOP = re.compile(
     r"(?P<keep>\b(?:no|nr|ext|vit|st|sp|spp|ssp|var|al|l)\.|\.\d+ ?%"
@@ -37,12 +38,21 @@ def split_entries(sentence: str) -> list[str]:
     parts = split_outside_brackets(_SEPARATOR, _BLEND_CONJUNCTION.sub(",", sentence))
     return [
         " ".join(split_outside_brackets(_UNPAIRED_BRACKET, entry))
-        for part in parts
-        for entry in _drop_captions(part)
+        for index, part in enumerate(parts)
+        for entry in _drop_captions(part, follows_entry=index > 0)
     ]
 
 
-def _drop_captions(part: str) -> list[str]:
-    """Split at colons and drop captions such as the "Conditioner" of "Conditioner: Aqua"."""
+def _drop_captions(part: str, *, follows_entry: bool) -> list[str]:
+    """Split at colons, and drop captions ("Mask: Aqua") and descriptions ("Urea: softens skin").
+
+    With `follows_entry`, a list's last entry may run into the caption: "Parfum Night Mask: Aqua".
+    """
     pieces = split_outside_brackets(_COLON, part)
-    return [*filter(resembles_ingredient, pieces[:-1]), *pieces[-1:]]
+    if len(pieces) < 2:
+        return pieces
+    *captions, last_piece = pieces
+    if follows_entry:
+        captions[0] = find_leading_name(captions[0]) or captions[0]
+    is_description = has_prose_word(last_piece) and not resembles_ingredient(last_piece)
+    return [*filter(is_recognized_name, captions), *([] if is_description else [last_piece])]

@@ -1,6 +1,6 @@
 """Matches a stored report when it is read, so that it follows the profile at no quota cost."""
 
-from stipple.ingredients.families import list_cautions
+from stipple.ingredients.families import is_common_irritant, list_cautions
 from stipple.ingredients.parser import ParsedIngredient, format_ingredient_list
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.products import schemas
@@ -59,4 +59,5 @@ def build_detail(ingredient: ParsedIngredient, report: ProductReport) -> schemas
         is_active=ingredient.is_active,
         may_contain=ingredient.may_contain,
         is_uncertain=ingredient.printed_name in report.uncertain_names,
+        is_irritant=is_common_irritant(ingredient.printed_name),
     )

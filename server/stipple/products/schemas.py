@@ -67,6 +67,7 @@ class IngredientDetail(ApiModel):
     is_active: bool
     may_contain: bool
     is_uncertain: bool
+    is_irritant: bool = Field(description="A common irritant or contact allergen.")
 
 
 class IngredientMatch(ApiModel):

@@ -1,17 +1,27 @@
+import json
 from collections import Counter
 from datetime import date
+from pathlib import Path
 
 import pytest
 
 from stipple.domain.skin import Concern
-from stipple.ingredients.concerns import Effect, find_concern_effects, load_concern_effects
-from stipple.ingredients.families import find_clashes, load_families
+from stipple.ingredients.concerns import (
+    Effect,
+    find_concern_effects,
+    load_concern_effects,
+    load_trait_effects,
+)
+from stipple.ingredients.families import find_clashes, find_family_ids, get_family, load_families
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.prohibited import find_prohibition, load_prohibitions
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import load_reference
+from stipple.ingredients.sources import load_sources
 
 INCI_NAMES = {ingredient.inci_name for ingredient in load_reference()}
+# The app's tests read this file too.
+ACTIVE_FAMILY_CASES = json.loads(Path(__file__).with_name("active_family_cases.json").read_bytes())
 
 
 def test_reference_has_at_least_600_names():
@@ -70,7 +80,18 @@ def test_finds_clashes_by_family(first_name, second_name, expected_clashes):
 
 
 def test_concern_effects_name_existing_families():
-    assert {effect.family_id for effect in load_concern_effects()} <= load_families().keys()
+    effects = [*load_concern_effects(), *load_trait_effects()]
+    assert {effect.family_id for effect in effects} <= load_families().keys()
+
+
+def test_families_name_existing_sources():
+    sources = {source for family in load_families().values() for source in family.sources}
+    assert sources <= load_sources().keys()
+
+
+@pytest.mark.parametrize(("name", "expected_ids"), ACTIVE_FAMILY_CASES.items())
+def test_active_families_agree_with_the_app(name, expected_ids):
+    assert [item for item in find_family_ids(name) if get_family(item).is_active] == expected_ids
 
 
 @pytest.mark.parametrize(

@@ -1,3 +1,4 @@
+import familyCases from '../../../server/tests/ingredients/active_family_cases.json';
 import {
   activeFamilies,
   findActiveFamilies,
@@ -53,6 +54,11 @@ describe('findActiveIngredients in an ingredient list', () => {
 });
 
 describe('findActiveFamilies', () => {
+  it.each(Object.entries(familyCases))('agrees with the server on "%s"', (name, expectedIds) => {
+    const families = findActiveIngredients([name]).flatMap((active) => findActiveFamilies(active));
+    expect(families.map(({ id }) => id)).toEqual(expectedIds);
+  });
+
   it.each([
     ['retinal', 'retinoid'],
     ['Tretinoin 0.05%', 'retinoid'],

@@ -1,8 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import ingredientData from '@/api/generated/ingredients.json';
+import type { Metric } from '@/constants/skin';
 
-import { normalizeName } from './normalizeName';
+import { foldText, normalizeName } from './normalizeName';
 import { createCandidate, findSuggestions } from './suggestions';
 
 export type RoutineSlot = 'am' | 'pm';
@@ -12,6 +13,7 @@ export interface ActiveFamily {
   label: string;
   betterSlot: RoutineSlot | null;
   caution: string | null;
+  targetMetrics: Metric[];
   /** Other names of the family as a whole. */
   terms: string[];
   memberNames: string[];
@@ -21,9 +23,8 @@ export interface ActiveFamily {
 
 export const activeFamilies = ingredientData.activeFamilies as ActiveFamily[];
 
-/** "Retinol-free", "retinol alternative", "no retinol" and "phyto-retinol" contain no retinol. */
-const ABSENCE_CLAIM =
-  /(vitamin )?\w+( acid| peroxide)? (free|alternative|like)\b|\b(no|non|without|bio|phyto) (vitamin )?[a-z]+/g;
+/** "Retinol-free", "retinol alternative", "sans rétinol" and "phyto-retinol" hold no retinol. */
+const ABSENCE_CLAIM = new RegExp(ingredientData.absenceClaimPattern, 'g');
 
 /** The names of the active ingredients in a product name, or in the names of an ingredient list. */
 export function findActiveIngredients(source: string | readonly string[]): string[] {
@@ -55,6 +56,7 @@ export function suggestActiveIngredients(query: string, chosen: readonly string[
 /** Family labels do not count in a list, where "BHA" is an antioxidant. */
 function findListedMember(printedName: string): string[] {
   const words = toPaddedWords(printedName);
+  if (words.includes('polymer')) return [];
   return activeFamilies.flatMap((family) => {
     const [longestName] = family.memberNames
       .filter((name) => words.includes(toPaddedWords(name)))
@@ -87,6 +89,6 @@ function matchesPattern(text: string, family: ActiveFamily): boolean {
 
 /** Singular words with a space at both ends, so that `includes` matches whole words. */
 const toPaddedWords = weakMapMemoize((text: string) => {
-  const words = normalizeName(text).replace(ABSENCE_CLAIM, '');
+  const words = normalizeName(foldText(text).replace(ABSENCE_CLAIM, ''));
   return ` ${words.replace(/(\w{3})s\b/g, '$1')} `;
 });

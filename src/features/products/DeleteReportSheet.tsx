@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteProductReportMutation, type ProductReportSummary } from '@/api/generated/api';
-import { DeleteSheet } from '@/components/ui';
+import { DeleteSheet } from '@/components/connected';
 
 import { getDisplayName } from './productNames';
 

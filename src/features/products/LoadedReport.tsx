@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProductReport } from '@/api/generated/api';
-import { ErrorState, LoadingState, Screen, StackHeader } from '@/components/ui';
+import { ErrorState } from '@/components/connected';
+import { LoadingState, Screen, StackHeader } from '@/components/ui';
 
 import { useProductReport } from './useProductReport';
 

@@ -37,6 +37,7 @@ export function useAvoidInput(initialTerms: readonly string[]) {
     text,
     error,
     changeText,
+    setTerms,
     addTerm: (term: string) => addEntries([term]),
     removeTerm: (term: string) => setTerms(terms.filter((other) => other !== term)),
     /** Adds the pending text and returns every term, or sets `error` and returns null. */

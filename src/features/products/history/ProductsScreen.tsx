@@ -3,15 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProductReportSummary } from '@/api/generated/api';
-import {
-  EmptyState,
-  OfflineBanner,
-  PagedList,
-  Screen,
-  Section,
-  TabHeader,
-  TipsCard,
-} from '@/components/ui';
+import { OfflineBanner, PagedList } from '@/components/connected';
+import { EmptyState, Screen, Section, TabHeader, TipsCard } from '@/components/ui';
 
 import { DeleteReportSheet } from '../DeleteReportSheet';
 import { ProductScanCard } from './ProductScanCard';

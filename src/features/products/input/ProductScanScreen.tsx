@@ -1,16 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  Footnote,
-  Hero,
-  OfflineBanner,
-  Screen,
-  StackHeader,
-  TipsCard,
-} from '@/components/ui';
+import { OfflineBanner } from '@/components/connected';
+import { Banner, Button, Footnote, Hero, Screen, StackHeader, TipsCard } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/errorMessage';
 import { useServices } from '@/services/context';
 import { useIsOnline } from '@/state/device';

@@ -3,15 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProductReport } from '@/api/generated/api';
-import {
-  Button,
-  DiscardGuard,
-  ErrorBanner,
-  OfflineBanner,
-  Screen,
-  StackHeader,
-  Text,
-} from '@/components/ui';
+import { OfflineBanner } from '@/components/connected';
+import { Button, DiscardGuard, ErrorBanner, Screen, StackHeader, Text } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsOnline } from '@/state/device';
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IngredientConflict } from '@/api/generated/api';
-import { IconTile, LinkRow, RowGroup, Section, Text } from '@/components/ui';
+import { LinkRow } from '@/components/connected';
+import { IconTile, RowGroup, Section, Text } from '@/components/ui';
 
 import { describeZones, groupFindings, joinIngredientNames } from './findings';
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProductReport } from '@/api/generated/api';
-import { Button, Footnote, SaveButton } from '@/components/ui';
+import { SaveButton } from '@/components/connected';
+import { Button, Footnote } from '@/components/ui';
 import { useAddToShelf, useIsOnShelf } from '@/features/shelf/useAddToShelf';
 
 import { getFullName } from '../productNames';

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProductReport } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
-import { Banner, ErrorBanner, OfflineBanner, Screen, StackHeader } from '@/components/ui';
+import { OfflineBanner } from '@/components/connected';
+import { Banner, ErrorBanner, Screen, StackHeader } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
 import { ConflictsSection } from './ConflictsSection';

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProductReport } from '@/api/generated/api';
-import { EmptyState, OfflineBanner, StippledSpinner, TipsCard } from '@/components/ui';
+import { OfflineBanner } from '@/components/connected';
+import { EmptyState, StippledSpinner, TipsCard } from '@/components/ui';
 
 import { LabelIllustration } from '../LabelIllustration';
 

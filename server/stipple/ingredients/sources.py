@@ -1,0 +1,63 @@
+"""Finds the plants, animals and materials that an ingredient is made from."""
+
+import re
+from functools import cache, lru_cache
+
+from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.normalization import match_longest_phrases, normalize_name
+
+MAX_NAME_WORD_COUNT = 4
+WILDCARD = "*"
+
+# "Orange 4" is a dye.
+_DYE_NAME = re.compile(r"\borange (?=(?:no )?\d)")
+
+
+@cache
+def load_sources() -> dict[str, list[str]]:
+    """Return the other names of each source, such as "lavandula" for "lavender"."""
+    return read_toml_file("sources.toml")
+
+
+@cache
+def index_sources() -> dict[str, list[str]]:
+    """Return the sources that each normalized name identifies, the most specific one first."""
+    sources_by_name = {normalize_name(source): [source] for source in load_sources()}
+    for source, names in sorted(load_sources().items(), key=lambda item: len(item[1])):
+        for name in names:
+            if WILDCARD not in name:
+                sources_by_name.setdefault(normalize_name(name), []).append(source)
+    return sources_by_name
+
+
+def find_sources(normalized_text: str) -> set[str]:
+    words = _DYE_NAME.sub("", normalized_text).split()
+    return {
+        source
+        for phrase, sources in match_longest_phrases(words, _get_sources, MAX_NAME_WORD_COUNT)
+        for source in sources or _find_derivative_sources(phrase)
+    }
+
+
+def _get_sources(phrase: str) -> list[str] | None:
+    return index_sources().get(phrase) or index_sources().get(phrase.removesuffix("s"))
+
+
+@cache
+def _list_derivative_patterns() -> list[tuple[str, re.Pattern[str], str]]:
+    """Return the stem, the pattern and the source of each name with a wildcard."""
+    return [
+        (name.strip(WILDCARD), re.compile(name.replace(WILDCARD, r"\w*")), source)
+        for source, names in load_sources().items()
+        for name in names
+        if WILDCARD in name
+    ]
+
+
+@lru_cache(maxsize=16_384)
+def _find_derivative_sources(word: str) -> list[str]:
+    return [
+        source
+        for stem, pattern, source in _list_derivative_patterns()
+        if stem in word and pattern.fullmatch(word)
+    ]

@@ -1,0 +1,140 @@
+"""Translates French, German, Spanish, Italian and Portuguese ingredient names into English."""
+
+import re
+from functools import cache, lru_cache
+
+from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.lexicon import is_plausible_word, load_lexicon, load_words
+from stipple.ingredients.normalization import make_lookup_key, match_longest_phrases, normalize_name
+from stipple.ingredients.reference_table import ReferenceIngredient, load_reference
+
+MAX_PHRASE_WORD_COUNT = 3
+MAX_NAME_WORD_COUNT = 12
+MAX_COMPOUND_LENGTH = 40
+MIN_COMPOUND_PART_LENGTH = 4
+MIN_COGNATE_KEY_LENGTH = 5
+
+# Applied in order, these give one spelling to a chemical word in all six languages.
+_COGNATE_SPELLINGS = {
+    "ph": "f",
+    "h": "",
+    "y": "i",
+    "qu": "c",
+    "k": "c",
+    "cu": "c",
+    "z": "c",
+    "x": "s",
+    "ct": "t",
+    "solf": "sulf",
+    "estear": "stear",
+}
+_DOUBLE_LETTER = re.compile(r"(?<=([a-z]))\1")
+_COGNATE_ENDING = re.compile(r"(?<=\w{3})(?:ic(?:[eos]|os)?|ium|io|[aeo]s?)\b")
+# In a German compound, these join any chemical word: "Natriumbenzoat", "Glykolsäure".
+_CHEMICAL_AFFIXES = ("natrium", "kalium", "saure", "alkohol")
+_INFLECTIONS = ("", "s", "n", "en", "es", "e")
+
+
+@cache
+def _load_dictionary() -> dict[str, str]:
+    words = read_toml_file("translations.toml")["words"]
+    return {word: english for english, foreign_words in words.items() for word in foreign_words}
+
+
+@cache
+def _load_connectors() -> frozenset[str]:
+    return frozenset(read_toml_file("translations.toml")["connectors"])
+
+
+def _look_up(phrase: str) -> str | None:
+    dictionary = _load_dictionary()
+    for inflection in _INFLECTIONS:
+        if english := dictionary.get(phrase.removesuffix(inflection)):
+            return english
+    return None
+
+
+@lru_cache(maxsize=16_384)
+def _translate_compound(word: str) -> str | None:
+    """Return "sunflower kernel oil" for "sonnenblumenkernol", or None for no known compound."""
+    if len(word) > MAX_COMPOUND_LENGTH or is_plausible_word(word):
+        return None
+    dictionary, lexicon = _load_dictionary(), load_lexicon()
+    for index in range(MIN_COMPOUND_PART_LENGTH, len(word) - 1):
+        head, tail = word[:index], word[index:]
+        if head in _CHEMICAL_AFFIXES or tail in _CHEMICAL_AFFIXES:
+            return f"{dictionary.get(head, head)} {dictionary.get(tail, tail)}"
+        if tail in dictionary or tail in load_words("plant_forms"):
+            is_english = head in lexicon and tail in dictionary
+            if english := _look_up(head) or (head if is_english else _translate_compound(head)):
+                return f"{english} {dictionary.get(tail, tail)}"
+    return None
+
+
+def translate_words(text: str) -> list[str]:
+    """Return the phrases of `text` in printed order, in English where the dictionary has them."""
+    phrases = match_longest_phrases(normalize_name(text).split(), _look_up, MAX_PHRASE_WORD_COUNT)
+    return [english or _translate_compound(phrase) or phrase for phrase, english in phrases]
+
+
+@lru_cache(maxsize=8192)
+def _list_name_parts(name: str) -> list[str]:
+    """Return the translated phrases of `name`, or nothing if it cannot be a foreign name."""
+    words = normalize_name(name).split()
+    # Latin is not translated: the "uva" of "Arctostaphylos Uva Ursi Leaf Extract" is no grape.
+    if not 0 < len(words) <= MAX_NAME_WORD_COUNT or words[-1] in load_words("plant_forms"):
+        return []
+    if all(is_plausible_word(word) and not _look_up(word) for word in words if word.isalpha()):
+        return []
+    *parts, last_part = translate_words(name)
+    return [*(part for part in parts if part not in _load_connectors()), last_part]
+
+
+def translate_name(name: str) -> str | None:
+    """Return `name` in English word order, or None if the dictionary has none of its words."""
+    parts = _list_name_parts(name)
+    if set(" ".join(parts).split()) <= set(normalize_name(name).split()):
+        return None
+    is_head_first = parts[0].split()[-1] in {*load_words("plant_forms"), "acid", "alcohol"}
+    return " ".join(reversed(parts) if is_head_first else parts)
+
+
+def find_cognate(name: str) -> ReferenceIngredient | None:
+    """Return the reference entry that a foreign `name` means: "ácido cítrico" is Citric Acid."""
+    all_parts = _list_name_parts(name)
+    plain_parts = [part for part in all_parts if part not in load_words("descriptors")]
+    word_orders = (
+        " ".join(ordered_parts)
+        for parts in (all_parts, plain_parts)
+        for ordered_parts in (parts, parts[::-1], parts[-1:] + parts[:-1])
+    )
+    keys = map(_make_cognate_key, dict.fromkeys(word_orders))
+    return next(filter(None, map(_index_cognates().get, keys)), None)
+
+
+def _make_cognate_key(normalized_name: str) -> str:
+    for spelling, replacement in _COGNATE_SPELLINGS.items():
+        normalized_name = normalized_name.replace(spelling, replacement)
+    return _COGNATE_ENDING.sub("", _DOUBLE_LETTER.sub("", normalized_name)).replace(" ", "")
+
+
+@cache
+def _index_cognates() -> dict[str, ReferenceIngredient]:
+    """Leave out the keys that two ingredients share."""
+    entries_by_key: dict[str, set[ReferenceIngredient]] = {}
+    for entry in load_reference():
+        for name in entry.names:
+            for spelling in (normalize_name(name), make_lookup_key(name)):
+                entries_by_key.setdefault(_make_cognate_key(spelling), set()).add(entry)
+    return {
+        key: entries.pop()
+        for key, entries in entries_by_key.items()
+        if len(entries) == 1 and len(key) >= MIN_COGNATE_KEY_LENGTH
+    }
+
+
+def is_foreign_name(name: str) -> bool:
+    """Return whether `name` has another script, an accent, or a word of the dictionary."""
+    has_connector = not _load_connectors().isdisjoint(normalize_name(name).split()[1:-1])
+    has_other_letter = any(char.isalpha() and not char.isascii() for char in name)
+    return has_other_letter or has_connector or translate_name(name) is not None
