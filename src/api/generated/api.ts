@@ -846,6 +846,8 @@ export type IngredientDetail = {
   isActive: boolean;
   mayContain: boolean;
   isUncertain: boolean;
+  /** A common irritant or contact allergen. */
+  isIrritant: boolean;
 };
 export type IngredientMatch = {
   ingredient: string;
