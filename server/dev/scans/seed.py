@@ -1,4 +1,4 @@
-"""Seeds six weeks of scans that improve toward one real analysis of the sample face."""
+"""Seeds twelve weeks of scans of the sample face, in which only the cheek pores change."""
 
 from collections.abc import Callable, Mapping
 from dataclasses import replace
@@ -7,6 +7,7 @@ from functools import cache
 from random import Random
 from typing import TypeVar
 
+import numpy as np
 from sqlalchemy.orm import Session
 
 from dev.scans.sample_face import render_framed_sample
@@ -16,22 +17,19 @@ from stipple.core.clock import get_current_time
 from stipple.core.jobs import JobStatus
 from stipple.domain.measurements import GridCell, Scores, ZoneMeasurement
 from stipple.domain.skin import Metric
+from stipple.guidance.ranking import CHEEKS
 from stipple.scans.dependencies import ScanServices
 from stipple.scans.models import Scan
 
-SCAN_AGES_DAYS = (42, 40, 37, 35, 33, 30, 28, 25, 23, 21, 18, 16, 14, 11, 9, 7, 5, 3, 2, 1)
+SCAN_AGES_DAYS = (*range(85, 20, -4), 18, 15, 12, 9, 7, 5, 3, 1)
 
-INITIAL_EXCESS = {
-    Metric.PORE_SIZE: 9,
-    Metric.OIL: 12,
-    Metric.REDNESS: 14,
-    Metric.DARK_SPOTS: 3,
-    Metric.BREAKOUTS: 18,
-    Metric.BLACKHEADS: 12,
-}
-"""Score points by which the oldest scan exceeds the sample face."""
+CHEEK_PORE_DROP = 18
+"""In points. The drop is linear over `DROP_AGES_DAYS`."""
+DROP_AGES_DAYS = (20, 50)
 
-DAILY_VARIATION = 1.5
+UNCERTAINTY = Scores(*[4] * len(Metric))
+DAILY_VARIATION = 3
+"""The standard deviation of a score between days, in points."""
 
 ScoredT = TypeVar("ScoredT", Scores, GridCell)
 
@@ -53,13 +51,15 @@ def shift_scores(values: ScoredT, offsets: Mapping[Metric, float]) -> ScoredT:
 def backdate_zone(zone: ZoneMeasurement, age_days: int, rng: Random) -> ZoneMeasurement:
     if zone.scores is None:
         return zone
-    age_fraction = age_days / max(SCAN_AGES_DAYS)
-    offsets = {
-        metric: rng.gauss(excess * age_fraction, DAILY_VARIATION)
-        for metric, excess in INITIAL_EXCESS.items()
-    }
+    offsets = {metric: rng.gauss(0, DAILY_VARIATION) for metric in Metric}
+    if zone.zone in CHEEKS:
+        offsets[Metric.PORE_SIZE] += float(
+            np.interp(age_days, DROP_AGES_DAYS, (0, CHEEK_PORE_DROP))
+        )
     grid = tuple(shift_scores(cell, offsets) for cell in zone.grid)
-    return replace(zone, scores=shift_scores(zone.scores, offsets), grid=grid)
+    return replace(
+        zone, scores=shift_scores(zone.scores, offsets), uncertainty=UNCERTAINTY, grid=grid
+    )
 
 
 def seed_scans(session: Session, services: ScanServices, profile: Profile) -> None:
@@ -73,6 +73,7 @@ def seed_scans(session: Session, services: ScanServices, profile: Profile) -> No
             created_at=captured_at,
             captured_at=captured_at.replace(minute=rng.randrange(60)),
             scan_day=captured_at.astimezone().date(),
+            is_flash_used=True,
         )
         zones = tuple(backdate_zone(zone, age_days, rng) for zone in analysis.zones)
         scan.record_analysis(replace(analysis, quality_score=rng.randint(84, 97), zones=zones))

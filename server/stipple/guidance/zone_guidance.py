@@ -24,18 +24,19 @@ class ZoneGuidance:
 def build_zone_guidance(measurement: ZoneMeasurement, plan: CarePlan) -> ZoneGuidance:
     """The text says what was seen, what to use, and one habit that suits the zone."""
     zone, scores = measurement.zone, measurement.scores
+    zone_name = zone.replace("_", " ")
     if scores is None:
         template = zone_texts.HIDDEN_ZONE[measurement.hidden_reason or HiddenReason.COVERED]
-        return ZoneGuidance(template.format(zone=_get_zone_name(zone)), [], caution=None)
+        return ZoneGuidance(template.format(zone=zone_name), [], caution=None)
 
     steps = _list_zone_steps(zone, plan)
     if steps:
-        text = f"{_describe_scores(zone, scores)} {_describe_care(zone, plan)}"
+        text = f"{_describe_scores(zone_name, scores)} {_describe_care(zone, plan)}"
         treatments = [step.treatment for step in steps]
         if any(step.concern.concern in SUN_SENSITIVE_CONCERNS for step in steps):
             treatments.append(SUNSCREEN)
     else:
-        text = f"{_describe_scores(zone, scores)} {zone_texts.BASIC_CARE}"
+        text = zone_texts.BALANCED_ZONE.format(zone=zone_name)
         treatments = plan.basics
     product_types = list(dict.fromkeys(treatment.product_type for treatment in treatments))
     return ZoneGuidance(text, product_types, describe_cautions(treatments))
@@ -50,26 +51,22 @@ def _list_zone_steps(zone: Zone, plan: CarePlan) -> list[CareStep]:
     return [step for step in plan.steps if zone in step.concern.zones]
 
 
-def _get_zone_name(zone: Zone) -> str:
-    return zone.replace("_", " ")
-
-
 def _join_phrases(phrases: Sequence[str]) -> str:
     *leading, last = phrases
     return f"{', '.join(leading)} and {last}" if leading else last
 
 
-def _describe_scores(zone: Zone, scores: Scores) -> str:
+def _describe_scores(zone_name: str, scores: Scores) -> str:
     """Name each score that needs care with its band, highest band first."""
     nouns_by_band: dict[Band, list[str]] = defaultdict(list)
     for metric in sorted(Metric, key=lambda metric: scores[metric], reverse=True):
         if needs_care(metric, scores[metric]):
             nouns_by_band[classify_band(scores[metric])].append(zone_texts.METRIC_NOUNS[metric])
     if not nouns_by_band:
-        return f"Nothing stands out on your {_get_zone_name(zone)}."
+        return zone_texts.SIMILAR_CHEEK.format(zone=zone_name)
     first, *others = (f"{band} {_join_phrases(nouns)}" for band, nouns in nouns_by_band.items())
     suffix = f", with {', and '.join(others)}" if others else ""
-    return f"Your {_get_zone_name(zone)} shows {first}{suffix}."
+    return f"Your {zone_name} shows {first}{suffix}."
 
 
 def _describe_care(zone: Zone, plan: CarePlan) -> str:

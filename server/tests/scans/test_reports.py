@@ -134,6 +134,37 @@ def test_guidance_follows_a_later_avoid_list(create_user, complete_scan, session
     assert "salicylic" not in str(report).lower()
 
 
+@pytest.mark.parametrize(
+    ("field", "reason"), [("has_sensitive_skin", "sensitive_skin"), ("has_dry_skin", "dry_skin")]
+)
+def test_report_says_what_the_skin_context_left_out(
+    create_user, complete_scan, scan_analyzer, session_factory, field, reason
+):
+    user = create_user()
+    chin = FIXED_ANALYSIS.zones[-1]
+    scan_analyzer.outcome = replace_chin(replace(chin, scores=replace(chin.scores, breakouts=70)))
+    with session_factory.begin() as session:
+        setattr(session.get(Profile, user.id), field, True)
+
+    exclusions = complete_scan(user)["carePlan"]["exclusions"]
+
+    assert {"shortName": "benzoyl peroxide", "reason": reason} in exclusions
+
+
+@pytest.mark.parametrize(("fields", "expected"), [({}, False), ({"isFlashUsed": "true"}, True)])
+def test_scan_keeps_whether_the_flash_was_used(create_user, complete_scan, fields, expected):
+    assert complete_scan(create_user(), **fields)["isFlashUsed"] is expected
+
+
+def test_list_has_every_score(create_user, complete_scan):
+    user = create_user()
+    complete_scan(user)
+
+    nose = user.client.get("/scans").json()["items"][0]["zones"][1]
+
+    assert [nose[metric] for metric in METRICS] == [64, 74, 26, 8, 10, 42]
+
+
 def test_list_puts_the_newest_capture_first(create_user, complete_scan):
     user = create_user(tier="pro")
     newer_scan = complete_scan(user)

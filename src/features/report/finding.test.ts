@@ -1,22 +1,45 @@
+import { ZONES } from '@/constants/skin';
 import { buildZones, HIDDEN_ZONE } from '@test-support/reports';
 
 import { describeFinding } from './finding';
 
-const OILY = { poreType: 'oil_prone' } as const;
-const TEARDROP = { poreType: 'firmness_related', poreShape: 'teardrop' } as const;
+const LOW_SCORES = { poreSize: 39, oil: 39, redness: 19 };
+const OILY = { poreType: 'oil_prone', oil: 70, poreSize: 65 } as const;
+const TEARDROP = { poreType: 'firmness_related', poreShape: 'teardrop', poreSize: 50 } as const;
 
-test.each([
+type Overrides = NonNullable<Parameters<typeof buildZones>[0]>;
+
+function buildFace(overrides: Overrides) {
+  return buildZones(
+    Object.fromEntries(ZONES.map((zone) => [zone, { ...LOW_SCORES, ...overrides[zone] }])),
+  );
+}
+
+test.each<[string, Overrides]>([
   [
     'Oil-prone T-zone, with teardrop pores on your cheeks',
     { forehead: OILY, nose: OILY, left_cheek: TEARDROP, right_cheek: TEARDROP },
   ],
   [
-    'Oil-prone pores on your nose, left cheek and chin',
-    { nose: OILY, left_cheek: OILY, chin: OILY },
+    'Oil-prone T-zone, with mild breakouts on your chin',
+    { forehead: OILY, nose: OILY, chin: { breakouts: 20 } },
   ],
-  ['Firmness-related pores on your right cheek', { right_cheek: TEARDROP }],
-  ['Redness shows most on your chin', { chin: { redness: 70 }, nose: { oil: 55 } }],
-  ['Your skin looks calm and balanced', { forehead: HIDDEN_ZONE }],
+  ['Oil-prone skin', { forehead: OILY, nose: OILY, left_cheek: OILY, chin: OILY }],
+  ['Teardrop pores on your right cheek', { right_cheek: TEARDROP }],
+  ['Moderate pores on your nose', { nose: { poreSize: 40 } }],
+  [
+    'Marked redness on your chin, with moderate shine on your nose',
+    { chin: { redness: 70 }, nose: { oil: 55, redness: 45 } },
+  ],
+  ['Mostly calm, with mild dark spots on your left cheek', { left_cheek: { darkSpots: 25 } }],
+  ['Your skin looks calm and balanced', { right_cheek: { ...TEARDROP, poreSize: 39 } }],
+  ['The skin we could see looks calm and balanced', { forehead: HIDDEN_ZONE }],
 ])('the finding is "%s"', (expectedFinding, overrides) => {
-  expect(describeFinding(buildZones(overrides))).toBe(expectedFinding);
+  expect(describeFinding(buildFace(overrides))).toBe(expectedFinding);
+});
+
+test('pore scores alone do not make a face calm and balanced', () => {
+  const zones = buildFace({}).map((result) => ({ ...result, oil: null, redness: null }));
+
+  expect(describeFinding(zones)).toBe('Skin report');
 });
