@@ -54,6 +54,7 @@ export async function renderReportApp(options: ReportAppOptions) {
       (request.method === 'delete' ? { status: 204 } : 'unreachable'),
   });
   renderRouter(ROUTES, { wrapper: app.wrapper, initialUrl });
+  await flushEffects();
 
   async function addPhoto({ id: scanId, capturedAt }: Scan) {
     const photo = { scanId, capturedAt, photoUri: `file:///${scanId}.jpg`, isMirrored: false };
