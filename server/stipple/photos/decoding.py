@@ -102,7 +102,7 @@ class DecodedPhoto:
         return replace(self, orientation=Orientation(not transposes, not flips_y, flips_x))
 
     def read_region(self, box: Box, scale: float = 1.0) -> ByteImage:
-        """Return `box` as (height, width, 3) sRGB, reduced by a `scale` of at most 1."""
+        """Return `box` as (height, width, 3) sRGB, resized by `scale`."""
         region = self.stored_image.crop(self._get_stored_box(box))
         if (integer_factor := int(1 / scale)) > 1:
             region = region.reduce(integer_factor)
@@ -111,6 +111,11 @@ class DecodedPhoto:
         rgbx = cv2.resize(_read_rgbx(region), None, None, scale, scale, cv2.INTER_CUBIC)
         rgb = self._convert_to_upright_rgb(rgbx)
         return self.convert_to_srgb(rgb) if self.convert_to_srgb else rgb
+
+    def read_luma(self, box: Box, reduction_factor: int = 1) -> ByteImage:
+        """Return `box` as (height, width) luma, which a color profile barely changes."""
+        region = self.stored_image.crop(self._get_stored_box(box)).convert("L")
+        return self._make_upright(np.asarray(region.reduce(reduction_factor)))
 
     def read_thumbnail(self, box: Box, longest_side: int) -> ByteImage:
         """Return `box` resampled from a subset of its pixels, without color conversion."""
@@ -134,13 +139,16 @@ class DecodedPhoto:
         return Box(left, top, right, bottom)
 
     def _convert_to_upright_rgb(self, rgbx: ByteImage) -> ByteImage:
+        return cv2.cvtColor(self._make_upright(rgbx), cv2.COLOR_RGBA2RGB)
+
+    def _make_upright(self, pixels: ByteImage) -> ByteImage:
         if self.orientation.transposes:
-            rgbx = cv2.transpose(rgbx)
+            pixels = cv2.transpose(pixels)
         if self.orientation.flips_x:
-            rgbx = cv2.flip(rgbx, 1)
+            pixels = cv2.flip(pixels, 1)
         if self.orientation.flips_y:
-            rgbx = cv2.flip(rgbx, 0)
-        return cv2.cvtColor(rgbx, cv2.COLOR_RGBA2RGB)
+            pixels = cv2.flip(pixels, 0)
+        return pixels
 
 
 def validate_photo_header(photo: bytes) -> None:

@@ -56,6 +56,14 @@ def test_reads_a_region_in_upright_coordinates(orientation):
     assert np.array_equal(photo.read_region(box), ImageOps.exif_transpose(image).crop(box))
 
 
+def test_reads_luma_in_upright_coordinates():
+    photo = decode_photo(encode_image(NOISE_PIXELS, "PNG")).rotate_clockwise()
+    box = Box(3, 5, 20, 40)
+
+    expected_luma = Image.fromarray(photo.read_region(box)).convert("L")
+    assert np.array_equal(photo.read_luma(box), expected_luma)
+
+
 @pytest.mark.parametrize("turn_count", [1, 2, 3])
 def test_rotates_clockwise(turn_count):
     photo = decode_photo(encode_image(NOISE_PIXELS, "PNG"))
