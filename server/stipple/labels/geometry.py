@@ -1,5 +1,6 @@
 """The shape of a curved line of text, and its resampling into a straight strip."""
 
+import math
 from dataclasses import dataclass
 
 import cv2
@@ -9,8 +10,6 @@ from stipple.photos.arrays import ByteImage, FloatArray
 
 STRIP_HEIGHT = 48
 MAX_STRIP_WIDTH = 3200
-# Labels use condensed type, in which the recognizer drops narrow letters unless it is widened.
-STRIP_STRETCH = 1.25
 
 
 @dataclass(frozen=True, eq=False)
@@ -58,8 +57,8 @@ class LineShape:
         return LineShape(self.centerline[::-1], self.height)
 
 
-def straighten_line(image: ByteImage, shape: LineShape) -> ByteImage:
-    """Resample the band of `image` under `shape` into a strip of `STRIP_HEIGHT` rows."""
+def straighten_line(image: ByteImage, shape: LineShape, stretch: float) -> ByteImage:
+    """Resample the band under `shape` into `STRIP_HEIGHT` rows, widened by the factor `stretch`."""
     arc_lengths = _measure_arc_lengths(shape.centerline)
     tangents = np.gradient(shape.centerline, arc_lengths, axis=0)
     positions = np.arange(0, arc_lengths[-1])
@@ -74,7 +73,7 @@ def straighten_line(image: ByteImage, shape: LineShape) -> ByteImage:
         cv2.INTER_CUBIC,
         borderMode=cv2.BORDER_REPLICATE,
     )
-    width = round(STRIP_STRETCH * STRIP_HEIGHT * arc_lengths[-1] / shape.height)
+    width = math.ceil(stretch * STRIP_HEIGHT * arc_lengths[-1] / shape.height)
     interpolation = cv2.INTER_AREA if shape.height > STRIP_HEIGHT else cv2.INTER_CUBIC
     size = (min(width, MAX_STRIP_WIDTH), STRIP_HEIGHT)
     return cv2.resize(strip, size, interpolation=interpolation)

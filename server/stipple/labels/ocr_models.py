@@ -1,17 +1,21 @@
-"""The PP-OCR detection and recognition models that the RapidOCR package bundles."""
+"""The PP-OCR detection and recognition models that the RapidOCR package bundles.
+
+They are run directly: RapidOCR's own pipeline fits rectangles, and discards lines that are curved.
+"""
 
 import math
 import threading
+from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
 from importlib.resources import files
+from typing import NamedTuple
 
 import cv2
 import numpy as np
-from onnxruntime import InferenceSession, SessionOptions
-from rapidocr import RapidOCR
+from onnxruntime import InferenceSession, RunOptions, SessionOptions
 
 from stipple.photos.arrays import ByteImage, FloatArray
 
-# RapidOCR downloads a model only when it is given no path.
 MODEL_DIRECTORY = files("rapidocr") / "models"
 DETECTOR_PATH = MODEL_DIRECTORY / "PP-OCRv6_det_small.onnx"
 RECOGNIZER_PATH = MODEL_DIRECTORY / "PP-OCRv6_rec_small.onnx"
@@ -19,28 +23,27 @@ DETECTOR_STRIDE = 32
 # The detector needs about 200 MB a megapixel, so a larger image is divided into bands of rows.
 MAX_BAND_PIXEL_COUNT = 1_700_000
 BAND_OVERLAP = 2 * DETECTOR_STRIDE
+MIN_STRIP_WIDTH = 160
+MID_GRAY = (127.5, 127.5, 127.5)
+
+
+class Recognition(NamedTuple):
+    text: str
+    confidence: float
+    """From 0 to 1."""
 
 
 class OcrModels:
     """Both methods are thread-safe, and each call uses up to `thread_count` threads."""
 
     def __init__(self, thread_count: int) -> None:
-        options = SessionOptions()
-        options.intra_op_num_threads = thread_count
-        options.enable_cpu_mem_arena = False
-        # RapidOCR's own detection step fits rectangles, and discards lines that are curved.
-        self._detector = InferenceSession(str(DETECTOR_PATH), options, ["CPUExecutionProvider"])
+        self._thread_count = thread_count
+        self._detector = _create_session(str(DETECTOR_PATH), thread_count)
         self._detector_lock = threading.Lock()
-        self._recognizer = RapidOCR(
-            params={
-                "Global.use_det": False,
-                "Global.use_cls": False,
-                "Global.use_preprocess_img": False,
-                "Global.log_level": "error",
-                "Rec.model_path": str(RECOGNIZER_PATH),
-                "EngineConfig.onnxruntime.intra_op_num_threads": thread_count,
-            }
-        )
+        # A strip is too small to divide between threads, so each thread takes whole strips.
+        self._recognizer = _create_session(str(RECOGNIZER_PATH), thread_count=1)
+        metadata = self._recognizer.get_modelmeta().custom_metadata_map
+        self._characters = ["", *metadata["character"].splitlines(), " "]
 
     def detect_text(self, bgr_image: ByteImage, scale: float) -> FloatArray:
         """Return the probability of text at each pixel of `bgr_image` resized by `scale`."""
@@ -56,16 +59,47 @@ class OcrModels:
         ]
         return np.concatenate(bands)[:height, :width]
 
-    def recognize_strip(self, bgr_strip: ByteImage) -> tuple[str, float]:
-        """Return the text of one straight line, and the confidence in it from 0 to 1."""
-        output = self._recognizer(bgr_strip)
-        return output.txts[0].strip(), float(output.scores[0])
+    def recognize_strips(self, bgr_strips: Iterable[ByteImage]) -> list[Recognition]:
+        """Return the text of each straight line."""
+        with ThreadPoolExecutor(self._thread_count) as executor:
+            return list(executor.map(self._recognize_strip, bgr_strips))
+
+    def _recognize_strip(self, bgr_strip: ByteImage) -> Recognition:
+        """Decode greedily (CTC): merge repeated classes, and drop class 0, which is the blank."""
+        padding = max(MIN_STRIP_WIDTH - bgr_strip.shape[1], 0)
+        padded = cv2.copyMakeBorder(
+            bgr_strip, 0, 0, 0, padding, cv2.BORDER_CONSTANT, value=MID_GRAY
+        )
+        (probabilities,) = _run_model(self._recognizer, padded)
+        classes = probabilities.argmax(axis=1)
+        steps = np.flatnonzero((classes != 0) & (np.diff(classes, prepend=0) != 0))
+        if not steps.size:
+            return Recognition("", 0)
+        text = "".join(self._characters[index] for index in classes[steps])
+        return Recognition(text.strip(), float(probabilities[steps, classes[steps]].mean()))
 
     def _detect_band(self, bgr_image: ByteImage, top: int, height: int) -> FloatArray:
         """Detect `height` rows from `top`. One band runs at a time, which bounds memory."""
         top_overlap = min(top, BAND_OVERLAP)
         rows = bgr_image[top - top_overlap : top + height + BAND_OVERLAP]
-        blob = cv2.dnn.blobFromImage(rows, 1 / 127.5, mean=(127.5, 127.5, 127.5))
+        options = RunOptions()
+        options.add_run_config_entry("memory.enable_memory_arena_shrinkage", "cpu:0")
         with self._detector_lock:
-            (probabilities,) = self._detector.run(None, {"x": blob})
-        return np.asarray(probabilities[0, 0, top_overlap : top_overlap + height])
+            probabilities = _run_model(self._detector, rows, options)
+        return probabilities[0, 0, top_overlap : top_overlap + height].copy()
+
+
+def _create_session(model_path: str, thread_count: int) -> InferenceSession:
+    options = SessionOptions()
+    options.intra_op_num_threads = thread_count
+    # Every input has another size, so a cached allocation plan would never be used again.
+    options.enable_mem_pattern = False
+    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+    return InferenceSession(model_path, options, ["CPUExecutionProvider"])
+
+
+def _run_model(
+    session: InferenceSession, bgr_image: ByteImage, options: RunOptions | None = None
+) -> FloatArray:
+    blob = cv2.dnn.blobFromImage(bgr_image, 1 / MID_GRAY[0], mean=MID_GRAY)
+    return np.asarray(session.run(None, {"x": blob}, options)[0])

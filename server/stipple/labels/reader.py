@@ -1,6 +1,5 @@
 """The label reader that runs OCR on the server."""
 
-import threading
 from dataclasses import replace
 
 import cv2
@@ -20,8 +19,6 @@ from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
 MAX_PHOTO_SIDE = 4096
 MAX_CLOSE_UP_AREA_RATIO = 0.6
-# Each read holds several copies of the decoded photo. Further calls wait.
-MAX_CONCURRENT_READS = 2
 
 
 class OcrLabelReader:
@@ -29,14 +26,9 @@ class OcrLabelReader:
 
     def __init__(self, thread_count: int = 2) -> None:
         self._models = OcrModels(thread_count)
-        self._read_semaphore = threading.Semaphore(MAX_CONCURRENT_READS)
 
     def read_label(self, photo: bytes) -> LabelReading:
-        with self._read_semaphore:
-            return self._read_image(_decode_bgr_image(photo))
-
-    def _read_image(self, bgr_image: ByteImage) -> LabelReading:
-        view = create_upright_view(self._models, bgr_image)
+        view = create_upright_view(self._models, _decode_bgr_image(photo))
         if view is None:
             return interpret_lines([])
         lines = read_text_lines(self._models, view)

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 
 import cv2
 
-from stipple.labels.geometry import LineShape, straighten_line
-from stipple.labels.ocr_models import OcrModels
+from stipple.labels.geometry import STRIP_HEIGHT, LineShape, straighten_line
+from stipple.labels.ocr_models import OcrModels, Recognition
 from stipple.labels.tracing import trace_upright_lines
 from stipple.labels.upright_view import UprightView
 
@@ -20,6 +20,9 @@ PREFERRED_PIXEL_COUNT = 1_300_000
 MAX_PIXEL_COUNT = 4_000_000
 COARSE_SCALE_RATIO = 0.55
 MAX_LINE_COUNT = 120
+# Strips are resized to this mean character width. Time grows with it, and the recognizer drops
+# narrow letters below it.
+CHARACTER_WIDTH = 20
 
 
 @dataclass(frozen=True, eq=False)
@@ -39,8 +42,13 @@ class TextLine:
 
 def read_text_lines(models: OcrModels, view: UprightView) -> list[TextLine]:
     """Return the horizontal lines of `view`, unreadable ones included."""
-    shapes = sorted(_detect_lines(models, view), key=lambda shape: -shape.length)
-    return [_recognize_line(models, view, shape) for shape in shapes[:MAX_LINE_COUNT]]
+    shapes = sorted(_detect_lines(models, view), key=lambda shape: -shape.length)[:MAX_LINE_COUNT]
+    stretch = CHARACTER_WIDTH / STRIP_HEIGHT / view.character_aspect
+    strips = (straighten_line(view.image, shape, stretch) for shape in shapes)
+    return [
+        _build_line(view, shape, recognition)
+        for shape, recognition in zip(shapes, models.recognize_strips(strips), strict=True)
+    ]
 
 
 def _detect_lines(models: OcrModels, view: UprightView) -> list[LineShape]:
@@ -64,14 +72,13 @@ def _choose_scale(view: UprightView) -> float:
     )
 
 
-def _recognize_line(models: OcrModels, view: UprightView, shape: LineShape) -> TextLine:
-    text, confidence = models.recognize_strip(straighten_line(view.image, shape))
+def _build_line(view: UprightView, shape: LineShape, recognition: Recognition) -> TextLine:
     middle_x = (shape.left + shape.right) / 2
     # A shape extends beyond its first and last character.
     inner_xs = (shape.left + shape.height / 4, shape.right - shape.height / 4)
     return TextLine(
-        text,
-        confidence,
+        recognition.text,
+        recognition.confidence,
         shape,
         is_clipped=not all(view.is_in_photo(x, shape.get_y(x)) for x in inner_xs),
         is_at_bottom=not view.is_in_photo(middle_x, shape.get_y(middle_x) + shape.height),

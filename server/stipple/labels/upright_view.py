@@ -6,8 +6,8 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from stipple.labels.geometry import LineShape, rotate_points, straighten_line
-from stipple.labels.ocr_models import OcrModels
+from stipple.labels.geometry import STRIP_HEIGHT, LineShape, rotate_points, straighten_line
+from stipple.labels.ocr_models import OcrModels, Recognition
 from stipple.labels.tracing import trace_lines
 from stipple.photos.arrays import ByteImage, FloatArray
 
@@ -18,7 +18,9 @@ MAX_PREVIEW_SIDE = 2400
 SMALL_PRINT_QUANTILE = 0.3
 CROP_MARGIN_IN_LINES = 4
 ORIENTATION_SAMPLE_COUNT = 3
-ORIENTATION_SAMPLE_WIDTH = 320
+ORIENTATION_SAMPLE_WIDTH = 256
+MIN_SAMPLE_CONFIDENCE = 0.85
+CONDENSED_CHARACTER_ASPECT = 0.3
 
 
 @dataclass(frozen=True, eq=False)
@@ -28,12 +30,14 @@ class UprightView:
     image: ByteImage
     photo_outline: FloatArray
     small_print_height: float
+    character_aspect: float
+    """The width of a character of the small print, relative to its line's height."""
 
     def is_in_photo(self, x: float, y: float) -> bool:
         return cv2.pointPolygonTest(self.photo_outline, (x, y), measureDist=False) > 0
 
     def crop(self, shapes: list[LineShape]) -> "UprightView":
-        return _crop_view(self.image, self.photo_outline, shapes, angle=0)
+        return _crop_view(self.image, self.photo_outline, shapes, 0, self.character_aspect)
 
 
 def create_upright_view(models: OcrModels, bgr_image: ByteImage) -> UprightView | None:
@@ -43,12 +47,16 @@ def create_upright_view(models: OcrModels, bgr_image: ByteImage) -> UprightView 
         return None
     height, width = bgr_image.shape[:2]
     outline = np.array([(0, 0), (width, 0), (width, height), (0, height)])
-    angle = _find_reading_direction(models, bgr_image, shapes)
-    return _crop_view(bgr_image, outline, shapes, angle)
+    angle, character_aspect = _sample_text(models, bgr_image, shapes)
+    return _crop_view(bgr_image, outline, shapes, angle, character_aspect)
 
 
 def _crop_view(
-    image: ByteImage, photo_outline: FloatArray, shapes: list[LineShape], angle: float
+    image: ByteImage,
+    photo_outline: FloatArray,
+    shapes: list[LineShape],
+    angle: float,
+    character_aspect: float,
 ) -> UprightView:
     """Cut out the area around `shapes`, rotated so that the direction `angle` points right."""
     small_print_height = _estimate_small_print_height(shapes)
@@ -64,7 +72,9 @@ def _crop_view(
         flags=cv2.INTER_CUBIC,
         borderValue=cv2.mean(image),
     )
-    return UprightView(cropped_image, (corners - origin).astype(np.float32), small_print_height)
+    return UprightView(
+        cropped_image, (corners - origin).astype(np.float32), small_print_height, character_aspect
+    )
 
 
 def _detect_preview_lines(models: OcrModels, image: ByteImage) -> list[LineShape]:
@@ -84,8 +94,10 @@ def _estimate_small_print_height(shapes: list[LineShape]) -> float:
     return float(np.quantile(heights, SMALL_PRINT_QUANTILE, weights=weights, method="inverted_cdf"))
 
 
-def _find_reading_direction(models: OcrModels, image: ByteImage, shapes: list[LineShape]) -> float:
-    """Average the lines' axes, then read samples both ways along the mean axis."""
+def _sample_text(
+    models: OcrModels, image: ByteImage, shapes: list[LineShape]
+) -> tuple[float, float]:
+    """Return the reading direction and the character aspect, from samples read both ways."""
     # Doubling the angles makes opposite directions add up instead of cancelling.
     vectors = (_estimate_character_count(shape) ** 2 * np.exp(2j * shape.angle) for shape in shapes)
     axis = float(np.angle(sum(vectors))) / 2
@@ -93,18 +105,30 @@ def _find_reading_direction(models: OcrModels, image: ByteImage, shapes: list[Li
         shapes,
         key=lambda shape: _estimate_character_count(shape) * math.cos(shape.angle - axis) ** 2,
     )[-ORIENTATION_SAMPLE_COUNT:]
-    forward_margin = 0.0
-    for shape in samples:
-        strip = straighten_line(
-            image, shape if math.cos(shape.angle - axis) > 0 else shape.reverse()
-        )
-        start = max(strip.shape[1] - ORIENTATION_SAMPLE_WIDTH, 0) // 2
-        strip = strip[:, start : start + ORIENTATION_SAMPLE_WIDTH]
-        forward_margin += _score_legibility(models, strip)
-        forward_margin -= _score_legibility(models, cv2.rotate(strip, cv2.ROTATE_180))
-    return axis if forward_margin >= 0 else axis + math.pi
+    strips = [
+        _cut_sample(image, shape if math.cos(shape.angle - axis) > 0 else shape.reverse())
+        for shape in samples
+    ]
+    rotated_strips = [cv2.rotate(strip, cv2.ROTATE_180) for strip in strips]
+    recognitions = models.recognize_strips([*strips, *rotated_strips])
+    angle, readings = max(
+        (axis, recognitions[: len(strips)]),
+        (axis + math.pi, recognitions[len(strips) :]),
+        key=lambda option: sum(map(score_legibility, option[1])),
+    )
+    aspects = (
+        strip.shape[1] / STRIP_HEIGHT / len(reading.text)
+        for strip, reading in zip(strips, readings, strict=True)
+        if reading.text and reading.confidence >= MIN_SAMPLE_CONFIDENCE
+    )
+    return angle, min(aspects, default=CONDENSED_CHARACTER_ASPECT)
 
 
-def _score_legibility(models: OcrModels, strip: ByteImage) -> float:
-    text, confidence = models.recognize_strip(strip)
-    return len(text) * confidence**4
+def _cut_sample(image: ByteImage, shape: LineShape) -> ByteImage:
+    strip = straighten_line(image, shape, stretch=1)
+    start = max(strip.shape[1] - ORIENTATION_SAMPLE_WIDTH, 0) // 2
+    return strip[:, start : start + ORIENTATION_SAMPLE_WIDTH]
+
+
+def score_legibility(recognition: Recognition) -> float:
+    return len(recognition.text) * recognition.confidence**4
