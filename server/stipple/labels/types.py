@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from stipple.ingredients.parser import ParsedIngredient
+from stipple.ingredients.reading import ListGap
 
 
 @dataclass(frozen=True)
@@ -27,6 +28,7 @@ class LabelReading:
     """Text in or beside the list that was not understood."""
     other_text: str = ""
     """The remaining lines of the photo, such as directions and claims."""
+    gaps: tuple[ListGap, ...] = ()
 
 
 class LabelReader(Protocol):

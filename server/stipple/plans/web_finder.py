@@ -8,7 +8,8 @@ from decimal import Decimal
 from pydantic import BaseModel, Field
 
 from stipple.core.schemas import Currency
-from stipple.ingredients.parser import parse_ingredient_list
+from stipple.ingredients.reading import read_ingredient_text
+from stipple.ingredients.recognition import is_recognized_name
 from stipple.plans.formulas import Formula, estimate_price
 from stipple.plans.prices import find_product_prices
 from stipple.plans.product_types import infer_product_type, is_routine_product
@@ -117,13 +118,17 @@ def settle_offers(
 
 
 def build_product(offer: Offer) -> Product | None:
+    """Return None unless the list is whole and understood, as the avoid check requires."""
     listing = offer.listing
-    ingredients = parse_ingredient_list(listing.ingredient_texts[0])
+    reading = read_ingredient_text(listing.ingredient_texts[0])
+    names = tuple(ingredient.printed_name for ingredient in reading.ingredients)
+    if reading.gaps or reading.unread_texts or not all(map(is_recognized_name, names)):
+        return None
     return Product(
         name=listing.name,
         brand=listing.brand,
         price=offer.prices[0],
-        ingredients=tuple(ingredient.printed_name for ingredient in ingredients),
+        ingredients=names,
         sources=(PlanSource(title=listing.page.title, url=listing.page.url),),
     )
 

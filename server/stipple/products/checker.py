@@ -1,5 +1,6 @@
 """The slow part of a product report: reading the label and looking the product up."""
 
+from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass, replace
 
@@ -26,10 +27,13 @@ class ProductChecker:
     label_reader: LabelReader
     lookup: ProductLookup | None
 
-    def check_photo(self, photo: bytes) -> ProductCheck:
-        """Use the photographed list, or look up the name on a photo that shows none."""
+    def check_photo(self, load_photo: Callable[[], bytes]) -> ProductCheck:
+        """Use the photographed list, or look up the name on a photo that shows none.
+
+        `load_photo` is called once a worker is free, so that a waiting job holds no photo.
+        """
         with acquire_worker(Workload.CPU):
-            label = self.label_reader.read_label(photo)
+            label = self.label_reader.read_label(load_photo())
         if label.ingredients:
             return replace(self.check_known_list(label.product_name, label.brand), label=label)
         if not label.product_name or self.lookup is None:

@@ -67,7 +67,7 @@ class ProductJobHandler:
         with self._session_factory() as session:
             photo = session.get(PendingLabelPhoto, report.id)
         if photo:
-            return self._checker.check_photo(photo.content)
+            return self._checker.check_photo(lambda: photo.content)
         if report.uses_web_list:
             return self._checker.check_name(report.lookup_query)
         return self._checker.check_known_list(report.product_name, report.brand)

@@ -6,6 +6,7 @@ from typing import Protocol
 
 from stipple.core.schemas import ApiModel
 from stipple.ingredients.parser import ParsedIngredient
+from stipple.ingredients.reading import ListGap
 from stipple.research.product_names import format_full_name
 from stipple.research.safety import SafetyCheck
 
@@ -37,6 +38,8 @@ class FoundProduct:
     sources: tuple[ProductSource, ...]
     unread_texts: tuple[str, ...] = ()
     """Text in or beside the list that was not understood."""
+    other_text: str = ""
+    gaps: tuple[ListGap, ...] = ()
 
     @property
     def full_name(self) -> str:

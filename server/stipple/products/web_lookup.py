@@ -6,7 +6,7 @@ from itertools import takewhile
 
 from pydantic import BaseModel, Field
 
-from stipple.ingredients.parser import parse_ingredient_list
+from stipple.ingredients.reading import read_ingredient_text
 from stipple.products.selection import list_candidates, select_match
 from stipple.products.types import FoundProduct, ProductSource
 from stipple.research.clients import ResearchClients
@@ -90,19 +90,23 @@ def merge_listings(listings: Iterable[Listing]) -> list[FoundProduct]:
 def build_found_product(listing: Listing) -> FoundProduct:
     """Of several lists, the first is taken for the product's and the others are unread."""
     text, *other_texts = listing.ingredient_texts
+    reading = read_ingredient_text(text)
     return FoundProduct(
         listing.name,
         listing.brand,
-        tuple(parse_ingredient_list(text)),
+        reading.ingredients,
         sources=(ProductSource(title=listing.page.title, url=listing.page.url),),
-        unread_texts=tuple(other_texts),
+        unread_texts=(*reading.unread_texts, *other_texts),
+        other_text=reading.other_text,
+        gaps=reading.gaps,
     )
 
 
 def merge_sources(products: Sequence[FoundProduct]) -> FoundProduct:
-    """Take the best-ranked list, or a longer one that holds it. Cite the pages that print it."""
+    """Take the best-ranked whole list, or a longer one that holds it, and the pages that agree."""
+    first = min(products, key=lambda item: bool(item.gaps or item.unread_texts))
     best = max(
-        (item for item in products if is_excerpt(products[0].ingredients, item.ingredients)),
+        (item for item in (first, *products) if is_excerpt(first.ingredients, item.ingredients)),
         key=lambda item: len(item.ingredients),
     )
     sources = {

@@ -43,6 +43,8 @@ def test_cosmetic_advice_is_suitable(text):
         ("A silicone primer blurs pores.", "silicones"),
         ("Add a few drops of essential oils.", "essential oils"),
         ("Try tea tree oil on spots.", "essential oils"),
+        ("Try retinol at night.", "retinoid serum"),
+        ("Cleanse without scrubbing, then apply retinol.", "retinoids"),
         ("An oil-free niacinamide serum helps.", "niacinamide"),
     ],
 )

@@ -84,6 +84,8 @@ def test_suggestion_has_the_price_ingredients_and_source_of_its_page(create_user
         pytest.param({"ingredients": INGREDIENTS.replace("Salicylic", "Citric")}, id="no active"),
         pytest.param({"ingredients": f"{INGREDIENTS}, Retinol"}, id="second active"),
         pytest.param({"ingredients": f"{INGREDIENTS}, Zinc Pyrithione"}, id="prohibited"),
+        pytest.param({"ingredients": f"{INGREDIENTS}…"}, id="cut-off list"),
+        pytest.param({"ingredients": f"{INGREDIENTS}, Zxqwv"}, id="unrecognized name"),
     ],
 )
 def test_unverified_or_unsuitable_product_gives_way_to_an_estimate(create_user, add_offer, offer):
