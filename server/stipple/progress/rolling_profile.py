@@ -2,31 +2,45 @@
 
 import math
 from collections.abc import Sequence
+from dataclasses import replace
 from statistics import fmean, mode
 
 from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.pore_shape import decide_shape, pool_shape_evidence
 from stipple.domain.skin import Metric
-
-ROLLING_WINDOW_DAYS = 7
-
-
-def average_scores(scores: Sequence[Scores]) -> Scores:
-    """Rounds halves up, as the app does; `round` would round them to even."""
-    means = {metric.value: fmean(day[metric] for day in scores) for metric in Metric}
-    return Scores(**{name: math.floor(mean + 0.5) for name, mean in means.items()})
+from stipple.scans.models import ZoneResult
 
 
-def average_measurements(newest_first: Sequence[ZoneMeasurement]) -> ZoneMeasurement:
-    """Return the mean scores and the most frequent shape, of which the newest wins a tie.
+def average_scores(results: Sequence[ZoneResult]) -> dict[str, int | None]:
+    """Return each metric's mean over the `results` that have it, or None if none has.
 
-    Days on which the zone was hidden are left out. A zone that was always hidden stays hidden.
+    Rounds halves up, as the app does; `round` would round them to even.
     """
-    scores = [day.scores for day in newest_first if day.scores]
-    shapes = [day.pore_shape for day in newest_first if day.pore_shape]
-    if not scores:
-        return newest_first[0]
-    return ZoneMeasurement(
-        zone=newest_first[0].zone,
-        scores=average_scores(scores),
-        pore_shape=mode(shapes) if shapes else None,
+    means: dict[str, int | None] = {}
+    for metric in Metric:
+        scores = [score for result in results if (score := getattr(result, metric)) is not None]
+        means[metric.value] = math.floor(fmean(scores) + 0.5) if scores else None
+    return means
+
+
+def average_results(newest_first: Sequence[ZoneResult]) -> ZoneMeasurement:
+    """Return the mean scores, and the shape that the pooled evidence supports.
+
+    A zone that was always hidden stays hidden. A metric that no result has reads as 0.
+    """
+    visible = [result for result in newest_first if not result.hidden_reason]
+    if not visible:
+        return newest_first[0].to_measurement()
+    scores = Scores(**{name: mean or 0 for name, mean in average_scores(visible).items()})
+    measurement = ZoneMeasurement(visible[0].zone, scores=scores)
+
+    evidence = [result.shape_evidence for result in visible if result.shape_evidence]
+    if not evidence:
+        # Analyzer 1 stored no evidence. The most frequent shape wins, and the newest wins a tie.
+        shapes = [result.pore_shape for result in visible if result.pore_shape]
+        return replace(measurement, pore_shape=mode(shapes) if shapes else None)
+    pooled_evidence = pool_shape_evidence(evidence)
+    shape, confidence = decide_shape(pooled_evidence) or (None, None)
+    return replace(
+        measurement, pore_shape=shape, shape_confidence=confidence, shape_evidence=pooled_evidence
     )

@@ -1,15 +1,21 @@
 """Progress routes."""
 
-from fastapi import APIRouter, Response
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from stipple.accounts.dependencies import CurrentProfile
 from stipple.core.database import DatabaseSession
-from stipple.progress.document import load_progress_json
-from stipple.progress.schemas import Progress
+from stipple.progress.schemas import Progress, ProgressRange
+from stipple.progress.service import load_progress
 
 router = APIRouter(tags=["scans"])
 
 
-@router.get("/progress", response_model=Progress)
-def get_progress(session: DatabaseSession, profile: CurrentProfile) -> Response:
-    return Response(load_progress_json(session, profile.id), media_type="application/json")
+@router.get("/progress")
+def get_progress(
+    session: DatabaseSession,
+    profile: CurrentProfile,
+    time_range: Annotated[ProgressRange, Query(alias="range")] = ProgressRange.QUARTER,
+) -> Progress:
+    return load_progress(session, profile.id, time_range)

@@ -1,26 +1,24 @@
-"""Response body of the progress route."""
+"""Query parameter and response body of the progress route."""
 
 from datetime import date
+from enum import StrEnum
 from uuid import UUID
 
 from stipple.core.schemas import ApiModel
-from stipple.domain.measurements import Scores
-from stipple.domain.skin import PoreShape, PoreType, Zone
+from stipple.domain.skin import Zone
+from stipple.scans.schemas import MetricValues, ZoneSummary
 
 
-class ZoneScores(ApiModel):
+class ProgressRange(StrEnum):
+    QUARTER = "quarter"
+    YEAR = "year"
+    ALL = "all"
+
+
+class ZoneScores(MetricValues):
     zone: Zone
-    pore_size: int | None
-    oil: int | None
-    redness: int | None
-    dark_spots: int | None
-    breakouts: int | None
-    blackheads: int | None
-
-
-class ProfileZone(ZoneScores):
-    pore_shape: PoreShape | None
-    pore_type: PoreType | None
+    uncertainty: MetricValues | None
+    """The standard deviation of each score between photos of unchanged skin, in points."""
 
 
 class ScanDay(ApiModel):
@@ -28,16 +26,15 @@ class ScanDay(ApiModel):
     scan_id: UUID
     analyzer_version: str | None
     has_limited_detail: bool
+    is_flash_used: bool
     zones: list[ZoneScores]
 
 
-class ProgressSummary(ApiModel):
-    rolling_profile: list[ProfileZone]
-    rolling_window_days: int
-    measurement_noise: Scores
-    """The largest change of each score that the photo's conditions alone can explain."""
-
-
-class Progress(ProgressSummary):
+class Progress(ApiModel):
     scan_days: list[ScanDay]
     """The last ready scan of each day, oldest first."""
+    has_earlier_days: bool
+    """A longer range has more scan days."""
+    rolling_profile: list[ZoneSummary]
+    profile_day_count: int
+    """The number of scan days that `rollingProfile` averages."""

@@ -225,7 +225,12 @@ const injectedRtkApi = api
         invalidatesTags: ["scans"],
       }),
       getProgress: build.query<GetProgressApiResponse, GetProgressApiArg>({
-        query: () => ({ url: `/progress` }),
+        query: (queryArg) => ({
+          url: `/progress`,
+          params: {
+            range: queryArg.range,
+          },
+        }),
         providesTags: ["scans"],
       }),
       createProductReport: build.mutation<
@@ -474,7 +479,9 @@ export type DeleteScanApiArg = {
 };
 export type GetProgressApiResponse =
   /** status 200 Successful Response */ Progress;
-export type GetProgressApiArg = void;
+export type GetProgressApiArg = {
+  range?: ProgressRange;
+};
 export type CreateProductReportApiResponse =
   /** status 202 Successful Response */ ProductReport;
 export type CreateProductReportApiArg = {
@@ -1109,47 +1116,31 @@ export type PageScanSummary = {
   items: ScanSummary[];
   nextOffset: number | null;
 };
-export type ProfileZone = {
-  zone: Zone;
-  poreSize: number | null;
-  oil: number | null;
-  redness: number | null;
-  darkSpots: number | null;
-  breakouts: number | null;
-  blackheads: number | null;
-  poreShape: PoreShape | null;
-  poreType: PoreType | null;
-};
-export type Scores = {
-  poreSize: number;
-  oil: number;
-  redness: number;
-  darkSpots: number;
-  breakouts: number;
-  blackheads: number;
-};
 export type ZoneScores = {
-  zone: Zone;
   poreSize: number | null;
   oil: number | null;
   redness: number | null;
   darkSpots: number | null;
   breakouts: number | null;
   blackheads: number | null;
+  zone: Zone;
+  uncertainty: MetricValues | null;
 };
 export type ScanDay = {
   scanDay: string;
   scanId: string;
   analyzerVersion: string | null;
   hasLimitedDetail: boolean;
+  isFlashUsed: boolean;
   zones: ZoneScores[];
 };
 export type Progress = {
-  rollingProfile: ProfileZone[];
-  rollingWindowDays: number;
-  measurementNoise: Scores;
   scanDays: ScanDay[];
+  hasEarlierDays: boolean;
+  rollingProfile: ZoneSummary[];
+  profileDayCount: number;
 };
+export type ProgressRange = "quarter" | "year" | "all";
 export type ProductReportForm = {
   photo?: Blob | null;
   name?: string | null;
