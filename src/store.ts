@@ -9,6 +9,7 @@ import { onboardingSlice } from '@/features/onboarding/onboardingSlice';
 import { photoRecoverySlice } from '@/features/photoRecovery/photoRecoverySlice';
 import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
 import { pregnancySlice } from '@/features/profile/pregnancy/pregnancySlice';
+import { progressMigration } from '@/features/progress/progressApi';
 import { scanPhotosSlice } from '@/features/report/photos/scanPhotosSlice';
 import { SCAN_RESPONSE_MIGRATIONS } from '@/features/report/responseMigrations';
 import { routineSlice } from '@/features/routine/routineSlice';
@@ -60,7 +61,7 @@ const MEMORY_SLICES = [
 ] as const;
 
 const SLICE_RESTORERS: SliceRestorers = { [shelfSlice.name]: restoreShelfState };
-const RESPONSE_MIGRATIONS: ResponseMigration[] = [...SCAN_RESPONSE_MIGRATIONS];
+const RESPONSE_MIGRATIONS: ResponseMigration[] = [...SCAN_RESPONSE_MIGRATIONS, progressMigration];
 
 const reduceSlices = combineSlices(...DEVICE_SLICES, ...USER_SLICES, ...MEMORY_SLICES);
 const statesReplaced = createAction<SliceStates>('storage/statesReplaced');

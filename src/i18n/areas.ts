@@ -3,6 +3,8 @@ import { t } from 'i18next';
 import type { Zone } from '@/api/generated/api';
 import { ZONES } from '@/constants/skin';
 
+import { formatList } from './format';
+
 /** In the order in which they are named. A group precedes the zones that it replaces. */
 const AREAS = [
   { name: 'face', zones: ZONES },
@@ -24,6 +26,5 @@ export function describeAreas(zones: readonly Zone[]): string {
     area.zones.forEach((zone) => remainingZones.delete(zone));
     names.push(t(`skin.areas.${area.name}`));
   }
-  const last = names.pop() ?? '';
-  return names.length > 0 ? t('skin.areaList', { first: names.join(', '), last }) : last;
+  return formatList(names);
 }

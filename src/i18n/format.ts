@@ -1,7 +1,6 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
@@ -21,18 +20,30 @@ export function formatShortDate(input: DateInput): string {
   return monthCount < 6 ? format(toDate(input), 'd MMM') : formatDate(input);
 }
 
-/** "Today", "Yesterday" or the short date. */
-export function formatRelativeDate(input: DateInput): string {
+/** "Today", "Yesterday" or the short date. A screen that stays open passes `useToday()`. */
+export function formatRelativeDate(input: DateInput, today = new Date()): string {
   const date = toDate(input);
-  if (isToday(date)) return t('common.today');
-  if (isYesterday(date)) return t('common.yesterday');
+  const ageDays = differenceInCalendarDays(today, date);
+  if (ageDays === 0) return t('common.today');
+  if (ageDays === 1) return t('common.yesterday');
   return formatShortDate(date);
 }
 
-/** "Today, 9:41", in the device's 12-hour or 24-hour format. */
-export function formatDateTime(input: DateInput): string {
-  const time = toDate(input).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
-  return `${formatRelativeDate(input)}, ${time}`;
+/** "9:41", in the device's 12-hour or 24-hour format. */
+export function formatTime(input: DateInput): string {
+  return toDate(input).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** "Today, 9:41" */
+export function formatDateTime(input: DateInput, today = new Date()): string {
+  return `${formatRelativeDate(input, today)}, ${formatTime(input)}`;
+}
+
+/** "a", "a and b" or "a, b and c" */
+export function formatList(names: readonly string[]): string {
+  const last = names.at(-1) ?? '';
+  if (names.length < 2) return last;
+  return t('common.list', { first: names.slice(0, -1).join(', '), last });
 }
 
 /** "€20" or "€20.50" */

@@ -28,6 +28,14 @@ export function RecentScans() {
       {page.items.slice(0, RECENT_SCAN_COUNT).map((scan) => (
         <ScanRow key={scan.id} scan={scan} />
       ))}
+      {page.items.length > 1 && (
+        <Button
+          label={t('progress.history.compare')}
+          icon="swap-horizontal"
+          variant="secondary"
+          onPress={() => router.navigate({ pathname: '/history', params: { mode: 'compare' } })}
+        />
+      )}
     </Section>
   );
 }

@@ -3,7 +3,8 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 import { refetchQueries } from '@/api/baseApi';
 import { api, type Scan } from '@/api/generated/api';
 import { launchTestApp } from '@test-support/app';
-import { flushUpdates, pressControl } from '@test-support/interactions';
+import { buildEntitlement } from '@test-support/entitlements';
+import { advanceTime, flushUpdates, pressControl } from '@test-support/interactions';
 import { buildReadyScan } from '@test-support/reports';
 import type { MockResponse } from '@test-support/server';
 
@@ -60,4 +61,30 @@ test('a deleted report is not shown while the previous one fails to load', async
   await renderAndRefetch(buildListResponse(buildReadyScan({}, '2027-01-02')));
 
   expect(await screen.findByText("This didn't load")).toBeOnTheScreen();
+});
+
+test("today's report becomes yesterday's at midnight", async () => {
+  await renderAndRefetch(buildListResponse(SCAN));
+  jest.setSystemTime(new Date(`${SCAN.scanDay}T23:57:00`));
+  await advanceTime(60_000);
+  expect(screen.getByText('Today')).toBeOnTheScreen();
+
+  await advanceTime(180_000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
+test("a Free user who deleted today's report is not offered a first scan", async () => {
+  const responses: Record<string, MockResponse> = {
+    '/scans': { data: { items: [], nextOffset: null } },
+    '/entitlement': { data: buildEntitlement('free', { scan: 0 }) },
+  };
+  const { wrapper } = await launchTestApp({
+    handleRequest: ({ url = '' }) => responses[url] ?? 'unreachable',
+  });
+
+  renderRouter({ index: HomeScreen }, { wrapper });
+
+  expect(await screen.findByText(/You can scan again tomorrow/)).toBeOnTheScreen();
+  expect(screen.queryByText('Start your first scan')).toBeNull();
 });

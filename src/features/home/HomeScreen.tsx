@@ -3,9 +3,9 @@ import { getHours } from 'date-fns/getHours';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useGetProgressQuery } from '@/api/generated/api';
 import { OfflineBanner } from '@/components/connected';
 import { IconButton, Screen, TabHeader } from '@/components/ui';
+import { useRecentProgress } from '@/features/progress/progressApi';
 import { PendingCaptures } from '@/features/scan/PendingCaptures';
 import { NextExpiryCard } from '@/features/shelf/NextExpiryCard';
 import { useCurrentMinute } from '@/hooks/clock';
@@ -40,7 +40,7 @@ function HomeHeader() {
 
 export function HomeScreen() {
   // Keeps the offline copy of Progress current even if its tab is not opened.
-  useGetProgressQuery();
+  useRecentProgress();
   return (
     <Screen isTab header={<HomeHeader />}>
       <OfflineBanner />

@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import {
   useGetScanQuery,
@@ -12,13 +11,14 @@ import {
 } from '@/api/generated/api';
 import { ErrorState } from '@/components/connected';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
-import { StippledFace } from '@/components/face/StippledFace';
 import { ZoneMap } from '@/components/face/ZoneMap';
-import { Card, EmptyState, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
+import { Card, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
 import { getPoreTypeColor } from '@/constants/skin';
+import { useOfflineReports } from '@/features/history/historyApi';
 import { NoScansState } from '@/features/history/NoScansState';
+import { describeFinding } from '@/features/report/finding';
 import { describePoreType } from '@/features/report/zoneLabels';
-import { selectActiveCapture } from '@/features/scan/captureQueueSlice';
+import { useToday } from '@/hooks/clock';
 import { formatRelativeDate } from '@/i18n/format';
 
 function ZoneLine({ result }: { result: ZoneResult }) {
@@ -38,6 +38,7 @@ function ZoneLine({ result }: { result: ZoneResult }) {
 
 function ReportCard({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <Card onPress={() => router.navigate(`/report/${scan.id}`)} className="gap-3">
       <SectionTitle
@@ -45,12 +46,15 @@ function ReportCard({ scan }: { scan: Scan }) {
         trailing={
           <View className="flex-row items-center gap-1">
             <Text variant="caption" color="textMuted">
-              {formatRelativeDate(scan.capturedAt)}
+              {formatRelativeDate(scan.capturedAt, today)}
             </Text>
             <Icon name="chevron-forward" size={14} color="textMuted" />
           </View>
         }
       />
+      <Text color="textSecondary" className="-mt-2">
+        {describeFinding(scan.zones)}
+      </Text>
       <View className="flex-row gap-2">
         <View className="flex-1">
           <ZoneMap zones={scan.zones} />
@@ -67,18 +71,9 @@ function ReportCard({ scan }: { scan: Scan }) {
 
 function FirstScanCard() {
   const { t } = useTranslation();
-  const activeCapture = useSelector(selectActiveCapture);
   return (
     <Card hasPadding={false} className="px-4">
-      {activeCapture ? (
-        <EmptyState
-          illustration={<StippledFace height={140} />}
-          title={t('home.firstReport.title')}
-          message={t('home.firstReport.message')}
-        />
-      ) : (
-        <NoScansState message={t('home.empty.message')} buttonVariant="secondary" />
-      )}
+      <NoScansState message={t('home.empty.message')} buttonVariant="secondary" />
     </Card>
   );
 }
@@ -87,6 +82,7 @@ export function LatestReport() {
   const list = useListScansQuery({ offset: 0 });
   const scanId = list.data?.items[0]?.id;
   const latest = useGetScanQuery(scanId ? { scanId } : skipToken);
+  useOfflineReports(list.data?.items);
 
   if (list.data && !scanId) return <FirstScanCard />;
   if (latest.currentData?.status === 'ready') return <ReportCard scan={latest.currentData} />;

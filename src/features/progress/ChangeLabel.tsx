@@ -1,33 +1,42 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { Badge, Text } from '@/components/ui';
 import { formatShortDate } from '@/i18n/format';
 
-import type { Change } from './changes';
+import { isShift, type Change } from './changes';
+import { countPoints } from './summary';
 
-const APPEARANCES = {
+export const CHANGE_APPEARANCES = {
+  too_early: { color: 'textSecondary', icon: 'hourglass-outline' },
   steady: { color: 'textSecondary', icon: 'remove' },
   lower: { color: 'success', icon: 'arrow-down' },
   higher: { color: 'warning', icon: 'arrow-up' },
 } as const;
 
-export function ChangeLabel({ change: { direction, points } }: { change: Change }) {
-  const { t } = useTranslation();
+function describeChange(change: Change): string {
+  return isShift(change)
+    ? t(`progress.change.${change.direction}`, { points: countPoints(change) })
+    : t(`progress.change.${change.direction}`);
+}
+
+export function ChangeLabel({ change }: { change: Change }) {
   return (
     <Text
-      variant={direction === 'steady' ? 'caption' : 'captionStrong'}
-      color={APPEARANCES[direction].color}
+      variant={isShift(change) ? 'captionStrong' : 'caption'}
+      color={CHANGE_APPEARANCES[change.direction].color}
     >
-      {t(`progress.change.${direction}`, { points })}
+      {describeChange(change)}
     </Text>
   );
 }
 
-export function ChangeBadge({ direction, points, sinceDay }: Change & { sinceDay: string }) {
-  const { t } = useTranslation();
-  const label = t('progress.change.since', {
-    change: t(`progress.change.${direction}`, { points }),
-    date: formatShortDate(sinceDay),
-  });
-  return <Badge label={label} {...APPEARANCES[direction]} />;
+export function ChangeBadge({ change }: { change: Change }) {
+  const label =
+    change.direction === 'too_early'
+      ? t('progress.change.missingDays', { count: change.missingDayCount })
+      : t('progress.change.since', {
+          change: describeChange(change),
+          date: formatShortDate(change.sinceDay),
+        });
+  return <Badge label={label} {...CHANGE_APPEARANCES[change.direction]} />;
 }

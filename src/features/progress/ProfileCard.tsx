@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ProfileZone, Progress } from '@/api/generated/api';
+import type { Progress, ZoneSummary } from '@/api/generated/api';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
 import { PoreTypeLegend } from '@/components/face/PoreTypeLegend';
 import { Card, SectionTitle, Text } from '@/components/ui';
@@ -29,9 +29,9 @@ function ScoreCell({ score }: { score: number | null }) {
 
 interface RowProps {
   label: string;
-  zones: readonly ProfileZone[];
-  describeCell: (zone: ProfileZone) => string | number;
-  renderCell: (zone: ProfileZone) => ReactNode;
+  zones: readonly ZoneSummary[];
+  describeCell: (zone: ZoneSummary) => string | number;
+  renderCell: (zone: ZoneSummary) => ReactNode;
 }
 
 function Row({ label, zones, describeCell, renderCell }: RowProps) {
@@ -46,7 +46,7 @@ function Row({ label, zones, describeCell, renderCell }: RowProps) {
           key={zone.zone}
           accessible
           role="img"
-          aria-label={t('report.map.zoneScore', {
+          aria-label={t('progress.profile.cell', {
             zone: t(`skin.zones.${zone.zone}`),
             metric: label,
             score: describeCell(zone),
@@ -60,9 +60,11 @@ function Row({ label, zones, describeCell, renderCell }: RowProps) {
   );
 }
 
-function HeaderRow({ zones }: { zones: readonly ProfileZone[] }) {
+function HeaderRow({ zones }: { zones: readonly ZoneSummary[] }) {
   const { t } = useTranslation();
-  const labelGroup = useIsShortWindow() ? 'report.map.labels' : 'progress.profile.columns';
+  const labelGroup = useIsShortWindow()
+    ? 'progress.profile.shortColumns'
+    : 'progress.profile.columns';
   return (
     <View aria-hidden className="flex-row items-end gap-[3px] pl-[77px]">
       {zones.map(({ zone }) => (
@@ -87,14 +89,14 @@ function HeaderRow({ zones }: { zones: readonly ProfileZone[] }) {
 
 export function ProfileCard({ progress }: { progress: Progress }) {
   const { t } = useTranslation();
-  const { rollingProfile: zones, rollingWindowDays, scanDays } = progress;
+  const { rollingProfile: zones, profileDayCount } = progress;
   return (
     <Card className="gap-3">
       <SectionTitle
         title={t('progress.profile.title')}
         trailing={
           <Text variant="caption" color="textMuted">
-            {t('progress.profile.window', { count: Math.min(scanDays.length, rollingWindowDays) })}
+            {t('progress.profile.window', { count: profileDayCount })}
           </Text>
         }
       />
@@ -105,7 +107,7 @@ export function ProfileCard({ progress }: { progress: Progress }) {
             key={metric}
             label={t(`skin.metrics.${metric}`)}
             zones={zones}
-            describeCell={(zone) => zone[metric] ?? t('report.hidden')}
+            describeCell={(zone) => zone[metric] ?? t('progress.profile.hidden')}
             renderCell={(zone) => <ScoreCell score={zone[metric]} />}
           />
         ))}

@@ -1,59 +1,78 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 
-import { useGetProgressQuery, type Progress } from '@/api/generated/api';
+import type { Progress } from '@/api/generated/api';
 import { ErrorState, OfflineBanner } from '@/components/connected';
 import {
   Card,
-  Chip,
-  ChipRow,
+  Disclaimer,
   EmptyState,
+  FadeIn,
   IconButton,
   LoadingState,
   Screen,
+  SCREEN_CONTENT_STYLE,
   TabHeader,
 } from '@/components/ui';
-import { ZONES, type Metric } from '@/constants/skin';
+import { METRICS, ZONES } from '@/constants/skin';
 import { NoScansState } from '@/features/history/NoScansState';
 import { RecentScans } from '@/features/history/RecentScans';
 
-import { MetricChips } from './MetricChips';
+import { findChanges, type SeriesChange } from './changes';
+import { TrendCard } from './chart/TrendCard';
+import type { ProgressParams } from './navigation';
+import { SinceYouStarted } from './products/SinceYouStarted';
 import { ProfileCard } from './ProfileCard';
-import { TrendCard } from './TrendCard';
+import { useRecentProgress } from './progressApi';
+import type { SeriesKey } from './readings';
+import { groupShifts } from './summary';
+import { SummaryCard } from './SummaryCard';
 import { TrendIllustration } from './TrendIllustration';
 
-function Trends({ progress }: { progress: Progress }) {
-  const { t } = useTranslation();
-  const params = useLocalSearchParams<{ zone?: string }>();
-  const selectedZone = ZONES.find((zone) => zone === params.zone) ?? 'nose';
-  const [metric, setMetric] = useState<Metric>('poreSize');
+interface ContentProps {
+  onChartLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** What `params` leaves open follows the largest shift, or else is the nose's pores. */
+function chooseSeries(params: ProgressParams, changes: readonly SeriesChange[]): SeriesKey {
+  const zone = ZONES.find((candidate) => candidate === params.zone);
+  const metric = METRICS.find((candidate) => candidate === params.metric);
+  const [largestShift] = groupShifts(changes.filter((change) => !zone || change.zone === zone));
+  return {
+    zone: zone ?? largestShift?.zones[0] ?? 'nose',
+    metric: metric ?? largestShift?.metric ?? 'poreSize',
+  };
+}
+
+function Trends({ progress, onChartLayout }: ContentProps & { progress: Progress }) {
+  const params = useLocalSearchParams<ProgressParams>();
+  const changes = useMemo(() => findChanges(progress.scanDays), [progress.scanDays]);
   return (
-    <View className="gap-2">
-      <View>
-        <ChipRow label={t('progress.zoneChoice')}>
-          {ZONES.map((zone) => (
-            <Chip
-              key={zone}
-              label={t(`skin.zones.${zone}`)}
-              isSelected={zone === selectedZone}
-              onPress={() => router.setParams({ zone })}
-            />
-          ))}
-        </ChipRow>
-        <MetricChips value={metric} onChange={setMetric} />
+    <>
+      <SummaryCard
+        progress={progress}
+        changes={changes}
+        onSelect={(series) => router.setParams({ ...series, section: 'chart' })}
+      />
+      <View testID="chart-section" onLayout={onChartLayout}>
+        <TrendCard
+          recentDays={progress.scanDays}
+          series={chooseSeries(params, changes)}
+          itemId={params.itemId}
+          onSeriesChange={(series) => router.setParams({ ...series })}
+        />
       </View>
-      <TrendCard progress={progress} zone={selectedZone} metric={metric} />
-    </View>
+    </>
   );
 }
 
-function ProgressContent() {
+function ProgressContent({ onChartLayout }: ContentProps) {
   const { t } = useTranslation();
-  const { data: progress, error, isFetching, refetch } = useGetProgressQuery();
+  const { data: progress, error, isFetching, refetch } = useRecentProgress();
 
-  if (!progress && isFetching) return <LoadingState cardHeights={[340, 300]} />;
+  if (!progress && isFetching) return <LoadingState cardHeights={[150, 380]} />;
   if (!progress) return <ErrorState error={error} onRetry={refetch} />;
   if (progress.scanDays.length === 0) {
     return (
@@ -66,7 +85,7 @@ function ProgressContent() {
   return (
     <>
       {progress.scanDays.length > 1 ? (
-        <Trends progress={progress} />
+        <Trends progress={progress} onChartLayout={onChartLayout} />
       ) : (
         <Card hasPadding={false} className="px-4">
           <EmptyState
@@ -76,14 +95,35 @@ function ProgressContent() {
           />
         </Card>
       )}
+      <SinceYouStarted />
       <ProfileCard progress={progress} />
       <RecentScans />
+      <Disclaimer />
     </>
   );
 }
 
+/** Scrolls to the chart when the `section` parameter asks for it and the chart is laid out. */
+function useScrollToChart() {
+  const { section } = useLocalSearchParams<ProgressParams>();
+  const isFocused = useIsFocused();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [chartLayout, setChartLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    // A hidden screen can report an empty layout.
+    if (section !== 'chart' || !isFocused || !chartLayout?.height) return;
+    scrollViewRef.current?.scrollTo({ y: chartLayout.y - SCREEN_CONTENT_STYLE.paddingTop });
+    router.setParams({ section: undefined });
+  }, [section, isFocused, chartLayout]);
+
+  const onChartLayout = ({ nativeEvent }: LayoutChangeEvent) => setChartLayout(nativeEvent.layout);
+  return { scrollViewRef, onChartLayout };
+}
+
 export function ProgressScreen() {
   const { t } = useTranslation();
+  const { scrollViewRef, onChartLayout } = useScrollToChart();
   const historyButton = (
     <IconButton
       icon="time-outline"
@@ -93,9 +133,17 @@ export function ProgressScreen() {
     />
   );
   return (
-    <Screen isTab header={<TabHeader title={t('progress.title')} trailing={historyButton} />}>
-      <OfflineBanner />
-      <ProgressContent />
+    <Screen
+      isTab
+      isScrollable={false}
+      header={<TabHeader title={t('progress.title')} trailing={historyButton} />}
+    >
+      <ScrollView ref={scrollViewRef} contentContainerStyle={{ flexGrow: 1 }}>
+        <FadeIn style={SCREEN_CONTENT_STYLE}>
+          <OfflineBanner />
+          <ProgressContent onChartLayout={onChartLayout} />
+        </FadeIn>
+      </ScrollView>
     </Screen>
   );
 }

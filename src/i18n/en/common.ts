@@ -7,6 +7,7 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
+  list: '{{first}} and {{last}}',
   loading: 'Loading',
   next: 'Next',
   openSettings: 'Open Settings',

@@ -12,6 +12,10 @@ export const home = {
     title: 'Your first report is on its way',
     message: 'Your five zones will appear here.',
   },
+  scanUsed: {
+    title: 'No reports to show',
+    message: "You've used today's free scan. You can scan again tomorrow.",
+  },
   shortcuts: { productScan: 'Product Scan', planner: 'Planner', shelf: 'My Shelf' },
   needsConnection: 'Offline',
   shelfCount_zero: 'Empty',

@@ -155,7 +155,7 @@ function MarkLabel({ mark: { items }, x }: { mark: ProductMark; x: number }) {
       <View className="shrink" style={{ width: x - PLOT_INSET }} />
       <View className="max-w-full rounded-xl bg-surfaceMuted px-2.5 py-1">
         <Text variant="footnote" numberOfLines={1} ellipsizeMode="middle">
-          {t('progress.chart.started', { count: items.length, name: items[0]?.name })}
+          {t('progress.chart.started', { count: items.length, name: items[0]?.name ?? '' })}
         </Text>
       </View>
     </View>

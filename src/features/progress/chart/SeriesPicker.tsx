@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ScanDay } from '@/api/generated/api';
+import { HighlightedFace } from '@/components/face/HighlightedFace';
+import { Icon, RowGroup, Sheet, Tag, Text, Touchable } from '@/components/ui';
+import { METRICS, ZONES } from '@/constants/skin';
+
+import { ChangeLabel } from '../ChangeLabel';
+import { findChange } from '../changes';
+import { listReadings, type SeriesKey } from '../readings';
+
+interface OptionRowProps {
+  label: string;
+  series: SeriesKey;
+  scanDays: readonly ScanDay[];
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function OptionRow({ label, series, scanDays, isSelected, onPress }: OptionRowProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className="min-h-14 flex-row items-center gap-3 py-2"
+    >
+      <HighlightedFace zones={[series.zone]} tint={series.metric} height={38} />
+      <Text variant={isSelected ? 'bodyStrong' : 'body'} className="flex-1">
+        {label}
+      </Text>
+      <ChangeLabel change={findChange(listReadings(scanDays, series))} />
+      <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} />
+    </Touchable>
+  );
+}
+
+interface SeriesPickerProps {
+  /** The part of `series` that this picker changes. */
+  field: keyof SeriesKey;
+  series: SeriesKey;
+  scanDays: readonly ScanDay[];
+  onChange: (series: SeriesKey) => void;
+}
+
+/** A chip that opens the list of all zones or all metrics, each with its change. */
+export function SeriesPicker({ field, series, scanDays, onChange }: SeriesPickerProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t(`progress.pickers.${field}`);
+  const options =
+    field === 'zone'
+      ? ZONES.map((zone) => ({ ...series, zone }))
+      : METRICS.map((metric) => ({ ...series, metric }));
+  const getLabel = ({ zone, metric }: SeriesKey) =>
+    field === 'zone' ? t(`skin.zones.${zone}`) : t(`skin.metrics.${metric}`);
+
+  function selectOption(option: SeriesKey) {
+    setIsOpen(false);
+    onChange(option);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${title}: ${getLabel(series)}`}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(true)}
+        className="max-w-full py-1"
+      >
+        <Tag label={getLabel(series)} trailingIcon="chevron-down" />
+      </Touchable>
+      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <View role="radiogroup" aria-label={title}>
+          <RowGroup>
+            {options.map((option) => (
+              <OptionRow
+                key={option[field]}
+                label={getLabel(option)}
+                series={option}
+                scanDays={scanDays}
+                isSelected={option[field] === series[field]}
+                onPress={() => selectOption(option)}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      </Sheet>
+    </>
+  );
+}
