@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -13,6 +14,7 @@ from stipple.accounts.email_sign_in.router import (
     SENDS_PER_CLIENT,
     SENDS_PER_RECIPIENT,
 )
+from stipple.accounts.errors import EmailRefusedError, MailUnavailableError
 from stipple.accounts.models import EmailChallenge
 from tests.accounts.api import (
     EMAIL,
@@ -221,6 +223,23 @@ def test_sends_are_limited_per_recipient_and_day(client):
             clock.shift(SENDS_PER_RECIPIENT.window)
 
         assert get_error(start_sign_in(client)) == RATE_LIMITED
+
+
+@pytest.mark.parametrize("error_type", [EmailRefusedError, MailUnavailableError])
+def test_failed_deliveries_do_not_count_against_the_recipient(client, mailer, error_type):
+    with patch.object(mailer, "send_message", side_effect=error_type("Not delivered.")):
+        for _ in range(DAILY_SENDS_PER_RECIPIENT.max_requests):
+            start_sign_in(client)
+
+    assert start_sign_in(client).status_code == 204
+
+
+def test_failed_delivery_leaves_no_code_to_guess(client, mailer, session_factory):
+    with patch.object(mailer, "send_message", side_effect=MailUnavailableError("Not delivered.")):
+        start_sign_in(client)
+
+    with session_factory() as session:
+        assert session.scalars(select(EmailChallenge)).all() == []
 
 
 def test_sends_are_limited_per_client(client):

@@ -11,13 +11,15 @@ from stipple.accounts.email_sign_in.challenges import (
     compute_keyed_hash,
     consume_code,
     create_challenge,
+    delete_challenge,
 )
 from stipple.accounts.email_sign_in.rendering import build_sign_in_message
+from stipple.accounts.errors import EmailRefusedError, MailUnavailableError
 from stipple.accounts.registration import get_or_create_profile
 from stipple.accounts.schemas import EmailSignInRequest, EmailVerification, IssuedSession
 from stipple.accounts.sessions import issue_session
 from stipple.core.database import DatabaseSession
-from stipple.core.rate_limits import RateLimit, enforce_rate_limit
+from stipple.core.rate_limits import RateLimit, enforce_rate_limit, refund_rate_limit
 from stipple.core.schemas import IdempotencyKey
 
 SENDS_PER_CLIENT = RateLimit("email_sends_per_client", 60, timedelta(hours=1))
@@ -42,7 +44,15 @@ def start_email_sign_in(
     enforce_rate_limit(session, DAILY_SENDS_PER_RECIPIENT, email_hash)
     codes = create_challenge(session, body.email, services.session_secret)
     session.commit()
-    services.mailer.send_message(build_sign_in_message(services.public_url, body.email, codes))
+    try:
+        services.mailer.send_message(build_sign_in_message(services.public_url, body.email, codes))
+    except (EmailRefusedError, MailUnavailableError):
+        # The recipient's limits also bound the guesses at its codes, so the code must go too.
+        delete_challenge(session, codes, services.session_secret)
+        refund_rate_limit(session, SENDS_PER_RECIPIENT, email_hash)
+        refund_rate_limit(session, DAILY_SENDS_PER_RECIPIENT, email_hash)
+        session.commit()
+        raise
 
 
 @router.post("/verify")
