@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { PRIVACY_MANIFEST } from './plugins/privacyManifest';
 import { withIosSourceMap } from './plugins/withIosSourceMap';
 import { palettes } from './src/constants/colors';
 
@@ -15,7 +16,8 @@ const CAMERA_PERMISSION =
 // Absolute, because the dev project reuses this config from another directory.
 const resolveAsset = (fileName: string) => path.join(__dirname, 'assets', fileName);
 
-const config: ExpoConfig = {
+/** The settings that the release and the dev project share. */
+export const baseConfig: ExpoConfig = {
   name: 'Stipple',
   slug: 'stipple',
   version,
@@ -24,7 +26,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: palettes.light.background,
   icon: resolveAsset('icon.png'),
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: PRIVACY_MANIFEST,
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -42,6 +48,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    'expo-apple-authentication',
     'expo-asset',
     'expo-font',
     'expo-image',
@@ -49,6 +56,8 @@ const config: ExpoConfig = {
     'expo-status-bar',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    // A build made with Xcode 27 does not launch on iOS 27 without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-camera',
@@ -81,7 +90,17 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: process.env.PUBLIC_URL },
 };
 
-export default withIosSourceMap(config);
+/** Expo sets NODE_ENV to production when it bundles a release, in Xcode and Gradle too. */
+function readApiUrl(): string | undefined {
+  const apiUrl = process.env.PUBLIC_URL;
+  if (process.env.NODE_ENV === 'production' && URL.parse(apiUrl ?? '')?.protocol !== 'https:') {
+    throw new Error("A release build requires PUBLIC_URL to be the API's https address.");
+  }
+  return apiUrl;
+}
+
+export default function createConfig(): ExpoConfig {
+  return withIosSourceMap({ ...baseConfig, extra: { apiUrl: readApiUrl() } });
+}

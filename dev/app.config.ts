@@ -2,10 +2,10 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import productionConfig from '../app.config';
+import { baseConfig } from '../app.config';
 
 const config: ExpoConfig = {
-  ...productionConfig,
+  ...baseConfig,
   platforms: ['ios', 'android', 'web'],
   extra: { apiPort: process.env.PORT ?? '8000' },
 };
