@@ -40,5 +40,6 @@ export function buildEntitlement(
       resetsAt: limit.window === 'day' || limit.window === 'month' ? TEST_RESET_TIME : null,
     })),
     limits: LIMITS,
+    usedTrials: [],
   };
 }

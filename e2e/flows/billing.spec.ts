@@ -52,3 +52,16 @@ test('a cancelled plan stays active', async ({ page }) => {
   await expect(page.getByText('Cancelled. Yours until')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Stipple Max' })).toBeVisible();
 });
+
+test('a scheduled downgrade can be undone', async ({ page }) => {
+  await signIn(page, { tier: 'max' }, '/billing');
+  await page.getByRole('radio', { name: 'Pro' }).click();
+  await page.getByRole('button', { name: 'Switch to Pro' }).click();
+  await page.getByRole('button', { name: 'Payment succeeds' }).click();
+
+  await page.getByRole('button', { name: 'Keep Max' }).click();
+  await page.getByRole('button', { name: 'Payment succeeds' }).click();
+
+  await expect(page.getByText('Stipple Max is active')).toBeVisible();
+  await expect(page.getByText('You move to Pro')).toBeHidden();
+});

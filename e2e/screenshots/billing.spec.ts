@@ -46,6 +46,9 @@ test('upgrade sheet on Pro', async ({ page }) => {
   await openSheetAtLimit(page, 'pro', 'product_scan');
   await expect(page.getByRole('button', { name: 'Upgrade to Max' })).toBeVisible();
   await captureScreen(page, 'billing-sheet-pro');
+
+  await page.getByText('More alternatives to swap in').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'billing-sheet-deep-research');
 });
 
 test('limit sheet on Max', async ({ page }) => {

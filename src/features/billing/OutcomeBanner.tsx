@@ -1,18 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '@/components/ui';
-import type { BillingOutcome } from '@/services/billing/types';
 
-/** Explains a failed or pending store action. A cancelled one needs no message. */
-export function OutcomeBanner({ outcome }: { outcome: BillingOutcome | undefined }) {
+import type { StoreActionOutcome } from './useStoreActions';
+
+/** Explains a store action that changed nothing. A sheet would cover a toast. */
+export function OutcomeBanner({ outcome }: { outcome: StoreActionOutcome | undefined }) {
   const { t } = useTranslation();
-  if (outcome?.status === 'failed') return <ErrorBanner error={outcome.errorCode} />;
-  if (outcome?.status !== 'pending') return null;
-  return (
-    <Banner
-      icon="time-outline"
-      title={t('billing.outcomes.pendingTitle')}
-      message={t('billing.outcomes.pendingMessage')}
-    />
-  );
+  switch (outcome?.status) {
+    case 'failed':
+      return <ErrorBanner error={outcome.errorCode} />;
+    case 'cancelled':
+      return <Banner message={t('billing.outcomes.cancelled')} />;
+    case 'already_active': {
+      const plan = t(`billing.planNames.${outcome.tier}`);
+      return <Banner tone="success" message={t('billing.outcomes.alreadyActive', { plan })} />;
+    }
+    case 'pending':
+      return (
+        <Banner
+          icon="time-outline"
+          title={t('billing.outcomes.pendingTitle')}
+          message={t('billing.outcomes.pendingMessage')}
+        />
+      );
+    default:
+      return null;
+  }
 }

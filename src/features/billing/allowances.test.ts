@@ -27,6 +27,16 @@ describe('projectEntitlement', () => {
     expect(findAllowance(projected, 'plan')?.remaining).toBe(0);
   });
 
+  test('a used free try stays used after a cancelled plan ends', () => {
+    const projected = projectEntitlement(
+      { ...exhaustedMax, status: 'cancelled_active', usedTrials: ['product_scan'] },
+      RESET_TIME,
+    );
+
+    expect(findAllowance(projected, 'product_scan')?.remaining).toBe(0);
+    expect(findAllowance(projected, 'plan')?.remaining).toBe(1);
+  });
+
   test('applies the Free limits after a cancelled plan ends', () => {
     const projected = projectEntitlement(
       { ...exhaustedMax, status: 'cancelled_active' },

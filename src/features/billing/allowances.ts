@@ -14,7 +14,11 @@ function expireEntitlement(entitlement: EntitlementDetails): EntitlementDetails 
     pendingProduct: null,
     allowances: entitlement.limits
       .filter(({ tier }) => tier === 'free')
-      .map(({ tier, ...limit }) => ({ ...limit, remaining: limit.limit, resetsAt: null })),
+      .map(({ tier, ...limit }) => ({
+        ...limit,
+        remaining: entitlement.usedTrials.includes(limit.resource) ? 0 : limit.limit,
+        resetsAt: null,
+      })),
   };
 }
 

@@ -28,8 +28,10 @@ export function fetchEntitlement(): AppThunk<Promise<EntitlementDetails>> {
 }
 
 /** `entitlement` is undefined until the first response, which can come from the offline cache. */
-export function useEntitlement() {
-  const { data, error, refetch } = useGetEntitlementQuery(getEntitlementArg());
+export function useEntitlement({ refetchesOnMount = false } = {}) {
+  const { data, error, refetch } = useGetEntitlementQuery(getEntitlementArg(), {
+    refetchOnMountOrArgChange: refetchesOnMount,
+  });
   const now = useCurrentMinute();
   const entitlement = useMemo(() => data && projectEntitlement(data, now), [data, now]);
   return { entitlement, error, refetch };

@@ -1,18 +1,32 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
+import { useSelector } from 'react-redux';
 
 import { subscribeToForeground } from '@/services/appState';
 import { useIsOnline } from '@/state/device';
+import { useAppDispatch } from '@/state/thunks';
 
 import { useBilling } from './billingApi';
+import { selectFailedSyncCount, syncFinished } from './transactionSyncSlice';
 
-/** Sends the store's transactions at start, on reconnection, on foreground and on a store event. */
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/**
+ * Sends the store's transactions at start, on reconnection, on foreground and on a store event,
+ * and again with exponential backoff while one of them is not recorded.
+ */
 export function useTransactionSync(): void {
+  const dispatch = useAppDispatch();
   const billing = useBilling();
   const isOnline = useIsOnline();
+  const failedSyncCount = useSelector(selectFailedSyncCount);
+
+  const syncTransactions = useCallback(() => {
+    void billing.syncTransactions().then((isComplete) => dispatch(syncFinished({ isComplete })));
+  }, [billing, dispatch]);
 
   useEffect(() => {
     if (!isOnline) return;
-    const syncTransactions = () => void billing.syncTransactions();
     const unsubscribeFromStore = billing.subscribeToTransactions(syncTransactions);
     const unsubscribeFromForeground = subscribeToForeground(syncTransactions);
     syncTransactions();
@@ -20,5 +34,12 @@ export function useTransactionSync(): void {
       unsubscribeFromStore();
       unsubscribeFromForeground();
     };
-  }, [billing, isOnline]);
+  }, [billing, isOnline, syncTransactions]);
+
+  useEffect(() => {
+    if (!isOnline || failedSyncCount === 0) return;
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failedSyncCount - 1), MAX_RETRY_DELAY_MS);
+    const timeout = setTimeout(syncTransactions, delayMs);
+    return () => clearTimeout(timeout);
+  }, [failedSyncCount, isOnline, syncTransactions]);
 }

@@ -40,6 +40,7 @@ export const billing = {
     graceMessage: 'Update your payment method by {{date}} to keep your subscription.',
     graceAction: 'Update payment',
     pendingChange: 'You move to {{tier}} {{period}} on {{date}}. Nothing changes until then.',
+    keepPlan: 'Keep {{tier}} {{period}}',
   },
   usage: {
     title: 'What you have left',
@@ -103,8 +104,14 @@ export const billing = {
       product_scan: 'Labels checked against your skin',
       plan: 'Built for your zones and budget',
       shelf_item: 'With reminders and timing tips',
-      deep_research: 'More products, with sources',
+      deep_research: 'More products, screened for recalls',
     },
+  },
+  deepResearch: {
+    title: 'What deeper research adds',
+    comparison: 'Compares up to four products for each step, not two, from twice the shop pages',
+    safety: 'Checks each product for official safety notices, and leaves out recalled ones',
+    alternatives: 'More alternatives to swap in or add to your shelf, each with its source',
   },
   limits: {
     scan: {
@@ -120,7 +127,7 @@ export const billing = {
     },
     deep_research: {
       title: 'Deeper research comes with {{tier}}',
-      message: 'It looks further for products that fit each step, and links its sources.',
+      message: 'It compares more products for each step, and screens them for safety notices.',
     },
     product_scan: {
       trialTitle: "You've used your free Product Scan",
@@ -147,6 +154,8 @@ export const billing = {
     active: '{{plan}} is active',
     activeUntil: '{{plan}} is active until {{date}}',
     scheduled: 'Your subscription changes on {{date}}',
+    cancelled: "Purchase cancelled. You weren't charged, and nothing changed.",
+    alreadyActive: '{{plan}} is already active. There was nothing else to restore.',
     pendingTitle: 'Waiting for payment',
     pendingMessage: 'Your subscription starts as soon as the store confirms it.',
   },

@@ -53,6 +53,7 @@ test.each([
     productId: `${tier}.annual`,
     userId: 'user-1',
     isUpgrade,
+    cancelsPendingChange: false,
   });
 });
 

@@ -16,11 +16,16 @@ function createFailure(errorCode: string): BillingOutcome {
   return { status: 'failed', errorCode };
 }
 
+/** True if the store has a transaction that the server has neither recorded nor refused. */
+export function isUnrecorded(outcome: BillingOutcome): boolean {
+  return outcome.status === 'failed' && outcome.errorCode === 'purchase_not_recorded';
+}
+
 /** Returns an error code if an order could replace an unrecorded or another user's subscription. */
 function findOrderConflict(outcomes: BillingOutcome[]): string | undefined {
   const errorCodes = outcomes.map((outcome) => outcome.status === 'failed' && outcome.errorCode);
   if (errorCodes.includes('receipt_of_another_account')) return 'receipt_of_another_account';
-  return errorCodes.includes('purchase_not_recorded') ? 'subscription_not_checked' : undefined;
+  return outcomes.some(isUnrecorded) ? 'subscription_not_checked' : undefined;
 }
 
 /** Buys through a store, and lets the server decide what each transaction grants. */
@@ -57,12 +62,14 @@ export class StoreBilling implements Billing {
 
       const entitlement = await this.getEntitlement();
       const isOwned = entitlement.tier === tier && entitlement.period === period;
-      if (isOwned) return createSuccess(entitlement);
+      // Ordering the current product again cancels a scheduled change.
+      if (isOwned && !entitlement.pendingProduct) return createSuccess(entitlement);
 
       const result = await this.storeModule.purchaseProduct({
         productId: product.id,
         userId,
         isUpgrade: isHigherTier(tier, entitlement.tier),
+        cancelsPendingChange: isOwned,
       });
       return result.status === 'purchased' ? this.recordTransaction(result.transaction) : result;
     } catch (error) {
@@ -90,9 +97,13 @@ export class StoreBilling implements Billing {
     await this.syncTransactions();
   }
 
-  async syncTransactions(): Promise<void> {
-    // An unreachable store keeps its transactions for the next call.
-    await this.recordTransactions().catch(() => undefined);
+  async syncTransactions(): Promise<boolean> {
+    try {
+      return !(await this.recordTransactions()).some(isUnrecorded);
+    } catch {
+      // An unreachable store keeps its transactions for the next call.
+      return false;
+    }
   }
 
   subscribeToTransactions(onChange: () => void): () => void {

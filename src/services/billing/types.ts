@@ -27,8 +27,8 @@ export interface Billing {
   restore(): Promise<BillingOutcome>;
   getEntitlement(): Promise<EntitlementDetails>;
   openSubscriptionSettings(): Promise<void>;
-  /** Sends the store's unfinished and active transactions to the server. Never rejects. */
-  syncTransactions(): Promise<void>;
+  /** Sends the store's transactions to the server. Resolves to false if a retry is needed. */
+  syncTransactions(): Promise<boolean>;
   /** Returns a function that unsubscribes. */
   subscribeToTransactions(onChange: () => void): () => void;
 }

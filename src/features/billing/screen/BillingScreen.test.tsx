@@ -42,6 +42,31 @@ test('announces a pending downgrade', async () => {
   expect(await screen.findByText(/You move to Pro Monthly on 9 Feb 2099/)).toBeOnTheScreen();
 });
 
+test('undoes a pending downgrade by ordering the current product', async () => {
+  const { responseByUrl, storeModule } = await renderBilling({
+    ...buildEntitlement('max'),
+    pendingProduct: TEST_OFFERS[0],
+  });
+  responseByUrl['/purchases'] = { data: buildEntitlement('max') };
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep Max Monthly' }));
+
+  expect(await screen.findByText('Stipple Max is active')).toBeOnTheScreen();
+  expect(storeModule.purchaseProduct).toHaveBeenCalledWith(
+    expect.objectContaining({ productId: 'max.monthly', cancelsPendingChange: true }),
+  );
+});
+
+test('refetches the allowances on opening', async () => {
+  const { responseByUrl } = await renderBilling(buildEntitlement('max'), '/');
+  const banner = await screen.findByRole('button', { name: /Stipple Max/ });
+  responseByUrl['/entitlement'] = { data: buildEntitlement('max', { product_scan: 41 }) };
+
+  fireEvent.press(banner);
+
+  expect(await screen.findByText('41 of 60 left')).toBeOnTheScreen();
+});
+
 test('sends a user in a grace period to the store', async () => {
   const { storeModule } = await renderBilling({
     ...buildEntitlement('pro'),

@@ -10,25 +10,24 @@ import { ManagementSection } from './ManagementSection';
 import { PlanNotice } from './PlanNotice';
 import { PlansSection } from './PlansSection';
 import { UsageSection } from './UsageSection';
+import { DeepResearchCard } from '../upgrade/DeepResearchCard';
 import { useEntitlement } from '../useEntitlement';
 import { useStoreActions } from '../useStoreActions';
 
 function BillingDetails({ entitlement }: { entitlement: EntitlementDetails }) {
-  const actions = useStoreActions();
+  const actions = useStoreActions(entitlement);
   const canManage = entitlement.store === actions.store;
   const managementSection = <ManagementSection actions={actions} canManage={canManage} />;
   return (
     <>
       <OfflineBanner />
       <CurrentPlanCard entitlement={entitlement} />
-      <PlanNotice
-        entitlement={entitlement}
-        onManage={canManage ? actions.manageSubscription : undefined}
-      />
+      <PlanNotice entitlement={entitlement} actions={canManage ? actions : undefined} />
       <UsageSection allowances={entitlement.allowances} />
       {canManage && managementSection}
       <PlansSection entitlement={entitlement} actions={actions} />
       <ComparisonTable entitlement={entitlement} />
+      <DeepResearchCard />
       {!canManage && managementSection}
     </>
   );
@@ -36,7 +35,7 @@ function BillingDetails({ entitlement }: { entitlement: EntitlementDetails }) {
 
 export function BillingScreen() {
   const { t } = useTranslation();
-  const { entitlement, error, refetch } = useEntitlement();
+  const { entitlement, error, refetch } = useEntitlement({ refetchesOnMount: true });
   return (
     <Screen header={<StackHeader title={t('billing.title')} />}>
       {entitlement && <BillingDetails entitlement={entitlement} />}

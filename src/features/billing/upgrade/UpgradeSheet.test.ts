@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TEST_TRANSACTION } from '@test-support/billingStore';
 import { buildEntitlement } from '@test-support/entitlements';
 import { FREE_WITHOUT_PLANS, pressButton, renderGate } from '@test-support/quotaGate';
 
@@ -25,6 +26,7 @@ test.each([true, false])(
 
     await screen.findByRole('button', { name: 'Upgrade to Max' });
     expect(screen.queryByText('Deeper research') !== null).toBe(deepResearch);
+    expect(screen.queryByText(/official safety notices/) !== null).toBe(deepResearch);
   },
 );
 
@@ -36,6 +38,29 @@ test('explains a failed purchase', async () => {
   await pressButton('Subscribe to Pro');
 
   expect(await screen.findByText(/The purchase didn't go through/)).toBeOnTheScreen();
+});
+
+test('says that a purchase was cancelled', async () => {
+  const purchaseProduct = async () => ({ status: 'cancelled' as const });
+  await renderGate(FREE_WITHOUT_PLANS, { storeModule: { purchaseProduct } });
+
+  await pressButton('Start');
+  await pressButton('Subscribe to Pro');
+
+  expect(await screen.findByText(/Purchase cancelled/)).toBeOnTheScreen();
+});
+
+test('says that Restore found the plan already active', async () => {
+  const entitlement = buildEntitlement('pro', { plan: 0 });
+  await renderGate(entitlement, {
+    purchasedEntitlement: entitlement,
+    storeModule: { getTransactions: async () => [TEST_TRANSACTION] },
+  });
+
+  await pressButton('Start');
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText(/Stipple Pro is already active/)).toBeOnTheScreen();
 });
 
 test('explains a pending purchase', async () => {

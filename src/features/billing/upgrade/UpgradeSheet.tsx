@@ -7,6 +7,7 @@ import { useIsOnline } from '@/state/device';
 
 import { OutcomeBanner } from '../OutcomeBanner';
 import { BenefitList } from './BenefitList';
+import { DeepResearchCard } from './DeepResearchCard';
 import { describeLimit } from './limitDescription';
 import { PlanPicker } from '../plans/PlanPicker';
 import { PurchaseButton } from '../plans/PurchaseButton';
@@ -26,8 +27,10 @@ export function UpgradeSheet({ allowance, upgradeTier, entitlement, onClose }: U
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const selection = usePlanSelection(entitlement, upgradeTier);
-  const actions = useStoreActions();
+  const actions = useStoreActions(entitlement);
   const { title, message } = describeLimit(allowance);
+  const tier = selection.selectedOffer?.tier ?? upgradeTier;
+  const isForDeepResearch = allowance.resource === 'deep_research';
 
   const footer = (
     <>
@@ -54,10 +57,9 @@ export function UpgradeSheet({ allowance, upgradeTier, entitlement, onClose }: U
         </Text>
       </View>
       <PlanPicker selection={selection} minimumTier={upgradeTier} />
-      <BenefitList
-        tier={selection.selectedOffer?.tier ?? upgradeTier}
-        limits={entitlement.limits}
-      />
+      {isForDeepResearch && <DeepResearchCard />}
+      <BenefitList tier={tier} limits={entitlement.limits} />
+      {!isForDeepResearch && tier === 'max' && <DeepResearchCard />}
       <RenewalTerms selection={selection} store={actions.store} />
     </Sheet>
   );
