@@ -15,8 +15,9 @@ export const EMAIL = 'sam+skin@example.com';
 
 const ROUTE_NAMES = [
   '_layout',
+  'email-link',
   'onboarding',
-  ...['_layout', 'welcome', 'sign-in', 'email-link', 'privacy'].map((name) => `(auth)/${name}`),
+  ...['_layout', 'welcome', 'sign-in', 'privacy'].map((name) => `(auth)/${name}`),
   ...['index', 'goals', 'budget', 'avoid', 'privacy', 'disclaimer', 'delete-account'].map(
     (name) => `(signed-in)/settings/${name}`,
   ),
@@ -58,6 +59,7 @@ export async function launchAccountApp({ isSignedIn = true, isOnboarded = true }
     'GET /auth/platform/clients': { data: [] },
     'GET /capabilities': { data: { aiGuidance: true, deepResearch: false } },
     'GET /entitlement': { data: buildEntitlement('free') },
+    'GET /storefront': { data: { privacyPolicyUrl: 'https://example.com/privacy' } },
   };
   const services = {
     platformAuth: { operatingSystem: 'ios', requestCredential: jest.fn() },

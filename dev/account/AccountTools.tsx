@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { Chip, FieldGroup, Sheet } from '@/components/ui';
-import { selectHasPassedAgeGate, selectPendingEmail } from '@/features/auth/signInSlice';
+import { selectCanSignIn, selectPendingEmail } from '@/features/auth/signInSlice';
 import { selectUserId } from '@/state/session';
 import { ThemeScope, useScheme } from '@/state/theme';
 
@@ -15,7 +15,7 @@ function SignedOutTools() {
   const [isOpen, setIsOpen] = useState(false);
   const { top } = useSafeAreaInsets();
   const pendingEmail = useSelector(selectPendingEmail);
-  const isOnWelcome = !useSelector(selectHasPassedAgeGate);
+  const isOnWelcome = !useSelector(selectCanSignIn);
   const scheme = useScheme();
   const closeSheet = () => setIsOpen(false);
 

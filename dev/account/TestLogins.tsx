@@ -1,14 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
 import { Banner, ListRow, RowGroup } from '@/components/ui';
-import { ageConfirmed } from '@/features/auth/signInSlice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { startSession } from '@/state/session';
 import { useAppDispatch } from '@/state/thunks';
 
 import { createDevSession, type DevSessionRequest } from './devApi';
-
-const BIRTH_YEAR = 1992;
 
 export function TestLogins() {
   const dispatch = useAppDispatch();
@@ -17,7 +14,6 @@ export function TestLogins() {
     const userName = hasHistory ? tier : `free-${randomUUID().slice(0, 6)}`;
     const session = await createDevSession({ email: `${userName}@example.com`, tier, hasHistory });
     await dispatch(startSession(session));
-    dispatch(ageConfirmed(BIRTH_YEAR));
   });
 
   return (

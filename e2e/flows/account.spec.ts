@@ -7,11 +7,13 @@ import {
   fillField,
   getHeading,
   pressButton,
+  readSignInEmail,
   requestSignInEmail,
   signInByEmail,
   submitBirthYear,
 } from '../support/account';
-import { signIn } from '../support/sessions';
+import { API_URL } from '../support/addresses';
+import { createAccount, signIn } from '../support/sessions';
 
 async function finishOnboarding(page: Page) {
   await expect(getHeading(page, 'What would you like to work on?')).toBeVisible();
@@ -83,4 +85,32 @@ test('signing in after deleting the account starts again with no data', async ({
   await expect(page.getByText('No scans yet')).toBeVisible();
   await pressButton(page, 'Settings');
   expect(await exportData(page)).toMatchObject({ scans: [], productReports: [] });
+});
+
+test('saving the avoid list keeps a term that another phone added', async ({ page }) => {
+  const { email } = await signIn(page, { avoidIngredients: ['Lanolin'] }, '/settings');
+  await page.getByRole('button', { name: 'Avoid list' }).click();
+  await fillField(page, 'Ingredients to avoid', 'Talc');
+  const { headers } = await createAccount(page, { email });
+  const data = { avoidIngredients: ['Lanolin', 'Peanut'] };
+  await page.request.patch(`${API_URL}/profile`, { headers, data });
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Lanolin, Talc, Peanut')).toBeVisible();
+});
+
+test('the web page deletes an account after its e-mailed code', async ({ page }) => {
+  const { email, headers } = await createAccount(page);
+  await page.goto(`${API_URL}/delete-account`);
+  await fillField(page, 'E-mail address', email);
+  await pressButton(page, 'Send me a code');
+  await expect(page.getByText(email)).toBeVisible();
+
+  await fillField(page, 'Six-digit code', (await readSignInEmail(page, email)).code);
+  await pressButton(page, 'Delete my account');
+
+  await expect(page.getByText('Your account and its data are deleted.')).toBeVisible();
+  const response = await page.request.get(`${API_URL}/profile`, { headers });
+  expect(await response.json()).toMatchObject({ code: 'account_deleted' });
 });

@@ -8,8 +8,10 @@ import {
   requestSignInEmail,
   submitBirthYear,
 } from '../support/account';
+import { API_URL } from '../support/addresses';
 import { setAirplaneMode } from '../support/network';
 import { captureScreen } from '../support/screenshots';
+import { signIn } from '../support/sessions';
 
 test('welcome', async ({ page }) => {
   await page.goto('/');
@@ -54,4 +56,34 @@ test('sign-in link', async ({ page }) => {
   await pressButton(page, 'Sign in');
   await expect(getHeading(page, 'This link no longer works')).toBeVisible();
   await captureScreen(page, 'auth-link-invalid');
+});
+
+test('sign-in link for another account', async ({ page }) => {
+  const account = Buffer.from('kim@example.com').toString('base64url');
+  await signIn(page, {}, `/email-link?account=${account}&code=unused`);
+  await expect(getHeading(page, 'This link is for another account')).toBeVisible();
+  await captureScreen(page, 'auth-link-other-account');
+});
+
+test('new address after an expired session', async ({ page }) => {
+  const { headers } = await signIn(page);
+  await page.request.delete(`${API_URL}/auth/session`, { headers });
+  await page.reload();
+  const { code } = await requestSignInEmail(page, createEmail());
+  await fillField(page, 'Six-digit code', code);
+  await expect(page.getByText('This will be a new account')).toBeVisible();
+  await captureScreen(page, 'auth-new-account');
+  await submitBirthYear(page);
+  await expect(getHeading(page, 'What would you like to work on?')).toBeVisible();
+});
+
+test('deletion page', async ({ page }) => {
+  await page.goto(`${API_URL}/delete-account`);
+  await fillField(page, 'E-mail address', createEmail());
+  await page.screenshot({ path: 'output/screenshots/auth-deletion-page.dark.390.png' });
+  await pressButton(page, 'Send me a code');
+  await fillField(page, 'Six-digit code', '1');
+  await pressButton(page, 'Delete my account');
+  await expect(page.getByText("That code isn't right")).toBeVisible();
+  await page.screenshot({ path: 'output/screenshots/auth-deletion-code.dark.390.png' });
 });

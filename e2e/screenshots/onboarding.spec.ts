@@ -18,7 +18,9 @@ test('onboarding', async ({ page }) => {
   await captureScreen(page, 'onboarding-budget');
   await pressButton(page, 'Next');
   await fillField(page, 'Ingredients to avoid', 'Fragrance, 1,2-Hexanediol');
-  await captureScreen(page, 'onboarding-avoid');
+  await captureScreen(page, 'onboarding-skin');
+  await page.getByRole('switch', { name: 'Pregnant or breastfeeding' }).click();
+  await captureScreen(page, 'onboarding-pregnancy');
   await pressButton(page, 'Next');
   await captureScreen(page, 'onboarding-consents');
   await setAirplaneMode(page, true);

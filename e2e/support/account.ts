@@ -20,13 +20,17 @@ export async function submitBirthYear(page: Page, birthYear = 1990) {
 }
 
 /** Returns the link and the code that the mail stand-in received. */
+export async function readSignInEmail(page: Page, email: string) {
+  const response = await page.request.get(`${API_URL}/dev/inbox`);
+  const messages = (await response.json()) as { recipient: string; link: string; code: string }[];
+  return messages.find(({ recipient }) => recipient === email)!;
+}
+
 export async function requestSignInEmail(page: Page, email: string) {
   await fillField(page, 'E-mail address', email);
   await pressButton(page, 'Send sign-in link');
   await expect(getHeading(page, 'Check your inbox')).toBeVisible();
-  const response = await page.request.get(`${API_URL}/dev/inbox`);
-  const messages = (await response.json()) as { recipient: string; link: string; code: string }[];
-  return messages.find(({ recipient }) => recipient === email)!;
+  return readSignInEmail(page, email);
 }
 
 /** Leads from Welcome to the first signed-in screen. */

@@ -1,16 +1,16 @@
 import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
-import { selectHasPassedAgeGate } from './signInSlice';
+import { selectCanSignIn } from './signInSlice';
 
 export function AuthNavigator() {
-  const hasPassedAgeGate = useSelector(selectHasPassedAgeGate);
+  const canSignIn = useSelector(selectCanSignIn);
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Protected guard={!hasPassedAgeGate}>
+      <Stack.Protected guard={!canSignIn}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
-      <Stack.Protected guard={hasPassedAgeGate}>
+      <Stack.Protected guard={canSignIn}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>

@@ -8,17 +8,27 @@ import { useAppDispatch } from '@/state/thunks';
 import { checkBirthYear, type AgeCheck } from './ageGate';
 import { ageConfirmed } from './signInSlice';
 
-export function BirthYearForm({ onUnderage }: { onUnderage: () => void }) {
+interface BirthYearFormProps {
+  onAdult?: () => void;
+  onUnderage: () => void;
+}
+
+export function BirthYearForm({ onAdult, onUnderage }: BirthYearFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
   const [check, setCheck] = useState<AgeCheck>();
 
+  function confirmAge(birthYear: number) {
+    dispatch(ageConfirmed(birthYear));
+    onAdult?.();
+  }
+
   function submitYear() {
     const result = checkBirthYear(text, new Date().getFullYear());
     setCheck(result);
     if (result.status !== 'invalid') Keyboard.dismiss();
-    if (result.status === 'adult') dispatch(ageConfirmed(result.birthYear));
+    if (result.status === 'adult') confirmAge(result.birthYear);
     if (result.status === 'underage') onUnderage();
   }
 
@@ -48,7 +58,7 @@ export function BirthYearForm({ onUnderage }: { onUnderage: () => void }) {
             <>
               <Button
                 label={t('account.welcome.birthday.yes')}
-                onPress={() => dispatch(ageConfirmed(check.birthYear))}
+                onPress={() => confirmAge(check.birthYear)}
               />
               <Button
                 label={t('account.welcome.birthday.no')}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Svg, { Path } from 'react-native-svg';
 
 import { BrandMark } from '@/components/face/BrandMark';
 import { buildDotsPath, createHexGrid } from '@/components/face/stipple';
 import { Text } from '@/components/ui';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useColors } from '@/state/theme';
 
@@ -21,7 +21,7 @@ export function BrandHeader() {
   const { t } = useTranslation();
   const { accent } = useColors();
   const isShortWindow = useIsShortWindow();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   if (isKeyboardVisible || isShortWindow) {
     return (

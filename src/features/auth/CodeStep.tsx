@@ -9,9 +9,11 @@ import { getErrorMessage } from '@/i18n/errorMessage';
 import { useAppDispatch } from '@/state/thunks';
 
 import { CODE_LENGTH, extractCode } from './emailInput';
-import { sendSignInEmail, signInWithCode } from './sessionThunks';
+import { sendSignInEmail } from './sessionThunks';
 import { SignInLayout } from './SignInLayout';
 import { emailDiscarded } from './signInSlice';
+import { useCodeSignIn } from './useCodeSignIn';
+import { WelcomeScreen } from './WelcomeScreen';
 
 const CODE_STYLE: TextStyle = {
   fontFamily: fontFamilies.semibold,
@@ -25,7 +27,7 @@ export function CodeStep({ email }: { email: string }) {
   const dispatch = useAppDispatch();
   const [code, setCode] = useState('');
   const [isResent, setIsResent] = useState(false);
-  const signIn = useAsyncAction((fullCode: string) => dispatch(signInWithCode(email, fullCode)));
+  const signIn = useCodeSignIn(email);
   const resend = useAsyncAction(async () => {
     changeCode('');
     await dispatch(sendSignInEmail(email));
@@ -41,6 +43,13 @@ export function CodeStep({ email }: { email: string }) {
     if (nextCode.length === CODE_LENGTH && nextCode !== code) void signIn.runAction(nextCode);
   }
 
+  if (signIn.needsBirthYear) {
+    return (
+      <WelcomeScreen
+        newAccount={{ onContinue: () => signIn.runAction(code), onBack: discardEmail }}
+      />
+    );
+  }
   return (
     <SignInLayout
       title={t('account.signIn.code.title')}

@@ -1,18 +1,18 @@
 import { HttpStatusCode } from 'axios';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { isApiError } from '@/api/errors';
 import { Button, ErrorBanner } from '@/components/ui';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useAppDispatch } from '@/state/thunks';
+import { selectUserId } from '@/state/session';
 
 import { parseEmailLink, type EmailLink } from './emailInput';
-import { signInWithCode } from './sessionThunks';
+import { SignedInLinkNotice } from './SignedInLinkNotice';
 import { SignInLayout } from './SignInLayout';
-import { selectHasPassedAgeGate, selectPendingEmail } from './signInSlice';
+import { selectCanSignIn, selectPendingEmail } from './signInSlice';
+import { useCodeSignIn } from './useCodeSignIn';
 import { WelcomeScreen } from './WelcomeScreen';
 
 const openSignIn = () => router.dismissTo('/sign-in');
@@ -32,17 +32,20 @@ function InvalidLink() {
 
 function LinkConfirmation({ email, code }: EmailLink) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const pendingEmail = useSelector(selectPendingEmail);
-  const signIn = useAsyncAction(() => dispatch(signInWithCode(email, code)));
+  const signIn = useCodeSignIn(email);
+  const submitCode = () => signIn.runAction(code);
 
   // A link that this device did not request needs a tap. Otherwise a stranger could send their own
   // link and receive the user's scans in their account.
   const signInIfRequested = useEffectEvent(() => {
-    if (pendingEmail?.address === email) void signIn.runAction();
+    if (pendingEmail?.address === email) void submitCode();
   });
   useEffect(() => signInIfRequested(), []);
 
+  if (signIn.needsBirthYear) {
+    return <WelcomeScreen newAccount={{ onContinue: submitCode, onBack: openSignIn }} />;
+  }
   if (isApiError(signIn.error) && signIn.error.status === HttpStatusCode.UnprocessableEntity) {
     return <InvalidLink />;
   }
@@ -57,7 +60,7 @@ function LinkConfirmation({ email, code }: EmailLink) {
       <Button
         label={t('account.signIn.submit')}
         isLoading={signIn.isPending}
-        onPress={signIn.runAction}
+        onPress={submitCode}
       />
       <Button
         variant="secondary"
@@ -71,8 +74,16 @@ function LinkConfirmation({ email, code }: EmailLink) {
 
 export function EmailLinkScreen() {
   const link = parseEmailLink(useLocalSearchParams());
-  const hasPassedAgeGate = useSelector(selectHasPassedAgeGate);
+  const canSignIn = useSelector(selectCanSignIn);
+  const userId = useSelector(selectUserId);
+  const [hasBeenSignedOut, setHasBeenSignedOut] = useState(false);
+  if (!userId && !hasBeenSignedOut) setHasBeenSignedOut(true);
 
-  if (!hasPassedAgeGate) return <WelcomeScreen />;
+  if (userId) {
+    return (
+      <SignedInLinkNotice userId={userId} linkEmail={hasBeenSignedOut ? undefined : link?.email} />
+    );
+  }
+  if (!canSignIn) return <WelcomeScreen />;
   return link ? <LinkConfirmation key={link.code} {...link} /> : <InvalidLink />;
 }

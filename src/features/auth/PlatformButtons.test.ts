@@ -1,7 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { AppleAuthenticationButton } from 'expo-apple-authentication';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { launchAccountApp, type AccountApp } from '@test-support/accountApp';
-import { pressControl } from '@test-support/interactions';
+import { flushUpdates, pressControl } from '@test-support/interactions';
 import { renderAfterAgeGate } from '@test-support/signIn';
 
 const GOOGLE_CLIENT = { provider: 'google', operatingSystem: 'ios' };
@@ -37,4 +38,24 @@ test('shows no error if the user cancels', async () => {
 
   expect(screen.getByText('Sign in or join')).toBeOnTheScreen();
   expect(screen.queryByText(/try again/i)).toBeNull();
+});
+
+test("iOS starts Apple's sign-in from the system's own button", async () => {
+  const appleClient = { provider: 'apple', operatingSystem: 'ios' };
+  screen.unmount();
+  app = await launchAccountApp({ isSignedIn: false });
+  app.responses['GET /auth/platform/clients'] = { data: [appleClient] };
+  await renderAfterAgeGate(app);
+  const button = screen.UNSAFE_getByType(AppleAuthenticationButton);
+
+  await flushUpdates(() => void fireEvent.press(button));
+
+  expect(app.platformAuth.requestCredential).toHaveBeenCalledWith(appleClient);
+});
+
+test("Google's button has Google's colors", () => {
+  expect(screen.getByRole('button', { name: 'Continue with Google' })).toHaveStyle({
+    backgroundColor: '#FFFFFF',
+    borderColor: '#747775',
+  });
 });

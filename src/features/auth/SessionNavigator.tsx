@@ -2,7 +2,8 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { api } from '@/api/generated/api';
+import { useGetProfileQuery } from '@/api/generated/api';
+import { useHistoryErasure } from '@/features/settings/useHistoryErasure';
 import { useServices } from '@/services/context';
 import { selectUserId } from '@/state/session';
 
@@ -15,7 +16,8 @@ export function SessionNavigator() {
   const isSignedIn = userId !== undefined;
   const isOnboarding = useSelector(selectOnboardingUserId) === userId;
   // Caches the profile for offline use, and detects onboarding that another device finished.
-  api.endpoints.getProfile.useQuerySubscription(undefined, { skip: !isSignedIn });
+  const { currentData: profile } = useGetProfileQuery(undefined, { skip: !isSignedIn });
+  useHistoryErasure(profile?.historyDeletedAt);
 
   useEffect(() => {
     if (!isSignedIn) fileSharer.deleteSharedFiles();

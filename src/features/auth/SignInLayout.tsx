@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/connected';
 import { Button, Card, Screen, StackHeader, Text } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 
 import { BrandHeader } from './BrandHeader';
 
@@ -19,6 +20,7 @@ interface SignInLayoutProps extends PropsWithChildren {
 /** The page that every sign-in step shares: the brand above one card. */
 export function SignInLayout({ title, message, email, onBack, children }: SignInLayoutProps) {
   const { t } = useTranslation();
+  useBackButton(onBack);
   return (
     <Screen header={<StackHeader onLeadingPress={onBack} />}>
       <BrandHeader />

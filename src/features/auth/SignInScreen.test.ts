@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { EMAIL, launchAccountApp, type AccountApp } from '@test-support/accountApp';
+import { pressBackButton } from '@test-support/backButton';
 import { fillField, pressControl } from '@test-support/interactions';
 import { INVALID_CODE, requestEmail, restartApp } from '@test-support/signIn';
 
@@ -28,6 +29,39 @@ test('explains a wrong code', async () => {
   await fillField('Six-digit code', '123456');
 
   expect(screen.getByText(/That code isn't right/)).toBeOnTheScreen();
+});
+
+test('every attempt with one code has the same idempotency key', async () => {
+  app.responses['POST /auth/email/verify'] = 'timeout';
+  await requestEmail(app);
+
+  await fillField('Six-digit code', '123456');
+  await pressControl('Sign in');
+
+  const keys = app
+    .listRequests('POST /auth/email/verify')
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toHaveLength(4);
+  expect([...new Set(keys)]).toEqual([expect.any(String)]);
+});
+
+test("Android's back button goes back one step at a time", async () => {
+  await requestEmail(app);
+
+  await pressBackButton();
+  expect(screen.getByDisplayValue(EMAIL)).toBeOnTheScreen();
+
+  await pressBackButton();
+  expect(screen.getByText('Birth year')).toBeOnTheScreen();
+});
+
+test("Android's back button returns from the privacy page to the same step", async () => {
+  await requestEmail(app);
+  await pressControl('How we look after your data');
+
+  await pressBackButton();
+
+  expect(screen.getByText('Check your inbox')).toBeOnTheScreen();
 });
 
 test('sends a new code on request', async () => {

@@ -6,7 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { StippledFace } from '@/components/face/StippledFace';
-import { Badge, Banner, Button, EmptyState, FadeIn, Footnote, Screen, Text } from '@/components/ui';
+import {
+  Badge,
+  Banner,
+  Button,
+  EmptyState,
+  FadeIn,
+  Footnote,
+  Screen,
+  StackHeader,
+  Text,
+} from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import { ThemeScope } from '@/state/theme';
 
 import { BirthYearForm } from './BirthYearForm';
@@ -47,24 +58,40 @@ function Introduction() {
   );
 }
 
-export function WelcomeScreen() {
+interface WelcomeScreenProps {
+  /** Given if the age gate interrupts a sign-in that would create an account. */
+  newAccount?: { onContinue: () => void; onBack: () => void };
+}
+
+export function WelcomeScreen({ newAccount }: WelcomeScreenProps) {
   const { t } = useTranslation();
   const [isBlocked, setIsBlocked] = useState(false);
   const wasAccountDeleted = useSelector(selectWasAccountDeleted);
+  const goBack = isBlocked ? () => setIsBlocked(false) : newAccount?.onBack;
+  useBackButton(() => goBack?.(), goBack !== undefined);
 
   return (
     <ThemeScope scheme="dark">
       <Screen
         header={
-          <View className="min-h-14 flex-row items-center px-5">
-            <Badge label={t('account.welcome.audience')} color="primary" />
-          </View>
+          newAccount ? (
+            <StackHeader onLeadingPress={goBack} />
+          ) : (
+            <View className="min-h-14 flex-row items-center px-5">
+              <Badge label={t('account.welcome.audience')} color="primary" />
+            </View>
+          )
         }
-        footer={!isBlocked && <BirthYearForm onUnderage={() => setIsBlocked(true)} />}
+        footer={
+          !isBlocked && (
+            <BirthYearForm onAdult={newAccount?.onContinue} onUnderage={() => setIsBlocked(true)} />
+          )
+        }
       >
         {wasAccountDeleted && (
           <Banner tone="success" message={t('account.welcome.accountDeleted')} />
         )}
+        {newAccount && !isBlocked && <Banner message={t('account.welcome.newAccount')} />}
         {isBlocked ? (
           <EmptyState
             icon="hourglass-outline"

@@ -1,6 +1,11 @@
 import { parseEmail, parseEmailLink } from './emailInput';
 
-test.each([' Sam@Example.com ', 'Sam Lee <sam@example.com>'])('reads the address in %j', (text) => {
+test.each([
+  ' Sam@Example.com ',
+  'Sam Lee <sam@example.com>',
+  '\u202asam@example.com\u202c',
+  '\u2066sam\u200b@example.com\u2069\u200e',
+])('reads the address in %j', (text) => {
   expect(parseEmail(text)).toBe('sam@example.com');
 });
 

@@ -10,7 +10,9 @@ export interface EmailLink {
 
 /** Returns the lowercase address in `text`, which may be "Name <address>", or null. */
 export function parseEmail(text: string): string | null {
-  const email = (/<(.*)>/.exec(text)?.[1] ?? text).trim().toLowerCase();
+  // Address books and chat apps add zero-width and bidirectional marks to copied text.
+  const visibleText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const email = (/<(.*)>/.exec(visibleText)?.[1] ?? visibleText).trim().toLowerCase();
   return EMAIL_PATTERN.test(email) ? email : null;
 }
 

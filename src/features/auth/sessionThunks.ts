@@ -1,12 +1,19 @@
+import { t } from 'i18next';
+
+import { isApiError } from '@/api/errors';
 import { api, type IssuedSession, type PlatformClient } from '@/api/generated/api';
 import { endSession, startSession } from '@/state/session';
 import type { AppThunk } from '@/state/thunks';
+import { showToast } from '@/state/toast';
 
-import { emailSent, onboardingRequired, selectBirthYear } from './signInSlice';
+import { ageGateReopened, emailSent, onboardingRequired, selectBirthYear } from './signInSlice';
 
 function buildAgeDeclaration(birthYear: number | null) {
-  if (birthYear === null) throw new Error('birthYear is null: the age gate has not been passed.');
-  return { birthYear, hasTurned18: true };
+  return birthYear === null ? {} : { birthYear, hasTurned18: true };
+}
+
+export function isBirthYearRequired(error: unknown): boolean {
+  return isApiError(error) && error.code === 'birth_year_required';
 }
 
 function acceptSession(session: IssuedSession): AppThunk<Promise<void>> {
@@ -24,10 +31,17 @@ export function sendSignInEmail(email: string): AppThunk<Promise<void>> {
   };
 }
 
-export function signInWithCode(email: string, code: string): AppThunk<Promise<void>> {
+export function signInWithCode(
+  email: string,
+  code: string,
+  idempotencyKey?: string,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const age = buildAgeDeclaration(selectBirthYear(getState()));
-    const request = { emailVerification: { email, code, ...age } };
+    const request = {
+      emailVerification: { email, code, ...age },
+      'Idempotency-Key': idempotencyKey,
+    };
     const session = await dispatch(api.endpoints.verifyEmailSignIn.initiate(request)).unwrap();
     await dispatch(acceptSession(session));
   };
@@ -39,8 +53,12 @@ export function signInWithPlatform(client: PlatformClient): AppThunk<Promise<voi
     if (!credential) return;
     const age = buildAgeDeclaration(selectBirthYear(getState()));
     const request = { platformSignInRequest: { ...credential, ...age } };
-    const session = await dispatch(api.endpoints.verifyPlatformSignIn.initiate(request)).unwrap();
-    await dispatch(acceptSession(session));
+    const result = await dispatch(api.endpoints.verifyPlatformSignIn.initiate(request));
+    if (result.data) return dispatch(acceptSession(result.data));
+    if (!isBirthYearRequired(result.error)) throw result.error;
+    // Apple's credential works once, so the user repeats the sign-in after the age gate.
+    dispatch(ageGateReopened());
+    dispatch(showToast({ message: t('account.welcome.newAccount') }));
   };
 }
 

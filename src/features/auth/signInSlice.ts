@@ -11,6 +11,8 @@ interface PendingEmail {
 interface SignInState {
   /** Null until the age gate is passed on this device. */
   birthYear: number | null;
+  /** True after a session expired. Sign-in then opens at once, and only a new account is gated. */
+  isAgeGateDeferred: boolean;
   /** Stored, because the system can close the app while the user reads the e-mail. */
   pendingEmail: PendingEmail | null;
   /** Stored, so that a launch chooses its first screen without waiting for the server. */
@@ -21,6 +23,7 @@ interface SignInState {
 
 const initialState: SignInState = {
   birthYear: null,
+  isAgeGateDeferred: false,
   pendingEmail: null,
   onboardingUserId: null,
   wasAccountDeleted: false,
@@ -41,6 +44,7 @@ export const signInSlice = createSlice({
     },
     ageGateReopened(state) {
       state.birthYear = null;
+      state.isAgeGateDeferred = false;
     },
     emailSent(state, { payload }: PayloadAction<PendingEmail>) {
       state.pendingEmail = payload;
@@ -61,8 +65,9 @@ export const signInSlice = createSlice({
         state.pendingEmail = null;
       })
       .addCase(sessionEnded, (state, { payload }) => {
-        // After a deliberate sign-out, the next person on this device passes the age gate too.
-        if (!payload.hasExpired) state.birthYear = null;
+        // The next person on this device must not inherit the birth year.
+        state.birthYear = null;
+        state.isAgeGateDeferred = payload.hasExpired;
       })
       .addMatcher(isProfileReceived, (state, { payload: profile }) => {
         if (profile.isOnboarded && profile.id === state.onboardingUserId)
@@ -70,7 +75,7 @@ export const signInSlice = createSlice({
       }),
   selectors: {
     selectBirthYear: (state) => state.birthYear,
-    selectHasPassedAgeGate: (state) => state.birthYear !== null,
+    selectCanSignIn: (state) => state.birthYear !== null || state.isAgeGateDeferred,
     selectPendingEmail: (state) => state.pendingEmail,
     selectOnboardingUserId: (state) => state.onboardingUserId,
     selectWasAccountDeleted: (state) => state.wasAccountDeleted,
@@ -87,7 +92,7 @@ export const {
 } = signInSlice.actions;
 export const {
   selectBirthYear,
-  selectHasPassedAgeGate,
+  selectCanSignIn,
   selectPendingEmail,
   selectOnboardingUserId,
   selectWasAccountDeleted,

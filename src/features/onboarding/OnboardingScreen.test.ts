@@ -28,6 +28,7 @@ test('saves the answers with both consents off, and opens Home', async () => {
   await pressControl('Next');
   await fillField('Budget per month', ' €20,50 ');
   await pressControl('Next');
+  await pressControl('Dry skin', 'switch');
   await pressControl('Fragrance');
   await fillField('Ingredients to avoid', 'Shea butter');
   await pressButtons('Next', 'Finish');
@@ -38,9 +39,12 @@ test('saves the answers with both consents off, and opens Home', async () => {
       budgetMonthly: 20.5,
       currency: 'EUR',
       avoidIngredients: ['Fragrance', 'Shea butter'],
+      hasSensitiveSkin: false,
+      hasDrySkin: true,
       consentAiGuidance: false,
       consentDeepResearch: false,
       isOnboarded: true,
+      baseLists: { goals: [], avoidIngredients: [] },
     },
   ]);
   expect(screen.getByText('Home')).toBeOnTheScreen();
@@ -62,6 +66,34 @@ test('keeps an answer after going back', async () => {
   await pressButtons('Back', 'Next');
 
   expect(screen.getByDisplayValue('35')).toBeOnTheScreen();
+});
+
+test('a restart keeps the step and the answers', async () => {
+  await pressControl('Redness', 'checkbox');
+  await pressControl('Next');
+  await fillField('Budget per month', '35 cad');
+  await pressButtons('Next', 'Fragrance');
+  screen.unmount();
+
+  app = await launchAccountApp({ isOnboarded: false });
+  await renderAccountRoutes(app);
+  await pressButtons('Next', 'Finish');
+
+  expect(app.profile).toMatchObject({
+    goals: ['redness'],
+    budgetMonthly: 35,
+    currency: 'CAD',
+    avoidIngredients: ['Fragrance'],
+  });
+});
+
+test('the pregnancy choice reaches the server only as avoid terms', async () => {
+  await pressButtons('Next', 'Next');
+  await pressControl('Pregnant or breastfeeding', 'switch');
+  await pressButtons('Next', 'Finish');
+
+  expect(app.profile.avoidIngredients).toEqual(['Retinoids', 'Hydroquinone', 'Salicylic acid']);
+  expect(JSON.stringify(app.requestSpy.mock.calls)).not.toMatch(/pregnan/i);
 });
 
 test('stays open and says why if the save fails', async () => {

@@ -7,12 +7,9 @@ import {
   Card,
   DoubleTapGuard,
   ErrorBanner,
-  FadeIn,
   Footnote,
-  KeyboardAwareScrollView,
   ProgressBar,
   Screen,
-  SCREEN_CONTENT_STYLE,
   Text,
 } from '@/components/ui';
 import { signOut } from '@/features/auth/sessionThunks';
@@ -20,6 +17,7 @@ import { AvoidInput } from '@/features/profile/AvoidInput';
 import { BudgetInput } from '@/features/profile/BudgetInput';
 import { ConsentToggles } from '@/features/profile/ConsentToggles';
 import { GoalPicker } from '@/features/profile/GoalPicker';
+import { SkinContextToggles } from '@/features/profile/SkinContextToggles';
 import { useAppDispatch } from '@/state/thunks';
 
 import { STEPS, useOnboarding, type Onboarding } from './useOnboarding';
@@ -42,21 +40,29 @@ function StepProgress({ stepIndex }: { stepIndex: number }) {
 
 function StepInput({ onboarding }: { onboarding: Onboarding }) {
   const { t } = useTranslation();
+  const { answers, changeAnswers, pregnancy } = onboarding;
   switch (onboarding.step) {
     case 'goals':
-      return <GoalPicker goals={onboarding.goals} onChange={onboarding.setGoals} />;
+      return <GoalPicker goals={answers.goals} onChange={(goals) => changeAnswers({ goals })} />;
     case 'budget':
       return <BudgetInput input={onboarding.budgetInput} />;
-    case 'avoid':
+    case 'skin':
       return (
-        <Card>
-          <AvoidInput label={t('account.profile.avoid.label')} input={onboarding.avoidInput} />
-        </Card>
+        <>
+          <SkinContextToggles
+            skinContext={answers}
+            onChange={changeAnswers}
+            pregnancy={pregnancy}
+          />
+          <Card>
+            <AvoidInput label={t('account.profile.avoid.label')} input={onboarding.avoidInput} />
+          </Card>
+        </>
       );
     case 'consents':
       return (
         <>
-          <ConsentToggles consents={onboarding.consents} onChange={onboarding.changeConsents} />
+          <ConsentToggles consents={answers} onChange={changeAnswers} />
           <Banner
             tone="success"
             icon="shield-checkmark-outline"
@@ -104,35 +110,30 @@ export function OnboardingScreen() {
 
   return (
     <Screen
-      isScrollable={false}
+      contentKey={step}
       header={<StepProgress stepIndex={stepIndex} />}
       footer={<StepButtons onboarding={onboarding} />}
     >
-      {/* The key resets the scroll position and replays the entrance on each step. */}
-      <KeyboardAwareScrollView key={step}>
-        <FadeIn style={SCREEN_CONTENT_STYLE}>
-          <View className="gap-2 pb-2">
-            <Text variant="overline" color="primary">
-              {t(`account.profile.${step}.title`)}
-            </Text>
-            <Text role="heading" variant="title">
-              {t(`account.profile.${step}.question`)}
-            </Text>
-            <Text color="textSecondary">{t(`account.profile.${step}.explanation`)}</Text>
-          </View>
-          <StepInput onboarding={onboarding} />
-          {stepIndex === 0 ? (
-            <Button
-              isCompact
-              variant="text"
-              label={t('account.onboarding.signOut')}
-              onPress={() => dispatch(signOut())}
-            />
-          ) : (
-            <Footnote text={t('account.onboarding.changeLater')} />
-          )}
-        </FadeIn>
-      </KeyboardAwareScrollView>
+      <View className="gap-2 pb-2">
+        <Text variant="overline" color="primary">
+          {t(`account.profile.${step}.title`)}
+        </Text>
+        <Text role="heading" variant="title">
+          {t(`account.profile.${step}.question`)}
+        </Text>
+        <Text color="textSecondary">{t(`account.profile.${step}.explanation`)}</Text>
+      </View>
+      <StepInput onboarding={onboarding} />
+      {stepIndex === 0 ? (
+        <Button
+          isCompact
+          variant="text"
+          label={t('account.onboarding.signOut')}
+          onPress={() => dispatch(signOut())}
+        />
+      ) : (
+        <Footnote text={t('account.onboarding.changeLater')} />
+      )}
     </Screen>
   );
 }

@@ -1,74 +1,78 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { getLocales } from 'expo-localization';
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useEffect } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 
-import type { Goal } from '@/api/generated/api';
-import { CURRENCIES } from '@/features/profile/budget';
-import { getDefaultAmount } from '@/features/profile/budgetPresets';
-import type { Consents } from '@/features/profile/ConsentToggles';
+import { getSuggestedBudget } from '@/features/profile/budgetPresets';
+import { usePregnancyChoice } from '@/features/profile/pregnancy/usePregnancyChoice';
 import { useAvoidInput } from '@/features/profile/useAvoidInput';
-import { useBudgetInput, type Budget } from '@/features/profile/useBudgetInput';
+import { useBudgetInput } from '@/features/profile/useBudgetInput';
 import { useSaveProfile } from '@/features/profile/useSaveProfile';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useAppDispatch } from '@/state/thunks';
 
-export const STEPS = ['goals', 'budget', 'avoid', 'consents'] as const;
+import {
+  answersChanged,
+  selectOnboarding,
+  stepOpened,
+  type OnboardingAnswers,
+} from './onboardingSlice';
+
+export const STEPS = ['goals', 'budget', 'skin', 'consents'] as const;
 
 export type Onboarding = ReturnType<typeof useOnboarding>;
 
-const NO_CONSENTS: Consents = { consentAiGuidance: false, consentDeepResearch: false };
-
-function getLocalDefaultBudget(): Budget {
-  const [{ currencyCode }] = getLocales();
-  const currency = CURRENCIES.find((code) => code === currencyCode) ?? 'USD';
-  return { budgetMonthly: getDefaultAmount(currency), currency };
-}
-
-/** Holds the answers of every step, so that going back loses none, and saves them at the end. */
+/** Keeps the answers of every step on the device, and saves them to the profile at the end. */
 export function useOnboarding() {
-  const [stepIndex, setStepIndex] = useState(0);
-  const [goals, setGoals] = useState<Goal[]>([]);
-  const [consents, setConsents] = useState(NO_CONSENTS);
-  const budgetInput = useBudgetInput(getLocalDefaultBudget());
-  const avoidInput = useAvoidInput([]);
+  const dispatch = useAppDispatch();
+  const { stepIndex, answers } = useSelector(selectOnboarding);
+  const { budget: storedBudget, ...otherAnswers } = answers;
+  const budgetInput = useBudgetInput(storedBudget);
+  const avoidInput = useAvoidInput(answers.avoidIngredients);
+  const pregnancy = usePregnancyChoice(avoidInput.terms, (terms) => {
+    avoidInput.setTerms(terms);
+    return true;
+  });
   const { saveProfile, isSaving, error } = useSaveProfile();
   const step = STEPS[stepIndex] ?? STEPS[0];
 
   useEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+    if (budgetInput.amount === undefined) return;
+    const budget = { budgetMonthly: budgetInput.amount, currency: budgetInput.currency };
+    dispatch(
+      answersChanged({ budget: shallowEqual(budget, getSuggestedBudget()) ? null : budget }),
+    );
+  }, [budgetInput.amount, budgetInput.currency, dispatch]);
+
+  useEffect(() => {
+    dispatch(answersChanged({ avoidIngredients: [...avoidInput.terms] }));
+  }, [avoidInput.terms, dispatch]);
+
+  const openPreviousStep = () => dispatch(stepOpened(stepIndex - 1));
+  useBackButton(openPreviousStep, stepIndex > 0);
 
   function openNextStep() {
     if (step === 'budget' && !budgetInput.commitBudget()) return;
-    if (step === 'avoid' && !avoidInput.commitText()) return;
-    setStepIndex(stepIndex + 1);
+    if (step === 'skin' && !avoidInput.commitText()) return;
+    dispatch(stepOpened(stepIndex + 1));
   }
 
   async function saveAnswers() {
-    const isSaved = await saveProfile({
-      goals,
-      ...budgetInput.commitBudget(),
-      avoidIngredients: [...avoidInput.terms],
-      ...consents,
-      isOnboarded: true,
-    });
+    const isSaved = await saveProfile(
+      { ...otherAnswers, ...budgetInput.commitBudget(), isOnboarded: true },
+      { goals: [], avoidIngredients: [] },
+    );
     if (isSaved) void notificationAsync(NotificationFeedbackType.Success);
   }
 
   return {
     step,
     stepIndex,
-    goals,
-    setGoals,
+    answers,
+    changeAnswers: (changes: Partial<OnboardingAnswers>) => dispatch(answersChanged(changes)),
     budgetInput,
     avoidInput,
-    consents,
-    changeConsents: (changes: Partial<Consents>) => setConsents({ ...consents, ...changes }),
-    openPreviousStep: () => setStepIndex(stepIndex - 1),
+    pregnancy,
+    openPreviousStep,
     openNextStep,
     saveAnswers,
     isSaving,

@@ -18,7 +18,7 @@ interface BudgetFieldProps {
 
 export function BudgetField({ label, currency, text, error, onChangeText }: BudgetFieldProps) {
   const { t } = useTranslation();
-  const { amount } = parseBudget(text);
+  const { amount } = parseBudget(text, currency);
   // A separator can mark decimals or thousands, so the hint shows how it was read.
   const hint =
     amount !== undefined && /[.,]/.test(text)
@@ -29,7 +29,7 @@ export function BudgetField({ label, currency, text, error, onChangeText }: Budg
     <TextField
       label={label}
       icon="wallet-outline"
-      inputMode="decimal"
+      inputMode={currency === 'JPY' ? 'numeric' : 'decimal'}
       maxLength={MAX_TEXT_LENGTH}
       selectTextOnFocus
       value={text}

@@ -26,7 +26,7 @@ export function BudgetInput({ input }: { input: BudgetInputState }) {
               key={amount}
               label={formatMoney(amount, input.currency)}
               isSelected={amount === input.amount}
-              onPress={() => input.changeText(String(amount))}
+              onPress={() => input.selectPreset(amount)}
             />
           ))}
         </ChipGroup>

@@ -21,7 +21,7 @@ test.each([
   ['₹1,00,000', 100_000],
   ['1,000,000', 1_000_000],
 ])('reads %j as %d', (text, amount) => {
-  expect(parseBudget(text)).toEqual({ amount });
+  expect(parseBudget(text, 'EUR')).toEqual({ amount });
 });
 
 test.each([
@@ -40,7 +40,15 @@ test.each([
   ['20.5055', 'tooPrecise'],
   ['1000000.01', 'tooLarge'],
 ])('refuses %j as %s', (text, error) => {
-  expect(parseBudget(text)).toEqual({ error });
+  expect(parseBudget(text, 'EUR')).toEqual({ error });
+});
+
+test.each([
+  ['3,000', { amount: 3000 }],
+  ['3000.00', { amount: 3000 }],
+  ['3000.5', { error: 'fractionalYen' }],
+])('reads %j in yen as %j', (text, expectedResult) => {
+  expect(parseBudget(text, 'JPY')).toEqual(expectedResult);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import type { Currency } from '@/api/generated/api';
 
-export type BudgetError = 'empty' | 'negative' | 'malformed' | 'tooPrecise' | 'tooLarge';
+export type BudgetError =
+  'empty' | 'negative' | 'malformed' | 'tooPrecise' | 'fractionalYen' | 'tooLarge';
 
 type ParsedBudget =
   { amount: number; error?: undefined } | { amount?: undefined; error: BudgetError };
@@ -29,7 +30,7 @@ const GROUPED_PATTERN =
 const PLAIN_PATTERN = /^(?=.*\d)(?<integer>\d*)(?:[.,](?<fraction>\d*))?$/;
 
 /** Reads an amount in any common notation, whatever the device's locale. */
-export function parseBudget(text: string): ParsedBudget {
+export function parseBudget(text: string, currency?: Currency): ParsedBudget {
   const numeral = text.normalize('NFKC').trim().replace(CURRENCY_MARK_PATTERN, '').trim();
   if (numeral === '') return { error: 'empty' };
   if (/^[-−]/.test(numeral)) return { error: 'negative' };
@@ -40,6 +41,7 @@ export function parseBudget(text: string): ParsedBudget {
   if (fraction.length > 2) return { error: 'tooPrecise' };
 
   const amount = Number(`${integer.replace(/\D/g, '')}.${fraction}`);
+  if (currency === 'JPY' && !Number.isInteger(amount)) return { error: 'fractionalYen' };
   return amount > MAX_BUDGET ? { error: 'tooLarge' } : { amount };
 }
 

@@ -2,16 +2,49 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useBudgetInput } from './useBudgetInput';
 
-function changeDollarsToYen(budgetMonthly: number) {
-  const { result } = renderHook(() => useBudgetInput({ budgetMonthly, currency: 'USD' }));
-  act(() => result.current.changeCurrency('JPY'));
-  return result.current;
+function renderDollarInput(budgetMonthly = 35) {
+  return renderHook(() => useBudgetInput({ budgetMonthly, currency: 'USD' })).result;
 }
 
-test('a preset amount becomes the same preset of another currency', () => {
-  expect(changeDollarsToYen(40)).toMatchObject({ amount: 6000, currency: 'JPY' });
+test('a selected preset becomes the same preset of another currency', () => {
+  const input = renderDollarInput();
+  act(() => input.current.selectPreset(40));
+
+  act(() => input.current.changeCurrency('JPY'));
+
+  expect(input.current).toMatchObject({ amount: 6000, currency: 'JPY' });
 });
 
-test('an amount that is no preset is kept when the currency changes', () => {
-  expect(changeDollarsToYen(4500)).toMatchObject({ amount: 4500, currency: 'JPY' });
+test('the suggested budget follows the currency', () => {
+  const input = renderHook(() => useBudgetInput(null)).result;
+
+  act(() => input.current.changeCurrency('JPY'));
+
+  expect(input.current.amount).toBe(6000);
+});
+
+test('a typed amount is kept although it equals a preset', () => {
+  const input = renderHook(() => useBudgetInput(null)).result;
+  act(() => input.current.changeText('60'));
+
+  act(() => input.current.changeCurrency('CAD'));
+
+  expect(input.current).toMatchObject({ amount: 60, currency: 'CAD' });
+});
+
+test('a stored amount is kept although it equals a preset', () => {
+  const input = renderDollarInput(60);
+
+  act(() => input.current.changeCurrency('CAD'));
+
+  expect(input.current.amount).toBe(60);
+});
+
+test('an amount with decimals is refused after a change to yen', () => {
+  const input = renderDollarInput(20.5);
+  act(() => input.current.changeCurrency('JPY'));
+
+  act(() => void input.current.commitBudget());
+
+  expect(input.current.error).toBe('fractionalYen');
 });

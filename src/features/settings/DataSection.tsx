@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner, ListRow, RowGroup, Section, Spinner } from '@/components/ui';
+import { KeepScanPhotosRow } from '@/features/report/photos/KeepScanPhotosRow';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/state/thunks';
 
 import { shareDataExport } from './dataThunks';
+import { LegalLinks } from './LegalLinks';
 
 export function DataSection() {
   const { t } = useTranslation();
@@ -16,6 +18,7 @@ export function DataSection() {
   return (
     <Section title={t('account.settings.sections.data')}>
       <RowGroup>
+        <KeepScanPhotosRow />
         <ListRow
           icon="lock-closed-outline"
           label={t('account.privacy.label')}
@@ -35,6 +38,7 @@ export function DataSection() {
         />
       </RowGroup>
       <ErrorBanner error={dataExport.error} />
+      <LegalLinks />
     </Section>
   );
 }

@@ -3,10 +3,14 @@ import { View } from 'react-native';
 
 import { Card, Hero, IconTile, Screen, StackHeader, Text, type IconName } from '@/components/ui';
 
+import { LegalLinks } from './LegalLinks';
+
 const PRIVACY_TOPICS = [
   { key: 'photos', icon: 'camera-outline' },
+  { key: 'scanPhotos', icon: 'images-outline' },
   { key: 'account', icon: 'person-outline' },
   { key: 'device', icon: 'phone-portrait-outline' },
+  { key: 'faceTracking', icon: 'scan-outline' },
   { key: 'lookups', icon: 'search-outline' },
   { key: 'consents', icon: 'sparkles-outline' },
   { key: 'control', icon: 'key-outline' },
@@ -41,6 +45,7 @@ export function PrivacyScreen() {
       {PRIVACY_TOPICS.map(({ key, icon }) => (
         <TopicCard key={key} icon={icon} title={t(`${key}.title`)} text={t(`${key}.text`)} />
       ))}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ListRow, RowGroup, Section, SegmentedControl, ToggleRow } from '@/components/ui';
+import { ScreenFlashRow } from '@/features/scan/ScreenFlashRow';
 import { useVoicePrompts } from '@/features/scan/voice/useVoicePrompts';
 import { ReminderLeadRow } from '@/features/shelf/ReminderLeadRow';
 import { appearanceChanged, selectAppearance } from '@/state/appearance';
@@ -30,6 +31,7 @@ export function PreferencesSection() {
           value={voicePrompts.isEnabled}
           onChange={voicePrompts.setIsEnabled}
         />
+        <ScreenFlashRow />
         <ReminderLeadRow />
         <View className="pb-4">
           <ListRow icon="contrast-outline" label={t('account.settings.appearance.label')} />

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ComponentType, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetProfileQuery, type UserProfile } from '@/api/generated/api';
+import { useGetProfileQuery, type ProfileLists, type UserProfile } from '@/api/generated/api';
 import { ErrorState, OfflineBanner } from '@/components/connected';
 import {
   Button,
@@ -21,10 +21,12 @@ export interface ProfileFormProps {
   profile: UserProfile;
 }
 
-/** Mounts `form` once the profile that gives its initial values has loaded. */
+/** Mounts `form` once the profile has loaded. A later refetch does not change the form's copy. */
 export function ProfileLoader({ form: Form }: { form: ComponentType<ProfileFormProps> }) {
   const { data: profile, error, refetch } = useGetProfileQuery();
-  if (profile) return <Form profile={profile} />;
+  const [baseProfile, setBaseProfile] = useState(profile);
+  if (profile && !baseProfile) setBaseProfile(profile);
+  if (baseProfile) return <Form profile={baseProfile} />;
   return (
     <Screen header={<StackHeader />}>
       {error ? (
@@ -39,11 +41,19 @@ export function ProfileLoader({ form: Form }: { form: ComponentType<ProfileFormP
 interface ProfileEditorProps extends PropsWithChildren {
   topic: 'goals' | 'budget' | 'avoid';
   hasChanges: boolean;
+  /** The list that the form started from. */
+  baseLists?: ProfileLists;
   /** Returns null if the input is invalid. */
   commitChanges: () => ProfileChanges | null;
 }
 
-export function ProfileEditor({ topic, hasChanges, commitChanges, children }: ProfileEditorProps) {
+export function ProfileEditor({
+  topic,
+  hasChanges,
+  baseLists,
+  commitChanges,
+  children,
+}: ProfileEditorProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { saveProfile, isSaving, error } = useSaveProfile();
@@ -55,8 +65,11 @@ export function ProfileEditor({ topic, hasChanges, commitChanges, children }: Pr
   }, [isSaved]);
 
   async function saveChanges() {
-    const changes = commitChanges();
-    if (!changes || !(await saveProfile(changes))) return;
+    // Unchanged values can be older than the server's, so they are not sent.
+    if (hasChanges) {
+      const changes = commitChanges();
+      if (!changes || !(await saveProfile(changes, baseLists))) return;
+    }
     setIsSaved(true);
     dispatch(showToast({ message: t('account.settings.saved') }));
   }

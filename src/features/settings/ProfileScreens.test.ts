@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { ageConfirmed } from '@/features/auth/signInSlice';
+import { api } from '@/api/generated/api';
 import { launchAccountApp, renderAccountRoutes, type AccountApp } from '@test-support/accountApp';
 import { fillField, flushUpdates, pressControl } from '@test-support/interactions';
 
@@ -36,6 +36,25 @@ test('saves an ingredient that was typed but not added', async () => {
   expect(app.profile.avoidIngredients).toEqual(['Lanolin', 'Talc']);
 });
 
+test('names the list that the form started from, although a newer one has arrived', async () => {
+  await pressControl(/Avoid list/);
+  app.profile.avoidIngredients = ['Lanolin', 'Peanut'];
+  await flushUpdates(() => app.store.dispatch(api.util.invalidateTags(['profile'])));
+  await fillField('Ingredients to avoid', 'Talc');
+  await pressControl('Save');
+
+  expect(app.listRequestBodies('PATCH /profile')).toEqual([
+    { avoidIngredients: ['Lanolin', 'Talc'], baseLists: { avoidIngredients: ['Lanolin'] } },
+  ]);
+});
+
+test('saving an unchanged form sends nothing', async () => {
+  await pressControl(/Budget/);
+  await pressControl('Save');
+
+  expect(app.listRequests('PATCH /profile')).toEqual([]);
+});
+
 test('keeps the input and says why if the save fails', async () => {
   app.responses['PATCH /profile'] = 'unreachable';
   await pressControl(/Budget/);
@@ -56,7 +75,6 @@ test('asks before discarding a change', async () => {
 
 test('a 401 signs out although the form has a change', async () => {
   app.responses['PATCH /profile'] = { status: 401, data: { code: 'unauthorized' } };
-  await flushUpdates(() => app.store.dispatch(ageConfirmed(1990)));
   await pressControl(/Avoid list/);
   await pressControl('Remove Lanolin');
   await pressControl('Save');

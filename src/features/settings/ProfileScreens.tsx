@@ -17,6 +17,7 @@ function GoalsForm({ profile }: ProfileFormProps) {
     <ProfileEditor
       topic="goals"
       hasChanges={!shallowEqual(goals, profile.goals)}
+      baseLists={{ goals: profile.goals }}
       commitChanges={() => ({ goals })}
     >
       <GoalPicker goals={goals} onChange={setGoals} />
@@ -46,7 +47,12 @@ function AvoidListForm({ profile }: ProfileFormProps) {
   }
 
   return (
-    <ProfileEditor topic="avoid" hasChanges={hasChanges} commitChanges={commitChanges}>
+    <ProfileEditor
+      topic="avoid"
+      hasChanges={hasChanges}
+      baseLists={{ avoidIngredients: profile.avoidIngredients }}
+      commitChanges={commitChanges}
+    >
       <Card>
         <AvoidInput label={t('account.profile.avoid.label')} input={input} />
       </Card>

@@ -12,11 +12,16 @@ import { ConsentSection } from './ConsentSection';
 import { DataSection } from './DataSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileSection } from './ProfileSection';
+import { SkinSection } from './SkinSection';
 
 /** The sections that need no profile stay usable when it cannot be loaded. */
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { data: profile, error, refetch } = useGetProfileQuery();
+  const {
+    data: profile,
+    error,
+    refetch,
+  } = useGetProfileQuery(undefined, { refetchOnMountOrArgChange: true });
 
   return (
     <Screen header={<StackHeader title={t('account.settings.title')} />}>
@@ -28,6 +33,7 @@ export function SettingsScreen() {
           <AccountCard profile={profile} />
           <PlanBanner />
           <ProfileSection profile={profile} />
+          <SkinSection profile={profile} />
         </>
       )}
       <PreferencesSection />

@@ -2,10 +2,13 @@ import { formatISO } from 'date-fns/formatISO';
 
 import { TRANSFER_TIMEOUT_MS } from '@/api/client';
 import { isApiError } from '@/api/errors';
-import { api, type UserDataExport } from '@/api/generated/api';
+import { addTagTypes, api, type UserDataExport } from '@/api/generated/api';
 import { accountDeleted } from '@/features/auth/signInSlice';
 import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
+import { selectPregnancyChoice } from '@/features/profile/pregnancy/pregnancySlice';
+import { selectRoutineExport } from '@/features/routine/routineSlice';
 import { discardAllCaptures } from '@/features/scan/queue/captureFiles';
+import { selectLightRecords } from '@/features/scan/usualLight/usualLightSlice';
 import { selectShelfExport } from '@/features/shelf/shelfSlice';
 import { eraseDeviceData, selectUserId } from '@/state/session';
 import type { AppThunk } from '@/state/thunks';
@@ -23,18 +26,29 @@ export function shareDataExport(): AppThunk<Promise<void>> {
       ...(result.data as UserDataExport),
       shelf: selectShelfExport(getState()),
       ownedPlanSteps: ownedStepsSlice.selectSlice(getState()),
+      routine: selectRoutineExport(getState()),
+      scanLight: selectLightRecords(getState()),
+      pregnancyChoice: selectPregnancyChoice(getState()),
     };
     const fileName = `stipple-${formatISO(Date.now(), { representation: 'date' })}.json`;
     await services.fileSharer.shareJson(fileName, JSON.stringify(userData));
   };
 }
 
-export function deleteHistory(): AppThunk<Promise<void>> {
+/** Deletes this device's copies of the reports and plans that the server has deleted. */
+export function eraseLocalHistory(): AppThunk<Promise<void>> {
   return async (dispatch, _, { services, storage }) => {
-    await dispatch(api.endpoints.deleteHistory.initiate()).unwrap();
-    // The mutation invalidates every tag, so the responses that are still in use are stored again.
-    storage.user?.responses.deleteResponses('/');
+    await storage.user?.responses.deleteResponses('/');
     services.fileSharer.deleteSharedFiles();
+    // Drops the reports in memory, and stores the responses that are still in use again.
+    dispatch(api.util.invalidateTags([...addTagTypes]));
+  };
+}
+
+export function deleteHistory(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(api.endpoints.deleteHistory.initiate()).unwrap();
+    await dispatch(eraseLocalHistory());
     await dispatch(discardAllCaptures());
   };
 }

@@ -13,10 +13,14 @@ export const pregnancySlice = createSlice({
   name: 'pregnancy',
   initialState,
   reducers: {
-    pregnancyChoiceChanged: (_, { payload }: PayloadAction<PregnancyChoice>) => payload,
+    pregnancyChosen: (_, { payload: addedTerms }: PayloadAction<string[]>) => ({
+      isChosen: true,
+      addedTerms,
+    }),
+    pregnancyCleared: () => initialState,
   },
   selectors: { selectPregnancyChoice: (state) => state },
 });
 
-export const { pregnancyChoiceChanged } = pregnancySlice.actions;
+export const { pregnancyChosen, pregnancyCleared } = pregnancySlice.actions;
 export const { selectPregnancyChoice } = pregnancySlice.selectors;

@@ -3,19 +3,13 @@ import { useSelector } from 'react-redux';
 import { useGetProfileQuery } from '@/api/generated/api';
 import { useAppDispatch } from '@/state/thunks';
 
-import { pregnancyChoiceChanged, selectPregnancyChoice } from './pregnancySlice';
-
-const PREGNANCY_TERMS = ['Retinoids', 'Hydroquinone', 'Salicylic acid'];
+import { pregnancyChosen, pregnancyCleared, selectPregnancyChoice } from './pregnancySlice';
+import { PREGNANCY_TERMS, subtractTerms } from './pregnancyTerms';
 
 /** Replaces an avoid list, and returns false if it could not. */
-export type SaveTerms = (terms: string[]) => boolean | Promise<boolean>;
+type SaveTerms = (terms: string[]) => boolean | Promise<boolean>;
 
 export type PregnancyChoiceState = ReturnType<typeof usePregnancyChoice>;
-
-function subtractTerms(terms: readonly string[], removedTerms: readonly string[]): string[] {
-  const removedKeys = new Set(removedTerms.map((term) => term.toLowerCase()));
-  return terms.filter((term) => !removedKeys.has(term.toLowerCase()));
-}
 
 function useIsChosenFor(terms: readonly string[]): boolean {
   const { isChosen } = useSelector(selectPregnancyChoice);
@@ -25,17 +19,20 @@ function useIsChosenFor(terms: readonly string[]): boolean {
 /** The choice counts as off while the avoid list `terms` lacks one of the choice's terms. */
 export function usePregnancyChoice(terms: readonly string[], saveTerms: SaveTerms) {
   const dispatch = useAppDispatch();
-  const storedChoice = useSelector(selectPregnancyChoice);
+  const { addedTerms } = useSelector(selectPregnancyChoice);
+  const isChosen = useIsChosenFor(terms);
 
-  async function setIsChosen(isChosen: boolean): Promise<void> {
-    const addedTerms = isChosen ? subtractTerms(PREGNANCY_TERMS, terms) : [];
-    const nextTerms = isChosen
-      ? [...terms, ...addedTerms]
-      : subtractTerms(terms, storedChoice.addedTerms);
-    if (await saveTerms(nextTerms)) dispatch(pregnancyChoiceChanged({ isChosen, addedTerms }));
+  async function turnChoiceOn(): Promise<void> {
+    const missingTerms = subtractTerms(PREGNANCY_TERMS, terms);
+    const isSaved = await saveTerms([...terms, ...missingTerms]);
+    if (isSaved && !isChosen) dispatch(pregnancyChosen(missingTerms));
   }
 
-  return { isChosen: useIsChosenFor(terms), setIsChosen };
+  async function turnChoiceOff(): Promise<void> {
+    if (await saveTerms(subtractTerms(terms, addedTerms))) dispatch(pregnancyCleared());
+  }
+
+  return { isChosen, setIsChosen: (value: boolean) => (value ? turnChoiceOn() : turnChoiceOff()) };
 }
 
 export function useIsPregnancyChosen(): boolean {

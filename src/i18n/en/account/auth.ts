@@ -3,6 +3,7 @@ export const welcome = {
   purpose: 'Know your skin, zone by zone.',
   disclaimer: 'Cosmetic information about how your skin looks. Not medical advice.',
   accountDeleted: 'Your account and its data are deleted.',
+  newAccount: 'This will be a new account, so we need your birth year first.',
   birthYear: 'Birth year',
   birthYearPlaceholder: 'YYYY',
   errors: {
@@ -44,6 +45,15 @@ export const signIn = {
     resend: 'Send a new code',
     resent: 'A new code is on its way. Check your spam folder too.',
     changeEmail: 'Use another address',
+  },
+  otherAccount: {
+    title: 'This link is for another account',
+    message: 'It was sent to',
+    currentAccount: "You're signed in as {{email}}.",
+    unnamedAccount: "You're already signed in.",
+    dataNote: 'If you switch, its reports and shelf are kept for when you come back.',
+    stay: 'Stay signed in',
+    switch: 'Sign out and switch',
   },
   link: {
     title: 'Nearly there',

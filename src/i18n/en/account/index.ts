@@ -14,6 +14,7 @@ export const account = {
 
 export const accountErrors = {
   account_deleted: 'This account has been deleted.',
+  avoid_list_full: 'Your avoid list is full. Remove some ingredients first.',
   email_refused: "We can't deliver mail to that address. Check it for typos.",
   invalid_code: "That code isn't right, or it has expired. Check it, or send a new one.",
   invalid_id_token: "We couldn't confirm that sign-in. Try again, or use your e-mail address.",

@@ -32,12 +32,12 @@ export const profile = {
       negative: "A budget can't be below zero.",
       malformed: 'Use one number, like 20 or 20.50.',
       tooPrecise: 'Use at most two decimal places.',
+      fractionalYen: 'Yen has no decimals. Use a whole amount, like 3000.',
       tooLarge: 'Enter an amount up to 1,000,000.',
     },
   },
   avoid: {
     title: 'Avoid list',
-    question: 'Anything your skin dislikes?',
     explanation: "We'll flag these on labels, even by other names, and never suggest them.",
     label: 'Ingredients to avoid',
     placeholder: 'Type or paste',
@@ -49,11 +49,32 @@ export const profile = {
       tooMany: 'The list holds up to {{maxCount}} ingredients. Remove some first.',
     },
   },
+  skin: {
+    title: 'Your skin',
+    question: 'Anything your skin dislikes?',
+    explanation: "All optional. We'll flag what you avoid on labels, and never suggest it.",
+    hasSensitiveSkin: { label: 'Sensitive skin', description: 'Gentler suggestions' },
+    hasDrySkin: { label: 'Dry skin', description: 'More hydration, less drying' },
+  },
+  pregnancy: {
+    label: 'Pregnant or breastfeeding',
+    description: 'This choice stays on your phone',
+    added: 'Retinoids, hydroquinone and salicylic acid are on your avoid list.',
+    caution:
+      "They aren't a complete list, and Stipple can't tell you that a product is safe. Ask a doctor or pharmacist.",
+    offer: {
+      title: 'Pregnant or breastfeeding?',
+      message:
+        'This adds retinoids, hydroquinone and salicylic acid to your avoid list. The reason stays on your phone.',
+      confirm: 'Avoid these three',
+    },
+  },
   consents: {
     title: 'Privacy',
     question: 'You decide what is shared',
     explanation: 'Both extras are optional. Everything else works without them.',
-    photoNote: "Your face photo never leaves Stipple's server, and is deleted once it's analysed.",
+    photoNote:
+      "A face photo goes only to Stipple's server, which deletes it once it's analysed. This phone keeps it only to show your report, unless you choose to keep it.",
     unavailable: 'Not available yet, so nothing is sent',
     consentAiGuidance: {
       label: 'AI skincare guidance',

@@ -16,7 +16,7 @@ export const settings = {
   },
   voicePrompts: { label: 'Voice prompts', description: 'Spoken help during a face scan' },
   appearance: { label: 'Appearance', auto: 'Auto', light: 'Light', dark: 'Dark' },
-  export: { label: 'Export my data', description: 'Your account and shelf, in one file' },
+  export: { label: 'Export my data', description: 'Your account, shelf and routine' },
   version: 'Stipple {{version}}',
   signOut: {
     label: 'Sign out',
@@ -28,7 +28,7 @@ export const settings = {
     label: 'Delete history',
     title: 'Delete your history?',
     message:
-      "All your scans, product reports and routine plans are deleted for good. Your account and shelf stay, and used allowances don't come back.",
+      "All your scans, scan photos, product reports and routine plans are deleted for good, on your other phones too. Your account and shelf stay, and used allowances don't come back.",
     done: 'History deleted',
   },
   deleteAccount: {
@@ -39,7 +39,7 @@ export const settings = {
     items: {
       profile: 'Your profile, and your sign-in on every device',
       history: 'All scans, photos, product reports and routine plans',
-      shelf: 'Your shelf, its photos and its reminders on this phone',
+      shelf: 'Your shelf and routine, with their photos and reminders',
     },
     billingTitle: "This doesn't cancel a subscription",
     billingMessage: 'The App Store or Google Play keeps billing you until you cancel there.',
@@ -52,18 +52,26 @@ export const settings = {
 export const privacy = {
   label: 'Privacy',
   title: 'Your face stays yours',
-  message: 'Stipple keeps measurements, not photos. It shows no adverts.',
+  message: "Stipple's server keeps measurements, not photos. There are no adverts.",
   photos: {
-    title: 'Photos',
-    text: "A face or label photo goes only to Stipple's server. It is deleted as soon as the analysis ends, and within an hour whatever happens. We keep each zone's scores and a coarse dot pattern.",
+    title: 'Photos on the server',
+    text: "A face or label photo goes only to Stipple's server. It is deleted as soon as the analysis ends, and within an hour whatever happens. Where the zones and marks lie in your photo is kept until this phone has stored it, and an hour at most. After that we keep only each zone's scores and a coarse dot pattern.",
+  },
+  scanPhotos: {
+    title: 'Scan photos on this phone',
+    text: "This phone keeps a scan's photo and what was found in it until you first leave its report, and never past the first time you open Stipple after 24 hours.\n\n“Keep my scan photos on this phone” is off unless you turn it on. It keeps a face crop for each scan, shows the space used, and says if your phone's backup includes them. Turning it off deletes them.",
   },
   account: {
     title: 'In your account',
-    text: 'Your e-mail address, birth year, goals, budget and avoid list, your subscription status, and your scans, product reports and routine plans.',
+    text: 'Your e-mail address, birth year, goals, budget and avoid list, whether your skin is sensitive or dry, your subscription status, and your scans, product reports and routine plans.',
   },
   device: {
     title: 'Only on this phone',
-    text: "Your shelf, with its photos, dates and reminders. An iPhone's own backup includes the shelf photos. A scan taken offline waits here until it can be sent, and is never backed up.",
+    text: "Your shelf and routine, with their photos, dates, ticks and reminders, and the light at your recent scans. So is the pregnancy or breastfeeding choice: your account holds only the three ingredients that it adds to your avoid list.\n\nAn iPhone's own backup includes shelf photos and the offline copies of your reports. A scan taken offline waits here until it can be sent, and is never backed up.",
+  },
+  faceTracking: {
+    title: 'Face tracking',
+    text: "Google's ML Kit finds your face in the camera preview, on this phone. It sends Google usage metrics, such as your phone's model, the app's version, timings, errors and a random installation ID, but never a picture.",
   },
   lookups: {
     title: 'Product lookups',
