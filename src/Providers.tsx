@@ -3,6 +3,7 @@ import '@/i18n';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -38,10 +39,12 @@ export function Providers({ services, store, children }: ProvidersProps) {
       <Provider store={store}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <PreferredTheme>
-              {children}
-              <ToastHost />
-            </PreferredTheme>
+            <KeyboardProvider>
+              <PreferredTheme>
+                {children}
+                <ToastHost />
+              </PreferredTheme>
+            </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </Provider>
