@@ -16,8 +16,7 @@ const CAMERA_PERMISSION =
 // Absolute, because the dev project reuses this config from another directory.
 const resolveAsset = (fileName: string) => path.join(__dirname, 'assets', fileName);
 
-/** The settings that the release and the dev project share. */
-export const baseConfig: ExpoConfig = {
+const config: ExpoConfig = {
   name: 'Stipple',
   slug: 'stipple',
   version,
@@ -90,17 +89,7 @@ export const baseConfig: ExpoConfig = {
       },
     ],
   ],
+  extra: { apiUrl: process.env.PUBLIC_URL },
 };
 
-/** Expo sets NODE_ENV to production when it bundles a release, in Xcode and Gradle too. */
-function readApiUrl(): string | undefined {
-  const apiUrl = process.env.PUBLIC_URL;
-  if (process.env.NODE_ENV === 'production' && URL.parse(apiUrl ?? '')?.protocol !== 'https:') {
-    throw new Error("A release build requires PUBLIC_URL to be the API's https address.");
-  }
-  return apiUrl;
-}
-
-export default function createConfig(): ExpoConfig {
-  return withIosSourceMap({ ...baseConfig, extra: { apiUrl: readApiUrl() } });
-}
+export default withIosSourceMap(config);

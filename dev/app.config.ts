@@ -2,10 +2,10 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { baseConfig } from '../app.config';
+import productionConfig from '../app.config';
 
 const config: ExpoConfig = {
-  ...baseConfig,
+  ...productionConfig,
   platforms: ['ios', 'android', 'web'],
   extra: { apiPort: process.env.PORT ?? '8000' },
 };
