@@ -28,6 +28,7 @@ def analyze_file(analyzer: ScanAnalyzer, file_path: str) -> dict[str, object]:
         "qualityScore": outcome.quality_score,
         "errorCode": error_code,
         "pixelsPerMm": outcome.pixels_per_mm,
+        "hasLimitedDetail": isinstance(outcome, ScanAnalysis) and outcome.has_limited_detail,
         "durationMs": round(1000 * (time.perf_counter() - start_time)),
         "zones": [
             MeasuredZone.from_measurement(zone).model_dump(mode="json", by_alias=True)

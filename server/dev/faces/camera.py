@@ -20,8 +20,11 @@ def capture_photo(radiance: FloatArray, camera: Camera, rng: np.random.Generator
         radiance = cv2.filter2D(radiance, -1, kernel)
     if camera.blur_sigma_px:
         cv2.GaussianBlur(radiance, (0, 0), camera.blur_sigma_px, dst=radiance)
-    rgb = encode_srgb(radiance)
-    samples = rng.normal(0, camera.noise_sigma, (NOISE_TILE_SIZE, NOISE_TILE_SIZE, 4))
+    return add_sensor_noise(encode_srgb(radiance), camera.noise_sigma, rng)
+
+
+def add_sensor_noise(rgb: ByteImage, noise_sigma: float, rng: np.random.Generator) -> ByteImage:
+    samples = rng.normal(0, noise_sigma, (NOISE_TILE_SIZE, NOISE_TILE_SIZE, 4))
     tile = (samples[..., :1] + CHROMA_NOISE_RATIO * samples[..., 1:]).round().astype(np.int8)
     height, width = rgb.shape[:2]
     noise = np.tile(tile, (height // NOISE_TILE_SIZE + 1, width // NOISE_TILE_SIZE + 1, 1))

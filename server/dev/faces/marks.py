@@ -54,7 +54,7 @@ def place_marks(
     lower, upper = REGION_OUTLINES[zone].min(axis=0), REGION_OUTLINES[zone].max(axis=0)
     candidate_count = int(np.ceil(np.prod(upper - lower) / 100 * count_per_cm2 * MAX_AREA_RATIO))
     rng = np.random.default_rng(next(indices))
-    unit_points = _create_halton_points(np.fromiter(indices, int, candidate_count))
+    unit_points = create_halton_points(np.fromiter(indices, int, candidate_count))
     points = lower + unit_points * (upper - lower)
     normals = get_nearest_texels(surface.normals, points)
     distances = np.linalg.norm((points - FALLOFF_CENTER_MM) / FALLOFF_RADII_MM, axis=1)
@@ -104,7 +104,7 @@ def draw_marks(image: FloatArray, marks: Marks, projection: Projection) -> None:
         image[top : top + size, left : left + size] *= transmittances[index]
 
 
-def _create_halton_points(indices: IntArray) -> FloatArray:
+def create_halton_points(indices: IntArray) -> FloatArray:
     """Return points in the unit square. Those of consecutive `indices` never cluster."""
     exponents = np.arange(16)
     return np.column_stack(

@@ -40,7 +40,7 @@ def place_zone_marks(scene: Scene, zone: Zone) -> ZoneMarks:
     skin = scene.get_skin(zone)
     rng = np.random.default_rng([scene.seed, list(Zone).index(zone)])
     coarse_start, fine_start, stubble_start = rng.integers(2**14, 2**15, 3).tolist()
-    pore_style = _create_pore_style(skin.pores)
+    pore_style = create_pore_style(skin.pores)
     # Two kinds that count up and down from one index stay clear of each other.
     return ZoneMarks(
         place_marks(
@@ -65,7 +65,7 @@ def create_skin_color(scene: Scene) -> FloatArray:
     return np.asarray(np.exp(-absorbance) * scene.skin_tone.value, np.float32)
 
 
-def _create_pore_style(pores: Pores) -> MarkStyle:
+def create_pore_style(pores: Pores) -> MarkStyle:
     return MarkStyle(
         diameter_mm=(0.7 * pores.diameter_mm, 1.3 * pores.diameter_mm),
         contrast=(0.65 * pores.contrast, 1.35 * pores.contrast),

@@ -1,23 +1,24 @@
-"""The photo analyzer: decodes a photo, gates it, and measures its five zones."""
+"""The photo analyzer: decodes a photo, gates it, and measures and scores its five zones."""
 
+from dataclasses import replace
 from pathlib import Path
 
-from stipple.analysis.appearance import AppearanceScores, measure_appearance
-from stipple.analysis.extraction import crop_patches
 from stipple.analysis.face_locator import FaceLocator
+from stipple.analysis.face_measurement import FaceMeasurement, measure_face
 from stipple.analysis.face_model import load_face_model
-from stipple.analysis.gate import check_framing, check_lighting, check_sharpness, enforce_checks
-from stipple.analysis.patch import FacePatches
-from stipple.analysis.pores.measurement import PoreMeasurement, measure_pores
-from stipple.analysis.skin_mask import mask_skin
+from stipple.analysis.findings import locate_findings
+from stipple.analysis.gate import PhotoQuality, accept_subject
+from stipple.analysis.grid import sample_cells
+from stipple.analysis.scoring import load_scales
 from stipple.analysis.subject import Subject, find_subject
 from stipple.analysis.types import ScanAnalysis
-from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.bands import MIN_SCORE_BY_BAND, Band
+from stipple.domain.measurements import NoShapeReason, Scores, ShapeEvidence, ZoneMeasurement
+from stipple.domain.pore_shape import decide_shape
 from stipple.domain.skin import Zone
 from stipple.photos.decoding import decode_photo
-from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
-ANALYZER_VERSION = "1.1"
+ANALYZER_VERSION = "2.0"
 """Scores are compared only within one version, so raise it with any change that moves them."""
 
 
@@ -26,29 +27,34 @@ class PhotoAnalyzer:
 
     def __init__(self, model_path: Path) -> None:
         model = load_face_model(model_path)
-        self._mesh = model.mesh
+        self.mesh = model.mesh
         self._locator = FaceLocator(model)
 
     def analyze_photo(self, photo: bytes, *, is_mirrored: bool = False) -> ScanAnalysis:
         subject = self.find_subject(photo, is_mirrored=is_mirrored)
-        pixels_per_mm = round(subject.face.pixels_per_mm, 2)
+        skin, quality = accept_subject(subject, self.mesh)
+        face = measure_face(skin)
+        local_scores = {
+            metric: scale.compute_scores(face.metrics[metric].local_values)
+            for metric, scale in load_scales().items()
+        }
 
-        framing_score = enforce_checks(check_framing(subject), pixels_per_mm)
-        patches = crop_patches(subject, self._mesh)
-        lighting_score = enforce_checks(check_lighting(subject, patches), pixels_per_mm)
-        patches = mask_skin(patches)
-        sharpness_score = enforce_checks(check_sharpness(patches), pixels_per_mm)
+        def report_zone(zone: Zone) -> ZoneMeasurement:
+            if zone in skin.hidden_reasons:
+                return ZoneMeasurement(zone, hidden_reason=skin.hidden_reasons[zone])
+            grid = sample_cells(zone, skin.image, local_scores)
+            return replace(_score_zone(zone, face, quality), grid=grid)
 
         return ScanAnalysis(
             analyzer_version=ANALYZER_VERSION,
-            quality_score=min(framing_score, lighting_score, sharpness_score),
-            pixels_per_mm=pixels_per_mm,
-            zones=measure_zones(patches),
+            quality_score=quality.score,
+            pixels_per_mm=quality.pixels_per_mm,
+            zones=tuple(report_zone(zone) for zone in Zone),
+            has_limited_detail=quality.has_limited_detail,
+            findings=locate_findings(
+                subject, skin, face.metrics, local_scores, is_mirrored=is_mirrored
+            ),
         )
-
-    def extract_patches(self, photo: bytes) -> FacePatches:
-        """Return the patches that `analyze_photo` measures, without applying the quality gate."""
-        return mask_skin(crop_patches(self.find_subject(photo), self._mesh))
 
     def find_subject(self, photo: bytes, *, is_mirrored: bool = False) -> Subject:
         decoded_photo = decode_photo(photo)
@@ -57,35 +63,29 @@ class PhotoAnalyzer:
         return find_subject(self._locator, decoded_photo)
 
 
-def measure_zones(patches: FacePatches) -> tuple[ZoneMeasurement, ...]:
-    if not patches.zones:
-        raise PhotoRejectedError(RejectionCode.NO_FACE)
-    appearance = measure_appearance(patches.zones, patches.eyes)
-    pores = measure_pores(patches)
-    return tuple(
-        _combine_measurements(zone, pores[zone], appearance[zone])
-        if zone in patches.zones
-        else ZoneMeasurement(zone, hidden_reason=patches.hidden_reasons[zone])
-        for zone in Zone
+def _score_zone(zone: Zone, face: FaceMeasurement, quality: PhotoQuality) -> ZoneMeasurement:
+    scores, uncertainties = {}, {}
+    for metric, scale in load_scales().items():
+        score = int(scale.compute_scores(face.metrics[metric].zone_values[zone]))
+        scores[metric.value] = score
+        uncertainties[metric.value] = scale.compute_uncertainty(score, quality.score)
+    measurement = ZoneMeasurement(
+        zone,
+        scores=Scores(**scores),
+        uncertainty=Scores(**uncertainties),
+        pores_per_cm2=round(face.pores_per_cm2[zone], 1),
     )
+    shape = face.shapes[zone]
+    if isinstance(shape, ShapeEvidence):
+        return _add_shape(measurement, shape)
+    is_smooth = scores["pore_size"] < MIN_SCORE_BY_BAND[Band.MODERATE]
+    if shape is NoShapeReason.TOO_FEW_PORES and is_smooth and quality.can_show_fine_pores:
+        shape = NoShapeReason.FINE_PORES
+    return replace(measurement, no_shape_reason=shape)
 
 
-def _combine_measurements(
-    zone: Zone, pores: PoreMeasurement, appearance: AppearanceScores
-) -> ZoneMeasurement:
-    return ZoneMeasurement(
-        zone=zone,
-        scores=Scores(
-            pore_size=pores.size_score,
-            oil=appearance.oil,
-            redness=appearance.redness,
-            dark_spots=appearance.dark_spots,
-            breakouts=appearance.breakouts,
-            blackheads=appearance.blackheads,
-        ),
-        pores_per_cm2=pores.pores_per_cm2,
-        pore_shape=pores.shape_estimate.shape,
-        no_shape_reason=pores.shape_estimate.no_shape_reason,
-        shape_confidence=pores.shape_estimate.confidence,
-        grid=pores.grid,
-    )
+def _add_shape(measurement: ZoneMeasurement, evidence: ShapeEvidence) -> ZoneMeasurement:
+    measurement = replace(measurement, shape_evidence=evidence)
+    if decision := decide_shape(evidence):
+        return replace(measurement, pore_shape=decision.shape, shape_confidence=decision.confidence)
+    return replace(measurement, no_shape_reason=NoShapeReason.INCONCLUSIVE)

@@ -6,20 +6,24 @@ from collections.abc import Iterable
 import cv2
 import numpy as np
 
+from stipple.analysis.face_image import DetailPatch
 from stipple.analysis.imaging import blur_image
 from stipple.photos.arrays import ByteImage, FloatArray
 
 EDGE_PIXELS_PER_MM = 6.0
 EDGE_SIGMAS_MM = (0.17, 0.42)
+"""One smoothing scale on each side of the gate's limit."""
 EDGE_PIXEL_COUNT = 400
+"""About the outline of both irises."""
 LID_SOFTNESS_MM = 0.25
+"""The apparent blur of an eyelid's edge in a sharp studio portrait."""
 EDGE_DIRECTIONS = np.array([(1, 0), (1, 1), (0, 1), (-1, 1)], np.float32)
 
 
-def measure_blur(eye_lumas: Iterable[ByteImage], pixels_per_mm: float) -> float:
+def measure_blur(eyes: Iterable[DetailPatch]) -> float:
     """Return the Gaussian sigma in mm of the eyes' sharpest edges, in the worst direction."""
     gradients = np.concatenate(
-        [_compute_gradients(luma, pixels_per_mm) for luma in eye_lumas], axis=2
+        [_compute_gradients(eye.luma, eye.pixels_per_mm) for eye in eyes], axis=2
     )
     estimates = []
     for direction in EDGE_DIRECTIONS:

@@ -20,6 +20,8 @@ class Face:
     """(468, 3) in photo pixels: x right, y down, z away from the camera."""
     rotation: FloatArray
     """(3, 3), from the canonical mesh's axes to the camera's."""
+    presence: float
+    """The mesh model's logit that it saw a face."""
 
     @cached_property
     def box(self) -> Box:

@@ -14,6 +14,10 @@ from stipple.photos.decoding import Box, DecodedPhoto
 
 INPUT_SIZE = 192
 CROP_SIZE_FACTOR = 1.5
+"""The mesh model's input, and the margin that it was trained with."""
+MIN_CERTAIN_SCORE = 0.75
+MIN_CERTAIN_PRESENCE = 7
+"""One model must be certain. A tattooed forearm gave 0.69 and 4, and real faces at least 9."""
 
 
 class FaceLocator:
@@ -30,10 +34,13 @@ class FaceLocator:
         return [face for detection in detections if (face := self.fit_face(photo, detection))]
 
     def fit_face(self, photo: DecodedPhoto, detection: Detection) -> Face | None:
-        """Return None if the mesh model sees no face at `detection`."""
+        """Return None if there is no face at `detection`."""
         first_fit = self._fit_mesh(photo, detection)
         # The second pass is cropped from the first mesh, which is steadier than a detection.
-        return first_fit and self._fit_mesh(photo, _enclose_face(first_fit))
+        face = first_fit and self._fit_mesh(photo, _enclose_face(first_fit))
+        if face and (detection.score >= MIN_CERTAIN_SCORE or face.presence >= MIN_CERTAIN_PRESENCE):
+            return face
+        return None
 
     def _fit_mesh(self, photo: DecodedPhoto, detection: Detection) -> Face | None:
         rotation = _build_rotation(detection.roll_radians)
@@ -64,7 +71,8 @@ class FaceLocator:
         landmarks = np.column_stack(
             [crop_points[:, :2] @ crop_axes.T + crop_origin, crop_points[:, 2] * crop_scale]
         )
-        return Face(landmarks, fit_rotation(self._canonical_vertices, landmarks))
+        head_rotation = fit_rotation(self._canonical_vertices, landmarks)
+        return Face(landmarks, head_rotation, float(presence_logit[0]))
 
 
 def _enclose_face(face: Face) -> Detection:

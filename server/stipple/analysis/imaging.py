@@ -1,4 +1,4 @@
-"""Image operations that several measurements share."""
+"""Image operations that several measurements share. Sizes are in pixels."""
 
 import math
 from functools import lru_cache
@@ -9,11 +9,9 @@ import numpy as np
 from stipple.photos.arrays import ByteImage, FloatArray, IntArray, Mask
 from stipple.photos.srgb import LINEAR_LEVELS
 
-BLACK_OFFSET = 0.002
-"""Stops a logarithm or a ratio from amplifying noise in near-black pixels."""
-LOG_LEVELS = np.log(LINEAR_LEVELS + BLACK_OFFSET)
-CAMERA_BLUR_VARIANCE_PX = 0.5
 MM2_PER_CM2 = 100
+EPSILON = 1e-6
+"""Keeps a quotient finite."""
 
 
 def convert_to_linear(srgb: ByteImage) -> FloatArray:
@@ -21,57 +19,88 @@ def convert_to_linear(srgb: ByteImage) -> FloatArray:
     return cv2.LUT(srgb, LINEAR_LEVELS)
 
 
-def convert_to_log(srgb: ByteImage) -> FloatArray:
-    """Return the natural logarithm of linear light, whose differences ignore exposure."""
-    return cv2.LUT(srgb, LOG_LEVELS)
-
-
-def compute_log_luminance(rgb: ByteImage) -> FloatArray:
-    return convert_to_log(cv2.cvtColor(rgb, cv2.COLOR_RGB2GRAY))
-
-
 def blur_image(image: FloatArray, sigma: float) -> FloatArray:
-    """Return a Gaussian blur with `sigma` in pixels."""
     kernel = _build_gaussian_kernel(sigma)
     return cv2.sepFilter2D(image, -1, kernel, kernel)
 
 
-def compute_added_blur_mm(total_sigma_mm: float, pixels_per_mm: float) -> float:
-    """Return the sigma that raises a camera's own blur to `total_sigma_mm`, or 0 if none does."""
-    return math.sqrt(max(total_sigma_mm**2 - CAMERA_BLUR_VARIANCE_PX / pixels_per_mm**2, 0))
-
-
 @lru_cache
 def _build_gaussian_kernel(sigma: float) -> FloatArray:
-    return cv2.getGaussianKernel(2 * math.ceil(2.3 * sigma) + 1, sigma, cv2.CV_32F)
+    return cv2.getGaussianKernel(2 * math.ceil(2.5 * sigma) + 1, sigma, cv2.CV_32F)
 
 
-def fill_polygon(shape: tuple[int, ...], points: FloatArray) -> Mask:
+def compute_local_mean(image: FloatArray, width: float) -> FloatArray:
+    """Return the mean over a square whose side is `width`, made odd."""
+    return cv2.blur(image, (round(width) | 1,) * 2)
+
+
+def compute_weighted_mean(image: FloatArray, weights: FloatArray, width: float) -> FloatArray:
+    """Return `compute_local_mean` of the pixels that have weight."""
+    total_weight = compute_local_mean(weights, width) + EPSILON
+    return compute_local_mean(image * weights, width) / total_weight
+
+
+def compute_ramp(values: FloatArray, start: float, end: float) -> FloatArray:
+    """Return 0 at `start` and before it, and 1 at `end` and beyond it."""
+    return np.clip((values - start) / (end - start), 0, 1)
+
+
+def close_image(image: FloatArray, height: float, width: float) -> FloatArray:
+    """Fill the dark features that a rectangle of that size does not fit into."""
+    kernel = np.ones((round(height) | 1, round(width) | 1), np.uint8)
+    return cv2.morphologyEx(image, cv2.MORPH_CLOSE, kernel)
+
+
+def find_peaks(image: FloatArray, radius: int, mask: Mask) -> IntArray:
+    """Return the (x, y) of the local maxima that lie in `mask`."""
+    is_peak = image == cv2.dilate(image, np.ones((2 * radius + 1,) * 2, np.uint8))
+    rows, columns = np.divmod(np.flatnonzero(is_peak & mask), image.shape[1])
+    return np.column_stack([columns, rows])
+
+
+def fill_polygon(shape: tuple[int, ...], points: FloatArray, margin: float = 0) -> Mask:
     mask = np.zeros(shape, np.uint8)
-    cv2.fillPoly(mask, [np.round(points).astype(np.int32)], (1,))
+    polygons = [np.round(points).astype(np.int32)]
+    cv2.fillPoly(mask, polygons, (1,))
+    if margin:
+        cv2.polylines(mask, polygons, isClosed=True, color=(1,), thickness=round(2 * margin))
     return mask.view(bool)
 
 
 def reduce_image(image: ByteImage, scale: float) -> ByteImage:
-    """Return `image` reduced by area averaging. Halving first takes OpenCV's fast path."""
-    while scale <= 0.5:
-        image = cv2.resize(image, None, None, 0.5, 0.5, cv2.INTER_AREA)
-        scale *= 2
-    return image if scale == 1 else cv2.resize(image, None, None, scale, scale, cv2.INTER_AREA)
-
-
-def resize_mask(mask: Mask, shape: tuple[int, ...]) -> Mask:
-    resized = cv2.resize(mask.view(np.uint8), shape[::-1], interpolation=cv2.INTER_NEAREST_EXACT)
-    return resized.view(bool)
+    return cv2.resize(image, None, None, scale, scale, cv2.INTER_AREA)
 
 
 def dilate_mask(mask: Mask, radius: float) -> Mask:
-    offsets = np.arange(-round(radius), round(radius) + 1)
-    disk = np.hypot.outer(offsets, offsets) <= round(radius)
-    return cv2.dilate(mask.view(np.uint8), disk.view(np.uint8)).view(bool)
+    disk = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (2 * round(radius) + 1,) * 2)
+    return cv2.dilate(mask.view(np.uint8), disk).view(bool)
+
+
+def compute_curvatures(image: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return half the sum and half the difference of the Hessian's eigenvalues.
+
+    The first minus the second is positive only in a dark pit, and not on a line or an edge.
+    """
+    xx = cv2.Sobel(image, -1, 2, 0, scale=1 / 8)
+    yy = cv2.Sobel(image, -1, 0, 2, scale=1 / 8)
+    xy = cv2.Sobel(image, -1, 1, 1, scale=1 / 4)
+    return xx + yy, cv2.magnitude(xx - yy, xy)
 
 
 def compute_flat_indices(points: FloatArray, shape: tuple[int, ...]) -> IntArray:
     """Return the index of the pixel that holds each (x, y) of `points`, or of the nearest one."""
-    columns, rows = points.astype(int).T
-    return np.asarray(np.ravel_multi_index((rows, columns), shape, mode="clip"))
+    pixels = points.astype(int)
+    return np.asarray(np.ravel_multi_index((pixels[..., 1], pixels[..., 0]), shape, mode="clip"))
+
+
+def sample_map(image: FloatArray, points: FloatArray) -> FloatArray:
+    """Return the pixel that holds each (x, y) of `points`."""
+    pixels = image.reshape(-1, *image.shape[2:])
+    return pixels.take(compute_flat_indices(points, image.shape[:2]), axis=0)
+
+
+def sample_rings(image: FloatArray, centers: IntArray, radius: float) -> FloatArray:
+    """Return (2, n, 8, ...): for each of n `centers`, the two ends of eight diameters."""
+    angles = np.linspace(0, np.pi, 8, endpoint=False)
+    offsets = np.round(radius * np.column_stack([np.cos(angles), np.sin(angles)]))
+    return sample_map(image, centers[:, np.newaxis] + np.array([[offsets], [-offsets]]))

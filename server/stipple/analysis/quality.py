@@ -1,36 +1,63 @@
 """Measures the properties of a photo that the quality gate judges."""
 
 import math
+from typing import NamedTuple
 
 import cv2
 import numpy as np
 
-from stipple.analysis.imaging import LOG_LEVELS, blur_image
-from stipple.analysis.patch import FacePatches, ZonePatch
+from stipple.analysis.face_image import MM_GRID, ZONE_LABELS, DetailPatch, FaceImage
+from stipple.analysis.imaging import blur_image, convert_to_linear
+from stipple.analysis.lighting import Lighting
+from stipple.analysis.skin import Skin
 from stipple.analysis.subject import Subject
-from stipple.analysis.zones import ZONE_LANDMARK_INDICES
+from stipple.analysis.zones import CORE_INDICES, MID_FACE_INDICES
 from stipple.domain.skin import Zone
-from stipple.photos.arrays import ByteImage
+from stipple.photos.arrays import ByteImage, FloatArray
+from stipple.photos.srgb import LINEAR_LEVELS
 
-CLIPPED_LEVEL = 250
-CHROMA_THUMBNAIL_SIDE = 64
+CLIPPED_SRGB_LEVEL = 250
+THUMBNAIL_SIDE = 64
+MIN_BACKLIGHT_FRACTION = 0.06
+"""Of the photo that is clipped: a window, and not only a lamp."""
+STOPS_PER_HAZE = 8
+"""Light from behind does its harm by flare, so the haze at its limit counts as about one stop."""
+COLOR_AXES = np.array([(1, 0, -1), (1, -2, 1)])
+"""On log R, G and B: blue to orange, and green to magenta."""
+TYPICAL_COLOR = (0.95, 0.35)
+MAX_COLOR_CAST = (1.12, 0.85)
+"""On those axes, the center and the radii of an ellipse around the real photos in white light."""
+COLOR_OFFSET = 0.003
+"""Linear light that keeps the logarithm of an empty channel finite."""
+SCLERA_PERCENTILE = 80
+NOISE_BLOCK_PX = 16
+NOISE_PERCENTILE = 10
+"""Sensor noise is what the smoothest blocks still have."""
+REFERENCE_PIXELS_PER_MM = 7
+"""Of the median selfie."""
+
+
+class Grain(NamedTuple):
+    """Standard deviations of pixel-level detail, in 8-bit levels."""
+
+    noise_sigma: float
+    skin_sigma: float
 
 
 def measure_frame_margin(subject: Subject) -> float:
-    """Return the least distance in mm from a zone to the photo's edge; negative past the edge."""
-    photo, face = subject
-    points = face.landmarks[np.concatenate(list(ZONE_LANDMARK_INDICES.values())), :2]
+    """Return the least distance in mm from a core to the photo's edge; negative past the edge."""
+    photo, face = subject.photo, subject.face
+    points = face.landmarks[np.concatenate(list(CORE_INDICES.values())), :2]
     margins = np.minimum(points, (photo.bounds.width, photo.bounds.height) - points)
     return float(margins.min()) / face.pixels_per_mm
 
 
-def measure_chroma_spread(subject: Subject) -> float:
+def measure_chroma_spread(image: FaceImage) -> float:
     """Return the RMS chroma that luma does not predict across the face, over the mean luma.
 
     It is near 0 in a gray photo, and also in a tinted one such as sepia.
     """
-    photo, face = subject
-    thumbnail = photo.read_thumbnail(face.box.intersect(photo.bounds), CHROMA_THUMBNAIL_SIDE)
+    thumbnail = cv2.resize(cv2.pyrDown(image.rgb), (THUMBNAIL_SIDE,) * 2)
     denoised = blur_image(thumbnail.astype(np.float32), sigma=1)
     pixels = cv2.cvtColor(denoised, cv2.COLOR_RGB2YCrCb).reshape(-1, 3).astype(float)
     luma_powers, chroma = np.vander(pixels[:, 0] / 255, 5), pixels[:, 1:]
@@ -38,36 +65,87 @@ def measure_chroma_spread(subject: Subject) -> float:
     return math.sqrt(np.square(residuals).sum(axis=1).mean()) / float(pixels[:, 0].mean())
 
 
-def measure_light_level(patches: FacePatches) -> float:
-    """Return the 8-bit level of the whites of the eyes, or of the skin if that is brighter.
+def measure_light_level(lighting: Lighting) -> float:
+    """Return the white level as an 8-bit level."""
+    return float(np.searchsorted(LINEAR_LEVELS, lighting.white_level))
 
-    The eyes show that dark skin is well lit, which its own level cannot.
+
+def measure_clipped_fraction(image: FaceImage) -> float:
+    """Return the fraction of the cores' color samples that are saturated."""
+    return float(np.mean(image.rgb[MM_GRID][image.core_mask[MM_GRID]] >= CLIPPED_SRGB_LEVEL))
+
+
+def measure_haze(lighting: Lighting) -> float:
+    """Return the black level as a fraction of the white level."""
+    return lighting.black_level / lighting.white_level
+
+
+def measure_backlight(subject: Subject, lighting: Lighting) -> float:
+    """Return the stops by which a clipped background outshines the face, or 0 without one."""
+    thumbnail = subject.photo.read_thumbnail(subject.photo.bounds, THUMBNAIL_SIDE)
+    if np.mean(thumbnail[..., 1] >= CLIPPED_SRGB_LEVEL) < MIN_BACKLIGHT_FRACTION:
+        return 0
+    return STOPS_PER_HAZE * measure_haze(lighting) - math.log2(lighting.white_level)
+
+
+def measure_color_cast(image: FaceImage) -> float:
+    """Return the light's distance from white, where `MAX_COLOR_CAST` is 1.
+
+    The whites of the eyes count as much as the skin, so that no skin tone passes for a cast.
     """
-    eye_luma = np.concatenate([eye.luma[eye.zone_mask] for eye in patches.eyes])
-    skin_luma = np.concatenate([_sample_luma(patch) for patch in patches.zones.values()])
-    return float(max(np.percentile(eye_luma, 90), np.percentile(skin_luma, 90)))
+    eye_colors = image.rgb[image.draw_eye_mask()]
+    is_sclera = eye_colors[:, 1] >= np.percentile(eye_colors[:, 1], SCLERA_PERCENTILE)
+    skin_color = _compute_log_color(image.rgb[MM_GRID][image.core_mask[MM_GRID]])
+    color = COLOR_AXES @ (skin_color + _compute_log_color(eye_colors[is_sclera])) / 2
+    return math.hypot(*(color - TYPICAL_COLOR) / MAX_COLOR_CAST)
 
 
-def measure_clipped_share(patches: FacePatches) -> float:
-    """Return the share of the zones' color samples that are saturated."""
-    samples = np.concatenate([_sample_colors(patch) for patch in patches.zones.values()])
-    return float(np.mean(samples >= CLIPPED_LEVEL))
+def measure_color_imbalance(image: FaceImage) -> float:
+    """Return the difference between the cheeks from green to magenta, in natural log units."""
+    return abs(float(COLOR_AXES[1] @ _compare_cheeks(image)))
 
 
-def measure_light_imbalance(patches: FacePatches) -> float:
-    """Return the difference between the cheeks' median luminance, in stops."""
+def measure_light_imbalance(image: FaceImage) -> float:
+    """Return the difference between the cheeks' light, in stops."""
+    red, green, _ = _compare_cheeks(image)
+    return abs(float(red + green)) / 2 / math.log(2)
+
+
+def measure_mid_face_cover(skin: Skin) -> float:
+    """Return the fraction of the nose and the upper cheeks that is not bare skin."""
+    is_mid_face = skin.image.draw_mask(MID_FACE_INDICES) & (skin.image.zone_labels > 0)
+    return 1 - float(skin.bare_mask[is_mid_face].mean()) if skin.visible_zones else 1
+
+
+def measure_grain(image: FaceImage) -> Grain:
+    sigmas = np.concatenate([_map_grain(patch).ravel() for patch in image.zone_patches.values()])
+    return Grain(*np.percentile(sigmas, (NOISE_PERCENTILE, 50)).tolist())
+
+
+def measure_noise(image: FaceImage, lighting: Lighting, grain: Grain) -> float:
+    """Return the noise as a fraction of the 8-bit white level, at the reference resolution.
+
+    At a lower resolution the skin's own texture is pixel-level detail too, and is discounted.
+    """
+    pixels_per_mm = image.eye_patches[0].pixels_per_mm
+    ratio = pixels_per_mm / REFERENCE_PIXELS_PER_MM
+    return grain.noise_sigma * min(ratio, 1 / ratio) / measure_light_level(lighting)
+
+
+def _map_grain(patch: DetailPatch) -> FloatArray:
+    """Return each block's sigma, from a mixed derivative that ignores shading and straight lines."""
+    detail = np.abs(cv2.Sobel(patch.luma, cv2.CV_32F, 1, 1, scale=math.sqrt(math.pi / 2) / 2))
+    return cv2.resize(detail, None, None, 1 / NOISE_BLOCK_PX, 1 / NOISE_BLOCK_PX, cv2.INTER_AREA)
+
+
+def _compare_cheeks(image: FaceImage) -> FloatArray:
+    labels = image.zone_labels[MM_GRID] * image.core_mask[MM_GRID]
     left, right = (
-        np.median(LOG_LEVELS[_sample_luma(patches.zones[zone])])
-        for zone in (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
+        _compute_log_color(image.rgb[MM_GRID][labels == ZONE_LABELS[cheek]])
+        for cheek in (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
     )
-    return float(abs(left - right)) / math.log(2)
+    return np.asarray(left - right)
 
 
-def _sample_luma(patch: ZonePatch) -> ByteImage:
-    return cv2.cvtColor(_sample_colors(patch)[np.newaxis], cv2.COLOR_RGB2GRAY).ravel()
-
-
-def _sample_colors(patch: ZonePatch) -> ByteImage:
-    """Return about one pixel for each mm² of the zone."""
-    step = math.ceil(patch.pixels_per_mm)
-    return patch.rgb[::step, ::step][patch.zone_mask[::step, ::step]]
+def _compute_log_color(colors: ByteImage) -> FloatArray:
+    return np.asarray(np.log(np.median(convert_to_linear(colors), axis=0) + COLOR_OFFSET))

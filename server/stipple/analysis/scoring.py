@@ -1,6 +1,21 @@
-"""Maps a physical measurement to a score from 0 to 100."""
+"""Maps a physical measurement to a score from 0 to 100, and gives the score's uncertainty.
 
+`npm run calibrate` fits the numbers in `calibration.json`.
+"""
+
+import json
+import math
 from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+
+import numpy as np
+
+from stipple.analysis.thresholds import MIN_QUALITY_SCORE
+from stipple.domain.skin import Metric
+from stipple.photos.arrays import FloatArray
+
+CALIBRATION_PATH = Path(__file__).with_name("calibration.json")
 
 
 @dataclass(frozen=True)
@@ -15,8 +30,27 @@ class ScoreScale:
     """The value that scores 50, in the unit of the measurement."""
     steepness: float
     """Doubling the value from `midpoint` scores 67 at a steepness of 1, and 80 at 2."""
+    variances: tuple[float, ...] = ()
+    """Between photos of unchanged skin, in points², for each of `compute_error_terms`."""
 
-    def compute_score(self, value: float) -> int:
-        """Return 0 for a `value` of zero or less."""
-        odds: float = (max(value, 0.0) / self.midpoint) ** self.steepness
-        return round(100 * odds / (1 + odds))
+    def compute_scores(self, values: FloatArray | float) -> FloatArray:
+        odds = (np.maximum(values, 0) / self.midpoint) ** self.steepness
+        return np.asarray(np.round(100 * odds / (1 + odds)))
+
+    def compute_uncertainty(self, score: int, quality_score: int) -> int:
+        """Return the standard deviation of `score` in points, rounded up."""
+        return math.ceil(
+            math.sqrt(np.dot(self.variances, compute_error_terms(score, quality_score)))
+        )
+
+
+def compute_error_terms(score: float, quality_score: float) -> tuple[float, float, float]:
+    """Return a constant, a term that peaks in mid-scale, and that term for a poor photo."""
+    centrality = score * (100 - score) / 50**2
+    return 1, centrality, centrality * (100 - quality_score) / (100 - MIN_QUALITY_SCORE)
+
+
+@cache
+def load_scales() -> dict[Metric, ScoreScale]:
+    calibration = json.loads(CALIBRATION_PATH.read_bytes())
+    return {metric: ScoreScale(**calibration[metric]) for metric in Metric}

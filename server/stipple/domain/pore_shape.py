@@ -1,22 +1,30 @@
 """Decides a pore shape from the evidence of one photo or of several."""
 
+import math
 from collections.abc import Sequence
-from statistics import NormalDist, fmean
+from statistics import fmean
 from typing import NamedTuple
 
 from stipple.domain.measurements import ShapeEvidence
 from stipple.domain.skin import PoreShape
 
-MAX_ROUND_ELONGATION = 0.068
+STRETCHED_ELONGATION = 0.13
+"""Of composited pores 1.5 to 2.3 times as long as wide. Round pores have about 0."""
+ROUND_PRIOR_ODDS = 3
+"""Most real zones pool to round. These odds alone stay below `MIN_CONFIDENCE`."""
+MIN_ROUND_ELONGATION = -0.13
+"""Pores that look this much wider than long show lines or overhead light, and not their shape."""
 MIN_TEARDROP_TAPER = 0.025
-MIN_CONFIDENCE = 0.65
-MIN_CLEAR_CONFIDENCE = 0.97
+"""Half the taper of rendered teardrops."""
+MIN_CONFIDENCE = 0.8
+MIN_CLEAR_CONFIDENCE = 0.99
+"""From here on, a second selfie agrees in at least 90% of real pairs."""
 
 
 class ShapeDecision(NamedTuple):
     shape: PoreShape
     confidence: float
-    """From 0.5 to 1, that the pores are or are not round."""
+    """The probability that the pores are, or are not, round."""
 
 
 def pool_shape_evidence(evidence: Sequence[ShapeEvidence]) -> ShapeEvidence:
@@ -30,12 +38,14 @@ def pool_shape_evidence(evidence: Sequence[ShapeEvidence]) -> ShapeEvidence:
 
 
 def decide_shape(evidence: ShapeEvidence) -> ShapeDecision | None:
-    """Return None if `evidence` is inconclusive."""
-    margin = evidence.elongation - MAX_ROUND_ELONGATION
-    confidence = round(NormalDist(0, evidence.standard_error).cdf(abs(margin)), 2)
-    if confidence < MIN_CONFIDENCE:
+    """Weigh round against stretched pores by Bayes' rule. Return None if neither is likely."""
+    margin = STRETCHED_ELONGATION / 2 - evidence.elongation
+    log_likelihood_ratio = STRETCHED_ELONGATION * margin / evidence.standard_error**2
+    round_log_odds = log_likelihood_ratio + math.log(ROUND_PRIOR_ODDS)
+    confidence = round(1 / (1 + math.exp(-abs(round_log_odds))), 2)
+    if confidence < MIN_CONFIDENCE or evidence.elongation < MIN_ROUND_ELONGATION:
         return None
-    if margin < 0:
+    if round_log_odds > 0:
         return ShapeDecision(PoreShape.ROUND, confidence)
     is_teardrop = evidence.taper > MIN_TEARDROP_TAPER
     return ShapeDecision(PoreShape.TEARDROP if is_teardrop else PoreShape.ELONGATED, confidence)

@@ -1,68 +1,70 @@
-"""Oil: how much light the skin reflects as a mirror does, relative to the light on the face."""
+"""Oil: the contrast of narrow highlights. Matte skin spreads its reflection widely."""
 
 import math
-from collections.abc import Iterable
 
+import cv2
 import numpy as np
 
-from stipple.analysis.appearance.channel import Channel
-from stipple.analysis.appearance.reflection import SkinLayers
-from stipple.analysis.imaging import blur_image, convert_to_linear
-from stipple.analysis.patch import ZonePatch
-from stipple.analysis.scoring import ScoreScale
-from stipple.domain.skin import Zone
+from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM
+from stipple.analysis.imaging import (
+    blur_image,
+    close_image,
+    compute_local_mean,
+    compute_ramp,
+    compute_weighted_mean,
+)
+from stipple.analysis.measurement import Measurement, average_by_zone, average_locally, blend_cheeks
+from stipple.analysis.skin import Skin
+from stipple.photos.arrays import FloatArray, Mask
 
-OIL_SCALE = ScoreScale(midpoint=0.028, steepness=1.8)
-
-GLINT_SIGMA_MM = 0.23
-GLINT_WEIGHT = 0.87
-HIGHLIGHT_YIELD = {
-    Zone.FOREHEAD: 1.0,
-    Zone.NOSE: 0.68,
-    Zone.LEFT_CHEEK: 0.75,
-    Zone.RIGHT_CHEEK: 0.75,
-    Zone.CHIN: 0.8,
-}
-"""The shine of equally oily zones. Less of a curved or oblique zone mirrors a light source."""
-
-SCLERA_SIGMA_MM = 0.4
-SCLERA_PERCENTILE = 93
-MIN_SKIN_TO_SCLERA_RATIO = 0.07
-MAX_SKIN_TO_SCLERA_RATIO = 0.6
-
-
-def measure_oil(zone: Zone, skin: SkinLayers, white_level: float) -> float:
-    """Return the zone's shine as a fraction of `white_level`.
-
-    Shine is a weighted geometric mean of glints and broad reflection, because each alone has other
-    causes: rough or noisy skin has specks, and a camera's tone curve whitens bright matte skin.
-    """
-    image = skin.image
-    glints = Channel(image.linear_rgb[..., 1], sigma_mm=GLINT_SIGMA_MM).height
-    reflection = skin.reflection_share * image.smooth_rgb[..., 1]
-    glint_level = math.sqrt(image.compute_mean(glints**2))
-    reflection_level = math.sqrt(image.compute_mean(reflection**2))
-    shine: float = glint_level**GLINT_WEIGHT * reflection_level ** (1 - GLINT_WEIGHT)
-    return shine / white_level / HIGHLIGHT_YIELD[zone]
+MAX_GAP_MM = 1.0
+"""Darker detail up to this width, such as a pore, is filled."""
+MAX_HIGHLIGHT_WIDTH_MM = 6
+"""Tuned. A wider limit repeats better, but only because it measures the ridge of a matte nose."""
+COLOR_WINDOW_MM = 5
+MATTE_PERCENTILE = 25
+FULL_WHITENESS = 0.3
+WHITENESS_GAIN = 0.5
+"""A highlight counts that much more where log(blue / red) is this far above matte skin's."""
+LEVEL_RANGE = (-2, 0.5)
+LEVEL_EXPONENT = 0.6
+"""Tuned. Contrast in shadow is mostly noise, so it is weighted by the relative light."""
+SHADING_EXPONENT = 0.4
+"""Tuned. Hard light strengthens the highlights of unchanged skin."""
+TONE_EXPONENT = 0.7
+"""Equal shine has more contrast on darker skin. Tuned so that rendered tones score alike."""
 
 
-def estimate_white_level(eyes: Iterable[ZonePatch], skins: Iterable[SkinLayers]) -> float:
-    """Return the linear green level of the whites of the eyes, which measures the light.
-
-    Shine relative to the skin itself would read several times higher on dark skin. The range of
-    human skin bounds the result, for eyes that are closed, shaded or behind reflecting glasses.
-    """
-    skin_level = np.mean([_measure_diffuse_level(skin) for skin in skins])
-    sclera_level = np.mean([_measure_sclera_level(eye) for eye in eyes])
-    lowest, highest = skin_level / MAX_SKIN_TO_SCLERA_RATIO, skin_level / MIN_SKIN_TO_SCLERA_RATIO
-    return float(np.clip(sclera_level, lowest, highest))
-
-
-def _measure_diffuse_level(skin: SkinLayers) -> float:
-    return skin.image.compute_mean((1 - skin.reflection_share) * skin.image.smooth_rgb[..., 1])
+def measure_oil(skin: Skin, mark_mask: Mask) -> Measurement:
+    """Return the RMS log contrast of the highlights, corrected for the light and the skin tone."""
+    weights = (skin.hairless_mask & skin.image.core_mask)[MM_GRID].astype(np.float32)
+    energy = compute_local_mean(_map_highlights(skin, mark_mask) ** 2, PIXELS_PER_MM)[MM_GRID]
+    energy *= _map_gain(skin, weights) ** 2
+    mean_energies = average_by_zone(skin, energy, weights)
+    return Measurement(
+        zone_values=blend_cheeks({zone: math.sqrt(mean) for zone, mean in mean_energies.items()}),
+        local_values=np.sqrt(average_locally(energy, weights).clip(0)),
+    )
 
 
-def _measure_sclera_level(eye: ZonePatch) -> float:
-    eye = eye.crop_to_skin(3 * SCLERA_SIGMA_MM)
-    green = blur_image(convert_to_linear(eye.rgb[..., 1]), SCLERA_SIGMA_MM * eye.pixels_per_mm)
-    return float(np.percentile(green[eye.zone_mask], SCLERA_PERCENTILE))
+def _map_highlights(skin: Skin, mark_mask: Mask) -> FloatArray:
+    gap, width = MAX_GAP_MM * PIXELS_PER_MM, MAX_HIGHLIGHT_WIDTH_MM * PIXELS_PER_MM
+    green = close_image(blur_image(cv2.extractChannel(skin.log_rgb, 1), sigma=0.8), gap, gap)
+    # The skin between two freckles would otherwise be a narrow bright feature.
+    green = np.where(mark_mask, close_image(green, width, width), green)
+    return np.asarray(green + close_image(-green, width, width))
+
+
+def _map_gain(skin: Skin, weights: FloatArray) -> FloatArray:
+    red, _, blue = cv2.split(skin.log_rgb[MM_GRID])
+    level = compute_weighted_mean(red, weights, COLOR_WINDOW_MM)
+    level -= np.median(level[weights > 0])
+    whiteness = compute_weighted_mean(blue - red, weights, COLOR_WINDOW_MM)
+    whiteness -= np.percentile(whiteness[weights > 0], MATTE_PERCENTILE)
+    relative_tone = min(skin.lighting.skin_level / skin.lighting.sclera_level, 1)
+    return np.asarray(
+        np.exp(LEVEL_EXPONENT * level.clip(*LEVEL_RANGE))
+        * (1 + WHITENESS_GAIN * compute_ramp(whiteness, 0, FULL_WHITENESS))
+        * relative_tone**TONE_EXPONENT
+        / skin.shading_contrast**SHADING_EXPONENT
+    )

@@ -1,83 +1,71 @@
-"""Redness: how much more hemoglobin color a zone has than the calmest skin of the same face."""
+"""Redness: how much more hemoglobin color a zone has than the least red skin of the same face.
 
-from collections.abc import Mapping
-from typing import NamedTuple
+The baseline is the face's own, because one photo cannot tell an evenly red face from red light.
+"""
 
 import cv2
 import numpy as np
 
-from stipple.analysis.appearance.filters import compute_local_mean, compute_ramp
-from stipple.analysis.appearance.reflection import SkinLayers, compute_whiteness
-from stipple.analysis.appearance.skin_color import (
-    HEMOGLOBIN_ABSORBANCE,
-    SkinColor,
-    compute_erythema,
-)
-from stipple.analysis.appearance.skin_image import MM_GRID
-from stipple.analysis.scoring import ScoreScale
-from stipple.domain.skin import Zone
-from stipple.photos.arrays import FloatArray
+from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM
+from stipple.analysis.imaging import compute_local_mean, compute_ramp, compute_weighted_mean
+from stipple.analysis.measurement import Measurement, average_by_zone
+from stipple.analysis.skin import Skin
+from stipple.photos.arrays import FloatArray, Mask
 
-REDNESS_SCALE = ScoreScale(midpoint=0.21, steepness=2.0)
-
-WINDOW_MM = 31
-"""Wider than the blocks in which JPEG quantizes color at the lowest accepted resolution."""
-BASELINE_PERCENTILE = 60
-MAX_WHITE_SHARE = 0.7
-MIN_WEIGHT = 0.01
-GRAYNESS_RAMP = (0.05, 0.25)
-MIN_READABLE_SHARE = 0.8
-
-
-class SkinSamples(NamedTuple):
-    """One value for each mm² of a zone."""
-
-    hemoglobin: FloatArray
-    grayness: FloatArray
+BLUE_WEIGHT = 0.85
+"""At 1, the index ignores melanin and color temperature exactly, but has all of blue's noise."""
+SHADOW_LEVEL_RAMP = (-1.0, -0.3)
+"""Skin gains its weight over these log ratios to the median level."""
+PERIPHERY_WEIGHT = 0.5
+"""Skin that faces sideways takes on the color of walls, hair and clothes."""
+MIN_WEIGHT = 0.02
+"""Of shadow, stubble, marks and clipped red. It leaves every visible zone a value."""
+CLIPPED_RED_SRGB_LEVEL = 250
+WINDOW_MM = 9
+"""Wider than JPEG's color blocks at the lowest accepted resolution."""
+BASELINE_PERCENTILE = 35
+MIN_SATURATION = 0.7
+SATURATION_EXPONENT = 0.6
+"""Tuned. Phones raise color differences together with the skin's log(red / blue)."""
 
 
-def measure_redness(
-    skins: Mapping[Zone, SkinLayers], clear_weights: Mapping[Zone, FloatArray]
-) -> dict[Zone, float]:
-    """Return each zone's mean hemoglobin contrast above the face's baseline.
-
-    The baseline is the face's own, because one photo cannot tell an evenly red face from red light.
-    """
-    samples = {zone: _sample_skin(skin, clear_weights[zone]) for zone, skin in skins.items()}
-    hemoglobin = np.concatenate([zone_samples.hemoglobin for zone_samples in samples.values()])
-    baseline = hemoglobin[hemoglobin <= np.percentile(hemoglobin, BASELINE_PERCENTILE)].mean()
-    return {zone: _measure_excess(samples[zone], baseline) for zone in samples}
-
-
-def _measure_excess(samples: SkinSamples, baseline: float) -> float:
-    """Skip gray skin: under shine, skylight or beard shadow, its hue is not that of its blood."""
-    weights = 1 - compute_ramp(samples.grayness, *GRAYNESS_RAMP)
-    excess = (samples.hemoglobin - baseline).clip(0)
-    return float(np.mean(excess * weights) / max(weights.mean(), MIN_READABLE_SHARE))
-
-
-def _sample_skin(skin: SkinLayers, clear_weight: FloatArray) -> SkinSamples:
-    weights = cv2.merge([clear_weight[MM_GRID].clip(MIN_WEIGHT)] * 3)
-    sums = compute_local_mean(skin.image.linear_rgb[MM_GRID] * weights, WINDOW_MM)
-    colors = (sums / compute_local_mean(weights, WINDOW_MM))[skin.image.mask[MM_GRID]]
-    colors *= skin.color.gains
-    red, _, blue = colors.T
-    return SkinSamples(
-        hemoglobin=_compute_matte_erythema(colors, skin.color) / _compute_sensitivity(skin.color),
-        grayness=compute_whiteness(red, blue, skin.color.blue_ratio) / red,
+def measure_redness(skin: Skin, mark_mask: Mask) -> Measurement:
+    """Return the mean excess of the erythema index, in natural log units."""
+    red, green, blue = cv2.split(compute_local_mean(skin.log_rgb, PIXELS_PER_MM)[MM_GRID])
+    is_bare = skin.bare_mask[MM_GRID]
+    weights = _compute_weights(skin, red, mark_mask)
+    # Hemoglobin absorbs green more than red and blue. Melanin absorbs in about equal steps.
+    erythema = red - green - BLUE_WEIGHT * (green - blue)
+    erythema -= _fit_light_color(skin, erythema, red, weights)
+    erythema = compute_weighted_mean(erythema, weights, WINDOW_MM)
+    baseline = np.percentile(
+        erythema[is_bare], BASELINE_PERCENTILE, weights=weights[is_bare], method="inverted_cdf"
     )
+    saturation = max(float(np.median((red - blue)[is_bare])), MIN_SATURATION)
+    excess = np.maximum(erythema - baseline, 0) / saturation**SATURATION_EXPONENT
+    return Measurement(average_by_zone(skin, excess, weights), np.where(is_bare, excess, np.nan))
 
 
-def _compute_matte_erythema(colors: FloatArray, skin_color: SkinColor) -> FloatArray:
-    """Return the erythema index of (n, 3) `colors` without their white part."""
-    whiteness = compute_whiteness(colors[:, 0], colors[:, 2], skin_color.blue_ratio)
-    whiteness = np.minimum(whiteness, MAX_WHITE_SHARE * colors.min(axis=1))
-    return compute_erythema(colors - whiteness[:, np.newaxis])
+def _compute_weights(skin: Skin, level: FloatArray, mark_mask: Mask) -> FloatArray:
+    is_bare = skin.bare_mask[MM_GRID]
+    weights = compute_ramp(level - np.median(level[is_bare]), *SHADOW_LEVEL_RAMP)
+    weights[~skin.image.core_mask[MM_GRID]] *= PERIPHERY_WEIGHT
+    is_clipped = skin.image.rgb[MM_GRID][..., 0] >= CLIPPED_RED_SRGB_LEVEL
+    weights[skin.hair_mask[MM_GRID] | mark_mask[MM_GRID] | is_clipped] = 0
+    return np.asarray(np.maximum(weights, MIN_WEIGHT) * is_bare)
 
 
-def _compute_sensitivity(skin_color: SkinColor) -> float:
-    """Return the rise of that index per unit of hemoglobin, which is lower on pale skin."""
-    contrasts = (0, REDNESS_SCALE.midpoint)
-    colors = skin_color.matte_rgb * np.exp(-np.outer(contrasts, HEMOGLOBIN_ABSORBANCE))
-    calm, flushed = _compute_matte_erythema(colors, skin_color)
-    return float(flushed - calm) / REDNESS_SCALE.midpoint
+def _fit_light_color(
+    skin: Skin, erythema: FloatArray, level: FloatArray, weights: FloatArray
+) -> FloatArray:
+    """Return the part of `erythema` that follows shadow, or a second lamp on one side."""
+    rows, columns = np.indices(level.shape, np.float32)
+    down = skin.image.down_direction
+    sideways = columns * down.imag - rows * down.real
+    predictors = np.dstack([np.ones_like(level), level, sideways])
+    root_weights = np.sqrt(weights[::2, ::2, np.newaxis])
+    coefficients = np.linalg.lstsq(
+        (predictors[::2, ::2] * root_weights).reshape(-1, 3),
+        (erythema[::2, ::2, np.newaxis] * root_weights).ravel(),
+    )[0]
+    return np.asarray(predictors @ coefficients)

@@ -1,1 +1,1 @@
-"""Measures the size, density and shape of the pores in a zone."""
+"""Measures pores and blackheads in the detail patches."""

@@ -1,49 +1,65 @@
-"""Finds single pores: dark blobs that stand out from the texture around them."""
+"""Finds single pores, and tests whether they stand out from noise."""
 
-from dataclasses import dataclass
+import math
+from collections.abc import Iterable
+from typing import NamedTuple
 
-import cv2
 import numpy as np
 
-from stipple.analysis.imaging import blur_image
-from stipple.analysis.patch import ZonePatch
+from stipple.analysis.imaging import find_peaks, sample_map
+from stipple.analysis.measurement import Marks
+from stipple.analysis.pores.relief import MIN_SPACING_PX, Relief
 from stipple.photos.arrays import FloatArray, IntArray
 
-CENTER_SIGMA_MM = 0.11
-MIN_CENTER_SIGMA_PX = 0.6
-SURROUND_SIGMA_RATIO = 1.3
-MIN_SPACING_MM = 0.3
-TEXTURE_WINDOW_MM = 6.0
-TEXTURE_FLOOR = 0.002
-MIN_SALIENCE = 5.7
+MIN_SALIENCE = 6.0
+"""A peak's curvature over the mean curvature of the opposite sign: 2.4 sigmas of pure noise."""
+MIN_TEXTURE = 0.0002
+"""The curvature of a fraction of an 8-bit level."""
+LISTED_RADIUS_MM = 0.25
+MIN_LISTED_SALIENCE = 8.0
+"""3.2 sigmas, which noise reaches about once in a cm²."""
+MAX_LISTED_COUNT = 150
 
 
-@dataclass(frozen=True)
-class Pores:
+class Pores(NamedTuple):
+    """Sorted by falling salience."""
+
     centers: IntArray
-    """(n, 2) x and y in patch pixels."""
+    """(x, y) in pixels of the relief."""
     saliences: FloatArray
-    """Each pore's blob response divided by the level of the texture around it."""
+    speck_count: int
+    """The bright peaks that pass the same test. Noise gives as many of them as dark ones."""
+
+    @property
+    def excess_count(self) -> int:
+        return max(len(self.centers) - self.speck_count, 0)
 
 
-def detect_pores(patch: ZonePatch, log_luminance: FloatArray) -> Pores:
-    """Return the pores on the unclipped skin of `patch`.
+def compute_significance(zone_pores: Iterable[Pores]) -> float:
+    """Return the excess of dark over bright peaks, in standard deviations of pure noise."""
+    counts = [(len(pores.centers), pores.speck_count) for pores in zone_pores]
+    pit_count, speck_count = np.sum(counts, axis=0)
+    return float(pit_count - speck_count) / math.sqrt(pit_count + speck_count + 1)
 
-    The threshold follows the mean bright-side response nearby. That is low between sparse pores
-    and high in noise and shine, so the gaps between glints are not counted.
-    """
-    center_sigma = max(CENTER_SIGMA_MM * patch.pixels_per_mm, MIN_CENTER_SIGMA_PX)
-    center = blur_image(log_luminance, center_sigma)
-    response = blur_image(center, center_sigma * SURROUND_SIGMA_RATIO)
-    response -= center
 
-    neighborhood_size = 2 * round(MIN_SPACING_MM * patch.pixels_per_mm) + 1
-    is_peak = response == cv2.dilate(response, np.ones((neighborhood_size,) * 2, np.uint8))
-    rows, columns = divmod(np.flatnonzero(is_peak & patch.unclipped_skin_mask), response.shape[1])
+def detect_pores(relief: Relief) -> Pores:
+    centers, saliences = _find_salient_peaks(relief, relief.fine_curvature)
+    speck_centers, _ = _find_salient_peaks(relief, -relief.fine_curvature)
+    order = np.argsort(-saliences)
+    return Pores(centers[order], saliences[order], len(speck_centers))
 
-    # Every second row is enough for a mean over so large a window.
-    window_size = round(TEXTURE_WINDOW_MM * patch.pixels_per_mm)
-    texture = cv2.blur(np.minimum(response[::2], 0), (window_size, window_size // 2))
-    saliences = response[rows, columns] / np.hypot(texture[rows // 2, columns], TEXTURE_FLOOR)
-    is_pore = saliences >= MIN_SALIENCE
-    return Pores(np.column_stack([columns, rows])[is_pore], saliences[is_pore])
+
+def list_visible_pores(relief: Relief, pores: Pores) -> Marks:
+    salient_count = np.count_nonzero(pores.saliences >= MIN_LISTED_SALIENCE)
+    count = min(int(salient_count), pores.excess_count, MAX_LISTED_COUNT)
+    return Marks(
+        centers=relief.locate_points(pores.centers[:count]),
+        radii_mm=np.full(count, LISTED_RADIUS_MM),
+        weights=pores.saliences[:count],
+    )
+
+
+def _find_salient_peaks(relief: Relief, curvature: FloatArray) -> tuple[IntArray, FloatArray]:
+    salience = curvature / (relief.compute_texture(np.maximum(-curvature, 0)) + MIN_TEXTURE)
+    centers = find_peaks(curvature, MIN_SPACING_PX, relief.mask & (salience >= MIN_SALIENCE))
+    return centers, sample_map(salience, centers)

@@ -10,17 +10,24 @@ import cv2
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 
-from stipple.analysis.patch import ZonePatch
+from stipple.analysis.face_image import PIXELS_PER_MM, FaceImage
+from stipple.analysis.imaging import EPSILON, sample_map
 from stipple.analysis.pores.detection import Pores
+from stipple.analysis.pores.relief import Relief
+from stipple.analysis.skin import Skin
 from stipple.photos.arrays import FloatArray, IntArray
 
 MAX_TILT_DEGREES = 45
-MIN_PORE_COUNT = 25
-MAX_PORE_COUNT = 400
+"""Beyond it, foreshortening exceeds the elongation of a teardrop."""
+NORMAL_SMOOTHING_MM = 4
+MIN_PORE_COUNT = 20
+MAX_PORE_COUNT = 250
+"""More pores no longer lower the error, which the light then decides."""
 WINDOW_RADIUS_MM = 0.9
 PORE_SIGMA_MM = 0.16
 TAPER_SIGMA_MM = 0.125
 WALL_SIGMA_MM = 0.3
+"""The Gaussian window of each moment, tuned on composited pores."""
 SALIENCE_RANGE = (5.0, 11.0)
 """A pore's weight rises from 0 to 1 over this range."""
 LINE_ELONGATION_RANGE = (0.5, 0.8)
@@ -40,24 +47,20 @@ class PoreMoments(NamedTuple):
     """Order 1: one wall is lit and the opposite one shaded."""
     foreshortening: complex
     """The elongation that the surface's tilt gives to a circle."""
-    salience: float
 
 
-def measure_moments(
-    patch: ZonePatch, log_luminance: FloatArray, pores: Pores
-) -> PoreMoments | None:
+def measure_moments(skin: Skin, relief: Relief, pores: Pores) -> PoreMoments | None:
     """Return None if fewer than `MIN_PORE_COUNT` pores face the camera."""
-    salient_indices = np.argsort(pores.saliences)[-MAX_PORE_COUNT:]
-    normals = patch.interpolate_normals(pores.centers[salient_indices].astype(np.float32))
+    centers, saliences = pores.centers[:MAX_PORE_COUNT], pores.saliences[:MAX_PORE_COUNT]
+    normals = _interpolate_normals(skin.image, relief.locate_points(centers))
     faces_camera = -normals[:, 2] >= np.cos(np.radians(MAX_TILT_DEGREES))
     if faces_camera.sum() < MIN_PORE_COUNT:
         return None
     normal_x, normal_y, normal_z = normals[faces_camera].T
     foreshortenings = -((normal_x + 1j * normal_y) ** 2) / (1 + normal_z**2)
-    selected_indices = salient_indices[faces_camera]
-    saliences = pores.saliences[selected_indices]
+    saliences = saliences[faces_camera]
 
-    moments = _compute_moments(log_luminance, pores.centers[selected_indices], patch.pixels_per_mm)
+    moments = _compute_moments(skin, relief, _locate_in_patch(relief, centers[faces_camera]))
     depths, wall_shadings, elongations, tapers = moments[0].real, *moments[1:]
     reliability = np.interp(saliences, SALIENCE_RANGE, (0, 1)) ** 3
     reliability *= np.interp(np.abs(elongations / depths), LINE_ELONGATION_RANGE, (1, 0.01))
@@ -72,19 +75,36 @@ def measure_moments(
         taper=complex(weights @ tapers),
         wall_shading=complex(weights @ wall_shadings),
         foreshortening=complex(np.average(foreshortenings, weights=reliability)),
-        salience=float(np.average(saliences, weights=reliability)),
     )
 
 
-def _compute_moments(
-    log_luminance: FloatArray, centers: IntArray, pixels_per_mm: float
-) -> FloatArray:
+def _interpolate_normals(image: FaceImage, points: FloatArray) -> FloatArray:
+    x_offsets = points[:, :1].astype(np.float32) - image.landmarks[:, 0]
+    y_offsets = points[:, 1:].astype(np.float32) - image.landmarks[:, 1]
+    proximity = 1 / (1 + (x_offsets**2 + y_offsets**2) / (NORMAL_SMOOTHING_MM * PIXELS_PER_MM) ** 2)
+    normals = (proximity * proximity * proximity) @ image.landmark_normals.astype(np.float32)
+    return np.asarray(normals / np.linalg.norm(normals, axis=1, keepdims=True))
+
+
+def _locate_in_patch(relief: Relief, peaks: IntArray) -> IntArray:
+    """Return each peak's (x, y) pixel in the detail patch, refined by a parabola on each axis."""
+    curvature = relief.fine_curvature
+    before, peak, after = (
+        sample_map(curvature, peaks[:, np.newaxis] + step * np.eye(2)) for step in (-1, 0, 1)
+    )
+    offsets = (after - before) / (2 * (2 * peak - before - after) + EPSILON)
+    centers = peaks + 0.5 + offsets.clip(-0.49, 0.49)
+    return np.asarray(centers * np.divide(relief.patch.luma.shape, curvature.shape)[::-1], int)
+
+
+def _compute_moments(skin: Skin, relief: Relief, centers: IntArray) -> FloatArray:
     """Return (4, n) Gauss-Laguerre moments of angular orders 0 to 3."""
+    luma, pixels_per_mm = relief.patch.luma, relief.patch.pixels_per_mm
     radius = round(WINDOW_RADIUS_MM * pixels_per_mm)
     kernels = _build_kernels(radius, pixels_per_mm)
-    padded = cv2.copyMakeBorder(log_luminance, radius, radius, radius, radius, cv2.BORDER_REFLECT)
+    padded = cv2.copyMakeBorder(luma, radius, radius, radius, radius, cv2.BORDER_REFLECT)
     windows = sliding_window_view(padded, (2 * radius + 1,) * 2)[centers[:, 1], centers[:, 0]]
-    darkness = -windows.reshape(len(centers), -1)
+    darkness = -skin.lighting.convert_to_log(windows.reshape(len(centers), -1))
     real_parts, imaginary_parts = np.split(np.vstack([kernels.real, kernels.imag]) @ darkness.T, 2)
     return np.asarray(real_parts + 1j * imaginary_parts)
 

@@ -1,88 +1,102 @@
-"""Decides a zone's pore shape, or the reason why the photo does not show one."""
+"""Measures each zone's shape evidence, or gives the reason why the photo has none."""
 
-from statistics import NormalDist
-from typing import NamedTuple
+import cmath
+import math
+from collections.abc import Mapping
+from dataclasses import replace
 
-from stipple.analysis.pores.correction import CorrectedMoments, correct_moments
-from stipple.analysis.pores.moments import PoreMoments
-from stipple.analysis.pores.texture import Texture
-from stipple.domain.measurements import NoShapeReason
-from stipple.domain.skin import PoreShape
+from stipple.analysis.measurement import CHEEKS
+from stipple.analysis.pores.detection import Pores, compute_significance
+from stipple.analysis.pores.moments import PoreMoments, measure_moments
+from stipple.analysis.pores.motion import estimate_motion
+from stipple.analysis.pores.relief import Relief
+from stipple.analysis.skin import Skin
+from stipple.domain.measurements import NoShapeReason, ShapeEvidence
+from stipple.domain.pore_shape import pool_shape_evidence
+from stipple.domain.skin import Zone
 
-MIN_PIXELS_PER_MM = 6.0
-MIN_FAINT_PORE_PIXELS_PER_MM = 7.0
-MIN_FAINT_PORE_TEXTURE_SHARE = 0.4
-MAX_BLUR_MM = 0.33
-MAX_MOTION = 0.155
-MAX_MOTION_ALONG_PORES = 0.11
+MIN_PIXELS_PER_MM = 5.0
+"""Below it, composited round and elongated pores give the same moments."""
+MAX_MOTION = 0.17
+"""A motion of about 0.35 mm, which elongates a round pore as much as a teardrop is."""
 MAX_WALL_SHADING = 0.7
-MIN_CONFIDENCE = 0.65
-TEXTURE_CONFIDENCE_LOSS = 0.35
-"""Discounting the texture also discounts elongated pores that are no darker than it."""
+"""Beyond it, the shaded wall of a composited round pore reads as an elongated pore."""
+MIN_FACE_SIGNIFICANCE = 1.64
+"""A one-sided test at 95% that the photo shows pores, and not only noise."""
+MIN_ZONE_SIGNIFICANCE = 0.5
+"""Given that it does, the zone must have more dark peaks than bright ones."""
 
-# At the reference resolution, aspect ratio 1.1 gives an elongation of about 0.02, and 1.9 of 0.18.
-REFERENCE_PIXELS_PER_MM = 10.0
-MAX_ROUND_ELONGATION = 0.068
-MIN_TEARDROP_TAPER = 0.025
-ELONGATION_RESOLUTION_EXPONENT = 0.7
-TAPER_RESOLUTION_EXPONENT = 1.5
+AXIS_DEGREES = {Zone.LEFT_CHEEK: -15, Zone.RIGHT_CHEEK: 15}
+"""Pores stretch down the face, and on the cheeks a little outward, along the skin's tension lines."""
+FORESHORTENING_GAIN = 0.25
 TAPER_ELONGATION_GAIN = 0.6
-TAPER_ERROR_RATIO = 1.1
-NOISE_BIAS_GAIN = 10
-"""Noise only inflates a magnitude, so the limit for round rises with the elongation's variance."""
+"""Tuned on rendered pores. A teardrop's moments center on its round end and understate its length."""
+REFERENCE_PIXELS_PER_MM = 10
+ELONGATION_RESOLUTION_EXPONENT = 0.5
+TAPER_RESOLUTION_EXPONENT = 1.5
+"""Tuned on rendered pores, whose moments fall with the resolution."""
+LIGHT_ERROR = 0.03
+"""The standard deviation of elongation between selfies that the pores' own scatter leaves open."""
+MAX_CHEEK_DISAGREEMENT = 2
+"""In standard errors. Cheeks that agree this well are two readings of one shape."""
 
 
-class Sharpness(NamedTuple):
-    pixels_per_mm: float
-    blur_mm: float
-    motion: complex
+def measure_shapes(
+    skin: Skin, reliefs: Mapping[Zone, Relief], pores: Mapping[Zone, Pores]
+) -> dict[Zone, ShapeEvidence | NoShapeReason]:
+    if skin.image.photo_pixels_per_mm < MIN_PIXELS_PER_MM:
+        return dict.fromkeys(reliefs, NoShapeReason.LOW_RESOLUTION)
+    if compute_significance(pores.values()) < MIN_FACE_SIGNIFICANCE:
+        return dict.fromkeys(reliefs, NoShapeReason.TOO_FEW_PORES)
+    zones = [(reliefs[zone], pores[zone]) for zone in reliefs]
+    if abs(estimate_motion(zones, skin.image.eye_patches)) > MAX_MOTION:
+        return dict.fromkeys(reliefs, NoShapeReason.MOTION_BLUR)
+
+    shapes = {zone: _measure_shape(skin, zone, reliefs[zone], pores) for zone in reliefs}
+    left, right = (shapes.get(cheek) for cheek in CHEEKS)
+    if isinstance(left, ShapeEvidence) and isinstance(right, ShapeEvidence):
+        shapes |= _pool_cheeks(left, right)
+    return shapes
 
 
-class ShapeEstimate(NamedTuple):
-    """Either `shape` and `confidence`, or `no_shape_reason`."""
-
-    shape: PoreShape | None = None
-    confidence: float | None = None
-    no_shape_reason: NoShapeReason | None = None
-
-
-def classify_shape(
-    moments: PoreMoments | None, texture: Texture, sharpness: Sharpness
-) -> ShapeEstimate:
-    is_faint = texture.share >= MIN_FAINT_PORE_TEXTURE_SHARE
-    if sharpness.pixels_per_mm < (MIN_FAINT_PORE_PIXELS_PER_MM if is_faint else MIN_PIXELS_PER_MM):
-        return ShapeEstimate(no_shape_reason=NoShapeReason.LOW_RESOLUTION)
-    if sharpness.blur_mm > MAX_BLUR_MM or abs(sharpness.motion) > MAX_MOTION:
-        return ShapeEstimate(no_shape_reason=NoShapeReason.MOTION_BLUR)
+def _measure_shape(
+    skin: Skin, zone: Zone, relief: Relief, pores: Mapping[Zone, Pores]
+) -> ShapeEvidence | NoShapeReason:
+    tested_zones = pores.keys() & CHEEKS if zone in CHEEKS else {zone}
+    if compute_significance(pores[zone] for zone in tested_zones) < MIN_ZONE_SIGNIFICANCE:
+        return NoShapeReason.TOO_FEW_PORES
+    moments = measure_moments(skin, relief, pores[zone])
     if moments is None:
-        return ShapeEstimate(no_shape_reason=NoShapeReason.TOO_FEW_PORES)
+        return NoShapeReason.TOO_FEW_PORES
     if abs(moments.wall_shading) > MAX_WALL_SHADING:
-        return ShapeEstimate(no_shape_reason=NoShapeReason.SIDE_LIGHT)
-
-    shape, confidence = _choose_shape(correct_moments(moments, texture), sharpness.pixels_per_mm)
-    if confidence < MIN_CONFIDENCE:
-        return ShapeEstimate(no_shape_reason=NoShapeReason.INCONCLUSIVE)
-    motion_along_pores = (sharpness.motion / moments.elongation).real * abs(moments.elongation)
-    if shape is not PoreShape.ROUND and motion_along_pores > MAX_MOTION_ALONG_PORES:
-        return ShapeEstimate(no_shape_reason=NoShapeReason.MOTION_BLUR)
-    max_confidence = 1 - TEXTURE_CONFIDENCE_LOSS * texture.share
-    return ShapeEstimate(shape, round(min(confidence, max_confidence), 2))
+        return NoShapeReason.SIDE_LIGHT
+    axis = skin.image.down_direction * cmath.rect(1, math.radians(AXIS_DEGREES.get(zone, 0)))
+    return _project_moments(moments, axis, relief.patch.pixels_per_mm)
 
 
-def _choose_shape(moments: CorrectedMoments, pixels_per_mm: float) -> tuple[PoreShape, float]:
-    """Return the likeliest shape, and the confidence that it is, or is not, round."""
-    elongation, taper, error = moments
-    taper_error = TAPER_ERROR_RATIO * error
-    # A teardrop's moments are centered on its round end, which understates its length.
-    elongation += TAPER_ELONGATION_GAIN * max(taper - taper_error, 0)
+def _project_moments(moments: PoreMoments, axis: complex, pixels_per_mm: float) -> ShapeEvidence:
+    resolution_ratio = REFERENCE_PIXELS_PER_MM / pixels_per_mm
+    gain = resolution_ratio**ELONGATION_RESOLUTION_EXPONENT
+    taper = (moments.taper / axis**3).real
+    elongation = (
+        (moments.elongation - FORESHORTENING_GAIN * moments.foreshortening) / axis**2
+    ).real
+    elongation += TAPER_ELONGATION_GAIN * max(taper - moments.elongation_error, 0)
+    return ShapeEvidence(
+        elongation=gain * elongation,
+        taper=taper * resolution_ratio**TAPER_RESOLUTION_EXPONENT,
+        standard_error=math.hypot(gain * moments.elongation_error, LIGHT_ERROR),
+    )
 
-    resolution = pixels_per_mm / REFERENCE_PIXELS_PER_MM
-    elongation_limit = MAX_ROUND_ELONGATION * resolution**ELONGATION_RESOLUTION_EXPONENT
-    elongation_limit += NOISE_BIAS_GAIN * error**2
-    confidence = NormalDist(0, error).cdf(abs(elongation - elongation_limit))
-    if elongation < elongation_limit:
-        return PoreShape.ROUND, confidence
 
-    taper_limit = max(MIN_TEARDROP_TAPER * resolution**TAPER_RESOLUTION_EXPONENT, taper_error)
-    shape = PoreShape.TEARDROP if taper > taper_limit else PoreShape.ELONGATED
-    return shape, confidence
+def _pool_cheeks(left: ShapeEvidence, right: ShapeEvidence) -> dict[Zone, ShapeEvidence]:
+    difference_error = math.hypot(left.standard_error, right.standard_error)
+    if abs(left.elongation - right.elongation) > MAX_CHEEK_DISAGREEMENT * difference_error:
+        return {}
+    pooled = pool_shape_evidence([left, right])
+    # Both cheeks share the light, so its error does not average out.
+    error = math.hypot(pooled.standard_error, LIGHT_ERROR / math.sqrt(2))
+    return {
+        cheek: replace(evidence, elongation=pooled.elongation, standard_error=error)
+        for cheek, evidence in zip(CHEEKS, (left, right), strict=True)
+    }

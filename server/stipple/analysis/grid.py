@@ -2,22 +2,22 @@
 
 import functools
 import math
+from collections.abc import Mapping
 from typing import NamedTuple
 
 import cv2
 import numpy as np
 
-from stipple.analysis.imaging import compute_flat_indices
-from stipple.analysis.patch import ZonePatch
-from stipple.analysis.pores.size import PIXELS_PER_MM, PoreDepthMap, score_mean_depth
-from stipple.analysis.zones import ZONE_LANDMARK_INDICES, ZONE_OUTLINES
+from stipple.analysis.face_image import PIXELS_PER_MM, FaceImage
+from stipple.analysis.imaging import sample_map
+from stipple.analysis.zones import ZONE_OUTLINES
 from stipple.domain.measurements import GridCell
-from stipple.domain.skin import Zone
+from stipple.domain.skin import Metric, Zone
 from stipple.photos.arrays import FloatArray
 
 CELL_PITCH_MM = 6.0
 MIN_BORDER_DISTANCE_MM = 2.0
-MIN_SKIN_SHARE = 0.3
+"""Keeps the app's dots inside its outlines."""
 
 
 class ZoneGrid(NamedTuple):
@@ -27,27 +27,18 @@ class ZoneGrid(NamedTuple):
     """(n, m): each cell's center as a weighted mean of the zone's m outline points."""
 
 
-def score_cells(zone: Zone, patch: ZonePatch, depth_map: PoreDepthMap) -> tuple[GridCell, ...]:
-    """Score the skin around each cell. A cell that is mostly hair, frame or glare is left out."""
-    centers = locate_cells(zone, patch.landmarks) * PIXELS_PER_MM / patch.pixels_per_mm
-    pit_depth, speck_height, weight = depth_map
-    indices = compute_flat_indices(centers, weight.shape)
-    window = (round(CELL_PITCH_MM * PIXELS_PER_MM),) * 2
-    maps = cv2.merge([np.sign(weight), weight, weight * pit_depth, weight * speck_height])
-    cell_means = cv2.blur(maps, window).reshape(-1, 4)[indices]
-    cells = zip(build_grid(zone).map_points.tolist(), cell_means.tolist(), strict=True)
+def sample_cells(
+    zone: Zone, image: FaceImage, local_scores: Mapping[Metric, FloatArray]
+) -> tuple[GridCell, ...]:
+    """Read each cell from maps at 1 px/mm. A cell under cover is left out."""
+    map_points, outline_weights = build_grid(zone)
+    centers = outline_weights @ image.get_zone_outline(zone) / PIXELS_PER_MM
+    cell_scores = np.column_stack([sample_map(local_scores[metric], centers) for metric in Metric])
     return tuple(
-        GridCell(
-            x, y, score_mean_depth(weighted_depth / mean_weight, weighted_height / mean_weight)
-        )
-        for (x, y), (skin_share, mean_weight, weighted_depth, weighted_height) in cells
-        if skin_share >= MIN_SKIN_SHARE
+        GridCell(x, y, *(None if math.isnan(score) else int(score) for score in scores))
+        for (x, y), scores in zip(map_points.tolist(), cell_scores.tolist(), strict=True)
+        if not all(map(math.isnan, scores))
     )
-
-
-def locate_cells(zone: Zone, landmarks: FloatArray) -> FloatArray:
-    """Return the (n, 2) centers of the cells of `zone`, in the coordinates of `landmarks`."""
-    return np.asarray(build_grid(zone).outline_weights @ landmarks[ZONE_LANDMARK_INDICES[zone]])
 
 
 @functools.cache

@@ -1,0 +1,49 @@
+"""Finds skin-colored bumps: a lit side next to a shaded side, both on otherwise even skin."""
+
+import cv2
+import numpy as np
+
+from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
+from stipple.analysis.imaging import (
+    blur_image,
+    compute_curvatures,
+    compute_local_mean,
+    compute_ramp,
+    find_peaks,
+    sample_map,
+)
+from stipple.analysis.measurement import Marks
+from stipple.analysis.skin import Skin
+from stipple.domain.skin import Zone
+
+STEP = 2
+"""Bumps are searched at the color image's resolution over this."""
+SIGMA_PX = 0.7
+SIDE_DISTANCE_PX = 5
+"""At that resolution, each side of a bump of `RADIUS_MM` is a blob, and this window spans both."""
+RADIUS_MM = 1.5
+TEXTURE_WINDOW_MM = 13
+MIN_TEXTURE = 0.004
+SALIENCE_RAMP = (2.4, 3.4)
+"""Tuned: the weaker side's curvature over the mean curvature nearby, plus `MIN_TEXTURE`."""
+
+
+def find_bumps(skin: Skin) -> Marks:
+    """Skip the nose, whose own curves have that pattern. A weight is a radius in mm."""
+    green = blur_image(cv2.pyrDown(cv2.extractChannel(skin.log_rgb, 1)), SIGMA_PX)
+    mean_curvature, anisotropy = compute_curvatures(green)
+    window = np.ones((SIDE_DISTANCE_PX,) * 2, np.uint8)
+    shaded_side = cv2.dilate(mean_curvature - anisotropy, window)
+    lit_side = cv2.dilate(-mean_curvature - anisotropy, window)
+    texture = compute_local_mean(
+        np.abs(mean_curvature) + anisotropy, TEXTURE_WINDOW_MM * PIXELS_PER_MM / STEP
+    )
+    salience = blur_image(np.minimum(shaded_side, lit_side) / (texture + MIN_TEXTURE), SIGMA_PX)
+    is_searched = skin.hairless_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.NOSE])
+    is_candidate = is_searched[::STEP, ::STEP] & (salience > SALIENCE_RAMP[0])
+    centers = find_peaks(salience, SIDE_DISTANCE_PX, is_candidate)
+    return Marks(
+        centers=centers * STEP,
+        radii_mm=np.full(len(centers), RADIUS_MM),
+        weights=RADIUS_MM * compute_ramp(sample_map(salience, centers), *SALIENCE_RAMP),
+    )

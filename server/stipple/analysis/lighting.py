@@ -1,0 +1,60 @@
+"""The light on a face. Levels are linear light from 0 to 1."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+import cv2
+import numpy as np
+
+from stipple.analysis.face_image import FaceImage
+from stipple.analysis.imaging import blur_image
+from stipple.analysis.zones import EYE_INDICES
+from stipple.photos.arrays import ByteImage, FloatArray
+from stipple.photos.srgb import LINEAR_LEVELS
+
+LASH_MARGIN_MM = 1.3
+BLACK_PERCENTILE = 1.5
+"""Of an eye with its lashes, which is about the area of a small pupil."""
+WHITE_PERCENTILE = 90
+"""Of the eyes or the skin. It lies below their highlights."""
+VEIL_FRACTION = 0.85
+"""The part of the black level that is stray light. A pupil also reflects a little of the room."""
+LOG_OFFSET_FRACTION = 0.02
+"""Of the skin level. It stops the logarithm from amplifying noise in near-black pixels."""
+MIN_LEVEL = LINEAR_LEVELS[1]
+
+
+@dataclass(frozen=True)
+class Lighting:
+    black_level: float
+    """Of the pupils and lashes. Haze and flare raise it."""
+    skin_level: float
+    sclera_level: float
+    white_level: float
+    """Of the whites of the eyes or the lit skin, whichever is brighter.
+
+    The eyes show that dark skin is well lit, which its own level cannot.
+    """
+
+    def convert_to_log(self, srgb: ByteImage) -> FloatArray:
+        """Return log linear light without the haze, so that contrast ignores haze and exposure."""
+        return cv2.LUT(srgb, self._log_levels)
+
+    @cached_property
+    def _log_levels(self) -> FloatArray:
+        clear_levels = np.maximum(LINEAR_LEVELS - VEIL_FRACTION * self.black_level, 0)
+        return np.asarray(np.log(clear_levels + LOG_OFFSET_FRACTION * self.skin_level), np.float32)
+
+
+def measure_lighting(image: FaceImage) -> Lighting:
+    luma = cv2.cvtColor(image.rgb, cv2.COLOR_RGB2GRAY)
+    levels = blur_image(cv2.LUT(luma, np.maximum(LINEAR_LEVELS, MIN_LEVEL)), sigma=1)
+    eyes = (levels[image.draw_mask(indices, LASH_MARGIN_MM)] for indices in EYE_INDICES)
+    skin_level, lit_skin_level = np.percentile(levels[image.core_mask][::9], (50, WHITE_PERCENTILE))
+    sclera_level = np.percentile(levels[image.draw_eye_mask()], WHITE_PERCENTILE)
+    return Lighting(
+        black_level=float(min(np.percentile(eye, BLACK_PERCENTILE) for eye in eyes)),
+        skin_level=float(skin_level),
+        sclera_level=float(sclera_level),
+        white_level=float(max(sclera_level, lit_skin_level)),
+    )

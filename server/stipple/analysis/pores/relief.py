@@ -1,0 +1,76 @@
+"""The fine relief of one zone's core, at one resolution for every camera."""
+
+import math
+from dataclasses import dataclass
+from functools import cached_property
+
+import cv2
+import numpy as np
+
+from stipple.analysis.face_image import ZONE_LABELS, DetailPatch
+from stipple.analysis.imaging import EPSILON, blur_image, compute_curvatures, compute_local_mean
+from stipple.analysis.skin import Skin
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray, IntArray, Mask
+
+PIXELS_PER_MM = 6
+BASE_SIGMA_MM = 0.12
+"""The blur that every photo is brought to, which prevents aliasing at that resolution."""
+CAMERA_BLUR_VARIANCE_PX = 0.4
+MIN_ADDED_VARIANCE_PX = 0.12
+FINE_SIGMA_MM = 0.14
+"""Added to the base, it matches a pore of 0.4 mm."""
+COARSE_SIGMA_MM = 0.38
+"""Tuned. A phone's noise and smoothing decide what finer detail shows."""
+TEXTURE_WINDOW_MM = 6
+"""It holds about 15 pores."""
+MIN_SPACING_PX = 2
+"""Closer peaks belong to one pore."""
+
+
+@dataclass(frozen=True)
+class Relief:
+    """Maps are at `PIXELS_PER_MM`."""
+
+    patch: DetailPatch
+    log_luma: FloatArray
+    mask: Mask
+    """The hairless, unclipped core."""
+
+    @property
+    def area_mm2(self) -> float:
+        return np.count_nonzero(self.mask) / PIXELS_PER_MM**2
+
+    @cached_property
+    def fine_luma(self) -> FloatArray:
+        return blur_image(self.log_luma, FINE_SIGMA_MM * PIXELS_PER_MM)
+
+    @cached_property
+    def fine_curvature(self) -> FloatArray:
+        """Positive in a pit, and negative on a glint."""
+        return cv2.Laplacian(self.fine_luma, -1, ksize=3, scale=1 / 8)
+
+    @cached_property
+    def coarse_curvatures(self) -> tuple[FloatArray, FloatArray]:
+        return compute_curvatures(blur_image(self.log_luma, COARSE_SIGMA_MM * PIXELS_PER_MM))
+
+    def compute_texture(self, curvature: FloatArray) -> FloatArray:
+        """Return the local mean of a map of positive `curvature`."""
+        return compute_local_mean(curvature, TEXTURE_WINDOW_MM * PIXELS_PER_MM) + EPSILON
+
+    def locate_points(self, points: IntArray) -> FloatArray:
+        """Convert (x, y) `points` to pixels of the color image."""
+        return self.patch.locate_points(points, self.mask.shape)
+
+
+def create_relief(skin: Skin, zone: Zone) -> Relief:
+    patch = skin.image.zone_patches[zone]
+    added_variance = (BASE_SIGMA_MM * patch.pixels_per_mm) ** 2 - CAMERA_BLUR_VARIANCE_PX
+    sigma = math.sqrt(max(added_variance, MIN_ADDED_VARIANCE_PX))
+    scale = PIXELS_PER_MM / patch.pixels_per_mm
+    height, width = (round(size * scale) for size in patch.luma.shape)
+    log_luma = blur_image(skin.lighting.convert_to_log(patch.luma), sigma)
+    log_luma = cv2.resize(log_luma, (width, height), interpolation=cv2.INTER_CUBIC)
+    core_mask = skin.image.core_mask & (skin.image.zone_labels == ZONE_LABELS[zone])
+    mask = core_mask & skin.hairless_mask & ~skin.clipped_mask
+    return Relief(patch, log_luma, patch.crop_map(mask.view(np.uint8), log_luma.shape).view(bool))

@@ -1,0 +1,91 @@
+"""The skin of a face, which every metric is measured on, and the zones that are hidden."""
+
+from dataclasses import dataclass
+from functools import cached_property
+from statistics import geometric_mean
+
+import numpy as np
+
+from stipple.analysis.cover import find_cover
+from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS, FaceImage
+from stipple.analysis.imaging import compute_weighted_mean
+from stipple.analysis.lighting import Lighting
+from stipple.domain.measurements import HiddenReason
+from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray, Mask
+
+CLIPPED_SRGB_LEVEL = 240
+"""Of the green channel. Tone curves leave no detail above it."""
+MIN_CORE_AREA_MM2 = 120
+"""A smaller core holds too few pores to measure: about 50."""
+MIN_BARE_FRACTION = 0.25
+"""Of a zone. The skin between thicker cover is shaded by it."""
+MIN_HAIR_FRACTION = 0.6
+"""Of a hidden zone's cover, to name it as hair."""
+SHADING_BAND_MM = (9, 25)
+"""Wider than a highlight, and narrower than a zone."""
+MIN_SHADING_CONTRAST = 0.005
+
+
+@dataclass(frozen=True)
+class Skin:
+    """Maps have the shape of `image`."""
+
+    image: FaceImage
+    lighting: Lighting
+    log_rgb: FloatArray
+    bare_mask: Mask
+    """The zones without cover."""
+    hair_mask: Mask
+
+    @cached_property
+    def hairless_mask(self) -> Mask:
+        return self.bare_mask & ~self.hair_mask
+
+    @cached_property
+    def clipped_mask(self) -> Mask:
+        return np.asarray(self.image.rgb[..., 1] >= CLIPPED_SRGB_LEVEL)
+
+    @cached_property
+    def hairless_weights(self) -> FloatArray:
+        return self.hairless_mask.astype(np.float32)
+
+    @cached_property
+    def shading_contrast(self) -> float:
+        """The log contrast of the cores' broad shading. Hard light raises it."""
+        level, weights = self.log_rgb[MM_GRID][..., 0], self.hairless_weights[MM_GRID]
+        fine, coarse = (compute_weighted_mean(level, weights, width) for width in SHADING_BAND_MM)
+        labels = (self.image.zone_labels * (self.image.core_mask & self.hairless_mask))[MM_GRID]
+        return geometric_mean(
+            float((fine - coarse)[labels == ZONE_LABELS[zone]].std()) + MIN_SHADING_CONTRAST
+            for zone in self.visible_zones
+        )
+
+    @cached_property
+    def hidden_reasons(self) -> dict[Zone, HiddenReason]:
+        return {zone: reason for zone in Zone if (reason := self._find_hidden_reason(zone))}
+
+    @property
+    def visible_zones(self) -> list[Zone]:
+        return [zone for zone in Zone if zone not in self.hidden_reasons]
+
+    def _find_hidden_reason(self, zone: Zone) -> HiddenReason | None:
+        zone_mask = self.image.zone_labels == ZONE_LABELS[zone]
+        core_mask = zone_mask & self.image.core_mask
+        pixel_count = np.count_nonzero(core_mask & self.hairless_mask & ~self.clipped_mask)
+        has_core = pixel_count >= MIN_CORE_AREA_MM2 * PIXELS_PER_MM**2
+        if has_core and self.bare_mask[zone_mask].mean() >= MIN_BARE_FRACTION:
+            return None
+        if np.median(self.clipped_mask[core_mask]):
+            return HiddenReason.GLARE
+        cover_mask = zone_mask & ~self.hairless_mask
+        hair_count = np.count_nonzero(cover_mask & self.hair_mask)
+        if zone is Zone.NOSE or hair_count <= MIN_HAIR_FRACTION * np.count_nonzero(cover_mask):
+            return HiddenReason.COVERED
+        return HiddenReason.BEARD if zone is Zone.CHIN else HiddenReason.HAIR
+
+
+def extract_skin(image: FaceImage, lighting: Lighting) -> Skin:
+    log_rgb = lighting.convert_to_log(image.rgb)
+    covered_mask, hair_mask = find_cover(image, log_rgb)
+    return Skin(image, lighting, log_rgb, (image.zone_labels > 0) & ~covered_mask, hair_mask)
