@@ -3,6 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppState, Text } from 'react-native';
 
 import { Button } from '@/components/ui';
+import { PhotoRecoveryHost } from '@/features/photoRecovery/PhotoRecoveryHost';
 import { CaptureQueueSync } from '@/features/scan/CaptureQueueSync';
 import { PendingCaptures } from '@/features/scan/PendingCaptures';
 import { ScanScreen } from '@/features/scan/ScanScreen';
@@ -40,7 +41,7 @@ function Home() {
   );
 }
 
-export async function openScan(fixture: ScanFixture) {
+export async function launchScanApp(fixture: ScanFixture) {
   AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockClear();
   const profile = { voicePrompts: true };
@@ -61,6 +62,7 @@ export async function openScan(fixture: ScanFixture) {
       <>
         <Stack />
         <CaptureQueueSync />
+        <PhotoRecoveryHost />
       </>
     ),
     index: Home,
@@ -70,6 +72,11 @@ export async function openScan(fixture: ScanFixture) {
   };
   renderRouter(routes, { wrapper: app.wrapper });
   await flushUpdates();
+  return app;
+}
+
+export async function openScan(fixture: ScanFixture) {
+  const app = await launchScanApp(fixture);
   await pressControl('Scan');
   return app;
 }

@@ -10,11 +10,14 @@ import { createSampleScene } from './sampleScene';
 
 const CANVAS_HEIGHT = 960;
 const FRAME_INTERVAL_MS = 33;
+/** A 12 MP camera. The sample photo is the middle of its view at the guided distance. */
+const SAMPLE_OPTICS = { photoWidth: 3024, focalLengthMm: 26 };
 
 /** Stands in for the camera in a browser that has none. */
-export function SamplePreview({ onReady, onError }: PreviewProps) {
+export function SamplePreview({ onProfileChange, onReady, onError }: PreviewProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const reportReady = useEffectEvent(onReady);
+  const reportProfile = useEffectEvent(onProfileChange);
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
@@ -29,6 +32,7 @@ export function SamplePreview({ onReady, onError }: PreviewProps) {
       reportReady(scene);
     }
 
+    reportProfile({ optics: SAMPLE_OPTICS });
     startScene().catch(() => reportError());
     return () => {
       isMounted = false;
@@ -44,7 +48,7 @@ export function SamplePreview({ onReady, onError }: PreviewProps) {
         height={CANVAS_HEIGHT}
         style={{ width: '100%', height: '100%', transform: 'scaleX(-1)' }}
       />
-      <View className="absolute top-[9%] rounded-full bg-surface px-2.5 py-1">
+      <View className="absolute top-[24%] rounded-full bg-surface px-2.5 py-1">
         <Text variant="footnoteStrong" color="textSecondary">
           Sample face
         </Text>

@@ -1,27 +1,40 @@
 import { CameraView } from 'expo-camera';
 
-import { frontCamera } from '@/services/capture/frontCamera';
+import { createFrontCamera } from '@/services/capture/frontCamera';
 import type { CameraSession, FaceCamera, PreviewProps } from '@/services/capture/types';
 
 import { loadSamplePhoto } from './samplePhoto';
 import { SamplePreview } from './SamplePreview';
+import { browserFileStore } from '../browser/fileStore';
 
 const MAX_RESOLUTION = { width: { ideal: 4096 }, height: { ideal: 4096 } };
 
+/** The middle 3:4 of a 1080p webcam. A browser reports no optics. */
+const WEBCAM_PROFILE = { optics: { photoWidth: 810, focalLengthMm: 32 }, canChangeSize: false };
+
+const frontCamera = createFrontCamera(browserFileStore);
+
 /** A browser opens a webcam at 640×480, which is too coarse for the analyzer. */
 async function raiseWebcamResolution(): Promise<void> {
-  const stream = document.querySelector('video')?.srcObject;
-  if (stream instanceof MediaStream)
-    await stream.getVideoTracks()[0]?.applyConstraints(MAX_RESOLUTION);
+  const video = document.querySelector('video');
+  await video?.play();
+  if (video?.srcObject instanceof MediaStream)
+    await video.srcObject.getVideoTracks()[0]?.applyConstraints(MAX_RESOLUTION);
 }
 
-function WebcamPreview({ onReady, onError }: PreviewProps) {
+function WebcamPreview(props: PreviewProps) {
   function handleReady(session: CameraSession) {
-    const startSession = () => raiseWebcamResolution().finally(() => onReady(session));
-    document.querySelector('video')?.addEventListener('playing', startSession, { once: true });
+    props.onProfileChange(WEBCAM_PROFILE);
+    const webcamSession: CameraSession = {
+      sampleFrame: () => session.sampleFrame(),
+      // A browser has no screen flash.
+      takePhoto: () => session.takePhoto(false),
+    };
+    const startSession = () => props.onReady(webcamSession);
+    raiseWebcamResolution().then(startSession, startSession);
   }
 
-  return <frontCamera.Preview onReady={handleReady} onError={onError} />;
+  return <frontCamera.Preview {...props} profile={WEBCAM_PROFILE} onReady={handleReady} />;
 }
 
 /** The real camera if the computer has one, and the rendered sample face if it has none. */

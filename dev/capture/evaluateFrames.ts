@@ -1,10 +1,12 @@
 /**
- * Runs the app's positioning rules for the server's threshold benchmark. Reads a JSON array of
- * frames with their faces from stdin, and writes the instruction for each to stdout.
+ * Runs the app's positioning rules for the server's threshold benchmark. Reads a JSON array of frames
+ * with their faces from stdin, and writes each frame's instruction and light to stdout.
  */
 import { readFileSync } from 'node:fs';
 
-import { observeFace } from '@/features/scan/positioning/observation';
+import { chooseFraming } from '@/features/scan/positioning/framing';
+import { observeFrame } from '@/features/scan/positioning/observation';
+import { findRule } from '@/features/scan/positioning/rules';
 import { advancePositioning, INITIAL_POSITIONING } from '@/features/scan/positioning/stateMachine';
 import type { DetectedFace, Frame } from '@/services/capture/types';
 
@@ -14,9 +16,11 @@ const samples: { frame: Frame; faces: DetectedFace[] }[] = JSON.parse(
   readFileSync(STDIN_DESCRIPTOR, 'utf8'),
 );
 
-const instructions = samples.map(({ frame, faces }) => {
-  const sample = { timestampMs: 0, face: observeFace(frame, faces) };
-  return advancePositioning(INITIAL_POSITIONING, sample).instruction;
+const results = samples.map(({ frame, faces }) => {
+  const sample = observeFrame(frame, faces, chooseFraming(null, 0));
+  const { instruction, corrections } = advancePositioning(INITIAL_POSITIONING, sample, 0);
+  const lightPrompt = corrections.find((item) => findRule(item)?.check === 'light') ?? null;
+  return { instruction, lightPrompt, face: sample.face };
 });
 
-console.log(JSON.stringify(instructions));
+console.log(JSON.stringify(results));

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { CaptureServices } from '@/services/capture';
 import { createScreenFillLight } from '@/services/capture/fillLight';
-import { frontCamera } from '@/services/capture/frontCamera';
+import { createFrontCamera } from '@/services/capture/frontCamera';
 import { createSystemSpeech, systemScreenReader } from '@/services/capture/speech';
 import type { ScreenReader } from '@/services/capture/types';
 import { deviceFileStore } from '@/services/fileStore';
@@ -27,7 +27,7 @@ export function createDevCaptureServices(): CaptureServices {
   }
   const isBrowser = Platform.OS === 'web';
   return {
-    faceCamera: isBrowser ? createBrowserCamera() : frontCamera,
+    faceCamera: isBrowser ? createBrowserCamera() : createFrontCamera(deviceFileStore),
     faceDetector: createServerFaceDetector(isBrowser ? browserFileStore : deviceFileStore),
     fillLight: createScreenFillLight(),
     readPendingPhoto,

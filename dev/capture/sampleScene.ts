@@ -2,13 +2,13 @@
 import { Extrapolation, interpolate } from 'react-native-reanimated';
 
 import { PREVIEW_ASPECT_RATIO } from '@/features/scan/positioning/geometry';
-import { FRAME_HEIGHT, THUMBNAIL_HEIGHT } from '@/services/capture/cameraSession';
+import { FRAME_HEIGHT, THUMBNAIL_HEIGHT } from '@/services/capture/frames';
 import type { CameraSession } from '@/services/capture/types';
 
 const KEYFRAMES = {
   timeMs: [0, 900, 1900, 2600, 3400],
-  scale: [0.82, 0.82, 1.08, 1.08, 1.08],
-  offsetX: [0.14, 0.14, 0.14, 0.14, 0],
+  scale: [0.56, 0.56, 0.715, 0.715, 0.715],
+  offsetX: [0.1, 0.1, 0.1, 0.1, 0],
 };
 
 interface SampleScene extends CameraSession {
@@ -64,8 +64,9 @@ export async function createSampleScene(photo: Blob, previewHeight: number): Pro
     drawFrame,
     sampleFrame: async () => ({
       ...encodeFrame(FRAME_HEIGHT),
+      capturedAtMs: performance.now(),
       thumbnail: encodeFrame(THUMBNAIL_HEIGHT),
     }),
-    takePhoto: async () => URL.createObjectURL(photo),
+    takePhoto: async (isFlashUsed) => ({ uri: URL.createObjectURL(photo), isFlashUsed }),
   };
 }

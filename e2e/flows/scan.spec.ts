@@ -1,8 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { FILE_CACHE_NAME } from '../../dev/browser/fileStore';
-import { setAirplaneMode } from '../support/network';
-import { chooseFacePhoto, fetchSampleFace, listReadyScans } from '../support/scans';
+import { pressButton } from '../support/account';
+import { matchApiPath, setAirplaneMode } from '../support/network';
+import {
+  chooseFacePhoto,
+  createReadyScan,
+  fetchSampleFace,
+  listReadyScans,
+} from '../support/scans';
 import { signIn } from '../support/sessions';
 
 const ZONE_NAMES = ['Forehead', 'Nose', 'Left cheek', 'Right cheek', 'Chin'];
@@ -38,8 +44,8 @@ async function scanSampleFace(page: Page) {
 function buildZoneCardPattern(zoneName: string): RegExp {
   const poreType = '(Oil-prone|Firmness-related|Mixed)';
   const poreShape = '(Round|Teardrop|Elongated)';
-  const scores = METRIC_NAMES.map((metricName) => `${metricName}(100|\\d{1,2})`).join('');
-  return new RegExp(`^${zoneName}${poreType}.*${poreShape}.*${scores}$`);
+  const scores = METRIC_NAMES.map((metricName) => `${metricName}(100|\\d{1,2})`).join('\\D+');
+  return new RegExp(`^${zoneName}${poreType}.*${poreShape}.*${scores}`);
 }
 
 test("a new Free account's first scan shows five zones with all metrics", async ({ page }) => {
@@ -53,13 +59,16 @@ test("a new Free account's first scan shows five zones with all metrics", async 
   );
 });
 
-test('a ready scan leaves no photo on the server or the device', async ({ page }) => {
+test('a ready scan leaves no photo on the server, nor on the device once its report is closed', async ({
+  page,
+}) => {
   const { token } = await signIn(page);
 
   await scanSampleFace(page);
 
   expect(await listReadyScans(token)).toMatchObject([{ photoPath: null }]);
-  expect(await countStoredFiles(page)).toBe(0);
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect.poll(() => countStoredFiles(page)).toBe(0);
 });
 
 test('an offline capture survives a restart and becomes one scan', async ({ page }) => {
@@ -90,4 +99,23 @@ test('an upload whose response is lost becomes one scan', async ({ page }) => {
   await failedUpload;
   await page.waitForURL('/report/*');
   expect(await listReadyScans(token)).toHaveLength(1);
+});
+
+test('a capture discarded after a lost response leaves no report and frees the scan', async ({
+  page,
+}) => {
+  const { token } = await signIn(page, { tier: 'free' }, '/scan');
+  await chooseFacePhoto(page, await fetchSampleFace());
+  await page.route(matchApiPath('/scans'), (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
+  const upload = page.waitForRequest((request) => 'idempotency-key' in request.headers());
+  await page.getByRole('button', { name: 'Use this photo' }).click();
+  await createReadyScan(token, { idempotencyKey: (await upload).headers()['idempotency-key'] });
+
+  await page.getByRole('button', { name: 'Discard photo' }).click();
+  await pressButton(page, 'Discard');
+
+  await expect.poll(() => listReadyScans(token)).toEqual([]);
+  expect(await createReadyScan(token)).toMatchObject({ status: 'ready' });
 });

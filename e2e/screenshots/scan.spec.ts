@@ -7,10 +7,17 @@ import { createAccount, openApp, signIn } from '../support/sessions';
 
 const DETECTIONS_PATH = matchApiPath('/dev/face-detections');
 
-/** A level face in the pixels of a 360×480 frame. */
-function createDetection(centerX: number, eyeDistance = 108) {
-  const eyes = [-1, 1].map((side) => ({ x: centerX + (side * eyeDistance) / 2, y: 205 }));
-  return { eyes, yawDegrees: 0, pitchDegrees: 0, rollDegrees: 0 };
+/** A level face in the pixels of a 480×640 frame. */
+function createDetection(centerX: number, eyeDistance = 93) {
+  const eyes = [-1, 1].map((side) => ({ x: centerX + (side * eyeDistance) / 2, y: 290 }));
+  return {
+    eyes,
+    yawDegrees: 0,
+    pitchDegrees: 0,
+    rollDegrees: 0,
+    smileProbability: 0,
+    eyesOpenProbability: 1,
+  };
 }
 
 async function captureHeading(page: Page, heading: string, name: string) {
@@ -27,14 +34,14 @@ test('intro and camera', async ({ page }) => {
   await signIn(page, {}, '/scan');
   await captureHeading(page, 'One selfie, five zones', 'intro');
 
-  await page.route(DETECTIONS_PATH, (route) => route.fulfill({ json: [createDetection(180, 80)] }));
+  await page.route(DETECTIONS_PATH, (route) => route.fulfill({ json: [createDetection(240, 70)] }));
   await page.getByRole('button', { name: 'Start scan' }).click();
   await captureHeading(page, 'Move closer', 'move-closer');
 
   // A face that sways inside the oval restarts the hold, so no photo is taken.
   let sampleCount = 0;
   await page.route(DETECTIONS_PATH, (route) =>
-    route.fulfill({ json: [createDetection(sampleCount++ % 2 ? 174 : 186)] }),
+    route.fulfill({ json: [createDetection(sampleCount++ % 2 ? 232 : 248)] }),
   );
   await captureHeading(page, 'Hold still', 'hold-still');
 
@@ -43,6 +50,36 @@ test('intro and camera', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Scan tips' }).click();
   await captureHeading(page, 'Scan tips', 'tips');
+});
+
+test('usual light and poor light', async ({ page }) => {
+  await signIn(page, { tier: 'pro' }, '/scan');
+  await page.getByRole('button', { name: 'Start scan' }).click();
+  await page.waitForURL('/report/*');
+
+  const turnedFace = { ...createDetection(240), yawDegrees: 20 };
+  await page.route(DETECTIONS_PATH, (route) => route.fulfill({ json: [turnedFace] }));
+  await page.goto('/scan');
+  await expect(page.getByText('Same light as usual')).toBeVisible();
+  await captureHeading(page, 'Turn right', 'usual-light');
+
+  // Dims the sample face, which is drawn on a canvas.
+  await page.evaluate(() => {
+    const { drawImage } = CanvasRenderingContext2D.prototype;
+    CanvasRenderingContext2D.prototype.drawImage = function (...parameters: unknown[]) {
+      this.filter = 'brightness(0.3)';
+      Reflect.apply(drawImage, this, parameters);
+    };
+  });
+  await expect(page.getByRole('button', { name: 'Scan anyway' })).toBeVisible({ timeout: 30_000 });
+  await captureHeading(page, 'Find more light', 'anyway');
+});
+
+test('a file that is no photo', async ({ page }) => {
+  await signIn(page, {}, '/scan');
+  await chooseFacePhoto(page, Buffer.from('Shopping list'));
+  await expect(page.getByText("We can't show this file")).toBeVisible();
+  await captureScreen(page, 'scan-library-unreadable');
 });
 
 test('library photo, upload and analysis', async ({ page }) => {
@@ -71,14 +108,23 @@ test('library photo, upload and analysis', async ({ page }) => {
 });
 
 test('small photo and retake reasons', async ({ page }) => {
-  await page.route(DETECTIONS_PATH, (route) => route.fulfill({ json: [createDetection(180)] }));
+  test.slow();
+  await page.route(DETECTIONS_PATH, (route) => route.fulfill({ json: [createDetection(240)] }));
   await signIn(page, {}, '/scan');
   await chooseFacePhoto(page, await fetchSampleFace());
   await expect(page.getByText('Too small to show pores well')).toBeVisible();
   await captureScreen(page, 'scan-library-small');
   await page.getByRole('button', { name: 'Back' }).click();
 
-  const headings = { uneven_light: 'The light was uneven', blur: 'A little blurry' };
+  const headings = {
+    uneven_light: 'The light was uneven',
+    blur: 'A little blurry',
+    backlight: 'The light was behind you',
+    colored_light: 'The light was too colourful',
+    haze: 'A little hazy',
+    noise: 'A little grainy',
+    face_covered: 'Your face was covered',
+  };
   for (const [errorCode, heading] of Object.entries(headings)) {
     await page.route(matchApiPath('/scans'), (route) =>
       route.request().method() === 'POST'

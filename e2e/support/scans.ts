@@ -8,12 +8,18 @@ interface ScanOptions {
   capturedAt?: Date;
   /** Varies the sample face's skin. */
   seed?: number;
+  idempotencyKey?: string;
 }
 
-async function requestJson<Body>(token: string, path: string, form?: FormData): Promise<Body> {
+async function requestJson<Body>(
+  token: string,
+  path: string,
+  form?: FormData,
+  headers = {},
+): Promise<Body> {
   const response = await fetch(`${API_URL}${path}`, {
     method: form ? 'POST' : 'GET',
-    headers: { Authorization: `Bearer ${token}` },
+    headers: { Authorization: `Bearer ${token}`, ...headers },
     body: form,
   });
   if (!response.ok)
@@ -29,12 +35,14 @@ export async function fetchSampleFace(seed = 0) {
 
 /** Uploads the sample face and waits for the real analyzer's report. */
 export async function createReadyScan(token: string, options: ScanOptions = {}): Promise<Scan> {
-  const { capturedAt = new Date(), seed } = options;
+  const { capturedAt = new Date(), seed, idempotencyKey = crypto.randomUUID() } = options;
   const form = new FormData();
   form.append('photo', new Blob([await fetchSampleFace(seed)]), 'face.jpg');
   form.append('capturedAt', capturedAt.toISOString());
   form.append('timeZone', 'Europe/London');
-  const { id } = await requestJson<Scan>(token, '/scans', form);
+  const { id } = await requestJson<Scan>(token, '/scans', form, {
+    'Idempotency-Key': idempotencyKey,
+  });
 
   const getScan = () => requestJson<Scan>(token, `/scans/${id}`);
   await expect.poll(getScan).toMatchObject({ status: 'ready' });

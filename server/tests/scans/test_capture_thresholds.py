@@ -2,10 +2,13 @@
 
 from dataclasses import replace
 
-from benchmarks.capture_thresholds import CAPTURE_INSTRUCTION, evaluate_scenes
-from dev.faces import Camera, Light, Pose, Scene, SkinTone
+from dev.faces import Camera, Light, Pose, Scene, SkinTone, render_photo
+from dev.scans.app_rules import apply_app_rules, create_app_sample, find_rejection
+from dev.settings import FACE_MODEL_PATH
+from stipple.analysis.analyzer import PhotoAnalyzer
+from stipple.photos.decoding import decode_photo
 
-CAMERA = Camera(pixels_per_mm=4, frame_size=(840, 1120))
+CAMERA = Camera(pixels_per_mm=4, frame_size=(1218, 1624))
 
 
 def create_scene(camera=None, **fields):
@@ -20,7 +23,7 @@ NEAR_LIMIT_SCENES = {
     ),
     "side light": create_scene(light=Light(azimuth_degrees=45)),
     "turned and tilted": create_scene(pose=Pose(8, -8, 6)),
-    "close and low": create_scene({"pixels_per_mm": 4.7, "face_center": (0.56, 0.55)}),
+    "close and low": create_scene({"pixels_per_mm": 4.15, "face_center": (0.55, 0.53)}),
 }
 
 # The photo is not mirrored, so its right is the user's left.
@@ -32,19 +35,28 @@ SCENES_BY_INSTRUCTION = {
     "moveUp": create_scene({"face_center": (0.5, 0.62)}),
     "turnRight": create_scene(pose=Pose(yaw_degrees=16)),
     "chinDown": create_scene(pose=Pose(pitch_degrees=20)),
+    "coloredLight": create_scene({"white_balance": (1.0, 0.35, 0.9)}),
     "unevenLight": create_scene(light=Light(azimuth_degrees=75, key_fraction=0.85)),
 }
 
 
-def test_faces_near_the_app_limits_are_captured_and_pass_the_gate():
-    outcomes = evaluate_scenes(list(NEAR_LIMIT_SCENES.values()))
+def list_instructions(photos):
+    samples = [create_app_sample(decode_photo(photo)) for photo in photos]
+    return [result.instruction for result in apply_app_rules(samples)]
 
-    results = [(outcome.instruction, outcome.rejection_code) for outcome in outcomes]
-    expected = dict.fromkeys(NEAR_LIMIT_SCENES, (CAPTURE_INSTRUCTION, None))
+
+def test_faces_near_the_app_limits_are_captured_and_pass_the_gate():
+    analyzer = PhotoAnalyzer(FACE_MODEL_PATH)
+    photos = [render_photo(scene) for scene in NEAR_LIMIT_SCENES.values()]
+
+    rejections = [find_rejection(analyzer, photo) for photo in photos]
+    results = zip(list_instructions(photos), rejections, strict=True)
+
+    expected = dict.fromkeys(NEAR_LIMIT_SCENES, ("holdStill", None))
     assert dict(zip(NEAR_LIMIT_SCENES, results, strict=True)) == expected
 
 
 def test_faces_past_a_limit_get_its_instruction():
-    outcomes = evaluate_scenes(list(SCENES_BY_INSTRUCTION.values()))
+    photos = [render_photo(scene) for scene in SCENES_BY_INSTRUCTION.values()]
 
-    assert [outcome.instruction for outcome in outcomes] == list(SCENES_BY_INSTRUCTION)
+    assert list_instructions(photos) == list(SCENES_BY_INSTRUCTION)

@@ -18,22 +18,23 @@ const ANALYSING = { data: { id: 'scan-1', status: 'analysing' } };
 const READY = { data: { id: 'scan-1', status: 'ready' } };
 
 let fileStore: FileStore;
-let responses: { upload: MockResponse | RequestHandler; poll: MockResponse };
+let responses: { upload: MockResponse | RequestHandler; poll: MockResponse; discard: MockResponse };
 let uploadedKeys: unknown[];
 
 jest.useFakeTimers();
 
 beforeEach(() => {
   fileStore = createTestServices().fileStore;
-  responses = { upload: ANALYSING, poll: READY };
+  responses = { upload: ANALYSING, poll: READY, discard: { status: 204 } };
   uploadedKeys = [];
 });
 
 async function launchApp(userId?: string) {
-  const { store, wrapper } = await launchTestApp({
+  const { store, listRequests, wrapper } = await launchTestApp({
     userId,
     services: { fileStore },
     handleRequest(request) {
+      if (request.method === 'delete') return responses.discard;
       if (request.method !== 'post') return responses.poll;
       uploadedKeys.push(request.headers['Idempotency-Key']);
       return typeof responses.upload === 'function' ? responses.upload(request) : responses.upload;
@@ -56,11 +57,17 @@ async function launchApp(userId?: string) {
 
   const setIsOnline = (isOnline: boolean) =>
     act(async () => store.dispatch(connectivityChanged(isOnline)));
-  return { store, takePhoto, setIsOnline, unmount };
+  return { store, listRequests, takePhoto, setIsOnline, unmount };
 }
 
 const isPhotoStored = async ({ filePath }: { filePath: string }) =>
   (await fileStore.getFileUri('captures', filePath)) !== null;
+
+async function discardPhoto() {
+  fireEvent.press(screen.getByRole('button', { name: 'Discard photo' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await advanceTime(0);
+}
 
 /** Simulates a server that never answers. */
 function waitForAbort({ signal }: InternalAxiosRequestConfig): Promise<MockResponse> {
@@ -165,9 +172,7 @@ it('aborts the upload of a discarded capture', async () => {
   responses.upload = handleUpload;
   await (await launchApp()).takePhoto();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Discard photo' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
-  await advanceTime(0);
+  await discardPhoto();
 
   expect(handleUpload.mock.lastCall?.[0].signal?.aborted).toBe(true);
 });
@@ -257,8 +262,7 @@ it('deletes a discarded capture and never sends it again', async () => {
   responses.upload = 'unreachable';
   const capture = await (await launchApp()).takePhoto();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Discard photo' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await discardPhoto();
   await advanceTime(60_000);
 
   expect(await isPhotoStored(capture)).toBe(false);
@@ -275,4 +279,43 @@ it("neither shows nor sends another account's capture", async () => {
 
   expect(screen.queryByText('Scan waiting to send')).toBeNull();
   expect(uploadedKeys).toHaveLength(1);
+});
+
+describe('a capture that is discarded after a lost response', () => {
+  async function discardOffline() {
+    responses.upload = responses.discard = 'unreachable';
+    const app = await launchApp();
+    const capture = await app.takePhoto();
+    await discardPhoto();
+    return { app, capture };
+  }
+
+  it('disappears at once', async () => {
+    await discardOffline();
+
+    expect(screen.queryByText('Scan waiting to send')).toBeNull();
+  });
+
+  it('is withdrawn from the server once, after a restart too', async () => {
+    const { app, capture } = await discardOffline();
+    app.unmount();
+
+    responses.discard = { status: 204 };
+    const { listRequests } = await launchApp();
+    await advanceTime(60_000);
+
+    expect(listRequests(`DELETE /scans/uploads/${capture.id}`)).toHaveLength(1);
+  });
+
+  it('is withdrawn before the next capture needs its quota', async () => {
+    const { app } = await discardOffline();
+    responses.upload = READY;
+    await app.takePhoto();
+    expect(uploadedKeys).toHaveLength(1);
+
+    responses.discard = { status: 204 };
+    await advanceTime(2000);
+
+    expect(await screen.findByText('Your report is ready')).toBeOnTheScreen();
+  });
 });

@@ -23,6 +23,7 @@ import {
   isCaptureUnfinished,
   selectCaptures,
   type Capture,
+  type VisibleCapture,
 } from './captureQueueSlice';
 import { DiscardSheet } from './status/DiscardSheet';
 import { getRetakeReason } from './status/retakeReasons';
@@ -69,7 +70,7 @@ function CaptureAction({ capture }: { capture: Capture }) {
   );
 }
 
-function CaptureCard({ capture }: { capture: Capture }) {
+function CaptureCard({ capture }: { capture: VisibleCapture }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const phase = useCapturePhase(capture);

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
-import { Button, Hero, OfflineBanner, Screen } from '@/components/ui';
+import { OfflineBanner } from '@/components/connected';
+import { Button, Hero, Screen } from '@/components/ui';
 
+import { selectIsFlashEnabled } from './scanPreferencesSlice';
 import { ScanTips } from './ScanTips';
 import { ChoosePhotoButton, PrivacyFootnote, ScanHeader } from './sharedControls';
 
@@ -13,6 +16,7 @@ interface ScanIntroProps {
 
 export function ScanIntro({ onStart, onChoosePhoto }: ScanIntroProps) {
   const { t } = useTranslation();
+  const isFlashEnabled = useSelector(selectIsFlashEnabled);
   return (
     <Screen
       header={<ScanHeader />}
@@ -25,7 +29,11 @@ export function ScanIntro({ onStart, onChoosePhoto }: ScanIntroProps) {
     >
       <OfflineBanner message={t('scan.intro.offline')} />
       <View className="grow justify-center gap-4">
-        <Hero icon="scan-outline" title={t('scan.intro.title')} message={t('scan.intro.message')} />
+        <Hero
+          icon="scan-outline"
+          title={t('scan.intro.title')}
+          message={t(isFlashEnabled ? 'scan.intro.flashMessage' : 'scan.intro.message')}
+        />
         <ScanTips />
         <PrivacyFootnote />
       </View>

@@ -4,6 +4,7 @@ import { TipsCard } from '@/components/ui';
 
 const TIPS = [
   { name: 'light', icon: 'sunny-outline' },
+  { name: 'lens', icon: 'aperture-outline' },
   { name: 'skin', icon: 'water-outline' },
   { name: 'hair', icon: 'glasses-outline' },
   { name: 'routine', icon: 'time-outline' },

@@ -1,13 +1,23 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api } from '@/api/generated/api';
+
+import type { LightSummary } from './positioning/lighting';
 
 export type CaptureState =
   /** `delayCode` is the error code of the last upload attempt. Clearing it starts another. */
   | { status: 'queued'; delayCode: string | null }
   | { status: 'analysing'; scanId: string; hasPollFailed?: boolean }
   | { status: 'ready'; scanId: string }
-  | { status: 'failed'; errorCode: string };
+  | { status: 'failed'; errorCode: string }
+  /** Hidden from the user. The server may have received it, and has not been told yet. */
+  | { status: 'discarded' };
+
+export interface CameraConditions {
+  isFlashUsed: boolean;
+  /** Null if no sample showed the face. */
+  light: LightSummary | null;
+}
 
 /** A face photo, from the moment it is taken until the user has seen its outcome. */
 export interface Capture {
@@ -18,11 +28,19 @@ export interface Capture {
   capturedAt: string;
   timeZone: string;
   isMirrored: boolean;
+  /** Absent for a library photo. */
+  camera?: CameraConditions;
   state: CaptureState;
 }
 
 export function isCaptureUnfinished({ state }: Capture): boolean {
   return state.status === 'queued' || state.status === 'analysing';
+}
+
+export type VisibleCapture = Capture & { state: Exclude<CaptureState, { status: 'discarded' }> };
+
+function isCaptureVisible(capture: Capture): capture is VisibleCapture {
+  return capture.state.status !== 'discarded';
 }
 
 /** The user's captures, oldest first. */
@@ -49,12 +67,17 @@ export const captureQueueSlice = createSlice({
       ),
     ),
   selectors: {
-    selectCaptures: (captures) => captures,
-    selectCapture: (captures, captureId: string) => captures.find(({ id }) => id === captureId),
+    selectCaptures: createSelector([(captures: Capture[]) => captures], (captures) =>
+      captures.filter(isCaptureVisible),
+    ),
     /** Captures are sent in order, because the server dates none before the last ready scan. */
     selectActiveCapture: (captures) => captures.find(isCaptureUnfinished),
+    /** A discard is sent before a later upload, which may need the quota that it releases. */
+    selectNextUnsynced: (captures) =>
+      captures.find((capture) => isCaptureUnfinished(capture) || !isCaptureVisible(capture)),
   },
 });
 
 export const { captureQueued, captureStateChanged, captureRemoved } = captureQueueSlice.actions;
-export const { selectCaptures, selectCapture, selectActiveCapture } = captureQueueSlice.selectors;
+export const { selectCaptures, selectActiveCapture, selectNextUnsynced } =
+  captureQueueSlice.selectors;

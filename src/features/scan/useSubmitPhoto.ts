@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
-import { queueCapture } from './queue/captureFiles';
+import { queueCapture, type CaptureDetails } from './queue/captureFiles';
 
 /** Resolves to false if the photo was not queued. The caller then still owns its file. */
-export type SubmitPhoto = (photoUri: string, isMirrored?: boolean) => Promise<boolean>;
+export type SubmitPhoto = (photoUri: string, details: CaptureDetails) => Promise<boolean>;
 
 /** Queues one photo and replaces the current screen with its status. */
 export function useSubmitPhoto() {
@@ -18,12 +18,12 @@ export function useSubmitPhoto() {
   // A second tap can arrive before `isSubmitting` has disabled the button.
   const isLockedRef = useRef(false);
 
-  const submitPhoto: SubmitPhoto = async (photoUri, isMirrored) => {
+  const submitPhoto: SubmitPhoto = async (photoUri, details) => {
     if (isLockedRef.current) return false;
     isLockedRef.current = true;
     setIsSubmitting(true);
     try {
-      router.replace(`/scan/${await dispatch(queueCapture(photoUri, isMirrored))}`);
+      router.replace(`/scan/${await dispatch(queueCapture(photoUri, details))}`);
       return true;
     } catch {
       dispatch(showToast({ message: t('scan.camera.saveFailed') }));

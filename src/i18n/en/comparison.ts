@@ -2,14 +2,14 @@ export const comparison = {
   title: 'Compare',
   shelf: {
     title: 'With your shelf',
-    clash: '{{ingredient}} can clash with its {{shelfIngredient}}. Use them at different times.',
-    doubled: 'It already gives you {{shelfIngredient}}, so {{ingredient}} would double up.',
+    clash:
+      'Its {{shelfIngredient}} and the {{ingredient}} in this one are best used at different times.',
+    doubled: 'Its {{shelfIngredient}} already does the job of the {{ingredient}} in this one.',
     doubledSame: 'It already gives you {{shelfIngredient}}. One of the two is usually enough.',
-    kinds: { clash: 'Clash', doubled: 'Doubled' },
+    kinds: { clash: 'Clashes with', doubled: 'Doubles up with' },
     clear: {
       label: 'No clash, nothing doubled',
-      description_one: 'Checked against the active ingredients of your one product.',
-      description_other: 'Checked against the active ingredients of your {{count}} products.',
+      description: 'Checked against the active ingredients on your shelf.',
     },
     unsure: {
       label: 'No clash in the part we read',
@@ -24,7 +24,8 @@ export const comparison = {
     action: 'Compare with another product',
     description: 'Side by side. It uses no Product Scan.',
     title: 'Compare with',
-    change: 'Choose another product',
+    noResultsTitle: 'No saved product has that name',
+    noResultsMessage: 'Try fewer words, or check that product first.',
     emptyTitle: 'Nothing to compare yet',
     emptyMessage: 'Check a second product, and you can see the two side by side.',
     emptyAction: 'Go to Products',
@@ -62,7 +63,7 @@ export const comparison = {
     neutral: 'Nothing notable',
     more: '{{names}} and {{count}} more',
     noClash: 'No clash',
-    emptyShelf: 'Nothing on it yet',
+    emptyShelf: 'Nothing else on it',
     clash: '{{ingredient}}, with your {{shelfIngredient}}',
     doubled: 'Doubles your {{shelfIngredient}}',
     found: 'Notice found',
@@ -70,6 +71,12 @@ export const comparison = {
     none_found: 'None found',
     could_not_check: "Couldn't check",
   },
-  tones: { good: 'Good', bad: 'Conflict', caution: 'Caution', neutral: 'Note' },
+  tones: {
+    good: 'Good: {{text}}',
+    bad: 'Conflict: {{text}}',
+    caution: 'Caution: {{text}}',
+    neutral: '{{text}}',
+  },
+  betterFit: 'Better fit',
   openReport: 'Open the report of {{name}}',
 } as const;

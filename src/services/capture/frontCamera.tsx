@@ -1,8 +1,9 @@
 import { Camera, CameraView, PermissionStatus, type PermissionResponse } from 'expo-camera';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { createCameraSession } from './cameraSession';
+import type { FileStore } from '../fileStore';
+import { FrontCameraSession, INITIAL_SETTINGS, type CameraSettings } from './FrontCameraSession';
 import type { CameraPermission, FaceCamera, PreviewProps } from './types';
 
 function toCameraPermission({ status, canAskAgain }: PermissionResponse): CameraPermission {
@@ -11,27 +12,47 @@ function toCameraPermission({ status, canAskAgain }: PermissionResponse): Camera
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-function FrontCameraPreview({ onReady, onError }: PreviewProps) {
-  const cameraRef = useRef<CameraView>(null);
+interface FrontCameraPreviewProps extends PreviewProps {
+  deleteFile: FileStore['deleteTemporaryFile'];
+}
+
+function FrontCameraPreview({ onReady, onError, ...sessionOptions }: FrontCameraPreviewProps) {
+  const [settings, renderView] = useState<CameraSettings | null>(INITIAL_SETTINGS);
+  const [session] = useState(() => new FrontCameraSession({ ...sessionOptions, renderView }));
+  const hasStartedRef = useRef(false);
 
   function handleCameraReady() {
-    if (cameraRef.current) onReady(createCameraSession(cameraRef.current));
+    session.handleReady();
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
+    session.prepareSampling().then(() => onReady(session), onError);
+  }
+
+  function handleMountError() {
+    if (!session.handleError()) onError();
   }
 
   return (
-    <CameraView
-      ref={cameraRef}
-      facing="front"
-      animateShutter={false}
-      onCameraReady={handleCameraReady}
-      onMountError={onError}
-      style={StyleSheet.absoluteFill}
-    />
+    settings && (
+      <CameraView
+        {...settings}
+        ref={(view) => session.attachView(view)}
+        facing="front"
+        animateShutter={false}
+        onCameraReady={handleCameraReady}
+        onMountError={handleMountError}
+        style={StyleSheet.absoluteFill}
+      />
+    )
   );
 }
 
-export const frontCamera: FaceCamera = {
-  getPermission: async () => toCameraPermission(await Camera.getCameraPermissionsAsync()),
-  requestPermission: async () => toCameraPermission(await Camera.requestCameraPermissionsAsync()),
-  Preview: FrontCameraPreview,
-};
+export function createFrontCamera(fileStore: Pick<FileStore, 'deleteTemporaryFile'>): FaceCamera {
+  return {
+    getPermission: async () => toCameraPermission(await Camera.getCameraPermissionsAsync()),
+    requestPermission: async () => toCameraPermission(await Camera.requestCameraPermissionsAsync()),
+    Preview: (props) => (
+      <FrontCameraPreview {...props} deleteFile={fileStore.deleteTemporaryFile} />
+    ),
+  };
+}

@@ -1,9 +1,10 @@
 // This import throws where ML Kit's native module is absent, so no other file makes it.
 import { RNMLKitFaceDetector } from '@infinitered/react-native-mlkit-face-detection';
 
+import { deviceFileStore } from '../fileStore';
 import { readPendingPhoto } from '../photoPicker';
 import { createScreenFillLight } from './fillLight';
-import { frontCamera } from './frontCamera';
+import { createFrontCamera } from './frontCamera';
 import { createMlKitFaceDetector } from './mlKitFaceDetector';
 import { createSystemSpeech, systemScreenReader } from './speech';
 import type { FaceCamera, FaceDetector, FillLight, ScreenReader, Speech } from './types';
@@ -19,7 +20,7 @@ export interface CaptureServices {
 
 export function createCaptureServices(): CaptureServices {
   return {
-    faceCamera: frontCamera,
+    faceCamera: createFrontCamera(deviceFileStore),
     faceDetector: createMlKitFaceDetector(RNMLKitFaceDetector),
     fillLight: createScreenFillLight(),
     readPendingPhoto,

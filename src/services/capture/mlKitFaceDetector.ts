@@ -5,7 +5,7 @@ import type {
 
 import type { DetectedFace, FaceDetector, Point } from './types';
 
-const OPTIONS = { performanceMode: 'fast', landmarkMode: true };
+const OPTIONS = { performanceMode: 'fast', landmarkMode: true, classificationMode: true };
 
 /** Android sends `FaceLandmark.LEFT_EYE` and `RIGHT_EYE` as numbers, and iOS sends their names. */
 const EYE_LANDMARK_PATTERN = /^(4|10)$|(left|right)eye$/i;
@@ -33,6 +33,11 @@ function toDetectedFace(face: RNMLKitFace): DetectedFace {
     yawDegrees: face.headEulerAngleY ?? 0,
     pitchDegrees: face.headEulerAngleX ?? 0,
     rollDegrees: face.headEulerAngleZ ?? 0,
+    smileProbability: face.smilingProbability ?? 0,
+    eyesOpenProbability: Math.max(
+      face.leftEyeOpenProbability ?? 1,
+      face.rightEyeOpenProbability ?? 1,
+    ),
   };
 }
 

@@ -13,7 +13,16 @@ it('speaks only the last of several quick prompts', async () => {
   speech.speak('Hold still.');
   await jest.runAllTimersAsync();
 
-  expect(jest.mocked(ExpoSpeech.speak).mock.calls).toEqual([['Hold still.', { language: 'en' }]]);
+  expect(jest.mocked(ExpoSpeech.speak).mock.calls).toEqual([
+    ['Hold still.', expect.objectContaining({ language: 'en' })],
+  ]);
+});
+
+it('speaks outside the audio session that the iOS silent switch mutes', async () => {
+  createSystemSpeech().speak('Hold still.');
+  await jest.runAllTimersAsync();
+
+  expect(jest.mocked(ExpoSpeech.speak).mock.lastCall?.[1]?.useApplicationAudioSession).toBe(false);
 });
 
 it('does not start a prompt that was stopped while it waited', async () => {

@@ -3,8 +3,12 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { ScreenReader, Speech } from './types';
 
-// The phone's default voice can be for a language that the prompts are not written in.
-const LANGUAGE = 'en';
+const SPEECH_OPTIONS: ExpoSpeech.SpeechOptions = {
+  // The phone's default voice can be for a language that the prompts are not written in.
+  language: 'en',
+  // The iOS silent switch mutes the app's audio session, but not the synthesizer's own.
+  useApplicationAudioSession: false,
+};
 
 export function createSystemSpeech(): Speech {
   let latestRequestId = 0;
@@ -13,7 +17,7 @@ export function createSystemSpeech(): Speech {
       const requestId = ++latestRequestId;
       // `speak` queues behind the current utterance, so that one is stopped first.
       void ExpoSpeech.stop().then(() => {
-        if (requestId === latestRequestId) ExpoSpeech.speak(text, { language: LANGUAGE });
+        if (requestId === latestRequestId) ExpoSpeech.speak(text, SPEECH_OPTIONS);
       });
     },
     stop() {

@@ -10,15 +10,23 @@ export interface Frame {
   uri: string;
   width: number;
   height: number;
+  /** The `performance.now()` at which the camera was asked for it. */
+  capturedAtMs: number;
   /** A JPEG of the same view that is small enough to decode in JavaScript. */
   thumbnail: { uri: string; base64: string };
+}
+
+/** A temporary, unmirrored, full-size JPEG. */
+export interface CapturedPhoto {
+  uri: string;
+  /** False if the flash was disabled or failed. */
+  isFlashUsed: boolean;
 }
 
 /** A running camera. Calls may overlap: each waits for the one before it. */
 export interface CameraSession {
   sampleFrame(): Promise<Frame>;
-  /** Resolves to the URI of a temporary, unmirrored, full-resolution JPEG. */
-  takePhoto(): Promise<string>;
+  takePhoto(isFlashEnabled: boolean): Promise<CapturedPhoto>;
 }
 
 export interface CameraOptics {
@@ -36,6 +44,9 @@ export interface CameraProfile {
 }
 
 export interface PreviewProps {
+  /** Read when the preview mounts. */
+  profile: CameraProfile;
+  onProfileChange: (changes: Partial<CameraProfile>) => void;
   onReady: (session: CameraSession) => void;
   onError: () => void;
 }
@@ -60,6 +71,9 @@ export interface DetectedFace {
   pitchDegrees: number;
   /** Positive when the face leans counterclockwise in the image. */
   rollDegrees: number;
+  smileProbability: number;
+  /** That of the eye that is more likely open. */
+  eyesOpenProbability: number;
 }
 
 export interface FaceDetector {

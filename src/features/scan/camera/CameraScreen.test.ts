@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { createFace } from '@test-support/capture';
+import { createFace, createFrame } from '@test-support/capture';
 import { advanceTime, flushUpdates, pressControl, setAppState } from '@test-support/interactions';
 import { createScanFixture, openCamera, type ScanFixture } from '@test-support/scanApp';
 
-const DISTANT_FACE = createFace({ eyeDistance: 70 });
+import { flashToggled } from '../scanPreferencesSlice';
+
+const DISTANT_FACE = createFace({ eyeDistance: 50 });
 
 let fixture: ScanFixture;
 
@@ -105,7 +108,8 @@ test('speaks no instruction from before the tips were opened', async () => {
 
 test('deletes a photo that arrives after the user has left', async () => {
   fixture.capture.session.takePhoto.mockImplementation(
-    () => new Promise((resolve) => setTimeout(resolve, 500, 'late.jpg')),
+    () =>
+      new Promise((resolve) => setTimeout(resolve, 500, { uri: 'late.jpg', isFlashUsed: true })),
   );
   const { services } = await openCamera(fixture);
 
@@ -141,4 +145,72 @@ test('restarts on return from the background', async () => {
 
   expect(screen.getByText('Look into the oval')).toBeOnTheScreen();
   expect(fixture.capture.fillLight.turnOn).toHaveBeenCalledTimes(2);
+});
+
+test.each([true, false])('uploads that the flash setting was %s', async (isEnabled) => {
+  const { store, listRequests } = await openCamera(fixture);
+  await flushUpdates(() => store.dispatch(flashToggled(isEnabled)));
+
+  await pressControl('Take photo');
+
+  expect(listRequests('POST /scans')[0]?.data.get('isFlashUsed')).toBe(String(isEnabled));
+});
+
+test('offers to scan anyway after 10 s in poor light', async () => {
+  fixture.capture.scene.frame = createFrame(() => 50);
+  fixture.capture.faceDetector.detectFaces.mockResolvedValue([createFace()]);
+  await openCamera(fixture);
+  await advanceTime(10_100);
+  expect(screen.getByText(/may be asked for a retake/)).toBeOnTheScreen();
+
+  await pressControl('Scan anyway');
+  await advanceTime(1100);
+
+  expect(await screen.findByText('Report')).toBeOnTheScreen();
+});
+
+test('guides further back after a refusal for blur', async () => {
+  fixture.scanResponse = { data: { id: 'scan-1', status: 'failed', errorCode: 'blur' } };
+  fixture.capture.faceDetector.detectFaces.mockResolvedValue([createFace()]);
+  await openCamera(fixture);
+  await pressControl('Take photo');
+
+  await pressControl('Retake photo');
+
+  expect(await screen.findByText('Move back')).toBeOnTheScreen();
+});
+
+describe('usual light', () => {
+  async function scanAndReopen(nextLevel: number) {
+    fixture.capture.faceDetector.detectFaces.mockResolvedValue([DISTANT_FACE]);
+    await openCamera(fixture);
+    await pressControl('Take photo');
+    fixture.capture.scene.frame = createFrame(() => nextLevel);
+    await flushUpdates(() => router.replace('/scan'));
+    await advanceTime(200);
+  }
+
+  test('is confirmed when it matches the last scan', async () => {
+    await scanAndReopen(160);
+
+    expect(screen.getByText('Same light as usual')).toBeOnTheScreen();
+  });
+
+  test('is not learned from a refused photo', async () => {
+    fixture.scanResponse = { data: { id: 'scan-1', status: 'failed', errorCode: 'haze' } };
+
+    await scanAndReopen(160);
+
+    expect(screen.queryByText(/usual/)).toBeNull();
+  });
+
+  test('gives advice when it differs, and does not block the scan', async () => {
+    await scanAndReopen(120);
+    expect(screen.getByText('Darker than usual. Add some light.')).toBeOnTheScreen();
+
+    fixture.capture.faceDetector.detectFaces.mockResolvedValue([createFace()]);
+    await advanceTime(1200);
+
+    expect(fixture.capture.session.takePhoto).toHaveBeenCalledTimes(2);
+  });
 });

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Badge, Text } from '@/components/ui';
 
-import { CHECKS, type Check } from '../positioning/rules';
-import type { PositioningState } from '../positioning/stateMachine';
+import { CHECKS, findRule, type Check } from '../positioning/rules';
+import { canIgnoreLight, isTimeCritical, type PositioningState } from '../positioning/stateMachine';
 import { useSpokenPrompt } from '../voice/useSpokenPrompt';
 
 function CheckBadge({ check, isPassed }: { check: Check; isPassed: boolean }) {
@@ -34,8 +34,16 @@ interface GuidanceCaptionProps {
 /** Shows and speaks the current instruction. */
 export function GuidanceCaption({ positioning, isCapturing, isSilent }: GuidanceCaptionProps) {
   const { t } = useTranslation();
-  const prompt = positioning ? positioning.instruction : 'manual';
-  useSpokenPrompt(prompt && !isCapturing && !isSilent ? t(`scan.prompts.${prompt}.speech`) : null);
+  const instruction = positioning ? positioning.instruction : 'manual';
+  // The user must keep still until the photo exists, which is a second or two after the hold.
+  const prompt = isCapturing ? 'holdStill' : instruction;
+  const speech = prompt && !isSilent ? t(`scan.prompts.${prompt}.speech`) : null;
+  const isOfferSpoken =
+    positioning && canIgnoreLight(positioning) && findRule(prompt)?.check === 'light';
+  useSpokenPrompt(
+    speech && isOfferSpoken ? t('scan.anyway.speech', { speech }) : speech,
+    isTimeCritical(prompt),
+  );
 
   return (
     <View className="gap-2">
@@ -47,7 +55,7 @@ export function GuidanceCaption({ positioning, isCapturing, isSilent }: Guidance
         adjustsFontSizeToFit
         className="text-center"
       >
-        {t(`scan.prompts.${isCapturing ? 'capturing' : (prompt ?? 'starting')}.caption`)}
+        {t(`scan.prompts.${prompt ?? 'starting'}.caption`)}
       </Text>
       <View className="flex-row flex-wrap justify-center gap-2">
         {positioning ? (

@@ -1,18 +1,24 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Button, Screen, Sheet, Text } from '@/components/ui';
 import type { CameraSession } from '@/services/capture/types';
 import { useServices } from '@/services/context';
+import { useAppDispatch } from '@/state/thunks';
 
 import { CameraControls, MuteButton } from './CameraControls';
+import { cameraProfileChanged, selectCameraProfile } from './cameraSlice';
 import { GuidanceCaption } from './GuidanceCaption';
+import { ScanAnywayOffer } from './ScanAnywayOffer';
 import { useGuidedCapture } from './useGuidedCapture';
 import { Viewfinder } from './Viewfinder';
+import { canIgnoreLight } from '../positioning/stateMachine';
 import { ScanTips } from '../ScanTips';
 import { PrivacyFootnote, ScanHeader } from '../sharedControls';
 import type { SubmitPhoto } from '../useSubmitPhoto';
+import { UsualLightNote } from '../usualLight/UsualLightNote';
 
 /** The native camera can neither answer nor report an error, as when another app holds it. */
 const CAMERA_TIMEOUT_MS = 20_000;
@@ -45,13 +51,16 @@ export function GuidedCamera({
   onChoosePhoto,
   onCameraError,
 }: GuidedCameraProps) {
+  const dispatch = useAppDispatch();
+  const profile = useSelector(selectCameraProfile);
   const { faceCamera, fillLight } = useServices();
   const [session, setSession] = useState<CameraSession | null>(null);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const { positioning, isCapturing, takePhoto } = useGuidedCapture(
+  const { framing, positioning, stage, takePhoto, ignoreLight } = useGuidedCapture(
     isHelpOpen ? null : session,
     submitPhoto,
   );
+  const isCapturing = stage !== 'guiding';
   const isAwaitingCamera = isRunning && (session === null || isCapturing);
   const handleTimeout = useEffectEvent(onCameraError);
 
@@ -70,9 +79,22 @@ export function GuidedCamera({
   return (
     <Screen header={<ScanHeader trailing={<MuteButton />} />} isScrollable={false}>
       <View className="flex-1 gap-4 px-5 pb-4">
-        <Viewfinder positioning={positioning} isCapturing={isCapturing}>
-          {isRunning && <faceCamera.Preview onReady={setSession} onError={onCameraError} />}
-        </Viewfinder>
+        <View className="flex-1 gap-2">
+          <UsualLightNote light={positioning?.face ?? null} />
+          <Viewfinder framing={framing} positioning={positioning} stage={stage}>
+            {isRunning && (
+              <faceCamera.Preview
+                profile={profile}
+                onProfileChange={(changes) => dispatch(cameraProfileChanged(changes))}
+                onReady={setSession}
+                onError={onCameraError}
+              />
+            )}
+          </Viewfinder>
+          {positioning && canIgnoreLight(positioning) && !isCapturing && (
+            <ScanAnywayOffer onAccept={ignoreLight} />
+          )}
+        </View>
         <GuidanceCaption
           positioning={positioning}
           isCapturing={isCapturing}

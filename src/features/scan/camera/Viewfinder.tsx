@@ -8,29 +8,26 @@ import { useColors } from '@/state/theme';
 
 import { HoldRing } from './HoldRing';
 import { InstructionIcon } from './InstructionIcon';
+import type { CaptureStage } from './useGuidedCapture';
 import { OvalFrame } from '../OvalFrame';
 import { OVAL_ASPECT_RATIO, OVAL_BOUNDS } from '../ovalGeometry';
-import {
-  EYE_DISTANCE_MM,
-  PREVIEW_ASPECT_RATIO,
-  TARGET_EYE_DISTANCE,
-} from '../positioning/geometry';
+import type { Framing } from '../positioning/framing';
+import { PREVIEW_ASPECT_RATIO } from '../positioning/geometry';
 import type { PositioningState } from '../positioning/stateMachine';
 
-/** At this width, a face at the target distance has the size of the line face. */
-const PREVIEW_WIDTH_MM = EYE_DISTANCE_MM / TARGET_EYE_DISTANCE;
-
 interface ViewfinderProps extends PropsWithChildren {
+  framing: Framing;
   positioning: PositioningState | null;
-  isCapturing: boolean;
+  stage: CaptureStage;
 }
 
 /** Shows `children`, the camera preview, through the largest oval that fits. */
-export function Viewfinder({ positioning, isCapturing, children }: ViewfinderProps) {
+export function Viewfinder({ framing, positioning, stage, children }: ViewfinderProps) {
   const { t } = useTranslation();
   const { background } = useColors();
   const [height, setHeight] = useState(OVAL_BOUNDS.height);
-  const previewWidth = (PREVIEW_WIDTH_MM * height) / OVAL_BOUNDS.height;
+  // At this width, a face at the target distance has the size of the line face.
+  const previewWidth = (framing.viewWidthMm * height) / OVAL_BOUNDS.height;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     setHeight(Math.min(layout.height, layout.width / OVAL_ASPECT_RATIO));
@@ -48,9 +45,7 @@ export function Viewfinder({ positioning, isCapturing, children }: ViewfinderPro
         <OvalFrame
           height={height}
           drawing={<FaceLines stroke={applyOpacity(background, 0.45)} strokeWidth={0.7} />}
-          ringOverlay={
-            <HoldRing holdStartedAtMs={positioning?.hold?.startedAtMs} isComplete={isCapturing} />
-          }
+          ringOverlay={<HoldRing holdStartedAtMs={positioning?.hold?.startedAtMs} stage={stage} />}
         >
           <View
             className="bg-textMuted"
@@ -59,7 +54,7 @@ export function Viewfinder({ positioning, isCapturing, children }: ViewfinderPro
             {children}
           </View>
         </OvalFrame>
-        {positioning?.instruction && !isCapturing && (
+        {positioning?.instruction && stage === 'guiding' && (
           <InstructionIcon instruction={positioning.instruction} />
         )}
       </View>

@@ -1,9 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createFace } from '@test-support/capture';
-import { pressControl } from '@test-support/interactions';
-import { createScanFixture, openScan, type ScanFixture } from '@test-support/scanApp';
+import { flushUpdates, pressControl } from '@test-support/interactions';
+import {
+  createScanFixture,
+  launchScanApp,
+  openScan,
+  type ScanFixture,
+} from '@test-support/scanApp';
 
+import { selectBlurCount } from '../camera/cameraSlice';
 import { selectCaptures } from '../captureQueueSlice';
 
 let fixture: ScanFixture;
@@ -49,4 +56,47 @@ test('the photo is deleted when the user goes back', async () => {
   await pressControl('Back');
 
   expect(services.fileStore.deleteTemporaryFile).toHaveBeenCalledWith('library.jpg');
+});
+
+test("Android's back button returns to the scan", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openScan(fixture);
+  await pressControl('Choose a photo');
+
+  await flushUpdates(addListener.mock.lastCall![1] as () => boolean);
+
+  expect(screen.getByRole('button', { name: 'Start scan' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['a small landscape', { width: 800, height: 600 }, "We can't see a face"],
+  ['a text file', { width: -1, height: -1 }, "We can't show this file"],
+])('names the fault of %s', async (_, size, expectedWarning) => {
+  Object.assign(fixture.libraryPhoto, size);
+  await openScan(fixture);
+
+  await pressControl('Choose a photo');
+
+  expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
+});
+
+test("a blurred library photo does not change the camera's distance", async () => {
+  fixture.scanResponse = { data: { id: 'scan-1', status: 'failed', errorCode: 'blur' } };
+  const { store } = await openScan(fixture);
+  await pressControl('Choose a photo');
+
+  await pressControl('Use this photo');
+
+  expect(await screen.findByText('A little blurry')).toBeOnTheScreen();
+  expect(selectBlurCount(store.getState())).toBe(0);
+});
+
+test('a photo that was picked while Android destroyed the activity is shown at launch', async () => {
+  await openScan(fixture);
+  screen.unmount();
+  fixture.capture.readPendingPhoto.mockResolvedValueOnce(fixture.libraryPhoto);
+
+  await launchScanApp(fixture);
+
+  expect(await screen.findByRole('button', { name: 'Use this photo' })).toBeOnTheScreen();
 });

@@ -14,29 +14,42 @@ import {
   StackHeader,
   ToggleRow,
 } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { DetectedFace } from '@/services/capture/types';
 import { useServices } from '@/services/context';
 import type { Photo } from '@/services/photoPicker';
 
+import { MIN_FULL_DETAIL_PIXELS_PER_MM } from '../positioning/framing';
+import { EYE_DISTANCE_MM, measureEyeDistance } from '../positioning/geometry';
 import { PrivacyFootnote } from '../sharedControls';
 import type { SubmitPhoto } from '../useSubmitPhoto';
-import { isTooSmallForPores } from './photoDetail';
 
-function DetailWarning({ photo }: { photo: Photo }) {
+/** `faces` is null if detection failed or has not ended. */
+function findWarning(photo: Photo, faces: DetectedFace[] | null) {
+  // The picker reports a width of 0 or -1 for a file that it cannot decode.
+  if (photo.width <= 0) return 'unreadable';
+  if (!faces) return null;
+  if (faces.length === 0) return 'noFace';
+  const pixelsPerMm = Math.max(...faces.map(measureEyeDistance)) / EYE_DISTANCE_MM;
+  return pixelsPerMm < MIN_FULL_DETAIL_PIXELS_PER_MM ? 'small' : null;
+}
+
+function PhotoWarning({ photo }: { photo: Photo }) {
   const { t } = useTranslation();
   const { faceDetector } = useServices();
-  const [faces, setFaces] = useState<DetectedFace[]>([]);
+  const [faces, setFaces] = useState<DetectedFace[] | null>(null);
 
   useEffect(() => {
-    faceDetector.detectFaces(photo.uri).then(setFaces, () => setFaces([]));
+    faceDetector.detectFaces(photo.uri).then(setFaces, () => setFaces(null));
   }, [faceDetector, photo.uri]);
 
-  if (!isTooSmallForPores(photo, faces)) return null;
+  const warning = findWarning(photo, faces);
+  if (!warning) return null;
   return (
     <Banner
       tone="warning"
-      title={t('scan.library.smallTitle')}
-      message={t('scan.library.smallMessage')}
+      title={t(`scan.library.${warning}Title`)}
+      message={t(`scan.library.${warning}Message`)}
     />
   );
 }
@@ -60,6 +73,8 @@ export function PhotoConfirmation({
   const [isMirrored, setIsMirrored] = useState(false);
   const exceededLimit = findExceededLimit(photo);
 
+  useBackButton(onBack);
+
   return (
     <Screen
       header={<StackHeader title={t('scan.library.title')} onLeadingPress={onBack} />}
@@ -69,7 +84,7 @@ export function PhotoConfirmation({
             label={t('scan.library.use')}
             isDisabled={exceededLimit !== null}
             isLoading={isSubmitting}
-            onPress={() => submitPhoto(photo.uri, isMirrored)}
+            onPress={() => submitPhoto(photo.uri, { isMirrored })}
           />
           <Button
             label={t('scan.library.chooseAnother')}
@@ -79,7 +94,7 @@ export function PhotoConfirmation({
         </>
       }
     >
-      {exceededLimit ? <ErrorBanner error={exceededLimit} /> : <DetailWarning photo={photo} />}
+      {exceededLimit ? <ErrorBanner error={exceededLimit} /> : <PhotoWarning photo={photo} />}
       <View className="min-h-48 grow overflow-hidden rounded-card bg-surfaceMuted">
         <Image
           source={photo.uri}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRecoveredPhoto } from '@/features/photoRecovery/useRecoveredPhoto';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/context';
 import type { Photo } from '@/services/photoPicker';
@@ -13,6 +14,8 @@ export function useLibraryPhoto() {
   const dispatch = useAppDispatch();
   const { fileStore, photoPicker } = useServices();
   const [photo, setPhoto] = useState<Photo | null>(null);
+
+  useRecoveredPhoto(setPhoto);
 
   useEffect(() => {
     if (photo) return () => void fileStore.deleteTemporaryFile(photo.uri);

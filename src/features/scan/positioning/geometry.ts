@@ -6,9 +6,6 @@ export const PREVIEW_ASPECT_RATIO = 3 / 4;
 /** The mean distance between an adult's eyes, which gives a photo its scale. */
 export const EYE_DISTANCE_MM = 63;
 
-/** The eye distance of a face that fills the oval, as a fraction of the preview's width. */
-export const TARGET_EYE_DISTANCE = 0.3;
-
 export function measureEyeDistance({ eyes: [first, second] }: DetectedFace): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }

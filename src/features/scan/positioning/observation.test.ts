@@ -1,47 +1,57 @@
+import type { DetectedFace, Frame } from '@/services/capture/types';
 import { createFace, createFrame } from '@test-support/capture';
 
-import { observeFace } from './observation';
+import { observeFrame } from './observation';
 
-const GRAY_FRAME = createFrame();
+const PLAIN_FRAME = createFrame();
+/** `createFace` is at the target of this framing. */
+const FRAMING = { distanceMm: 300, viewWidthMm: (360 * 63) / 74 };
+
+const observeFace = (frame: Frame, faces: DetectedFace[]) =>
+  observeFrame(frame, faces, FRAMING).face;
 
 describe('position', () => {
   it('is zero for a face in the middle of the oval', () => {
-    expect(observeFace(GRAY_FRAME, [createFace()])).toMatchObject({
-      offsetX: 0,
-      offsetY: expect.closeTo(0),
-      eyeDistance: 0.3,
+    expect(observeFace(PLAIN_FRAME, [createFace()])).toMatchObject({
+      offsetXMm: 0,
+      offsetYMm: expect.closeTo(0, 1),
+      offsetZMm: expect.closeTo(0),
     });
   });
 
   it("mirrors the frame's right to the preview's left", () => {
-    expect(observeFace(GRAY_FRAME, [createFace({ x: 216 })])?.offsetX).toBeCloseTo(-0.1);
+    expect(observeFace(PLAIN_FRAME, [createFace({ x: 217 })])?.offsetXMm).toBeCloseTo(-31.5);
+  });
+
+  it('puts a face of half the size at twice the distance', () => {
+    expect(observeFace(PLAIN_FRAME, [createFace({ eyeDistance: 37 })])?.offsetZMm).toBeCloseTo(300);
   });
 
   it('does not depend on the order of the eyes', () => {
     const face = createFace({ y: 260 });
     const swappedFace = { ...face, eyes: [face.eyes[1], face.eyes[0]] } satisfies typeof face;
 
-    expect(observeFace(GRAY_FRAME, [swappedFace])).toEqual(observeFace(GRAY_FRAME, [face]));
+    expect(observeFace(PLAIN_FRAME, [swappedFace])).toEqual(observeFace(PLAIN_FRAME, [face]));
   });
 
   it('is measured in the visible part of a wider frame', () => {
-    const observation = observeFace({ ...GRAY_FRAME, width: 640 }, [createFace({ x: 320 })]);
+    const observation = observeFace({ ...PLAIN_FRAME, width: 640 }, [createFace({ x: 320 })]);
 
-    expect(observation).toMatchObject({ offsetX: 0, eyeDistance: 0.3 });
+    expect(observation).toMatchObject({ offsetXMm: 0, offsetZMm: expect.closeTo(0) });
   });
 });
 
 describe('other faces', () => {
   it('ignores a distant bystander', () => {
-    const faces = [createFace({ x: 30, eyeDistance: 30 }), createFace()];
+    const faces = [createFace({ x: 30, eyeDistance: 20 }), createFace()];
 
-    expect(observeFace(GRAY_FRAME, faces)).toMatchObject({ offsetX: 0, hasOtherFaces: false });
+    expect(observeFace(PLAIN_FRAME, faces)).toMatchObject({ offsetXMm: 0, hasOtherFaces: false });
   });
 
   it('reports a face of similar size', () => {
     const faces = [createFace({ x: 50, eyeDistance: 70 }), createFace()];
 
-    expect(observeFace(GRAY_FRAME, faces)?.hasOtherFaces).toBe(true);
+    expect(observeFace(PLAIN_FRAME, faces)?.hasOtherFaces).toBe(true);
   });
 });
 
@@ -51,7 +61,7 @@ describe('lighting', () => {
 
   it('reads the light on dark skin from the whites of the eyes', () => {
     const isEyeWhite = (x: number, y: number) =>
-      Math.abs(y - 206) < 6 && Math.abs(Math.abs(x - 180) - 70) < 6;
+      Math.abs(y - 216) < 5 && Math.abs(Math.abs(x - 180) - 47) < 5;
 
     expect(observeLighting((x, y) => (isEyeWhite(x, y) ? 180 : 50))?.lightLevel).toBeGreaterThan(
       160,
@@ -59,16 +69,39 @@ describe('lighting', () => {
   });
 
   it('ignores a bright background', () => {
-    const lighting = observeLighting((x) => (Math.abs(x - 180) < 120 ? 40 : 255));
+    const lighting = observeLighting((x) => (Math.abs(x - 180) < 85 ? 40 : 255));
 
     expect(lighting).toMatchObject({ lightLevel: expect.closeTo(40, -1), clippedFraction: 0 });
   });
 
   it('finds saturated skin', () => {
-    expect(observeLighting(() => 255)?.clippedFraction).toBe(1);
+    expect(observeLighting(() => 400)?.clippedFraction).toBe(1);
   });
 
   it('measures one stop between cheeks at sRGB levels 188 and 137', () => {
-    expect(observeLighting((x) => (x < 180 ? 188 : 137))?.imbalanceStops).toBeCloseTo(1, 1);
+    expect(observeLighting((x) => (x < 180 ? 188 : 137))?.sideStops).toBeCloseTo(-1, 1);
+  });
+
+  it('measures a background that is one stop brighter than the face', () => {
+    expect(
+      observeLighting((x) => (Math.abs(x - 180) < 85 ? 137 : 188))?.backlightStops,
+    ).toBeCloseTo(1, 1);
+  });
+
+  it('measures a forehead that is one stop brighter than the cheeks', () => {
+    expect(observeLighting((_, y) => (y < 200 ? 188 : 137))?.overheadStops).toBeCloseTo(1, 1);
+  });
+
+  it.each([
+    [10, true],
+    [120, false],
+  ])('tells whether a frame of level %d without a face is unlit', (level, expected) => {
+    expect(
+      observeFrame(
+        createFrame(() => level),
+        [],
+        FRAMING,
+      ).isUnlit,
+    ).toBe(expected);
   });
 });

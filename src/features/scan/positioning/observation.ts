@@ -3,18 +3,34 @@ import { decode as decodeJpeg } from 'jpeg-js';
 
 import type { DetectedFace, Frame, Point } from '@/services/capture/types';
 
-import { locateFacePoint, measureEyeDistance, PREVIEW_ASPECT_RATIO } from './geometry';
-import { measureLighting, type Lighting, type RgbaImage } from './lighting';
+import type { Framing } from './framing';
+import {
+  EYE_DISTANCE_MM,
+  locateFacePoint,
+  measureEyeDistance,
+  PREVIEW_ASPECT_RATIO,
+} from './geometry';
+import { measureImageLevel, measureLighting, type Lighting, type RgbaImage } from './lighting';
 
-/** Lengths are fractions of the preview's width. */
 export interface FaceObservation extends Lighting, Omit<DetectedFace, 'eyes'> {
   /** Positive when the face is right of the oval's center in the preview. */
-  offsetX: number;
+  offsetXMm: number;
   /** Positive when the face is below the oval's center. */
-  offsetY: number;
-  eyeDistance: number;
+  offsetYMm: number;
+  /** Positive when the face is beyond the target distance. */
+  offsetZMm: number;
   hasOtherFaces: boolean;
 }
+
+export interface Sample {
+  capturedAtMs: number;
+  /** The largest face. */
+  face: FaceObservation | null;
+  /** True if no face was found in a frame that is too dark to show one. */
+  isUnlit: boolean;
+}
+
+const MAX_UNLIT_LEVEL = 40;
 
 const FACE_CENTER_MM = { x: 0, y: 20 };
 
@@ -31,28 +47,31 @@ function scaleFace(face: DetectedFace, scale: number): DetectedFace {
   return { ...face, eyes: [scalePoint(face.eyes[0]), scalePoint(face.eyes[1])] };
 }
 
-/** Describes the largest of `faces`, or returns null if there is none. */
-export function observeFace(frame: Frame, faces: DetectedFace[]): FaceObservation | null {
+export function observeFrame(frame: Frame, faces: DetectedFace[], framing: Framing): Sample {
+  const { capturedAtMs } = frame;
+  const thumbnail = decodeThumbnail(frame);
   const [face, ...otherFaces] = [...faces].sort(
     (first, second) => measureEyeDistance(second) - measureEyeDistance(first),
   );
-  if (!face) return null;
+  if (!face) {
+    return { capturedAtMs, face: null, isUnlit: measureImageLevel(thumbnail) <= MAX_UNLIT_LEVEL };
+  }
 
-  // The preview shows the middle of a frame that has another shape.
-  const previewWidth = Math.min(frame.width, frame.height * PREVIEW_ASPECT_RATIO);
+  const { eyes, ...poseAndExpression } = face;
   const center = locateFacePoint(face, FACE_CENTER_MM);
   const eyeDistance = measureEyeDistance(face);
-  const thumbnail = decodeThumbnail(frame);
-  return {
-    offsetX: (frame.width / 2 - center.x) / previewWidth,
-    offsetY: (center.y - frame.height / 2) / previewWidth,
-    eyeDistance: eyeDistance / previewWidth,
-    yawDegrees: face.yawDegrees,
-    pitchDegrees: face.pitchDegrees,
-    rollDegrees: face.rollDegrees,
+  const mmPerPixel = EYE_DISTANCE_MM / eyeDistance;
+  // The preview shows the middle of a frame that has another shape.
+  const viewWidthMm = Math.min(frame.width, frame.height * PREVIEW_ASPECT_RATIO) * mmPerPixel;
+  const observation: FaceObservation = {
+    offsetXMm: (frame.width / 2 - center.x) * mmPerPixel,
+    offsetYMm: (center.y - frame.height / 2) * mmPerPixel,
+    offsetZMm: framing.distanceMm * (viewWidthMm / framing.viewWidthMm - 1),
     hasOtherFaces: otherFaces.some(
       (other) => measureEyeDistance(other) > eyeDistance * MAX_BACKGROUND_FACE_RATIO,
     ),
+    ...poseAndExpression,
     ...measureLighting(thumbnail, scaleFace(face, thumbnail.height / frame.height)),
   };
+  return { capturedAtMs, face: observation, isUnlit: false };
 }

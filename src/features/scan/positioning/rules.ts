@@ -1,4 +1,5 @@
-/** The conditions for a photo. Each limit is stricter than the server's quality gate. */
+/** The conditions for a photo. `benchmarks/capture_thresholds.py` compares them with the gate. */
+import { DISTANCE_TOLERANCE_MM } from './framing';
 import type { FaceObservation } from './observation';
 
 export const CHECKS = ['position', 'angle', 'light'] as const;
@@ -6,30 +7,42 @@ export const CHECKS = ['position', 'angle', 'light'] as const;
 export type Check = (typeof CHECKS)[number];
 export type Quantity = Exclude<keyof FaceObservation, 'hasOtherFaces'>;
 
-type Rule = { correction: string; check: Check; quantity: Quantity } & (
+type Rule = { correction: string; check: Check | 'expression'; quantity: Quantity } & (
   { min: number } | { max: number }
 );
 
-/** 8.2 px/mm on a 5 MP camera, whose photo is 1944 pixels wide. */
-export const MIN_EYE_DISTANCE = 0.265;
-
 /** In order of priority. Directions are the user's own, which a mirrored preview preserves. */
 const RULES = [
+  { correction: 'backlight', check: 'light', quantity: 'backlightStops', max: 2.25 },
   { correction: 'tooDark', check: 'light', quantity: 'lightLevel', min: 85 },
   { correction: 'tooBright', check: 'light', quantity: 'clippedFraction', max: 0.15 },
-  { correction: 'moveCloser', check: 'position', quantity: 'eyeDistance', min: MIN_EYE_DISTANCE },
-  { correction: 'moveBack', check: 'position', quantity: 'eyeDistance', max: 0.37 },
-  { correction: 'moveLeft', check: 'position', quantity: 'offsetX', max: 0.08 },
-  { correction: 'moveRight', check: 'position', quantity: 'offsetX', min: -0.08 },
-  { correction: 'moveUp', check: 'position', quantity: 'offsetY', max: 0.09 },
-  { correction: 'moveDown', check: 'position', quantity: 'offsetY', min: -0.09 },
+  { correction: 'coloredLight', check: 'light', quantity: 'warmthStops', min: 0 },
+  { correction: 'coloredLight', check: 'light', quantity: 'warmthStops', max: 4 },
+  { correction: 'coloredLight', check: 'light', quantity: 'tintStops', min: -0.8 },
+  { correction: 'coloredLight', check: 'light', quantity: 'tintStops', max: 0.5 },
+  {
+    correction: 'moveCloser',
+    check: 'position',
+    quantity: 'offsetZMm',
+    max: DISTANCE_TOLERANCE_MM,
+  },
+  { correction: 'moveBack', check: 'position', quantity: 'offsetZMm', min: -DISTANCE_TOLERANCE_MM },
+  { correction: 'moveLeft', check: 'position', quantity: 'offsetXMm', max: 22 },
+  { correction: 'moveRight', check: 'position', quantity: 'offsetXMm', min: -22 },
+  { correction: 'moveUp', check: 'position', quantity: 'offsetYMm', max: 25 },
+  { correction: 'moveDown', check: 'position', quantity: 'offsetYMm', min: -25 },
   { correction: 'turnLeft', check: 'angle', quantity: 'yawDegrees', min: -10 },
   { correction: 'turnRight', check: 'angle', quantity: 'yawDegrees', max: 10 },
   { correction: 'chinUp', check: 'angle', quantity: 'pitchDegrees', min: -13 },
   { correction: 'chinDown', check: 'angle', quantity: 'pitchDegrees', max: 13 },
   { correction: 'levelHead', check: 'angle', quantity: 'rollDegrees', min: -8 },
   { correction: 'levelHead', check: 'angle', quantity: 'rollDegrees', max: 8 },
-  { correction: 'unevenLight', check: 'light', quantity: 'imbalanceStops', max: 1 },
+  // These follow the angles, because turning the head changes them.
+  { correction: 'unevenLight', check: 'light', quantity: 'sideStops', min: -1 },
+  { correction: 'unevenLight', check: 'light', quantity: 'sideStops', max: 1 },
+  { correction: 'overheadLight', check: 'light', quantity: 'overheadStops', max: 1.5 },
+  { correction: 'relaxFace', check: 'expression', quantity: 'smileProbability', max: 0.7 },
+  { correction: 'openEyes', check: 'expression', quantity: 'eyesOpenProbability', min: 0.2 },
 ] as const satisfies readonly Rule[];
 
 export type Correction = (typeof RULES)[number]['correction'];
@@ -38,29 +51,42 @@ export type Correction = (typeof RULES)[number]['correction'];
 const HYSTERESIS: Record<Quantity, number> = {
   lightLevel: 6,
   clippedFraction: 0.04,
-  imbalanceStops: 0.15,
-  eyeDistance: 0.01,
-  offsetX: 0.02,
-  offsetY: 0.02,
-  yawDegrees: 2,
-  pitchDegrees: 2,
-  rollDegrees: 2,
+  sideStops: 0.15,
+  overheadStops: 0.15,
+  backlightStops: 0.15,
+  warmthStops: 0.1,
+  tintStops: 0.05,
+  offsetXMm: 3,
+  offsetYMm: 3,
+  offsetZMm: 3,
+  yawDegrees: 1.5,
+  pitchDegrees: 1.5,
+  rollDegrees: 1.5,
+  smileProbability: 0.1,
+  eyesOpenProbability: 0.1,
 };
+
+const RELAXED_LIMIT_FACTOR = 1.5;
+
+/** Returns the first rule that gives `instruction`, if it is a correction. */
+export function findRule(instruction: string | null): Rule | undefined {
+  return RULES.find(({ correction }) => correction === instruction);
+}
 
 /** Returns what `face` must correct, most important first. */
 export function findCorrections(
   face: FaceObservation,
-  previousCorrections: readonly Correction[],
+  previousCorrections: readonly Correction[] = [],
+  relaxedQuantities: readonly Quantity[] = [],
 ): Correction[] {
   return RULES.filter((rule) => {
     const margin = previousCorrections.includes(rule.correction) ? HYSTERESIS[rule.quantity] : 0;
-    const value = face[rule.quantity];
+    const factor = relaxedQuantities.includes(rule.quantity) ? RELAXED_LIMIT_FACTOR : 1;
+    const value = face[rule.quantity] / factor;
     return 'min' in rule ? value < rule.min + margin : value > rule.max - margin;
   }).map(({ correction }) => correction);
 }
 
 export function findPassedChecks(corrections: readonly Correction[]): Check[] {
-  return CHECKS.filter(
-    (check) => !RULES.some((rule) => rule.check === check && corrections.includes(rule.correction)),
-  );
+  return CHECKS.filter((check) => !corrections.some((item) => findRule(item)?.check === check));
 }

@@ -1,6 +1,7 @@
 import { createFace, createFakeCapture } from '@test-support/capture';
 
-import { startSamplingLoop } from './samplingLoop';
+import { chooseFraming } from './framing';
+import { startSamplingLoop, takeSample } from './samplingLoop';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -13,7 +14,12 @@ function createLoop() {
     fileStore: { deleteTemporaryFile: jest.fn(async () => undefined) },
     onChange: jest.fn(),
   };
-  return { ...options, start: () => startSamplingLoop(options) };
+  const getSample = () => takeSample(options, chooseFraming(null, 0));
+  const { onChange } = options;
+  return {
+    ...options,
+    start: () => startSamplingLoop({ getSample, isLightIgnored: false, onChange }),
+  };
 }
 
 it('deletes the files of a sample even if detection fails', async () => {
@@ -95,4 +101,16 @@ it('resumes guidance when a failing detector recovers', async () => {
   expect(loop.onChange).toHaveBeenLastCalledWith(
     expect.objectContaining({ instruction: 'noFace' }),
   );
+});
+
+it('gives no instruction from a sample that arrives after more than 3 s', async () => {
+  const loop = createLoop();
+  loop.faceDetector.detectFaces.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 3100, [createFace({ x: 100 })])),
+  );
+
+  loop.start();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(loop.onChange.mock.calls).toEqual([[null]]);
 });

@@ -5,10 +5,22 @@ import { getTimeZone } from '@/api/timeZone';
 import { selectUserId } from '@/state/session';
 import type { AppThunk } from '@/state/thunks';
 
-import { captureQueued, captureRemoved, selectCaptures, type Capture } from '../captureQueueSlice';
+import {
+  captureQueued,
+  captureRemoved,
+  captureStateChanged,
+  isCaptureUnfinished,
+  selectCaptures,
+  type Capture,
+} from '../captureQueueSlice';
+
+export type CaptureDetails = Partial<Pick<Capture, 'isMirrored' | 'camera'>>;
 
 /** Moves the temporary file at `photoUri` into the queue, and resolves to the capture's id. */
-export function queueCapture(photoUri: string, isMirrored = false): AppThunk<Promise<string>> {
+export function queueCapture(
+  photoUri: string,
+  details: CaptureDetails = {},
+): AppThunk<Promise<string>> {
   return async (dispatch, getState, { services }) => {
     const userId = selectUserId(getState());
     if (!userId) throw new Error('queueCapture requires a signed-in user.');
@@ -16,7 +28,8 @@ export function queueCapture(photoUri: string, isMirrored = false): AppThunk<Pro
       id: randomUUID(),
       capturedAt: new Date().toISOString(),
       timeZone: getTimeZone(),
-      isMirrored,
+      isMirrored: false,
+      ...details,
       filePath: await services.fileStore.storeFile('captures', userId, photoUri),
       state: { status: 'queued', delayCode: null },
     };
@@ -25,10 +38,16 @@ export function queueCapture(photoUri: string, isMirrored = false): AppThunk<Pro
   };
 }
 
-export function discardCapture({ id, filePath }: Capture): AppThunk<Promise<void>> {
+/** An unfinished capture stays queued, without its file, until the server has dropped it too. */
+export function discardCapture(capture: Capture): AppThunk<Promise<void>> {
   return async (dispatch, _, { services }) => {
+    const { id, filePath } = capture;
+    dispatch(
+      isCaptureUnfinished(capture)
+        ? captureStateChanged({ id, state: { status: 'discarded' } })
+        : captureRemoved(id),
+    );
     await services.fileStore.deleteFile('captures', filePath);
-    dispatch(captureRemoved(id));
   };
 }
 

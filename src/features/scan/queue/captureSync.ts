@@ -2,15 +2,20 @@ import { shallowEqual } from 'react-redux';
 
 import type { ApiError } from '@/api/errors';
 import { api } from '@/api/generated/api';
+import { adoptScanPhoto } from '@/features/report/photos/scanPhotoFiles';
 import type { AppThunk } from '@/state/thunks';
 
+import { blurReported } from '../camera/cameraSlice';
 import {
+  captureRemoved,
   captureStateChanged,
-  isCaptureUnfinished,
-  selectCapture,
+  selectNextUnsynced,
   type Capture,
+  type CaptureState,
 } from '../captureQueueSlice';
+import { uploadProgressed } from '../uploadProgressSlice';
 import { requestNextState } from './captureRequests';
+import { lightRecorded } from '../usualLight/usualLightSlice';
 
 const POLL_INTERVAL_MS = 400;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -29,45 +34,56 @@ function computeRetryDelayMs({ retryAfterSeconds = 0 }: ApiError, failureCount: 
   return Math.max(backoffMs, retryAfterSeconds * 1000);
 }
 
-/** Resolves to the error of a request that is worth repeating. */
-function advanceCapture(
-  capture: Capture,
-  signal: AbortSignal,
-): AppThunk<Promise<ApiError | undefined>> {
-  return async (dispatch, _, { services }) => {
-    const { state, error } = await dispatch(requestNextState(capture, signal));
-    if (signal.aborted) return;
-    if (!isCaptureUnfinished({ ...capture, state })) {
-      await services.fileStore.deleteFile('captures', capture.filePath);
-      dispatch(api.util.invalidateTags(['scans', 'entitlement']));
-    }
-    const isUnchangedPoll = state.status === 'analysing' && shallowEqual(state, capture.state);
-    if (!isUnchangedPoll) dispatch(captureStateChanged({ id: capture.id, state }));
-    return error;
-  };
-}
-
 /** Uploads a capture and polls its scan until it ends, with one request in flight at most. */
 export function startCaptureSync(captureId: string): AppThunk<CaptureSync> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { apiClient, services: { fileStore } }) => {
     const controller = new AbortController();
+    const { signal } = controller;
+    const onProgress = (fraction: number) => dispatch(uploadProgressed({ captureId, fraction }));
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isRequesting = false;
     let failureCount = 0;
 
     async function runStep() {
-      const capture = selectCapture(getState(), captureId);
-      if (isRequesting || !capture || !isCaptureUnfinished(capture)) return;
+      const capture = selectNextUnsynced(getState());
+      if (isRequesting || capture?.id !== captureId) return;
       clearTimeout(timer);
       isRequesting = true;
-      const error = await dispatch(advanceCapture(capture, controller.signal)).catch(
-        () => FILE_ERROR,
-      );
+      const error = await advanceCapture(capture).catch(() => FILE_ERROR);
       isRequesting = false;
-      if (controller.signal.aborted) return;
+      if (signal.aborted) return;
       failureCount = error ? failureCount + 1 : 0;
       const delayMs = error ? computeRetryDelayMs(error, failureCount) : POLL_INTERVAL_MS;
       timer = setTimeout(runStep, delayMs);
+    }
+
+    /** Resolves to the error of a request that is worth repeating. */
+    async function advanceCapture(capture: Capture): Promise<ApiError | undefined> {
+      const context = { apiClient, fileStore, signal, onProgress };
+      const { state, error } = await requestNextState(capture, context);
+      if (signal.aborted) return;
+      if (!state || state.status === 'ready' || state.status === 'failed') {
+        await finishCapture(capture, state);
+      } else if (state.status === 'queued' || !shallowEqual(state, capture.state)) {
+        dispatch(captureStateChanged({ id: captureId, state }));
+      }
+      return error;
+    }
+
+    async function finishCapture(capture: Capture, state: CaptureState | null) {
+      const { filePath, isMirrored, capturedAt, camera } = capture;
+      if (state?.status === 'ready') {
+        const { scanId } = state;
+        const photoUri = await fileStore.getFileUri('captures', filePath);
+        if (photoUri) await dispatch(adoptScanPhoto({ scanId, photoUri, isMirrored, capturedAt }));
+        if (camera?.light) dispatch(lightRecorded({ scanId, light: camera.light }));
+      }
+      if (camera && state?.status === 'failed' && state.errorCode === 'blur') {
+        dispatch(blurReported());
+      }
+      await fileStore.deleteFile('captures', filePath);
+      dispatch(api.util.invalidateTags(['scans', 'entitlement']));
+      dispatch(state ? captureStateChanged({ id: captureId, state }) : captureRemoved(captureId));
     }
 
     void runStep();

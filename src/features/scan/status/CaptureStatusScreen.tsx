@@ -10,14 +10,14 @@ import {
   captureRemoved,
   isCaptureUnfinished,
   selectCaptures,
-  type Capture,
+  type VisibleCapture,
 } from '../captureQueueSlice';
 import { ProgressView } from './ProgressView';
 import { RetakeView } from './RetakeView';
 import { useCapturePhase } from './useCapturePhase';
 import { WaitingView } from './WaitingView';
 
-function CaptureStatus({ capture }: { capture: Capture }) {
+function CaptureStatus({ capture }: { capture: VisibleCapture }) {
   const dispatch = useAppDispatch();
   const phase = useCapturePhase(capture);
   const hasEnded = !isCaptureUnfinished(capture);

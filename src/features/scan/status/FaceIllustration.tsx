@@ -7,7 +7,6 @@ import { IconTile, type IconName } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
 import { OvalFrame } from '../OvalFrame';
-import { OVAL_BOUNDS } from '../ovalGeometry';
 
 export interface Illustration {
   icon: IconName;

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { useIsOnline } from '@/state/device';
 
-import { selectActiveCapture, type Capture } from '../captureQueueSlice';
+import { selectNextUnsynced, type CaptureState, type VisibleCapture } from '../captureQueueSlice';
 import { selectUploadProgress } from '../uploadProgressSlice';
 
 export type WaitReason = 'offline' | 'unreachable' | 'busy' | 'rateLimited' | 'behindAnother';
@@ -11,7 +11,7 @@ export type WaitReason = 'offline' | 'unreachable' | 'busy' | 'rateLimited' | 'b
 export type CapturePhase =
   | { status: 'waiting'; reason: WaitReason }
   | { status: 'uploading'; fraction: number }
-  | Exclude<Capture['state'], { status: 'queued' }>;
+  | Exclude<CaptureState, { status: 'queued' | 'discarded' }>;
 
 const WAIT_REASON_BY_CODE: Record<string, WaitReason> = {
   unreachable: 'unreachable',
@@ -20,15 +20,15 @@ const WAIT_REASON_BY_CODE: Record<string, WaitReason> = {
   scan_in_progress: 'behindAnother',
 };
 
-export function useCapturePhase({ id, state }: Capture): CapturePhase {
+export function useCapturePhase({ id, state }: VisibleCapture): CapturePhase {
   const isOnline = useIsOnline();
   const upload = useSelector(selectUploadProgress);
-  const activeCapture = useSelector(selectActiveCapture);
+  const nextCapture = useSelector(selectNextUnsynced);
 
   if (state.status !== 'queued') return state;
   if (upload?.captureId === id) return { status: 'uploading', fraction: upload.fraction };
   if (!isOnline) return { status: 'waiting', reason: 'offline' };
-  if (activeCapture?.id !== id) return { status: 'waiting', reason: 'behindAnother' };
+  if (nextCapture?.id !== id) return { status: 'waiting', reason: 'behindAnother' };
   if (state.delayCode === null) return { status: 'uploading', fraction: 0 };
   return { status: 'waiting', reason: WAIT_REASON_BY_CODE[state.delayCode] ?? 'busy' };
 }

@@ -13,7 +13,7 @@ function runScript(script: [prompt: string | null, durationMs: number][]) {
   });
   for (const [prompt, durationMs] of script) {
     if (prompt === null) prompter.stopPrompt();
-    else prompter.startPrompt(prompt);
+    else prompter.startPrompt(prompt, prompt === 'stop');
     jest.advanceTimersByTime(durationMs);
   }
   return utterances;
@@ -75,4 +75,24 @@ it('stops the current utterance when the prompt changes', () => {
   prompter.startPrompt('left');
 
   expect(speech.stop).toHaveBeenCalledTimes(1);
+});
+
+it('speaks a time-critical prompt at once when it returns', () => {
+  const utterances = runScript([
+    ['stop', 500],
+    ['left', 700],
+    ['stop', 500],
+  ]);
+
+  expect(utterances[2]).toEqual(['stop', 1200]);
+});
+
+it('does not repeat a time-critical prompt if nothing was spoken in between', () => {
+  expect(
+    runScript([
+      ['stop', 500],
+      [null, 300],
+      ['stop', 500],
+    ]),
+  ).toHaveLength(1);
 });

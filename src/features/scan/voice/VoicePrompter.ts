@@ -6,15 +6,20 @@ const REMINDER_INTERVAL_MS = 5000;
 /** Speaks the current prompt and no other, and repeats it while it applies. */
 export class VoicePrompter {
   private readonly spokenAtMsByPrompt = new Map<string, number>();
+  private lastPrompt: string | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly speech: Speech) {}
 
-  /** Replaces the current prompt. One that was just spoken waits until it may be repeated. */
-  startPrompt(prompt: string): void {
+  /**
+   * Replaces the current prompt. One that was just spoken waits until it may be repeated, unless
+   * it is time-critical and the user has heard another since.
+   */
+  startPrompt(prompt: string, isTimeCritical = false): void {
     this.stopPrompt();
     const spokenAtMs = this.spokenAtMsByPrompt.get(prompt) ?? -Infinity;
-    this.schedulePrompt(prompt, spokenAtMs + MIN_REPEAT_INTERVAL_MS - performance.now());
+    const delayMs = spokenAtMs + MIN_REPEAT_INTERVAL_MS - performance.now();
+    this.schedulePrompt(prompt, isTimeCritical && prompt !== this.lastPrompt ? 0 : delayMs);
   }
 
   stopPrompt(): void {
@@ -26,6 +31,7 @@ export class VoicePrompter {
     this.timer = setTimeout(
       () => {
         this.spokenAtMsByPrompt.set(prompt, performance.now());
+        this.lastPrompt = prompt;
         this.speech.speak(prompt);
         this.schedulePrompt(prompt, REMINDER_INTERVAL_MS);
       },

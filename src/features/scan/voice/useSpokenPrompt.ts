@@ -12,7 +12,7 @@ function toSpeech(screenReader: ScreenReader): Speech {
 }
 
 /** Speaks `prompt` unless muted. A screen reader announces it instead, muted or not. */
-export function useSpokenPrompt(prompt: string | null): void {
+export function useSpokenPrompt(prompt: string | null, isTimeCritical: boolean): void {
   const { speech, screenReader } = useServices();
   const { isEnabled: isVoiceEnabled } = useVoicePrompts();
   const [isScreenReaderOn, setIsScreenReaderOn] = useState(false);
@@ -26,7 +26,7 @@ export function useSpokenPrompt(prompt: string | null): void {
 
   useEffect(() => {
     if (prompt === null || !isAudible) return;
-    prompter.startPrompt(prompt);
+    prompter.startPrompt(prompt, isTimeCritical);
     return () => prompter.stopPrompt();
-  }, [prompter, prompt, isAudible]);
+  }, [prompter, prompt, isTimeCritical, isAudible]);
 }
