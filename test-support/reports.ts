@@ -1,4 +1,4 @@
-import type { CareStep, Progress, Scan, ScanFindings, Zone, ZoneResult } from '@/api/generated/api';
+import type { CareStep, Scan, ScanFindings, Zone, ZoneResult } from '@/api/generated/api';
 import { ZONES } from '@/constants/skin';
 
 type ZoneOverrides = Partial<Record<Zone, Partial<ZoneResult>>>;
@@ -109,19 +109,3 @@ export const FINDINGS: ScanFindings = {
     },
   ],
 };
-
-export function buildProgress(scans: readonly Scan[]): Progress {
-  return {
-    scanDays: scans.map((scan) => ({ ...scan, scanId: scan.id })),
-    rollingProfile: scans.at(-1)?.zones ?? [],
-    rollingWindowDays: 7,
-    measurementNoise: {
-      poreSize: 5,
-      oil: 5,
-      redness: 5,
-      darkSpots: 5,
-      breakouts: 5,
-      blackheads: 5,
-    },
-  };
-}

@@ -31,7 +31,7 @@ def build_zone_guidance(measurement: ZoneMeasurement, plan: CarePlan) -> ZoneGui
 
     steps = _list_zone_steps(zone, plan)
     if steps:
-        text = f"{_describe_scores(zone_name, scores)} {_describe_care(zone, plan)}"
+        text = f"{_describe_scores(zone_name, scores, steps)} {_describe_care(zone, plan)}"
         treatments = [step.treatment for step in steps]
         if any(step.concern.concern in SUN_SENSITIVE_CONCERNS for step in steps):
             treatments.append(SUNSCREEN)
@@ -56,17 +56,24 @@ def _join_phrases(phrases: Sequence[str]) -> str:
     return f"{', '.join(leading)} and {last}" if leading else last
 
 
-def _describe_scores(zone_name: str, scores: Scores) -> str:
-    """Name each score that needs care with its band, highest band first."""
+def _describe_scores(zone_name: str, scores: Scores, steps: Sequence[CareStep]) -> str:
+    """Name the band of each treated metric, highest first."""
+    treated_metrics = {step.concern.metric for step in steps}
     nouns_by_band: dict[Band, list[str]] = defaultdict(list)
+    shared_nouns = []  # Treated only because the other cheek needs it.
     for metric in sorted(Metric, key=lambda metric: scores[metric], reverse=True):
         if needs_care(metric, scores[metric]):
             nouns_by_band[classify_band(scores[metric])].append(zone_texts.METRIC_NOUNS[metric])
-    if not nouns_by_band:
-        return zone_texts.SIMILAR_CHEEK.format(zone=zone_name)
-    first, *others = (f"{band} {_join_phrases(nouns)}" for band, nouns in nouns_by_band.items())
-    suffix = f", with {', and '.join(others)}" if others else ""
-    return f"Your {zone_name} shows {first}{suffix}."
+        elif metric in treated_metrics:
+            shared_nouns.append(zone_texts.METRIC_NOUNS[metric])
+
+    clauses = []
+    if nouns_by_band:
+        first, *rest = (f"{band} {_join_phrases(nouns)}" for band, nouns in nouns_by_band.items())
+        clauses.append(f"shows {first}, with {', and '.join(rest)}" if rest else f"shows {first}")
+    if shared_nouns:
+        clauses.append(f"scores close to your other cheek for {_join_phrases(shared_nouns)}")
+    return f"Your {zone_name} {', and '.join(clauses)}."
 
 
 def _describe_care(zone: Zone, plan: CarePlan) -> str:

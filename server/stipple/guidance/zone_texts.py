@@ -4,7 +4,6 @@ from stipple.domain.measurements import HiddenReason
 from stipple.domain.skin import Metric, Zone
 
 BALANCED_ZONE = "Nothing stands out on your {zone}, so your daily basics are enough."
-SIMILAR_CHEEK = "Your {zone} scores close to your other cheek."
 SAME_CHEEK_CARE = "Give it the same care as your left cheek."
 
 HIDDEN_ZONE = {

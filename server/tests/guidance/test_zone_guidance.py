@@ -61,7 +61,7 @@ def test_cheek_that_is_treated_only_with_the_other_says_why():
         build_zone(Zone.LEFT_CHEEK, oil=37), build_zone(Zone.RIGHT_CHEEK, oil=42)
     )
 
-    assert left.text.startswith("Your left cheek scores close to your other cheek.")
+    assert left.text.startswith("Your left cheek scores close to your other cheek for shine.")
 
 
 @pytest.mark.parametrize("reason", HiddenReason)

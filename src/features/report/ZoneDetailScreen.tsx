@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +18,7 @@ import {
   Text,
 } from '@/components/ui';
 import { METRICS, ZONES } from '@/constants/skin';
+import { openZoneTrend } from '@/features/progress/navigation';
 
 import { TreatmentDetails } from './care/TreatmentDetails';
 import { FaceCard } from './FaceCard';
@@ -102,7 +103,7 @@ function ZoneDetail({ scan, result }: ZoneProps) {
         label={t('report.zone.seeTrend')}
         icon="trending-up"
         variant="secondary"
-        onPress={() => router.dismissTo({ pathname: '/progress', params: { zone } })}
+        onPress={() => openZoneTrend(zone, metric)}
       />
     </>
   );

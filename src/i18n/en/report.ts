@@ -104,6 +104,7 @@ export const report = {
     where: 'For your {{areas}}',
     highestBand: '{{band}} where it shows most',
     intro: 'For the first {{weekCount}} weeks, use it on {{days}} only.',
+    everyDay: 'daily',
     daily: { am: 'every morning', pm: 'every evening', both: 'morning and evening' },
     onDays: { am: '{{days}} mornings', pm: '{{days}} evenings', both: '{{days}}' },
     weekdays: {
@@ -171,7 +172,7 @@ export const report = {
       oil: 'How much your skin shines. Mild shine is ordinary.',
       redness: 'How flushed or blotchy your skin looks.',
       darkSpots: 'Freckles, sun spots and marks that are darker than the skin around them.',
-      breakouts: 'Blemishes and bumps.',
+      breakouts: 'Blemishes and bumps, whether they are red or the colour of your skin.',
       blackheads: 'Pores that look dark and clogged.',
     },
     map: 'Bigger dots mark where something shows most. The map and your photo face you like a mirror.',

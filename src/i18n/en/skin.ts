@@ -6,7 +6,6 @@ export const skin = {
     right_cheek: 'Right cheek',
     chin: 'Chin',
   },
-  areaList: '{{first}} and {{last}}',
   areas: {
     forehead: 'forehead',
     nose: 'nose',

@@ -11,7 +11,7 @@ import type { ColorToken } from '@/constants/colors';
 import { ZONES } from '@/constants/skin';
 import { describeAreas } from '@/i18n/areas';
 
-import { describeBasics, describeConcern, describeSchedule, METRIC_BY_CONCERN } from './careLabels';
+import { describeBasics, describeConcern, describeWeekdays, METRIC_BY_CONCERN } from './careLabels';
 import { TreatmentDetails } from './TreatmentDetails';
 
 const MAX_PRIORITY_COUNT = 3;
@@ -66,7 +66,7 @@ function PriorityRow({ step, isFirst }: { step: CareStep; isFirst: boolean }) {
           caption={t('report.care.summary', {
             band,
             treatment: step.shortName,
-            schedule: describeSchedule(step),
+            schedule: describeWeekdays(step.weekdays),
           })}
         />
         <Icon name="chevron-forward" size={16} color="textMuted" />

@@ -1,9 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { t } from 'i18next';
 
 import type { CarePlan, CareStep, Concern, Weekday } from '@/api/generated/api';
 import type { Metric } from '@/constants/skin';
-
-const DAYS_PER_WEEK = 7;
+import { formatList } from '@/i18n/format';
 
 export const METRIC_BY_CONCERN: Record<Concern, Metric> = {
   oil_prone_pores: 'poreSize',
@@ -19,19 +19,16 @@ export function capitalizeSentence(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function joinNames(names: readonly string[]): string {
-  if (names.length < 2) return names.join('');
-  return t('skin.areaList', { first: names.slice(0, -1).join(', '), last: names.at(-1) ?? '' });
-}
-
 export function describeConcern({ concern, hasStretchedPores }: CareStep): string {
   return concern === 'firmness_related_pores' && hasStretchedPores
     ? t('report.care.stretchedPores')
     : t(`report.care.concerns.${concern}`);
 }
 
+/** "daily" or "Mon and Thu" */
 export function describeWeekdays(weekdays: readonly Weekday[]): string {
-  return joinNames(weekdays.map((weekday) => t(`report.care.weekdays.${weekday}`)));
+  if (weekdays.length === daysInWeek) return t('report.care.everyDay');
+  return formatList(weekdays.map((weekday) => t(`report.care.weekdays.${weekday}`)));
 }
 
 export function getTimeOfDay({ slots }: CareStep): 'am' | 'pm' | 'both' {
@@ -40,13 +37,13 @@ export function getTimeOfDay({ slots }: CareStep): 'am' | 'pm' | 'both' {
 
 /** "every morning" or "Mon and Thu evenings" */
 export function describeSchedule(step: CareStep): string {
-  return step.weekdays.length === DAYS_PER_WEEK
+  return step.weekdays.length === daysInWeek
     ? t(`report.care.daily.${getTimeOfDay(step)}`)
     : t(`report.care.onDays.${getTimeOfDay(step)}`, { days: describeWeekdays(step.weekdays) });
 }
 
 export function describeBasics({ basics }: CarePlan): string {
-  return t('report.care.basics', { products: joinNames(basics) });
+  return t('report.care.basics', { products: formatList(basics) });
 }
 
 /** One sentence for each reason. */
@@ -57,7 +54,7 @@ export function describeExclusions({ exclusions }: CarePlan): string {
       const names = exclusions
         .filter((item) => item.reason === reason)
         .map((item) => item.shortName);
-      return t(`report.care.exclusions.${reason}`, { treatments: joinNames(names) });
+      return t(`report.care.exclusions.${reason}`, { treatments: formatList(names) });
     })
     .map(capitalizeSentence)
     .join(' ');
