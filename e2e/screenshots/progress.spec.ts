@@ -1,20 +1,34 @@
 import { expect, test, type Page } from '@playwright/test';
-import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 
 import type { Progress, ScanDay } from '@/api/generated/api';
-import { buildProgress, buildReadyScan } from '@test-support/reports';
+import { buildScanDays, getDay } from '@test-support/progress';
+import { buildShelfItem } from '@test-support/shelfItems';
 
 import { editApiResponse, matchApiPath } from '../support/network';
 import { captureScreen } from '../support/screenshots';
-import { signIn } from '../support/sessions';
+import { createAccount, openApp, signIn } from '../support/sessions';
+import { seedShelf } from '../support/shelf';
+
+const SHELF_ITEMS = [
+  buildShelfItem('Retinol night serum', {
+    activeIngredients: ['Retinol'],
+    openedAt: getDay(-60, new Date()),
+  }),
+  buildShelfItem('Vitamin C serum', {
+    activeIngredients: ['Ascorbic Acid'],
+    openedAt: getDay(-10, new Date()),
+  }),
+];
 
 async function openProgress(page: Page, editDays = (scanDays: ScanDay[]) => scanDays) {
   await editApiResponse<Progress>(page, '/progress', (progress) => ({
     ...progress,
     scanDays: editDays(progress.scanDays),
   }));
-  await signIn(page, { tier: 'pro', hasHistory: true }, '/progress');
+  const account = await createAccount(page, { tier: 'pro', hasHistory: true });
+  await seedShelf(page, account, SHELF_ITEMS);
+  await openApp(page, account, '/progress');
   await expect(page.getByText('Your skin profile')).toBeVisible();
 }
 
@@ -25,13 +39,28 @@ test('progress and history', async ({ page }) => {
   await page.getByRole('button', { name: 'Scan history' }).click();
   await expect(page.getByRole('button', { name: 'Delete the report' }).first()).toBeVisible();
   await captureScreen(page, 'history');
+
+  await page.getByRole('button', { name: 'Compare two scans' }).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreen(page, 'history-selection');
 });
 
-test('progress with gaps and limited detail', async ({ page }) => {
+test('progress zone picker and started product', async ({ page }) => {
+  await openProgress(page);
+  await page.getByRole('button', { name: 'Zone:' }).click();
+  await captureScreen(page, 'progress-zones');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Retinol night serum' }).click();
+  await captureScreen(page, 'progress-product');
+});
+
+test('progress after an analyser update, with limited detail', async ({ page }) => {
   await openProgress(page, (scanDays) =>
     scanDays.map((day, index) => ({
       ...day,
-      hasLimitedDetail: index % 5 === 1,
+      analyzerVersion: index < scanDays.length - 7 ? '1' : '2',
+      hasLimitedDetail: index % 3 === 1,
       zones: index === 4 ? [] : day.zones,
     })),
   );
@@ -39,13 +68,18 @@ test('progress with gaps and limited detail', async ({ page }) => {
 });
 
 test('progress over three years', async ({ page }) => {
-  const scans = Array.from({ length: 1095 }, (_, age) => {
-    const poreSize = Math.round(45 + age / 40 + 8 * Math.sin(age / 58) + (age % 7));
-    return buildReadyScan({ nose: { poreSize } }, format(subDays(Date.now(), age), 'yyyy-MM-dd'));
-  });
-  await openProgress(page, () => buildProgress(scans.toReversed()).scanDays);
+  const scores = Array.from({ length: 1095 }, (_, age) =>
+    Math.round(45 + age / 40 + 8 * Math.sin(age / 58) + (age % 7)),
+  );
+  const firstDate = subDays(Date.now(), scores.length - 1);
+  await openProgress(page, () => buildScanDays(scores.toReversed(), { firstDate }));
   await page.getByRole('radio', { name: 'All' }).click();
   await captureScreen(page, 'progress-three-years');
+});
+
+test('progress after two scan days', async ({ page }) => {
+  await openProgress(page, (scanDays) => scanDays.slice(-2));
+  await captureScreen(page, 'progress-two-days');
 });
 
 test('progress after one scan day', async ({ page }) => {

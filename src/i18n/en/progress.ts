@@ -95,6 +95,7 @@ export const progress = {
   },
   products: {
     title: 'Since you started',
+    showMore: 'Show more products',
     week: 'Week {{weekNumber}}',
     shifts: {
       lower: '{{metric}} down {{points}} on your {{areas}}',

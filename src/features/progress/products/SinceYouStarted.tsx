@@ -1,8 +1,9 @@
 import { t } from 'i18next';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Footnote, Icon, RowGroup, Section, Text, Touchable } from '@/components/ui';
+import { Button, Footnote, Icon, RowGroup, Section, Text, Touchable } from '@/components/ui';
 import { openShelfItem } from '@/features/shelf/navigation';
 import { selectShelfItems } from '@/features/shelf/shelfSlice';
 import { describeAreas } from '@/i18n/areas';
@@ -10,6 +11,8 @@ import { describeAreas } from '@/i18n/areas';
 import { countPoints } from '../summary';
 import { isStartedItem, type ProductProgress, type StartedItem } from './productProgress';
 import { useProductProgress } from './useProductProgress';
+
+const PAGE_SIZE = 5;
 
 function describeProgress({ weekNumber, status, groups }: ProductProgress): string {
   const shifts = groups.map((group) =>
@@ -45,19 +48,28 @@ function ProductRow({ item }: { item: StartedItem }) {
   );
 }
 
-/** Lists the shelf's started products, oldest first. Renders nothing without one. */
+/** Lists the shelf's started products, newest first. Renders nothing without one. */
 export function SinceYouStarted() {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const items = useSelector(selectShelfItems)
     .filter(isStartedItem)
-    .sort((first, second) => first.openedAt.localeCompare(second.openedAt));
+    .sort((first, second) => second.openedAt.localeCompare(first.openedAt));
   if (items.length === 0) return null;
   return (
     <Section title={t('progress.products.title')}>
       <RowGroup>
-        {items.map((item) => (
+        {items.slice(0, rowCount).map((item) => (
           <ProductRow key={item.id} item={item} />
         ))}
       </RowGroup>
+      {items.length > rowCount && (
+        <Button
+          label={t('progress.products.showMore')}
+          variant="text"
+          isCompact
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
       <Footnote text={t('progress.products.noCause')} />
     </Section>
   );
