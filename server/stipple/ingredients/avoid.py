@@ -19,6 +19,7 @@ from stipple.ingredients.lexicon import load_prose_words
 from stipple.ingredients.normalization import normalize_name, singularize_name
 from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.reference import find_reference_ingredient, list_equivalent_names
+from stipple.ingredients.reference_table import load_reference
 from stipple.ingredients.sources import find_sources
 from stipple.ingredients.translation import translate_words
 
@@ -120,6 +121,19 @@ def list_unchecked_terms(avoid_terms: Sequence[str]) -> list[str]:
     """Return the terms that are not understood, whose absence from a list proves nothing."""
     unchecked_statuses = (TermStatus.MISSPELLED, TermStatus.UNKNOWN)
     return [term for term in avoid_terms if resolve_avoid_term(term).status in unchecked_statuses]
+
+
+def list_caught_names(avoid_terms: Sequence[str]) -> dict[str, list[str]]:
+    """Return the reference names that each term catches, the most familiar ones first."""
+    names_by_term: dict[str, list[str]] = {term: [] for term in avoid_terms}
+    reference_names = sorted((entry.inci_name for entry in load_reference()), key=len)
+    for match in find_avoid_matches(reference_names, avoid_terms):
+        names_by_term[match.avoid_term].append(match.ingredient)
+    for term, names in names_by_term.items():
+        families = [get_family(rule.family_id) for rule in _list_rules(term) if rule.family_id]
+        first_members = {name for family in families for name in family.members[:1]}
+        names.sort(key=first_members.__contains__, reverse=True)
+    return names_by_term
 
 
 @lru_cache(maxsize=1024)

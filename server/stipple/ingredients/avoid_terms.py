@@ -55,6 +55,11 @@ class ResolvedTerm:
     """The words as typed, wherever they are not exactly a known term."""
     is_pregnancy: bool = False
 
+    @property
+    def label(self) -> str:
+        """The understood parts, as a term that has the same rules."""
+        return " and ".join(dict.fromkeys(rule.label for rule in self.rules))
+
 
 @lru_cache(maxsize=8192)
 def resolve_avoid_term(avoid_term: str) -> ResolvedTerm:
@@ -108,8 +113,8 @@ def _resolve_name(name: str, *, allows_correction: bool) -> ResolvedTerm:
             rules = _interpret_phrase(corrected_phrase) or corrected_pregnancy_rules
         status = TermStatus.MISSPELLED if rules else TermStatus.UNKNOWN
         rules = rules or _find_embedded_rules(phrase)
-    # A family's term is not matched literally, so "no alcohol" does not catch Cetearyl Alcohol.
-    if status is TermStatus.KNOWN and any(rule.family_id for rule in rules):
+    # A group's name is not matched literally, so "no alcohol" does not catch Cetearyl Alcohol.
+    if status is TermStatus.KNOWN and any(rule.family_id or rule.source for rule in rules):
         literal_rules = ()
     return ResolvedTerm(status, (*pregnancy_rules, *rules), literal_rules, bool(pregnancy_rules))
 

@@ -8,10 +8,12 @@ from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.families import find_family_ids, load_families
 from stipple.ingredients.lexicon import is_plausible_word, load_words
 from stipple.ingredients.normalization import match_longest_phrases, singularize_name
-from stipple.ingredients.reference_table import load_reference
+from stipple.ingredients.reference_table import ReferenceIngredient, load_reference
 from stipple.ingredients.sources import index_sources
 
 MAX_TERM_WORD_COUNT = 8
+# A synonym this short, such as "MIT" or "Salt", is also a word of unrelated text.
+MAX_AMBIGUOUS_LENGTH = 5
 
 # After a chemical word, these end a longer name instead of being a term: "ellagic acid".
 _GENERIC_WORDS = frozenset(("acid", "alcohol", "glucoside", "sulfate", "water", "salt"))
@@ -53,9 +55,8 @@ def load_vocabulary() -> dict[str, Rules]:
     for name, (source, *_) in index_sources().items():
         rules_by_phrase[singularize_name(name)] = (AvoidRule(source.capitalize(), source=source),)
     for entry in load_reference():
-        rule = AvoidRule(entry.inci_name, phrases=tuple(map(singularize_name, entry.names)))
-        for phrase in rule.phrases:
-            rules_by_phrase[phrase] = (*_find_source_rules(phrase, rule, rules_by_phrase), rule)
+        for phrase in map(singularize_name, entry.names):
+            rules_by_phrase[phrase] = _list_reference_rules(phrase, entry, rules_by_phrase)
     for family in load_families().values():
         for term in (family.label, *family.terms):
             phrase = singularize_name(term)
@@ -77,14 +78,21 @@ def load_vocabulary() -> dict[str, Rules]:
     return rules_by_phrase
 
 
-def _find_source_rules(phrase: str, rule: AvoidRule, rules_by_phrase: dict[str, Rules]) -> Rules:
+def _list_reference_rules(
+    phrase: str, entry: ReferenceIngredient, rules_by_phrase: dict[str, Rules]
+) -> Rules:
     """An everyday name, such as "almond oil", means its whole source. An INCI name does not."""
-    words = [word for word in phrase.split() if not is_plant_word(word)]
-    rules = rules_by_phrase.get(phrase) or rules_by_phrase.get(" ".join(words), ())
-    is_inci_name = phrase == rule.phrases[0]
-    return tuple(
-        item for item in rules if item.source and (not is_inci_name or item.source == phrase)
-    )
+    source_rules = tuple(rule for rule in rules_by_phrase.get(phrase, ()) if rule.source)
+    if any(rule.source == phrase for rule in source_rules):
+        return source_rules
+    inci_phrase, *synonyms = map(singularize_name, entry.names)
+    long_synonyms = (synonym for synonym in synonyms if len(synonym) > MAX_AMBIGUOUS_LENGTH)
+    reference_rule = AvoidRule(entry.inci_name, phrases=(inci_phrase, *long_synonyms))
+    if phrase == inci_phrase:
+        return (reference_rule,)
+    plant_name = " ".join(word for word in phrase.split() if not is_plant_word(word))
+    plant_rules = (rule for rule in rules_by_phrase.get(plant_name, ()) if rule.source)
+    return (*(source_rules or plant_rules), reference_rule)
 
 
 def is_plant_word(word: str) -> bool:

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 from typing import Generic, TypeVar
 
 from stipple.domain.skin import Concern
@@ -66,11 +66,13 @@ def _select_effects(
     return list(effects.values())
 
 
+@lru_cache(maxsize=8192)
 def find_concern_effects(ingredient_name: str) -> list[ConcernEffect[Concern]]:
     """Return the effects of one ingredient, with one reason for each concern and effect."""
     return _select_effects(load_concern_effects(), ingredient_name)
 
 
+@lru_cache(maxsize=8192)
 def find_trait_effects(ingredient_name: str) -> list[ConcernEffect[SkinTrait]]:
     """Return the effects of one ingredient, with one reason for each trait and effect."""
     return _select_effects(load_trait_effects(), ingredient_name)

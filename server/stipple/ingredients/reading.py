@@ -37,11 +37,11 @@ _BASE_WORDS = frozenset(("butter", "glycerin", "juice", "oil", "powder", "water"
 _CONJUNCTIONS = frozenset(("and", "or", "et", "und"))
 _ELLIPSIS = re.compile(r"[\s,(]*\.{3}")
 _CONTINUATION = re.compile(
-    r"""[\s,(]* (?: etc\b | (?:and|&|\+)\ ?(?:\d+\ )?(?:more|others?)\b )
+    r"""[\s,(]* (?: \.{3} | etc\b | (?:and|&|\+)\ ?(?:\d+\ )?(?:more|others?)\b )
     | [\ ,(]* (?:read|show|see|view)\ (?:more|all|full) | [\ ,(]* (?:lire|voir|mehr|ver|leggi)\b""",
     re.IGNORECASE | re.VERBOSE,
 )
-_OPEN_ENDING = re.compile(r"(?:[,/(-]|\b(?:and|etc\.?|more|others))\s*$", re.IGNORECASE)
+_OPEN_ENDING = re.compile(r"(?:[,/(-]|\b(?:and(?: more| others)?|etc\.?))$", re.IGNORECASE)
 _LINE_CONTINUES = re.compile(r"[ :,-]*\w")
 
 
@@ -169,18 +169,12 @@ def _find_gap(runs: Sequence[_Run], text: str, *, has_other_text: bool) -> ListG
 
 
 def _is_cut_off(run: _Run, text: str) -> bool:
-    last_name = run.ingredients[-1].printed_name
-    ends_text = (
-        make_lookup_key(text[-2 * len(last_name) - 8 :])
-        .removesuffix("and")
-        .endswith(make_lookup_key(last_name))
-    )
-    return bool(
-        run.has_ellipsis
-        or _ELLIPSIS.match(run.following_text)
-        or _CONTINUATION.match(run.following_text)
-        or (ends_text and _OPEN_ENDING.search(text.rstrip()[-10:]))
-    )
+    if run.has_ellipsis or _CONTINUATION.match(run.following_text):
+        return True
+    # The sections cannot tell, because a removed claim or formula code also leaves a comma.
+    ending = _OPEN_ENDING.search(text.rstrip())
+    last_key = make_lookup_key(run.ingredients[-1].printed_name)
+    return ending is not None and make_lookup_key(text[: ending.start()]).endswith(last_key)
 
 
 def _is_formula(run: _Run, is_only_run: bool, has_other_text: bool) -> bool:

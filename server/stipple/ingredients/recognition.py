@@ -7,6 +7,9 @@ like one, because the family patterns and sources then apply to it.
 import re
 from functools import cache, lru_cache
 
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
 from stipple.ingredients.families import find_family_ids
 from stipple.ingredients.lexicon import (
     is_plausible_word,
@@ -22,6 +25,7 @@ from stipple.ingredients.translation import translate_name
 
 # A longer entry is a run of names whose separators are lost.
 MAX_NAME_WORD_COUNT = 14
+MIN_LENGTH_FOR_TWO_ERRORS = 9
 
 # These join an ingredient to its origin: "Fragrance from essential oils".
 _LINKING_WORDS = frozenset(("from", "of", "origin"))
@@ -89,6 +93,14 @@ def _is_well_formed(name: str) -> bool:
     return not tokens[-1].endswith("yl") and all(
         (_CHEMICAL_WORD.fullmatch(word) or (is_botanical and _LATIN_WORD.fullmatch(word)))
         and word not in load_prose_words()
-        and not resembles_lexicon_word(word)
+        and not _may_be_misspelled(word)
         for word in unfamiliar_words
+    )
+
+
+def _may_be_misspelled(word: str) -> bool:
+    if resembles_lexicon_word(word):
+        return True
+    return len(word) >= MIN_LENGTH_FOR_TWO_ERRORS and bool(
+        process.extractOne(word, _load_source_words(), scorer=OSA.distance, score_cutoff=2)
     )

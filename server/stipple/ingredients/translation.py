@@ -57,7 +57,9 @@ def _look_up(phrase: str) -> str | None:
 @lru_cache(maxsize=16_384)
 def _translate_compound(word: str) -> str | None:
     """Return "sunflower kernel oil" for "sonnenblumenkernol", or None for no known compound."""
-    if len(word) > MAX_COMPOUND_LENGTH or is_plausible_word(word):
+    # Without its umlaut, "Mandelöl" looks like the name of an alcohol.
+    is_chemical = word in load_lexicon() or (is_plausible_word(word) and not word.endswith("ol"))
+    if len(word) > MAX_COMPOUND_LENGTH or is_chemical:
         return None
     dictionary, lexicon = _load_dictionary(), load_lexicon()
     for index in range(MIN_COMPOUND_PART_LENGTH, len(word) - 1):
@@ -65,7 +67,7 @@ def _translate_compound(word: str) -> str | None:
         if head in _CHEMICAL_AFFIXES or tail in _CHEMICAL_AFFIXES:
             return f"{dictionary.get(head, head)} {dictionary.get(tail, tail)}"
         if tail in dictionary or tail in load_words("plant_forms"):
-            is_english = head in lexicon and tail in dictionary
+            is_english = head in lexicon and tail in dictionary and not is_plausible_word(word)
             if english := _look_up(head) or (head if is_english else _translate_compound(head)):
                 return f"{english} {dictionary.get(tail, tail)}"
     return None
@@ -84,9 +86,9 @@ def _list_name_parts(name: str) -> list[str]:
     # Latin is not translated: the "uva" of "Arctostaphylos Uva Ursi Leaf Extract" is no grape.
     if not 0 < len(words) <= MAX_NAME_WORD_COUNT or words[-1] in load_words("plant_forms"):
         return []
-    if all(is_plausible_word(word) and not _look_up(word) for word in words if word.isalpha()):
-        return []
     *parts, last_part = translate_words(name)
+    if [*parts, last_part] == words and all(map(is_plausible_word, filter(str.isalpha, words))):
+        return []
     return [*(part for part in parts if part not in _load_connectors()), last_part]
 
 

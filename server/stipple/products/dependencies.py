@@ -19,11 +19,11 @@ ProductRunner = JobRunner[ProductReport, ProductCheck]
 class ProductServices:
     label_reader: LabelReader
     lookup: ProductLookup | None
-    """None on a server that lacks the research addresses."""
+    """None on a server that lacks `SEARXNG_URL`."""
 
     def require_lookup(self) -> None:
         if self.lookup is None:
-            raise LookupUnavailableError("LANGUAGE_MODEL_URL and SEARXNG_URL are not both set.")
+            raise LookupUnavailableError("SEARXNG_URL is not set.")
 
 
 async def get_product_services(request: Request) -> ProductServices:

@@ -17,6 +17,10 @@ class NoIngredientsError(DomainError):
     code = "no_ingredients"
 
 
+class DifferentProductError(DomainError):
+    code = "different_product"
+
+
 class ProductNameRequiredError(DomainError):
     code = "product_name_required"
 

@@ -1,34 +1,106 @@
 """Finds the ingredients of a list that suit a user or conflict with their skin or avoid list."""
 
 from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 
+from sqlalchemy.orm import Session
+
+from stipple.accounts.models import Profile
+from stipple.domain.measurements import ZoneMeasurement
+from stipple.domain.skin import CONCERNS_BY_GOAL, Concern, Zone
+from stipple.guidance.ranking import rank_face_concerns
 from stipple.ingredients.avoid import find_avoid_matches
-from stipple.ingredients.concerns import Effect, find_concern_effects
+from stipple.ingredients.avoid_terms import TermStatus, resolve_avoid_term
+from stipple.ingredients.concerns import Effect, SkinTrait, find_concern_effects, find_trait_effects
 from stipple.ingredients.prohibited import find_prohibition
 from stipple.products.schemas import ConflictKind, IngredientConflict, IngredientMatch
-from stipple.products.skin_context import SkinContext
+from stipple.progress.service import load_rolling_profile
 
 
-def find_matches(names: Sequence[str], context: SkinContext) -> list[IngredientMatch]:
-    """An avoided or prohibited ingredient is never a match, whatever it helps."""
-    excluded_names = {conflict.ingredient for conflict in find_exclusions(names, context)}
-    allowed_names = [name for name in names if name not in excluded_names]
-    return list(find_effects(allowed_names, context, Effect.HELPS))
+@dataclass(frozen=True)
+class SkinContext:
+    """What a product is checked against."""
+
+    avoid_terms: Sequence[str]
+    traits: Sequence[SkinTrait]
+    zones_by_concern: dict[Concern, list[Zone]]
+    """Concerns and zones are in order of priority. A concern from a goal has no zones."""
+    has_skin_profile: bool
 
 
-def find_conflicts(names: Sequence[str], context: SkinContext) -> list[IngredientConflict]:
-    skin_conflicts = (
-        IngredientConflict(**dict(effect), kind=ConflictKind.SKIN_PROFILE)
-        for effect in find_effects(names, context, Effect.MAY_AGGRAVATE)
+@dataclass(frozen=True)
+class Findings:
+    conflicts: list[IngredientConflict]
+    matches: list[IngredientMatch]
+
+
+def build_skin_context(
+    rolling_profile: Sequence[ZoneMeasurement],
+    goals: Sequence[str],
+    avoid_terms: Sequence[str],
+    traits: Sequence[SkinTrait],
+) -> SkinContext:
+    if not rolling_profile:
+        concerns = (concern for goal in goals for concern in CONCERNS_BY_GOAL[goal])
+        return SkinContext(
+            avoid_terms, traits, {item: [] for item in concerns}, has_skin_profile=False
+        )
+
+    scores = {item.zone: item.scores for item in rolling_profile if item.scores}
+    zones_by_concern = {
+        item.concern: sorted(item.zones, key=lambda zone: -scores[zone][item.metric])
+        for item in rank_face_concerns(rolling_profile, goals)
+    }
+    return SkinContext(avoid_terms, traits, zones_by_concern, has_skin_profile=True)
+
+
+def load_skin_context(session: Session, profile: Profile) -> SkinContext:
+    has_trait = {
+        SkinTrait.SENSITIVE: profile.has_sensitive_skin,
+        SkinTrait.DRY: profile.has_dry_skin,
+    }
+    return build_skin_context(
+        load_rolling_profile(session, profile.id),
+        profile.goals,
+        profile.avoid_ingredients,
+        [trait for trait in SkinTrait if has_trait[trait]],
     )
-    return [*find_exclusions(names, context), *skin_conflicts]
 
 
-def find_exclusions(names: Sequence[str], context: SkinContext) -> Iterator[IngredientConflict]:
+def match_ingredients(names: Sequence[str], context: SkinContext) -> Findings:
+    """An ingredient that is avoided, prohibited or wrong for a trait is never a match."""
+    conflicts = [
+        *_find_exclusions(names, context),
+        *(
+            IngredientConflict(**dict(effect), kind=ConflictKind.SKIN_PROFILE)
+            for name in names
+            if (
+                effect := _find_trait_effect(name, Effect.MAY_AGGRAVATE, context.traits)
+                or _find_concern_effect(name, Effect.MAY_AGGRAVATE, context)
+            )
+        ),
+    ]
+    excluded_names = {
+        conflict.ingredient
+        for conflict in conflicts
+        if conflict.trait or conflict.kind is not ConflictKind.SKIN_PROFILE
+    }
+    # Hydration is a benefit for any skin.
+    helped_traits = [*context.traits, SkinTrait.DRY]
+    matches = (
+        _find_concern_effect(name, Effect.HELPS, context)
+        or _find_trait_effect(name, Effect.HELPS, helped_traits)
+        for name in names
+        if name not in excluded_names
+    )
+    return Findings(conflicts, list(filter(None, matches)))
+
+
+def _find_exclusions(names: Sequence[str], context: SkinContext) -> Iterator[IngredientConflict]:
     for match in find_avoid_matches(names, context.avoid_terms):
         yield IngredientConflict(
             ingredient=match.ingredient,
-            reason=f"Matches “{match.avoid_term}” on your avoid list.",
+            reason=_explain_avoid_term(match.avoid_term),
             kind=ConflictKind.AVOID_LIST,
             avoid_term=match.avoid_term,
         )
@@ -45,18 +117,34 @@ def find_exclusions(names: Sequence[str], context: SkinContext) -> Iterator[Ingr
             )
 
 
-def find_effects(
-    names: Sequence[str], context: SkinContext, effect: Effect
-) -> Iterator[IngredientMatch]:
-    """Yield each ingredient that has `effect` on a concern, for the user's highest such concern."""
-    for name in names:
-        reasons = {
-            item.concern: item.reason
-            for item in find_concern_effects(name)
-            if item.effect is effect
-        }
-        if concern := next((item for item in context.zones_by_concern if item in reasons), None):
-            zones = context.zones_by_concern[concern]
-            yield IngredientMatch(
+def _explain_avoid_term(avoid_term: str) -> str:
+    resolved_term = resolve_avoid_term(avoid_term)
+    unquoted_term = avoid_term.strip('"')
+    reason = f"Matches “{unquoted_term}” on your avoid list"
+    if resolved_term.status is TermStatus.MISSPELLED:
+        return f"{reason}, which we read as {resolved_term.label}."
+    if resolved_term.is_pregnancy:
+        return f"{reason}. Ask a doctor or pharmacist before you use it."
+    return f"{reason}."
+
+
+def _find_concern_effect(name: str, effect: Effect, context: SkinContext) -> IngredientMatch | None:
+    """Return `effect` of the ingredient on the highest of the user's concerns that it has it on."""
+    reasons = {
+        item.concern: item.reason for item in find_concern_effects(name) if item.effect is effect
+    }
+    for concern, zones in context.zones_by_concern.items():
+        if concern in reasons:
+            return IngredientMatch(
                 ingredient=name, reason=reasons[concern], zone=next(iter(zones), None), zones=zones
             )
+    return None
+
+
+def _find_trait_effect(
+    name: str, effect: Effect, traits: Sequence[SkinTrait]
+) -> IngredientMatch | None:
+    for item in find_trait_effects(name):
+        if item.effect is effect and item.concern in traits:
+            return IngredientMatch(ingredient=name, reason=item.reason, trait=item.concern)
+    return None

@@ -1,6 +1,5 @@
 """Product report tables. Matches and conflicts are not stored: they follow the profile."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -10,14 +9,15 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stipple.core.database import Base
-from stipple.core.jobs import SavableJob
-from stipple.ingredients.normalization import normalize_name
+from stipple.core.jobs import JobStatus, SavableJob
+from stipple.ingredients.normalization import make_lookup_key, normalize_name
 from stipple.ingredients.parser import ParsedIngredient
+from stipple.ingredients.reading import ListGap, ListReading
+from stipple.ingredients.recognition import is_recognized_name
 from stipple.labels.types import LabelReading
 from stipple.products.types import FoundProduct, IngredientSource, ProductInput
 from stipple.research.product_names import MAX_NAME_LENGTH, format_full_name
-from stipple.research.safety import SafetyCheck, SafetyStatus
-from stipple.research.verification import is_ingredient_list
+from stipple.research.safety import SafetyCheck, SafetyNotice, SafetyStatus, build_safety_check
 
 MAX_CORRECTIONS = 3
 MAX_RENAMES = 3
@@ -48,8 +48,16 @@ class ProductReport(SavableJob):
     ingredient_rows: Mapped[JsonRows] = mapped_column(JSONB, default=list)
     ingredient_source: Mapped[IngredientSource | None]
     uncertain_names: Mapped[list[str]] = mapped_column(default=list)
+    """Names that the label reader guessed."""
+    confirmed_names: Mapped[list[str]] = mapped_column(default=list)
+    """Uncertain or unrecognized names that the user checked."""
+    original_names: Mapped[list[str]] = mapped_column(default=list)
+    """The certain names before the first correction."""
+    unread_texts: Mapped[list[str]] = mapped_column(default=list)
+    other_text: Mapped[str] = mapped_column(default="")
+    gaps: Mapped[list[str]] = mapped_column(default=list)
     is_partial: Mapped[bool] = mapped_column(default=False)
-    """Part of the label was not read, or most of the names are unfamiliar."""
+    """Part of the label was not read."""
     safety_status: Mapped[SafetyStatus] = mapped_column(default=SafetyStatus.COULD_NOT_CHECK)
     safety_notices: Mapped[JsonRows] = mapped_column(JSONB, default=list)
     sources: Mapped[JsonRows] = mapped_column(JSONB, default=list)
@@ -71,7 +79,12 @@ class ProductReport(SavableJob):
 
     @property
     def ingredient_names(self) -> list[str]:
-        return [ingredient.printed_name for ingredient in self.ingredients]
+        return [str(row["printed_name"]) for row in self.ingredient_rows or []]
+
+    @property
+    def reading(self) -> ListReading:
+        gaps = tuple(map(ListGap, self.gaps))
+        return ListReading(tuple(self.ingredients), tuple(self.unread_texts), self.other_text, gaps)
 
     @property
     def uses_web_list(self) -> bool:
@@ -87,20 +100,32 @@ class ProductReport(SavableJob):
         self.brand = brand[:MAX_NAME_LENGTH] if brand else None
         self._update_search_text()
 
-    def set_ingredients(
-        self, ingredients: Sequence[ParsedIngredient], source: IngredientSource
-    ) -> None:
-        self.ingredient_rows = INGREDIENT_LIST.dump_python(list(ingredients), mode="json")
+    def list_uncertain_names(self) -> list[str]:
+        """Return the names that were misread or are not recognized, unless they are confirmed."""
+        misread_names, confirmed_names = set(self.uncertain_names), set(self.confirmed_names)
+        return [
+            name
+            for name in self.ingredient_names
+            if name not in confirmed_names
+            and (name in misread_names or not is_recognized_name(name))
+        ]
+
+    def record_list(self, reading: ListReading, source: IngredientSource) -> None:
+        self.ingredient_rows = INGREDIENT_LIST.dump_python(list(reading.ingredients), mode="json")
         self.ingredient_source = source
+        self.unread_texts = list(reading.unread_texts)
+        self.other_text = reading.other_text
+        self.gaps = list(reading.gaps)
         self.uncertain_names = []
-        self.is_partial = not is_ingredient_list(ingredients)
+        self.confirmed_names = []
+        self.is_partial = False
         self._update_search_text()
 
     def record_label(self, label: LabelReading) -> None:
         self.set_identity(label.product_name, label.brand)
-        self.set_ingredients(
-            [item.ingredient for item in label.ingredients], IngredientSource.LABEL
-        )
+        ingredients = tuple(item.ingredient for item in label.ingredients)
+        reading = ListReading(ingredients, label.unread_texts, label.other_text, label.gaps)
+        self.record_list(reading, IngredientSource.LABEL)
         self.uncertain_names = [
             item.ingredient.printed_name for item in label.ingredients if item.is_uncertain
         ]
@@ -110,15 +135,41 @@ class ProductReport(SavableJob):
         self.sources = [source.model_dump(mode="json") for source in product.sources]
         if self.uses_web_list:
             self.set_identity(product.name, product.brand)
-            self.set_ingredients(product.ingredients, IngredientSource.WEB)
+            reading = ListReading(
+                product.ingredients, product.unread_texts, product.other_text, product.gaps
+            )
+            self.record_list(reading, IngredientSource.WEB)
 
     def record_safety(self, safety: SafetyCheck) -> None:
+        """Keep the earlier notices too: a search that misses a recall does not end it."""
+        earlier_notices = map(SafetyNotice.model_validate, self.safety_notices or [])
+        notices_by_url = {notice.url: notice for notice in earlier_notices}
+        for notice in safety.notices:
+            if not notice.is_possibly_related or notice.url not in notices_by_url:
+                notices_by_url[notice.url] = notice
+        if notices_by_url:
+            safety = build_safety_check(list(notices_by_url.values()))
         self.safety_status = safety.status
         self.safety_notices = [notice.model_dump(mode="json") for notice in safety.notices]
 
+    def clear_research(self) -> None:
+        self.sources = []
+        self.safety_notices = []
+        self.safety_status = SafetyStatus.COULD_NOT_CHECK
+
+    def record_failure(self, error_code: str) -> None:
+        """A report that was ready before stays ready, with the failure in `error_code`."""
+        if self.checked_at is None:
+            super().record_failure(error_code)
+        else:
+            self.status = JobStatus.READY
+            self.error_code = error_code
+
     def _update_search_text(self) -> None:
-        names = filter(None, (self.brand, self.product_name, *self.ingredient_names))
-        self.search_text = normalize_name(" ".join(names))
+        """The name is also stored without spaces, so that "loreal" finds "L'Oréal"."""
+        full_name = f"{self.brand or ''} {self.product_name or ''}"
+        words = normalize_name(" ".join((full_name, *self.ingredient_names)))
+        self.search_text = f"{words} {make_lookup_key(full_name)}"
 
 
 class PendingLabelPhoto(Base):

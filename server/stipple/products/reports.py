@@ -1,63 +1,129 @@
 """Matches a stored report when it is read, so that it follows the profile at no quota cost."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from stipple.ingredients.avoid import find_mentioned_terms, list_unchecked_terms
 from stipple.ingredients.families import is_common_irritant, list_cautions
 from stipple.ingredients.parser import ParsedIngredient, format_ingredient_list
-from stipple.ingredients.reference import find_reference_ingredient
+from stipple.ingredients.reading import ListReading
+from stipple.ingredients.reference import resolve_names
+from stipple.ingredients.translation import is_foreign_name
 from stipple.products import schemas
-from stipple.products.matching import find_conflicts, find_matches
+from stipple.products.matching import Findings, SkinContext, match_ingredients
 from stipple.products.models import ProductReport
-from stipple.products.skin_context import SkinContext
+from stipple.products.schemas import IncompleteCause, ProductVerdict
+
+# One accented word may be a misreading. This many foreign names are another language.
+MIN_FOREIGN_NAME_COUNT = 2
 
 
-def list_checked_ingredients(report: ProductReport) -> list[ParsedIngredient]:
-    """Empty until the report's quota is committed: deleting it before then is free."""
-    return report.ingredients if report.checked_at else []
-
-
-def decide_verdict(report: ProductReport, conflict_count: int) -> schemas.ProductVerdict:
-    """An unread or misread ingredient could conflict, so such a list is never clear."""
-    if conflict_count:
-        return schemas.ProductVerdict.CONFLICTS
-    if report.is_partial or report.uncertain_names or report.checked_at is None:
-        return schemas.ProductVerdict.INCOMPLETE
-    return schemas.ProductVerdict.NO_CONFLICTS
+@dataclass(frozen=True)
+class _Assessment:
+    reading: ListReading
+    findings: Findings
+    uncertain_names: list[str]
+    mentioned_terms: list[str]
+    unchecked_terms: list[str]
 
 
 def build_summary(report: ProductReport, context: SkinContext) -> schemas.ProductReportSummary:
-    names = [ingredient.printed_name for ingredient in list_checked_ingredients(report)]
-    conflict_count = len({conflict.ingredient for conflict in find_conflicts(names, context)})
-    return schemas.ProductReportSummary(
-        **dict(schemas.ProductReportHeader.model_validate(report)),
-        verdict=decide_verdict(report, conflict_count),
-        conflict_count=conflict_count,
-        match_count=len(find_matches(names, context)),
-    )
+    return _summarize(report, context, _assess_report(report, context))
 
 
 def build_report(report: ProductReport, context: SkinContext) -> schemas.ProductReport:
-    ingredients = list_checked_ingredients(report)
+    assessment = _assess_report(report, context)
+    ingredients = assessment.reading.ingredients
     names = [ingredient.printed_name for ingredient in ingredients]
+    uncertain_names = set(assessment.uncertain_names)
     stored_fields = dict(schemas.ProductReportFields.model_validate(report))
     return schemas.ProductReport(
-        **stored_fields | dict(build_summary(report, context)),
+        **stored_fields | dict(_summarize(report, context, assessment)),
         ingredients=names,
-        ingredient_details=[build_detail(ingredient, report) for ingredient in ingredients],
+        ingredient_details=[
+            _build_detail(item, is_uncertain=item.printed_name in uncertain_names)
+            for item in ingredients
+        ],
         ingredients_text=format_ingredient_list(ingredients),
-        matches=find_matches(names, context),
-        conflicts=find_conflicts(names, context),
+        unread_texts=list(assessment.reading.unread_texts),
+        other_text=assessment.reading.other_text,
+        incomplete_causes=_list_incomplete_causes(report, assessment),
+        mentioned_terms=assessment.mentioned_terms,
+        unchecked_terms=assessment.unchecked_terms,
+        matches=assessment.findings.matches,
+        conflicts=assessment.findings.conflicts,
         cautions=list_cautions(names),
         has_skin_profile=context.has_skin_profile,
     )
 
 
-def build_detail(ingredient: ParsedIngredient, report: ProductReport) -> schemas.IngredientDetail:
-    reference = find_reference_ingredient(ingredient.printed_name)
+def _assess_report(report: ProductReport, context: SkinContext) -> _Assessment:
+    # The list is withheld until the report's quota is committed: deleting it before then is free.
+    reading = report.reading if report.checked_at else ListReading(ingredients=())
+    findings = match_ingredients([item.printed_name for item in reading.ingredients], context)
+    matched_terms = {conflict.avoid_term for conflict in findings.conflicts}
+    mentioned_terms = find_mentioned_terms(
+        ".\n".join([*reading.unread_texts, reading.other_text]), context.avoid_terms
+    )
+    return _Assessment(
+        reading,
+        findings,
+        uncertain_names=report.list_uncertain_names(),
+        mentioned_terms=[term for term in mentioned_terms if term not in matched_terms],
+        unchecked_terms=list_unchecked_terms(context.avoid_terms),
+    )
+
+
+def _list_incomplete_causes(
+    report: ProductReport, assessment: _Assessment
+) -> list[IncompleteCause]:
+    is_foreign = _is_other_language(assessment.uncertain_names)
+    applies = {
+        IncompleteCause.MENTIONED_TERMS: assessment.mentioned_terms,
+        IncompleteCause.UNKNOWN_LANGUAGE: is_foreign,
+        **{IncompleteCause(gap): True for gap in assessment.reading.gaps},
+        IncompleteCause.PARTIAL_LABEL: report.is_partial,
+        IncompleteCause.UNCERTAIN_NAMES: assessment.uncertain_names and not is_foreign,
+        IncompleteCause.UNREAD_TEXT: assessment.reading.unread_texts,
+        IncompleteCause.UNCHECKED_TERMS: assessment.unchecked_terms,
+    }
+    return [cause for cause in applies if applies[cause]]
+
+
+def _is_other_language(uncertain_names: Sequence[str]) -> bool:
+    return sum(map(is_foreign_name, uncertain_names)) >= MIN_FOREIGN_NAME_COUNT
+
+
+def _decide_verdict(report: ProductReport, assessment: _Assessment) -> ProductVerdict:
+    """A report is clear only if all of its input and all of the avoid list were understood."""
+    if assessment.findings.conflicts:
+        return ProductVerdict.CONFLICTS
+    if report.checked_at is None or _list_incomplete_causes(report, assessment):
+        return ProductVerdict.INCOMPLETE
+    return ProductVerdict.SAFETY_NOTICE if report.safety_notices else ProductVerdict.NO_CONFLICTS
+
+
+def _summarize(
+    report: ProductReport, context: SkinContext, assessment: _Assessment
+) -> schemas.ProductReportSummary:
+    return schemas.ProductReportSummary(
+        **dict(schemas.ProductReportHeader.model_validate(report)),
+        verdict=_decide_verdict(report, assessment),
+        conflict_count=len({conflict.ingredient for conflict in assessment.findings.conflicts}),
+        match_count=len(assessment.findings.matches),
+        applied_avoid_terms=list(context.avoid_terms),
+        applied_traits=list(context.traits),
+    )
+
+
+def _build_detail(ingredient: ParsedIngredient, *, is_uncertain: bool) -> schemas.IngredientDetail:
+    entries = resolve_names(ingredient.printed_name)
     return schemas.IngredientDetail(
         name=ingredient.printed_name,
-        roles=list(reference.roles) if reference else [],
+        roles=next((list(entry.roles) for entry in entries if entry.roles), []),
         percentage=ingredient.percentage,
         is_active=ingredient.is_active,
         may_contain=ingredient.may_contain,
-        is_uncertain=ingredient.printed_name in report.uncertain_names,
+        is_uncertain=is_uncertain,
         is_irritant=is_common_irritant(ingredient.printed_name),
     )

@@ -5,54 +5,56 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, File, Query
+from fastapi import APIRouter, File, Query
 
 from stipple.accounts.dependencies import CurrentProfile
 from stipple.billing.schemas import QUOTA_RESPONSES
 from stipple.core.database import DatabaseSession
-from stipple.core.jobs import find_job_by_idempotency_key, get_user_job
+from stipple.core.job_submission import InjectedJobSubmitter
+from stipple.core.jobs import get_user_job
 from stipple.core.pagination import Page, PageOffset
 from stipple.core.rate_limits import RateLimit, enforce_rate_limit
 from stipple.core.schemas import IdempotencyKey
-from stipple.products import schemas
-from stipple.products.creation import queue_report
+from stipple.products import avoid_terms_router, schemas, service
 from stipple.products.dependencies import InjectedProductRunner, InjectedProductServices
-from stipple.products.history import delete_reports, fetch_history_page
+from stipple.products.matching import load_skin_context
 from stipple.products.models import ProductReport
 from stipple.products.reports import build_report, build_summary
-from stipple.products.skin_context import load_skin_context
-from stipple.products.updates import correct_ingredients, lock_report, queue_refresh, queue_rename
 from stipple.research.product_names import MAX_NAME_LENGTH
 
 # Failed and ambiguous lookups use no quota. The limit exceeds the largest monthly allowance.
 LOOKUP_LIMIT = RateLimit("product_lookups", max_requests=120, window=timedelta(hours=1))
 
-router = APIRouter(prefix="/product-reports", tags=["productReports"])
+reports_router = APIRouter(prefix="/product-reports", tags=["productReports"])
 
 
-@router.post("", status_code=HTTPStatus.ACCEPTED, tags=["entitlement"], responses=QUOTA_RESPONSES)
+@reports_router.post(
+    "", status_code=HTTPStatus.ACCEPTED, tags=["entitlement"], responses=QUOTA_RESPONSES
+)
 def create_product_report(
     form: Annotated[schemas.ProductReportForm, File()],
     profile: CurrentProfile,
     session: DatabaseSession,
     services: InjectedProductServices,
     runner: InjectedProductRunner,
-    background_tasks: BackgroundTasks,
+    submitter: InjectedJobSubmitter,
     idempotency_key: IdempotencyKey = None,
 ) -> schemas.ProductReport:
     """Queues a check, which uses one product scan unless it fails."""
-    enforce_rate_limit(session, LOOKUP_LIMIT, profile.id)
-    report = find_job_by_idempotency_key(session, ProductReport, profile.id, idempotency_key)
-    if report is None:
-        if form.name is not None:
-            services.require_lookup()
-        runner.check_capacity()
-        report = queue_report(session, profile.id, form, idempotency_key)
-        background_tasks.add_task(runner.submit_job, report)
+    if form.name is not None:
+        services.require_lookup()
+    report = submitter.create_job(
+        runner,
+        lambda: service.queue_report(session, profile.id, form),
+        user_id=profile.id,
+        body=form,
+        idempotency_key=idempotency_key,
+        rate_limit=LOOKUP_LIMIT,
+    )
     return build_report(report, load_skin_context(session, profile))
 
 
-@router.get("")
+@reports_router.get("")
 def list_product_reports(
     profile: CurrentProfile,
     session: DatabaseSession,
@@ -60,13 +62,13 @@ def list_product_reports(
     offset: PageOffset = 0,
 ) -> Page[schemas.ProductReportSummary]:
     """Lists saved reports, newest first, including unfinished and recently failed ones."""
-    reports, next_offset = fetch_history_page(session, profile.id, search, offset)
+    reports, next_offset = service.fetch_history_page(session, profile.id, search, offset)
     context = load_skin_context(session, profile)
     items = [build_summary(report, context) for report in reports]
     return Page(items=items, next_offset=next_offset)
 
 
-@router.get("/{report_id}")
+@reports_router.get("/{report_id}")
 def get_product_report(
     report_id: UUID, profile: CurrentProfile, session: DatabaseSession
 ) -> schemas.ProductReport:
@@ -74,7 +76,7 @@ def get_product_report(
     return build_report(report, load_skin_context(session, profile))
 
 
-@router.patch("/{report_id}")
+@reports_router.patch("/{report_id}")
 def update_product_report(
     report_id: UUID,
     update: schemas.ProductReportUpdate,
@@ -82,42 +84,41 @@ def update_product_report(
     session: DatabaseSession,
 ) -> schemas.ProductReport:
     """An unsaved report leaves the history, and is deleted after a day."""
-    report = lock_report(session, profile.id, report_id)
+    report = service.lock_report(session, profile.id, report_id)
     report.set_saved(update.is_saved)
     return build_report(report, load_skin_context(session, profile))
 
 
-@router.put("/{report_id}/ingredients")
+@reports_router.put("/{report_id}/ingredients")
 def correct_product_ingredients(
     report_id: UUID,
     correction: schemas.IngredientCorrection,
     profile: CurrentProfile,
     session: DatabaseSession,
 ) -> schemas.ProductReport:
-    """Replaces the ingredient list. Uses no quota."""
-    report = lock_report(session, profile.id, report_id)
-    correct_ingredients(report, correction.ingredients_text)
+    """Corrects or confirms the ingredient list. Uses no quota."""
+    report = service.lock_report(session, profile.id, report_id)
+    service.correct_ingredients(report, correction)
     return build_report(report, load_skin_context(session, profile))
 
 
-@router.put("/{report_id}/identity", status_code=HTTPStatus.ACCEPTED)
+@reports_router.put("/{report_id}/identity", status_code=HTTPStatus.ACCEPTED)
 def rename_product_report(
     report_id: UUID,
     identity: schemas.ProductIdentity,
     profile: CurrentProfile,
     session: DatabaseSession,
     runner: InjectedProductRunner,
-    background_tasks: BackgroundTasks,
+    submitter: InjectedJobSubmitter,
 ) -> schemas.ProductReport:
     """Names the product of a photographed or typed list and looks it up. Uses no quota."""
-    report = lock_report(session, profile.id, report_id)
-    runner.check_capacity()
-    if queue_rename(report, identity):
-        background_tasks.add_task(runner.submit_job, report)
+    report = service.lock_report(session, profile.id, report_id)
+    if service.queue_rename(report, identity):
+        submitter.submit_job(runner, report)
     return build_report(report, load_skin_context(session, profile))
 
 
-@router.post(
+@reports_router.post(
     "/{report_id}/refresh",
     status_code=HTTPStatus.ACCEPTED,
     tags=["entitlement"],
@@ -129,22 +130,25 @@ def refresh_product_report(
     session: DatabaseSession,
     services: InjectedProductServices,
     runner: InjectedProductRunner,
-    background_tasks: BackgroundTasks,
+    submitter: InjectedJobSubmitter,
     idempotency_key: IdempotencyKey = None,
 ) -> schemas.ProductReport:
     """Uses one product scan. On failure it uses none, and the report ends ready with errorCode."""
     enforce_rate_limit(session, LOOKUP_LIMIT, profile.id)
-    report = lock_report(session, profile.id, report_id)
+    report = service.lock_report(session, profile.id, report_id)
     services.require_lookup()
-    runner.check_capacity()
-    if queue_refresh(session, report, idempotency_key):
-        background_tasks.add_task(runner.submit_job, report)
+    if service.queue_refresh(session, report, idempotency_key):
+        submitter.submit_job(runner, report)
     return build_report(report, load_skin_context(session, profile))
 
 
-@router.delete("/{report_id}", status_code=HTTPStatus.NO_CONTENT, tags=["entitlement"])
+@reports_router.delete("/{report_id}", status_code=HTTPStatus.NO_CONTENT, tags=["entitlement"])
 def delete_product_report(
     report_id: UUID, profile: CurrentProfile, session: DatabaseSession
 ) -> None:
-    report = lock_report(session, profile.id, report_id)
-    delete_reports(session, ProductReport.id == report.id)
+    service.delete_report(session, profile.id, report_id)
+
+
+router = APIRouter()
+router.include_router(reports_router)
+router.include_router(avoid_terms_router.router)

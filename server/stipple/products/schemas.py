@@ -11,6 +11,7 @@ from pydantic import Field, model_validator
 from stipple.core.jobs import JobStatus
 from stipple.core.schemas import ApiModel
 from stipple.domain.skin import Zone
+from stipple.ingredients.concerns import SkinTrait
 from stipple.ingredients.parser import MAX_LIST_LENGTH
 from stipple.ingredients.reference_table import Role
 from stipple.products.types import IngredientSource, ProductInput, ProductSource
@@ -43,6 +44,12 @@ class ProductReportForm(ApiModel):
 
 class IngredientCorrection(ApiModel):
     ingredients_text: IngredientsText
+    confirmed_names: list[IngredientsText] = Field(
+        default=[], description="Uncertain names that the user checked against the pack."
+    )
+    is_complete: bool = Field(
+        default=False, description="The user confirms that the list has every ingredient."
+    )
 
 
 class ProductIdentity(ApiModel):
@@ -75,6 +82,9 @@ class IngredientMatch(ApiModel):
     reason: str
     zone: Zone | None = Field(default=None, description="The first of `zones`.")
     zones: list[Zone] = Field(default=[], description="Most affected first. Empty before a scan.")
+    trait: SkinTrait | None = Field(
+        default=None, description="Set if no zone is concerned. A `dry` match is hydration."
+    )
 
 
 class ConflictKind(StrEnum):
@@ -93,6 +103,19 @@ class ProductVerdict(StrEnum):
     CONFLICTS = "conflicts"
     NO_CONFLICTS = "no_conflicts"
     INCOMPLETE = "incomplete"
+    SAFETY_NOTICE = "safety_notice"
+
+
+class IncompleteCause(StrEnum):
+    MENTIONED_TERMS = "mentioned_terms"
+    UNKNOWN_LANGUAGE = "unknown_language"
+    HIGHLIGHTS = "highlights"
+    ACTIVES_ONLY = "actives_only"
+    CUT_OFF = "cut_off"
+    PARTIAL_LABEL = "partial_label"
+    UNCERTAIN_NAMES = "uncertain_names"
+    UNREAD_TEXT = "unread_text"
+    UNCHECKED_TERMS = "unchecked_terms"
 
 
 class ProductReportHeader(ApiModel):
@@ -112,6 +135,8 @@ class ProductReportSummary(ProductReportHeader):
     verdict: ProductVerdict
     conflict_count: int = Field(description="Distinct ingredients.")
     match_count: int
+    applied_avoid_terms: list[str] = Field(description="The avoid list that `verdict` is for.")
+    applied_traits: list[SkinTrait]
 
 
 class ProductReportFields(ProductReportHeader):
@@ -129,6 +154,11 @@ class ProductReport(ProductReportFields, ProductReportSummary):
     ingredients: list[str]
     ingredient_details: list[IngredientDetail]
     ingredients_text: str = Field(description="The list as editable text.")
+    unread_texts: list[str] = Field(description="Input that may name further ingredients.")
+    other_text: str = Field(description="The rest of the input, without headings and claims.")
+    incomplete_causes: list[IncompleteCause] = Field(description="Most important first.")
+    mentioned_terms: list[str] = Field(description="Avoid terms found only outside the list.")
+    unchecked_terms: list[str] = Field(description="Avoid terms that are not understood.")
     matches: list[IngredientMatch]
     conflicts: list[IngredientConflict]
     cautions: list[str]

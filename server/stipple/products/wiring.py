@@ -6,16 +6,17 @@ from fastapi import FastAPI
 
 from stipple.core.job_runner import JobRunner
 from stipple.core.runtime import Runtime
+from stipple.core.workers import Workload
 from stipple.labels.reader import OcrLabelReader
 from stipple.products.checker import ProductChecker
 from stipple.products.dependencies import ProductServices
-from stipple.products.history import delete_expired_reports
 from stipple.products.job_handler import ProductJobHandler
+from stipple.products.service import delete_expired_reports
 from stipple.products.web_lookup import WebProductLookup
 from stipple.research.clients import create_research_clients
 from stipple.research.settings import ResearchSettings
 
-WORKER_COUNT = 4
+WORKER_COUNTS = {Workload.CPU: 1, Workload.NETWORK: 16}
 MAX_PENDING_REPORTS = 100
 
 
@@ -33,7 +34,7 @@ def register_products(app: FastAPI, runtime: Runtime, services: ProductServices)
     app.state.product_runner = JobRunner(
         runtime,
         ProductJobHandler(checker, runtime.session_factory),
-        worker_count=WORKER_COUNT,
+        worker_counts=WORKER_COUNTS,
         max_pending_jobs=MAX_PENDING_REPORTS,
     )
     runtime.scheduler.add_task(

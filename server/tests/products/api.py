@@ -34,9 +34,9 @@ def post_refresh(user, report, idempotency_key=None):
     return user.client.post(path, headers=build_headers(idempotency_key))
 
 
-def put_ingredients(user, report, text):
+def put_ingredients(user, report, text, **confirmations):
     path = f"/product-reports/{report['id']}/ingredients"
-    return user.client.put(path, json={"ingredientsText": text})
+    return user.client.put(path, json={"ingredientsText": text, **confirmations})
 
 
 def put_identity(user, report, name, brand=None):

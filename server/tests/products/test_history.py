@@ -165,3 +165,10 @@ def test_failed_report_expires_even_if_it_is_saved_again(user, runtime):
     run_tasks_after_retention(runtime)
 
     assert list_names(user) == []
+
+
+@pytest.mark.parametrize("search", ["leclat", "L'Eclat", "l\u2019éclat", "noras creme"])
+def test_search_ignores_accents_and_apostrophes(user, search):
+    check_product(user, ingredientsText="Aqua", brand="L\u2019Éclat", productName="Nora's Crème")
+
+    assert list_names(user, search=search) == ["Nora's Crème"]

@@ -1,16 +1,24 @@
 from stipple.domain.measurements import Scores, ZoneMeasurement
 from stipple.domain.skin import Metric, Zone
+from stipple.ingredients.concerns import SkinTrait
 from stipple.ingredients.families import list_cautions
-from stipple.products.matching import find_conflicts, find_matches
-from stipple.products.skin_context import build_skin_context
+from stipple.products.matching import build_skin_context, match_ingredients
 
 
 def build_zone(zone, **scores):
     return ZoneMeasurement(zone, scores=Scores(**dict.fromkeys(Metric, 10) | scores))
 
 
-def build_context(*zones, goals=(), avoid_terms=()):
-    return build_skin_context(zones, goals, avoid_terms)
+def build_context(*zones, goals=(), avoid_terms=(), traits=()):
+    return build_skin_context(zones, goals, avoid_terms, traits)
+
+
+def find_conflicts(names, context):
+    return match_ingredients(names, context).conflicts
+
+
+def find_matches(names, context):
+    return match_ingredients(names, context).matches
 
 
 def test_avoid_conflict_names_the_term_and_the_ingredient():
@@ -59,6 +67,30 @@ def test_avoided_ingredient_is_no_match():
     context = build_context(goals=["oil"], avoid_terms=["niacinamide"])
 
     assert find_matches(["Niacinamide"], context) == []
+
+
+def test_only_the_stated_trait_gives_conflicts():
+    conflicts = find_conflicts(["Parfum", "Kaolin"], build_context(traits=[SkinTrait.SENSITIVE]))
+
+    assert [(item.ingredient, item.trait) for item in conflicts] == [("Parfum", "sensitive")]
+
+
+def test_ingredient_that_is_wrong_for_a_trait_is_no_match():
+    assert find_matches(["Kaolin"], build_context(goals=["oil"], traits=[SkinTrait.DRY])) == []
+
+
+def test_hydration_is_a_benefit():
+    (match,) = find_matches(["Aqua", "Glycerin"], build_context())
+
+    assert (match.ingredient, match.trait) == ("Glycerin", "dry")
+
+
+def test_pregnant_on_the_avoid_list_excludes_three_kinds():
+    names = ["Retinyl Palmitate", "Hydroquinone", "Salicylic Acid"]
+
+    conflicts = find_conflicts([*names, "Niacinamide"], build_context(avoid_terms=["pregnant"]))
+
+    assert [conflict.ingredient for conflict in conflicts] == names
 
 
 def test_retinoids_carry_one_pregnancy_caution():

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from sqlalchemy import text
 
-from stipple.products.history import fetch_history_page
+from stipple.products.service import fetch_history_page
 
 # psycopg prepares a statement after 5 runs, and PostgreSQL tries a generic plan after 5 more.
 RUNS_UNTIL_GENERIC_PLAN = 11

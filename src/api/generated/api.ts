@@ -325,6 +325,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["productReports", "entitlement"],
       }),
+      resolveAvoidTerms: build.mutation<
+        ResolveAvoidTermsApiResponse,
+        ResolveAvoidTermsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/avoid-terms/resolve`,
+          method: "POST",
+          body: queryArg.avoidTermList,
+        }),
+        invalidatesTags: [],
+      }),
       requestAiGuidance: build.mutation<
         RequestAiGuidanceApiResponse,
         RequestAiGuidanceApiArg
@@ -526,6 +537,11 @@ export type RefreshProductReportApiResponse =
 export type RefreshProductReportApiArg = {
   reportId: string;
   "Idempotency-Key"?: string | null;
+};
+export type ResolveAvoidTermsApiResponse =
+  /** status 200 Successful Response */ AvoidTermResolution[];
+export type ResolveAvoidTermsApiArg = {
+  avoidTermList: AvoidTermList;
 };
 export type RequestAiGuidanceApiResponse =
   /** status 202 Successful Response */ AiGuidance;
@@ -799,7 +815,9 @@ export type AiGuidance = {
 export type ProductInput = "photo" | "name" | "text";
 export type SafetyStatus =
   "found" | "possibly_related" | "none_found" | "could_not_check";
-export type ProductVerdict = "conflicts" | "no_conflicts" | "incomplete";
+export type ProductVerdict =
+  "conflicts" | "no_conflicts" | "incomplete" | "safety_notice";
+export type SkinTrait = "sensitive" | "dry";
 export type IngredientSource = "label" | "user" | "web";
 export type SafetyNotice = {
   title: string;
@@ -856,6 +874,16 @@ export type IngredientDetail = {
   /** A common irritant or contact allergen. */
   isIrritant: boolean;
 };
+export type IncompleteCause =
+  | "mentioned_terms"
+  | "unknown_language"
+  | "highlights"
+  | "actives_only"
+  | "cut_off"
+  | "partial_label"
+  | "uncertain_names"
+  | "unread_text"
+  | "unchecked_terms";
 export type IngredientMatch = {
   ingredient: string;
   reason: string;
@@ -863,6 +891,8 @@ export type IngredientMatch = {
   zone: Zone | null;
   /** Most affected first. Empty before a scan. */
   zones: Zone[];
+  /** Set if no zone is concerned. A `dry` match is hydration. */
+  trait: SkinTrait | null;
 };
 export type ConflictKind = "avoid_list" | "prohibited" | "skin_profile";
 export type IngredientConflict = {
@@ -872,6 +902,8 @@ export type IngredientConflict = {
   zone: Zone | null;
   /** Most affected first. Empty before a scan. */
   zones: Zone[];
+  /** Set if no zone is concerned. A `dry` match is hydration. */
+  trait: SkinTrait | null;
   kind: ConflictKind;
   avoidTerm: string | null;
   /** The regulation that prohibits it. */
@@ -893,6 +925,9 @@ export type ProductReport = {
   /** Distinct ingredients. */
   conflictCount: number;
   matchCount: number;
+  /** The avoid list that `verdict` is for. */
+  appliedAvoidTerms: string[];
+  appliedTraits: SkinTrait[];
   ingredientSource: IngredientSource | null;
   isPartial: boolean;
   safetyNotices: SafetyNotice[];
@@ -905,6 +940,16 @@ export type ProductReport = {
   ingredientDetails: IngredientDetail[];
   /** The list as editable text. */
   ingredientsText: string;
+  /** Input that may name further ingredients. */
+  unreadTexts: string[];
+  /** The rest of the input, without headings and claims. */
+  otherText: string;
+  /** Most important first. */
+  incompleteCauses: IncompleteCause[];
+  /** Avoid terms found only outside the list. */
+  mentionedTerms: string[];
+  /** Avoid terms that are not understood. */
+  uncheckedTerms: string[];
   matches: IngredientMatch[];
   conflicts: IngredientConflict[];
   cautions: string[];
@@ -1164,6 +1209,9 @@ export type ProductReportSummary = {
   /** Distinct ingredients. */
   conflictCount: number;
   matchCount: number;
+  /** The avoid list that `verdict` is for. */
+  appliedAvoidTerms: string[];
+  appliedTraits: SkinTrait[];
 };
 export type PageProductReportSummary = {
   items: ProductReportSummary[];
@@ -1174,10 +1222,28 @@ export type ProductReportUpdate = {
 };
 export type IngredientCorrection = {
   ingredientsText: string;
+  /** Uncertain names that the user checked against the pack. */
+  confirmedNames?: string[];
+  /** The user confirms that the list has every ingredient. */
+  isComplete?: boolean;
 };
 export type ProductIdentity = {
   productName: string;
   brand?: string | null;
+};
+export type TermStatus = "known" | "misspelled" | "unknown" | "as_typed";
+export type AvoidTermResolution = {
+  term: string;
+  status: TermStatus;
+  /** What is understood. For `misspelled`, the term to offer. */
+  meaning: string;
+  /** A few of the ingredients that the term catches. */
+  examples: string[];
+  /** Whether it catches more than `examples`. */
+  hasMore: boolean;
+};
+export type AvoidTermList = {
+  terms: string[];
 };
 export type PlanRequest = {
   kind: PlanKind;
@@ -1246,6 +1312,7 @@ export const {
   useCorrectProductIngredientsMutation,
   useRenameProductReportMutation,
   useRefreshProductReportMutation,
+  useResolveAvoidTermsMutation,
   useRequestAiGuidanceMutation,
   useGetAiGuidanceQuery,
   useCreatePlanMutation,

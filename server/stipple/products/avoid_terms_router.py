@@ -1,0 +1,44 @@
+"""The route that tells the app what each avoid term catches."""
+
+from fastapi import APIRouter, Depends
+from pydantic import Field
+
+from stipple.accounts.dependencies import get_current_user_session
+from stipple.accounts.schemas import AvoidTerms
+from stipple.core.schemas import ApiModel
+from stipple.ingredients.avoid import list_caught_names
+from stipple.ingredients.avoid_terms import TermStatus, resolve_avoid_term
+
+EXAMPLE_COUNT = 3
+
+router = APIRouter(prefix="/avoid-terms", dependencies=[Depends(get_current_user_session)])
+
+
+class AvoidTermList(ApiModel):
+    terms: AvoidTerms
+
+
+class AvoidTermResolution(ApiModel):
+    term: str
+    status: TermStatus
+    meaning: str = Field(description="What is understood. For `misspelled`, the term to offer.")
+    examples: list[str] = Field(description="A few of the ingredients that the term catches.")
+    has_more: bool = Field(description="Whether it catches more than `examples`.")
+
+
+@router.post("/resolve")
+def resolve_avoid_terms(body: AvoidTermList) -> list[AvoidTermResolution]:
+    """Changes nothing. It is a POST so that the terms stay out of URLs and their logs."""
+    return [_describe_term(term, names) for term, names in list_caught_names(body.terms).items()]
+
+
+def _describe_term(term: str, caught_names: list[str]) -> AvoidTermResolution:
+    resolved_term = resolve_avoid_term(term)
+    return AvoidTermResolution(
+        term=term,
+        status=resolved_term.status,
+        meaning=resolved_term.label,
+        examples=caught_names[:EXAMPLE_COUNT],
+        has_more=len(caught_names) > EXAMPLE_COUNT
+        or any(rule.source for rule in resolved_term.rules),
+    )
