@@ -44,6 +44,8 @@ export function buildProductReport(overrides: Partial<ProductReport> = {}): Prod
     verdict: 'no_conflicts',
     conflictCount: 0,
     matchCount: 0,
+    appliedAvoidTerms: [],
+    appliedTraits: [],
     ingredientSource: 'label',
     isPartial: false,
     safetyNotices: [],
@@ -63,6 +65,11 @@ export function buildProductReport(overrides: Partial<ProductReport> = {}): Prod
       isIrritant: false,
     })),
     ingredientsText: ingredients.join(', '),
+    unreadTexts: [],
+    otherText: '',
+    incompleteCauses: [],
+    mentionedTerms: [],
+    uncheckedTerms: [],
     matches: [],
     conflicts: [],
     cautions: [],
@@ -73,7 +80,7 @@ export function buildProductReport(overrides: Partial<ProductReport> = {}): Prod
 
 interface ProductAppOptions {
   report?: Partial<ProductReport>;
-  /** Keyed by method and path, as in "GET /capabilities". */
+  /** Keyed by method and path, as in "GET /capabilities", and optionally by "?offset=20". */
   responses?: Record<string, MockResponse>;
   pickerResult?: PickerResult;
 }
@@ -84,13 +91,16 @@ export async function renderProducts(initialUrl: string, options: ProductAppOpti
   const responses: Record<string, MockResponse> = {
     'GET /capabilities': { data: { nameLookup: true } },
     'GET /entitlement': { data: buildEntitlement('max') },
+    'GET /profile': { data: { avoidIngredients: [] } },
     'GET /product-reports': { data: { items: [report], nextOffset: null } },
     ...options.responses,
   };
   const pickPhoto = async () => options.pickerResult ?? ({ status: 'cancelled' } as const);
   const app = await launchTestApp({
     services: { labelSources: [{ icon: 'camera', getTitle: () => 'Photograph label', pickPhoto }] },
-    handleRequest: (request) => responses[getRouteKey(request)] ?? { data: report },
+    handleRequest: (request) =>
+      responses[`${getRouteKey(request)}?offset=${request.params?.offset}`] ??
+      responses[getRouteKey(request)] ?? { data: report },
   });
   renderRouter(ROUTES, { initialUrl, wrapper: app.wrapper });
   await flushUpdates();

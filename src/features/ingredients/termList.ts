@@ -4,12 +4,17 @@ function isLocantComma(textBefore: string, textAfter: string): boolean {
   return isInPrefix || (/\b\d$/.test(textBefore) && /^(\d|$)/.test(textAfter));
 }
 
+/** True inside the brackets of "Parabens (methylparaben, propylparaben)". */
+function hasOpenBracket(text: string): boolean {
+  return text.lastIndexOf('(') > text.lastIndexOf(')');
+}
+
 function splitAtCommas(line: string): string[] {
   const [firstPart = '', ...otherParts] = line.split(',');
   const entries: string[] = [];
   let entry = firstPart;
   for (const part of otherParts) {
-    if (isLocantComma(entry, part)) {
+    if (isLocantComma(entry, part) || hasOpenBracket(entry)) {
       entry += `,${part}`;
     } else {
       entries.push(entry);
@@ -39,4 +44,21 @@ export function mergeTerms(terms: readonly string[], entries: readonly string[])
       termsByKey.set(term.toLowerCase(), term);
   }
   return [...termsByKey.values()];
+}
+
+/** Returns `terms` with `replacement` in the position of `term`, and without duplicates. */
+export function replaceTerm(terms: readonly string[], term: string, replacement: string): string[] {
+  return mergeTerms(
+    terms.map((other) => (other === term ? replacement : other)),
+    [],
+  );
+}
+
+/** The server matches a term in double quotes as typed, even if it does not know it. */
+export function quoteTerm(term: string): string {
+  return `"${term}"`;
+}
+
+export function unquoteTerm(term: string): string {
+  return term.replace(/^"(.+)"$/, '$1');
 }

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteProductReportMutation, type ProductReportSummary } from '@/api/generated/api';
 import { DeleteSheet } from '@/components/connected';
+import { useAppDispatch } from '@/state/thunks';
 
+import { storeProductHistory } from './history/storeProductHistory';
 import { getDisplayName } from './productNames';
 
 interface DeleteReportSheetProps {
@@ -14,6 +16,14 @@ interface DeleteReportSheetProps {
 export function DeleteReportSheet({ report, onClose, onDeleted }: DeleteReportSheetProps) {
   const { t } = useTranslation();
   const [deleteReport] = useDeleteProductReportMutation();
+  const dispatch = useAppDispatch();
+
+  function handleDeleted() {
+    // Every later page of the stored history has shifted by one report.
+    void dispatch(storeProductHistory());
+    onDeleted?.();
+  }
+
   return (
     <DeleteSheet
       title={t('products.delete.title')}
@@ -21,7 +31,7 @@ export function DeleteReportSheet({ report, onClose, onDeleted }: DeleteReportSh
       deletedMessage={t('products.delete.done')}
       requestDeletion={() => deleteReport({ reportId: report.id })}
       onClose={onClose}
-      onDeleted={onDeleted}
+      onDeleted={handleDeleted}
     />
   );
 }

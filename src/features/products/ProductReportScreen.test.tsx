@@ -1,11 +1,21 @@
 import { router } from 'expo-router';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import type { ProductReport } from '@/api/generated/api';
 import { fillField, flushUpdates, pressControl } from '@test-support/interactions';
 import { buildProductReport, renderProducts } from '@test-support/products';
+import { storeVersion1Response } from '@test-support/responseStore';
 
 const REPORT_URL = '/product/1';
+const PARTIAL_REPORT: Partial<ProductReport> = {
+  verdict: 'incomplete',
+  incompleteCauses: ['partial_label', 'uncertain_names'],
+  ingredientDetails: buildProductReport().ingredientDetails.map((detail) => ({
+    ...detail,
+    isUncertain: true,
+  })),
+};
 
 test('progress is replaced by the report when its job ends', async () => {
   const { responses } = await renderProducts(REPORT_URL, {
@@ -38,10 +48,17 @@ test('matches for the same zones share one heading', async () => {
   await renderProducts(REPORT_URL, {
     report: {
       matches: [
-        { ingredient: 'Kaolin', reason: 'Absorbs oil.', zone: 'nose', zones: ['nose', 'forehead'] },
+        {
+          ingredient: 'Kaolin',
+          reason: 'Absorbs oil.',
+          trait: null,
+          zone: 'nose',
+          zones: ['nose', 'forehead'],
+        },
         {
           ingredient: 'Zinc PCA',
           reason: 'Cuts shine.',
+          trait: null,
           zone: 'forehead',
           zones: ['forehead', 'nose'],
         },
@@ -62,22 +79,97 @@ test('a source opens its URL', async () => {
   expect(openUrlSpy).toHaveBeenCalledWith(source.url);
 });
 
-test('a partly read list can be corrected', async () => {
-  const { listRequests } = await renderProducts(REPORT_URL, { report: { isPartial: true } });
+test('the verdict names the conflicting ingredients', async () => {
+  const conflict = { kind: 'avoid_list' as const, zone: null, zones: [], trait: null, url: null };
+  const conflicts = [
+    { ...conflict, ingredient: 'Parfum', reason: 'Matches fragrance.', avoidTerm: 'fragrance' },
+    { ...conflict, ingredient: 'Talc', reason: 'Matches talc.', avoidTerm: 'talc' },
+  ];
+  await renderProducts(REPORT_URL, {
+    report: { verdict: 'conflicts', conflictCount: 2, conflicts },
+  });
+
+  expect(screen.getByText('Parfum, Talc')).toBeOnTheScreen();
+});
+
+test.each([
+  { avoidIngredients: ['Talc', 'Lanolin'] },
+  { avoidIngredients: ['Talc'], hasSensitiveSkin: true },
+])('a clear verdict is outdated by the profile %j', async (fields) => {
+  await renderProducts(REPORT_URL, {
+    report: { appliedAvoidTerms: ['Talc'] },
+    responses: { 'GET /profile': { data: fields } },
+  });
+
+  expect(screen.getByText('Needs a new check')).toBeOnTheScreen();
+});
+
+test('a report that version 1.1.0 stored opens while the server is unavailable', async () => {
+  const storedReport = {
+    ...buildProductReport(),
+    incompleteCauses: undefined,
+    unreadTexts: undefined,
+  };
+  await storeVersion1Response('/product-reports/1', storedReport);
+
+  await renderProducts(REPORT_URL, { responses: { 'GET /product-reports/1': { status: 503 } } });
+
+  expect(screen.getByText('No conflicts found')).toBeOnTheScreen();
+});
+
+test('an unchecked term is matched as typed from the report', async () => {
+  const resolution = { term: 'zyxwort', status: 'unknown', meaning: '', examples: [] };
+  const { listRequestBodies } = await renderProducts(REPORT_URL, {
+    report: {
+      verdict: 'incomplete',
+      incompleteCauses: ['unchecked_terms'],
+      appliedAvoidTerms: ['Talc', 'zyxwort'],
+      uncheckedTerms: ['zyxwort'],
+    },
+    responses: {
+      'POST /avoid-terms/resolve': { data: [resolution] },
+      'PATCH /profile': { data: { avoidIngredients: [] } },
+    },
+  });
+
+  await pressControl(/Match as typed/);
+
+  expect(listRequestBodies('PATCH /profile')).toMatchObject([
+    { avoidIngredients: ['Talc', '"zyxwort"'] },
+  ]);
+});
+
+test('a correction confirms nothing that the user did not tick', async () => {
+  const { listRequestBodies } = await renderProducts(REPORT_URL, { report: PARTIAL_REPORT });
 
   await pressControl(/Correct the list/);
   await fillField('Ingredients', 'Aqua, Parfum');
   await pressControl('Save list');
 
-  const [request] = listRequests('PUT /product-reports/1/ingredients');
-  expect(JSON.parse(request?.data)).toEqual({ ingredientsText: 'Aqua, Parfum' });
+  expect(listRequestBodies('PUT /product-reports/1/ingredients')).toEqual([
+    { ingredientsText: 'Aqua, Parfum', confirmedNames: [], isComplete: false },
+  ]);
   expect(screen.getByRole('heading', { name: 'Clear Serum' })).toBeOnTheScreen();
 });
 
-test('no correction is offered after the last free one', async () => {
-  await renderProducts(REPORT_URL, { report: { isPartial: true, remainingCorrections: 0 } });
+test('a correction sends what the user confirmed', async () => {
+  const { listRequestBodies } = await renderProducts(`${REPORT_URL}/ingredients`, {
+    report: PARTIAL_REPORT,
+  });
 
-  expect(screen.getByText('Check the list against the pack')).toBeOnTheScreen();
+  await flushUpdates(() => fireEvent.press(screen.getByRole('checkbox', { name: 'Glycerin' })));
+  await flushUpdates(() => fireEvent.press(screen.getByRole('switch')));
+  await pressControl('Save list');
+
+  expect(listRequestBodies('PUT /product-reports/1/ingredients')).toMatchObject([
+    { confirmedNames: ['Glycerin'], isComplete: true },
+  ]);
+});
+
+test('a report says when its corrections are used up', async () => {
+  await renderProducts(REPORT_URL, { report: { ...PARTIAL_REPORT, remainingCorrections: 0 } });
+
+  expect(screen.getByText(/used this report's three corrections/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Correct the list|Edit list/ })).toBeNull();
 });
 

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup, FieldGroup, IconButton, RemovableChip, TextField } from '@/components/ui';
+import { Chip, ChipGroup, FieldGroup, IconButton, TextField } from '@/components/ui';
+import { AvoidTermList } from '@/features/ingredients/AvoidTermList';
 import { suggestAvoidTerms } from '@/features/ingredients/avoidTerms';
 
 import { MAX_AVOID_TERMS } from './avoidList';
+import { PregnancyOffer } from './pregnancy/PregnancyOffer';
+import { namesPregnancy } from './pregnancy/pregnancyTerms';
 import type { AvoidInputState } from './useAvoidInput';
 
 const INPUT_STYLE = { maxHeight: 120, paddingTop: 15, paddingBottom: 15 };
@@ -16,11 +19,26 @@ interface AvoidInputProps {
   inheritedTerms?: readonly string[];
 }
 
-export function AvoidInput({ label, input, inheritedTerms = [] }: AvoidInputProps) {
+export function AvoidInput({ label, input, inheritedTerms }: AvoidInputProps) {
   const { t } = useTranslation();
   const { terms, text, error } = input;
   const hasText = text.trim() !== '';
-  const suggestions = error ? [] : suggestAvoidTerms(text, [...inheritedTerms, ...terms]);
+  const suggestions = error ? [] : suggestAvoidTerms(text, [...(inheritedTerms ?? []), ...terms]);
+  const suggestionGroup = suggestions.length > 0 && (
+    <FieldGroup label={t(`account.profile.avoid.${hasText ? 'matches' : 'common'}`)}>
+      <ChipGroup>
+        {suggestions.map((term) => (
+          <Chip
+            key={term}
+            role="button"
+            icon="add"
+            label={term}
+            onPress={() => input.addTerm(term)}
+          />
+        ))}
+      </ChipGroup>
+    </FieldGroup>
+  );
 
   return (
     <View className="gap-3">
@@ -49,28 +67,20 @@ export function AvoidInput({ label, input, inheritedTerms = [] }: AvoidInputProp
           </View>
         }
       />
+      <PregnancyOffer input={input} profileTerms={inheritedTerms} />
+      {/* What follows the field stays above the keyboard: completions, then the newest term. */}
+      {hasText && suggestionGroup}
       {terms.length > 0 && (
-        <ChipGroup>
-          {terms.map((term) => (
-            <RemovableChip key={term} label={term} onRemove={() => input.removeTerm(term)} />
-          ))}
-        </ChipGroup>
+        <AvoidTermList
+          terms={[...terms].reverse()}
+          getLocalCaption={(term) =>
+            namesPregnancy(term) ? t('products.avoidTerm.pregnancy') : undefined
+          }
+          onReplace={input.replaceTerm}
+          onRemove={input.removeTerm}
+        />
       )}
-      {suggestions.length > 0 && (
-        <FieldGroup label={t(`account.profile.avoid.${hasText ? 'matches' : 'common'}`)}>
-          <ChipGroup>
-            {suggestions.map((term) => (
-              <Chip
-                key={term}
-                role="button"
-                icon="add"
-                label={term}
-                onPress={() => input.addTerm(term)}
-              />
-            ))}
-          </ChipGroup>
-        </FieldGroup>
-      )}
+      {!hasText && suggestionGroup}
     </View>
   );
 }

@@ -9,6 +9,10 @@ const LISTS: [string, string[]][] = [
   ['Yellow 5, 1, 2-Hexanediol', ['Yellow 5', '1, 2-Hexanediol']],
   ['2-Bromo-2-Nitropropane-1,3-Diol', ['2-Bromo-2-Nitropropane-1,3-Diol']],
   ['Laureth-7,N,N-Dimethylglycine', ['Laureth-7', 'N,N-Dimethylglycine']],
+  [
+    'Parabens (methylparaben, propylparaben), Talc',
+    ['Parabens (methylparaben, propylparaben)', 'Talc'],
+  ],
   ['- Shea  butter\r\n- Talc\r\n', ['Shea butter', 'Talc']],
   ['Ingredients: Aqua, Parfum, PARFUM.', ['Aqua', 'Parfum']],
 ];

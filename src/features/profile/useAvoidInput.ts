@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { mergeTerms, splitEntries } from '@/features/ingredients/termList';
+import { mergeTerms, replaceTerm, splitEntries } from '@/features/ingredients/termList';
 
 import { findAvoidListError, type AvoidListError } from './avoidList';
 
@@ -12,12 +12,17 @@ export function useAvoidInput(initialTerms: readonly string[]) {
   const [text, setText] = useState('');
   const [error, setError] = useState<AvoidListError>();
 
-  function addEntries(entries: readonly string[], remainingText = ''): string[] | null {
-    const nextTerms = mergeTerms(terms, entries);
+  /** Sets `error` instead, and returns false, if `nextTerms` exceed a limit. */
+  function applyTerms(nextTerms: string[]): boolean {
     const nextError = findAvoidListError(nextTerms);
     setError(nextError);
-    if (nextError) return null;
-    setTerms(nextTerms);
+    if (!nextError) setTerms(nextTerms);
+    return !nextError;
+  }
+
+  function addEntries(entries: readonly string[], remainingText = ''): string[] | null {
+    const nextTerms = mergeTerms(terms, entries);
+    if (!applyTerms(nextTerms)) return null;
     setText(remainingText.trimStart());
     return nextTerms;
   }
@@ -39,6 +44,8 @@ export function useAvoidInput(initialTerms: readonly string[]) {
     changeText,
     setTerms,
     addTerm: (term: string) => addEntries([term]),
+    replaceTerm: (term: string, replacement: string) =>
+      applyTerms(replaceTerm(terms, term, replacement)),
     removeTerm: (term: string) => setTerms(terms.filter((other) => other !== term)),
     /** Adds the pending text and returns every term, or sets `error` and returns null. */
     commitText: () => addEntries(splitEntries(text)),

@@ -4,6 +4,21 @@ export const products = {
   conflictCount_other: '{{count}} conflicts',
   matchCount_one: '{{count}} match',
   matchCount_other: '{{count}} matches',
+  correctionsUsed: "You've used this report's three corrections.",
+  avoidTerm: {
+    catches: 'Catches {{names}}',
+    catchesMore: 'Catches {{names}} and more',
+    catchesItself: 'Caught under any name we know for it',
+    pregnancy: 'Catches retinoids, hydroquinone and salicylic acid',
+    misspelled: "We don't know this spelling",
+    unknown: "We don't know this one, so we can't look for its other names",
+    partlyKnown: 'We only understand part of this: {{meaning}}',
+    as_typed: 'Matched as you typed it',
+    checking: 'Checking',
+    notChecked: "Not checked yet. We'll check it when you're online",
+    didYouMean: 'Did you mean {{meaning}}?',
+    matchAsTyped: 'Match as typed',
+  },
   history: {
     title: 'Products',
     pitch: 'Will it suit your skin?',
@@ -24,9 +39,13 @@ export const products = {
       running: 'Checking',
       ambiguous: 'Choose a product',
       failed: "Couldn't check",
-      notice: 'Safety notice',
+      found: 'Safety notice',
+      possibly_related: 'Possible notice',
+      conflicts_one: '{{count}} conflict',
+      conflicts_other: '{{count}} conflicts',
       no_conflicts: 'No conflicts',
-      incomplete: 'Partly read',
+      incomplete: 'Not fully checked',
+      outdated: 'Needs a new check',
     },
   },
   delete: {
@@ -86,11 +105,15 @@ export const products = {
   },
   correctionForm: {
     title: 'Correct the list',
+    confirmTitle: 'Confirm the list',
     heading: 'Match it to the pack',
     message_one: 'Fix any word and add what is missing. You have {{count}} free correction left.',
     message_other:
       'Fix any word and add what is missing. You have {{count}} free corrections left.',
     uncertain: 'Check these words',
+    uncertainHint: "Tick a word if it matches the pack and isn't something you avoid.",
+    isComplete: 'This is the whole list',
+    isCompleteHint: 'Every ingredient on the pack is here.',
     submit: 'Save list',
   },
   identityForm: {
@@ -133,19 +156,58 @@ export const products = {
       conflicts_one: '{{count}} ingredient may not suit you',
       conflicts_other: '{{count}} ingredients may not suit you',
       no_conflicts: 'No conflicts found',
-      incomplete: 'Only partly read',
+      incomplete: 'Not fully checked',
+      outdated: 'Needs a new check',
     },
+    outdatedMessage: "Your avoid list or skin details have changed. It updates when you're online.",
+    pregnancyMessage:
+      "That doesn't make it safe when pregnant or breastfeeding. Ask a doctor or pharmacist.",
+    andMore: '{{names}} and {{count}} more',
     ingredientCount_one: '{{count}} ingredient',
     ingredientCount_other: '{{count}} ingredients, in order',
     otherCount: '{{count}} other',
     refreshing: 'Looking for the latest information',
     refreshFailed: "Couldn't update this report",
     refreshFailedMessage: '{{cause}} No Product Scan was used.',
-    noticeAlert: 'A safety notice names this product',
-    noticeAlertMessage: 'Read it under Safety notices before you use the product.',
-    partial: {
-      title: 'Check the list against the pack',
-      message: "We couldn't read every word, so a conflict could be missing.",
+    notices: {
+      found: {
+        title: 'A safety notice names this product',
+        message: 'Read it under Safety notices before you use the product.',
+      },
+      possibly_related: {
+        title: 'A safety notice names a similar product',
+        message: 'Compare it with your pack under Safety notices.',
+      },
+    },
+    uncheckedTitle: "What we couldn't check",
+    causes: {
+      mentioned_terms: {
+        title: 'Something you avoid is mentioned',
+        message: 'The text around the list mentions {{names}}. Check the pack.',
+      },
+      unknown_language: {
+        title: "The list is in a language we can't match",
+        message: 'Look for the list in English or Latin on the pack. We missed {{names}}.',
+      },
+      highlights: {
+        title: 'These look like highlights',
+        message: 'The full list usually starts with water or an oil, and is on the pack.',
+      },
+      actives_only: {
+        title: 'Only the active ingredients are here',
+        message: 'Add the inactive ingredients too.',
+      },
+      cut_off: { title: 'The list looks cut off', message: 'Add the rest from the pack or page.' },
+      partial_label: {
+        title: "We couldn't read the whole label",
+        message: 'An ingredient could be missing. Compare the list with the pack.',
+      },
+      uncertain_names: { title: "We're unsure of some words", message: '{{names}}' },
+      unread_text: { title: "There's text we couldn't read", message: '{{names}}' },
+      unchecked_terms: {
+        title: "We don't know part of your avoid list",
+        message: 'It could be in this product under another name.',
+      },
     },
     unnamed: {
       message: "Add its name, and it's easier to find again.",
@@ -162,6 +224,10 @@ export const products = {
     matchesTitle: 'Good matches',
     forAreas: 'Your {{areas}}',
     forGoals: 'Your goals',
+    forTraits: {
+      conflict: { sensitive: 'Your sensitive skin', dry: 'Your dry skin' },
+      match: { sensitive: 'Your sensitive skin', dry: 'Hydration' },
+    },
     noMatches: 'Nothing in this list targets what your skin needs most right now.',
     goalsOnly: 'Based on your goals. Scan your face to see matches by zone.',
     safety: {
@@ -190,6 +256,8 @@ export const products = {
       mayContain: 'May contain',
       percentage: '{{percentage}}%',
       showMore: 'Show {{count}} more',
+      skipped: 'Other text',
+      skippedHint: 'Also searched for what you avoid',
     },
     sourcesTitle: 'Sources',
     refresh: {
@@ -249,6 +317,7 @@ export const productsErrors = {
   ai_consent_required: 'Turn on AI guidance in Settings first.',
   ai_guidance_unavailable: products.aiGuidance.unavailable,
   correction_limit: 'This report has had its three free changes.',
+  different_product: 'That looks like another product. Start a new Product Scan to check it.',
   label_unreadable:
     "We couldn't find an ingredient list in it. Move closer and avoid glare, or paste the list.",
   lookup_unavailable: products.scan.nameUnavailable,

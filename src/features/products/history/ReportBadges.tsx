@@ -4,11 +4,12 @@ import type { ProductReportSummary } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import { Badge } from '@/components/ui';
 
-import { VERDICT_STYLES } from '../verdictStyles';
+import { useVerdict, VERDICT_STYLES } from '../useVerdict';
 
 export function ReportBadges({ report }: { report: ProductReportSummary }) {
   const { t } = useTranslation();
-  const { status, errorCode, safetyStatus, verdict, conflictCount, matchCount } = report;
+  const { status, errorCode, safetyStatus, conflictCount, matchCount } = report;
+  const verdict = useVerdict(report);
 
   if (isUnfinished(report)) {
     return <Badge icon="hourglass-outline" label={t('products.history.badges.running')} />;
@@ -17,16 +18,24 @@ export function ReportBadges({ report }: { report: ProductReportSummary }) {
     const cause = errorCode === 'ambiguous_name' ? 'ambiguous' : 'failed';
     return <Badge color="warning" label={t(`products.history.badges.${cause}`)} />;
   }
-  const verdictLabel =
-    verdict === 'conflicts'
-      ? t('products.conflictCount', { count: conflictCount })
-      : t(`products.history.badges.${verdict}`);
   return (
     <>
       {safetyStatus === 'found' && (
-        <Badge color="danger" icon="megaphone" label={t('products.history.badges.notice')} />
+        <Badge color="danger" icon="megaphone" label={t('products.history.badges.found')} />
       )}
-      <Badge {...VERDICT_STYLES[verdict]} label={verdictLabel} />
+      {safetyStatus === 'possibly_related' && (
+        <Badge
+          color="warning"
+          icon="megaphone"
+          label={t('products.history.badges.possibly_related')}
+        />
+      )}
+      {verdict !== 'safety_notice' && (
+        <Badge
+          {...VERDICT_STYLES[verdict]}
+          label={t(`products.history.badges.${verdict}`, { count: conflictCount })}
+        />
+      )}
       {matchCount > 0 && <Badge label={t('products.matchCount', { count: matchCount })} />}
     </>
   );

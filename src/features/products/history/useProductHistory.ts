@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 
-import type { ProductReportSummary } from '@/api/generated/api';
+import type { PageProductReportSummary, ProductReportSummary } from '@/api/generated/api';
 import { getPollingOptions, isUnfinished } from '@/api/jobs';
-import { normalizeName } from '@/features/ingredients/normalizeName';
+import { foldText } from '@/features/ingredients/normalizeName';
 import { useIsOnline } from '@/state/device';
+import { useAppDispatch } from '@/state/thunks';
 
 import { getFullName } from '../productNames';
 import { productsApi } from '../productsApi';
+import { storeProductHistory } from './storeProductHistory';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -19,10 +21,28 @@ function useDebouncedText(text: string): string {
   return debouncedText;
 }
 
+function listWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Ignores accents, spaces and punctuation in the name, so "loreal" finds "L'Oréal". */
 function matchesName(report: ProductReportSummary, search: string): boolean {
-  const name = normalizeName(getFullName(report) ?? '');
-  const words = normalizeName(search).split(' ');
-  return words.every((word) => name.includes(word));
+  const name = listWords(getFullName(report) ?? '').join('');
+  return listWords(search).every((word) => name.includes(word));
+}
+
+const handledFirstPages = new WeakSet<PageProductReportSummary>();
+
+/** Stores the whole history once for each version of its `firstPage`. */
+function useStoredHistory(firstPage: PageProductReportSummary | undefined): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (!firstPage || handledFirstPages.has(firstPage)) return;
+    handledFirstPages.add(firstPage);
+    void dispatch(storeProductHistory()).then((isStored) => {
+      if (!isStored) handledFirstPages.delete(firstPage);
+    });
+  }, [dispatch, firstPage]);
 }
 
 /** Searches on the server, or offline among the names in the stored history. */
@@ -35,6 +55,9 @@ export function useProductHistory(searchText: string) {
   const query = productsApi.useListProductPagesInfiniteQuery(
     serverSearch,
     getPollingOptions(hasUnfinishedReport),
+  );
+  useStoredHistory(
+    isOnline && search === '' && !hasUnfinishedReport ? query.currentData?.pages[0] : undefined,
   );
 
   // `data` holds the previous search's result, which must not stand in for a failed search.

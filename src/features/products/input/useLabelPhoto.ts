@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { findExceededLimit } from '@/api/photoLimits';
+import { useRecoveredPhoto } from '@/features/photoRecovery/useRecoveredPhoto';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/services/context';
 import type { PickerResult } from '@/services/photoPicker';
@@ -27,6 +28,9 @@ export function useLabelPhoto() {
     const report = await createReport({ photoUri: result.photo.uri });
     if (report) openReport(report);
   });
+  useRecoveredPhoto((recoveredPhoto) =>
+    upload.runAction(async () => ({ status: 'picked', photo: recoveredPhoto })),
+  );
 
   return {
     isPending: upload.isPending,

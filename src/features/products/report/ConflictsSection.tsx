@@ -5,7 +5,7 @@ import type { IngredientConflict } from '@/api/generated/api';
 import { LinkRow } from '@/components/connected';
 import { IconTile, RowGroup, Section, Text } from '@/components/ui';
 
-import { describeZones, groupFindings, joinIngredientNames } from './findings';
+import { describeSubject, groupFindings, joinIngredientNames } from './findings';
 
 const KIND_STYLES = {
   avoid_list: { icon: 'hand-left-outline', color: 'danger' },
@@ -15,14 +15,14 @@ const KIND_STYLES = {
 
 function ConflictRow({ conflict, names }: { conflict: IngredientConflict; names: string }) {
   const { t } = useTranslation();
-  const { kind, zones, reason, url } = conflict;
+  const { kind, reason, url } = conflict;
   return (
     <View testID="product-conflict" className="flex-row gap-3 py-3.5">
       <IconTile {...KIND_STYLES[kind]} />
       <View className="flex-1 gap-0.5">
         <Text variant="overline" color={KIND_STYLES[kind].color}>
           {kind === 'skin_profile'
-            ? describeZones(zones)
+            ? describeSubject(conflict, 'conflict')
             : t(`products.report.conflictKinds.${kind}`)}
         </Text>
         <Text variant="bodyStrong">{names}</Text>

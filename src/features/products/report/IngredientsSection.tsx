@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IngredientDetail, ProductReport } from '@/api/generated/api';
-import { Badge, Button, Footnote, RowGroup, Section, Text } from '@/components/ui';
+import { Badge, Button, Footnote, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
 
 import { FLAG_COLORS, flagIngredients, type IngredientFlag } from './findings';
 import { canCorrectList } from './permissions';
@@ -52,6 +52,32 @@ function IngredientRow({ ingredient, position, flag }: IngredientRowProps) {
   );
 }
 
+/** The part of the input that is no ingredient, heading or "free from" claim. */
+function SkippedText({ report }: { report: ProductReport }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const text = [...report.unreadTexts, report.otherText].join('\n').trim();
+  if (text === '') return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="document-text-outline"
+        label={t('products.report.ingredients.skipped')}
+        description={t('products.report.ingredients.skippedHint')}
+        trailing={
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textMuted" />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Text variant="caption" color="textSecondary" className="py-3">
+          {text}
+        </Text>
+      )}
+    </RowGroup>
+  );
+}
+
 export function IngredientsSection({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -92,6 +118,8 @@ export function IngredientsSection({ report }: { report: ProductReport }) {
       {ingredientSource && (
         <Footnote text={t(`products.report.ingredients.origins.${ingredientSource}`)} />
       )}
+      {report.remainingCorrections === 0 && <Footnote text={t('products.correctionsUsed')} />}
+      <SkippedText report={report} />
     </Section>
   );
 }

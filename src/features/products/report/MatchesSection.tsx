@@ -4,18 +4,25 @@ import { View } from 'react-native';
 import type { IngredientMatch, ProductReport, Zone } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { Card, Footnote, Section, Text } from '@/components/ui';
+import { ZONES } from '@/constants/skin';
 
-import { describeZones, groupFindings, joinIngredientNames } from './findings';
+import { describeSubject, groupFindings, joinIngredientNames } from './findings';
 
 const FACE_HEIGHT = 66;
 
-function ZoneMatchesCard({ zones, matches }: { zones: Zone[]; matches: IngredientMatch[] }) {
+interface ZoneMatchesCardProps {
+  title: string;
+  zones: readonly Zone[];
+  matches: IngredientMatch[];
+}
+
+function ZoneMatchesCard({ title, zones, matches }: ZoneMatchesCardProps) {
   return (
     <Card className="flex-row gap-3">
       <HighlightedFace zones={zones} tint="success" height={FACE_HEIGHT} />
       <View className="flex-1 gap-2">
         <Text variant="overline" color="success" className="-mb-1.5">
-          {describeZones(zones)}
+          {title}
         </Text>
         {groupFindings(matches, ({ reason }) => reason).map(({ key: reason, findings }) => (
           <View key={reason} className="gap-0.5">
@@ -32,11 +39,16 @@ function ZoneMatchesCard({ zones, matches }: { zones: Zone[]; matches: Ingredien
 
 export function MatchesSection({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
-  const zoneGroups = groupFindings(report.matches, ({ zones }) => describeZones(zones));
+  const zoneGroups = groupFindings(report.matches, (match) => describeSubject(match, 'match'));
   return (
     <Section title={t('products.report.matchesTitle')}>
       {zoneGroups.map(({ key, first, findings }) => (
-        <ZoneMatchesCard key={key} zones={first.zones} matches={findings} />
+        <ZoneMatchesCard
+          key={key}
+          title={key}
+          zones={first.trait ? ZONES : first.zones}
+          matches={findings}
+        />
       ))}
       {zoneGroups.length === 0 && (
         <Card className="flex-row items-center gap-3">

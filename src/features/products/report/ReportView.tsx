@@ -1,21 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import type { ProductReport } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import { OfflineBanner } from '@/components/connected';
 import { Banner, ErrorBanner, Screen, StackHeader } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/errorMessage';
+import { selectHasStaleResponses, useIsOnline } from '@/state/device';
 
 import { ConflictsSection } from './ConflictsSection';
 import { IngredientsSection } from './IngredientsSection';
 import { MatchesSection } from './MatchesSection';
+import { NamePrompt } from './NamePrompt';
 import { RefreshButton } from './RefreshButton';
 import { ReportActions } from './ReportActions';
 import { ReportFooter } from './ReportFooter';
-import { ReportPrompts } from './ReportPrompts';
 import { SafetySection } from './SafetySection';
 import { SourcesSection } from './SourcesSection';
 import { SummaryCard } from './SummaryCard';
+import { UncheckedSection } from './UncheckedSection';
 import { useRefresh } from './useRefresh';
 
 interface RefreshStatusProps {
@@ -42,6 +45,8 @@ function RefreshStatus({ report, refresh }: RefreshStatusProps) {
 
 export function ReportView({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
+  const hasStaleResponses = useSelector(selectHasStaleResponses);
+  const isConnected = useIsOnline() && !hasStaleResponses;
   const refresh = useRefresh(report.id);
   const refreshButton = <RefreshButton report={report} onConfirm={refresh.refreshReport} />;
   return (
@@ -49,14 +54,14 @@ export function ReportView({ report }: { report: ProductReport }) {
       header={<StackHeader title={t('products.report.title')} trailing={refreshButton} />}
       footer={<ReportFooter report={report} />}
     >
-      <OfflineBanner />
-      <RefreshStatus report={report} refresh={refresh} />
+      {isConnected ? <RefreshStatus report={report} refresh={refresh} /> : <OfflineBanner />}
       <SummaryCard report={report} />
-      <ReportPrompts report={report} />
+      <ConflictsSection conflicts={report.conflicts} />
+      <UncheckedSection report={report} />
       {report.cautions.map((caution) => (
         <Banner key={caution} tone="warning" message={caution} />
       ))}
-      <ConflictsSection conflicts={report.conflicts} />
+      <NamePrompt report={report} />
       <MatchesSection report={report} />
       <SafetySection report={report} />
       <IngredientsSection report={report} />

@@ -1,7 +1,9 @@
 import { t } from 'i18next';
 
-import type { IngredientMatch, ProductReport, Zone } from '@/api/generated/api';
+import type { IngredientMatch, ProductReport } from '@/api/generated/api';
 import { describeAreas } from '@/i18n/areas';
+
+const MAX_SUMMARY_NAME_COUNT = 4;
 
 export const FLAG_COLORS = { conflict: 'danger', match: 'success' } as const;
 
@@ -15,10 +17,23 @@ export function flagIngredients({ matches, conflicts }: ProductReport) {
   ]);
 }
 
-/** "Your T-zone and chin", or "Your goals" before the first face scan. */
-export function describeZones(zones: readonly Zone[]): string {
+/** "Your T-zone and chin", a skin trait, or "Your goals" before the first face scan. */
+export function describeSubject({ zones, trait }: IngredientMatch, flag: IngredientFlag): string {
+  if (trait) return t(`products.report.forTraits.${flag}.${trait}`);
   if (zones.length === 0) return t('products.report.forGoals');
   return t('products.report.forAreas', { areas: describeAreas(zones) });
+}
+
+export function listUncertainNames({ ingredientDetails }: ProductReport): string[] {
+  return ingredientDetails.filter(({ isUncertain }) => isUncertain).map(({ name }) => name);
+}
+
+/** "Parfum, Linalool, Citral and 2 more". */
+export function summarizeNames(names: readonly string[]): string {
+  const distinctNames = [...new Set(names)];
+  const shownNames = distinctNames.slice(0, MAX_SUMMARY_NAME_COUNT).join(', ');
+  const count = distinctNames.length - MAX_SUMMARY_NAME_COUNT;
+  return count > 0 ? t('products.report.andMore', { names: shownNames, count }) : shownNames;
 }
 
 export function joinIngredientNames(findings: readonly IngredientMatch[]): string {
