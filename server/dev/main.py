@@ -1,11 +1,11 @@
 """Dev entry point: creates and migrates the database, then serves the API with stand-ins."""
 
 import argparse
+import logging
 import signal
 import sys
 from contextlib import nullcontext
 
-import uvicorn
 from sqlalchemy.exc import DBAPIError
 
 from dev.accounts.wiring import create_dev_account_services
@@ -17,14 +17,11 @@ from dev.products.wiring import create_dev_product_services
 from dev.scans.wiring import create_dev_scan_services
 from dev.settings import DevSettings
 from stipple.app import Services
-from stipple.core.database import create_database_engine, create_session_factory
 from stipple.core.logs import configure_logging
-from stipple.core.runtime import Runtime
+from stipple.core.runtime import create_runtime
+from stipple.core.serving import run_server
 from stipple.research.clients import create_language_model
 from stipple.research.settings import ResearchSettings
-
-# Uvicorn's default of 5 seconds resets idle connections just as a client reuses them.
-KEEP_ALIVE_SECONDS = 900
 
 
 def create_dev_services() -> Services:
@@ -41,17 +38,11 @@ def create_dev_services() -> Services:
 def serve_api(settings: DevSettings, database_url: str) -> None:
     create_database_if_missing(database_url)
     migrate_database(database_url)
-    runtime = Runtime(create_session_factory(create_database_engine(database_url)))
+    runtime = create_runtime(database_url, settings.database_pool_size)
     app = create_dev_app(runtime, create_dev_services(), settings.expo_port)
     print(f"Stipple API: http://localhost:{settings.port}", flush=True)
     # Listens on every interface so that a phone on the local network can connect.
-    uvicorn.run(
-        app,
-        host="0.0.0.0",
-        port=settings.port,
-        timeout_keep_alive=KEEP_ALIVE_SECONDS,
-        log_level="warning",
-    )
+    run_server(app, "0.0.0.0", settings.port)
 
 
 def main() -> None:
@@ -60,7 +51,7 @@ def main() -> None:
         "--temporary-database", action="store_true", help="use a new database and drop it on exit"
     )
     arguments = parser.parse_args()
-    configure_logging()
+    configure_logging(logging.WARNING)
     settings = DevSettings()
     # Uvicorn raises SIGTERM again after its shutdown, and the default handler skips cleanup.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())

@@ -1,11 +1,12 @@
 """Starts dev API processes on loopback, for fault tests and benchmarks."""
 
 import os
+import signal
 import socket
 import subprocess
 import sys
 import time
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Any
@@ -13,6 +14,7 @@ from uuid import UUID, uuid4
 
 import httpx
 
+from stipple.core.clock import get_current_time
 from stipple.core.settings import SERVER_DIRECTORY
 
 TIMEOUT_SECONDS = 120
@@ -39,6 +41,12 @@ def wait_for_job(client: httpx.Client, path: str) -> dict[str, Any]:
     return job
 
 
+def upload_scan(client: httpx.Client, photo: bytes) -> httpx.Response:
+    fields = {"capturedAt": get_current_time().isoformat(), "timeZone": "UTC"}
+    headers = {"Idempotency-Key": str(uuid4())}
+    return client.post("/scans", files={"photo": photo}, data=fields, headers=headers)
+
+
 @dataclass(frozen=True)
 class ApiProcess:
     url: str
@@ -55,10 +63,14 @@ class ApiProcess:
     def sign_in(self, tier: str = "max", *, has_history: bool = False) -> tuple[httpx.Client, UUID]:
         """Create an account. Returns a client that sends its token, and its id."""
         body = {"email": f"{uuid4().hex}@example.com", "tier": tier, "hasHistory": has_history}
+        session = self.create_session(body)
         client = httpx.Client(base_url=self.url, timeout=TIMEOUT_SECONDS)
-        session = client.post("/dev/sessions", json=body).raise_for_status().json()
         client.headers["Authorization"] = f"Bearer {session['token']}"
         return client, UUID(session["userId"])
+
+    def create_session(self, body: Mapping[str, object]) -> Any:
+        response = httpx.post(f"{self.url}/dev/sessions", json=body, timeout=TIMEOUT_SECONDS)
+        return response.raise_for_status().json()
 
 
 def find_free_port() -> int:
@@ -67,16 +79,31 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def start_api_process(database_url: str, **environment: str) -> Iterator[ApiProcess]:
-    port = find_free_port()
+def run_module(
+    arguments: Sequence[str], environment: Mapping[str, str], stdout: int | None = None
+) -> Iterator[subprocess.Popen[bytes]]:
+    """Run `python -m`, and kill the process and its children on exit."""
+    # The server must bound the libraries' threads itself, as it does when deployed.
+    inherited = {name: value for name, value in os.environ.items() if "NUM_THREADS" not in name}
     with subprocess.Popen(
-        [sys.executable, "-m", "dev.main"],
+        [sys.executable, "-m", *arguments],
         cwd=SERVER_DIRECTORY,
-        env={**os.environ, **environment, "DATABASE_URL": database_url, "PORT": str(port)},
+        env={**inherited, **environment},
+        stdout=stdout,
+        start_new_session=True,
     ) as process:
         try:
-            api = ApiProcess(f"http://127.0.0.1:{port}", process)
-            wait_until(api.is_healthy)
-            yield api
+            yield process
         finally:
-            process.kill()
+            if process.poll() is None:
+                os.killpg(process.pid, signal.SIGKILL)
+
+
+@contextmanager
+def start_api_process(database_url: str, **environment: str) -> Iterator[ApiProcess]:
+    port = find_free_port()
+    environment |= {"DATABASE_URL": database_url, "PORT": str(port)}
+    with run_module(["dev.main"], environment) as process:
+        api = ApiProcess(f"http://127.0.0.1:{port}", process)
+        wait_until(api.is_healthy)
+        yield api

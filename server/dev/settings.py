@@ -2,7 +2,7 @@
 
 import secrets
 
-from stipple.core.settings import SERVER_DIRECTORY, EnvironmentSettings
+from stipple.core.settings import SERVER_DIRECTORY, DatabaseSettings
 
 REPOSITORY_DIRECTORY = SERVER_DIRECTORY.parent
 DATA_DIRECTORY = SERVER_DIRECTORY / "var"
@@ -11,7 +11,7 @@ FACE_MODEL_PATH = (
 )
 
 
-class DevSettings(EnvironmentSettings):
+class DevSettings(DatabaseSettings):
     database_url: str = "postgresql:///stipple_dev"
     port: int = 8000
     expo_port: int = 8081

@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from functools import partial
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 
 from stipple.accounts.dependencies import AccountServices
@@ -19,11 +19,13 @@ from stipple.billing.router import router as billing_router
 from stipple.billing.wiring import register_billing
 from stipple.capabilities import router as capabilities_router
 from stipple.core.body_limit import BodyLimitMiddleware
-from stipple.core.database import MAX_REQUEST_SESSIONS
 from stipple.core.error_handlers import register_error_handlers
 from stipple.core.errors import ErrorBody
-from stipple.core.garbage_collection import tune_garbage_collector
+from stipple.core.health import check_database
 from stipple.core.health import router as health_router
+from stipple.core.middleware import NoStoreMiddleware, RequestLogMiddleware
+from stipple.core.photo_uploads import MAX_CONCURRENT_UPLOADS, limit_concurrent_uploads
+from stipple.core.process_tuning import tune_process
 from stipple.core.rate_limits import delete_expired_counters
 from stipple.core.runtime import Runtime
 from stipple.plans.dependencies import PlanServices
@@ -68,7 +70,7 @@ class Services:
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    tune_garbage_collector()
+    tune_process()
     with app.state.scheduler.run_in_background():
         yield
 
@@ -79,6 +81,7 @@ def create_api() -> FastAPI:
         title="Stipple API",
         version="1.1.0",
         lifespan=run_lifespan,
+        dependencies=[Depends(limit_concurrent_uploads, scope="function")],
         docs_url=None,
         redoc_url=None,
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
@@ -93,10 +96,15 @@ def create_app(runtime: Runtime, services: Services) -> FastAPI:
     app = create_api()
     app.state.scheduler = runtime.scheduler
     app.state.session_factory = runtime.session_factory
-    app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
+    app.state.session_semaphore = asyncio.Semaphore(runtime.max_request_sessions)
+    app.state.upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_UPLOADS)
+    app.state.readiness_probe = runtime.readiness_probe
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(NoStoreMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
+    runtime.readiness_probe.add_check("database", partial(check_database, runtime.session_factory))
     runtime.scheduler.add_task(
         "delete_expired_counters", partial(delete_expired_counters, runtime.session_factory)
     )

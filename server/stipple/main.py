@@ -1,45 +1,25 @@
-"""Production entry point: `uvicorn --factory stipple.main:create_production_app`."""
+"""Creates the production application in each process that `python -m stipple` starts."""
+
+import sys
+import traceback
 
 from fastapi import FastAPI
-from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
-from stipple.accounts.settings import AccountSettings
 from stipple.accounts.wiring import create_account_services
 from stipple.app import Services, create_app
-from stipple.billing.settings import BillingSettings
 from stipple.billing.wiring import create_billing_services
-from stipple.core.database import create_database_engine, create_session_factory
 from stipple.core.logs import configure_logging
-from stipple.core.runtime import Runtime
-from stipple.core.settings import DatabaseSettings
+from stipple.core.runtime import create_runtime
 from stipple.plans.wiring import create_plan_services
 from stipple.products.wiring import create_product_services
 from stipple.research.clients import create_language_model
-from stipple.research.settings import ResearchSettings
-from stipple.scans.settings import ScanSettings
 from stipple.scans.wiring import create_scan_services
+from stipple.settings import Settings, load_settings
 
 
-class Settings(DatabaseSettings, AccountSettings, BillingSettings, ScanSettings, ResearchSettings):
-    """Every setting of the production server."""
-
-
-def load_settings() -> Settings:
-    """Exit with the name of each missing or invalid setting."""
-    try:
-        return Settings()
-    except ValidationError as error:
-        causes = (
-            f"{'.'.join(map(str, item['loc'])).upper()} ({item['msg']})" for item in error.errors()
-        )
-        raise SystemExit(f"Missing or invalid settings: {', '.join(causes)}") from None
-
-
-def create_production_app() -> FastAPI:
-    configure_logging()
-    settings = load_settings()
-    runtime = Runtime(create_session_factory(create_database_engine(settings.database_url)))
-    services = Services(
+def create_services(settings: Settings) -> Services:
+    return Services(
         accounts=create_account_services(settings),
         billing=create_billing_services(settings),
         scans=create_scan_services(settings),
@@ -47,4 +27,15 @@ def create_production_app() -> FastAPI:
         plans=create_plan_services(settings),
         language_model=create_language_model(settings),
     )
-    return create_app(runtime, services)
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = load_settings()
+    try:
+        runtime = create_runtime(settings.database_url, settings.database_pool_size)
+        return create_app(runtime, create_services(settings))
+    except Exception:
+        # After any other exit code, Uvicorn would start this process again without end.
+        traceback.print_exc()
+        sys.exit(STARTUP_FAILURE)

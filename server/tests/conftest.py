@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 import pytest
+from anyio.from_thread import start_blocking_portal
 from fastapi.testclient import TestClient
 
 from dev.app import create_dev_app
@@ -117,14 +118,27 @@ def app(runtime, services):
 
 
 @pytest.fixture
-def client(app):
-    """A client that sends no token."""
-    return TestClient(app)
+def create_client(app):
+    """All clients share one event loop, as the requests of a real process do."""
+    with start_blocking_portal() as portal:
+
+        def create_with_headers(headers):
+            client = TestClient(app, headers=headers)
+            client.portal = portal
+            return client
+
+        yield create_with_headers
 
 
 @pytest.fixture
-def create_user(app, client):
-    def create(tier="free", avoid_ingredients=()):
+def client(create_client):
+    """A client that sends no token."""
+    return create_client({})
+
+
+@pytest.fixture
+def create_user(create_client, client):
+    def sign_in(tier="free", avoid_ingredients=()):
         body = {
             "email": f"{uuid4().hex}@example.com",
             "tier": tier,
@@ -132,6 +146,6 @@ def create_user(app, client):
         }
         session = client.post("/dev/sessions", json=body).raise_for_status().json()
         headers = {"Authorization": f"Bearer {session['token']}"}
-        return SignedInUser(UUID(session["userId"]), TestClient(app, headers=headers))
+        return SignedInUser(UUID(session["userId"]), create_client(headers))
 
-    return create
+    return sign_in

@@ -1,5 +1,6 @@
 """Limits request bodies. FastAPI parses them before authentication, so routes cannot."""
 
+import asyncio
 from http import HTTPStatus
 
 from fastapi import HTTPException
@@ -9,6 +10,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from stipple.photos.limits import MAX_PHOTO_BYTES
 
 MAX_TEXT_BODY_BYTES = 512 * 1024
+IDLE_TIMEOUT_SECONDS = 60
 
 
 class BodyTooLargeError(HTTPException):
@@ -18,6 +20,10 @@ class BodyTooLargeError(HTTPException):
         super().__init__(
             HTTPStatus.REQUEST_ENTITY_TOO_LARGE, f"The request body exceeds {max_bytes} bytes."
         )
+
+
+def is_multipart(headers: Headers) -> bool:
+    return headers.get("content-type", "").startswith("multipart/form-data")
 
 
 class BodyLimitMiddleware:
@@ -30,8 +36,7 @@ class BodyLimitMiddleware:
             return
 
         headers = Headers(scope=scope)
-        is_upload = headers.get("content-type", "").startswith("multipart/form-data")
-        max_bytes = MAX_TEXT_BODY_BYTES + (MAX_PHOTO_BYTES if is_upload else 0)
+        max_bytes = MAX_TEXT_BODY_BYTES + (MAX_PHOTO_BYTES if is_multipart(headers) else 0)
         declared_bytes = int(headers.get("content-length", 0))
         received_bytes = 0
 
@@ -39,7 +44,8 @@ class BodyLimitMiddleware:
             nonlocal received_bytes
             if declared_bytes > max_bytes:
                 raise BodyTooLargeError(max_bytes)
-            message = await receive()
+            async with asyncio.timeout(IDLE_TIMEOUT_SECONDS):
+                message = await receive()
             received_bytes += len(message.get("body", b""))
             if received_bytes > max_bytes:
                 raise BodyTooLargeError(max_bytes)

@@ -9,10 +9,24 @@ from typing import Annotated, Any, ClassVar
 from fastapi import Depends, Request
 from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Numeric, Text, create_engine, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
+from stipple.core.settings import DEFAULT_POOL_SIZE
+
+# Each session needs one of the 40 threads that run routes, and routes without one need the rest.
 MAX_REQUEST_SESSIONS = 20
-MAX_BACKGROUND_SESSIONS = 10
+
+# Without these libpq timeouts, a connection to a host that vanished hangs for many minutes.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 10,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 20_000,
+    "options": "-c timezone=UTC",
+}
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = sessionmaker[Session]
 
@@ -45,14 +59,14 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, pool_size: int = DEFAULT_POOL_SIZE) -> Engine:
     return create_engine(
         parse_database_url(database_url),
-        pool_size=MAX_REQUEST_SESSIONS,
-        max_overflow=MAX_BACKGROUND_SESSIONS,
+        pool_size=pool_size,
+        max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 

@@ -5,6 +5,7 @@ from http import HTTPStatus
 from stipple.core.schemas import ApiModel
 
 INTERNAL_ERROR_CODE = "internal_error"
+UNAVAILABLE_RETRY_SECONDS = 2
 
 
 class ErrorBody(ApiModel):
@@ -47,3 +48,9 @@ class RateLimitedError(DomainError):
 class ServiceUnavailableError(DomainError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
     code = "service_unavailable"
+
+
+def build_unavailable_error(component: str) -> ServiceUnavailableError:
+    return ServiceUnavailableError(
+        f"The {component} is unavailable.", retry_after_seconds=UNAVAILABLE_RETRY_SECONDS
+    )

@@ -9,13 +9,13 @@ from typing import Generic, Protocol, TypeVar
 from uuid import UUID
 
 import structlog
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from stipple.core import job_leases
+from stipple.core.database import DATABASE_UNAVAILABLE_ERRORS
 from stipple.core.errors import INTERNAL_ERROR_CODE, ServiceUnavailableError
 from stipple.core.jobs import LEASE_DURATION, JobStatus, JobT
-from stipple.core.logs import list_exception_chain
+from stipple.core.logs import format_exception_types
 from stipple.core.runtime import Runtime
 from stipple.core.workers import (
     JobCancelledError,
@@ -185,7 +185,7 @@ class JobRunner(Generic[JobT, ResultT]):
                         raise JobCancelledError
                     apply_update(session, job)
                 return job
-            except OperationalError:
+            except DATABASE_UNAVAILABLE_ERRORS:
                 if time.monotonic() > deadline:
                     raise
                 time.sleep(DATABASE_RETRY_INTERVAL_SECONDS)
@@ -222,7 +222,7 @@ class JobRunner(Generic[JobT, ResultT]):
                 )
                 for job in jobs:
                     self._claim_job(session, job)
-        except OperationalError:
+        except DATABASE_UNAVAILABLE_ERRORS:
             # Live processes cannot renew their leases during an outage, so they get time to.
             self._outage_grace_ends_at = time.monotonic() + LEASE_DURATION.total_seconds()
             raise
@@ -247,4 +247,4 @@ def describe_cause(error: JobFailedError) -> dict[str, object]:
     """Return log fields: the stack of an unexpected error, or the types of an expected one."""
     if error.code == INTERNAL_ERROR_CODE:
         return {"exc_info": error.__cause__}
-    return {"cause": " < ".join(type(item).__name__ for item in list_exception_chain(error))}
+    return {"cause": format_exception_types(error.__cause__ or error)}

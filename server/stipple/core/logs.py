@@ -16,6 +16,11 @@ def list_exception_chain(error: BaseException) -> list[BaseException]:
     return chain
 
 
+def format_exception_types(error: BaseException) -> str:
+    """Return the type names of `error` and of its causes, such as `ResearchError < ReadTimeout`."""
+    return " < ".join(type(item).__name__ for item in list_exception_chain(error))
+
+
 def format_exception(error: BaseException) -> str:
     """Return the stack and type of `error` and of its causes, innermost first.
 
@@ -35,15 +40,17 @@ def remove_exception_message(record: logging.LogRecord) -> bool:
     return True
 
 
-def configure_logging() -> None:
+def configure_logging(level: int = logging.INFO) -> None:
     structlog.configure(
+        wrapper_class=structlog.make_filtering_bound_logger(level),
+        logger_factory=structlog.WriteLoggerFactory(),
         processors=[
             structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
             structlog.processors.ExceptionRenderer(lambda exc_info: format_exception(exc_info[1])),
             structlog.processors.JSONRenderer(),
-        ]
+        ],
     )
     # Uvicorn logs each exception that a route does not handle.
     logging.getLogger("uvicorn.error").addFilter(remove_exception_message)

@@ -6,7 +6,9 @@ from contextlib import contextmanager
 from threading import Event, Thread
 
 import structlog
-from sqlalchemy.exc import OperationalError
+
+from stipple.core.database import DATABASE_UNAVAILABLE_ERRORS
+from stipple.core.logs import format_exception_types
 
 DEFAULT_INTERVAL_SECONDS = 10
 SHUTDOWN_TIMEOUT_SECONDS = 5
@@ -72,7 +74,7 @@ def _run_each_task(tasks: Mapping[str, Task]) -> None:
     for name, task in tasks.items():
         try:
             task()
-        except OperationalError as error:
-            logger.warning("database_unavailable", task=name, cause=type(error.orig).__name__)
+        except DATABASE_UNAVAILABLE_ERRORS as error:
+            logger.warning("database_unavailable", task=name, cause=format_exception_types(error))
         except Exception:
             logger.exception("scheduled_task_failed", task=name)

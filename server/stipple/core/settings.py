@@ -2,9 +2,11 @@
 
 from pathlib import Path
 
+from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+DEFAULT_POOL_SIZE = 30
 
 
 class EnvironmentSettings(BaseSettings):
@@ -20,3 +22,5 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str
+    database_pool_size: int = Field(DEFAULT_POOL_SIZE, ge=3)
+    """The most connections that one process opens."""

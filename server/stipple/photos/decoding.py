@@ -1,29 +1,19 @@
 """Decodes an uploaded photo and reads upright sRGB regions from it."""
 
-import io
-import struct
 from dataclasses import dataclass, replace
 from typing import NamedTuple, Self
 
 import cv2
 import numpy as np
 from PIL import ExifTags, Image
-from PIL.JpegImagePlugin import JpegImageFile
-from pillow_heif import register_heif_opener
 
 from stipple.photos.arrays import ByteImage
-from stipple.photos.color_profile import ColorConverter, build_srgb_converter
+from stipple.photos.color_profile import ColorConverter, select_srgb_converter
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
+from stipple.photos.limits import DECODE_ERRORS, open_photo
+from stipple.photos.pixels import decode_pixels
 
-register_heif_opener()
-
-SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
-# Sensors sold as 64 megapixels write up to 9280 x 6944 pixels, which is 64.4 million.
-MAX_PIXEL_COUNT = 9280 * 6944
-MAX_FULL_SCALE_PIXEL_COUNT = 33_000_000
 THUMBNAIL_OVERSAMPLING = 3
-JPEG_BLOCK_SIZE = 8
-DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
 
 
 class Box(NamedTuple):
@@ -85,8 +75,6 @@ class DecodedPhoto:
     stored_image: Image.Image
     orientation: Orientation
     convert_to_srgb: ColorConverter | None
-    quantization_step: float
-    """The 8-bit levels by which JPEG rounds the mean color of a block. 0 for other formats."""
 
     @property
     def bounds(self) -> Box:
@@ -151,41 +139,18 @@ class DecodedPhoto:
         return pixels
 
 
-def validate_photo_header(photo: bytes) -> None:
-    """Raise `PhotoRejectedError` if the header is unreadable or declares too many pixels."""
-    _open_image(photo)
-
-
 def decode_photo(photo: bytes) -> DecodedPhoto:
-    """Decode a JPEG, PNG, WebP or HEIC file, or raise `PhotoRejectedError`.
-
-    A JPEG over `MAX_FULL_SCALE_PIXEL_COUNT` is decoded at half scale to bound memory.
-    """
-    image = _open_image(photo)
-    if image.width * image.height > MAX_FULL_SCALE_PIXEL_COUNT:
-        image.draft(None, (image.width // 2, image.height // 2))
+    """Decode a JPEG, PNG, WebP or HEIC file, or raise `PhotoRejectedError`."""
+    image = open_photo(photo)
     try:
-        image.load()
+        stored_image = decode_pixels(image, photo)
     except DECODE_ERRORS as error:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE) from error
     return DecodedPhoto(
-        stored_image=_convert_to_rgb(image),
+        stored_image=stored_image,
         orientation=_read_orientation(image),
-        convert_to_srgb=build_srgb_converter(image.info.get("icc_profile")),
-        quantization_step=_read_quantization_step(image),
+        convert_to_srgb=select_srgb_converter(image),
     )
-
-
-def _open_image(photo: bytes) -> Image.Image:
-    try:
-        image = Image.open(io.BytesIO(photo), formats=SUPPORTED_FORMATS)
-    except Image.DecompressionBombError as error:
-        raise PhotoRejectedError(RejectionCode.TOO_MANY_PIXELS) from error
-    except DECODE_ERRORS as error:
-        raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE) from error
-    if image.width * image.height > MAX_PIXEL_COUNT:
-        raise PhotoRejectedError(RejectionCode.TOO_MANY_PIXELS)
-    return image
 
 
 def _read_orientation(image: Image.Image) -> Orientation:
@@ -197,26 +162,7 @@ def _read_orientation(image: Image.Image) -> Orientation:
     return EXIF_ORIENTATIONS.get(exif_orientation, Orientation())
 
 
-def _read_quantization_step(image: Image.Image) -> float:
-    if not isinstance(image, JpegImageFile):
-        return 0.0
-    return max(table[0] for table in image.quantization.values()) / JPEG_BLOCK_SIZE
-
-
 def _read_rgbx(image: Image.Image) -> ByteImage:
     """Return (height, width, 4). Padded pixels are faster to copy, resize and transpose."""
     pixels = np.frombuffer(image.tobytes("raw", "RGBX"), np.uint8)
     return pixels.reshape(image.height, image.width, 4)
-
-
-def _convert_to_rgb(image: Image.Image) -> Image.Image:
-    if image.mode == "RGB":
-        return image
-    if image.mode == "I;16":
-        image = image.point(lambda value: value / 256)
-    if image.has_transparency_data:
-        rgba = image if image.mode == "RGBA" else image.convert("RGBA")
-        background = Image.new("RGB", image.size, "white")
-        background.paste(rgba, mask=rgba)
-        return background
-    return image.convert("RGB")

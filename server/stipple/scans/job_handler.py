@@ -7,8 +7,12 @@ from stipple.billing.quota import commit_quota, release_quota
 from stipple.core.job_runner import JobFailedError
 from stipple.core.workers import Workload, acquire_worker
 from stipple.photos.errors import PhotoRejectedError
+from stipple.photos.memory import reserve_photo_memory
 from stipple.scans.models import Scan
 from stipple.scans.photo_store import PhotoStore
+
+ANALYSIS_BYTES = 60_000_000
+"""The analyzer's peak memory beyond the decoded photo."""
 
 
 class ScanJobHandler:
@@ -27,7 +31,8 @@ class ScanJobHandler:
         if photo is None:
             raise JobFailedError("interrupted")
         try:
-            return self._analyzer.analyze_photo(photo, is_mirrored=job.is_mirrored)
+            with reserve_photo_memory(photo, ANALYSIS_BYTES):
+                return self._analyzer.analyze_photo(photo, is_mirrored=job.is_mirrored)
         except PhotoRejectedError as rejection:
             raise JobFailedError(rejection.code) from rejection
 

@@ -5,6 +5,7 @@ from contextlib import suppress
 from datetime import UTC, datetime
 from pathlib import Path
 from typing import NamedTuple, Protocol
+from uuid import uuid4
 
 PHOTO_SUFFIX = ".photo"
 
@@ -28,6 +29,13 @@ class PhotoStore(Protocol):
         ...
 
     def list_photos(self) -> Iterator[StoredPhoto]: ...
+
+
+def check_photo_store(photo_store: PhotoStore) -> None:
+    """Raise `OSError` unless `photo_store` can save and delete a file."""
+    photo_path = f"{uuid4()}{PHOTO_SUFFIX}"
+    photo_store.save_photo(photo_path, b"readiness check")
+    photo_store.delete_photo(photo_path)
 
 
 class DirectoryPhotoStore:

@@ -15,7 +15,7 @@ from stipple.scans.photo_cleanup import (
     delete_overdue_findings,
     delete_overdue_photos,
 )
-from stipple.scans.photo_store import DirectoryPhotoStore
+from stipple.scans.photo_store import DirectoryPhotoStore, check_photo_store
 from stipple.scans.settings import ScanSettings
 
 # A pending scan's photo is on disk, so this bounds the waiting time and not the memory.
@@ -33,6 +33,7 @@ def create_scan_services(settings: ScanSettings) -> ScanServices:
 def register_scans(app: FastAPI, runtime: Runtime, services: ScanServices) -> None:
     photo_store = services.photo_store
     app.state.scan_photo_store = photo_store
+    runtime.readiness_probe.add_check("photo store", partial(check_photo_store, photo_store))
     runtime.scheduler.add_task("delete_overdue_photos", partial(delete_overdue_photos, photo_store))
     runtime.scheduler.add_task(
         "delete_orphaned_photos",

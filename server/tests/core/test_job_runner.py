@@ -1,12 +1,18 @@
 from datetime import timedelta
+from unittest.mock import Mock, patch
+from uuid import uuid4
 
 import pytest
+from sqlalchemy import delete, update
+from sqlalchemy.exc import OperationalError
+from structlog.testing import capture_logs
 
 from stipple.core.clock import get_current_time
 from stipple.core.errors import ServiceUnavailableError
 from stipple.core.job_runner import JobFailedError, JobRunner
 from stipple.core.jobs import LEASE_DURATION, JobStatus
 from stipple.core.runtime import Runtime
+from stipple.core.workers import Workload, acquire_worker, raise_if_cancelled
 from stipple.scans.models import Scan
 
 LEASE_OVERRUN = LEASE_DURATION + timedelta(seconds=1)
@@ -18,8 +24,11 @@ class RecordingHandler:
     def __init__(self):
         self.error = None
         self.saved_outcomes = []
+        self.work = Mock()
 
     def execute_job(self, job):
+        with acquire_worker(Workload.CPU):
+            self.work()
         if self.error:
             raise self.error
         return "result"
@@ -42,7 +51,8 @@ def create_process(session_factory, executor, handler):
 
     def create_runner():
         runtime = Runtime(session_factory, create_executor=lambda worker_count: executor)
-        return JobRunner(runtime, handler, worker_count=1, max_pending_jobs=1), runtime.scheduler
+        runner = JobRunner(runtime, handler, worker_counts={Workload.CPU: 1}, max_pending_jobs=1)
+        return runner, runtime.scheduler
 
     return create_runner
 
@@ -54,6 +64,15 @@ def job(session_factory, create_user):
     with session_factory.begin() as session:
         session.add(job)
     return job
+
+
+@pytest.fixture
+def execute_statement(session_factory):
+    def commit_statement(statement):
+        with session_factory.begin() as session:
+            session.execute(statement)
+
+    return commit_statement
 
 
 def test_successful_job_becomes_ready(create_process, job, session_factory):
@@ -95,7 +114,7 @@ def test_full_runner_refuses_another_job(create_process, job, executor):
     with executor.defer_jobs():
         runner.submit_job(job)
         with pytest.raises(ServiceUnavailableError):
-            runner.check_capacity()
+            runner.check_capacity(uuid4())
 
 
 def test_job_with_an_expired_lease_is_resumed(create_process, job, handler, time_machine):
@@ -144,3 +163,97 @@ def test_live_process_keeps_the_lease_of_a_slow_job(
 
     with session_factory() as session:
         assert session.get(Scan, job.id).lease_id == job.lease_id
+
+
+def test_result_is_discarded_if_another_process_took_the_lease(
+    create_process, job, handler, execute_statement
+):
+    runner, _ = create_process()
+    handler.work = lambda: execute_statement(update(Scan).values(lease_id=uuid4()))
+
+    runner.submit_job(job)
+
+    assert handler.saved_outcomes == []
+
+
+def test_deleting_a_running_job_stops_its_work(create_process, job, handler, execute_statement):
+    runner, scheduler = create_process()
+    later_step = Mock()
+
+    def delete_job_between_steps():
+        execute_statement(delete(Scan))
+        scheduler.run_tasks()
+        raise_if_cancelled()
+        later_step()
+
+    handler.work = delete_job_between_steps
+    with capture_logs() as logs:
+        runner.submit_job(job)
+
+    assert (later_step.called, logs[0]["outcome"]) == (False, "cancelled")
+
+
+def test_job_survives_any_number_of_graceful_restarts(create_process, job, handler, executor):
+    runner, scheduler = create_process()
+
+    with executor.defer_jobs():
+        runner.submit_job(job)
+        for _ in range(5):
+            scheduler.run_shutdown_tasks()
+            _, scheduler = create_process()
+            scheduler.run_tasks()
+
+    assert (handler.saved_outcomes, handler.work.call_count) == (["result"], 1)
+
+
+def test_graceful_restart_does_not_count_as_an_interruption(
+    create_process, job, handler, executor, time_machine
+):
+    runner, stopped_scheduler = create_process()
+    (_, killed_scheduler), (_, last_scheduler) = create_process(), create_process()
+
+    with executor.defer_jobs():
+        runner.submit_job(job)
+        stopped_scheduler.run_shutdown_tasks()
+        killed_scheduler.run_tasks()
+        time_machine.move_to(get_current_time() + LEASE_OVERRUN)
+        last_scheduler.run_tasks()
+
+    assert handler.saved_outcomes == ["result"]
+
+
+def test_lease_that_expired_during_a_database_outage_is_not_taken_at_once(
+    create_process, job, handler, time_machine, session_factory
+):
+    _, scheduler = create_process()
+    time_machine.move_to(get_current_time() + LEASE_OVERRUN)
+    with patch.object(session_factory, "begin", side_effect=OperationalError("", (), OSError())):
+        scheduler.run_tasks()
+
+    scheduler.run_tasks()
+
+    assert handler.saved_outcomes == []
+
+
+def test_failure_is_logged_with_its_code_and_cause(create_process, job, handler):
+    runner, _ = create_process()
+    handler.error = JobFailedError("unreachable")
+    handler.error.__cause__ = TimeoutError("private text")
+
+    with capture_logs() as logs:
+        runner.submit_job(job)
+
+    assert [(line["event"], line["error_code"], line["cause"]) for line in logs] == [
+        ("job_ended", "unreachable", "TimeoutError")
+    ]
+
+
+def test_interrupted_job_is_logged(create_process, job, time_machine, execute_statement):
+    _, scheduler = create_process()
+    execute_statement(update(Scan).values(was_resumed=True))
+    time_machine.move_to(get_current_time() + LEASE_OVERRUN)
+
+    with capture_logs() as logs:
+        scheduler.run_tasks()
+
+    assert [(line["job_id"], line["error_code"]) for line in logs] == [(str(job.id), "interrupted")]

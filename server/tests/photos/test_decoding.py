@@ -2,8 +2,9 @@ import numpy as np
 import pytest
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
-from stipple.photos.decoding import Box, decode_photo, validate_photo_header
+from stipple.photos.decoding import Box, decode_photo
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
+from stipple.photos.limits import open_photo
 from tests.analysis.photos import encode_image
 
 SKIN_COLOR = (200, 150, 120)
@@ -98,10 +99,67 @@ def test_ignores_damaged_exif_data(image_format, exif):
     assert decode_photo(photo).bounds == Box(0, 0, *PLAIN_IMAGE.size)
 
 
-def test_decodes_a_48_megapixel_jpeg_at_half_scale():
-    photo = encode_image(Image.new("L", (8000, 6000)), "JPEG")
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_decodes_a_36_megapixel_photo_at_half_scale(image_format):
+    image = Image.linear_gradient("L").resize((6000, 6000), Image.Resampling.NEAREST)
 
-    assert decode_photo(photo).bounds == Box(0, 0, 4000, 3000)
+    photo = decode_photo(encode_image(image, image_format, method=0))
+
+    assert photo.bounds == Box(0, 0, 3000, 3000)
+    last_column = photo.read_region(Box(2999, 0, 3000, 3000))[:, 0, 1]
+    assert last_column.tolist() == pytest.approx(np.linspace(0, 255, 3000), abs=4)
+
+
+def test_header_check_refuses_a_format_that_needs_too_much_memory():
+    photo = encode_image(Image.new("RGBA", (6000, 6000)), "WEBP", lossless=True, method=0)
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.TOO_MANY_PIXELS):
+        open_photo(photo)
+
+
+@pytest.mark.parametrize("trailer", [b"", b"\0\0\0\x18ftypmp42\xff\xcd\x01\xff\xd9SEFT"])
+@pytest.mark.parametrize("is_progressive", [False, True])
+def test_decodes_a_jpeg_without_an_end_marker(trailer, is_progressive):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    photo = encode_image(NOISE_PIXELS, "JPEG", progressive=is_progressive, exif=exif)
+
+    assert np.array_equal(decode_pixels(photo[:-2] + trailer), decode_pixels(photo))
+
+
+@pytest.mark.parametrize("is_progressive", [False, True])
+def test_refuses_a_jpeg_that_lacks_its_last_blocks(is_progressive):
+    photo = encode_image(NOISE_PIXELS, "JPEG", progressive=is_progressive)
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.UNREADABLE_FILE):
+        decode_photo(photo[:-50])
+
+
+def encode_nclx_photo(color, primaries, transfer_function=13):
+    return encode_image(
+        Image.new("RGB", (64, 64), color),
+        "HEIF",
+        quality=-1,
+        save_nclx_profile=True,
+        color_primaries=primaries,
+        transfer_characteristics=transfer_function,
+    )
+
+
+@pytest.mark.parametrize(
+    ("primaries", "stored_color"),
+    [(1, SKIN_COLOR), (12, (192, 152, 125)), (9, (182, 154, 126))],
+    ids=["sRGB", "Display P3", "BT.2020"],
+)
+def test_converts_the_primaries_of_an_nclx_box_to_srgb(primaries, stored_color):
+    photo = encode_nclx_photo(stored_color, primaries)
+
+    assert decode_pixels(photo)[0, 0].tolist() == pytest.approx(SKIN_COLOR, abs=3)
+
+
+def test_refuses_hdr_levels():
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.UNREADABLE_FILE):
+        decode_photo(encode_nclx_photo(SKIN_COLOR, 9, transfer_function=16))
 
 
 @pytest.mark.parametrize("size", [(8100, 8100), (14000, 14000)])
@@ -109,13 +167,13 @@ def test_header_check_refuses_more_than_64_megapixels(size):
     header = encode_image(Image.new("1", size), "PNG")[:100]
 
     with pytest.raises(PhotoRejectedError, match=RejectionCode.TOO_MANY_PIXELS):
-        validate_photo_header(header)
+        open_photo(header)
 
 
 @pytest.mark.parametrize("content", [b"", b"plain text", b"\xff\xd8\xff\xe0 damaged"])
 def test_header_check_refuses_a_file_that_is_no_photo(content):
     with pytest.raises(PhotoRejectedError, match=RejectionCode.UNREADABLE_FILE):
-        validate_photo_header(content)
+        open_photo(content)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])

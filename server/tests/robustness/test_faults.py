@@ -8,9 +8,8 @@ import pytest
 from sqlalchemy import text
 
 from dev.databases import connect_to_server, create_temporary_database
-from dev.processes import find_free_port, start_api_process, wait_for_job
+from dev.processes import find_free_port, start_api_process, upload_scan, wait_for_job
 from dev.scans.sample_face import render_framed_sample
-from stipple.core.clock import get_current_time
 from stipple.core.database import create_database_engine, parse_database_url
 
 SPOOL_THRESHOLD_BYTES = 1024 * 1024
@@ -48,11 +47,7 @@ def api(start_api):
 
 
 def upload_photo(client, photo=None):
-    return client.post(
-        "/scans",
-        files={"photo": photo or render_framed_sample(0)},
-        data={"capturedAt": get_current_time().isoformat(), "timeZone": "UTC"},
-    )
+    return upload_scan(client, photo or render_framed_sample(0))
 
 
 def start_free_scans(api, user_count=4):

@@ -1,0 +1,63 @@
+"""Bounds the memory that all photos in one process use at once."""
+
+import ctypes
+import platform
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from threading import Condition, Lock
+
+from stipple.photos.errors import PhotoRejectedError
+from stipple.photos.limits import MAX_DECODING_BYTES, estimate_decoding_bytes, open_photo
+
+FILE_COPY_COUNT = 2
+M_ARENA_MAX = -8
+"""The `mallopt` parameter, from glibc's malloc.h."""
+
+GLIBC = ctypes.CDLL(None) if platform.libc_ver()[0] == "glibc" else None
+
+
+class MemoryBudget:
+    """A semaphore that counts bytes. A reservation larger than `capacity_bytes` runs alone."""
+
+    def __init__(self, capacity_bytes: int) -> None:
+        self._capacity_bytes = capacity_bytes
+        self._free_bytes = capacity_bytes
+        self._condition = Condition()
+        # Held while waiting, so that small reservations cannot starve a large one.
+        self._admission_lock = Lock()
+
+    @contextmanager
+    def reserve_bytes(self, byte_count: int) -> Iterator[None]:
+        byte_count = min(byte_count, self._capacity_bytes)
+        with self._admission_lock, self._condition:
+            self._condition.wait_for(lambda: self._free_bytes >= byte_count)
+            self._free_bytes -= byte_count
+        try:
+            yield
+        finally:
+            with self._condition:
+                self._free_bytes += byte_count
+                self._condition.notify()
+
+
+PHOTO_MEMORY = MemoryBudget(MAX_DECODING_BYTES)
+
+
+@contextmanager
+def reserve_photo_memory(photo: bytes, working_bytes: int) -> Iterator[None]:
+    """Wait for the memory to decode `photo`, and for `working_bytes` more."""
+    decoding_bytes = FILE_COPY_COUNT * len(photo)
+    # `decode_photo` reports a refused header, and decodes no pixels for it.
+    with suppress(PhotoRejectedError):
+        decoding_bytes += estimate_decoding_bytes(open_photo(photo))
+    with PHOTO_MEMORY.reserve_bytes(decoding_bytes + working_bytes):
+        if GLIBC and decoding_bytes > MAX_DECODING_BYTES / 4:
+            # A large photo is mapped anew, in addition to what the heap keeps from earlier work.
+            GLIBC.malloc_trim(0)
+        yield
+
+
+def share_heap_between_threads() -> None:
+    """By default, glibc gives each thread a heap that keeps its freed memory."""
+    if GLIBC:
+        GLIBC.mallopt(M_ARENA_MAX, 1)

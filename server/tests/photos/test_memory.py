@@ -1,0 +1,53 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from PIL import Image
+
+from stipple.photos.limits import MAX_DECODING_BYTES
+from stipple.photos.memory import reserve_photo_memory
+from tests.analysis.photos import encode_image
+
+BLOCKED_TIMEOUT_SECONDS = 0.5
+TIMEOUT_SECONDS = 30
+
+
+def encode_blank_photo(width, height):
+    return encode_image(Image.new("1", (width, height)), "PNG")
+
+
+def reserve_and_release(photo):
+    with reserve_photo_memory(photo, 0):
+        return True
+
+
+@pytest.fixture
+def thread_pool():
+    with ThreadPoolExecutor(1) as thread_pool:
+        yield thread_pool
+
+
+def test_two_12_megapixel_photos_run_at_once(thread_pool):
+    photo = encode_blank_photo(3000, 4000)
+
+    with reserve_photo_memory(photo, 0):
+        assert thread_pool.submit(reserve_and_release, photo).result(TIMEOUT_SECONDS)
+
+
+def test_two_64_megapixel_photos_run_in_turn(thread_pool):
+    photo = encode_blank_photo(8000, 8000)
+
+    with reserve_photo_memory(photo, 0):
+        future = thread_pool.submit(reserve_and_release, photo)
+        with pytest.raises(TimeoutError):
+            future.result(BLOCKED_TIMEOUT_SECONDS)
+
+    assert future.result(TIMEOUT_SECONDS)
+
+
+def test_scan_waits_for_memory(thread_pool, create_user, complete_scan):
+    with reserve_photo_memory(b"", 2 * MAX_DECODING_BYTES):
+        future = thread_pool.submit(complete_scan, create_user())
+        with pytest.raises(TimeoutError):
+            future.result(BLOCKED_TIMEOUT_SECONDS)
+
+    assert future.result(TIMEOUT_SECONDS)["status"] == "ready"
