@@ -85,5 +85,7 @@ def send_store_event(
         raise NotFoundError("The user has no active subscription.")
     subscription = TRANSITION_BY_EVENT[body.event](current)
     verifier = require_store(services.app_store, Store.APP_STORE)
-    handle_notification(session, verifier, subscription.sign_notification())
+    handle_notification(
+        session, verifier, services.sandbox_policy, subscription.sign_notification()
+    )
     return subscription.sign_receipt()

@@ -8,12 +8,29 @@ from sqlalchemy.orm import Session
 
 from stipple.billing.entitlements import find_current_subscription, get_granted_tier
 from stipple.billing.models import QuotaReservation, Subscription
-from stipple.billing.periods import compute_allowance_month, compute_day_end
+from stipple.billing.periods import AllowanceMonth, compute_allowance_month, compute_day_end
 from stipple.billing.schemas import Allowance
 from stipple.billing.tiers import LIMITS, QuotaWindow, Resource, Tier, find_upgrade_tier
 from stipple.core.clock import get_current_time
 
 IS_TRIAL = QuotaReservation.tier == Tier.FREE
+
+
+def count_reservations(
+    session: Session, user_id: UUID, resource: Resource, *conditions: ColumnElement[bool]
+) -> int:
+    return session.execute(
+        select(func.count()).where(
+            QuotaReservation.user_id == user_id, QuotaReservation.resource == resource, *conditions
+        )
+    ).scalar_one()
+
+
+def count_monthly_usage(
+    session: Session, user_id: UUID, resource: Resource, month: AllowanceMonth
+) -> int:
+    is_in_month = QuotaReservation.created_at >= month.starts_at
+    return count_reservations(session, user_id, resource, ~IS_TRIAL, is_in_month)
 
 
 class AllowanceReader:
@@ -53,20 +70,12 @@ class AllowanceReader:
 
     def _get_monthly_allowance(self, resource: Resource, subscription: Subscription) -> Allowance:
         month = compute_allowance_month(subscription.allowance_anchor, get_current_time())
-        used_count = self._count_reservations(
-            resource, ~IS_TRIAL, QuotaReservation.created_at >= month.starts_at
-        )
+        used_count = count_monthly_usage(self._session, self._user_id, resource, month)
         will_reset = subscription.will_renew or month.ends_at < subscription.active_until
         return self._build_allowance(resource, used_count, month.ends_at if will_reset else None)
 
     def _count_reservations(self, resource: Resource, *conditions: ColumnElement[bool]) -> int:
-        return self._session.execute(
-            select(func.count()).where(
-                QuotaReservation.user_id == self._user_id,
-                QuotaReservation.resource == resource,
-                *conditions,
-            )
-        ).scalar_one()
+        return count_reservations(self._session, self._user_id, resource, *conditions)
 
     def _build_allowance(
         self, resource: Resource, used_count: int = 0, resets_at: datetime | None = None

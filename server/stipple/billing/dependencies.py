@@ -1,6 +1,6 @@
 """FastAPI dependencies of the billing routes."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -9,12 +9,14 @@ from pydantic import HttpUrl
 from stipple.billing.app_store.verifier import AppStoreVerifier
 from stipple.billing.catalog import Store
 from stipple.billing.play_store.client import PlayStoreClient
+from stipple.billing.sandbox import SandboxPolicy
 
 
 @dataclass(frozen=True)
 class BillingServices:
     app_store: AppStoreVerifier | None = None
     play_store: PlayStoreClient | None = None
+    sandbox_policy: SandboxPolicy = field(default_factory=SandboxPolicy)
     terms_url: HttpUrl | None = None
     privacy_policy_url: HttpUrl | None = None
 

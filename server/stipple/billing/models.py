@@ -4,6 +4,7 @@ from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stipple.billing.catalog import BillingPeriod, Store
@@ -57,6 +58,19 @@ class AppStoreNotification(Base):
     purchased_at: Mapped[datetime]
     is_refunded: Mapped[bool]
     signed_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class RetainedUsage(Base):
+    """The month's usage of a subscription that left its account. It names no user."""
+
+    __tablename__ = "retained_usage"
+
+    subscription_hash: Mapped[str] = mapped_column(primary_key=True)
+    allowance_anchor: Mapped[datetime]
+    used_counts: Mapped[dict[str, int]] = mapped_column(JSONB)
+    """By `Resource`."""
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    """The end of the allowance month."""
 
 
 class QuotaReservation(Base):

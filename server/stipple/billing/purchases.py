@@ -27,6 +27,8 @@ class VerifiedPurchase:
     expires_at: datetime
     verified_at: datetime
     renewal: RenewalState | None
+    is_sandbox: bool
+    """A test purchase, for which nobody paid."""
     replaced_subscription_id: str | None = None
 
 

@@ -26,12 +26,13 @@ def record_receipt(
 ) -> None:
     """Raises `ExpiredReceiptError` only after the expiry or refund is committed."""
     enforce_rate_limit(session, RECEIPT_RATE_LIMIT, user_id)
+    policy = services.sandbox_policy
     if request.store is Store.APP_STORE:
         verifier = require_store(services.app_store, request.store)
-        subscription = record_app_store_receipt(session, verifier, user_id, request)
+        subscription = record_app_store_receipt(session, verifier, policy, user_id, request)
     else:
         client = require_store(services.play_store, request.store)
-        subscription = record_play_store_receipt(session, client, user_id, request.receipt)
+        subscription = record_play_store_receipt(session, client, policy, user_id, request.receipt)
     if get_granted_tier(subscription) is Tier.FREE:
         raise ExpiredReceiptError(f"The subscription ended at {subscription.active_until}.")
 

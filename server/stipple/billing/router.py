@@ -60,4 +60,4 @@ def receive_app_store_notification(
     body: AppStoreNotificationRequest, session: DatabaseSession, services: InjectedBillingServices
 ) -> None:
     verifier = require_store(services.app_store, Store.APP_STORE)
-    handle_notification(session, verifier, body.signed_payload)
+    handle_notification(session, verifier, services.sandbox_policy, body.signed_payload)

@@ -11,6 +11,7 @@ from stipple.billing.entitlements import find_current_subscription
 from stipple.billing.errors import ExpiredReceiptError, ReceiptOwnerError
 from stipple.billing.models import Subscription
 from stipple.billing.purchases import RenewalState, VerifiedPurchase
+from stipple.billing.usage_transfer import restore_usage, retain_usage
 from stipple.core.clock import get_current_time
 from stipple.core.locks import acquire_lock
 
@@ -62,6 +63,9 @@ def _find_owner_id(
 def _save_purchase(
     session: Session, purchase: VerifiedPurchase, stored: Subscription | None, owner_id: UUID
 ) -> Subscription:
+    has_new_owner = stored is None or stored.user_id != owner_id
+    if stored and has_new_owner:
+        retain_usage(session, stored)
     subscription = stored or Subscription(
         store=purchase.store, store_subscription_id=purchase.subscription_id
     )
@@ -71,7 +75,9 @@ def _save_purchase(
     if purchase.renewal:
         _apply_renewal(subscription, purchase.renewal)
     session.add(subscription)
-    _end_replaced_subscription(session, purchase)
+    _end_replaced_subscription(session, purchase, owner_id)
+    if has_new_owner:
+        restore_usage(session, subscription, purchase)
     session.flush()
     return subscription
 
@@ -102,10 +108,14 @@ def _apply_renewal(subscription: Subscription, renewal: RenewalState) -> None:
     subscription.renewal_verified_at = renewal.verified_at
 
 
-def _end_replaced_subscription(session: Session, purchase: VerifiedPurchase) -> None:
+def _end_replaced_subscription(
+    session: Session, purchase: VerifiedPurchase, owner_id: UUID
+) -> None:
     if purchase.replaced_subscription_id is None:
         return
     if replaced := _lock_subscription(session, purchase.store, purchase.replaced_subscription_id):
+        if replaced.user_id != owner_id:
+            retain_usage(session, replaced)
         replaced.expires_at = min(replaced.expires_at, purchase.verified_at)
         replaced.grace_expires_at = None
         replaced.next_check_at = None

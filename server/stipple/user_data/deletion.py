@@ -9,8 +9,9 @@ from stipple.accounts.email_sign_in.challenges import delete_challenges
 from stipple.accounts.models import Profile
 from stipple.accounts.sessions import SESSION_LIFETIME
 from stipple.accounts.tombstones import create_tombstone
+from stipple.billing.usage_transfer import retain_user_usage
 from stipple.plans.service import delete_user_plans
-from stipple.products.history import delete_user_products
+from stipple.products.service import delete_user_products
 from stipple.scans.photo_store import PhotoStore
 from stipple.scans.service import delete_user_scans
 
@@ -27,5 +28,6 @@ def delete_user(session: Session, profile: Profile, photo_store: PhotoStore, sec
     delete_user_history(session, profile.id, photo_store)
     if profile.email:
         delete_challenges(session, profile.email, secret)
+    retain_user_usage(session, profile.id)
     session.execute(delete(Profile).where(Profile.id == profile.id))
     create_tombstone(session, profile.id, SESSION_LIFETIME)

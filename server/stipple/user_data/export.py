@@ -13,8 +13,8 @@ from stipple.core.clock import get_current_time
 from stipple.core.schemas import ApiModel
 from stipple.plans.export import export_plans
 from stipple.plans.schemas import Plan
-from stipple.products.export import export_products
 from stipple.products.schemas import ProductReport
+from stipple.products.service import export_products
 from stipple.scans.export import export_scans
 from stipple.scans.schemas import Scan
 

@@ -4,6 +4,10 @@ from stipple.billing.catalog import PRODUCT_BY_ID
 PRO_MONTHLY = PRODUCT_BY_ID["stipple.pro.monthly"]
 MAX_MONTHLY = PRODUCT_BY_ID["stipple.max.monthly"]
 MAX_ANNUAL = PRODUCT_BY_ID["stipple.max.annual"]
+LEGAL_URLS = {
+    "terms_url": "https://example.com/terms",
+    "privacy_policy_url": "https://example.com/privacy",
+}
 
 
 def send_receipt(user, receipt):

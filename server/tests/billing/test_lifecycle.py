@@ -10,6 +10,7 @@ from tests.billing.purchases import (
     PRO_MONTHLY,
     buy_product,
     notify_server,
+    send_notification,
     send_receipt,
 )
 
@@ -124,6 +125,18 @@ def test_downgrade_is_pending_until_renewal(user, client, subscription):
 
     entitlement = get_entitlement(user)
     assert (entitlement["tier"], entitlement["pendingProduct"]["tier"]) == ("max", "pro")
+
+
+def test_ordering_the_current_product_undoes_a_downgrade(user, client, subscription, clock):
+    downgraded = subscription.change_product(PRO_MONTHLY)
+    send_receipt(user, downgraded.sign_receipt())
+    late_notification = downgraded.sign_notification()
+    clock.set_time("2027-01-21 12:00")
+
+    send_receipt(user, downgraded.change_product(MAX_MONTHLY).sign_receipt())
+    send_notification(client, late_notification)
+
+    assert get_entitlement(user)["pendingProduct"] is None
 
 
 def test_downgrade_applies_at_renewal(user, client, subscription, clock):

@@ -5,7 +5,7 @@ from stipple.billing.settings import BillingSettings
 from stipple.billing.wiring import create_play_store_client
 from tests.billing.allowances import get_entitlement, get_remaining
 from tests.billing.mock_play_store import MockPlayStore, build_line_item, write_service_account
-from tests.billing.purchases import MAX_MONTHLY, PRO_MONTHLY, get_error
+from tests.billing.purchases import LEGAL_URLS, MAX_MONTHLY, PRO_MONTHLY, get_error
 from tests.research.mock_servers import LOOPBACK_ADDRESS, serve_on_loopback
 
 TOKEN = "purchase.token-1"
@@ -22,7 +22,9 @@ def billing_services(play_store, tmp_path):
         url = f"http://{LOOPBACK_ADDRESS}:{port}"
         account_path = tmp_path / "service_account.json"
         write_service_account(account_path, f"{url}/token")
-        settings = BillingSettings(_env_file=None, play_service_account_path=account_path)
+        settings = BillingSettings(
+            _env_file=None, play_service_account_path=account_path, **LEGAL_URLS
+        )
         yield BillingServices(play_store=create_play_store_client(settings, url))
 
 
@@ -179,6 +181,23 @@ def test_upgrade_with_a_linked_token_keeps_usage(user, play_store, consume_quota
     assert get_remaining(user, "product_scan") == 48
 
 
+@pytest.mark.parametrize("is_account_deleted", [False, True])
+def test_usage_follows_a_linked_token_to_another_account(
+    user, create_user, play_store, consume_quota, is_account_deleted
+):
+    play_store.add_subscription(TOKEN, user, PRO_MONTHLY)
+    send_token(user)
+    consume_quota(user, count=12)
+    if is_account_deleted:
+        user.client.delete("/account")
+    new_user = create_user()
+    play_store.add_subscription("upgrade", new_user, MAX_MONTHLY, linkedPurchaseToken=TOKEN)
+
+    send_token(new_user, "upgrade")
+
+    assert get_remaining(new_user, "product_scan") == 48
+
+
 def test_linked_token_ends_the_replaced_purchase(subscriber, play_store):
     play_store.add_subscription("change", subscriber, PRO_MONTHLY, linkedPurchaseToken=TOKEN)
 
@@ -201,6 +220,18 @@ def test_deferred_downgrade_is_pending_until_renewal(subscriber, deferred_downgr
     entitlement = get_entitlement(subscriber)
 
     assert (entitlement["tier"], entitlement["pendingProduct"]["tier"]) == ("max", "pro")
+
+
+def test_ordering_the_current_product_undoes_a_deferred_downgrade(
+    subscriber, deferred_downgrade, play_store, consume_quota, clock
+):
+    consume_quota(subscriber, count=12)
+    clock.set_time("2027-01-20 12:00")
+    play_store.add_subscription("undo", subscriber, MAX_MONTHLY, linkedPurchaseToken="downgrade")
+
+    entitlement = send_token(subscriber, "undo").json()
+
+    assert (entitlement["pendingProduct"], get_remaining(subscriber, "product_scan")) == (None, 48)
 
 
 def test_deferred_downgrade_applies_at_renewal(

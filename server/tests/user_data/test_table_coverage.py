@@ -26,7 +26,12 @@ EXPORTED_ROWS_BY_TABLE = {
 # Rows that live for minutes: deleted with the account, but not exported.
 TRANSIENT_TABLES = {"email_challenges", "pending_label_photos", "scan_findings"}
 # Rows that name no user and must outlive the account.
-ANONYMOUS_TABLES = {"rate_limit_counters", "app_store_notifications", "account_tombstones"}
+ANONYMOUS_TABLES = {
+    "rate_limit_counters",
+    "app_store_notifications",
+    "account_tombstones",
+    "retained_usage",
+}
 ACCOUNT_TABLES = {
     "profiles",
     "platform_identities",

@@ -16,6 +16,7 @@ from stipple.billing.app_store.verifier import (
 from stipple.billing.errors import ExpiredReceiptError
 from stipple.billing.models import AppStoreNotification, Subscription
 from stipple.billing.purchases import VerifiedPurchase
+from stipple.billing.sandbox import SandboxPolicy
 from stipple.billing.schemas import PurchaseRequest
 from stipple.billing.subscriptions import apply_store_update, claim_purchase
 from stipple.core.clock import get_current_time
@@ -25,10 +26,15 @@ NOTIFICATION_RETENTION = timedelta(days=400)
 
 
 def record_app_store_receipt(
-    session: Session, verifier: AppStoreVerifier, user_id: UUID, request: PurchaseRequest
+    session: Session,
+    verifier: AppStoreVerifier,
+    sandbox_policy: SandboxPolicy,
+    user_id: UUID,
+    request: PurchaseRequest,
 ) -> Subscription:
     transaction = verifier.verify_transaction(request.receipt)
     purchase = _verify_purchase(verifier, transaction, request.renewal_info)
+    sandbox_policy.check_purchase(session, purchase, user_id)
     if _was_refunded(session, transaction):
         raise ExpiredReceiptError("The transaction was refunded.")
     if transaction.is_upgraded or _was_upgraded(session, purchase):
@@ -38,13 +44,17 @@ def record_app_store_receipt(
     return subscription
 
 
-def handle_notification(session: Session, verifier: AppStoreVerifier, signed_payload: str) -> None:
+def handle_notification(
+    session: Session, verifier: AppStoreVerifier, sandbox_policy: SandboxPolicy, signed_payload: str
+) -> None:
     """Every type of notification carries the subscription's whole state, so all are alike here."""
     notification = verifier.verify_notification(signed_payload)
     if notification.data is None or notification.data.signed_transaction_info is None:
         return
     transaction = verifier.verify_transaction(notification.data.signed_transaction_info)
     purchase = _verify_purchase(verifier, transaction, notification.data.signed_renewal_info)
+    if not sandbox_policy.accepts_purchase(session, purchase, purchase.buyer_id):
+        return
     is_first_delivery = _save_notification(session, notification, transaction, purchase)
     if is_first_delivery and not transaction.is_upgraded:
         apply_store_update(session, purchase)

@@ -7,6 +7,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from appstoreserverlibrary.models.AutoRenewStatus import AutoRenewStatus
+from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.signed_data_verifier import (
     SignedDataVerifier,
     VerificationException,
@@ -25,6 +26,7 @@ PayloadT = TypeVar("PayloadT", bound=ApiModel)
 # Every field of the library's payloads is optional. These models require what a subscription has,
 # and convert its millisecond timestamps.
 class Transaction(ApiModel):
+    environment: Environment
     transaction_id: str
     original_transaction_id: str
     product_id: str
@@ -115,4 +117,5 @@ def build_purchase(transaction: Transaction, renewal: RenewalState | None) -> Ve
         expires_at=expires_at,
         verified_at=transaction.signed_date,
         renewal=renewal,
+        is_sandbox=transaction.environment is not Environment.PRODUCTION,
     )

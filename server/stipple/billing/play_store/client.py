@@ -50,28 +50,17 @@ class PlaySubscription(ApiModel):
 
 
 class PlayStoreClient:
-    def __init__(
-        self,
-        authorized_session: Session,
-        api_url: str,
-        package_name: str,
-        *,
-        accepts_test_purchases: bool,
-    ) -> None:
+    def __init__(self, authorized_session: Session, api_url: str, package_name: str) -> None:
         self._authorized_session = authorized_session
         self._purchases_url = f"{api_url}/applications/{package_name}/purchases"
-        self._accepts_test_purchases = accepts_test_purchases
 
     def fetch_subscription(self, purchase_token: str) -> PlaySubscription:
         path = f"subscriptionsv2/tokens/{quote(purchase_token, safe='')}"
         response = self._send_request("GET", path)
         try:
-            subscription = PlaySubscription.model_validate_json(response.content)
+            return PlaySubscription.model_validate_json(response.content)
         except ValidationError as error:
             raise InvalidReceiptError("The purchase token names no paid subscription.") from error
-        if subscription.test_purchase is not None and not self._accepts_test_purchases:
-            raise InvalidReceiptError("This server accepts no test purchases.")
-        return subscription
 
     def acknowledge_purchase(self, product_id: str, purchase_token: str) -> None:
         path = f"subscriptions/{product_id}/tokens/{quote(purchase_token, safe='')}:acknowledge"

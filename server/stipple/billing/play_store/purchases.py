@@ -35,6 +35,7 @@ def build_purchase(
             grace_expires_at=expiry_time if state == GRACE_STATE else None,
             verified_at=queried_at,
         ),
+        is_sandbox=subscription.test_purchase is not None,
         replaced_subscription_id=subscription.linked_purchase_token,
     )
 

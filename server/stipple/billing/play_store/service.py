@@ -13,6 +13,7 @@ from stipple.billing.models import Subscription
 from stipple.billing.play_store.client import PlayStoreClient
 from stipple.billing.play_store.purchases import build_purchase
 from stipple.billing.purchases import VerifiedPurchase
+from stipple.billing.sandbox import SandboxPolicy
 from stipple.billing.subscriptions import apply_store_update, claim_purchase
 from stipple.core.clock import get_current_time
 from stipple.core.errors import DomainError
@@ -24,9 +25,14 @@ logger = structlog.get_logger()
 
 
 def record_play_store_receipt(
-    session: Session, client: PlayStoreClient, user_id: UUID, purchase_token: str
+    session: Session,
+    client: PlayStoreClient,
+    sandbox_policy: SandboxPolicy,
+    user_id: UUID,
+    purchase_token: str,
 ) -> Subscription:
     purchase, is_acknowledged = _fetch_purchase(client, purchase_token)
+    sandbox_policy.check_purchase(session, purchase, user_id)
     subscription = claim_purchase(session, purchase, user_id)
     subscription.next_check_at = _compute_next_check(subscription)
     session.commit()
