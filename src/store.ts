@@ -3,12 +3,15 @@ import { combineSlices, configureStore, createAction, type UnknownAction } from 
 import { baseApi } from '@/api/baseApi';
 import { createApiClient } from '@/api/client';
 import { signInSlice } from '@/features/auth/signInSlice';
+import { entitlementMigration } from '@/features/billing/entitlementMigration';
 import { transactionSyncSlice } from '@/features/billing/transactionSyncSlice';
 import { quotaExceeded, upgradeSlice } from '@/features/billing/upgradeSlice';
 import { onboardingSlice } from '@/features/onboarding/onboardingSlice';
 import { photoRecoverySlice } from '@/features/photoRecovery/photoRecoverySlice';
 import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
+import { productMigrations } from '@/features/products/productMigrations';
 import { pregnancySlice } from '@/features/profile/pregnancy/pregnancySlice';
+import { profileMigration } from '@/features/profile/profileMigration';
 import { progressMigration } from '@/features/progress/progressApi';
 import { scanPhotosSlice } from '@/features/report/photos/scanPhotosSlice';
 import { SCAN_RESPONSE_MIGRATIONS } from '@/features/report/responseMigrations';
@@ -61,7 +64,13 @@ const MEMORY_SLICES = [
 ] as const;
 
 const SLICE_RESTORERS: SliceRestorers = { [shelfSlice.name]: restoreShelfState };
-const RESPONSE_MIGRATIONS: ResponseMigration[] = [...SCAN_RESPONSE_MIGRATIONS, progressMigration];
+const RESPONSE_MIGRATIONS: ResponseMigration[] = [
+  ...SCAN_RESPONSE_MIGRATIONS,
+  ...productMigrations,
+  entitlementMigration,
+  profileMigration,
+  progressMigration,
+];
 
 const reduceSlices = combineSlices(...DEVICE_SLICES, ...USER_SLICES, ...MEMORY_SLICES);
 const statesReplaced = createAction<SliceStates>('storage/statesReplaced');
