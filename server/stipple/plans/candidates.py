@@ -1,113 +1,142 @@
-"""Decides which formulas a plan may use, where they go, and what the plan must contain."""
+"""Decides which formulas a plan may use, where they go, and which are alternatives."""
 
 from collections import defaultdict
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, replace
+from typing import get_args
 
-from stipple.domain.skin import Concern, Zone
-from stipple.ingredients.avoid import find_excluding_term
+from stipple.domain.skin import Concern, Goal, Zone
+from stipple.guidance.context import find_exclusion
+from stipple.guidance.treatments import TREATMENTS_BY_CONCERN
+from stipple.ingredients.families import Slot
 from stipple.plans.formulas import Formula, load_formulas
-from stipple.plans.needs import PORE_CONCERNS, Need, find_sensitive_zones
-from stipple.plans.types import WHOLE_FACE_TYPES, PlanInput, PlanKind, ProductType
+from stipple.plans.needs import Need, find_flushed_zones
+from stipple.plans.rules import is_every_sunscreen_excluded, needs_sunscreen
+from stipple.plans.types import WHOLE_FACE_TYPES, PlanInput, ProductType
 
 MAX_AUTOMATIC_TREATMENTS = 4
-# Negative, so a formula that serves no need is used only to meet a requirement.
-UNTARGETED_BENEFIT = -100
-UNTARGETED_IRRITANT_BENEFIT = -200
+FIXED_SLOT_TYPES = (ProductType.RETINOID, ProductType.SUNSCREEN)
+MAX_STRENGTH = max(map(len, TREATMENTS_BY_CONCERN.values()))
 
-Requirement = ProductType | Concern
+SUITED_CONCERN_BENEFIT = 20
+SUITED_TRAIT_BENEFIT = 100
+# Negative, so a formula that suits nothing is used only to treat a need or meet a requirement.
+UNSUITED_BENEFIT = -20
+UNSUITED_IRRITANT_BENEFIT = -100
 
 
 @dataclass(frozen=True)
 class Candidate:
     formula: Formula
-    needs: tuple[Need, ...]
-    """The needs that the formula serves, the best-served first."""
+    strengths: Mapping[Need, int]
+    """The needs that it treats, strongest need first. A need's first choice has `MAX_STRENGTH`."""
+    benefit: int
+    """Ranks selections that treat the needs equally well."""
     zones: tuple[Zone, ...]
+    """Empty if the formula is too harsh for every zone."""
+    slots: tuple[Slot, ...]
+    """Empty if the plan covers none of the formula's slots."""
 
     @property
-    def benefit(self) -> int:
-        """The sum, over the concerns served, of strength times the highest priority."""
-        if not self.needs:
-            return UNTARGETED_IRRITANT_BENEFIT if self.formula.may_irritate else UNTARGETED_BENEFIT
-        return sum(
-            strength
-            * max((need.priority for need in self.needs if need.concern is concern), default=0)
-            for concern, strength in self.formula.strengths.items()
-        )
+    def merit(self) -> tuple[int, int]:
+        """A sort key. The better candidate has the greater one."""
+        return max(self.strengths.values(), default=0), self.benefit
 
-
-def list_requirements(plan_input: PlanInput, needs: Sequence[Need]) -> frozenset[Requirement]:
-    """Return the product types and concerns that a plan never drops to save money."""
-    requirements: set[Requirement]
-    if plan_input.product_types:
-        requirements = set(plan_input.product_types)
-    elif plan_input.kind is PlanKind.FULL:
-        requirements = {ProductType.CLEANSER, ProductType.MOISTURIZER}
-    else:
-        requirements = {ProductType.CLEANSER, *PORE_CONCERNS & {need.concern for need in needs}}
-    if plan_input.slots.includes("am"):
-        requirements.add(ProductType.SUNSCREEN)
-    return frozenset(requirements)
+    @property
+    def main_need(self) -> Need | None:
+        return max(self.strengths, key=self.strengths.__getitem__, default=None)
 
 
 def build_candidate(formula: Formula, plan_input: PlanInput, needs: Sequence[Need]) -> Candidate:
-    """`zones` is empty if the formula is too harsh for every zone."""
-    served_needs = [
-        need
+    treatment = formula.treatment
+    strengths = {
+        need: MAX_STRENGTH - treatments.index(treatment)
         for need in needs
-        if need.concern in formula.strengths and not (formula.may_irritate and need.is_gentle_only)
-    ]
-    served_needs.sort(key=lambda need: -formula.strengths[need.concern] * need.priority)
+        if treatment in (treatments := need.rank_treatments())
+    }
     zones = set(Zone)
-    if served_needs and formula.product_type not in WHOLE_FACE_TYPES:
-        zones = {need.zone for need in served_needs}
-    if formula.may_irritate:
-        zones -= find_sensitive_zones(plan_input.rolling_profile)
-    return Candidate(formula, tuple(served_needs), tuple(zone for zone in Zone if zone in zones))
+    if strengths and formula.product_type not in WHOLE_FACE_TYPES:
+        zones = {zone for need in strengths for zone in need.zones}
+    if treatment.may_irritate:
+        zones -= find_flushed_zones(plan_input.rolling_profile)
+    return Candidate(
+        formula,
+        strengths,
+        _compute_benefit(formula, plan_input, needs),
+        zones=tuple(zone for zone in Zone if zone in zones),
+        slots=tuple(filter(plan_input.slots.includes, treatment.slots)),
+    )
 
 
 def list_candidate_groups(plan_input: PlanInput, needs: Sequence[Need]) -> list[list[Candidate]]:
-    """Return groups of alternatives, each best first. A plan uses at most one of each group."""
+    """Return groups of alternatives, each best first. A plan uses at most one of each group.
+
+    Without chosen types, treatments precede the basics, because one can require a moisturizer.
+    """
     candidates = [
         candidate
         for formula in load_formulas()
-        if any(map(plan_input.slots.includes, formula.slots))
-        and not find_excluding_term(formula.ingredients, formula.family_id, plan_input.avoid_terms)
+        if not find_exclusion(formula.treatment, plan_input.care_context)
         and (candidate := build_candidate(formula, plan_input, needs)).zones
     ]
-    candidates.sort(key=lambda candidate: -candidate.benefit)
+    candidates.sort(key=lambda candidate: candidate.merit, reverse=True)
     if plan_input.product_types:
-        groups = _group_by_type(candidates, [*plan_input.product_types, ProductType.SUNSCREEN])
-        # Without scores, no zone is known to be free of the redness that the user reported.
-        if not plan_input.has_skin_profile and any(need.is_gentle_only for need in needs):
-            return [_remove_irritants(group) or group for group in groups]
-        return groups
-    return _group_by_type(candidates, WHOLE_FACE_TYPES) + _group_treatments_by_concern(candidates)
+        return [
+            group
+            for product_type in plan_input.product_types
+            for group in _group_chosen_type(_filter_by_type(candidates, product_type), plan_input)
+        ]
+
+    candidates = [candidate for candidate in candidates if candidate.slots]
+    if is_every_sunscreen_excluded(plan_input):
+        candidates = [item for item in candidates if not needs_sunscreen(item.formula)]
+    basic_groups = [_filter_by_type(candidates, product_type) for product_type in WHOLE_FACE_TYPES]
+    return _group_treatments_by_need(candidates, needs) + basic_groups
 
 
-def _remove_irritants(candidates: Sequence[Candidate]) -> list[Candidate]:
-    return [candidate for candidate in candidates if not candidate.formula.may_irritate]
+def _compute_benefit(formula: Formula, plan_input: PlanInput, needs: Sequence[Need]) -> int:
+    concern_count = sum(need.concern in formula.suits for need in needs)
+    trait_count = sum(trait in formula.suits for trait in plan_input.skin_traits)
+    if concern_count or trait_count:
+        return concern_count * SUITED_CONCERN_BENEFIT + trait_count * SUITED_TRAIT_BENEFIT
+    return UNSUITED_IRRITANT_BENEFIT if formula.treatment.may_irritate else UNSUITED_BENEFIT
 
 
-def _group_by_type(
-    candidates: Sequence[Candidate], product_types: Sequence[ProductType]
-) -> list[list[Candidate]]:
+def _filter_by_type(candidates: Sequence[Candidate], product_type: ProductType) -> list[Candidate]:
+    return [item for item in candidates if item.formula.product_type is product_type]
+
+
+def _prefer_gentle(candidates: list[Candidate]) -> list[Candidate]:
+    """Return the candidates that are not irritants or, if there are none, all of them."""
+    return [item for item in candidates if not item.formula.treatment.may_irritate] or candidates
+
+
+def _group_chosen_type(candidates: list[Candidate], plan_input: PlanInput) -> list[list[Candidate]]:
     """Firming serums form their own group, so that different zones can get different serums."""
-    groups: dict[tuple[ProductType, bool], list[Candidate]] = defaultdict(list)
-    for candidate in candidates:
-        product_type = candidate.formula.product_type
-        is_firming = Concern.FIRMNESS_RELATED_PORES in candidate.formula.strengths
-        if product_type in product_types:
-            groups[product_type, is_firming and product_type is ProductType.SERUM].append(candidate)
+    if Goal.REDNESS in plan_input.goals:
+        candidates = _prefer_gentle(candidates)
+    groups: dict[bool, list[Candidate]] = defaultdict(list)
+    for candidate in _fit_into_plan_slots(candidates, plan_input):
+        is_firming = any(
+            need.concern is Concern.FIRMNESS_RELATED_PORES for need in candidate.strengths
+        )
+        groups[is_firming and candidate.formula.product_type is ProductType.SERUM].append(candidate)
     return list(groups.values())
 
 
-def _group_treatments_by_concern(candidates: Sequence[Candidate]) -> list[list[Candidate]]:
-    """Keep the groups of the pore concerns, and then those with the greatest benefit."""
-    groups: dict[Concern, list[Candidate]] = defaultdict(list)
-    for candidate in candidates:
-        if candidate.needs and candidate.formula.product_type not in WHOLE_FACE_TYPES:
-            groups[candidate.needs[0].concern].append(candidate)
-    concerns = sorted(groups, key=lambda concern: concern not in PORE_CONCERNS)
-    return [groups[concern] for concern in concerns[:MAX_AUTOMATIC_TREATMENTS]]
+def _fit_into_plan_slots(candidates: list[Candidate], plan_input: PlanInput) -> list[Candidate]:
+    """A chosen type that belongs only in the slot that the plan lacks moves to the other one."""
+    plan_slots = tuple(filter(plan_input.slots.includes, get_args(Slot)))
+    return [candidate for candidate in candidates if candidate.slots] or [
+        replace(candidate, slots=plan_slots)
+        for candidate in _prefer_gentle(candidates)
+        if candidate.formula.product_type not in FIXED_SLOT_TYPES
+    ]
+
+
+def _group_treatments_by_need(
+    candidates: Sequence[Candidate], needs: Sequence[Need]
+) -> list[list[Candidate]]:
+    treatments = [item for item in candidates if item.formula.product_type not in WHOLE_FACE_TYPES]
+    groups = ([item for item in treatments if item.main_need is need] for need in needs)
+    return list(filter(None, groups))[:MAX_AUTOMATIC_TREATMENTS]

@@ -33,9 +33,7 @@ class PlanServices:
         if not profile.consent_deep_research:
             raise ResearchConsentRequiredError("depth=deep requires consentDeepResearch.")
         if self.deep_planner is None:
-            raise DeepResearchUnavailableError(
-                "depth=deep requires LANGUAGE_MODEL_URL and SEARXNG_URL."
-            )
+            raise DeepResearchUnavailableError("depth=deep requires SEARXNG_URL.")
         return self.deep_planner
 
 

@@ -1,10 +1,12 @@
 """Writes why a step is in a plan, and why a product type is not."""
 
+from collections.abc import Sequence
+
 from stipple.domain.skin import Concern, PoreShape
+from stipple.guidance.context import ExclusionReason, find_exclusion
 from stipple.guidance.ranking import STRETCHED_SHAPES
-from stipple.ingredients.avoid import find_excluding_term
-from stipple.plans.candidates import Candidate, build_candidate
-from stipple.plans.formulas import load_formulas
+from stipple.plans.candidates import build_candidate
+from stipple.plans.formulas import Formula, list_formulas_of_type
 from stipple.plans.needs import PORE_CONCERNS, Need
 from stipple.plans.types import WHOLE_FACE_TYPES, PlanInput, PlanSlots, ProductType
 
@@ -19,43 +21,54 @@ PORE_DESCRIPTIONS = {
 def describe_concern(need: Need) -> str:
     if need.concern not in PORE_CONCERNS:
         return need.concern.replace("_", " ")
-    if need.concern is Concern.FIRMNESS_RELATED_PORES and need.pore_shape not in STRETCHED_SHAPES:
-        return "pores, with little oil"
-    return PORE_DESCRIPTIONS[need.pore_shape]
+    pore_shape = need.evidence.pore_shape if need.evidence else None
+    if need.concern is Concern.FIRMNESS_RELATED_PORES and pore_shape not in STRETCHED_SHAPES:
+        return "pores with little oil"
+    return PORE_DESCRIPTIONS[pore_shape]
 
 
 def describe_need(need: Need) -> str:
-    if need.score is None:
+    if need.evidence is None:
         return f"You asked for help with {describe_concern(need)}."
-    return f"Your {need.zone.replace('_', ' ')} scores {need.score} for {describe_concern(need)}."
+    zone_name = need.evidence.zone.replace("_", " ")
+    return f"Your {zone_name} scores {need.evidence.score} for {describe_concern(need)}."
 
 
-def explain_step(candidate: Candidate) -> str:
-    if candidate.needs:
-        cause = describe_need(candidate.needs[0])
-    elif candidate.formula.product_type in WHOLE_FACE_TYPES:
-        cause = "This is a basic for all skin."
+def explain_step(formula: Formula, treated_needs: Sequence[Need], plan_input: PlanInput) -> str:
+    suited_traits = [trait for trait in plan_input.skin_traits if trait in formula.suits]
+    if treated_needs:
+        cause = describe_need(treated_needs[0])
+    elif suited_traits:
+        cause = f"You told us that your skin is {' and '.join(suited_traits)}."
+    elif formula.product_type in WHOLE_FACE_TYPES:
+        cause = "This is a daily basic."
     else:
         cause = "You asked for this step."
-    return f"{cause} {candidate.formula.purpose}"
+    return f"{cause} {formula.purpose}"
 
 
 def explain_unmet_type(product_type: ProductType, plan_input: PlanInput) -> str:
-    formulas = [formula for formula in load_formulas() if formula.product_type is product_type]
-    if not any(plan_input.slots.includes(slot) for formula in formulas for slot in formula.slots):
+    formulas = list_formulas_of_type(product_type)
+    exclusions = [find_exclusion(item.treatment, plan_input.care_context) for item in formulas]
+    candidates = [
+        build_candidate(formula, plan_input, needs=[])
+        for formula, exclusion in zip(formulas, exclusions, strict=True)
+        if exclusion is None
+    ]
+    if not candidates:
+        terms = [f"“{item.avoid_term}”" for item in exclusions if item and item.avoid_term]
+        term_list = ", ".join(dict.fromkeys(terms))
+        reasons = {item.reason for item in exclusions if item}
+        causes = {
+            ExclusionReason.AVOID_LIST: f"have something you avoid: {term_list}",
+            ExclusionReason.SENSITIVE_SKIN: "sting sensitive skin",
+            ExclusionReason.DRY_SKIN: "make dry skin drier",
+        }
+        cause = " or ".join(text for reason, text in reversed(causes.items()) if reason in reasons)
+        return f"Every kind we could suggest may {cause}."
+    if not any(candidate.zones for candidate in candidates):
+        return "Your scans show redness in every zone, and this could make it more visible."
+    if not any(candidate.slots for candidate in candidates):
         missing_slot = "evening" if plan_input.slots is PlanSlots.AM else "morning"
         return f"It belongs in the {missing_slot}, which this plan doesn't cover."
-
-    excluding_terms = {
-        formula.id: find_excluding_term(
-            formula.ingredients, formula.family_id, plan_input.avoid_terms
-        )
-        for formula in formulas
-    }
-    allowed_formulas = [formula for formula in formulas if not excluding_terms[formula.id]]
-    if not allowed_formulas:
-        terms = dict.fromkeys(f"“{term}”" for term in excluding_terms.values())
-        return f"Every kind we could suggest may have something you avoid: {', '.join(terms)}."
-    if not any(build_candidate(formula, plan_input, []).zones for formula in allowed_formulas):
-        return "Your scans show redness in every zone, and this could make it more visible."
-    return "It would clash with another step at the same time of day."
+    return "It would clash with another step on the same days."

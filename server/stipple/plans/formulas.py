@@ -1,17 +1,18 @@
 """Generic kinds of product, and their estimated prices."""
 
 import tomllib
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 from functools import cache
 from pathlib import Path
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from pydantic import TypeAdapter
 
 from stipple.core.schemas import Currency
 from stipple.domain.skin import Concern
-from stipple.ingredients.families import Slot
+from stipple.guidance.treatments import TREATMENTS_BY_FAMILY, Treatment
+from stipple.ingredients.concerns import SkinTrait
 from stipple.plans.types import Product, ProductType
 
 FORMULAS_PATH = Path(__file__).with_suffix(".toml")
@@ -44,20 +45,41 @@ class Formula:
     purpose: str
     instruction: str
     price_usd: Decimal
-    ingredients: tuple[str, ...] = ()
-    family_id: str | None = None
-    strengths: dict[Concern, int] = field(default_factory=dict)
-    slots: tuple[Slot, ...] = ("am", "pm")
-    is_single_slot: bool = False
-    frequency: str = "Every day"
-    may_irritate: bool = False
+    treatment: Treatment
+    suits: tuple[Concern | SkinTrait, ...] = ()
+    keywords: tuple[str, ...] = ()
+
+    @property
+    def ingredients(self) -> tuple[str, ...]:
+        return self.treatment.ingredients
+
+    @property
+    def family_id(self) -> str | None:
+        """The ingredient family that a researched product must contain."""
+        return self.treatment.family_id
+
+
+def _resolve_treatment(table: dict[str, Any]) -> Treatment | dict[str, Any]:
+    """Return the rule table's row, or the fields of a formula that has no row."""
+    treatment = table.get("treatment", {})
+    if isinstance(treatment, str):
+        return TREATMENTS_BY_FAMILY[treatment]
+    name, instruction = table["description"], table["instruction"]
+    return {"product_type": name, "short_name": name, "instruction": instruction, **treatment}
 
 
 @cache
 def load_formulas() -> list[Formula]:
     tables = tomllib.loads(FORMULAS_PATH.read_text(encoding="utf-8"))
-    rows = [{"id": formula_id, **table} for formula_id, table in tables.items()]
+    rows = [
+        {**table, "id": formula_id, "treatment": _resolve_treatment(table)}
+        for formula_id, table in tables.items()
+    ]
     return TypeAdapter(list[Formula]).validate_python(rows)
+
+
+def list_formulas_of_type(product_type: ProductType) -> list[Formula]:
+    return [formula for formula in load_formulas() if formula.product_type is product_type]
 
 
 def estimate_price(price_usd: Decimal, currency: Currency) -> Decimal:

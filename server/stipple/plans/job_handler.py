@@ -10,6 +10,7 @@ from stipple.billing.quota import release_quota
 from stipple.core.database import SessionFactory
 from stipple.core.errors import DomainError
 from stipple.core.job_runner import JobFailedError
+from stipple.core.workers import Workload, acquire_worker
 from stipple.plans.dependencies import PlanServices
 from stipple.plans.models import Plan
 from stipple.plans.schemas import Routine
@@ -24,6 +25,10 @@ class PlanJobHandler:
         self._session_factory = session_factory
 
     def execute_job(self, job: Plan) -> Routine:
+        with acquire_worker(Workload.NETWORK):
+            return self._plan_routine(job)
+
+    def _plan_routine(self, job: Plan) -> Routine:
         with self._session_factory() as session:
             profile = session.get_one(Profile, job.user_id)
             plan_input = load_plan_input(session, job, profile)
@@ -39,7 +44,6 @@ class PlanJobHandler:
 
     def save_failure(self, session: Session, job: Plan, error: JobFailedError) -> None:
         release_quota(session, job.id)
-        job.update_expiry()
 
     def _save_progress(self, job: Plan, completed_count: int, total_count: int) -> None:
         with self._session_factory.begin() as session:

@@ -5,15 +5,19 @@ from itertools import chain
 from typing import Protocol
 
 from stipple.core.job_runner import JobFailedError
-from stipple.plans.candidates import list_candidate_groups, list_requirements
-from stipple.plans.errors import NO_PRODUCTS_CODE
+from stipple.plans.candidates import list_candidate_groups
+from stipple.plans.errors import (
+    NO_PRODUCTS_CODE,
+)
 from stipple.plans.explanations import explain_unmet_type
 from stipple.plans.needs import list_needs
+from stipple.plans.notes import list_notes
 from stipple.plans.options import Option, list_options
 from stipple.plans.product_research import ProductFinder, ResearchResult, research_products
 from stipple.plans.routine import build_steps
+from stipple.plans.rules import list_requirements
 from stipple.plans.schemas import Routine, UnmetType
-from stipple.plans.search import Selection, find_best_selection
+from stipple.plans.search import find_efficient_selections, select_within_budget
 from stipple.plans.types import PlanDepth, PlanInput, ProductType, ProgressCallback
 
 
@@ -44,13 +48,16 @@ class RoutinePlanner:
             list_options(group, research.products_by_formula, plan_input, needs) for group in groups
         ]
         requirements = list_requirements(plan_input, needs)
-        selection = find_best_selection(option_groups, requirements, plan_input.budget)
-        options = selection.options if meets_request(selection, plan_input) else ()
-        if plan_input.depth is PlanDepth.DEEP and options:
-            require_researched_product(options, research)
+        selections = find_efficient_selections(option_groups, requirements, len(needs))
+        selection = select_within_budget(selections, plan_input.budget)
+        full_selection = max(selections, key=lambda item: item.strengths)
+        if plan_input.depth is PlanDepth.DEEP and selection.options:
+            require_researched_product(selection.options, research)
 
+        steps = build_steps(selection, list(chain.from_iterable(option_groups)), plan_input, needs)
         return Routine(
-            steps=build_steps(options, list(chain.from_iterable(option_groups))),
+            steps=steps,
+            notes=list_notes(plan_input, needs, selection, full_selection) if steps else [],
             unmet_types=[
                 UnmetType(product_type=item, reason=explain_unmet_type(item, plan_input))
                 for item in ProductType
@@ -60,12 +67,6 @@ class RoutinePlanner:
             applied_avoid_terms=list(plan_input.avoid_terms),
             has_skin_profile=plan_input.has_skin_profile,
         )
-
-
-def meets_request(selection: Selection, plan_input: PlanInput) -> bool:
-    """False if every chosen type is unmet, so that the added sunscreen alone uses no quota."""
-    chosen_types = set(plan_input.product_types)
-    return not chosen_types or not chosen_types <= selection.unmet_requirements
 
 
 def require_researched_product(options: Sequence[Option], research: ResearchResult) -> None:

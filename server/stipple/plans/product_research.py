@@ -72,7 +72,7 @@ def find_suitable_products(
     products = [
         product
         for product in finder.find_products(formula, plan_input.currency, scope.pages_per_formula)
-        if is_suitable_product(product, formula, plan_input.avoid_terms)
+        if is_suitable_product(product, formula, plan_input)
     ]
     products = sorted(products, key=lambda product: product.price)[: scope.products_per_formula]
     if plan_input.depth is PlanDepth.STANDARD:
@@ -88,7 +88,8 @@ def research_products(
 ) -> ResearchResult:
     formula_count = RESEARCH_SCOPES[plan_input.depth].formulas_per_step
     candidates = [candidate for group in groups for candidate in group[:formula_count]]
-    formulas = [item.formula for item in sorted(candidates, key=lambda item: -item.benefit)]
+    candidates.sort(key=lambda candidate: candidate.merit, reverse=True)
+    formulas = [candidate.formula for candidate in candidates]
     result = ResearchResult()
     report_progress(0, len(formulas))
     executor = ThreadPoolExecutor(PARALLEL_SEARCH_COUNT)

@@ -15,6 +15,8 @@ def list_products(steps: Sequence[schemas.PlanStep]) -> list[schemas.PlanProduct
         products[step.product_id] = schemas.PlanProduct(
             id=step.product_id,
             product_type=step.product_type,
+            family_id=step.family_id,
+            keywords=step.keywords,
             name=suggestion.name,
             est_price=suggestion.est_price,
             is_estimate=suggestion.is_estimate,

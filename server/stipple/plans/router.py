@@ -4,22 +4,21 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter
 
 from stipple.accounts.dependencies import CurrentProfile
-from stipple.billing.quota import require_deep_research
 from stipple.billing.schemas import QUOTA_RESPONSES
 from stipple.core.database import DatabaseSession
-from stipple.core.jobs import find_job_by_idempotency_key, get_user_job
+from stipple.core.job_submission import InjectedJobSubmitter
+from stipple.core.jobs import get_user_job
 from stipple.core.pagination import Page, PageOffset, fetch_page
-from stipple.core.rate_limits import RateLimit, enforce_rate_limit
+from stipple.core.rate_limits import RateLimit
 from stipple.core.schemas import IdempotencyKey
 from stipple.plans import schemas
 from stipple.plans.dependencies import InjectedPlanRunner, InjectedPlanServices
 from stipple.plans.models import Plan
 from stipple.plans.responses import build_plan, build_summary
-from stipple.plans.service import complete_plan, delete_plans, queue_plan, select_plans
-from stipple.plans.types import PlanDepth
+from stipple.plans.service import choose_suggestion, delete_plans, insert_plan, select_plans
 
 # Failed plans use no quota. The limit exceeds the largest monthly allowance.
 PLAN_LIMIT = RateLimit("plans", max_requests=60, window=timedelta(hours=1))
@@ -34,22 +33,18 @@ def create_plan(
     session: DatabaseSession,
     services: InjectedPlanServices,
     runner: InjectedPlanRunner,
-    background_tasks: BackgroundTasks,
+    submitter: InjectedJobSubmitter,
     idempotency_key: IdempotencyKey = None,
 ) -> schemas.Plan:
     """A plan without research is ready at once. One that fails or has no steps uses no quota."""
-    enforce_rate_limit(session, PLAN_LIMIT, profile.id)
-    plan = find_job_by_idempotency_key(session, Plan, profile.id, idempotency_key)
-    if plan is None:
-        if body.depth is PlanDepth.DEEP:
-            require_deep_research(session, profile.id)
-        planner = services.require_planner(body.depth, profile)
-        plan = queue_plan(session, profile, body, idempotency_key)
-        if planner.uses_research:
-            runner.check_capacity()
-            background_tasks.add_task(runner.submit_job, plan)
-        else:
-            complete_plan(session, plan, profile, planner)
+    plan = submitter.create_job(
+        runner,
+        lambda: insert_plan(session, services, profile, body),
+        user_id=profile.id,
+        body=body,
+        idempotency_key=idempotency_key,
+        rate_limit=PLAN_LIMIT,
+    )
     return build_plan(plan)
 
 
@@ -73,7 +68,10 @@ def update_plan(
 ) -> schemas.Plan:
     """An unsaved plan leaves the list, and is deleted after a day."""
     plan = get_user_job(session, Plan, profile.id, plan_id, for_update=True)
-    plan.set_saved(update.is_saved)
+    if update.is_saved is not None:
+        plan.set_saved(update.is_saved)
+    if update.choice:
+        choose_suggestion(plan, update.choice)
     return build_plan(plan)
 
 

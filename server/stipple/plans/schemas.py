@@ -2,6 +2,7 @@
 
 import re
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from pydantic import AfterValidator, BeforeValidator, Field
 from stipple.accounts.schemas import AvoidTerms, remove_duplicates
 from stipple.core.jobs import JobStatus
 from stipple.core.schemas import ApiModel, Currency, Money
+from stipple.domain.schedule import Weekday
 from stipple.domain.skin import Zone
 from stipple.ingredients.families import Slot
 from stipple.plans.types import PlanDepth, PlanKind, PlanSlots, PlanSource, ProductType
@@ -48,21 +50,39 @@ class PlanRequest(ApiModel):
     depth: PlanDepth = PlanDepth.STANDARD
 
 
+class SuggestionChoice(ApiModel):
+    product_id: str
+    suggestion_id: int
+
+
 class PlanUpdate(ApiModel):
-    is_saved: bool
+    is_saved: bool | None = None
+    choice: SuggestionChoice | None = None
+    """Makes an alternative the first suggestion of its product, and updates the total."""
 
 
 class Suggestion(ApiModel):
+    id: int
+    """Unique among the suggestions of one product."""
     name: str
     est_price: Money
     is_estimate: bool
     """True for a description of what to look for, which lists only its key ingredients."""
     ingredients: list[str]
+    irritants: list[str] = Field(default_factory=list)
+    """The common irritants and allergens among `ingredients`."""
     helpful_ingredients: list[str]
     aggravating_ingredients: list[str]
     sources: list[PlanSource]
     safety_status: SafetyStatus | None
     """None unless deeper research found the product."""
+
+
+class StepIntro(ApiModel):
+    """A gradual start: a subset of the step's weekdays, used for its first weeks."""
+
+    weekdays: list[Weekday]
+    week_count: int
 
 
 class PlanStep(ApiModel):
@@ -72,8 +92,12 @@ class PlanStep(ApiModel):
     product_id: str
     """Equal for the morning and evening steps that share one product."""
     product_type: ProductType
+    family_id: str | None
+    keywords: list[str]
+    """With `product_type` and `family_id`, lets the app find the product on the shelf."""
     zones: list[Zone]
-    frequency: str
+    weekdays: list[Weekday]
+    intro: StepIntro | None
     instruction: str
     reason: str
     caution: str | None
@@ -84,6 +108,8 @@ class PlanStep(ApiModel):
 class PlanProduct(ApiModel):
     id: str
     product_type: ProductType
+    family_id: str | None
+    keywords: list[str]
     name: str
     est_price: Money
     is_estimate: bool
@@ -93,6 +119,25 @@ class PlanProduct(ApiModel):
 class UnmetType(ApiModel):
     product_type: ProductType
     reason: str
+
+
+class NoteKind(StrEnum):
+    MOISTURIZER = "moisturizer"
+    SUNSCREEN = "sunscreen"
+    BUDGET = "budget"
+    SKIN_CONTEXT = "skin_context"
+    AVOID_LIST = "avoid_list"
+    UNCHECKED_TERMS = "unchecked_terms"
+    UNTREATED = "untreated"
+
+
+class PlanNote(ApiModel):
+    """Something that the plan left out, or that the user should add to it."""
+
+    kind: NoteKind
+    message: str
+    required_budget: Money | None = None
+    """For a budget note, the lowest budget that leaves nothing out."""
 
 
 class ExcludedProduct(ApiModel):
@@ -106,6 +151,7 @@ class Routine(ApiModel):
     """A planner's result."""
 
     steps: list[PlanStep] = Field(default_factory=list)
+    notes: list[PlanNote] = Field(default_factory=list)
     unmet_types: list[UnmetType] = Field(default_factory=list)
     excluded_products: list[ExcludedProduct] = Field(default_factory=list)
     applied_avoid_terms: list[str] = Field(default_factory=list)

@@ -7,30 +7,33 @@ from sqlalchemy.orm import Session
 
 from stipple.accounts.models import Profile
 from stipple.accounts.schemas import remove_duplicates
-from stipple.billing.quota import commit_quota, release_quota, reserve_quota
+from stipple.billing.quota import commit_quota, release_quota, require_deep_research, reserve_quota
 from stipple.billing.tiers import Resource
 from stipple.core.clock import get_current_time
 from stipple.core.database import SessionFactory
+from stipple.core.errors import NotFoundError
 from stipple.core.jobs import JobStatus
+from stipple.plans.dependencies import PlanServices
 from stipple.plans.models import Plan
 from stipple.plans.planner import Planner
-from stipple.plans.schemas import PlanRequest, Routine
-from stipple.plans.types import PlanInput, ProductType
+from stipple.plans.schemas import PlanRequest, Routine, SuggestionChoice
+from stipple.plans.types import PlanDepth, PlanInput, ProductType
 from stipple.progress.service import load_rolling_profile
 
 
-def queue_plan(
-    session: Session, profile: Profile, request: PlanRequest, idempotency_key: UUID | None
+def insert_plan(
+    session: Session, services: PlanServices, profile: Profile, request: PlanRequest
 ) -> Plan:
-    plan = Plan(
-        **dict(request),
-        user_id=profile.id,
-        currency=profile.currency,
-        idempotency_key=idempotency_key,
-    )
+    """Reserve the quota, and return a plan that is ready or, if it needs research, queued."""
+    if request.depth is PlanDepth.DEEP:
+        require_deep_research(session, profile.id)
+    planner = services.require_planner(request.depth, profile)
+    plan = Plan(**dict(request), user_id=profile.id, currency=profile.currency)
     session.add(plan)
     session.flush()
     reserve_quota(session, profile.id, Resource.PLAN, plan.id)
+    if not planner.uses_research:
+        complete_plan(session, plan, profile, planner)
     return plan
 
 
@@ -45,16 +48,30 @@ def load_plan_input(session: Session, plan: Plan, profile: Profile) -> PlanInput
         avoid_terms=remove_duplicates([*profile.avoid_ingredients, *plan.avoid]),
         goals=profile.goals,
         rolling_profile=load_rolling_profile(session, profile.id),
+        has_sensitive_skin=profile.has_sensitive_skin,
+        has_dry_skin=profile.has_dry_skin,
     )
 
 
 def save_routine(session: Session, plan: Plan, routine: Routine) -> None:
-    """A routine without steps holds only explanations, so it uses no quota."""
+    """A routine without steps holds only explanations, so it uses no quota and is unsaved."""
     plan.record_routine(routine)
     if routine.steps:
         commit_quota(session, plan.id)
     else:
         release_quota(session, plan.id)
+        plan.set_saved(False)
+
+
+def choose_suggestion(plan: Plan, choice: SuggestionChoice) -> None:
+    """Move a suggestion first in each step of its product. Raise `NotFoundError` if it has none."""
+    routine = plan.routine
+    steps = [step for step in routine.steps if step.product_id == choice.product_id]
+    for step in steps:
+        step.suggestions.sort(key=lambda item: (item.id != choice.suggestion_id, item.id))
+    if not steps or steps[0].suggestions[0].id != choice.suggestion_id:
+        raise NotFoundError(f"Plan {plan.id} has no suggestion with {choice}.")
+    plan.record_routine(routine)
 
 
 def complete_plan(session: Session, plan: Plan, profile: Profile, planner: Planner) -> None:

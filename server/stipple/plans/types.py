@@ -7,6 +7,8 @@ from enum import StrEnum
 
 from stipple.core.schemas import ApiModel, Currency
 from stipple.domain.measurements import ZoneMeasurement
+from stipple.guidance.context import CareContext
+from stipple.ingredients.concerns import SkinTrait
 from stipple.ingredients.families import Slot
 from stipple.research.product_names import format_full_name
 from stipple.research.safety import SafetyCheck
@@ -64,6 +66,17 @@ class PlanInput:
     """The profile's terms and the plan's own."""
     goals: Sequence[str] = ()
     rolling_profile: Sequence[ZoneMeasurement] = ()
+    has_sensitive_skin: bool = False
+    has_dry_skin: bool = False
+
+    @property
+    def care_context(self) -> CareContext:
+        return CareContext(self.goals, self.avoid_terms, self.has_sensitive_skin, self.has_dry_skin)
+
+    @property
+    def skin_traits(self) -> list[SkinTrait]:
+        flags = {SkinTrait.SENSITIVE: self.has_sensitive_skin, SkinTrait.DRY: self.has_dry_skin}
+        return [trait for trait, is_set in flags.items() if is_set]
 
     @property
     def has_skin_profile(self) -> bool:

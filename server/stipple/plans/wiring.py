@@ -6,6 +6,7 @@ from fastapi import FastAPI
 
 from stipple.core.job_runner import JobRunner
 from stipple.core.runtime import Runtime
+from stipple.core.workers import Workload
 from stipple.plans.dependencies import PlanServices
 from stipple.plans.job_handler import PlanJobHandler
 from stipple.plans.planner import RoutinePlanner
@@ -14,7 +15,7 @@ from stipple.plans.web_finder import WebProductFinder
 from stipple.research.clients import create_research_clients
 from stipple.research.settings import ResearchSettings
 
-WORKER_COUNT = 4
+WORKER_COUNTS = {Workload.NETWORK: 8}
 MAX_PENDING_PLANS = 100
 
 
@@ -31,7 +32,7 @@ def register_plans(app: FastAPI, runtime: Runtime, services: PlanServices) -> No
     app.state.plan_runner = JobRunner(
         runtime,
         PlanJobHandler(services, runtime.session_factory),
-        worker_count=WORKER_COUNT,
+        worker_counts=WORKER_COUNTS,
         max_pending_jobs=MAX_PENDING_PLANS,
     )
     runtime.scheduler.add_task(

@@ -22,7 +22,9 @@ def test_budget_of_20_covers_a_basic_routine_for_both_slots(create_user):
 
 
 def test_budget_of_20_is_flagged_when_the_chosen_types_cost_more(create_user):
-    plan = create_plan(create_user(), budget=20, productTypes=["cleanser", "retinoid"])
+    product_types = ["cleanser", "retinoid", "sunscreen"]
+
+    plan = create_plan(create_user(), budget=20, productTypes=product_types)
 
     assert (plan["totalCost"], plan["overBudgetAmount"]) == (26, 6)
 
@@ -36,7 +38,7 @@ def test_excess_is_exact_to_the_cent(create_user):
 
 
 def test_product_of_both_slots_is_listed_once(create_user):
-    plan = create_plan(create_user(), productTypes=["cleanser"])
+    plan = create_plan(create_user(), productTypes=["cleanser", "sunscreen"])
 
     products = [(product["productType"], product["slots"]) for product in plan["products"]]
     assert products == [("cleanser", "both"), ("sunscreen", "am")]
@@ -123,6 +125,49 @@ def test_plan_that_meets_no_chosen_type_uses_no_quota(create_user, slots, produc
     plan = create_plan(user, slots=slots, productTypes=[product_type])
 
     assert (plan["steps"], get_remaining(user, "plan")) == ([], 1)
+
+
+def test_plan_without_steps_is_not_saved(create_user):
+    user = create_user()
+
+    create_plan(user, slots="am", productTypes=["retinoid"])
+
+    assert list_plan_ids(user) == []
+
+
+def test_plan_obeys_the_skin_context_of_the_profile(create_user):
+    user = create_user()
+    update_profile(user, hasSensitiveSkin=True, hasDrySkin=True)
+
+    plan = create_plan(user, productTypes=["mask", "exfoliant"], kind="pore")
+
+    assert [product["id"] for product in plan["products"]] == ["hydrating_mask", "pha_exfoliant"]
+
+
+def choose_suggestion(user, plan, product_id, suggestion_id):
+    choice = {"productId": product_id, "suggestionId": suggestion_id}
+    return user.client.patch(f"/plans/{plan['id']}", json={"choice": choice})
+
+
+def test_chosen_alternative_leads_both_slots_and_sets_the_total(create_consenting_user):
+    user = create_consenting_user()
+    plan = create_plan(user, depth="deep", productTypes=["cleanser"])
+    alternative = plan["steps"][0]["suggestions"][1]
+
+    choose_suggestion(user, plan, plan["steps"][0]["productId"], alternative["id"])
+
+    plan = get_plan(user, plan)
+    assert [step["suggestions"][0] for step in plan["steps"]] == [alternative] * 2
+    assert (plan["totalCost"], plan["isSaved"]) == (alternative["estPrice"], True)
+
+
+@pytest.mark.parametrize(("product_id", "suggestion_id"), [("gentle_cleanser", 7), ("soap", 0)])
+def test_unknown_alternative_is_not_found(create_user, product_id, suggestion_id):
+    user = create_user()
+
+    response = choose_suggestion(user, create_plan(user), product_id, suggestion_id)
+
+    assert response.status_code == 404
 
 
 def test_plans_are_listed_newest_first(create_user):

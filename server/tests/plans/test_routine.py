@@ -6,6 +6,7 @@ from stipple.ingredients.families import find_family_ids, load_families
 from stipple.plans.formulas import load_formulas
 from tests.plans.inputs import CHEEKS, build_measurement, plan_routine
 
+EVERY_SUNSCREEN = ["zinc oxide", "octocrylene"]
 FLUSHED_PROFILE = [build_measurement(zone, redness=80) for zone in Zone]
 
 
@@ -15,6 +16,11 @@ def find_steps(routine, product_type):
 
 def list_types(routine, slot):
     return [step.product_type for step in routine.steps if step.slot == slot]
+
+
+def get_note(routine, kind):
+    (note,) = [note for note in routine.notes if note.kind == kind]
+    return note
 
 
 def get_zones_by_product(routine):
@@ -57,22 +63,82 @@ def test_goals_decide_without_measurements(rolling_profile):
 def test_steps_follow_the_order_of_application():
     routine = plan_routine(slots="am", product_types=["moisturizer", "toner", "cleanser"])
 
-    assert list_types(routine, "am") == ["cleanser", "toner", "moisturizer", "sunscreen"]
-    assert [step.order for step in routine.steps] == [1, 2, 3, 4]
+    assert list_types(routine, "am") == ["cleanser", "toner", "moisturizer"]
+    assert [step.order for step in routine.steps] == [1, 2, 3]
 
 
-def test_acid_moves_to_the_morning_only_beside_a_retinoid():
-    alone = plan_routine(product_types=["exfoliant"])
-    with_retinoid = plan_routine(product_types=["exfoliant", "retinoid"])
+def test_acid_and_retinoid_get_different_evenings_and_a_gradual_start():
+    steps = plan_routine(product_types=["exfoliant", "retinoid"]).steps
 
-    assert [step.slot for step in find_steps(alone, "exfoliant")] == ["pm"]
-    assert [step.slot for step in find_steps(with_retinoid, "exfoliant")] == ["am"]
+    assert [(step.slot, step.weekdays, step.intro.weekdays) for step in steps] == [
+        ("pm", ["mon", "thu"], ["mon"]),
+        ("pm", ["tue", "sat"], ["sat"]),
+    ]
 
 
-def test_evening_plan_pairs_a_retinoid_with_an_exfoliant_that_does_not_clash():
-    routine = plan_routine(slots="pm", product_types=["exfoliant", "retinoid"])
+def test_exfoliant_chosen_for_mornings_is_the_gentle_one():
+    (step,) = plan_routine(slots="am", product_types=["exfoliant"]).steps
 
-    assert [step.product_id for step in routine.steps] == ["pha_exfoliant", "retinol_serum"]
+    assert (step.slot, step.product_id) == ("am", "pha_exfoliant")
+
+
+def test_chosen_retinoid_gets_advice_instead_of_more_products():
+    routine = plan_routine(product_types=["retinoid"])
+
+    assert list(get_zones_by_product(routine)) == ["retinol_serum"]
+    assert {"moisturizer", "sunscreen"} <= {note.kind for note in routine.notes}
+
+
+def test_evening_plan_keeps_its_actives_and_advises_sunscreen():
+    routine = plan_routine(slots="pm")
+
+    assert {"salicylic_exfoliant", "retinol_serum"} <= set(get_zones_by_product(routine))
+    assert get_note(routine, "sunscreen").message.startswith("Wear sunscreen by day.")
+
+
+def test_plan_says_that_acids_were_left_out_for_lack_of_a_sunscreen():
+    routine = plan_routine(avoid_terms=EVERY_SUNSCREEN)
+
+    assert "left out acids and retinoids" in get_note(routine, "sunscreen").message
+
+
+def test_plan_names_what_sensitive_skin_left_out():
+    note = get_note(plan_routine(has_sensitive_skin=True), "skin_context")
+
+    assert note.message == "For sensitive skin, we left out salicylic acid and a retinoid."
+
+
+def test_dry_skin_gets_a_hydrating_moisturizer_in_a_pore_plan():
+    routine = plan_routine(kind="pore", rolling_profile=[], has_dry_skin=True)
+
+    assert find_steps(routine, "moisturizer")[0].product_id == "ceramide_moisturizer"
+
+
+def test_plan_names_an_avoid_term_that_it_could_not_check():
+    note = get_note(plan_routine(avoid_terms=["zzqxv"]), "unchecked_terms")
+
+    assert "“zzqxv”" in note.message
+
+
+SPOTS_THEN_OIL_PROFILE = [build_measurement(Zone.NOSE, dark_spots=80, oil=70, breakouts=65)]
+
+
+def test_tight_budget_treats_the_strongest_concern_instead_of_two_weaker_ones():
+    routine = plan_routine(rolling_profile=SPOTS_THEN_OIL_PROFILE, budget=33)
+
+    assert "vitamin_c_serum" in get_zones_by_product(routine)
+    assert get_note(routine, "budget").message == (
+        "Your budget went to your dark spots first. "
+        "It left out niacinamide for oil and azelaic acid for breakouts."
+    )
+
+
+def test_required_budget_leaves_nothing_out():
+    note = get_note(plan_routine(budget=20), "budget")
+
+    routine = plan_routine(budget=note.required_budget)
+
+    assert "budget" not in {note.kind for note in routine.notes}
 
 
 def test_irritants_stay_off_a_flushed_zone():
@@ -81,9 +147,9 @@ def test_irritants_stay_off_a_flushed_zone():
         build_measurement(Zone.CHIN, blackheads=70, redness=80),
     ]
 
-    routine = plan_routine(rolling_profile=profile)
+    routine = plan_routine(rolling_profile=profile, product_types=["retinoid"])
 
-    assert get_zones_by_product(routine)["salicylic_exfoliant"] == [Zone.NOSE]
+    assert Zone.CHIN not in get_zones_by_product(routine)["retinol_serum"]
 
 
 @pytest.mark.parametrize(
@@ -133,11 +199,10 @@ def test_tight_budget_drops_treatments_before_basics():
     assert list_types(plan_routine(budget=20), "am") == ["cleanser", "moisturizer", "sunscreen"]
 
 
-def test_pore_plan_keeps_care_for_each_pore_type_at_any_budget():
-    zones = get_zones_by_product(plan_routine(kind="pore", budget=0)).values()
+def test_pore_plan_treats_its_strongest_concern_at_any_budget():
+    zones_by_product = get_zones_by_product(plan_routine(kind="pore", budget=0))
 
-    assert [Zone.NOSE] in zones
-    assert CHEEKS in zones
+    assert zones_by_product["niacinamide_serum"] == [Zone.NOSE]
 
 
 def test_pore_plan_for_faint_pores_gives_the_most_visible_zone_gentle_care():
@@ -148,8 +213,8 @@ def test_pore_plan_for_faint_pores_gives_the_most_visible_zone_gentle_care():
 
     routine = plan_routine(kind="pore", slots="pm", rolling_profile=profile)
 
-    assert list_types(routine, "pm") == ["cleanser", "serum"]
-    assert routine.steps[-1].zones == [Zone.NOSE]
+    assert find_steps(routine, "exfoliant") == []
+    assert find_steps(routine, "serum")[0].zones == [Zone.NOSE]
 
 
 @pytest.mark.parametrize(
@@ -160,10 +225,7 @@ def test_pore_plan_for_faint_pores_gives_the_most_visible_zone_gentle_care():
         ({"product_types": ["retinoid"], "avoid_terms": ["RETINOIDS"]}, "avoid: “RETINOIDS”"),
         ({"product_types": ["retinoid"], "avoid_terms": ["retinal"]}, "avoid: “retinal”"),
         ({"product_types": ["retinoid"], "rolling_profile": FLUSHED_PROFILE}, "redness"),
-        (
-            {"product_types": ["retinoid", "exfoliant"], "slots": "pm", "avoid_terms": ["PHA"]},
-            "clash",
-        ),
+        ({"product_types": ["retinoid"], "has_sensitive_skin": True}, "sting sensitive skin"),
     ],
 )
 def test_unmet_type_is_explained(fields, expected_text):

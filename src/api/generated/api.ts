@@ -972,20 +972,28 @@ export type PlanDepth = "standard" | "deep";
 export type PlanProduct = {
   id: string;
   productType: ProductType;
+  familyId: string | null;
+  keywords: string[];
   name: string;
   estPrice: number;
   isEstimate: boolean;
   slots: PlanSlots;
+};
+export type StepIntro = {
+  weekdays: Weekday[];
+  weekCount: number;
 };
 export type PlanSource = {
   title: string;
   url: string;
 };
 export type Suggestion = {
+  id: number;
   name: string;
   estPrice: number;
   isEstimate: boolean;
   ingredients: string[];
+  irritants: string[];
   helpfulIngredients: string[];
   aggravatingIngredients: string[];
   sources: PlanSource[];
@@ -996,12 +1004,28 @@ export type PlanStep = {
   order: number;
   productId: string;
   productType: ProductType;
+  familyId: string | null;
+  keywords: string[];
   zones: Zone[];
-  frequency: string;
+  weekdays: Weekday[];
+  intro: StepIntro | null;
   instruction: string;
   reason: string;
   caution: string | null;
   suggestions: Suggestion[];
+};
+export type NoteKind =
+  | "moisturizer"
+  | "sunscreen"
+  | "budget"
+  | "skin_context"
+  | "avoid_list"
+  | "unchecked_terms"
+  | "untreated";
+export type PlanNote = {
+  kind: NoteKind;
+  message: string;
+  requiredBudget: number | null;
 };
 export type UnmetType = {
   productType: ProductType;
@@ -1030,6 +1054,7 @@ export type Plan = {
   createdAt: string;
   products: PlanProduct[];
   steps: PlanStep[];
+  notes: PlanNote[];
   unmetTypes: UnmetType[];
   excludedProducts: ExcludedProduct[];
   appliedAvoidTerms: string[];
@@ -1276,8 +1301,13 @@ export type PagePlanSummary = {
   items: PlanSummary[];
   nextOffset: number | null;
 };
+export type SuggestionChoice = {
+  productId: string;
+  suggestionId: number;
+};
 export type PlanUpdate = {
-  isSaved: boolean;
+  isSaved?: boolean | null;
+  choice?: SuggestionChoice | null;
 };
 export const {
   useGetHealthQuery,
