@@ -6,6 +6,9 @@ import type { Plan, PlanStep, ProductType, Suggestion } from '@/api/generated/ap
 import { PlannerScreen } from '@/features/planner/form/PlannerScreen';
 import { RoutineScreen } from '@/features/planner/list/RoutineScreen';
 import { PlanScreen } from '@/features/planner/result/PlanScreen';
+import { NewItemScreen } from '@/features/shelf/form/NewItemScreen';
+import { WEEKDAYS } from '@/features/shelf/types';
+import { NativeDatePicker } from '@/services/shelf/DatePicker';
 
 import { launchTestApp } from './app';
 import { buildEntitlement } from './entitlements';
@@ -16,17 +19,21 @@ import { getRouteKey } from './server';
 const ROUTES = {
   _layout: () => <Stack screenOptions={{ headerShown: false }} />,
   index: RoutineScreen,
+  routine: RoutineScreen,
   planner: PlannerScreen,
+  'shelf-item/new': NewItemScreen,
   'plan/[id]': PlanScreen,
   'shelf-item/[id]': () => <Text>Shelf item</Text>,
 };
 
 export function buildSuggestion(name: string, estPrice: number, isEstimate = true): Suggestion {
   return {
+    id: 0,
     name,
     estPrice,
     isEstimate,
     ingredients: [],
+    irritants: [],
     helpfulIngredients: [],
     aggravatingIngredients: [],
     sources: [],
@@ -45,17 +52,20 @@ export function buildStep(
     productId: productType,
     productType,
     zones: ['nose'],
-    frequency: 'Every day',
+    familyId: productType === 'retinoid' ? 'retinoid' : null,
+    keywords: [],
+    weekdays: productType === 'retinoid' ? ['tue', 'sat'] : [...WEEKDAYS],
+    intro: productType === 'retinoid' ? { weekdays: ['sat'], weekCount: 2 } : null,
     instruction: 'Apply a thin layer.',
     reason: 'Your nose scores 74 for round pores.',
     caution: productType === 'retinoid' ? "Not advised if you're pregnant." : null,
-    suggestions,
+    suggestions: suggestions.map((suggestion, id) => ({ ...suggestion, id })),
   };
 }
 
 export function buildPlan(overrides: Partial<Plan> = {}): Plan {
   const cleanser = buildSuggestion('Gel cleanser', 5.1);
-  const retinoid = buildSuggestion('Retinol serum', 12.2);
+  const retinoid = { ...buildSuggestion('Retinol serum', 12.2), ingredients: ['Retinol'] };
   return {
     id: '1',
     status: 'ready',
@@ -74,10 +84,25 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
     isSaved: true,
     createdAt: '2027-01-09T09:00:00Z',
     products: [
-      { ...cleanser, id: 'cleanser', productType: 'cleanser', slots: 'am' },
-      { ...retinoid, id: 'retinoid', productType: 'retinoid', slots: 'pm' },
+      {
+        ...cleanser,
+        id: 'cleanser',
+        productType: 'cleanser',
+        slots: 'am',
+        familyId: null,
+        keywords: [],
+      },
+      {
+        ...retinoid,
+        id: 'retinoid',
+        productType: 'retinoid',
+        slots: 'pm',
+        familyId: 'retinoid',
+        keywords: [],
+      },
     ],
     steps: [buildStep('am', 'cleanser', [cleanser]), buildStep('pm', 'retinoid', [retinoid])],
+    notes: [],
     unmetTypes: [],
     excludedProducts: [],
     appliedAvoidTerms: [],
@@ -104,6 +129,7 @@ export async function renderPlanner(initialUrl: string, options: PlannerAppOptio
   };
   const app = await launchTestApp({
     handleRequest: (request) => responses[getRouteKey(request)] ?? { data: plan },
+    services: { DatePicker: NativeDatePicker },
   });
   renderRouter(ROUTES, { initialUrl, wrapper: app.wrapper });
   await flushUpdates();

@@ -24,7 +24,9 @@ export class MemoryNotifications implements Notifications {
   private readonly scheduled = new Map<string, LocalNotification>();
 
   get pending(): LocalNotification[] {
-    return [...this.scheduled.values()].filter(({ localTime }) => parseISO(localTime) > new Date());
+    return [...this.scheduled.values()].filter(
+      ({ localTime, repeatsDaily }) => repeatsDaily || parseISO(localTime) > new Date(),
+    );
   }
 
   getPermission = async () => this.permission;

@@ -1,7 +1,7 @@
-import { parseISO } from 'date-fns/parseISO';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 
 import { fontFamilies } from '@/constants/typography';
-import { formatIsoDate } from '@/features/shelf/expiry';
 import type { DatePickerProps } from '@/services/shelf/DatePicker';
 import { useColors, useScheme } from '@/state/theme';
 
@@ -11,20 +11,24 @@ const MINIMUM_DATE = '2000-01-01';
 export function BrowserDatePicker({
   accessibilityLabel,
   value,
+  mode = 'date',
   maximumDate,
   onChange,
 }: DatePickerProps) {
   const colors = useColors();
+  const pattern = mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm';
   return (
     <input
       required
-      type="date"
+      type={mode}
       aria-label={accessibilityLabel}
-      defaultValue={formatIsoDate(value)}
-      min={MINIMUM_DATE}
-      max={formatIsoDate(maximumDate)}
-      onChange={({ target }) => target.validity.valid && onChange(parseISO(target.value))}
-      onBlur={({ target }) => (target.value = formatIsoDate(value))}
+      defaultValue={format(value, pattern)}
+      min={mode === 'date' ? MINIMUM_DATE : undefined}
+      max={maximumDate && format(maximumDate, pattern)}
+      onChange={({ target }) =>
+        target.validity.valid && onChange(parse(target.value, pattern, value))
+      }
+      onBlur={({ target }) => (target.value = format(value, pattern))}
       style={{
         height: 44,
         padding: '0 10px',

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { useSelector } from 'react-redux';
 
 import { useGetProfileQuery } from '@/api/generated/api';
 import { formatIsoDate } from '@/features/shelf/expiry';
+import { inferProductType } from '@/features/shelf/inferProductType';
 import { storePhoto } from '@/features/shelf/photos/photoFiles';
 import { shelfActions } from '@/features/shelf/shelfSlice';
 import { ITEM_DEFAULTS, type ShelfItem } from '@/features/shelf/types';
@@ -24,18 +24,16 @@ const OFFSCREEN_STYLE = { position: 'absolute', bottom: 0, left: -PICTURE_SIZE.w
 const getMarkerKey = (userId: string) => `stipple-dev/shelf-seeded/${userId}`;
 
 function createSampleItem(product: SampleProduct, photoPath: string): ShelfItem {
-  const { name, activeIngredients, paoMonths, daysLeft } = product;
+  const { name, daysSinceOpened, fields } = product;
   return {
-    id: randomUUID(),
     ...ITEM_DEFAULTS,
+    ...fields,
+    id: randomUUID(),
     name,
     photoPath,
+    productType: inferProductType(name),
     openedAt:
-      daysLeft === null
-        ? null
-        : formatIsoDate(addMonths(addDays(new Date(), daysLeft), -paoMonths)),
-    paoMonths,
-    activeIngredients,
+      daysSinceOpened === null ? null : formatIsoDate(addDays(new Date(), -daysSinceOpened)),
   };
 }
 
@@ -50,7 +48,7 @@ function seedShelf(userId: string, pictures: Map<SampleProduct, Svg>): AppThunk<
       }),
     );
     for (const entry of entries) dispatch(shelfActions.itemSaved(entry));
-    dispatch(shelfActions.slotSelected('pm'));
+    dispatch(shelfActions.slotSelected('am'));
     await AsyncStorage.setItem(getMarkerKey(userId), 'true');
   };
 }

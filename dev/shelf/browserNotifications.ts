@@ -11,7 +11,9 @@ export const NOTIFICATION_TAP_EVENT = 'stipple-dev/notification-tap';
 
 function readPending(): LocalNotification[] {
   const stored = JSON.parse(localStorage.getItem(NOTIFICATIONS_KEY) ?? '[]') as LocalNotification[];
-  return stored.filter(({ localTime }) => new Date(localTime) > new Date());
+  return stored.filter(
+    ({ localTime, repeatsDaily }) => repeatsDaily || new Date(localTime) > new Date(),
+  );
 }
 
 function replaceNotification(id: string, replacements: LocalNotification[]): void {

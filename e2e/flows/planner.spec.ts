@@ -20,6 +20,7 @@ test('product types that cost more than 20 give a plan marked over budget', asyn
   await signIn(page, {}, '/planner');
   await page.getByRole('checkbox', { name: 'Cleanser' }).click();
   await page.getByRole('checkbox', { name: 'Retinoid' }).click();
+  await page.getByRole('checkbox', { name: 'Sunscreen' }).click();
   await fillField(page, 'Budget', '20');
 
   await pressButton(page, 'Build my plan');
@@ -36,6 +37,23 @@ test('deeper research asks for consent and then compares products', async ({ pag
   await page.getByRole('button', { name: 'Compare 2 products' }).first().click();
 
   await expect(page.getByRole('dialog').getByText('No safety notices found')).toHaveCount(2);
+});
+
+test('a chosen alternative changes the total and is added to the shelf', async ({ page }) => {
+  await signIn(page, { tier: 'max', hasHistory: true }, '/routine');
+  await page.getByTestId('plan-card').click();
+  const initialTotal = await page.getByTestId('plan-total').innerText();
+  await page.getByRole('button', { name: 'Compare 2 products' }).first().click();
+
+  await page.getByRole('button', { name: /^Choose this/ }).click();
+  await expect(page.getByTestId('plan-total')).not.toHaveText(initialTotal);
+  await page
+    .getByRole('button', { name: /^Add to Shelf/ })
+    .first()
+    .click();
+  await pressButton(page, 'Add product');
+
+  await expect(page.getByRole('button', { name: /On your shelf: Sample/ })).toBeVisible();
 });
 
 test('a product that the user already has stays marked after a restart', async ({ page }) => {

@@ -29,7 +29,7 @@ async function captureWhenVisible(page: Page, text: string | RegExp, state: stri
 
 test('saved plans and a plan', async ({ page }) => {
   await signIn(page, { tier: 'max', hasHistory: true }, '/routine');
-  await captureWhenVisible(page, 'Left to buy', 'saved');
+  await captureWhenVisible(page, 'left to buy', 'saved');
   await page.getByTestId('plan-card').click();
   await captureWhenVisible(page, 'Shopping list', 'morning');
   await page.getByRole('radio', { name: /Evening/ }).click();
@@ -68,7 +68,7 @@ test('first plan, over budget, and the limit', async ({ page }) => {
   await fillField(page, 'Budget', '');
   await pressButton(page, 'Build my plan');
   await captureWhenVisible(page, 'Check your budget.', 'form-invalid');
-  await fillField(page, 'Budget', '15');
+  await fillField(page, 'Budget', '10');
   await pressButton(page, 'Build my plan');
   await captureWhenVisible(page, 'Retinoid was left out', 'over-budget');
   await pressButton(page, 'Back');

@@ -4,7 +4,10 @@ import type { ShelfRootState } from '@/features/shelf/shelfSlice';
 import type { ShelfItem } from '@/features/shelf/types';
 
 import { createAccount, openApp, type TestAccount } from './sessions';
-import { NOTIFICATION_PERMISSION_KEY } from '../../dev/shelf/browserNotifications';
+import {
+  NOTIFICATION_PERMISSION_KEY,
+  NOTIFICATIONS_KEY,
+} from '../../dev/shelf/browserNotifications';
 
 async function setInitialStorageItem(page: Page, key: string, value: string) {
   await page.addInitScript(
@@ -16,6 +19,21 @@ async function setInitialStorageItem(page: Page, key: string, value: string) {
 /** Call it before the app opens. */
 export function denyNotifications(page: Page) {
   return setInitialStorageItem(page, NOTIFICATION_PERMISSION_KEY, 'denied');
+}
+
+export function readNotifications(page: Page) {
+  return page.evaluate((key) => JSON.parse(localStorage.getItem(key) ?? '[]'), NOTIFICATIONS_KEY);
+}
+
+/** Collects the method of each later request, and its URL and headers as text. */
+export function recordRequests(page: Page) {
+  const requests = { texts: [] as string[], methods: new Set<string>() };
+  page.on('request', (request) => {
+    if (!request.url().startsWith('http')) return;
+    requests.methods.add(request.method());
+    requests.texts.push(JSON.stringify([request.url(), request.headers()]));
+  });
+  return requests;
 }
 
 /** Stores `items` in Evening. Call it before the app opens. */

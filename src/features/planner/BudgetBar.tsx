@@ -5,20 +5,23 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { PlanSummary } from '@/api/generated/api';
+import { PRODUCT_STYLES } from '@/components/product/productTypes';
 import { Badge } from '@/components/ui';
 import { motion } from '@/constants/layout';
 import { formatMoney } from '@/i18n/format';
 import { useColors } from '@/state/theme';
 
-import { PRODUCT_STYLES } from './productTypes';
 import { useOwnedProducts } from './useOwnedProducts';
 
-export function BudgetBadge({ plan }: { plan: PlanSummary }) {
+export function BudgetBadge({
+  overBudgetAmount,
+  currency,
+}: Pick<PlanSummary, 'overBudgetAmount' | 'currency'>) {
   const { t } = useTranslation();
-  if (plan.overBudgetAmount === 0) {
+  if (overBudgetAmount === 0) {
     return <Badge color="success" icon="checkmark" label={t('planner.budget.within')} />;
   }
-  const amount = formatMoney(plan.overBudgetAmount, plan.currency);
+  const amount = formatMoney(overBudgetAmount, currency);
   return (
     <Badge color="warning" icon="warning-outline" label={t('planner.budget.over', { amount })} />
   );

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeletePlanMutation } from '@/api/generated/api';
-import { DeleteSheet, IconButton } from '@/components/ui';
+import { DeleteSheet } from '@/components/connected';
+import { IconButton } from '@/components/ui';
 
 interface DeletePlanButtonProps {
   planId: string;

@@ -3,8 +3,7 @@ import Svg from 'react-native-svg';
 
 import type { ProductType } from '@/api/generated/api';
 import { ContainerOutline } from '@/components/product/ContainerOutline';
-
-import { PRODUCT_STYLES } from './productTypes';
+import { PRODUCT_STYLES } from '@/components/product/productTypes';
 
 const CONTAINER_CENTER_X = 50;
 const CONTAINER_PITCH = 52;

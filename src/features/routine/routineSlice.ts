@@ -1,28 +1,56 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isNotFound } from '@/api/errors';
+import { api, type Plan } from '@/api/generated/api';
 import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
 
 /** The week strip shows no older day. */
 const MAX_TICKED_DAY_COUNT = 7;
 
 /** The ids of the ticked steps of one day. */
-export type DayTicks = Record<RoutineSlot, string[]>;
+type DayTicks = Record<RoutineSlot, string[]>;
 
 /** Local times as "HH:mm". Null turns a reminder off. */
 export type ReminderTimes = Record<RoutineSlot, string | null>;
 
+/** The device's copy of a plan, so that following it needs neither a network nor a cache. */
+export interface FollowedPlan extends Pick<
+  Plan,
+  'id' | 'kind' | 'steps' | 'products' | 'appliedAvoidTerms'
+> {
+  /** The ISO date from which gradual starts are counted. */
+  startedAt: string;
+}
+
 interface RoutineState {
+  /** Null while the shelf is the routine. */
+  followedPlan: FollowedPlan | null;
   /** Keyed by ISO date. */
   ticks: Record<string, DayTicks>;
   reminderTimes: ReminderTimes;
 }
 
-const initialState: RoutineState = { ticks: {}, reminderTimes: { am: null, pm: null } };
+const initialState: RoutineState = {
+  followedPlan: null,
+  ticks: {},
+  reminderTimes: { am: null, pm: null },
+};
+
+export function copyPlan(plan: Plan, startedAt: string): FollowedPlan {
+  const { id, kind, products, appliedAvoidTerms } = plan;
+  const steps = plan.steps.map((step) => ({ ...step, suggestions: step.suggestions.slice(0, 1) }));
+  return { id, kind, steps, products, appliedAvoidTerms, startedAt };
+}
+
+const { deleteHistory, deletePlan, getPlan, updatePlan } = api.endpoints;
 
 export const routineSlice = createSlice({
   name: 'routine',
   initialState,
   reducers: {
+    followedPlanChanged(state, { payload: plan }: PayloadAction<FollowedPlan | null>) {
+      state.followedPlan = plan;
+    },
     stepToggled(
       state,
       { payload }: PayloadAction<{ date: string; slot: RoutineSlot; stepId: string }>,
@@ -43,7 +71,27 @@ export const routineSlice = createSlice({
       state.reminderTimes[payload.slot] = payload.time;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(
+        isAnyOf(getPlan.matchFulfilled, updatePlan.matchFulfilled),
+        (state, { payload: plan }) => {
+          if (state.followedPlan?.id !== plan.id) return;
+          state.followedPlan = copyPlan(plan, state.followedPlan.startedAt);
+        },
+      )
+      .addMatcher(getPlan.matchRejected, (state, { meta, payload: error }) => {
+        const isFollowed = state.followedPlan?.id === meta.arg.originalArgs.planId;
+        if (isFollowed && isNotFound(error)) state.followedPlan = null;
+      })
+      .addMatcher(deletePlan.matchFulfilled, (state, { meta }) => {
+        if (state.followedPlan?.id === meta.arg.originalArgs.planId) state.followedPlan = null;
+      })
+      .addMatcher(deleteHistory.matchFulfilled, (state) => {
+        state.followedPlan = null;
+      }),
   selectors: {
+    selectFollowedPlan: (state) => state.followedPlan,
     selectTicks: (state) => state.ticks,
     selectReminderTimes: (state) => state.reminderTimes,
     selectRoutineExport: (state) => state,
@@ -52,4 +100,5 @@ export const routineSlice = createSlice({
 
 export const routineActions = routineSlice.actions;
 
-export const { selectReminderTimes, selectRoutineExport, selectTicks } = routineSlice.selectors;
+export const { selectFollowedPlan, selectReminderTimes, selectRoutineExport, selectTicks } =
+  routineSlice.selectors;

@@ -1,9 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { api } from '@/api/generated/api';
 import { saveChanges } from '@/state/device';
 import { selectToast } from '@/state/toast';
+import { launchTestApp } from '@test-support/app';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
 
 import { selectSelectedSlot, selectShelfExport, shelfActions } from './shelfSlice';
-import type { ShelfItem } from './types';
+import { ITEM_DEFAULTS, type ShelfItem } from './types';
 import { deleteItem, markItemOpened, moveItem } from './undoableActions';
 
 let app: ShelfApp;
@@ -63,4 +67,43 @@ test('the shelf survives a restart', async () => {
   app = await launchShelfApp();
 
   expect(getShelf()).toEqual(expectedShelf);
+});
+
+test('a shelf stored by version 1.1.0 opens whole', async () => {
+  const item = {
+    id: 'old',
+    productReportId: 'report-1',
+    name: 'Retinol serum',
+    photoPath: 'old.jpg',
+    openedAt: '2026-10-01',
+    paoMonths: 6,
+    remindLeadDays: 7,
+    activeIngredients: ['Retinol'],
+  };
+  const value = {
+    items: [item],
+    order: { am: [], pm: ['old'], unsorted: [] },
+    selectedSlot: 'pm',
+    defaultLeadDays: 30,
+    storedPhotoPaths: ['old.jpg'],
+    reminderStatus: 'synced',
+    reminderRecords: {},
+  };
+  const record = JSON.stringify({ version: 1, value });
+  await AsyncStorage.setItem('stipple/users/user-2/slices/shelf', record);
+
+  const { store } = await launchTestApp({ userId: 'user-2' });
+
+  expect(store.getState().shelf).toEqual({
+    ...value,
+    items: [{ ...ITEM_DEFAULTS, ...item, productType: 'serum' }],
+  });
+});
+
+test('a deleted report leaves no link', async () => {
+  app.saveItem('serum', { productReportId: 'report-1' });
+
+  await app.store.dispatch(api.endpoints.deleteProductReport.initiate({ reportId: 'report-1' }));
+
+  expect(getShelf().items[0]).toMatchObject({ id: 'serum', productReportId: null });
 });

@@ -1,6 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { api } from '@/api/generated/api';
+import { api, type ProductReport } from '@/api/generated/api';
+import { PRODUCT_TYPES } from '@/components/product/productTypes';
 import { sessionEnded } from '@/state/session';
 
 import { inferProductType } from './inferProductType';
@@ -10,6 +11,7 @@ import {
   type Placement,
   type ReminderRecords,
   type ReminderStatus,
+  type Routines,
   type ShelfItem,
   type Slot,
 } from './types';
@@ -37,7 +39,7 @@ interface ItemSnapshot {
   positions: { slot: Slot; index: number }[];
 }
 
-export type ItemUpdate = Pick<ShelfItem, 'id'> & Partial<Omit<ShelfItem, 'photoPath'>>;
+type ItemUpdate = Pick<ShelfItem, 'id'> & Partial<Omit<ShelfItem, 'photoPath'>>;
 
 const initialState: ShelfState = {
   items: [],
@@ -68,6 +70,13 @@ export function isActive(item: ShelfItem): boolean {
   return !item.pausedAt;
 }
 
+export function getIngredientLists(
+  report: ProductReport,
+): Pick<ShelfItem, 'ingredientNames' | 'irritantNames'> {
+  const irritants = report.ingredientDetails.filter(({ isIrritant }) => isIrritant);
+  return { ingredientNames: report.ingredients, irritantNames: irritants.map(({ name }) => name) };
+}
+
 function findSlots(state: ShelfState, itemId: string): Slot[] {
   return SLOTS.filter((slot) => state.order[slot].includes(itemId));
 }
@@ -85,11 +94,27 @@ function upsertItem(state: ShelfState, item: ShelfItem): void {
   }
 }
 
+/** Returns the index of the first item in `slot` whose type is applied later, or else the end. */
+function findInsertionIndex(state: ShelfState, slot: Slot, itemId: string): number {
+  const ranks = new Map(state.items.map((item) => [item.id, getApplicationRank(item)]));
+  const index = state.order[slot].findIndex(
+    (id) => (ranks.get(id) ?? 0) > (ranks.get(itemId) ?? 0),
+  );
+  return index === -1 ? state.order[slot].length : index;
+}
+
+/** An item of unknown type goes where a serum would. */
+function getApplicationRank({ productType }: ShelfItem): number {
+  return PRODUCT_TYPES.indexOf(productType ?? 'serum');
+}
+
 /** Puts the item in exactly `slots`. It keeps its index in a slot that already holds it. */
 function assignSlots(state: ShelfState, itemId: string, slots: Slot[]): void {
   for (const slot of SLOTS) {
     const index = state.order[slot].indexOf(itemId);
-    if (slots.includes(slot) && index === -1) state.order[slot].push(itemId);
+    if (slots.includes(slot) && index === -1) {
+      state.order[slot].splice(findInsertionIndex(state, slot, itemId), 0, itemId);
+    }
     if (!slots.includes(slot) && index !== -1) state.order[slot].splice(index, 1);
   }
 }
@@ -151,6 +176,10 @@ export const shelfSlice = createSlice({
         // Sign-out cancels the pending reminders, so they must not count as delivered later.
         state.reminderRecords = {};
       })
+      .addMatcher(api.endpoints.getProductReport.matchFulfilled, (state, { payload: report }) => {
+        const item = state.items.find(({ productReportId }) => productReportId === report.id);
+        if (item && report.ingredients.length > 0) Object.assign(item, getIngredientLists(report));
+      })
       .addMatcher(api.endpoints.deleteProductReport.matchFulfilled, (state, { meta }) => {
         for (const item of state.items) {
           if (item.productReportId === meta.arg.originalArgs.reportId) item.productReportId = null;
@@ -174,6 +203,11 @@ export const shelfSlice = createSlice({
       (items, unsortedIds) =>
         items.filter((item) => isActive(item) && !unsortedIds.includes(item.id)),
     ),
+    /** The linked reports whose ingredient lists the items do not hold yet. */
+    selectUnreadReportIds: (state) =>
+      state.items.flatMap(
+        (item) => (item.ingredientNames.length === 0 && item.productReportId) || [],
+      ),
     selectShelfItemCount: (state) => state.items.length,
     selectShelfItem: findItem,
     selectItemByReportId: (state, productReportId: string | undefined) =>
@@ -234,5 +268,11 @@ export const {
   selectShelfItem,
   selectShelfItemCount,
   selectShelfItems,
+  selectUnreadReportIds,
   selectUnusedPhotoPaths,
 } = shelfSlice.selectors;
+
+export const selectRoutines = createSelector([selectItemsBySlot], ({ am, pm }): Routines => ({
+  am: am.filter(isActive),
+  pm: pm.filter(isActive),
+}));

@@ -1,14 +1,14 @@
-import type { ProductType, Zone } from '@/api/generated/api';
+import type { ProductType, Weekday, Zone } from '@/api/generated/api';
 
-export const SLOTS = ['am', 'pm', 'unsorted'] as const;
+export const ROUTINE_SLOTS = ['am', 'pm'] as const;
+export const SLOTS = [...ROUTINE_SLOTS, 'unsorted'] as const;
 export type Slot = (typeof SLOTS)[number];
 
 /** The slots that hold an item: one slot, or both routines. */
 export const PLACEMENTS = ['am', 'pm', 'both', 'unsorted'] as const;
 export type Placement = (typeof PLACEMENTS)[number];
 
-export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
+export const WEEKDAYS: readonly Weekday[] = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
 export interface Schedule {
   /** At least one, in the order of `WEEKDAYS`. */
@@ -38,6 +38,8 @@ export interface ShelfItem {
   activeIngredients: string[];
   /** The whole ingredient list, or empty if it is unknown. */
   ingredientNames: string[];
+  /** The common irritants and allergens in that list, as the server named them. */
+  irritantNames: string[];
   productType: ProductType | null;
   /** Null for the whole face. */
   zones: Zone[] | null;
@@ -56,12 +58,16 @@ export const ITEM_DEFAULTS: Omit<ShelfItem, 'id' | 'name'> = {
   remindLeadDays: null,
   activeIngredients: [],
   ingredientNames: [],
+  irritantNames: [],
   productType: null,
   zones: null,
   schedule: null,
   pausedAt: null,
   planLinks: [],
 };
+
+/** The items of the morning and the evening that are not paused, in order. */
+export type Routines = Record<(typeof ROUTINE_SLOTS)[number], readonly ShelfItem[]>;
 
 /** The outcome of the latest reconciliation of reminders. */
 export type ReminderStatus = 'synced' | 'permissionDenied' | 'failed';

@@ -6,7 +6,7 @@ import type { AppThunk } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
 import { formatIsoDate } from './expiry';
-import { selectItemSnapshot, shelfActions } from './shelfSlice';
+import { selectItemSnapshot, selectShelfItem, shelfActions } from './shelfSlice';
 import type { Placement, ShelfItem } from './types';
 
 /** Dispatches `action`, and shows a toast whose Undo restores the item and its positions. */
@@ -28,6 +28,28 @@ export function moveItem({ id, name }: ShelfItem, placement: Placement): AppThun
 export function markItemOpened({ id }: ShelfItem): AppThunk {
   const action = shelfActions.itemsUpdated([{ id, openedAt: formatIsoDate(new Date()) }]);
   return dispatchWithUndo(id, action, t('shelf.toasts.opened'));
+}
+
+/** Applies the schedules of `items`, and shows a toast whose Undo restores the previous ones. */
+export function rescheduleItems(items: readonly ShelfItem[]): AppThunk {
+  return (dispatch, getState) => {
+    const previousItems = items.flatMap(({ id }) => selectShelfItem(getState(), id) ?? []);
+    const createUpdate = (sources: readonly ShelfItem[]) =>
+      shelfActions.itemsUpdated(sources.map(({ id, schedule }) => ({ id, schedule })));
+    const message = t('shelf.toasts.rescheduled');
+    dispatch(showToast({ message, undoAction: createUpdate(previousItems) }));
+    dispatch(createUpdate(items));
+  };
+}
+
+export function pauseItem({ id, name }: ShelfItem): AppThunk {
+  const action = shelfActions.itemsUpdated([{ id, pausedAt: formatIsoDate(new Date()) }]);
+  return dispatchWithUndo(id, action, t('shelf.toasts.paused', { name }));
+}
+
+export function resumeItem({ id, name }: ShelfItem): AppThunk {
+  const action = shelfActions.itemsUpdated([{ id, pausedAt: null }]);
+  return dispatchWithUndo(id, action, t('shelf.toasts.resumed', { name }));
 }
 
 export function deleteItem({ id, name }: ShelfItem): AppThunk {

@@ -1,19 +1,23 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import { useSelector, useStore } from 'react-redux';
 
-import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
+import { api, type ProductType, type Zone } from '@/api/generated/api';
 
 import type { PrefillParams } from './form/prefill';
 import { openShelfItem } from './navigation';
-import { selectItemByReportId, type ShelfRootState } from './shelfSlice';
-import type { Placement } from './types';
+import { getIngredientLists, selectItemByReportId, type ShelfRootState } from './shelfSlice';
+import type { Placement, PlanLink } from './types';
 import { useShelfQuotaGate } from './useShelfQuotaGate';
 
-export interface ShelfPrefill {
+export interface ShelfPrefill extends Partial<PlanLink> {
   name?: string;
   productReportId?: string;
-  /** A whole ingredient list. Only its active ingredients are kept. */
+  /** A whole ingredient list. A loaded report's own lists replace this and `irritantNames`. */
   ingredientNames?: readonly string[];
+  irritantNames?: readonly string[];
+  productType?: ProductType;
+  zones?: readonly Zone[];
   slots?: Placement;
 }
 
@@ -22,15 +26,25 @@ export interface ShelfPrefill {
  * If the shelf already has an item for `productReportId`, it opens that item instead.
  */
 export function useAddToShelf(): (prefill: ShelfPrefill) => void {
-  const store = useStore<ShelfRootState>();
+  const store = useStore<never>();
   const runWithQuota = useShelfQuotaGate();
 
-  return ({ ingredientNames = [], ...prefill }) => {
+  return ({ zones = [], ...prefill }) => {
     const existingItem = selectItemByReportId(store.getState(), prefill.productReportId);
     if (existingItem) return openShelfItem(existingItem.id);
 
-    const activeIngredients = JSON.stringify(findActiveIngredients(ingredientNames));
-    const params: PrefillParams = { ...prefill, activeIngredients };
+    const reportId = prefill.productReportId;
+    const selectReport = api.endpoints.getProductReport.select(reportId ? { reportId } : skipToken);
+    const report = selectReport(store.getState()).data;
+    const { ingredientNames = [], irritantNames = [] } = report
+      ? getIngredientLists(report)
+      : prefill;
+    const params: PrefillParams = {
+      ...prefill,
+      ingredientNames: JSON.stringify(ingredientNames),
+      irritantNames: JSON.stringify(irritantNames),
+      zones: JSON.stringify(zones),
+    };
     void runWithQuota(() => router.navigate({ pathname: '/shelf-item/new', params }));
   };
 }

@@ -21,6 +21,44 @@ export const shelf = {
       message: "Products that aren't in a routine wait here.",
     },
   },
+  weekdays: {
+    mon: { long: 'Monday', short: 'Mon', initial: 'M' },
+    tue: { long: 'Tuesday', short: 'Tue', initial: 'T' },
+    wed: { long: 'Wednesday', short: 'Wed', initial: 'W' },
+    thu: { long: 'Thursday', short: 'Thu', initial: 'T' },
+    fri: { long: 'Friday', short: 'Fri', initial: 'F' },
+    sat: { long: 'Saturday', short: 'Sat', initial: 'S' },
+    sun: { long: 'Sunday', short: 'Sun', initial: 'S' },
+  },
+  schedule: {
+    label: 'Days',
+    everyDay: 'Every day',
+    withIntro: '{{introDays}} at first, then {{days}} from {{date}}',
+    suggestionTitle: 'Give it some days off?',
+    suggestion:
+      'Most skin does better without it every day. Try {{days}}, unless a doctor said otherwise.',
+    accept: 'Use these days',
+    decline: 'Keep daily',
+  },
+  pause: {
+    action: "This didn't suit me",
+    review: 'Ingredients to consider avoiding',
+    badge: 'Paused',
+    title: 'Paused on {{date}}',
+    bannerMessage: "It stays on your shelf, and out of today's routine.",
+    resume: 'Use it again',
+    sheetTitle: 'Paused for now',
+    message: '{{name}} is out of your routine until you use it again.',
+    suspects: 'Avoid any of these?',
+    suspectsHint: "We didn't find them in your other products. That is a clue, not proof.",
+    noSuspects:
+      'It has no active ingredient or common irritant that your other products and your avoid list lack.',
+    noList: "We don't have its full ingredient list. Product Scan can read it from the label.",
+    seekCare: 'If your skin is swollen, painful or not settling, see a doctor or pharmacist.',
+    add: 'Add to my avoid list',
+    skip: 'Not now',
+    added: 'Added to your avoid list: {{names}}',
+  },
   limit: {
     title: 'Your Free shelf is full',
     message: 'Everything on it stays yours to see and edit.',
@@ -65,6 +103,9 @@ export const shelf = {
     updated: 'Changes saved',
     deleted: '{{name}} removed',
     opened: 'Marked as opened today',
+    rescheduled: 'Your week is updated',
+    paused: '{{name}} is paused',
+    resumed: '{{name}} is back in use',
     moved: {
       am: '{{name}} moved to Morning',
       pm: '{{name}} moved to Evening',
@@ -74,6 +115,11 @@ export const shelf = {
   },
   tips: {
     title: 'Timing tip',
+    notice_one: 'Timing tip',
+    notice_other: '{{count}} timing tips',
+    noticeDetail: '{{name}} may clash with {{otherName}}',
+    sheetTitle: 'Better kept apart',
+    alternate: { am: 'Use them on different mornings', pm: 'Use them on alternate nights' },
     warning: 'May clash with another product',
     pairs: {
       retinoid_acid:
@@ -95,7 +141,7 @@ export const shelf = {
     remaining_other: '{{count}} more tips follow once these are sorted.',
   },
   reminders: {
-    channelName: 'Shelf reminders',
+    channelName: 'Routine and expiry reminders',
     notificationTitle: '{{name}} expires soon',
     notificationBody: 'Use it by {{date}}, when its period after opening ends.',
     scheduled: 'Reminder: {{time}}',
@@ -110,7 +156,7 @@ export const shelf = {
       'How long before a product expires would you like to know? Products with their own timing keep it.',
     permissionDenied: {
       title: 'Reminders are off',
-      message: 'Allow notifications to hear before a product expires.',
+      message: 'Allow notifications to get your routine and expiry reminders.',
     },
     failed: {
       title: "Reminders couldn't be set",
@@ -141,6 +187,16 @@ export const shelf = {
     name: 'Product name',
     namePlaceholder: 'Such as Retinol serum',
     routine: 'Routine',
+    productType: 'Type',
+    otherType: 'Something else',
+    zones: 'Where it goes',
+    areas: {
+      face: 'Whole face',
+      forehead: 'Forehead',
+      nose: 'Nose',
+      cheeks: 'Cheeks',
+      chin: 'Chin',
+    },
     freshness: 'Freshness',
     openedDate: 'Opened on',
     period: 'Period after opening',

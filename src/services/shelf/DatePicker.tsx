@@ -2,39 +2,42 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui';
-import { formatDate } from '@/i18n/format';
+import { formatDate, formatTime } from '@/i18n/format';
 import { useColors, useScheme } from '@/state/theme';
 
 export interface DatePickerProps {
   accessibilityLabel: string;
   value: Date;
-  maximumDate: Date;
+  mode?: 'date' | 'time';
+  maximumDate?: Date;
   onChange: (date: Date) => void;
 }
 
-/** Shows `value` as a control that opens the system's calendar. */
+/** Shows `value` as a control that opens the system's calendar or clock. */
 export function NativeDatePicker({
   accessibilityLabel,
   value,
+  mode = 'date',
   maximumDate,
   onChange,
 }: DatePickerProps) {
   const colors = useColors();
   const scheme = useScheme();
   const pickerProps = {
-    mode: 'date',
+    mode,
     value,
     maximumDate,
     onValueChange: (_event: unknown, date: Date) => onChange(date),
   } as const;
 
   if (Platform.OS === 'android') {
+    const label = mode === 'date' ? formatDate(value) : formatTime(value);
     return (
       <Button
         isCompact
         variant="secondary"
-        label={formatDate(value)}
-        accessibilityLabel={`${accessibilityLabel} ${formatDate(value)}`}
+        label={label}
+        accessibilityLabel={`${accessibilityLabel} ${label}`}
         onPress={() => DateTimePickerAndroid.open(pickerProps)}
       />
     );

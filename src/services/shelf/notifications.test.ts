@@ -39,6 +39,12 @@ test('iOS gets a calendar trigger for 09:00 without a fixed time zone', async ()
   expect(trigger).toEqual({ type: 'calendar', year: 2027, month: 6, day: 25, hour: 9, minute: 0 });
 });
 
+test('a repeating notification gets a daily trigger at its time of day', async () => {
+  const { trigger } = await captureRequest({ localTime: '2027-01-09T21:30', repeatsDaily: true });
+
+  expect(trigger).toMatchObject({ type: 'daily', hour: 21, minute: 30 });
+});
+
 test('a scheduled notification is listed by its id', async () => {
   expoMock.getAllScheduledNotificationsAsync.mockResolvedValue([(await captureRequest()) as never]);
 

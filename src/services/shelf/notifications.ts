@@ -2,7 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import { ANDROID_CHANNEL_ID, createTrigger } from './trigger';
+import { ANDROID_CHANNEL_ID, createDailyTrigger, createTrigger } from './trigger';
 
 /** Notification channels exist from Android 8. */
 const MIN_CHANNEL_API_LEVEL = 26;
@@ -17,6 +17,8 @@ export interface LocalNotification {
   localTime: string;
   /** An IANA name. */
   timeZone: string;
+  /** Fires every day at the time of day of `localTime`, and stays pending. */
+  repeatsDaily?: boolean;
 }
 
 export interface Notifications {
@@ -72,11 +74,11 @@ export function createDeviceNotifications(): Notifications {
       return requests.map(({ identifier }) => identifier);
     },
 
-    async scheduleNotification({ id, title, body, localTime, timeZone }) {
+    async scheduleNotification({ id, title, body, localTime, timeZone, repeatsDaily }) {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true },
-        trigger: createTrigger(localTime, timeZone),
+        trigger: repeatsDaily ? createDailyTrigger(localTime) : createTrigger(localTime, timeZone),
       });
     },
 

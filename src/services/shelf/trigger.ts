@@ -19,6 +19,17 @@ function getUtcOffsetMs(timestamp: number, timeZone: string): number {
   return Date.parse(`${year}-${month}-${day}T${hour}:${minute}Z`) - timestamp;
 }
 
+/** Returns a trigger that fires every day at the time of day of `localTime`. */
+export function createDailyTrigger(localTime: string): NotificationTriggerInput {
+  const utcDate = new Date(`${localTime}Z`);
+  return {
+    type: SchedulableTriggerInputTypes.DAILY,
+    hour: utcDate.getUTCHours(),
+    minute: utcDate.getUTCMinutes(),
+    channelId: ANDROID_CHANNEL_ID,
+  };
+}
+
 /** Returns a trigger that fires once, at `localTime` ("2027-06-25T09:00") in `timeZone`. */
 export function createTrigger(localTime: string, timeZone: string): NotificationTriggerInput {
   const utcDate = new Date(`${localTime}Z`);

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PlanSlots, ProductType } from '@/api/generated/api';
+import { PRODUCT_TYPES } from '@/components/product/productTypes';
 import { Card, Chip, ChipGroup, FieldGroup, Text } from '@/components/ui';
 import { SLOT_ICONS } from '@/constants/slotIcons';
 
-import { PRODUCT_TYPES } from '../productTypes';
 import type { PlanFormState } from './usePlanForm';
 
 const SLOT_CHOICES: readonly PlanSlots[] = ['am', 'pm', 'both'];
@@ -55,11 +55,9 @@ export function ChoicesCard({ form: { choices, updateChoices } }: { form: PlanFo
             />
           ))}
         </ChipGroup>
-        {choices.slots !== 'pm' && (
-          <Text variant="caption" color="textMuted">
-            {t('planner.form.sunscreenNote')}
-          </Text>
-        )}
+        <Text variant="caption" color="textMuted">
+          {t(`planner.form.${productTypes.length === 0 ? 'automaticNote' : 'chosenNote'}`)}
+        </Text>
       </FieldGroup>
     </Card>
   );

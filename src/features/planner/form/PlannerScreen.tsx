@@ -9,15 +9,14 @@ import {
   type Plan,
   type UserProfile,
 } from '@/api/generated/api';
+import { ErrorState, OfflineBanner } from '@/components/connected';
 import {
   Banner,
   Button,
   Card,
   DiscardGuard,
   ErrorBanner,
-  ErrorState,
   LoadingState,
-  OfflineBanner,
   Screen,
   StackHeader,
   Text,
@@ -79,6 +78,16 @@ function PlanForm({ profile, previousPlan }: { profile: UserProfile; previousPla
         {profile.avoidIngredients.length > 0 && (
           <Text variant="caption" color="textMuted">
             {t('planner.form.profileAvoid', { terms: profile.avoidIngredients.join(', ') })}
+          </Text>
+        )}
+        {(profile.hasSensitiveSkin || profile.hasDrySkin) && (
+          <Text variant="caption" color="textMuted">
+            {[
+              profile.hasSensitiveSkin && t('planner.form.sensitiveSkin'),
+              profile.hasDrySkin && t('planner.form.drySkin'),
+            ]
+              .filter(Boolean)
+              .join(' ')}
           </Text>
         )}
       </Card>

@@ -41,7 +41,7 @@ export function usePlanForm(profile: UserProfile, previousPlan: Plan | undefined
   const hasDeepResearch = useAllowance('deep_research')?.isExhausted === false;
   const { createPlan, isCreated } = useCreatePlan();
 
-  const budget = parseBudget(budgetText);
+  const budget = parseBudget(budgetText, profile.currency);
   const budgetError = wasAttempted ? budget.error : undefined;
   const hasTypedInput =
     budgetText !== initialValues.budgetText ||

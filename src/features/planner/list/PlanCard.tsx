@@ -2,21 +2,26 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { api, type PlanSummary } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import { Badge, Card, Text, Touchable } from '@/components/ui';
 import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
+import { selectFollowedPlan } from '@/features/routine/routineSlice';
 import { formatRelativeDate } from '@/i18n/format';
 
 import { BudgetBadge, BudgetBar } from '../BudgetBar';
 import { DeletePlanButton } from '../DeletePlanButton';
+import { describeOwnership } from '../prices';
 import { ProductLineup } from '../ProductLineup';
-import { RemainingCost } from '../RemainingCost';
 import { ResearchProgress } from '../ResearchProgress';
+import { useOwnedProducts } from '../useOwnedProducts';
 
 function PlanPreview({ plan }: { plan: PlanSummary }) {
   const { t } = useTranslation();
+  const { ownedCount, remainingCost, remainingOverBudget } = useOwnedProducts(plan);
+  const isFollowed = useSelector(selectFollowedPlan)?.id === plan.id;
   if (isUnfinished(plan)) {
     return (
       <View className="items-start gap-3">
@@ -40,12 +45,15 @@ function PlanPreview({ plan }: { plan: PlanSummary }) {
     <>
       <ProductLineup productTypes={plan.products.map((item) => item.productType)} height={72} />
       <BudgetBar plan={plan} height={6} />
-      <View className="flex-row items-center gap-3">
-        <RemainingCost plan={plan} />
-        <View className="flex-1 flex-row flex-wrap justify-end gap-1.5">
-          {plan.depth === 'deep' && <Badge icon="search" label={t('planner.deepResearch')} />}
-          <BudgetBadge plan={plan} />
-        </View>
+      <Text variant="captionStrong" color="textSecondary">
+        {describeOwnership(plan, ownedCount, remainingCost)}
+      </Text>
+      <View className="flex-row flex-wrap gap-1.5">
+        {isFollowed && (
+          <Badge color="primary" icon="calendar-outline" label={t('planner.list.followed')} />
+        )}
+        <BudgetBadge overBudgetAmount={remainingOverBudget} currency={plan.currency} />
+        {plan.depth === 'deep' && <Badge icon="search" label={t('planner.deepResearch')} />}
       </View>
     </>
   );

@@ -4,6 +4,8 @@ import { buildEntitlement } from '@test-support/entitlements';
 import { flushUpdates, pressControl } from '@test-support/interactions';
 import { buildPlan, renderPlanner } from '@test-support/planner';
 
+import { ownershipToggled } from '../ownedStepsSlice';
+
 test('an unfinished plan is polled until it is ready', async () => {
   const { responses } = await renderPlanner('/', { plan: { status: 'analysing' } });
   expect(screen.getByText('Planning')).toBeOnTheScreen();
@@ -36,4 +38,16 @@ test('the allowance is read again when a plan ends without steps', async () => {
   await flushUpdates(() => jest.advanceTimersByTime(1000));
 
   expect(await screen.findByText('20 of 20 left')).toBeOnTheScreen();
+});
+
+test('a card is within budget once what is left to buy fits', async () => {
+  const { store } = await renderPlanner('/', { plan: { budget: 15, overBudgetAmount: 2.3 } });
+
+  await flushUpdates(() =>
+    store.dispatch(ownershipToggled({ planId: '1', productId: 'cleanser' })),
+  );
+
+  expect(screen.getByTestId('plan-card')).toHaveTextContent(
+    /You own 1 of 2 · \$12\.20 left to buy.*Within budget/,
+  );
 });

@@ -1,23 +1,56 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OfflineBanner, PagedList, Screen, Section, TabHeader, TipsCard } from '@/components/ui';
+import { OfflineBanner, PagedList } from '@/components/connected';
+import { ListRow, RowGroup, Screen, Section, TabHeader, TipsCard } from '@/components/ui';
+import { AllowanceBadge } from '@/features/billing/AllowanceBadge';
+import { TodaySection } from '@/features/routine/TodaySection';
+import { useRoutine } from '@/features/routine/useRoutine';
 
 import { usePlanList } from '../usePlanList';
 import { PlanCard } from './PlanCard';
-import { PlannerCard } from './PlannerCard';
+import { CreatePlanButton, PlannerCard } from './PlannerCard';
+
+/** Today's routine leads the tab. Until there is one, the planner does. */
+function ListHeader() {
+  const { t } = useTranslation();
+  const routine = useRoutine();
+  const offlineBanner = <OfflineBanner message={t('planner.list.offline')} />;
+
+  if (routine.isEmpty) {
+    return (
+      <View className="gap-3">
+        {offlineBanner}
+        <PlannerCard />
+        <RowGroup>
+          <ListRow
+            icon="albums-outline"
+            label={t('routine.empty.label')}
+            description={t('routine.empty.description')}
+            onPress={() => router.navigate('/shelf')}
+          />
+        </RowGroup>
+        <Section title={t('planner.list.savedTitle')} />
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-3">
+      <TodaySection routine={routine} />
+      <Section title={t('planner.list.savedTitle')} trailing={<AllowanceBadge resource="plan" />}>
+        {offlineBanner}
+        <CreatePlanButton variant="secondary" />
+      </Section>
+    </View>
+  );
+}
 
 export function RoutineScreen() {
   const { t } = useTranslation();
   const query = usePlanList();
 
-  const header = (
-    <View className="gap-3">
-      <OfflineBanner message={t('planner.list.offline')} />
-      <PlannerCard />
-      <Section title={t('planner.list.savedTitle')} />
-    </View>
-  );
   const emptyState = (
     <TipsCard
       title={t('planner.list.empty.title')}
@@ -33,7 +66,7 @@ export function RoutineScreen() {
     <Screen isTab isScrollable={false} header={<TabHeader title={t('planner.list.title')} />}>
       <PagedList
         query={query}
-        header={header}
+        header={<ListHeader />}
         emptyState={emptyState}
         renderItem={(plan) => <PlanCard plan={plan} />}
       />

@@ -6,11 +6,14 @@ import { Card, Text } from '@/components/ui';
 import { formatDate, formatMoney } from '@/i18n/format';
 
 import { BudgetBadge, BudgetBar } from '../BudgetBar';
+import { describeOwnership } from '../prices';
 import { ProductLineup } from '../ProductLineup';
+import { useOwnedProducts } from '../useOwnedProducts';
 
 export function BudgetCard({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const hasEstimates = plan.products.some(({ isEstimate }) => isEstimate);
+  const { ownedCount, remainingCost, remainingOverBudget } = useOwnedProducts(plan);
   const date = formatDate(plan.createdAt);
   return (
     <Card className="gap-2">
@@ -19,7 +22,7 @@ export function BudgetCard({ plan }: { plan: Plan }) {
         <Text variant="overline" color="textMuted">
           {t(`planner.budget.${hasEstimates ? 'estimatedTotal' : 'total'}`)}
         </Text>
-        <BudgetBadge plan={plan} />
+        <BudgetBadge overBudgetAmount={plan.overBudgetAmount} currency={plan.currency} />
       </View>
       <View accessible className="-mt-1 flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="title" testID="plan-total">
@@ -30,9 +33,18 @@ export function BudgetCard({ plan }: { plan: Plan }) {
         </Text>
       </View>
       <BudgetBar plan={plan} height={10} />
-      {plan.overBudgetAmount > 0 && (
+      {ownedCount > 0 && (
+        <Text variant="captionStrong" color={remainingOverBudget > 0 ? 'textSecondary' : 'success'}>
+          {describeOwnership(plan, ownedCount, remainingCost)}
+          {plan.overBudgetAmount > 0 &&
+            remainingOverBudget === 0 &&
+            t('planner.budget.fitsWithOwned')}
+        </Text>
+      )}
+      {remainingOverBudget > 0 && (
         <Text variant="caption" color="warning">
           {t('planner.budget.overMessage')}
+          {plan.productTypes.length > 1 && ` ${t('planner.budget.fewerTypes')}`}
         </Text>
       )}
       <Text variant="caption" color="textMuted">

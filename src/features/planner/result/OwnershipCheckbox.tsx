@@ -13,13 +13,14 @@ interface OwnershipCheckboxProps extends PropsWithChildren {
 }
 
 export function OwnershipCheckbox({ plan, productId, children, ...props }: OwnershipCheckboxProps) {
-  const { isOwned, toggleOwnership } = useOwnedProducts(plan);
+  const { coveringItems, isOwned, toggleOwnership } = useOwnedProducts(plan);
   const isChecked = isOwned(productId);
   return (
     <Touchable
       role="checkbox"
       aria-label={props.accessibilityLabel}
       aria-checked={isChecked}
+      disabled={coveringItems.has(productId)}
       onPress={() => toggleOwnership(productId)}
       className={props.className}
     >

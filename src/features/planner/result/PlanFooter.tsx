@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Plan } from '@/api/generated/api';
-import { Disclaimer, SaveButton } from '@/components/ui';
+import { SaveButton } from '@/components/connected';
+import { Disclaimer } from '@/components/ui';
 
 import { RemainingCost } from '../RemainingCost';
 

@@ -1,10 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetProfileQuery, type Plan } from '@/api/generated/api';
-import { Banner, LinkRow, RowGroup, Section } from '@/components/ui';
+import { useGetProfileQuery, type NoteKind, type Plan, type PlanNote } from '@/api/generated/api';
+import { LinkRow } from '@/components/connected';
+import { Banner, RowGroup, Section, TipsCard, type IconName } from '@/components/ui';
+import { formatMoney } from '@/i18n/format';
+
+const NOTE_ICONS: Record<NoteKind, IconName> = {
+  moisturizer: 'water-outline',
+  sunscreen: 'sunny-outline',
+  budget: 'wallet-outline',
+  skin_context: 'leaf-outline',
+  avoid_list: 'ban-outline',
+  unchecked_terms: 'help-circle-outline',
+  untreated: 'information-circle-outline',
+};
 
 /** A stored plan is not rebuilt, so it can suggest an ingredient that the user now avoids. */
-export function AvoidListChangeBanner({ plan }: { plan: Plan }) {
+export function AvoidListChangeBanner({ plan }: { plan: Pick<Plan, 'appliedAvoidTerms'> }) {
   const { t } = useTranslation();
   const avoidTerms = useGetProfileQuery().data?.avoidIngredients ?? [];
   const appliedTerms = new Set(plan.appliedAvoidTerms.map((term) => term.toLowerCase()));
@@ -30,6 +42,20 @@ export function UnmetTypeBanners({ plan }: { plan: Plan }) {
   ));
 }
 
+export function PlanNotes({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  if (plan.notes.length === 0) return null;
+
+  function formatNote({ message, requiredBudget }: PlanNote): string {
+    if (requiredBudget === null) return message;
+    const amount = formatMoney(requiredBudget, plan.currency);
+    return `${message} ${t('planner.plan.requiredBudget', { amount })}`;
+  }
+
+  const tips = plan.notes.map((note) => ({ icon: NOTE_ICONS[note.kind], text: formatNote(note) }));
+  return <TipsCard title={t('planner.plan.notes')} tips={tips} />;
+}
+
 export function ExcludedProducts({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   if (plan.excludedProducts.length === 0) return null;
@@ -37,13 +63,16 @@ export function ExcludedProducts({ plan }: { plan: Plan }) {
     <Section title={t('planner.plan.excluded')}>
       {plan.excludedProducts.map(({ name, notices }) => (
         <RowGroup key={name}>
-          {notices.map(({ url, issuer, title }) => (
+          {notices.map(({ url, issuer, title, isPossiblyRelated }) => (
             <LinkRow
               key={url}
               url={url}
               icon="megaphone-outline"
               label={name}
-              description={`${issuer} · ${title}`}
+              description={t(`planner.plan.${isPossiblyRelated ? 'relatedNotice' : 'notice'}`, {
+                issuer,
+                title,
+              })}
             />
           ))}
         </RowGroup>

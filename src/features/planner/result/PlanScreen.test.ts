@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import type { Plan } from '@/api/generated/api';
 import { shelfActions } from '@/features/shelf/shelfSlice';
-import { flushUpdates, pressControl } from '@test-support/interactions';
+import { fillField, flushUpdates, pressControl } from '@test-support/interactions';
 import { buildPlan, buildStep, buildSuggestion, renderPlanner } from '@test-support/planner';
 import { buildShelfItem } from '@test-support/shelfItems';
 
@@ -178,4 +178,48 @@ test('a warning names the avoid terms that were added after the plan was built',
   });
 
   expect(await screen.findByText(/before you added: Retinol\./)).toBeOnTheScreen();
+});
+
+test('a product added from the plan stays owned under another name', async () => {
+  await renderPlanner('/plan/1');
+  await pressControl('Add to Shelf: Gel cleanser');
+  await fillField('Product name', 'The blue one');
+  await pressControl('Something else', 'radio');
+
+  await pressControl('Add product');
+
+  expect(screen.getByTestId('remaining-cost')).toHaveTextContent(/\$12\.20$/);
+});
+
+test('choosing an alternative updates the total', async () => {
+  const suggestions = [buildSuggestion('First', 5.1, false), buildSuggestion('Second', 2.1, false)];
+  const steps = [buildStep('am', 'cleanser', suggestions)];
+  const { listRequestBodies, responses } = await renderPlanner('/plan/1', { plan: { steps } });
+  responses['GET /plans/1'] = responses['PATCH /plans/1'] = {
+    data: buildPlan({ totalCost: 14.3 }),
+  };
+  await pressControl('Compare 2 products');
+
+  await pressControl('Choose this: Second');
+
+  expect(listRequestBodies('PATCH /plans/1')).toEqual([
+    { choice: { productId: 'cleanser', suggestionId: 1 } },
+  ]);
+  expect(screen.getByTestId('plan-total')).toHaveTextContent('$14.30');
+});
+
+test('fewer product types are not advised when none was chosen', async () => {
+  await renderPlanner('/plan/1', { plan: { budget: 10, overBudgetAmount: 7.3 } });
+
+  expect(screen.getByText('This is the cheapest plan for your choices.')).toBeOnTheScreen();
+});
+
+test('a budget note gives the budget that leaves nothing out', async () => {
+  const note = { kind: 'budget', message: 'It left out retinol.', requiredBudget: 46 } as const;
+
+  await renderPlanner('/plan/1', { plan: { notes: [note] } });
+
+  expect(
+    screen.getByText('It left out retinol. A budget of $46 would cover it all.'),
+  ).toBeOnTheScreen();
 });

@@ -2,14 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Plan } from '@/api/generated/api';
-import {
-  ErrorState,
-  LoadingState,
-  navigateBack,
-  OfflineBanner,
-  Screen,
-  StackHeader,
-} from '@/components/ui';
+import { ErrorState, OfflineBanner } from '@/components/connected';
+import { LoadingState, navigateBack, Screen, StackHeader } from '@/components/ui';
+import { FollowPlanCard } from '@/features/routine/FollowPlanCard';
 
 import { DeletePlanButton } from '../DeletePlanButton';
 import { usePlanList } from '../usePlanList';
@@ -19,6 +14,7 @@ import {
   AvoidListChangeBanner,
   ExcludedProducts,
   LabelReminder,
+  PlanNotes,
   UnmetTypeBanners,
 } from './PlanNotices';
 import { ShoppingList } from './ShoppingList';
@@ -44,6 +40,8 @@ function PlanView({ plan }: { plan: Plan }) {
       <AvoidListChangeBanner plan={plan} />
       <BudgetCard plan={plan} />
       <UnmetTypeBanners plan={plan} />
+      <PlanNotes plan={plan} />
+      <FollowPlanCard plan={plan} />
       <Timeline plan={plan} />
       <ShoppingList plan={plan} />
       <ExcludedProducts plan={plan} />

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Plan } from '@/api/generated/api';
+import type { Plan, PlanProduct } from '@/api/generated/api';
+import { PRODUCT_STYLES } from '@/components/product/productTypes';
 import { Footnote, RowGroup, Section, Text } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
 import { formatPrice } from '../prices';
-import { PRODUCT_STYLES } from '../productTypes';
+import { useOwnedProducts } from '../useOwnedProducts';
 import { OwnershipCheckbox } from './OwnershipCheckbox';
 
 /** The timeline shows one slot at a time, so its caution can be out of view. */
@@ -23,6 +24,14 @@ function ProductCaution({ plan, productId }: { plan: Plan; productId: string }) 
 export function ShoppingList({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { coveringItems } = useOwnedProducts(plan);
+
+  function describeProduct(product: PlanProduct): string {
+    const shelfItem = coveringItems.get(product.id);
+    if (shelfItem) return t('planner.step.onShelf', { name: shelfItem.name });
+    return `${formatPrice(product, plan.currency)} · ${t(`planner.slots.${product.slots}`)}`;
+  }
+
   return (
     <Section
       title={t('planner.plan.shoppingList')}
@@ -39,7 +48,7 @@ export function ShoppingList({ plan }: { plan: Plan }) {
             <View className="flex-1">
               <Text>{product.name}</Text>
               <Text variant="caption" color="textMuted">
-                {`${formatPrice(product, plan.currency)} · ${t(`planner.slots.${product.slots}`)}`}
+                {describeProduct(product)}
               </Text>
               <ProductCaution plan={plan} productId={product.id} />
             </View>

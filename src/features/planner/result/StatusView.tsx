@@ -9,13 +9,13 @@ import {
   type PlanDepth,
 } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
+import { OfflineBanner } from '@/components/connected';
 import {
   Banner,
   Button,
   EmptyState,
   ErrorBanner,
   Footnote,
-  OfflineBanner,
   StippledSpinner,
 } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import type { Plan, PlanStep } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
+import { PRODUCT_STYLES } from '@/components/product/productTypes';
 import { Badge, Banner, Card, Text } from '@/components/ui';
+import { formatWeekdays } from '@/features/shelf/schedule/scheduleDisplay';
 import { describeAreas } from '@/i18n/areas';
 
 import { formatPrice } from '../prices';
-import { PRODUCT_STYLES } from '../productTypes';
 import { ComparisonButton } from './ComparisonButton';
 import { StepActions } from './StepActions';
 
@@ -40,19 +41,27 @@ export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <Badge color="primary" icon="locate-outline" label={t('planner.step.areas', { areas })} />
-        <Badge color="primary" icon="calendar-outline" label={step.frequency} />
+        <Badge color="primary" icon="calendar-outline" label={formatWeekdays(step.weekdays)} />
       </View>
       <View className="gap-1.5">
         <Text color="textSecondary">{step.reason}</Text>
         <Text variant="caption" color="textMuted">
           {step.instruction}
         </Text>
+        {step.intro && (
+          <Text variant="caption" color="textMuted">
+            {t('planner.step.intro', {
+              days: formatWeekdays(step.intro.weekdays),
+              count: step.intro.weekCount,
+            })}
+          </Text>
+        )}
       </View>
       {step.caution !== null && <Banner tone="warning" message={step.caution} />}
       {!suggestion.isEstimate && (
-        <ComparisonButton step={step} selectedSuggestion={suggestion} currency={plan.currency} />
+        <ComparisonButton plan={plan} step={step} selectedSuggestion={suggestion} />
       )}
-      <StepActions plan={plan} productId={step.productId} suggestion={suggestion} />
+      <StepActions plan={plan} step={step} suggestion={suggestion} />
     </Card>
   );
 }

@@ -1,8 +1,10 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Currency, Suggestion } from '@/api/generated/api';
-import { Badge, Card, Icon, LinkRow, Text, type IconName } from '@/components/ui';
+import { LinkRow } from '@/components/connected';
+import { Badge, Card, Icon, Text, type IconName } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import { formatMoney } from '@/i18n/format';
 
@@ -39,7 +41,7 @@ function Finding({ icon, color, text }: { icon: IconName; color: ColorToken; tex
   );
 }
 
-export function SuggestionCard(props: SuggestionCardProps) {
+export function SuggestionCard({ children, ...props }: PropsWithChildren<SuggestionCardProps>) {
   const { t } = useTranslation();
   const { suggestion, currency } = props;
   const { helpfulIngredients, aggravatingIngredients, safetyStatus } = suggestion;
@@ -74,6 +76,7 @@ export function SuggestionCard(props: SuggestionCardProps) {
       <Text variant="footnote" color="textMuted">
         {t('planner.suggestion.ingredients', { names: suggestion.ingredients.join(', ') })}
       </Text>
+      {children}
       <View className="mt-1 border-t border-textPrimary/8">
         {suggestion.sources.map(({ title, url }) => (
           <LinkRow key={url} url={url} label={title} />

@@ -32,6 +32,14 @@ test('the native picker sets the opened date as a local day', async () => {
   expect(listItems()).toMatchObject([{ openedAt: '2026-08-31' }]);
 });
 
+test('a chosen lead time is kept although it equals the default', async () => {
+  await pressControl('6M', 'radio');
+  await pressControl('14 days', 'radio');
+  await pressControl('Add product');
+
+  expect(listItems()).toMatchObject([{ remindLeadDays: 14 }]);
+});
+
 test('an unopened product has no opened date', async () => {
   await pressControl('Not opened yet', 'radio');
   await pressControl('Add product');

@@ -12,13 +12,16 @@ import {
 } from '@/components/ui';
 
 import { ActivesField } from './ActivesField';
+import { convertDraftToItem } from './draft';
 import { OpenedField } from './OpenedField';
 import { PeriodField } from './PeriodField';
 import { PhotoField } from './PhotoField';
 import { ReminderField } from './ReminderField';
+import { ProductTypeField, ZonesField } from './UsageFields';
 import { useItemForm, type ItemFormOptions } from './useItemForm';
 import { usePhotoPicker } from './usePhotoPicker';
 import { PlacementControl } from '../PlacementControl';
+import { ScheduleField } from '../schedule/ScheduleField';
 
 interface ItemFormProps extends ItemFormOptions {
   title: string;
@@ -66,6 +69,12 @@ export function ItemForm({ title, submitLabel, ...options }: ItemFormProps) {
           value={draft.placement}
           onChange={(placement) => changeDraft({ placement })}
         />
+        {draft.placement !== 'unsorted' && (
+          <ScheduleField
+            item={convertDraftToItem(draft)}
+            onChange={(schedule) => changeDraft({ schedule })}
+          />
+        )}
       </Card>
       <Card className="gap-4">
         <OpenedField {...fieldProps} />
@@ -74,6 +83,10 @@ export function ItemForm({ title, submitLabel, ...options }: ItemFormProps) {
       </Card>
       <Card>
         <ActivesField {...fieldProps} error={errors?.activeText} />
+      </Card>
+      <Card className="gap-4">
+        <ProductTypeField {...fieldProps} />
+        <ZonesField {...fieldProps} />
       </Card>
       <Footnote icon="lock-closed-outline" text={t('shelf.privacy')} />
       <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />

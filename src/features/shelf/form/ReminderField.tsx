@@ -24,7 +24,7 @@ export function ReminderField({ draft, onChange }: DraftFieldProps) {
     <FieldGroup label={t('shelf.form.leadDays')}>
       <LeadDayChips
         value={item.remindLeadDays ?? defaultLeadDays}
-        onChange={(days) => onChange({ remindLeadDays: days === defaultLeadDays ? null : days })}
+        onChange={(remindLeadDays) => onChange({ remindLeadDays })}
       />
       {expiry && (
         <Banner

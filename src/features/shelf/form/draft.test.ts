@@ -1,12 +1,6 @@
 import { buildShelfItem } from '@test-support/shelfItems';
 
-import {
-  convertDraftToItem,
-  createDraft,
-  getActivesForName,
-  validateDraft,
-  type Draft,
-} from './draft';
+import { convertDraftToItem, createDraft, renameDraft, validateDraft, type Draft } from './draft';
 import { createPrefilledDraft } from './prefill';
 
 function buildDraft(overrides: Partial<Draft>): Draft {
@@ -40,30 +34,41 @@ test('typed active ingredients are saved without being confirmed, and only once'
   expect(convertDraftToItem(draft).activeIngredients).toEqual(['Retinol', 'Urea']);
 });
 
-describe('getActivesForName', () => {
-  const retinolDraft = buildDraft({ name: 'Retinol', activeIngredients: ['Retinol'] });
-
-  test('adds an ingredient that the name mentions', () => {
-    expect(getActivesForName(buildDraft({}), 'Glycolic toner', [])).toEqual(['Glycolic Acid']);
+describe('renameDraft', () => {
+  const retinolDraft = buildDraft({
+    name: 'Retinol serum',
+    activeIngredients: ['Retinol'],
+    productType: 'serum',
   });
 
-  test('drops an ingredient that the name no longer mentions', () => {
-    expect(getActivesForName(retinolDraft, 'Retinol-free', [])).toEqual([]);
+  test("replaces the old name's ingredient and type with the new name's", () => {
+    expect(renameDraft(retinolDraft, 'Glycolic toner')).toMatchObject({
+      activeIngredients: ['Glycolic Acid'],
+      productType: 'toner',
+    });
   });
 
-  test('keeps the initial ingredients of a renamed item', () => {
-    expect(getActivesForName(retinolDraft, 'Night serum', ['Retinol'])).toEqual(['Retinol']);
+  test('keeps an ingredient that the label lists', () => {
+    const draft = { ...retinolDraft, ingredientNames: ['Aqua', 'Retinol'] };
+
+    expect(renameDraft(draft, 'Night serum').activeIngredients).toEqual(['Retinol']);
+  });
+
+  test('keeps the type if the new name states none', () => {
+    expect(renameDraft(retinolDraft, 'The blue one').productType).toBe('serum');
   });
 
   test('does not add back an ingredient that the user removed', () => {
-    expect(getActivesForName(buildDraft({ name: 'Retinol' }), 'Retinol serum', [])).toEqual([]);
+    expect(renameDraft(buildDraft({ name: 'Retinol' }), 'Retinol serum').activeIngredients).toEqual(
+      [],
+    );
   });
 });
 
 test.each(['{', '{"a":1}', '[1,null]', undefined])(
-  'a prefill ignores the malformed active ingredients %s',
-  (activeIngredients) => {
-    expect(createPrefilledDraft({ activeIngredients }, new Date()).activeIngredients).toEqual([]);
+  'a prefill ignores the malformed ingredient list %s',
+  (ingredientNames) => {
+    expect(createPrefilledDraft({ ingredientNames }, new Date()).ingredientNames).toEqual([]);
   },
 );
 

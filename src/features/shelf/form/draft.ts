@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
 import { mergeTerms, splitEntries } from '@/features/ingredients/termList';
 
+import { inferProductType } from '../inferProductType';
 import type { Placement, ShelfItem } from '../types';
 
 const MAX_NAME_LENGTH = 200;
@@ -58,23 +59,35 @@ export function convertDraftToItem(draft: Draft): ShelfItem {
 
 /**
  * Returns the draft's active ingredients after its name changes to `name`. They follow what the
- * name mentions, except that a removed one stays removed and `initialActives` are never dropped.
+ * name mentions, except that a removed one stays removed and one that the label lists is kept.
  */
-export function getActivesForName(
-  draft: Draft,
-  name: string,
-  initialActives: readonly string[],
-): string[] {
+function getActivesForName(draft: Draft, name: string): string[] {
   const previousActives = findActiveIngredients(draft.name);
   const nextActives = findActiveIngredients(name);
+  const isListUnread = draft.productReportId !== null && draft.ingredientNames.length === 0;
+  const listedActives = isListUnread
+    ? draft.activeIngredients
+    : findActiveIngredients(draft.ingredientNames);
   const isStale = (active: string) =>
     previousActives.includes(active) &&
     !nextActives.includes(active) &&
-    !initialActives.includes(active);
+    !listedActives.includes(active);
   return mergeTerms(
     draft.activeIngredients.filter((active) => !isStale(active)),
     nextActives.filter((active) => !previousActives.includes(active)),
   );
+}
+
+/** The type follows the name, unless it was chosen against the name or the name states none. */
+export function renameDraft(draft: Draft, name: string): Draft {
+  const previousType = inferProductType(draft.name);
+  const followsName = previousType === null || previousType === draft.productType;
+  return {
+    ...draft,
+    name,
+    activeIngredients: getActivesForName(draft, name),
+    productType: (followsName && inferProductType(name)) || draft.productType,
+  };
 }
 
 function validateName(name: string): string | undefined {

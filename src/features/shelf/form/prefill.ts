@@ -1,16 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 
+import { PRODUCT_TYPES } from '@/components/product/productTypes';
+import { ZONES } from '@/constants/skin';
 import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
 import { mergeTerms } from '@/features/ingredients/termList';
 
 import { formatIsoDate } from '../expiry';
+import { inferProductType } from '../inferProductType';
 import { ITEM_DEFAULTS, PLACEMENTS, type ShelfItem } from '../types';
 import { createDraft, type Draft } from './draft';
 
+type TextParam = 'name' | 'productReportId' | 'productType' | 'slots' | 'planId' | 'productId';
+/** These hold a JSON array of strings. */
+type ListParam = 'ingredientNames' | 'irritantNames' | 'zones';
+
 /** The query of `/shelf-item/new`. A repeated parameter arrives as an array. */
-export type PrefillParams = Partial<
-  Record<'name' | 'productReportId' | 'activeIngredients' | 'slots', string | string[]>
->;
+export type PrefillParams = Partial<Record<TextParam | ListParam, string | string[]>>;
 
 const isString = (value: unknown) => typeof value === 'string';
 
@@ -26,17 +31,27 @@ function parseStringArray(json: string): string[] {
 
 /** Returns the draft of a new item that was opened on `today`. Ignores malformed parameters. */
 export function createPrefilledDraft(params: PrefillParams, today: Date): Draft {
-  const name = isString(params.name) ? params.name : '';
+  const readParam = (key: keyof PrefillParams) => (isString(params[key]) ? params[key] : '');
+  const name = readParam('name');
+  const ingredientNames = parseStringArray(readParam('ingredientNames'));
+  const zones = ZONES.filter((zone) => parseStringArray(readParam('zones')).includes(zone));
+  const planLink = { planId: readParam('planId'), productId: readParam('productId') };
   const item: ShelfItem = {
     ...ITEM_DEFAULTS,
     id: randomUUID(),
-    productReportId: (isString(params.productReportId) && params.productReportId) || null,
+    productReportId: readParam('productReportId') || null,
     name,
     openedAt: formatIsoDate(today),
     activeIngredients: mergeTerms(
-      parseStringArray(String(params.activeIngredients)),
+      findActiveIngredients(ingredientNames),
       findActiveIngredients(name),
     ),
+    ingredientNames,
+    irritantNames: parseStringArray(readParam('irritantNames')),
+    productType:
+      PRODUCT_TYPES.find((type) => type === params.productType) ?? inferProductType(name),
+    zones: zones.length > 0 && zones.length < ZONES.length ? zones : null,
+    planLinks: planLink.planId && planLink.productId ? [planLink] : [],
   };
   return createDraft(item, PLACEMENTS.find((value) => value === params.slots) ?? 'unsorted');
 }

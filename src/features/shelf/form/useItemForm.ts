@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { navigateBack } from '@/components/ui';
 import { useAppDispatch } from '@/state/thunks';
 
-import { getActivesForName, validateDraft, type Draft } from './draft';
+import { renameDraft, validateDraft, type Draft } from './draft';
 import { saveDraft } from './saveDraft';
 
 type FormStatus = 'editing' | 'invalid' | 'saving' | 'saved' | 'failed';
@@ -32,8 +32,7 @@ export function useItemForm({ createInitialDraft, confirmSave = () => true }: It
   }
 
   function changeName(name: string) {
-    const activeIngredients = getActivesForName(draft, name, initialDraft.activeIngredients);
-    changeDraft({ name, activeIngredients });
+    setDraft((currentDraft) => renameDraft(currentDraft, name));
   }
 
   async function submitDraft() {

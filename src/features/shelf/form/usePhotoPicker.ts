@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
+import { useRecoveredPhoto } from '@/features/photoRecovery/useRecoveredPhoto';
 import { useServices } from '@/services/context';
-import type { PhotoSource } from '@/services/photoPicker';
+import type { Photo, PhotoSource } from '@/services/photoPicker';
 
 type PickerStatus = 'idle' | 'pending' | 'permissionDenied' | 'failed';
 
@@ -10,14 +11,18 @@ export function usePhotoPicker(onPicked: (uri: string) => void) {
   const { photoPicker, fileStore, resizeShelfPhoto } = useServices();
   const [status, setStatus] = useState<PickerStatus>('idle');
 
+  async function acceptPhoto(photo: Photo) {
+    const deleteOriginal = () => fileStore.deleteTemporaryFile(photo.uri);
+    onPicked(await resizeShelfPhoto(photo).finally(deleteOriginal));
+  }
+
+  useRecoveredPhoto((photo) => void acceptPhoto(photo).catch(() => setStatus('failed')));
+
   async function pickPhoto(source: PhotoSource) {
     setStatus('pending');
     try {
       const result = await photoPicker.pickPhoto(source);
-      if (result.status === 'picked') {
-        const deleteOriginal = () => fileStore.deleteTemporaryFile(result.photo.uri);
-        onPicked(await resizeShelfPhoto(result.photo).finally(deleteOriginal));
-      }
+      if (result.status === 'picked') await acceptPhoto(result.photo);
       setStatus(result.status === 'permissionDenied' ? 'permissionDenied' : 'idle');
     } catch {
       setStatus('failed');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import {
+  Banner,
   Card,
   IconButton,
   ListRow,
@@ -12,19 +13,24 @@ import {
   Screen,
   StackHeader,
 } from '@/components/ui';
+import { SinceYouStartedCard } from '@/features/progress/products/SinceYouStartedCard';
 import { useToday } from '@/hooks/clock';
+import { formatShortDate } from '@/i18n/format';
 import { useAppDispatch } from '@/state/thunks';
 
 import { getExpiry } from '../expiry';
 import { openShelfItemForm } from '../navigation';
-import { PlacementControl } from '../PlacementControl';
-import { TimingTipList } from '../tips/TimingTipList';
-import { isItemInTip, selectTipsBySlot } from '../tips/timingTips';
-import { deleteItem, moveItem } from '../undoableActions';
 import { ActiveIngredientList } from './ActiveIngredientList';
-import { FreshnessCard } from './FreshnessCard';
 import { ItemHero } from './ItemHero';
 import { ItemNotFound } from './ItemNotFound';
+import { SuspectsSheet } from '../pause/SuspectsSheet';
+import { PlacementControl } from '../PlacementControl';
+import { ScheduleField } from '../schedule/ScheduleField';
+import { shelfActions } from '../shelfSlice';
+import { TimingTipList } from '../tips/TimingTipList';
+import { isItemInTip, selectTipsBySlot } from '../tips/timingTips';
+import { deleteItem, moveItem, pauseItem, resumeItem } from '../undoableActions';
+import { FreshnessCard } from './FreshnessCard';
 import { useRouteItem } from './useRouteItem';
 
 export function ItemScreen() {
@@ -34,6 +40,7 @@ export function ItemScreen() {
   const { item, placement } = useRouteItem();
   const { am: morningTips, pm: eveningTips } = useSelector(selectTipsBySlot);
   const [isClosing, setIsClosing] = useState(false);
+  const [isSuspectsSheetOpen, setIsSuspectsSheetOpen] = useState(false);
   // After a deletion, the closing transition must not show the not-found message.
   if (!item) return isClosing ? <Screen /> : <ItemNotFound />;
 
@@ -51,12 +58,29 @@ export function ItemScreen() {
   return (
     <Screen header={<StackHeader title={t('shelf.item.title')} trailing={editButton} />}>
       <ItemHero item={item} expiry={expiry} />
+      {item.pausedAt !== null && (
+        <Banner
+          icon="pause-circle-outline"
+          title={t('shelf.pause.title', { date: formatShortDate(item.pausedAt) })}
+          message={t('shelf.pause.bannerMessage')}
+          action={{ label: t('shelf.pause.resume'), onPress: () => dispatch(resumeItem(item)) }}
+        />
+      )}
+      <SinceYouStartedCard item={item} />
       <FreshnessCard item={item} expiry={expiry} />
       <Card className="gap-4">
         <PlacementControl
           value={placement}
           onChange={(target) => target !== placement && dispatch(moveItem(item, target))}
         />
+        {placement !== 'unsorted' && (
+          <ScheduleField
+            item={item}
+            onChange={(schedule) =>
+              dispatch(shelfActions.itemsUpdated([{ id: item.id, schedule }]))
+            }
+          />
+        )}
         <ActiveIngredientList actives={item.activeIngredients} />
       </Card>
       <TimingTipList tips={tips} />
@@ -71,6 +95,14 @@ export function ItemScreen() {
           />
         )}
         <ListRow
+          icon="hand-left-outline"
+          label={t(`shelf.pause.${item.pausedAt === null ? 'action' : 'review'}`)}
+          onPress={() => {
+            if (item.pausedAt === null) dispatch(pauseItem(item));
+            setIsSuspectsSheetOpen(true);
+          }}
+        />
+        <ListRow
           isDestructive
           icon="trash-outline"
           label={t('shelf.actions.delete')}
@@ -82,6 +114,9 @@ export function ItemScreen() {
           }}
         />
       </RowGroup>
+      {isSuspectsSheetOpen && (
+        <SuspectsSheet item={item} onClose={() => setIsSuspectsSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

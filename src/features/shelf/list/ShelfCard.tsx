@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { Card, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Icon, Text, Touchable } from '@/components/ui';
 
 import { ExpirySummary } from './ExpirySummary';
 import { useItemActions, type ListedItem } from './useItemActions';
 import { openShelfItem } from '../navigation';
 import { ProductPhoto } from '../photos/ProductPhoto';
 import { usePhotoUri } from '../photos/usePhotoUri';
+import { formatWeekdays } from '../schedule/scheduleDisplay';
+import { getCurrentWeekdays } from '../schedule/weekdays';
+import { WEEKDAYS } from '../types';
 
 /** Long enough that a scroll which starts on the handle does not begin a drag. */
 const HANDLE_DRAG_DELAY_MS = 120;
@@ -34,6 +37,7 @@ export const ShelfCard = memo(function ShelfCard({
   const photo = usePhotoUri(item.photoPath);
   const actions = useItemActions(listedItem);
   const dragCard = useReorderableDrag();
+  const weekdays = getCurrentWeekdays(item.schedule, today);
 
   function startDrag() {
     void selectionAsync();
@@ -72,6 +76,16 @@ export const ShelfCard = memo(function ShelfCard({
               </View>
             )}
           </View>
+          {item.pausedAt !== null && (
+            <View className="flex-row">
+              <Badge icon="pause" label={t('shelf.pause.badge')} />
+            </View>
+          )}
+          {item.pausedAt === null && slot !== 'unsorted' && weekdays.length < WEEKDAYS.length && (
+            <View className="flex-row">
+              <Badge color="primary" icon="calendar-outline" label={formatWeekdays(weekdays)} />
+            </View>
+          )}
           <ExpirySummary item={item} today={today} />
         </View>
       </Touchable>

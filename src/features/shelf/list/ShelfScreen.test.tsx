@@ -42,13 +42,21 @@ test('retinol and glycolic acid in Evening get warning icons and a tip', async (
   await renderShelf(app);
 
   expect(screen.getAllByLabelText(CLASH_WARNING)).toHaveLength(2);
-  expect(screen.getByText(/Toner and Night serum/)).toBeOnTheScreen();
+  expect(screen.getByText('Toner may clash with Night serum')).toBeOnTheScreen();
+});
+
+test('an opened tip says that it is general', async () => {
+  saveClashingItems('pm');
+  await renderShelf(app);
+  await pressControl(/Timing tip/);
+
   expect(screen.getByText(/This is a general tip/)).toBeOnTheScreen();
 });
 
 test('moving one of two clashing products to Morning clears the warning', async () => {
   saveClashingItems('pm');
   await renderShelf(app);
+  await pressControl(/Timing tip/);
   await pressControl('Move Toner to Morning');
 
   expect(screen.queryByLabelText(CLASH_WARNING)).toBeNull();

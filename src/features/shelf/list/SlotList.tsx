@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSelector } from 'react-redux';
 
@@ -9,15 +8,13 @@ import { SLOT_ICONS } from '@/constants/slotIcons';
 import { useToday } from '@/hooks/clock';
 import { useAppDispatch } from '@/state/thunks';
 
-import { ReminderBanner } from '../reminders/ReminderBanner';
 import { selectItemsBySlot, shelfActions } from '../shelfSlice';
-import { TimingTipList } from '../tips/TimingTipList';
-import { isItemInTip, selectTipsBySlot } from '../tips/timingTips';
-import type { Slot } from '../types';
-import { ExpiredBanner } from './ExpiredBanner';
 import { ItemActionsSheet } from './ItemActionsSheet';
 import { ShelfCard } from './ShelfCard';
 import { ShelfFooter } from './ShelfFooter';
+import { isItemInTip, selectTipsBySlot } from '../tips/timingTips';
+import type { Slot } from '../types';
+import { ShelfNotices } from './ShelfNotices';
 import type { ListedItem } from './useItemActions';
 
 // A drag shifts each cell by its measured height, so the cells hold the spacing and `gap` is 0.
@@ -56,15 +53,7 @@ export function SlotList({ slot, onAdd }: { slot: Slot; onAdd: () => void }) {
             onOpenActions={setSheetItem}
           />
         )}
-        ListHeaderComponent={
-          <View className="gap-3">
-            <ReminderBanner />
-            <ExpiredBanner today={today} />
-            <TimingTipList tips={tips} />
-            {/* Adds a final gap only if a banner precedes it. */}
-            <View />
-          </View>
-        }
+        ListHeaderComponent={<ShelfNotices tips={tips} today={today} />}
         ListEmptyComponent={
           <EmptyState
             icon={SLOT_ICONS[slot]}

@@ -8,8 +8,8 @@ import { useAppDispatch } from '@/state/thunks';
 import { reconcileReminders } from './reconcileReminders';
 import { selectReminderStatus } from '../shelfSlice';
 
-/** Says why reminders are not scheduled, and shows nothing while they are. */
-export function ReminderBanner() {
+/** Returns why reminders are not scheduled and how to fix it, or null while they are. */
+export function useReminderProblem() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { openSystemSettings } = useServices();
@@ -20,12 +20,15 @@ export function ReminderBanner() {
     permissionDenied: { label: t('common.openSettings'), onPress: openSystemSettings },
     failed: { label: t('common.retry'), onPress: () => dispatch(reconcileReminders()) },
   };
-  return (
-    <Banner
-      icon="notifications-off-outline"
-      title={t(`shelf.reminders.${status}.title`)}
-      message={t(`shelf.reminders.${status}.message`)}
-      action={actions[status]}
-    />
-  );
+  return {
+    icon: 'notifications-off-outline' as const,
+    title: t(`shelf.reminders.${status}.title`),
+    message: t(`shelf.reminders.${status}.message`),
+    action: actions[status],
+  };
+}
+
+export function ReminderBanner() {
+  const problem = useReminderProblem();
+  return problem && <Banner {...problem} />;
 }

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import { getTimeZone } from '@/api/timeZone';
+import { routineActions } from '@/features/routine/routineSlice';
 import { endSession, startSession } from '@/state/session';
 import { TEST_USER_ID } from '@test-support/app';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
@@ -72,6 +73,18 @@ describe('with 100 items', () => {
 
   test('only the earliest 60 are pending, within the iOS limit of 64', () => {
     expect(listPendingIndexes()).toEqual(createRange(0, 60));
+  });
+
+  test('routine reminders count toward the same limit', async () => {
+    app.store.dispatch(routineActions.reminderTimeChanged({ slot: 'pm', time: '21:30' }));
+    await runReconciliation();
+
+    expect(app.notifications.pending).toHaveLength(60);
+    expect(app.notifications.pending.at(-1)).toMatchObject({
+      id: 'routine-pm',
+      localTime: '2027-01-09T21:30',
+      repeatsDaily: true,
+    });
   });
 
   test('later reminders are scheduled as earlier ones are delivered', async () => {

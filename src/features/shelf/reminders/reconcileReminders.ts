@@ -1,6 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { getTimeZone } from '@/api/timeZone';
+import { listRoutineNotifications } from '@/features/routine/reminders';
+import { selectReminderTimes } from '@/features/routine/routineSlice';
 import { createSerialQueue } from '@/services/serialQueue';
 import type { LocalNotification, Notifications } from '@/services/shelf/notifications';
 import { selectUserId } from '@/state/session';
@@ -55,12 +57,18 @@ function scheduleReminders(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { notifications } }) => {
     const pendingIds = await notifications.listPendingIds();
     const now = new Date();
+    const timeZone = getTimeZone();
     const requiredSchedule = createSchedule({
       items: selectShelfItems(getState()),
       defaultLeadDays: selectDefaultLeadDays(getState()),
       deliveredRecords: findDeliveredRecords(selectReminderRecords(getState()), pendingIds, now),
+      routineNotifications: listRoutineNotifications(
+        selectReminderTimes(getState()),
+        now,
+        timeZone,
+      ),
       now,
-      timeZone: getTimeZone(),
+      timeZone,
     });
 
     let permission = await notifications.getPermission();
@@ -80,7 +88,7 @@ function scheduleReminders(userId: string): AppThunk<Promise<void>> {
 const enqueueTask = createSerialQueue();
 
 /**
- * Makes the pending notifications equal to the signed-in user's shelf, or cancels all of them if
+ * Makes the pending notifications equal to the signed-in user's reminders, or cancels them all if
  * no user is signed in. Calls run in sequence. A failure sets `reminderStatus` and does not reject.
  */
 export function reconcileReminders(): AppThunk<Promise<void>> {

@@ -38,26 +38,35 @@ interface ScheduleInput {
   items: readonly ShelfItem[];
   defaultLeadDays: number;
   deliveredRecords: ReminderRecords;
+  /** These count toward `MAX_PENDING_COUNT` before any expiry reminder. */
+  routineNotifications?: readonly LocalNotification[];
   now: Date;
   timeZone: string;
 }
 
 export interface Schedule {
-  /** The notifications that should be pending, earliest first. Their ids are item ids. */
+  /** The notifications that should be pending. An expiry reminder has its item's id. */
   notifications: LocalNotification[];
   /** The records of `notifications`, and of the delivered reminders that still apply. */
   records: ReminderRecords;
 }
 
 export function createSchedule(input: ScheduleInput): Schedule {
-  const { items, defaultLeadDays, deliveredRecords, now, timeZone } = input;
+  const {
+    items,
+    defaultLeadDays,
+    deliveredRecords,
+    routineNotifications = [],
+    now,
+    timeZone,
+  } = input;
   const reminders = sortByExpiry(items, now).map(({ item, expiry }) => {
     const leadDays = item.remindLeadDays ?? defaultLeadDays;
     return { item, expiryDate: expiry.date, leadDays, daysUntilDue: expiry.daysLeft - leadDays };
   });
   reminders.sort((first, second) => first.daysUntilDue - second.daysUntilDue);
 
-  const schedule: Schedule = { notifications: [], records: {} };
+  const schedule: Schedule = { notifications: [...routineNotifications], records: {} };
   for (const { item, expiryDate, leadDays } of reminders) {
     const dueDate = getDueDate(expiryDate, leadDays);
     const reminderTime = getReminderTime(expiryDate, leadDays, now);

@@ -53,3 +53,10 @@ test('a tip reports a product that the move would clash with', () => {
 
   expect(findTimingTips(routines, 'pm')).toMatchObject([{ targetConflict: { id: 'Vitamin C' } }]);
 });
+
+test('no move is offered toward a product that is in both routines', () => {
+  const retinol = buildProduct('Retinol');
+  const routines = { am: [retinol], pm: [retinol, buildProduct('Glycolic Acid')] };
+
+  expect(findTimingTips(routines, 'pm')).toMatchObject([{ canMove: false }]);
+});

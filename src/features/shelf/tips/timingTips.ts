@@ -1,32 +1,33 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findActiveFamilies, type RoutineSlot } from '@/features/ingredients/activeIngredients';
+import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
 import { findClashes, type Clash } from '@/features/ingredients/clashes';
 
-import { selectItemsBySlot } from '../shelfSlice';
-import type { ShelfItem, Slot } from '../types';
+import { listFamilyIds } from '../schedule/usageRules';
+import { getWeekdays, haveCommonWeekday } from '../schedule/weekdays';
+import { selectRoutines } from '../shelfSlice';
+import type { Routines, ShelfItem, Slot } from '../types';
 
-/** Advice to take `item` out of `slot` and use it in `clash.first.betterSlot`. */
+/** Advice to separate `item` from the items that it clashes with in `slot`. */
 export interface TimingTip {
   slot: RoutineSlot;
   item: ShelfItem;
   otherItem: ShelfItem;
   /** The clash of `item` (`first`) with `otherItem` (`second`). */
   clash: Clash;
-  /** `otherItem`, and every further item in `slot` that the move separates from `item`. */
+  /** `otherItem`, and every further item in `slot` that `item` should be separated from. */
   clashingItems: ShelfItem[];
-  /** An item that is only in the better slot and also clashes with `item`. */
+  /** An item that `item` would newly clash with in `clash.first.betterSlot`. */
   targetConflict: ShelfItem | undefined;
+  canMove: boolean;
 }
 
-type Routines = Record<RoutineSlot, readonly ShelfItem[]>;
-
-/** Items with the same families have the same clashes, so one comparison serves a whole group. */
-function groupByFamilies(items: readonly ShelfItem[]): ShelfItem[][] {
+/** Items with the same families and weekdays have the same clashes, so one comparison serves all. */
+function groupEquivalentItems(items: readonly ShelfItem[]): ShelfItem[][] {
   const groups = new Map<string, ShelfItem[]>();
   for (const item of items) {
-    const families = item.activeIngredients.flatMap((active) => findActiveFamilies(active));
-    const key = [...new Set(families.map(({ id }) => id))].sort().join();
+    const familyIds = listFamilyIds(item.activeIngredients).sort();
+    const key = [...familyIds, ...getWeekdays(item.schedule)].join();
     groups.set(key, [...(groups.get(key) ?? []), item]);
   }
   return [...groups.values()];
@@ -35,18 +36,18 @@ function groupByFamilies(items: readonly ShelfItem[]): ShelfItem[][] {
 function findGroupClashes(item: ShelfItem, groups: ShelfItem[][]) {
   return groups.flatMap((group) => {
     const otherItem = group.find((member) => member !== item);
-    if (!otherItem) return [];
+    if (!otherItem || !haveCommonWeekday(item.schedule, otherItem.schedule)) return [];
     const clashes = findClashes(item.activeIngredients, otherItem.activeIngredients);
     return clashes.map((clash) => ({ clash, otherItem, group }));
   });
 }
 
-/** One tip for each item that should leave `slot`. */
+/** One tip for each item that clashes in `slot` and would suit the other slot better. */
 export function findTimingTips(routines: Routines, slot: RoutineSlot): TimingTip[] {
   const items = routines[slot];
-  const groups = groupByFamilies(items);
+  const groups = groupEquivalentItems(items);
   const targetItems = routines[slot === 'am' ? 'pm' : 'am'];
-  const targetGroups = groupByFamilies(targetItems.filter((item) => !items.includes(item)));
+  const targetGroups = groupEquivalentItems(targetItems);
 
   return items.flatMap((item) => {
     const matches = findGroupClashes(item, groups).filter(
@@ -54,13 +55,19 @@ export function findTimingTips(routines: Routines, slot: RoutineSlot): TimingTip
     );
     if (!matches[0]) return [];
     const { clash, otherItem } = matches[0];
+    const groupMembers = new Set(matches.flatMap(({ group }) => group));
+    const targetConflict = targetItems.includes(item)
+      ? undefined
+      : findGroupClashes(item, targetGroups)[0]?.otherItem;
+    const leavesMorningWithoutSunscreen = slot === 'am' && item.productType === 'sunscreen';
     return {
       slot,
       item,
       otherItem,
       clash,
-      clashingItems: matches.flatMap(({ group }) => group),
-      targetConflict: findGroupClashes(item, targetGroups)[0]?.otherItem,
+      clashingItems: [...groupMembers].filter((member) => member !== item),
+      targetConflict,
+      canMove: !targetConflict && !leavesMorningWithoutSunscreen,
     };
   });
 }
@@ -70,10 +77,10 @@ export function isItemInTip(tip: TimingTip, item: ShelfItem): boolean {
 }
 
 export const selectTipsBySlot = createSelector(
-  [selectItemsBySlot],
-  (itemsBySlot): Record<Slot, TimingTip[]> => ({
-    am: findTimingTips(itemsBySlot, 'am'),
-    pm: findTimingTips(itemsBySlot, 'pm'),
+  [selectRoutines],
+  (routines): Record<Slot, TimingTip[]> => ({
+    am: findTimingTips(routines, 'am'),
+    pm: findTimingTips(routines, 'pm'),
     unsorted: [],
   }),
 );

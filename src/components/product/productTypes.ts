@@ -1,6 +1,7 @@
 import type { ProductType } from '@/api/generated/api';
-import type { ContainerShape } from '@/components/product/containerShapes';
 import type { ColorToken } from '@/constants/colors';
+
+import type { ContainerShape } from './containerShapes';
 
 export const PRODUCT_STYLES: Record<ProductType, { shape: ContainerShape; tint: ColorToken }> = {
   cleanser: { shape: 'pump', tint: 'oil' },
@@ -14,4 +15,5 @@ export const PRODUCT_STYLES: Record<ProductType, { shape: ContainerShape; tint: 
   sunscreen: { shape: 'tube', tint: 'breakouts' },
 };
 
+/** In order of application. */
 export const PRODUCT_TYPES = Object.keys(PRODUCT_STYLES) as ProductType[];

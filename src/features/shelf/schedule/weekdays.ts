@@ -1,7 +1,9 @@
 import { getISODay } from 'date-fns/getISODay';
 
-import { formatIsoDate } from './expiry';
-import { WEEKDAYS, type Schedule, type Weekday } from './types';
+import type { Weekday } from '@/api/generated/api';
+
+import { formatIsoDate } from '../expiry';
+import { WEEKDAYS, type Schedule } from '../types';
 
 export function getWeekday(date: Date): Weekday {
   return WEEKDAYS[getISODay(date) - 1] as Weekday;
@@ -17,9 +19,12 @@ export function getCurrentIntro(schedule: Schedule | null, date: Date): Schedule
   return schedule?.intro && formatIsoDate(date) < schedule.intro.endsAt ? schedule.intro : null;
 }
 
+export function getCurrentWeekdays(schedule: Schedule | null, date: Date): readonly Weekday[] {
+  return getCurrentIntro(schedule, date)?.weekdays ?? getWeekdays(schedule);
+}
+
 export function isScheduledOn(schedule: Schedule | null, date: Date): boolean {
-  const weekdays = getCurrentIntro(schedule, date)?.weekdays ?? getWeekdays(schedule);
-  return weekdays.includes(getWeekday(date));
+  return getCurrentWeekdays(schedule, date).includes(getWeekday(date));
 }
 
 export function haveCommonWeekday(first: Schedule | null, second: Schedule | null): boolean {

@@ -1,0 +1,41 @@
+import { expect, test } from '@playwright/test';
+
+import { buildShelfItem } from '@test-support/shelfItems';
+
+import { pressButton } from '../support/account';
+import { createPlan } from '../support/planner';
+import { captureScreen } from '../support/screenshots';
+import { createAccount, openApp, signIn } from '../support/sessions';
+import { openShelf } from '../support/shelf';
+
+test('the routine of a full shelf', async ({ page }) => {
+  await signIn(page, { email: 'max@example.com', tier: 'max', hasHistory: true }, '/routine');
+  await page.getByRole('radio', { name: /Evening/ }).click();
+  await page.getByRole('checkbox', { name: /Gentle gel cleanser/ }).check();
+  await expect(page.getByTestId('plan-card')).toBeVisible();
+  await captureScreen(page, 'routine-evening');
+
+  await page.getByRole('radio', { name: /Sunday/ }).click();
+  await page.getByRole('radio', { name: /Morning/ }).click();
+  await captureScreen(page, 'routine-morning-tip');
+
+  await page.getByRole('button', { name: /Routine reminders/ }).click();
+  await page.getByRole('switch', { name: 'Evening reminder' }).click();
+  await captureScreen(page, 'routine-reminders');
+});
+
+test('a suggested schedule', async ({ page }) => {
+  const name = 'Overnight renewal concentrate with encapsulated retinal 0.1% and ceramides';
+  await openShelf(page, [buildShelfItem(name, { activeIngredients: ['Retinal'] })], 'free');
+  await page.getByRole('tab', { name: 'Routine' }).click();
+  await page.getByRole('checkbox', { name: /Overnight/ }).check();
+  await captureScreen(page, 'routine-suggestion');
+});
+
+test('a followed plan', async ({ page }) => {
+  const account = await createAccount(page);
+  await openApp(page, account, await createPlan(page, account, { kind: 'pore', slots: 'pm' }));
+  await pressButton(page, 'Follow this plan');
+  await page.getByRole('radio', { name: /Monday/ }).click();
+  await captureScreen(page, 'routine-followed-plan');
+});

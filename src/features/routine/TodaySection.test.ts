@@ -1,0 +1,177 @@
+import { screen } from 'expo-router/testing-library';
+
+import { shelfActions } from '@/features/shelf/shelfSlice';
+import type { ShelfItem } from '@/features/shelf/types';
+import { buildEntitlement } from '@test-support/entitlements';
+import { advanceTime, flushUpdates, pressControl } from '@test-support/interactions';
+import { renderPlanner } from '@test-support/planner';
+import { buildShelfItem } from '@test-support/shelfItems';
+
+import { selectFollowedPlan } from './routineSlice';
+
+const SATURDAY_EVENING = new Date('2027-01-09T20:00');
+
+const cream = buildShelfItem('Cream', { productType: 'moisturizer' });
+const toner = buildShelfItem('Toner', {
+  productType: 'toner',
+  activeIngredients: ['Salicylic Acid'],
+});
+const serum = buildShelfItem('Night serum', {
+  activeIngredients: ['Retinol'],
+  zones: ['left_cheek', 'right_cheek'],
+});
+
+beforeEach(() => jest.useFakeTimers({ now: SATURDAY_EVENING }));
+
+async function renderWithShelf(items: ShelfItem[], url = '/routine', options = {}) {
+  const app = await renderPlanner(url, options);
+  await flushUpdates(() => {
+    for (const item of items) app.store.dispatch(shelfActions.itemSaved({ item, placement: 'pm' }));
+  });
+  return app;
+}
+
+async function moveClockTo(localTime: string) {
+  jest.setSystemTime(new Date(localTime));
+  await advanceTime(60_000);
+}
+
+const getCard = () => screen.getByTestId('routine-card');
+
+describe('with the shelf', () => {
+  test('the steps are in order of application, each with its area', async () => {
+    await renderWithShelf([cream, serum]);
+
+    expect(getCard()).toHaveTextContent(
+      /Tonight.*Retinol night.*Night serumCheeks.*CreamWhole face/,
+    );
+  });
+
+  test('a tick counts toward the evening and sends no request', async () => {
+    const { requestSpy } = await renderWithShelf([cream, serum]);
+    requestSpy.mockClear();
+
+    await pressControl(/Cream/, 'checkbox');
+
+    expect(getCard()).toHaveTextContent(/1 of 2 done/);
+    expect(requestSpy).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['2027-01-10T01:00', /Tonight · All done/],
+    ['2027-01-10T20:00', /Tonight · 1 step/],
+  ])('after a tick on the evening of 9 January, %s shows %s', async (localTime, expectedText) => {
+    await renderWithShelf([cream]);
+    await pressControl(/Cream/, 'checkbox');
+
+    await moveClockTo(localTime);
+
+    expect(getCard()).toHaveTextContent(expectedText);
+  });
+
+  test('a future day cannot be ticked', async () => {
+    await renderWithShelf([cream]);
+
+    await pressControl(/Sunday/, 'radio');
+
+    expect(screen.getByRole('checkbox', { name: /Cream/ })).toBeDisabled();
+  });
+
+  test('an active stays daily until its suggested schedule is accepted', async () => {
+    await renderWithShelf([serum]);
+    expect(screen.getAllByRole('radio', { name: /Retinol night/ })).toHaveLength(7);
+
+    await pressControl('Use these days');
+
+    expect(screen.getAllByRole('radio', { name: /Retinol night/ })).toHaveLength(1);
+  });
+
+  test('a declined schedule is not suggested again', async () => {
+    await renderWithShelf([serum]);
+
+    await pressControl('Keep daily');
+
+    expect(screen.queryByText(/some days off/)).toBeNull();
+  });
+
+  test('a timing tip puts a clashing pair on alternate nights', async () => {
+    await renderWithShelf([serum, toner]);
+
+    await pressControl('Use them on alternate nights');
+
+    expect(getCard()).toHaveTextContent(/Toner rests tonight, so it doesn't meet Night serum\./);
+    expect(screen.queryByText('Timing tip')).toBeNull();
+  });
+
+  test('a paused product is no step and has no clash', async () => {
+    await renderWithShelf([serum, { ...toner, pausedAt: '2027-01-02' }]);
+
+    expect(screen.queryByText(/Toner/)).toBeNull();
+  });
+
+  test('a step warns about an avoided ingredient family', async () => {
+    const responses = { 'GET /profile': { data: { avoidIngredients: ['Retinoids'] } } };
+
+    await renderWithShelf([serum], '/routine', { responses });
+
+    expect(await screen.findByText('Check first: you avoid Retinoids')).toBeOnTheScreen();
+  });
+});
+
+describe('with a followed plan', () => {
+  async function followPlan(items: ShelfItem[] = []) {
+    const responses = { 'GET /entitlement': { data: buildEntitlement('free') } };
+    const app = await renderWithShelf(items, '/plan/1', { responses });
+    await pressControl('Follow this plan');
+    return app;
+  }
+
+  test('a Free user without a shelf gets its steps and their cautions', async () => {
+    await followPlan();
+
+    expect(getCard()).toHaveTextContent(/Retinol serum.*Starting slowly until 23 Jan.*pregnant/);
+  });
+
+  test('the gradual start ends after two weeks', async () => {
+    await followPlan();
+    expect(screen.getAllByRole('radio', { name: /Retinol night/ })).toHaveLength(1);
+
+    await moveClockTo('2027-01-25T20:00');
+
+    expect(screen.getAllByRole('radio', { name: /Retinol night/ })).toHaveLength(2);
+  });
+
+  test('a step has the name of the shelf product that covers it', async () => {
+    await followPlan([serum]);
+
+    expect(screen.getByTestId('routine-step')).toHaveTextContent(/Night serum/);
+  });
+
+  test('a step is omitted while the product with its active is paused', async () => {
+    await followPlan([{ ...serum, pausedAt: '2027-01-02' }]);
+
+    await pressControl(/Evening/, 'radio');
+
+    expect(screen.queryByTestId('routine-step')).toBeNull();
+  });
+
+  test('the steps show after a restart without a server', async () => {
+    await followPlan();
+    screen.unmount();
+
+    await renderPlanner('/routine', {
+      responses: { 'GET /plans': 'unreachable', 'GET /plans/1': 'unreachable' },
+    });
+
+    expect(getCard()).toHaveTextContent(/Retinol serum/);
+  });
+
+  test('deleting the plan stops following it', async () => {
+    const { store } = await followPlan();
+
+    await pressControl(/^Delete Full routine/);
+    await pressControl('Delete');
+
+    expect(selectFollowedPlan(store.getState())).toBeNull();
+  });
+});

@@ -1,0 +1,62 @@
+import { t } from 'i18next';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { formatIsoDate } from '@/features/shelf/expiry';
+import { selectRoutines, selectShelfItems } from '@/features/shelf/shelfSlice';
+import { useCurrentMinute, useToday } from '@/hooks/clock';
+
+import { classifyNight, getRoutineTime, listDueSteps, type RoutineTime } from './day';
+import { selectFollowedPlan, selectTicks } from './routineSlice';
+import { listPlanSteps, listShelfSteps, type RoutineStep } from './steps';
+
+export interface SlotProgress {
+  title: string;
+  dueSteps: RoutineStep[];
+  /** The ids of the `dueSteps` that are ticked. */
+  doneIds: string[];
+  isDone: boolean;
+}
+
+export type Routine = ReturnType<typeof useRoutine>;
+
+/** Reads only the device's state, so it works offline. */
+export function useRoutine() {
+  const followedPlan = useSelector(selectFollowedPlan);
+  const items = useSelector(selectShelfItems);
+  const routines = useSelector(selectRoutines);
+  const ticks = useSelector(selectTicks);
+  const today = useToday();
+  const now = getRoutineTime(new Date(useCurrentMinute()));
+  const steps = useMemo(
+    () => (followedPlan ? listPlanSteps(followedPlan, items, today) : listShelfSteps(routines)),
+    [followedPlan, items, routines, today],
+  );
+  const hasActiveNights = classifyNight(steps.pm) !== 'rest';
+  const otherSlot = now.slot === 'am' ? 'pm' : 'am';
+  const currentTime: RoutineTime = steps[now.slot].length > 0 ? now : { ...now, slot: otherSlot };
+
+  function getProgress({ date, slot }: RoutineTime): SlotProgress {
+    const dueSteps = listDueSteps(steps[slot], date);
+    const tickedIds = ticks[formatIsoDate(date)]?.[slot] ?? [];
+    const doneIds = dueSteps.map(({ id }) => id).filter((id) => tickedIds.includes(id));
+    return {
+      title:
+        slot === 'pm' && hasActiveNights
+          ? t(`routine.nights.${classifyNight(dueSteps)}`)
+          : t(`routine.slotTitles.${slot}`),
+      dueSteps,
+      doneIds,
+      isDone: dueSteps.length > 0 && doneIds.length === dueSteps.length,
+    };
+  }
+
+  return {
+    followedPlan,
+    steps,
+    isEmpty: steps.am.length + steps.pm.length === 0,
+    hasActiveNights,
+    currentTime,
+    getProgress,
+  };
+}
