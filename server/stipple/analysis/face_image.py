@@ -13,7 +13,7 @@ import numpy as np
 from stipple.analysis import zones
 from stipple.analysis.face import get_bounding_box
 from stipple.analysis.face_model import CanonicalMesh
-from stipple.analysis.imaging import fill_polygon
+from stipple.analysis.imaging import fill_polygon, trim_to_blocks
 from stipple.analysis.subject import Subject
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import ByteImage, FloatArray, IntArray, Mask
@@ -49,26 +49,11 @@ class DetailPatch:
     origin: FloatArray
     """The top left corner, in pixels of the color image."""
 
-    def crop_map(self, face_map: FloatArray, shape: tuple[int, ...]) -> FloatArray:
-        """Return the part of a map of the color image under this patch, resized to `shape`."""
-        x_scale, y_scale = self._compute_scales(shape)
-        x, y = self.locate_points(np.zeros(2), shape)
-        transform = np.array([[x_scale, 0, x], [0, y_scale, y]])
-        flags = cv2.INTER_NEAREST | cv2.WARP_INVERSE_MAP
-        return cv2.warpAffine(face_map, transform, shape[::-1], flags=flags)
-
-    def locate_points(self, points: FloatArray, shape: tuple[int, ...]) -> FloatArray:
-        """Convert `points` of this patch, resized to `shape`, to pixels of the color image."""
-        return np.asarray(self.origin + (points + 0.5) * self._compute_scales(shape) - 0.5)
-
-    def _compute_scales(self, shape: tuple[int, ...]) -> FloatArray:
-        return np.divide(self.luma.shape, shape)[::-1] * PIXELS_PER_MM / self.pixels_per_mm
-
 
 @dataclass(frozen=True)
 class FaceImage:
     rgb: ByteImage
-    """(height, width, 3) sRGB at `PIXELS_PER_MM`."""
+    """(height, width, 3) sRGB at `PIXELS_PER_MM`, in whole millimeters."""
     box: Box
     """The part of the photo that `rgb` shows."""
     photo_pixels_per_mm: float
@@ -134,7 +119,7 @@ def crop_face(subject: Subject, mesh: CanonicalMesh) -> FaceImage:
 
     down_axis = complex(*face.rotation[:2, 1])
     return FaceImage(
-        rgb=photo.read_region(box, scale),
+        rgb=trim_to_blocks(photo.read_region(box, scale), PIXELS_PER_MM),
         box=box,
         photo_pixels_per_mm=face.pixels_per_mm,
         landmarks=((points - box[:2]) * scale).astype(np.float32),

@@ -9,7 +9,7 @@ from stipple.analysis.appearance.oil import measure_oil
 from stipple.analysis.appearance.redness import measure_redness
 from stipple.analysis.imaging import MM2_PER_CM2
 from stipple.analysis.measurement import Measurement, concatenate_marks
-from stipple.analysis.pores.blackheads import measure_blackheads
+from stipple.analysis.pores.blackheads import MIN_CERTAIN_WEIGHT, measure_blackheads
 from stipple.analysis.pores.detection import detect_pores, list_visible_pores
 from stipple.analysis.pores.relief import create_relief
 from stipple.analysis.pores.shape import measure_shapes
@@ -31,16 +31,17 @@ class FaceMeasurement:
 def measure_face(skin: Skin) -> FaceMeasurement:
     """Each mark counts for one metric, and the later metrics skip it."""
     reliefs = {zone: create_relief(skin, zone) for zone in skin.visible_zones}
-    blackheads = measure_blackheads(skin, reliefs)
-    blackhead_mask = blackheads.marks.draw_mask(skin.image.shape)
+    pores = {zone: detect_pores(relief) for zone, relief in reliefs.items()}
+    blackheads = measure_blackheads(skin, reliefs, pores)
+    is_certain = blackheads.marks.weights >= MIN_CERTAIN_WEIGHT
+    blackhead_mask = blackheads.marks.select(is_certain).draw_mask(skin.image.shape)
 
     blobs = find_blobs(skin)
-    inflammation = rate_inflammation(blobs)
+    inflammation = rate_inflammation(skin, blobs)
     breakouts = measure_breakouts(skin, blobs, inflammation)
-    dark_spots = measure_dark_spots(skin, blobs, inflammation, blackhead_mask)
+    dark_spots = measure_dark_spots(skin, blobs, inflammation)
     spot_mask = concatenate_marks([breakouts.marks, dark_spots.marks]).draw_mask(skin.image.shape)
 
-    pores = {zone: detect_pores(relief) for zone, relief in reliefs.items()}
     pore_marks = concatenate_marks(
         [list_visible_pores(reliefs[zone], pores[zone]) for zone in pores]
     )
@@ -48,7 +49,7 @@ def measure_face(skin: Skin) -> FaceMeasurement:
     return FaceMeasurement(
         metrics={
             Metric.PORE_SIZE: pore_visibility,
-            Metric.OIL: measure_oil(skin, spot_mask),
+            Metric.OIL: measure_oil(skin, spot_mask | blackhead_mask),
             Metric.REDNESS: measure_redness(skin, breakouts.marks.draw_mask(skin.image.shape)),
             Metric.DARK_SPOTS: dark_spots,
             Metric.BREAKOUTS: breakouts,

@@ -9,6 +9,7 @@ from stipple.analysis.blur import measure_blur
 from stipple.analysis.face_image import FaceImage, crop_face
 from stipple.analysis.face_model import CanonicalMesh
 from stipple.analysis.lighting import Lighting, measure_lighting
+from stipple.analysis.occlusion import measure_mid_face_cover
 from stipple.analysis.skin import Skin, extract_skin
 from stipple.analysis.subject import Subject
 from stipple.analysis.thresholds import MIN_QUALITY_SCORE, Threshold
@@ -42,7 +43,7 @@ def accept_subject(subject: Subject, mesh: CanonicalMesh) -> tuple[Skin, PhotoQu
     lighting = measure_lighting(image)
     lighting_score = enforce_checks(check_lighting(subject, image, lighting), pixels_per_mm)
     skin = extract_skin(image, lighting)
-    skin_score = enforce_checks(check_skin(skin), pixels_per_mm)
+    skin_score = enforce_checks(check_skin(subject, skin), pixels_per_mm)
     grain = quality.measure_grain(image)
     detail_score = enforce_checks(check_detail(skin, grain), pixels_per_mm)
 
@@ -83,9 +84,9 @@ def check_lighting(subject: Subject, image: FaceImage, lighting: Lighting) -> It
     yield Check(RejectionCode.NOT_IN_COLOR, chroma_spread, thresholds.CHROMA_SPREAD)
 
 
-def check_skin(skin: Skin) -> Iterator[Check]:
+def check_skin(subject: Subject, skin: Skin) -> Iterator[Check]:
     """Yield cover first, because a mask's color would pass for the light's."""
-    cover = quality.measure_mid_face_cover(skin)
+    cover = measure_mid_face_cover(skin, subject.face.presence)
     yield Check(RejectionCode.FACE_COVERED, cover, thresholds.MID_FACE_COVER)
     color_cast = quality.measure_color_cast(skin.image)
     yield Check(RejectionCode.COLORED_LIGHT, color_cast, thresholds.COLOR_CAST)

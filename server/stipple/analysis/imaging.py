@@ -45,9 +45,9 @@ def compute_ramp(values: FloatArray, start: float, end: float) -> FloatArray:
     return np.clip((values - start) / (end - start), 0, 1)
 
 
-def close_image(image: FloatArray, height: float, width: float) -> FloatArray:
-    """Fill the dark features that a rectangle of that size does not fit into."""
-    kernel = np.ones((round(height) | 1, round(width) | 1), np.uint8)
+def close_image(image: FloatArray, width: float, height: float | None = None) -> FloatArray:
+    """Fill the dark features that a rectangle, by default a square, does not fit into."""
+    kernel = np.ones((round(height or width) | 1, round(width) | 1), np.uint8)
     return cv2.morphologyEx(image, cv2.MORPH_CLOSE, kernel)
 
 
@@ -99,8 +99,24 @@ def sample_map(image: FloatArray, points: FloatArray) -> FloatArray:
     return pixels.take(compute_flat_indices(points, image.shape[:2]), axis=0)
 
 
-def sample_rings(image: FloatArray, centers: IntArray, radius: float) -> FloatArray:
+def sample_rings(image: FloatArray, centers: FloatArray, radii: FloatArray | float) -> FloatArray:
     """Return (2, n, 8, ...): for each of n `centers`, the two ends of eight diameters."""
     angles = np.linspace(0, np.pi, 8, endpoint=False)
-    offsets = np.round(radius * np.column_stack([np.cos(angles), np.sin(angles)]))
-    return sample_map(image, centers[:, np.newaxis] + np.array([[offsets], [-offsets]]))
+    offsets = np.multiply.outer(
+        np.atleast_1d(radii), np.column_stack([np.cos(angles), np.sin(angles)])
+    )
+    return sample_map(image, centers[:, np.newaxis] + np.round([offsets, -offsets]))
+
+
+def trim_to_blocks(image: FloatArray, size: int) -> FloatArray:
+    """Crop the bottom and the right of `image` to multiples of `size`."""
+    height, width = (length - length % size for length in image.shape[:2])
+    return image[:height, :width].copy()
+
+
+def average_blocks(image: FloatArray, size: int) -> FloatArray:
+    return reduce_image(image, 1 / size)
+
+
+def enlarge_image(image: FloatArray, factor: int) -> FloatArray:
+    return cv2.resize(image, None, None, factor, factor, cv2.INTER_LINEAR)

@@ -112,3 +112,11 @@ def blend_cheeks(zone_values: dict[Zone, float]) -> dict[Zone, float]:
     left, right = (zone_values[cheek] + EPSILON for cheek in CHEEKS)
     gain = (right / left) ** OTHER_CHEEK_WEIGHT
     return zone_values | {Zone.LEFT_CHEEK: left * gain, Zone.RIGHT_CHEEK: right / gain}
+
+
+def limit_bearded_chin(skin: Skin, zone_values: dict[Zone, float]) -> dict[Zone, float]:
+    """Cap a bearded chin at the highest other zone, because its stray hairs are dark dots too."""
+    other_values = [value for zone, value in zone_values.items() if zone is not Zone.CHIN]
+    if Zone.CHIN not in zone_values or not other_values or not skin.has_beard:
+        return zone_values
+    return zone_values | {Zone.CHIN: min(zone_values[Zone.CHIN], max(other_values))}

@@ -7,11 +7,10 @@ import cv2
 import numpy as np
 
 from stipple.analysis.face_image import MM_GRID, ZONE_LABELS, DetailPatch, FaceImage
-from stipple.analysis.imaging import blur_image, convert_to_linear
+from stipple.analysis.imaging import average_blocks, blur_image, convert_to_linear
 from stipple.analysis.lighting import Lighting
-from stipple.analysis.skin import Skin
 from stipple.analysis.subject import Subject
-from stipple.analysis.zones import CORE_INDICES, MID_FACE_INDICES
+from stipple.analysis.zones import CORE_INDICES
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import ByteImage, FloatArray
 from stipple.photos.srgb import LINEAR_LEVELS
@@ -111,12 +110,6 @@ def measure_light_imbalance(image: FaceImage) -> float:
     return abs(float(red + green)) / 2 / math.log(2)
 
 
-def measure_mid_face_cover(skin: Skin) -> float:
-    """Return the fraction of the nose and the upper cheeks that is not bare skin."""
-    is_mid_face = skin.image.draw_mask(MID_FACE_INDICES) & (skin.image.zone_labels > 0)
-    return 1 - float(skin.bare_mask[is_mid_face].mean()) if skin.visible_zones else 1
-
-
 def measure_grain(image: FaceImage) -> Grain:
     sigmas = np.concatenate([_map_grain(patch).ravel() for patch in image.zone_patches.values()])
     return Grain(*np.percentile(sigmas, (NOISE_PERCENTILE, 50)).tolist())
@@ -135,7 +128,7 @@ def measure_noise(image: FaceImage, lighting: Lighting, grain: Grain) -> float:
 def _map_grain(patch: DetailPatch) -> FloatArray:
     """Return each block's sigma, from a mixed derivative that ignores shading and straight lines."""
     detail = np.abs(cv2.Sobel(patch.luma, cv2.CV_32F, 1, 1, scale=math.sqrt(math.pi / 2) / 2))
-    return cv2.resize(detail, None, None, 1 / NOISE_BLOCK_PX, 1 / NOISE_BLOCK_PX, cv2.INTER_AREA)
+    return average_blocks(detail, NOISE_BLOCK_PX)
 
 
 def _compare_cheeks(image: FaceImage) -> FloatArray:

@@ -16,6 +16,8 @@ from stipple.domain.skin import Metric
 from stipple.photos.arrays import FloatArray
 
 CALIBRATION_PATH = Path(__file__).with_name("calibration.json")
+MIN_UNCERTAINTY = 3
+"""Points. The fit gives less to a score of 0, which one faint mark can raise by this much."""
 
 
 @dataclass(frozen=True)
@@ -38,10 +40,9 @@ class ScoreScale:
         return np.asarray(np.round(100 * odds / (1 + odds)))
 
     def compute_uncertainty(self, score: int, quality_score: int) -> int:
-        """Return the standard deviation of `score` in points, rounded up."""
-        return math.ceil(
-            math.sqrt(np.dot(self.variances, compute_error_terms(score, quality_score)))
-        )
+        """Return the standard deviation of `score` in points."""
+        variance = np.dot(self.variances, compute_error_terms(score, quality_score))
+        return max(round(math.sqrt(variance)), MIN_UNCERTAINTY)
 
 
 def compute_error_terms(score: float, quality_score: float) -> tuple[float, float, float]:

@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from functools import cached_property
 from statistics import geometric_mean
 
+import cv2
 import numpy as np
 
 from stipple.analysis.cover import find_cover
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS, FaceImage
-from stipple.analysis.imaging import compute_weighted_mean
+from stipple.analysis.imaging import average_blocks, compute_weighted_mean
 from stipple.analysis.lighting import Lighting
 from stipple.domain.measurements import HiddenReason
 from stipple.domain.skin import Zone
@@ -16,24 +17,28 @@ from stipple.photos.arrays import FloatArray, Mask
 
 CLIPPED_SRGB_LEVEL = 240
 """Of the green channel. Tone curves leave no detail above it."""
-MIN_CORE_AREA_MM2 = 120
-"""A smaller core holds too few pores to measure: about 50."""
+MIN_CORE_AREA_MM2 = 180
+"""A smaller core holds too few pores to measure: about 70."""
 MIN_BARE_FRACTION = 0.25
 """Of a zone. The skin between thicker cover is shaded by it."""
 MIN_HAIR_FRACTION = 0.6
 """Of a hidden zone's cover, to name it as hair."""
+MIN_BEARD_FRACTION = 0.2
+"""Of the chin. Creases and the jaw's edge pass for less hair than this."""
 SHADING_BAND_MM = (9, 25)
 """Wider than a highlight, and narrower than a zone."""
 MIN_SHADING_CONTRAST = 0.005
+"""Keeps a division by the contrast finite."""
 
 
 @dataclass(frozen=True)
 class Skin:
-    """Maps have the shape of `image`."""
+    """Maps have the shape of `image`, unless they are coarse: at 1 px/mm."""
 
     image: FaceImage
     lighting: Lighting
     log_rgb: FloatArray
+    coarse_log_rgb: FloatArray
     bare_mask: Mask
     """The zones without cover."""
     hair_mask: Mask
@@ -43,17 +48,23 @@ class Skin:
         return self.bare_mask & ~self.hair_mask
 
     @cached_property
+    def has_beard(self) -> bool:
+        is_chin = self.image.zone_labels[MM_GRID] == ZONE_LABELS[Zone.CHIN]
+        return bool(self.hair_mask[MM_GRID][is_chin].mean() >= MIN_BEARD_FRACTION)
+
+    @cached_property
     def clipped_mask(self) -> Mask:
         return np.asarray(self.image.rgb[..., 1] >= CLIPPED_SRGB_LEVEL)
 
     @cached_property
-    def hairless_weights(self) -> FloatArray:
-        return self.hairless_mask.astype(np.float32)
+    def log_green(self) -> FloatArray:
+        """Both melanin and blood have more contrast in green than in red, and less noise than in blue."""
+        return cv2.extractChannel(self.log_rgb, 1)
 
     @cached_property
     def shading_contrast(self) -> float:
         """The log contrast of the cores' broad shading. Hard light raises it."""
-        level, weights = self.log_rgb[MM_GRID][..., 0], self.hairless_weights[MM_GRID]
+        level, weights = self.coarse_log_rgb[..., 0], self.hairless_mask[MM_GRID].astype(np.float32)
         fine, coarse = (compute_weighted_mean(level, weights, width) for width in SHADING_BAND_MM)
         labels = (self.image.zone_labels * (self.image.core_mask & self.hairless_mask))[MM_GRID]
         return geometric_mean(
@@ -87,5 +98,7 @@ class Skin:
 
 def extract_skin(image: FaceImage, lighting: Lighting) -> Skin:
     log_rgb = lighting.convert_to_log(image.rgb)
-    covered_mask, hair_mask = find_cover(image, log_rgb)
-    return Skin(image, lighting, log_rgb, (image.zone_labels > 0) & ~covered_mask, hair_mask)
+    coarse_log_rgb = average_blocks(log_rgb, PIXELS_PER_MM)
+    covered_mask, hair_mask = find_cover(image, log_rgb, coarse_log_rgb)
+    bare_mask = (image.zone_labels > 0) & ~covered_mask
+    return Skin(image, lighting, log_rgb, coarse_log_rgb, bare_mask, hair_mask)

@@ -18,23 +18,29 @@ from stipple.analysis.imaging import (
     sample_rings,
 )
 from stipple.analysis.skin import Skin
+from stipple.analysis.zones import ZONE_OUTLINES
+from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, IntArray, Mask
 
 SIGMAS_MM_BY_OCTAVE = ((0.35, 0.6), (1.0, 1.6), (2.8,))
 """Each octave halves the resolution. Together they cover marks from 1 to 10 mm wide."""
 RADIUS_PER_SIGMA = 1.7
 SURROUND_SIGMA_RATIO = 4 / 3
-RING_RADIUS_PER_SIGMA = 2.8
+RING_RADIUS_RATIO = 1.65
 RING_MARGIN_MM = 0.4
 """The ring lies just outside a blurred mark of its scale."""
 MIN_RESPONSE = 0.01
 MIN_DEPTH = 0.02
 """Log contrasts of about one and two 8-bit levels."""
+MIN_SALIENCE = 3.5
+MIN_DEPTH_PER_SPREAD = 0.6
+"""Of the response over the texture, and the depth over the ring's spread. No metric counts less."""
 TEXTURE_WINDOW_MM = 15
 MAX_TEXTURE_RESPONSE = 0.05
 """Keeps one highlight from raising the texture of its whole window."""
-CHANNEL_MIX = 0.06
-"""Of red, added to green and blue, whose logarithms are noisy on saturated dark skin."""
+MAX_NOSE_SIGMA_MM = 1.0
+NOSE_MARGIN_MM = 5
+"""The hollows beside the nose have the size and depth of a larger mark."""
 
 
 class Blobs(NamedTuple):
@@ -44,8 +50,6 @@ class Blobs(NamedTuple):
     """(x, y) in pixels of the color image."""
     radii_mm: FloatArray
     depths: FloatArray
-    absorbances: FloatArray
-    """The median drop of red, green and blue."""
     ring_spreads: FloatArray
     """The standard deviation around the ring, which is high in creases and on edges."""
     textures: FloatArray
@@ -56,43 +60,47 @@ class Blobs(NamedTuple):
 
 
 def find_blobs(skin: Skin) -> Blobs:
-    mixing = np.eye(3)
-    mixing[:, 0] += CHANNEL_MIX
-    log_rgb = np.log(cv2.transform(np.exp(skin.log_rgb), mixing))
-    groups = []
+    nose_mask = skin.image.draw_mask(list(ZONE_OUTLINES[Zone.NOSE]), NOSE_MARGIN_MM)
+    green, groups = skin.log_green, []
     for octave, sigmas_mm in enumerate(SIGMAS_MM_BY_OCTAVE):
         step = 2**octave
-        mask = skin.bare_mask[::step, ::step]
-        groups += [_find_at_scale(log_rgb, mask, sigma_mm, step) for sigma_mm in sigmas_mm]
-        log_rgb = cv2.pyrDown(log_rgb)
+        for sigma_mm in sigmas_mm:
+            mask = skin.bare_mask if sigma_mm <= MAX_NOSE_SIGMA_MM else skin.bare_mask & ~nose_mask
+            groups.append(_find_at_scale(green, mask[::step, ::step], sigma_mm, step))
+        green = cv2.pyrDown(green)
     return _drop_overlaps(Blobs(*map(np.concatenate, zip(*groups, strict=True))), skin.image.shape)
 
 
-def _find_at_scale(log_rgb: FloatArray, mask: Mask, sigma_mm: float, step: int) -> Blobs:
-    pixels_per_mm = PIXELS_PER_MM / step
-    smooth_rgb = blur_image(log_rgb, sigma_mm * pixels_per_mm)
-    green = cv2.extractChannel(smooth_rgb, 1)
-    response = blur_image(green, SURROUND_SIGMA_RATIO * sigma_mm * pixels_per_mm) - green
-    texture = compute_weighted_mean(
-        (-response).clip(0, MAX_TEXTURE_RESPONSE),
-        mask.astype(np.float32),
-        TEXTURE_WINDOW_MM * pixels_per_mm,
-    )
-    is_candidate = mask & (response > np.maximum(2 * texture, MIN_RESPONSE))
-    centers = find_peaks(response, int(sigma_mm * pixels_per_mm) + 1, is_candidate)
+def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
+    """Return the radius of the ring around a blob, in pixels of the color image."""
+    return np.asarray((RING_RADIUS_RATIO * radii_mm + RING_MARGIN_MM) * PIXELS_PER_MM)
 
-    ring_radius = (RING_RADIUS_PER_SIGMA * sigma_mm + RING_MARGIN_MM) * pixels_per_mm
-    rings = sample_rings(smooth_rgb, centers, ring_radius)
-    pair_drops = rings.mean(axis=0) - sample_map(smooth_rgb, centers)[:, np.newaxis]
+
+def _find_at_scale(green: FloatArray, mask: Mask, sigma_mm: float, step: int) -> Blobs:
+    sigma, radius_mm = sigma_mm * PIXELS_PER_MM / step, RADIUS_PER_SIGMA * sigma_mm
+    green = blur_image(green, sigma)
+    response = blur_image(green, SURROUND_SIGMA_RATIO * sigma) - green
+    texture = compute_weighted_mean(
+        (-response[::2, ::2]).clip(0, MAX_TEXTURE_RESPONSE),
+        mask[::2, ::2].astype(np.float32),
+        TEXTURE_WINDOW_MM * PIXELS_PER_MM / step / 2,
+    )
+    centers = find_peaks(response, int(sigma) + 1, mask & (response > MIN_RESPONSE))
+    textures = sample_map(texture, centers // 2)
+    is_salient = sample_map(response, centers) > MIN_SALIENCE * textures
+    centers, textures = centers[is_salient], textures[is_salient]
+
+    rings = sample_rings(green, centers, compute_ring_radii(radius_mm) / step)
     blobs = Blobs(
         centers=centers * step,
-        radii_mm=np.full(len(centers), RADIUS_PER_SIGMA * sigma_mm),
-        depths=pair_drops[..., 1].min(axis=1),
-        absorbances=np.median(pair_drops, axis=1),
-        ring_spreads=rings[..., 1].std(axis=(0, 2)),
-        textures=sample_map(texture, centers),
+        radii_mm=np.full(len(centers), radius_mm),
+        depths=rings.mean(axis=0).min(axis=1) - sample_map(green, centers),
+        ring_spreads=rings.std(axis=(0, 2)),
+        textures=textures,
     )
-    return blobs.select(blobs.depths > MIN_DEPTH)
+    return blobs.select(
+        blobs.depths > np.maximum(MIN_DEPTH_PER_SPREAD * blobs.ring_spreads, MIN_DEPTH)
+    )
 
 
 def _drop_overlaps(blobs: Blobs, shape: tuple[int, ...]) -> Blobs:

@@ -1,34 +1,45 @@
 """Breakouts: pimples, found by their red color or by their raised shape."""
 
+import cv2
 import numpy as np
 
-from stipple.analysis.appearance.blobs import Blobs
+from stipple.analysis.appearance.blobs import Blobs, compute_ring_radii
 from stipple.analysis.appearance.bumps import find_bumps
-from stipple.analysis.imaging import compute_ramp
+from stipple.analysis.face_image import PIXELS_PER_MM
+from stipple.analysis.imaging import blur_image, compute_ramp, sample_map, sample_rings
 from stipple.analysis.measurement import Marks, Measurement, concatenate_marks, measure_marks
 from stipple.analysis.skin import Skin
 from stipple.photos.arrays import FloatArray
 
 HUE_WEIGHTS = np.array([-1, 3, -2])
 """On a mark's absorbances over its green one, they give 1.1 for blood and -0.2 for melanin."""
-HUE_RAMP = (0.15, 0.8)
+HUE_RANGE = (-1, 1.5)
+COLOR_SIGMA_MM = 0.6
+"""Phones store color about this coarsely."""
+CHANNEL_MIX = 0.06
+"""Of red, added to green and blue, whose logarithms are noisy on saturated dark skin."""
+HUE_RAMP = (0.1, 0.8)
 """Tuned."""
 FRECKLE_PRIOR_DEPTH = 3.0
 MAX_FRECKLE_HUE = 0.5
 """Once a face's marks add up to that depth, their mean hue is its pigment's, up to this."""
-MIN_RADIUS_MM = 0.9
-MIN_DEPTH = 0.05
-THRESHOLD_PER_TEXTURE = 10
+RADIUS_RANGE_MM = (0.9, 3)
+"""A smaller red mark is a pore or a vessel, and a larger one is redness."""
+PIT_DEPTH_RAMP = (0.35, 0.55)
+"""Of the depth over the root radius. So dark a mark is a mole, a pit or jewelry."""
+MIN_DEPTH = 0.03
+THRESHOLD_PER_TEXTURE = 9
 RING_SPREAD_WEIGHT = 0.7
 """Tuned: the depth that noise, texture and creases can account for."""
 FULL_EXCESS_DEPTH = 0.1
 """A pimple counts in full from this depth on, so that faint red on dark skin counts too."""
-MIN_LISTED_WEIGHT = 0.05
+MIN_LISTED_WEIGHT = 0.15
+"""Alone, it scores about 5."""
 
 
-def rate_inflammation(blobs: Blobs) -> FloatArray:
+def rate_inflammation(skin: Skin, blobs: Blobs) -> FloatArray:
     """Return 1 for each blob with the hue of blood, and 0 for one with the hue of freckles."""
-    hues = (blobs.absorbances @ HUE_WEIGHTS / blobs.absorbances[:, 1]).clip(-1, 1.5)
+    hues = _measure_hues(skin, blobs)
     depths = _compute_excess_depths(blobs)
     freckle_hue = np.clip(hues @ depths / (depths.sum() + FRECKLE_PRIOR_DEPTH), 0, MAX_FRECKLE_HUE)
     return compute_ramp(hues - freckle_hue, *HUE_RAMP)
@@ -37,9 +48,24 @@ def rate_inflammation(blobs: Blobs) -> FloatArray:
 def measure_breakouts(skin: Skin, blobs: Blobs, inflammation: FloatArray) -> Measurement:
     """Return the sum of the pimples' radii in mm, so that one scores alike in every zone."""
     certainties = inflammation * compute_ramp(_compute_excess_depths(blobs), 0, FULL_EXCESS_DEPTH)
-    pimples = Marks(blobs.centers, blobs.radii_mm, certainties * blobs.radii_mm)
-    marks = concatenate_marks([pimples.select(blobs.radii_mm >= MIN_RADIUS_MM), find_bumps(skin)])
+    certainties *= 1 - compute_ramp(blobs.depths / np.sqrt(blobs.radii_mm), *PIT_DEPTH_RAMP)
+    certainties *= blobs.radii_mm == blobs.radii_mm.clip(*RADIUS_RANGE_MM)
+    # The square keeps many doubtful marks from adding up to one certain pimple.
+    pimples = Marks(blobs.centers, blobs.radii_mm, certainties**2 * blobs.radii_mm)
+    marks = concatenate_marks([pimples, find_bumps(skin)])
     return measure_marks(skin, marks, skin.bare_mask, area_exponent=0, min_weight=MIN_LISTED_WEIGHT)
+
+
+def _measure_hues(skin: Skin, blobs: Blobs) -> FloatArray:
+    log_rgb = blur_image(cv2.pyrDown(skin.log_rgb), COLOR_SIGMA_MM * PIXELS_PER_MM / 2)
+    centers = blobs.centers / 2 + 0.5
+    rings = sample_rings(log_rgb, centers, compute_ring_radii(blobs.radii_mm) / 2)
+    colors = np.exp([np.median(rings.mean(axis=0), axis=1), sample_map(log_rgb, centers)])
+    ring_colors, center_colors = np.log(colors + CHANNEL_MIX * colors[..., :1])
+    absorbances = ring_colors - center_colors
+    return np.asarray(
+        (absorbances @ HUE_WEIGHTS / absorbances[:, 1].clip(MIN_DEPTH)).clip(*HUE_RANGE)
+    )
 
 
 def _compute_excess_depths(blobs: Blobs) -> FloatArray:

@@ -23,14 +23,16 @@ SIDE_DISTANCE_PX = 5
 """At that resolution, each side of a bump of `RADIUS_MM` is a blob, and this window spans both."""
 RADIUS_MM = 1.5
 TEXTURE_WINDOW_MM = 13
+MAX_SHADE_CURVATURE = 0.09
+"""A piercing casts a darker shadow."""
 MIN_TEXTURE = 0.004
-SALIENCE_RAMP = (2.4, 3.4)
+SALIENCE_RAMP = (1.4, 2.2)
 """Tuned: the weaker side's curvature over the mean curvature nearby, plus `MIN_TEXTURE`."""
 
 
 def find_bumps(skin: Skin) -> Marks:
     """Skip the nose, whose own curves have that pattern. A weight is a radius in mm."""
-    green = blur_image(cv2.pyrDown(cv2.extractChannel(skin.log_rgb, 1)), SIGMA_PX)
+    green = blur_image(cv2.pyrDown(skin.log_green), SIGMA_PX)
     mean_curvature, anisotropy = compute_curvatures(green)
     window = np.ones((SIDE_DISTANCE_PX,) * 2, np.uint8)
     shaded_side = cv2.dilate(mean_curvature - anisotropy, window)
@@ -41,6 +43,7 @@ def find_bumps(skin: Skin) -> Marks:
     salience = blur_image(np.minimum(shaded_side, lit_side) / (texture + MIN_TEXTURE), SIGMA_PX)
     is_searched = skin.hairless_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.NOSE])
     is_candidate = is_searched[::STEP, ::STEP] & (salience > SALIENCE_RAMP[0])
+    is_candidate &= shaded_side < MAX_SHADE_CURVATURE
     centers = find_peaks(salience, SIDE_DISTANCE_PX, is_candidate)
     return Marks(
         centers=centers * STEP,

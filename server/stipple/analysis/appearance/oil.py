@@ -7,9 +7,9 @@ import numpy as np
 
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM
 from stipple.analysis.imaging import (
+    average_blocks,
     blur_image,
     close_image,
-    compute_local_mean,
     compute_ramp,
     compute_weighted_mean,
 )
@@ -38,7 +38,7 @@ TONE_EXPONENT = 0.7
 def measure_oil(skin: Skin, mark_mask: Mask) -> Measurement:
     """Return the RMS log contrast of the highlights, corrected for the light and the skin tone."""
     weights = (skin.hairless_mask & skin.image.core_mask)[MM_GRID].astype(np.float32)
-    energy = compute_local_mean(_map_highlights(skin, mark_mask) ** 2, PIXELS_PER_MM)[MM_GRID]
+    energy = average_blocks(_map_highlights(skin, mark_mask) ** 2, PIXELS_PER_MM)
     energy *= _map_gain(skin, weights) ** 2
     mean_energies = average_by_zone(skin, energy, weights)
     return Measurement(
@@ -48,15 +48,15 @@ def measure_oil(skin: Skin, mark_mask: Mask) -> Measurement:
 
 
 def _map_highlights(skin: Skin, mark_mask: Mask) -> FloatArray:
-    gap, width = MAX_GAP_MM * PIXELS_PER_MM, MAX_HIGHLIGHT_WIDTH_MM * PIXELS_PER_MM
-    green = close_image(blur_image(cv2.extractChannel(skin.log_rgb, 1), sigma=0.8), gap, gap)
-    # The skin between two freckles would otherwise be a narrow bright feature.
-    green = np.where(mark_mask, close_image(green, width, width), green)
-    return np.asarray(green + close_image(-green, width, width))
+    width = MAX_HIGHLIGHT_WIDTH_MM * PIXELS_PER_MM
+    green = close_image(blur_image(skin.log_green, sigma=0.8), MAX_GAP_MM * PIXELS_PER_MM)
+    # The skin between two freckles or hairs would otherwise be a narrow bright feature.
+    filled_green = np.where(mark_mask | skin.hair_mask, close_image(green, width), green)
+    return np.asarray((green + close_image(-filled_green, width)).clip(0))
 
 
 def _map_gain(skin: Skin, weights: FloatArray) -> FloatArray:
-    red, _, blue = cv2.split(skin.log_rgb[MM_GRID])
+    red, _, blue = cv2.split(skin.coarse_log_rgb)
     level = compute_weighted_mean(red, weights, COLOR_WINDOW_MM)
     level -= np.median(level[weights > 0])
     whiteness = compute_weighted_mean(blue - red, weights, COLOR_WINDOW_MM)

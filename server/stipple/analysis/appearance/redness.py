@@ -6,9 +6,9 @@ The baseline is the face's own, because one photo cannot tell an evenly red face
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM
+from stipple.analysis.face_image import MM_GRID, ZONE_LABELS
 from stipple.analysis.imaging import compute_local_mean, compute_ramp, compute_weighted_mean
-from stipple.analysis.measurement import Measurement, average_by_zone
+from stipple.analysis.measurement import CHEEKS, Measurement, average_by_zone
 from stipple.analysis.skin import Skin
 from stipple.photos.arrays import FloatArray, Mask
 
@@ -21,9 +21,12 @@ PERIPHERY_WEIGHT = 0.5
 MIN_WEIGHT = 0.02
 """Of shadow, stubble, marks and clipped red. It leaves every visible zone a value."""
 CLIPPED_RED_SRGB_LEVEL = 250
+CHEEK_FIT_WEIGHT = 0.3
+"""Keeps a flush on one cheek from passing for a lamp on that side."""
 WINDOW_MM = 9
 """Wider than JPEG's color blocks at the lowest accepted resolution."""
 BASELINE_PERCENTILE = 35
+"""Tuned."""
 MIN_SATURATION = 0.7
 SATURATION_EXPONENT = 0.6
 """Tuned. Phones raise color differences together with the skin's log(red / blue)."""
@@ -31,7 +34,7 @@ SATURATION_EXPONENT = 0.6
 
 def measure_redness(skin: Skin, mark_mask: Mask) -> Measurement:
     """Return the mean excess of the erythema index, in natural log units."""
-    red, green, blue = cv2.split(compute_local_mean(skin.log_rgb, PIXELS_PER_MM)[MM_GRID])
+    red, green, blue = cv2.split(skin.coarse_log_rgb)
     is_bare = skin.bare_mask[MM_GRID]
     weights = _compute_weights(skin, red, mark_mask)
     # Hemoglobin absorbs green more than red and blue. Melanin absorbs in about equal steps.
@@ -43,7 +46,12 @@ def measure_redness(skin: Skin, mark_mask: Mask) -> Measurement:
     )
     saturation = max(float(np.median((red - blue)[is_bare])), MIN_SATURATION)
     excess = np.maximum(erythema - baseline, 0) / saturation**SATURATION_EXPONENT
-    return Measurement(average_by_zone(skin, excess, weights), np.where(is_bare, excess, np.nan))
+    local_values = excess * compute_ramp(
+        compute_local_mean(weights, WINDOW_MM), 0, PERIPHERY_WEIGHT
+    )
+    return Measurement(
+        average_by_zone(skin, excess, weights), np.where(is_bare, local_values, np.nan)
+    )
 
 
 def _compute_weights(skin: Skin, level: FloatArray, mark_mask: Mask) -> FloatArray:
@@ -62,10 +70,13 @@ def _fit_light_color(
     rows, columns = np.indices(level.shape, np.float32)
     down = skin.image.down_direction
     sideways = columns * down.imag - rows * down.real
-    predictors = np.dstack([np.ones_like(level), level, sideways])
-    root_weights = np.sqrt(weights[::2, ::2, np.newaxis])
+    predictors = np.dstack([level, sideways, np.ones_like(level)])
+    is_cheek = np.isin(skin.image.zone_labels[MM_GRID], [ZONE_LABELS[cheek] for cheek in CHEEKS])
+    root_weights = np.sqrt(
+        np.where(is_cheek, CHEEK_FIT_WEIGHT * weights, weights)[::2, ::2, np.newaxis]
+    )
     coefficients = np.linalg.lstsq(
-        (predictors[::2, ::2] * root_weights).reshape(-1, 3),
+        (predictors[::2, ::2] * root_weights).reshape(-1, predictors.shape[2]),
         (erythema[::2, ::2, np.newaxis] * root_weights).ravel(),
     )[0]
     return np.asarray(predictors @ coefficients)

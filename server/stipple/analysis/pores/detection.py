@@ -8,15 +8,17 @@ import numpy as np
 
 from stipple.analysis.imaging import find_peaks, sample_map
 from stipple.analysis.measurement import Marks
-from stipple.analysis.pores.relief import MIN_SPACING_PX, Relief
+from stipple.analysis.pores.relief import Relief
 from stipple.photos.arrays import FloatArray, IntArray
 
-MIN_SALIENCE = 6.0
-"""A peak's curvature over the mean curvature of the opposite sign: 2.4 sigmas of pure noise."""
-MIN_TEXTURE = 0.0002
+MIN_SPACING_PX = 2
+"""Closer peaks belong to one pore."""
+MIN_SALIENCE = 3.0
+"""A peak's curvature over the local texture: 2.4 sigmas of pure noise."""
+MIN_TEXTURE = 0.0004
 """The curvature of a fraction of an 8-bit level."""
 LISTED_RADIUS_MM = 0.25
-MIN_LISTED_SALIENCE = 8.0
+MIN_LISTED_SALIENCE = 4.0
 """3.2 sigmas, which noise reaches about once in a cm²."""
 MAX_LISTED_COUNT = 150
 
@@ -43,10 +45,13 @@ def compute_significance(zone_pores: Iterable[Pores]) -> float:
 
 
 def detect_pores(relief: Relief) -> Pores:
-    centers, saliences = _find_salient_peaks(relief, relief.fine_curvature)
-    speck_centers, _ = _find_salient_peaks(relief, -relief.fine_curvature)
-    order = np.argsort(-saliences)
-    return Pores(centers[order], saliences[order], len(speck_centers))
+    salience = relief.fine_curvature / (relief.fine_texture + MIN_TEXTURE)
+    centers, speck_centers = (
+        find_peaks(signed_salience, MIN_SPACING_PX, relief.mask & (signed_salience >= MIN_SALIENCE))
+        for signed_salience in (salience, -salience)
+    )
+    centers = centers[np.argsort(-sample_map(salience, centers))]
+    return Pores(centers, sample_map(salience, centers), len(speck_centers))
 
 
 def list_visible_pores(relief: Relief, pores: Pores) -> Marks:
@@ -57,9 +62,3 @@ def list_visible_pores(relief: Relief, pores: Pores) -> Marks:
         radii_mm=np.full(count, LISTED_RADIUS_MM),
         weights=pores.saliences[:count],
     )
-
-
-def _find_salient_peaks(relief: Relief, curvature: FloatArray) -> tuple[IntArray, FloatArray]:
-    salience = curvature / (relief.compute_texture(np.maximum(-curvature, 0)) + MIN_TEXTURE)
-    centers = find_peaks(curvature, MIN_SPACING_PX, relief.mask & (salience >= MIN_SALIENCE))
-    return centers, sample_map(salience, centers)

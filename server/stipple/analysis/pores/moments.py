@@ -13,6 +13,7 @@ from numpy.lib.stride_tricks import sliding_window_view
 from stipple.analysis.face_image import PIXELS_PER_MM, FaceImage
 from stipple.analysis.imaging import EPSILON, sample_map
 from stipple.analysis.pores.detection import Pores
+from stipple.analysis.pores.relief import PIXELS_PER_MM as RELIEF_PIXELS_PER_MM
 from stipple.analysis.pores.relief import Relief
 from stipple.analysis.skin import Skin
 from stipple.photos.arrays import FloatArray, IntArray
@@ -28,7 +29,7 @@ PORE_SIGMA_MM = 0.16
 TAPER_SIGMA_MM = 0.125
 WALL_SIGMA_MM = 0.3
 """The Gaussian window of each moment, tuned on composited pores."""
-SALIENCE_RANGE = (5.0, 11.0)
+SALIENCE_RANGE = (2.5, 5.5)
 """A pore's weight rises from 0 to 1 over this range."""
 LINE_ELONGATION_RANGE = (0.5, 0.8)
 """The weight falls again over this range, where a pore turns into a hair or a wrinkle."""
@@ -94,7 +95,7 @@ def _locate_in_patch(relief: Relief, peaks: IntArray) -> IntArray:
     )
     offsets = (after - before) / (2 * (2 * peak - before - after) + EPSILON)
     centers = peaks + 0.5 + offsets.clip(-0.49, 0.49)
-    return np.asarray(centers * np.divide(relief.patch.luma.shape, curvature.shape)[::-1], int)
+    return np.asarray(centers * relief.patch.pixels_per_mm / RELIEF_PIXELS_PER_MM, int)
 
 
 def _compute_moments(skin: Skin, relief: Relief, centers: IntArray) -> FloatArray:

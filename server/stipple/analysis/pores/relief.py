@@ -7,13 +7,20 @@ from functools import cached_property
 import cv2
 import numpy as np
 
+from stipple.analysis import face_image
 from stipple.analysis.face_image import ZONE_LABELS, DetailPatch
-from stipple.analysis.imaging import EPSILON, blur_image, compute_curvatures, compute_local_mean
+from stipple.analysis.imaging import (
+    blur_image,
+    compute_curvatures,
+    compute_local_mean,
+    trim_to_blocks,
+)
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, IntArray, Mask
 
 PIXELS_PER_MM = 6
+FACE_IMAGE_SCALE = face_image.PIXELS_PER_MM / PIXELS_PER_MM
 BASE_SIGMA_MM = 0.12
 """The blur that every photo is brought to, which prevents aliasing at that resolution."""
 CAMERA_BLUR_VARIANCE_PX = 0.4
@@ -22,10 +29,8 @@ FINE_SIGMA_MM = 0.14
 """Added to the base, it matches a pore of 0.4 mm."""
 COARSE_SIGMA_MM = 0.38
 """Tuned. A phone's noise and smoothing decide what finer detail shows."""
-TEXTURE_WINDOW_MM = 6
-"""It holds about 15 pores."""
-MIN_SPACING_PX = 2
-"""Closer peaks belong to one pore."""
+TEXTURE_WINDOW_MM = 7
+"""It holds about 20 pores."""
 
 
 @dataclass(frozen=True)
@@ -54,13 +59,14 @@ class Relief:
     def coarse_curvatures(self) -> tuple[FloatArray, FloatArray]:
         return compute_curvatures(blur_image(self.log_luma, COARSE_SIGMA_MM * PIXELS_PER_MM))
 
-    def compute_texture(self, curvature: FloatArray) -> FloatArray:
-        """Return the local mean of a map of positive `curvature`."""
-        return compute_local_mean(curvature, TEXTURE_WINDOW_MM * PIXELS_PER_MM) + EPSILON
+    @cached_property
+    def fine_texture(self) -> FloatArray:
+        """The local mean magnitude of `fine_curvature`."""
+        return compute_local_mean(np.abs(self.fine_curvature), TEXTURE_WINDOW_MM * PIXELS_PER_MM)
 
     def locate_points(self, points: IntArray) -> FloatArray:
         """Convert (x, y) `points` to pixels of the color image."""
-        return self.patch.locate_points(points, self.mask.shape)
+        return np.asarray(self.patch.origin + (points + 0.5) * FACE_IMAGE_SCALE - 0.5)
 
 
 def create_relief(skin: Skin, zone: Zone) -> Relief:
@@ -68,9 +74,13 @@ def create_relief(skin: Skin, zone: Zone) -> Relief:
     added_variance = (BASE_SIGMA_MM * patch.pixels_per_mm) ** 2 - CAMERA_BLUR_VARIANCE_PX
     sigma = math.sqrt(max(added_variance, MIN_ADDED_VARIANCE_PX))
     scale = PIXELS_PER_MM / patch.pixels_per_mm
-    height, width = (round(size * scale) for size in patch.luma.shape)
     log_luma = blur_image(skin.lighting.convert_to_log(patch.luma), sigma)
-    log_luma = cv2.resize(log_luma, (width, height), interpolation=cv2.INTER_CUBIC)
+    log_luma = trim_to_blocks(
+        cv2.resize(log_luma, None, None, scale, scale, cv2.INTER_CUBIC), PIXELS_PER_MM
+    )
     core_mask = skin.image.core_mask & (skin.image.zone_labels == ZONE_LABELS[zone])
     mask = core_mask & skin.hairless_mask & ~skin.clipped_mask
-    return Relief(patch, log_luma, patch.crop_map(mask.view(np.uint8), log_luma.shape).view(bool))
+    transform = np.column_stack([FACE_IMAGE_SCALE * np.eye(2), patch.origin])
+    flags = cv2.INTER_NEAREST | cv2.WARP_INVERSE_MAP
+    mask = cv2.warpAffine(mask.view(np.uint8), transform, log_luma.shape[::-1], flags=flags)
+    return Relief(patch, log_luma, mask.view(bool))

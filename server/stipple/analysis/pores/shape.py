@@ -8,8 +8,8 @@ from dataclasses import replace
 from stipple.analysis.measurement import CHEEKS
 from stipple.analysis.pores.detection import Pores, compute_significance
 from stipple.analysis.pores.moments import PoreMoments, measure_moments
-from stipple.analysis.pores.motion import estimate_motion
 from stipple.analysis.pores.relief import Relief
+from stipple.analysis.pores.streaks import measure_streaks
 from stipple.analysis.skin import Skin
 from stipple.domain.measurements import NoShapeReason, ShapeEvidence
 from stipple.domain.pore_shape import pool_shape_evidence
@@ -17,8 +17,10 @@ from stipple.domain.skin import Zone
 
 MIN_PIXELS_PER_MM = 5.0
 """Below it, composited round and elongated pores give the same moments."""
-MAX_MOTION = 0.17
-"""A motion of about 0.35 mm, which elongates a round pore as much as a teardrop is."""
+MAX_STREAKS = 0.125
+"""Over the whole face, as from a motion of about 0.4 mm."""
+STREAK_GAIN = 0.5
+"""The slope of elongation on streaks among one person's selfies."""
 MAX_WALL_SHADING = 0.7
 """Beyond it, the shaded wall of a composited round pore reads as an elongated pore."""
 MIN_FACE_SIGNIFICANCE = 1.64
@@ -35,7 +37,7 @@ REFERENCE_PIXELS_PER_MM = 10
 ELONGATION_RESOLUTION_EXPONENT = 0.5
 TAPER_RESOLUTION_EXPONENT = 1.5
 """Tuned on rendered pores, whose moments fall with the resolution."""
-LIGHT_ERROR = 0.03
+LIGHT_ERROR = 0.025
 """The standard deviation of elongation between selfies that the pores' own scatter leaves open."""
 MAX_CHEEK_DISAGREEMENT = 2
 """In standard errors. Cheeks that agree this well are two readings of one shape."""
@@ -48,11 +50,11 @@ def measure_shapes(
         return dict.fromkeys(reliefs, NoShapeReason.LOW_RESOLUTION)
     if compute_significance(pores.values()) < MIN_FACE_SIGNIFICANCE:
         return dict.fromkeys(reliefs, NoShapeReason.TOO_FEW_PORES)
-    zones = [(reliefs[zone], pores[zone]) for zone in reliefs]
-    if abs(estimate_motion(zones, skin.image.eye_patches)) > MAX_MOTION:
+    streaks = sum(measure_streaks(reliefs[zone], pores[zone]) for zone in reliefs) / len(reliefs)
+    if abs(streaks) > MAX_STREAKS:
         return dict.fromkeys(reliefs, NoShapeReason.MOTION_BLUR)
 
-    shapes = {zone: _measure_shape(skin, zone, reliefs[zone], pores) for zone in reliefs}
+    shapes = {zone: _measure_shape(skin, zone, reliefs[zone], pores, streaks) for zone in reliefs}
     left, right = (shapes.get(cheek) for cheek in CHEEKS)
     if isinstance(left, ShapeEvidence) and isinstance(right, ShapeEvidence):
         shapes |= _pool_cheeks(left, right)
@@ -60,8 +62,10 @@ def measure_shapes(
 
 
 def _measure_shape(
-    skin: Skin, zone: Zone, relief: Relief, pores: Mapping[Zone, Pores]
+    skin: Skin, zone: Zone, relief: Relief, pores: Mapping[Zone, Pores], streaks: complex
 ) -> ShapeEvidence | NoShapeReason:
+    if zone is Zone.CHIN and skin.has_beard:
+        return NoShapeReason.INCONCLUSIVE
     tested_zones = pores.keys() & CHEEKS if zone in CHEEKS else {zone}
     if compute_significance(pores[zone] for zone in tested_zones) < MIN_ZONE_SIGNIFICANCE:
         return NoShapeReason.TOO_FEW_PORES
@@ -70,8 +74,11 @@ def _measure_shape(
         return NoShapeReason.TOO_FEW_PORES
     if abs(moments.wall_shading) > MAX_WALL_SHADING:
         return NoShapeReason.SIDE_LIGHT
+    moments = moments._replace(elongation=moments.elongation - STREAK_GAIN * streaks)
     axis = skin.image.down_direction * cmath.rect(1, math.radians(AXIS_DEGREES.get(zone, 0)))
-    return _project_moments(moments, axis, relief.patch.pixels_per_mm)
+    # A reduced patch is sharper for its resolution than a photo that was taken at it.
+    pixels_per_mm = math.sqrt(relief.patch.pixels_per_mm * skin.image.photo_pixels_per_mm)
+    return _project_moments(moments, axis, min(pixels_per_mm, REFERENCE_PIXELS_PER_MM))
 
 
 def _project_moments(moments: PoreMoments, axis: complex, pixels_per_mm: float) -> ShapeEvidence:

@@ -5,14 +5,28 @@ strength everywhere, so it gives few pits that are much deeper than the relief a
 """
 
 from collections.abc import Mapping
+from statistics import fmean
 
 import cv2
 import numpy as np
 
 from stipple.analysis import face_image
-from stipple.analysis.imaging import compute_flat_indices, sample_map
-from stipple.analysis.measurement import Marks, Measurement, average_locally, blend_cheeks
-from stipple.analysis.pores.relief import PIXELS_PER_MM, Relief
+from stipple.analysis.imaging import (
+    EPSILON,
+    average_blocks,
+    compute_flat_indices,
+    compute_weighted_mean,
+    enlarge_image,
+    sample_map,
+)
+from stipple.analysis.measurement import (
+    Marks,
+    Measurement,
+    average_locally,
+    blend_cheeks,
+    limit_bearded_chin,
+)
+from stipple.analysis.pores.relief import PIXELS_PER_MM, TEXTURE_WINDOW_MM, Relief
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, Mask
@@ -25,6 +39,10 @@ PIT_EXPONENT = 1.4
 GRAIN_EXPONENT = 0.32
 SHADING_EXPONENT = 0.2
 """Tuned. Sharpening and noise raise the finest grain, defocus lowers it, and hard light adds depth."""
+FACE_WEIGHT = 0.25
+"""Tuned. A zone's own reading is noisy enough that the other zones improve it."""
+MIN_GRAIN = 0.005
+"""The grain of rounding to 8 bits."""
 MARK_WEIGHT = 0.01
 """Of spots, pimples and blackheads. It leaves a value to a zone that they fill."""
 
@@ -35,30 +53,35 @@ def measure_pore_visibility(
     values, weights = np.zeros((2, *mark_mask[face_image.MM_GRID].shape), np.float32)
     zone_values = {}
     for zone, relief in reliefs.items():
-        points = np.argwhere(relief.mask[::PIXELS_PER_MM, ::PIXELS_PER_MM].T) * PIXELS_PER_MM
-        face_points = relief.locate_points(points)
-        sample_weights = np.where(sample_map(mark_mask, face_points), MARK_WEIGHT, 1)
-        depth, grain, pit_excess = (
-            sample_map(feature, points) for feature in _map_features(relief)
-        )
-        mean_excess = np.average(pit_excess, weights=sample_weights)
-        zone_values[zone] = float(
-            np.median(depth)
-            * mean_excess**PIT_EXPONENT
-            / np.median(grain) ** GRAIN_EXPONENT
-            / skin.shading_contrast**SHADING_EXPONENT
-        )
-        indices = compute_flat_indices(face_points / face_image.PIXELS_PER_MM, values.shape)
-        values.put(indices, zone_values[zone] * pit_excess / (mean_excess or 1))
-        weights.put(indices, sample_weights)
-    return Measurement(blend_cheeks(zone_values), average_locally(values, weights), pores)
+        rows, columns = np.indices(np.floor_divide(relief.mask.shape, PIXELS_PER_MM))
+        points = relief.locate_points((np.dstack([columns, rows]) + 0.5) * PIXELS_PER_MM)
+        zone_weights = average_blocks(relief.mask.astype(np.float32), PIXELS_PER_MM)
+        zone_weights[sample_map(mark_mask, points)] *= MARK_WEIGHT
+        visibility = _map_visibility(relief, zone_weights) / skin.shading_contrast**SHADING_EXPONENT
+        zone_values[zone] = float(np.average(visibility, weights=zone_weights))
+
+        is_core = zone_weights > 0
+        indices = compute_flat_indices(points[is_core] / face_image.PIXELS_PER_MM, values.shape)
+        values.put(indices, visibility[is_core])
+        weights.put(indices, zone_weights[is_core])
+    zone_values = _blend_with_face(blend_cheeks(limit_bearded_chin(skin, zone_values)))
+    return Measurement(zone_values, average_locally(values, weights), pores)
 
 
-def _map_features(relief: Relief) -> tuple[FloatArray, FloatArray, FloatArray]:
-    """Return the relief's depth, its finest grain, and the pits' excess salience per mm²."""
+def _blend_with_face(zone_values: dict[Zone, float]) -> dict[Zone, float]:
+    face_factor = fmean(zone_values.values()) ** FACE_WEIGHT
+    return {zone: face_factor * value ** (1 - FACE_WEIGHT) for zone, value in zone_values.items()}
+
+
+def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
+    """Return a map at 1 px/mm, like `weights`, whose weighted mean is the zone's value."""
     curvature, anisotropy = relief.coarse_curvatures
-    depth = relief.compute_texture(np.abs(curvature))
-    grain = relief.compute_texture(np.abs(cv2.Laplacian(relief.log_luma, -1, ksize=3)))
-    salience = (curvature - LINE_PENALTY * anisotropy) / depth
-    excess = salience.clip(*SALIENCE_RANGE) - SALIENCE_RANGE[0]
-    return depth, grain, cv2.blur(excess, (PIXELS_PER_MM,) * 2).clip(0)
+    depth = average_blocks(np.abs(curvature), PIXELS_PER_MM)
+    depth = compute_weighted_mean(depth, weights, TEXTURE_WINDOW_MM).clip(EPSILON)
+    grain = average_blocks(np.abs(cv2.Laplacian(relief.log_luma, -1, ksize=3)), PIXELS_PER_MM)
+    salience = (curvature - LINE_PENALTY * anisotropy) / enlarge_image(depth, PIXELS_PER_MM)
+    excess = average_blocks(salience.clip(*SALIENCE_RANGE) - SALIENCE_RANGE[0], PIXELS_PER_MM)
+
+    log_depth = np.log(depth) - GRAIN_EXPONENT * np.log(grain + MIN_GRAIN)
+    gain = np.average(excess, weights=weights) ** (PIT_EXPONENT - 1)
+    return np.asarray(excess * gain * np.exp(np.average(log_depth, weights=weights)))

@@ -1,7 +1,6 @@
 import cv2
 import numpy as np
 import pytest
-
 from stipple.analysis.appearance.filters import compute_blob_depth
 
 MAX_WIDTH_PX = 19

@@ -2,6 +2,7 @@
 
 import numpy as np
 import pytest
+from stipple.analysis.appearance.measurement import create_skin_layers
 
 from benchmarks.analysis.scores import (
     load_analyzer,
@@ -11,7 +12,6 @@ from benchmarks.analysis.scores import (
     tabulate_scores,
 )
 from dev.faces import Camera, Scene, SkinTone, ZoneSkin, encode_jpeg, render_face, render_photo
-from stipple.analysis.appearance.measurement import create_skin_layers
 from stipple.domain.skin import Metric, Zone
 
 FOREHEAD_INDEX = list(Zone).index(Zone.FOREHEAD)

@@ -1,6 +1,6 @@
 import pytest
-
 from stipple.analysis.noise import MEASUREMENT_NOISE
+
 from stipple.analysis.scoring import ScoreScale
 from stipple.domain.skin import Metric
 

@@ -1,7 +1,7 @@
 import pytest
+from stipple.analysis.pores.measurement import measure_pores
 
 from dev.faces import Scene, render_photo
-from stipple.analysis.pores.measurement import measure_pores
 
 
 @pytest.fixture(scope="session")

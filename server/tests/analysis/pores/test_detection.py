@@ -1,6 +1,5 @@
 import numpy as np
 import pytest
-
 from benchmarks.analysis.pores_compositor import (
     MODERATE_CONTRAST,
     STRONG_CONTRAST,
@@ -8,6 +7,7 @@ from benchmarks.analysis.pores_compositor import (
     composite_pores,
 )
 from benchmarks.analysis.pores_detection import Sample, compute_f1, locate_pores
+
 from dev.faces import Pores, Scene, ZoneSkin, render_photo
 from stipple.domain.skin import PoreShape, Zone
 

@@ -1,8 +1,8 @@
 import numpy as np
 import pytest
 from scipy.spatial.distance import pdist
-
 from stipple.analysis.pores.grid import CELL_PITCH_MM, build_grid
+
 from stipple.analysis.zones import ZONE_OUTLINES
 from stipple.domain.skin import Zone
 

@@ -1,8 +1,8 @@
 import numpy as np
 import pytest
-
 from benchmarks.analysis.pores_compositor import STRONG_CONTRAST, Condition
 from benchmarks.analysis.pores_shape import run_trials
+
 from dev.faces import Camera, Pores, Pose, Scene, SkinTone, ZoneSkin, render_photo
 from stipple.domain.measurements import NoShapeReason
 from stipple.domain.skin import PoreShape, Zone

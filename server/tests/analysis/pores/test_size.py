@@ -1,8 +1,8 @@
 import numpy as np
 import pytest
+from stipple.analysis.pores.size import score_mean_depth
 
 from dev.faces import Camera, Light, Pores, SkinTone, ZoneSkin
-from stipple.analysis.pores.size import score_mean_depth
 from stipple.domain.skin import Zone
 
 
