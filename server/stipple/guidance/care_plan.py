@@ -18,6 +18,8 @@ from stipple.guidance.treatments import (
     can_combine,
 )
 
+TARGET_TREATMENT_COUNT = 3
+
 
 @dataclass(frozen=True)
 class CareStep:
@@ -58,8 +60,8 @@ def build_care_plan(measurements: Sequence[ZoneMeasurement], context: CareContex
 def _select_treatment(
     concern: FaceConcern, selected: Sequence[Treatment], context: CareContext
 ) -> Treatment:
-    """A mild concern reuses a member of `selected` if it can, which keeps the plan short."""
-    if concern.band is Band.MILD:
+    """A mild or late concern reuses a member of `selected` if it can, to keep the plan short."""
+    if concern.band is Band.MILD or len(set(selected)) >= TARGET_TREATMENT_COUNT:
         for treatment in TREATMENTS_BY_CONCERN[concern.concern]:
             if treatment in selected and not _find_concern_exclusion(treatment, concern, context):
                 return treatment

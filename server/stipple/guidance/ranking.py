@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from math import hypot
-from statistics import fmean
 from typing import NamedTuple
 
 from stipple.domain.bands import Band, classify_band, needs_care
@@ -69,28 +68,24 @@ def rank_face_concerns(
     measurements: Sequence[ZoneMeasurement], goals: Sequence[str]
 ) -> list[FaceConcern]:
     """Return every concern that needs care, highest priority first. `goals` only reorder them."""
-    zones_by_concern: dict[tuple[Concern, Metric], list[VisibleZone]] = defaultdict(list)
     groups = list(_group_visible_zones(measurements))
-    for metric in Metric:
-        for group in groups:
-            if zones := _select_zones_to_treat(group, metric):
-                zones_by_concern[_classify_concern(group, metric), metric].extend(zones)
-
     concerns = []
-    for (concern, metric), zones in zones_by_concern.items():
-        score = max(zone.scores[metric] for zone in zones)
-        redness_score = max(zone.scores.redness for zone in zones)
-        concerns.append(
-            FaceConcern(
-                concern,
-                metric,
-                zones=tuple(zone.zone for zone in zones),
-                score=score,
-                priority=score + (GOAL_BONUS if GOAL_BY_METRIC[metric] in goals else 0),
-                has_stretched_pores=any(zone.pore_shape in STRETCHED_SHAPES for zone in zones),
-                has_marked_redness=classify_band(redness_score) is Band.MARKED,
+    for metric in Metric:
+        treated_zones = [zone for group in groups for zone in _select_zones_to_treat(group, metric)]
+        for concern, zones in _split_by_concern(treated_zones, metric).items():
+            score = max(zone.scores[metric] for zone in zones)
+            redness_score = max(zone.scores.redness for zone in zones)
+            concerns.append(
+                FaceConcern(
+                    concern,
+                    metric,
+                    zones=tuple(zone.zone for zone in zones),
+                    score=score,
+                    priority=score + (GOAL_BONUS if GOAL_BY_METRIC[metric] in goals else 0),
+                    has_stretched_pores=any(zone.pore_shape in STRETCHED_SHAPES for zone in zones),
+                    has_marked_redness=classify_band(redness_score) is Band.MARKED,
+                )
             )
-        )
     return sorted(concerns, key=lambda concern: concern.priority, reverse=True)
 
 
@@ -113,10 +108,18 @@ def _find_common_shape(group: Sequence[VisibleZone]) -> PoreShape | None:
     return shapes[0] if len({shape is PoreShape.ROUND for shape in shapes}) == 1 else None
 
 
-def _classify_concern(group: Sequence[VisibleZone], metric: Metric) -> Concern:
+def _split_by_concern(
+    zones: Sequence[VisibleZone], metric: Metric
+) -> dict[Concern, list[VisibleZone]]:
+    """Pores that are not stretched share one concern, which the oiliest of them decides."""
     if metric is not Metric.PORE_SIZE:
-        return Concern(metric)
-    return classify_pore_concern(group[0].pore_shape, fmean(zone.scores.oil for zone in group))
+        return {Concern(metric): list(zones)} if zones else {}
+    oil_scores = [zone.scores.oil for zone in zones if zone.pore_shape not in STRETCHED_SHAPES]
+    zones_by_concern = defaultdict(list)
+    for zone in zones:
+        concern = classify_pore_concern(zone.pore_shape, max(oil_scores, default=0))
+        zones_by_concern[concern].append(zone)
+    return zones_by_concern
 
 
 def _select_zones_to_treat(group: Sequence[VisibleZone], metric: Metric) -> list[VisibleZone]:

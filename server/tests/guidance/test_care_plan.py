@@ -54,6 +54,18 @@ def test_mild_concern_reuses_a_treatment_of_the_plan():
     assert set(list_treatments(build_zone(oil=70, dark_spots=25))) == {treatments.NIACINAMIDE}
 
 
+def test_fourth_concern_reuses_a_treatment_of_the_plan():
+    zone = build_zone(oil=63, pore_size=52, dark_spots=47, redness=41)
+
+    assert list_treatments(zone)[-1] == treatments.NIACINAMIDE
+
+
+def test_pores_that_are_not_stretched_get_one_treatment_in_all_zones():
+    zones = build_zone(Zone.FOREHEAD, pore_size=50), build_zone(Zone.NOSE, pore_size=60, oil=45)
+
+    assert list_treatments(*zones) == [treatments.SALICYLIC_ACID, treatments.NIACINAMIDE]
+
+
 def test_marked_redness_excludes_irritants():
     plan = build_care_plan([build_zone(redness=80, blackheads=70)], CareContext())
 

@@ -91,7 +91,7 @@ export const report = {
     title: 'Start here',
     buildRoutine: 'Build my routine',
     concerns: {
-      oil_prone_pores: 'Pores on shiny skin',
+      oil_prone_pores: 'Visible pores',
       firmness_related_pores: 'Visible pores',
       oil: 'Shine',
       redness: 'Redness',
