@@ -1,0 +1,1 @@
+export { ComparePickerScreen as default } from '@/features/comparison/ComparePickerScreen';

@@ -1,0 +1,130 @@
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import type { ProductReport } from '@/api/generated/api';
+import { shelfActions } from '@/features/shelf/shelfSlice';
+import type { ShelfItem } from '@/features/shelf/types';
+import { launchTestApp } from '@test-support/app';
+import { buildConflict, buildMatch } from '@test-support/comparison';
+import { flushUpdates, pressControl } from '@test-support/interactions';
+import { buildProductReport } from '@test-support/products';
+import { buildShelfItem } from '@test-support/shelfItems';
+
+import { BuyingDecision } from './BuyingDecision';
+import { ComparePickerScreen } from './ComparePickerScreen';
+import { CompareScreen } from './CompareScreen';
+
+const ROSE_CREAM = buildProductReport({
+  id: '2',
+  productName: 'Rose Cream',
+  verdict: 'conflicts',
+  ingredients: ['Aqua', 'Lactic Acid', 'Parfum'],
+  conflicts: [buildConflict('Parfum', 'avoid_list')],
+});
+
+async function openReport(
+  fields: Partial<ProductReport> = {},
+  itemFields: Partial<ShelfItem> = {},
+) {
+  const report = buildProductReport({ productName: 'Water Gel', ...fields });
+  const reports = [report, ROSE_CREAM];
+  const app = await launchTestApp({
+    handleRequest({ url }) {
+      if (url === '/product-reports') return { data: { items: reports, nextOffset: null } };
+      const data = reports.find(({ id }) => url === `/product-reports/${id}`);
+      return data ? { data } : 'unreachable';
+    },
+  });
+  const item = buildShelfItem('Night serum', { activeIngredients: ['Retinol'], ...itemFields });
+  app.store.dispatch(shelfActions.itemSaved({ item, placement: 'pm' }));
+  const routes = {
+    index: () => <BuyingDecision report={report} />,
+    'compare/[id]/index': ComparePickerScreen,
+    'compare/[id]/[otherId]': CompareScreen,
+  };
+  renderRouter(routes, { wrapper: app.wrapper });
+  await flushUpdates();
+  return app;
+}
+
+async function compareWithRoseCream() {
+  await pressControl(/Compare with another product/);
+  await pressControl(/Rose Cream/);
+}
+
+describe('With your shelf', () => {
+  it('names a clash', async () => {
+    await openReport({ ingredients: ['Glycolic Acid'] });
+
+    expect(screen.getByText(/^Its retinol and the glycolic acid/)).toBeOnTheScreen();
+  });
+
+  it('names another member of a doubled family', async () => {
+    await openReport({ ingredients: ['Retinal'] });
+
+    expect(screen.getByText(/^Its retinol already does the job of the retinal/)).toBeOnTheScreen();
+  });
+
+  it.each([{ productReportId: '1' }, { pausedAt: '2027-01-01' }])(
+    'ignores an item with %j',
+    async (itemFields) => {
+      await openReport({ ingredients: ['Retinol'] }, itemFields);
+
+      expect(screen.getByText('Nothing to check it against yet')).toBeOnTheScreen();
+    },
+  );
+
+  it('does not clear a list that was only partly read', async () => {
+    await openReport({ verdict: 'incomplete', isPartial: true });
+
+    expect(screen.getByText('No clash in the part we read')).toBeOnTheScreen();
+  });
+});
+
+describe('Compare', () => {
+  it('does not offer the report itself', async () => {
+    await openReport();
+
+    await pressControl(/Compare with another product/);
+
+    expect(screen.queryByText('Water Gel')).toBeNull();
+  });
+
+  it('concludes in one sentence', async () => {
+    await openReport({ matches: [buildMatch('Niacinamide', ['forehead', 'nose'])] });
+
+    await compareWithRoseCream();
+
+    expect(screen.getByText('Water Gel fits you better')).toBeOnTheScreen();
+    expect(
+      screen.getByText('It has nothing that you avoid, and it helps your T-zone.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('sets each product against the shelf', async () => {
+    await openReport();
+
+    await compareWithRoseCream();
+
+    expect(screen.getByLabelText('Water Gel. Good: No clash')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Rose Cream. Conflict: Lactic Acid, with your retinol'),
+    ).toBeOnTheScreen();
+  });
+
+  it('neither picks nor clears an incomplete report', async () => {
+    await openReport({ verdict: 'incomplete' });
+
+    await compareWithRoseCream();
+
+    expect(screen.getByText("We can't pick one yet")).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing')).toBeNull();
+  });
+
+  it('only reads from the server, so it uses no allowance', async () => {
+    const { requestSpy } = await openReport();
+
+    await compareWithRoseCream();
+
+    expect(new Set(requestSpy.mock.calls.map(([{ method }]) => method))).toEqual(new Set(['get']));
+  });
+});

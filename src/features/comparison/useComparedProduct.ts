@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import type { ProductReport } from '@/api/generated/api';
+import { selectActiveItems } from '@/features/shelf/shelfSlice';
+
+import type { ComparedProduct } from './recommendation';
+import { findShelfOverlaps, listOtherItems } from './shelfOverlaps';
+
+/** Adds what only this phone knows about `report`. Paused shelf products do not count. */
+export function useComparedProduct(report: ProductReport): ComparedProduct {
+  const shelfItems = useSelector(selectActiveItems);
+  const overlaps = useMemo(
+    () =>
+      listOtherItems(report, shelfItems).length > 0 ? findShelfOverlaps(report, shelfItems) : null,
+    [report, shelfItems],
+  );
+  const isFullyChecked = !report.isPartial && report.verdict !== 'incomplete';
+  return { report, isFullyChecked, overlaps };
+}
