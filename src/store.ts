@@ -9,6 +9,7 @@ import { quotaExceeded, upgradeSlice } from '@/features/billing/upgradeSlice';
 import { onboardingSlice } from '@/features/onboarding/onboardingSlice';
 import { photoRecoverySlice } from '@/features/photoRecovery/photoRecoverySlice';
 import { ownedStepsSlice } from '@/features/planner/ownedStepsSlice';
+import { PLAN_RESPONSE_MIGRATIONS } from '@/features/planner/responseMigrations';
 import { productMigrations } from '@/features/products/productMigrations';
 import { pregnancySlice } from '@/features/profile/pregnancy/pregnancySlice';
 import { profileMigration } from '@/features/profile/profileMigration';
@@ -65,6 +66,7 @@ const MEMORY_SLICES = [
 
 const SLICE_RESTORERS: SliceRestorers = { [shelfSlice.name]: restoreShelfState };
 const RESPONSE_MIGRATIONS: ResponseMigration[] = [
+  ...PLAN_RESPONSE_MIGRATIONS,
   ...SCAN_RESPONSE_MIGRATIONS,
   ...productMigrations,
   entitlementMigration,

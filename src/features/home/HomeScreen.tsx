@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/components/connected';
 import { IconButton, Screen, TabHeader } from '@/components/ui';
 import { useRecentProgress } from '@/features/progress/progressApi';
+import { TodayRoutineRow } from '@/features/routine/TodayRoutineRow';
 import { PendingCaptures } from '@/features/scan/PendingCaptures';
 import { NextExpiryCard } from '@/features/shelf/NextExpiryCard';
 import { useCurrentMinute } from '@/hooks/clock';
@@ -46,6 +47,7 @@ export function HomeScreen() {
       <OfflineBanner />
       <ScanButton />
       <PendingCaptures />
+      <TodayRoutineRow />
       <LatestReport />
       <Shortcuts />
       <NextExpiryCard />
