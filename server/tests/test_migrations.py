@@ -1,14 +1,15 @@
+from pathlib import Path
+
 import pytest
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import inspect, text
-from sqlalchemy.orm import Session
+from sqlalchemy import MetaData, inspect, select
 
 from dev.databases import create_alembic_config, create_temporary_database, migrate_database
-from dev.products.seed import seed_products
-from stipple.accounts.models import Profile
-from stipple.core.database import Base, create_database_engine
+from stipple.core.database import Base, create_database_engine, create_session_factory
+
+RELEASE_DUMP_PATH = Path(__file__).with_name("database_1_1_0.sql")
 
 
 @pytest.fixture
@@ -32,19 +33,54 @@ def test_downgrade_removes_every_table(migrated_database_url):
     assert table_names == ["alembic_version"]
 
 
-def test_upgrade_from_0001_keeps_product_reports(migrated_database_url, product_services):
-    engine = create_database_engine(migrated_database_url)
-    query = text("SELECT id, search_text, ingredient_rows FROM product_reports ORDER BY id")
-    with Session(engine) as session, session.begin():
-        profile = Profile(auth_uid="kim", birth_year=1990)
-        session.add(profile)
-        session.flush()
-        seed_products(session, product_services, profile)
-    command.downgrade(create_alembic_config(migrated_database_url), "0001")
+def read_rows(engine, tables):
     with engine.connect() as connection:
-        expected_rows = connection.execute(query).all()
+        return {
+            table.name: connection.execute(select(table).order_by(*table.primary_key)).all()
+            for table in tables
+        }
 
-    migrate_database(migrated_database_url)
 
-    with engine.connect() as connection:
-        assert connection.execute(query).all() == expected_rows != []
+class TestDatabaseOfRelease110:
+    @pytest.fixture
+    def release_url(self):
+        with create_temporary_database() as url:
+            command.upgrade(create_alembic_config(url), "0002")
+            with create_database_engine(url).begin() as connection:
+                connection.connection.execute(RELEASE_DUMP_PATH.read_text())
+            yield url
+
+    @pytest.fixture
+    def session_factory(self, release_url):
+        migrate_database(release_url)
+        return create_session_factory(create_database_engine(release_url))
+
+    @pytest.fixture
+    def user_client(self, client, create_client):
+        token = client.post("/dev/sessions", json={"email": "kim@example.com"}).json()["token"]
+        return create_client({"Authorization": f"Bearer {token}"})
+
+    def test_upgrade_keeps_every_value_of_every_table(self, release_url):
+        engine, metadata = create_database_engine(release_url), MetaData()
+        metadata.reflect(engine, only=lambda name, _: name != "alembic_version")
+        expected_rows = read_rows(engine, metadata.sorted_tables)
+
+        migrate_database(release_url)
+
+        assert read_rows(engine, metadata.sorted_tables) == expected_rows
+        assert all(expected_rows.values())
+
+    @pytest.mark.parametrize(
+        ("path", "expected_count"), [("/scans", 1), ("/product-reports", 4), ("/plans", 1)]
+    )
+    def test_every_listed_item_opens(self, user_client, path, expected_count):
+        items = user_client.get(path).json()["items"]
+
+        statuses = [user_client.get(f"{path}/{item['id']}").status_code for item in items]
+
+        assert statuses == [200] * expected_count
+
+    def test_account_opens(self, user_client):
+        paths = ("/profile", "/entitlement", "/progress", "/account/export")
+
+        assert {user_client.get(path).status_code for path in paths} == {200}
