@@ -19,17 +19,25 @@ from stipple.core.settings import SERVER_DIRECTORY
 
 TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.02
+UPLOAD_HEADERS = (
+    b"POST /scans HTTP/1.1\r\nHost: localhost\r\nContent-Length: 1000\r\nExpect: 100-continue\r\n"
+    b"Content-Type: multipart/form-data; boundary=x\r\n\r\n"
+)
 
 
-def wait_until(is_done: Callable[[], bool]) -> None:
+def wait_until(
+    is_done: Callable[[], bool], poll_interval_seconds: float = POLL_INTERVAL_SECONDS
+) -> None:
     deadline = time.monotonic() + TIMEOUT_SECONDS
     while not is_done():
         if time.monotonic() > deadline:
             raise TimeoutError(f"{is_done.__qualname__} was false for {TIMEOUT_SECONDS} seconds.")
-        time.sleep(POLL_INTERVAL_SECONDS)
+        time.sleep(poll_interval_seconds)
 
 
-def wait_for_job(client: httpx.Client, path: str) -> dict[str, Any]:
+def wait_for_job(
+    client: httpx.Client, path: str, poll_interval_seconds: float = POLL_INTERVAL_SECONDS
+) -> dict[str, Any]:
     """Poll `path` until its status is ready or failed, and return the last body."""
     job: dict[str, Any] = {}
 
@@ -37,7 +45,7 @@ def wait_for_job(client: httpx.Client, path: str) -> dict[str, Any]:
         job.update(client.get(path).json())
         return job.get("status") in ("ready", "failed")
 
-    wait_until(has_ended)
+    wait_until(has_ended, poll_interval_seconds)
     return job
 
 
@@ -59,6 +67,15 @@ class ApiProcess:
             return httpx.get(f"{self.url}/health").is_success
         except httpx.TransportError:
             return False
+
+    @contextmanager
+    def stall_upload(self) -> Iterator[None]:
+        """Keep the server waiting for a request body."""
+        with socket.create_connection(("127.0.0.1", httpx.URL(self.url).port)) as connection:
+            connection.sendall(UPLOAD_HEADERS)
+            if b"100 Continue" not in connection.recv(100):
+                raise RuntimeError("The server did not ask for the request body.")
+            yield
 
     def sign_in(self, tier: str = "max", *, has_history: bool = False) -> tuple[httpx.Client, UUID]:
         """Create an account. Returns a client that sends its token, and its id."""

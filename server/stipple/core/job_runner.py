@@ -22,7 +22,6 @@ from stipple.core.workers import (
     JobRun,
     WorkerPool,
     Workload,
-    acquire_worker,
     current_run,
     raise_if_cancelled,
 )
@@ -71,12 +70,9 @@ class JobRunner(Generic[JobT, ResultT]):
         runtime: Runtime,
         handler: JobHandler[JobT, ResultT],
         *,
-        worker_counts: Mapping[Workload, int] | None = None,
-        worker_count: int = 0,
+        worker_counts: Mapping[Workload, int],
         max_pending_jobs: int,
     ) -> None:
-        self._holds_worker_throughout = worker_counts is None
-        worker_counts = worker_counts or dict.fromkeys(Workload, worker_count)
         self.model = handler.model
         self._handler = handler
         self._session_factory = runtime.session_factory
@@ -95,13 +91,11 @@ class JobRunner(Generic[JobT, ResultT]):
         scheduler.add_task(f"cancel_{table_name}", self._cancel_lost_runs, POLL_INTERVAL_SECONDS)
         scheduler.add_shutdown_task(f"release_{table_name}", self._release_jobs)
 
-    def check_capacity(self, user_id: UUID | None = None) -> None:
+    def check_capacity(self, user_id: UUID) -> None:
         """Raise `ServiceUnavailableError` if this process cannot take another job of `user_id`."""
         user_ids = [run.user_id for run in self._runs_by_lease_id.copy().values()]
         max_per_user = math.ceil(self._max_pending_jobs * MAX_PENDING_FRACTION_PER_USER)
-        if len(user_ids) >= self._max_pending_jobs or (
-            user_id and user_ids.count(user_id) >= max_per_user
-        ):
+        if len(user_ids) >= self._max_pending_jobs or user_ids.count(user_id) >= max_per_user:
             raise ServiceUnavailableError(
                 f"{len(user_ids)} {self.model.__tablename__} are already pending.",
                 retry_after_seconds=BUSY_RETRY_SECONDS,
@@ -148,9 +142,6 @@ class JobRunner(Generic[JobT, ResultT]):
 
     def _execute_job(self, job: JobT) -> ResultT:
         try:
-            if self._holds_worker_throughout:
-                with acquire_worker(Workload.CPU):
-                    return self._handler.execute_job(job)
             return self._handler.execute_job(job)
         except (JobFailedError, JobCancelledError):
             raise

@@ -15,7 +15,7 @@ from stipple.billing.tiers import Tier
 from stipple.core.clock import get_current_time
 from stipple.core.errors import ServiceUnavailableError
 from stipple.core.jobs import JobStatus, find_job_by_idempotency_key
-from stipple.core.photo_uploads import read_photo_within_limits as read_photo_within_limits
+from stipple.core.photo_uploads import read_photo_within_limits
 from stipple.core.rate_limits import count_request
 from stipple.scans.errors import CaptureExpiredError
 from stipple.scans.models import Scan
