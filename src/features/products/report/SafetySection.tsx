@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProductReport, SafetyNotice } from '@/api/generated/api';
-import { LinkRow, ListRow, RowGroup, Section } from '@/components/ui';
+import { LinkRow } from '@/components/connected';
+import { ListRow, RowGroup, Section } from '@/components/ui';
 import { formatDate } from '@/i18n/format';
 
 const STATUS_ICONS = {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ProductSource } from '@/api/generated/api';
-import { LinkRow, RowGroup, Section } from '@/components/ui';
+import { LinkRow } from '@/components/connected';
+import { RowGroup, Section } from '@/components/ui';
 
 export function SourcesSection({ sources }: { sources: readonly ProductSource[] }) {
   const { t } = useTranslation();
