@@ -41,6 +41,7 @@ def draw_back_label(
     ingredients: Sequence[str] = SAMPLE_INGREDIENTS,
     paper_color: str = PAPER_COLOR,
     ink_color: str = INK_COLOR,
+    line_spacing: float = 1.3,
 ) -> Image.Image:
     """Draw the brand, the name, directions, the ingredient list and an address."""
     paragraphs = (
@@ -62,7 +63,7 @@ def draw_back_label(
         font = ImageFont.load_default(font_size)
         for line in textwrap.wrap(text, BODY_LINE_LENGTH):
             draw.text((MARGIN, top), line, ink_color, font)
-            top += 1.3 * font_size
+            top += line_spacing * font_size
         top += BODY_FONT_SIZE
     return image
 

@@ -50,8 +50,12 @@ class LineShape:
         x = (max(self.left, other.left) + min(self.right, other.right)) / 2
         return other.get_y(x) - self.get_y(x)
 
-    def scale(self, factor: float) -> "LineShape":
-        return LineShape(self.centerline * factor, self.height * factor)
+    def scale(self, factor_x: float, factor_y: float) -> "LineShape":
+        """With unequal factors, the height is right only for a horizontal line."""
+        return LineShape(self.centerline * (factor_x, factor_y), self.height * factor_y)
+
+    def rotate(self, angle: float) -> "LineShape":
+        return LineShape(rotate_points(self.centerline, angle), self.height)
 
     def reverse(self) -> "LineShape":
         return LineShape(self.centerline[::-1], self.height)

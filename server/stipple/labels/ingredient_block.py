@@ -2,8 +2,8 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
-from stipple.ingredients.cleaning import clean_text
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
 from stipple.ingredients.parser import parse_ingredient_list
 from stipple.ingredients.prose import has_prose_word
@@ -12,14 +12,17 @@ from stipple.ingredients.sections import has_heading
 from stipple.ingredients.spelling import correct_words
 from stipple.labels.completeness import is_list_complete
 from stipple.labels.geometry import LineShape
-from stipple.labels.headings import repair_heading
 from stipple.labels.layout import Row, arrange_rows, group_blocks
 from stipple.labels.text_lines import TextLine
+from stipple.labels.text_repair import COLORANT, repair_color_numbers, repair_line
 
 MIN_READABLE_CONFIDENCE = 0.6
 # Without a heading, fewer reference names than this are claims such as "Retinol + Niacinamide".
 MIN_UNTITLED_NAME_COUNT = 4
 MIN_INGREDIENT_WORD_LENGTH = 3
+
+LIST_SEPARATOR = re.compile(r"[,•·]| - ")
+_LIST_END = re.compile(r"(?<!\bno)(?<!\bext)(?<!denat)\.$", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -32,12 +35,17 @@ class IngredientBlock:
 
 
 def find_ingredient_block(lines: list[TextLine]) -> IngredientBlock | None:
-    """Return the list, joining its parts if columns, folds or glare divide it."""
-    candidates = (_select_list_rows(block) for block in group_blocks(lines))
-    parts = [rows for rows in candidates if _is_list(_join_rows(rows))]
+    """Return the list, joining its parts if a barcode, columns, folds or glare divide it."""
+    text_lines = [line for line in lines if not line.text or repair_line(line.text)]
+    candidates = list(filter(None, map(_select_list_rows, group_blocks(text_lines))))
+    candidates.sort(key=lambda rows: (not has_heading(_join_rows(rows)), _get_position(rows)))
+    parts: list[list[Row]] = []
+    for candidate in candidates:
+        text = _join_rows(candidate)
+        if _is_list(text) or (parts and _is_short_part(_join_rows(parts[-1]), text)):
+            parts.append(candidate)
     if not parts:
         return None
-    parts.sort(key=lambda rows: (not has_heading(_join_rows(rows)), _get_position(rows)))
     rows = [row for part in parts for row in part]
     return IngredientBlock(
         text=_join_rows(rows),
@@ -55,7 +63,17 @@ def _join_rows(rows: list[Row]) -> str:
         " ".join(line.text for line in row if line.confidence >= MIN_READABLE_CONFIDENCE)
         for row in rows
     )
-    return "\n".join(repair_heading(clean_text(text)) for text in row_texts if text)
+    return repair_color_numbers("\n".join(filter(None, map(repair_line, row_texts))))
+
+
+def _is_short_part(previous_text: str, text: str) -> bool:
+    """Return whether a few names continue a list that has no end yet."""
+    is_separated = LIST_SEPARATOR.search(previous_text[-1:] + text) or COLORANT.search(text)
+    return bool(is_separated) and not _LIST_END.search(previous_text) and not _is_prose(text)
+
+
+def _is_prose(text: str) -> bool:
+    return has_prose_word(COLORANT.sub("", text))
 
 
 def _is_list(text: str) -> bool:
@@ -66,8 +84,11 @@ def _is_list(text: str) -> bool:
     return name_count >= (1 if has_heading(text) else MIN_UNTITLED_NAME_COUNT)
 
 
-def _has_ingredient_words(text: str) -> bool:
+@lru_cache(maxsize=512)
+def has_ingredient_words(text: str) -> bool:
     """Return whether at least half of the letters in `text` form ingredient words."""
+    if COLORANT.search(text):
+        return True
     words = list_words(correct_words(text))
     letter_count = sum(
         len(word)
@@ -78,7 +99,7 @@ def _has_ingredient_words(text: str) -> bool:
 
 
 def _is_list_text(text: str) -> bool:
-    return has_heading(text) or _has_ingredient_words(text)
+    return has_heading(text) or has_ingredient_words(text)
 
 
 def _select_list_rows(block: list[TextLine]) -> list[Row]:
@@ -98,7 +119,7 @@ def _select_list_rows(block: list[TextLine]) -> list[Row]:
 def _find_list_start(texts: list[str], list_indices: list[int]) -> int:
     """Skip prose that mentions ingredients, but not a list whose own heading is out of sight."""
     first_index = next(
-        (index for index in list_indices if not any(map(has_prose_word, texts[index : index + 2]))),
+        (index for index in list_indices if not any(map(_is_prose, texts[index : index + 2]))),
         list_indices[0],
     )
     heading_index = next((index for index in list_indices if has_heading(texts[index])), None)
@@ -110,8 +131,10 @@ def _find_list_start(texts: list[str], list_indices: list[int]) -> int:
 def _continues_list(previous_text: str, text: str) -> bool:
     """Return whether an unfamiliar or unreadable row follows a list that has no end yet."""
     first_entry = re.split(r"[.,*]", text)[0]
-    may_be_ingredient = bool(list_words(first_entry)) and not has_prose_word(first_entry)
-    return not previous_text.endswith(".") and (may_be_ingredient or not text)
+    may_be_ingredient = bool(list_words(first_entry)) and not _is_prose(first_entry)
+    # The number of a color, as in "Yellow No. 5" or "CI 77491, 77492", can fill the last row.
+    is_number = bool(re.match(r"(?i:no\.? ?)?(?:\d{1,2}|\d{5})(?:[.,)]| ?\(|$)", text))
+    return not _LIST_END.search(previous_text) and (may_be_ingredient or is_number or not text)
 
 
 def _drop_other_columns(block: list[TextLine]) -> list[TextLine]:
@@ -139,7 +162,7 @@ def _drop_side_text(row: Row) -> Row:
     list_lines = [
         line
         for line in row
-        if _has_ingredient_words(line.text)
+        if has_ingredient_words(repair_line(line.text))
         or (re.search(r"[,•·-]", line.text) and not has_prose_word(line.text))
     ]
     return list_lines or row

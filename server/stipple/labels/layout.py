@@ -10,7 +10,6 @@ Row = list[TextLine]
 
 # Distances in line heights.
 MAX_LINE_SPACING = 2.2
-MAX_WORD_GAP = 5.0
 MAX_ROW_OFFSET = 0.45
 
 
@@ -26,7 +25,7 @@ def arrange_rows(lines: list[TextLine]) -> list[Row]:
     rows.sort(key=lambda row: row[0].shape.centerline[:, 1].mean())
     # On a bottle, a short line at the edge can be higher than the mean of the line above it.
     indices_above = {
-        index: [other_index for other_index, other in enumerate(rows) if _is_above(other, row)]
+        index: [other_index for other_index, other in enumerate(rows) if is_above(other, row)]
         for index, row in enumerate(rows)
     }
     try:
@@ -56,12 +55,12 @@ def _are_stacked(first: LineShape, second: LineShape) -> bool:
 def _are_side_by_side(first: LineShape, second: LineShape) -> bool:
     height = min(first.height, second.height)
     return (
-        -MAX_WORD_GAP * height < first.measure_overlap(second) < 2 * height
+        first.measure_overlap(second) < 2 * height
         and abs(first.measure_offset(second)) < MAX_ROW_OFFSET * height
     )
 
 
-def _is_above(upper_row: Row, lower_row: Row) -> bool:
+def is_above(upper_row: Row, lower_row: Row) -> bool:
     return upper_row is not lower_row and any(
         upper.shape.measure_overlap(lower.shape) > 0 and upper.shape.measure_offset(lower.shape) > 0
         for upper in upper_row

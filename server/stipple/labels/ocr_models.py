@@ -21,7 +21,7 @@ DETECTOR_PATH = MODEL_DIRECTORY / "PP-OCRv6_det_small.onnx"
 RECOGNIZER_PATH = MODEL_DIRECTORY / "PP-OCRv6_rec_small.onnx"
 DETECTOR_STRIDE = 32
 # The detector needs about 200 MB a megapixel, so a larger image is divided into bands of rows.
-MAX_BAND_PIXEL_COUNT = 1_700_000
+MAX_BAND_PIXEL_COUNT = 1_100_000
 BAND_OVERLAP = 2 * DETECTOR_STRIDE
 MIN_STRIP_WIDTH = 160
 MID_GRAY = (127.5, 127.5, 127.5)
@@ -45,10 +45,13 @@ class OcrModels:
         metadata = self._recognizer.get_modelmeta().custom_metadata_map
         self._characters = ["", *metadata["character"].splitlines(), " "]
 
-    def detect_text(self, bgr_image: ByteImage, scale: float) -> FloatArray:
-        """Return the probability of text at each pixel of `bgr_image` resized by `scale`."""
-        height, width = (math.ceil(side * scale) for side in bgr_image.shape[:2])
-        interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
+    def detect_text(self, bgr_image: ByteImage, scale_x: float, scale_y: float) -> FloatArray:
+        """Return the probability of text at each pixel of the resized `bgr_image`."""
+        height, width = (
+            math.ceil(bgr_image.shape[0] * scale_y),
+            math.ceil(bgr_image.shape[1] * scale_x),
+        )
+        interpolation = cv2.INTER_AREA if scale_x < 1 else cv2.INTER_CUBIC
         resized = cv2.resize(bgr_image, (width, height), interpolation=interpolation)
         bottom, right = -height % DETECTOR_STRIDE, -width % DETECTOR_STRIDE
         padded = cv2.copyMakeBorder(resized, 0, bottom, 0, right, cv2.BORDER_REPLICATE)

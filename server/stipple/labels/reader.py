@@ -1,24 +1,33 @@
 """The label reader that runs OCR on the server."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 
 import cv2
 
 from stipple.ingredients.normalization import make_lookup_key
-from stipple.ingredients.parser import parse_ingredient_list
+from stipple.ingredients.parser import ParsedIngredient
+from stipple.ingredients.reading import read_ingredient_text
 from stipple.labels.correction import correct_ingredient, is_legible
 from stipple.labels.ingredient_block import find_ingredient_block
 from stipple.labels.ocr_models import OcrModels
 from stipple.labels.product_identity import find_product_identity
+from stipple.labels.remaining_text import collect_remaining_text
 from stipple.labels.text_lines import TextLine, read_text_lines
 from stipple.labels.types import LabelIngredient, LabelReading
 from stipple.labels.upright_view import UprightView, create_upright_view
 from stipple.photos.arrays import ByteImage
 from stipple.photos.decoding import decode_photo
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
+from stipple.photos.memory import reserve_photo_memory
 
 MAX_PHOTO_SIDE = 4096
+# The peak memory of one reading, beyond the decoded photo.
+READING_BYTES = 330_000_000
 MAX_CLOSE_UP_AREA_RATIO = 0.6
+# A list with more uncertain names is read again in a wider view, which suits condensed type.
+MAX_UNCERTAIN_FRACTION = 0.2
+SECOND_READING_WIDENING = 1.5
 
 
 class OcrLabelReader:
@@ -28,23 +37,39 @@ class OcrLabelReader:
         self._models = OcrModels(thread_count)
 
     def read_label(self, photo: bytes) -> LabelReading:
+        with reserve_photo_memory(photo, READING_BYTES):
+            return self._read_photo(photo)
+
+    def _read_photo(self, photo: bytes) -> LabelReading:
         view = create_upright_view(self._models, _decode_bgr_image(photo))
         if view is None:
             return interpret_lines([])
         lines = read_text_lines(self._models, view)
         reading = interpret_lines(lines)
-        if reading.is_partial and (close_up := self._read_close_up(view, lines)):
-            best = max(reading, close_up, key=_score_reading)
-            return replace(reading, ingredients=best.ingredients, is_partial=best.is_partial)
+        if reading.is_partial and (second_reading := self._reread_list(view, lines, reading)):
+            # The second view shows the list alone.
+            return replace(
+                max(reading, second_reading, key=_score_reading),
+                product_name=reading.product_name,
+                brand=reading.brand,
+                other_text=reading.other_text,
+            )
         return reading
 
-    def _read_close_up(self, view: UprightView, lines: list[TextLine]) -> LabelReading | None:
-        """Read the list again at a higher resolution, if it fills only a small part of `view`."""
+    def _reread_list(
+        self, view: UprightView, lines: list[TextLine], reading: LabelReading
+    ) -> LabelReading | None:
+        """Read the list again if it was hard to read, or fills only a small part of `view`."""
         block = find_ingredient_block(lines)
-        close_up_view = view.crop([line.shape for line in block.lines]) if block else view
-        if close_up_view.image.size > MAX_CLOSE_UP_AREA_RATIO * view.image.size:
+        list_view = view.crop([line.shape for line in block.lines]) if block else view
+        uncertain_count = sum(item.is_uncertain for item in reading.ingredients)
+        if uncertain_count > MAX_UNCERTAIN_FRACTION * len(reading.ingredients):
+            widening = SECOND_READING_WIDENING
+        elif list_view.image.size <= MAX_CLOSE_UP_AREA_RATIO * view.image.size:
+            widening = 1
+        else:
             return None
-        return interpret_lines(read_text_lines(self._models, close_up_view))
+        return interpret_lines(read_text_lines(self._models, list_view, widening))
 
 
 def _decode_bgr_image(photo: bytes) -> ByteImage:
@@ -65,14 +90,24 @@ def interpret_lines(lines: list[TextLine]) -> LabelReading:
     product_name, brand = find_product_identity(lines, block.lines if block else [])
     if block is None:
         return LabelReading((), is_partial=False, product_name=product_name, brand=brand)
-    ingredients = _read_ingredients(block.text)
+    list_reading = read_ingredient_text(block.text)
+    ingredients = _correct_ingredients(list_reading.ingredients)
+    remaining = collect_remaining_text(lines, block)
     is_complete = block.is_complete and all(is_legible(item.ingredient) for item in ingredients)
-    return LabelReading(ingredients, not is_complete, product_name, brand)
+    return LabelReading(
+        ingredients,
+        is_partial=not is_complete,
+        product_name=product_name,
+        brand=brand,
+        unread_texts=(*list_reading.unread_texts, *remaining.unread_texts),
+        other_text="\n".join((list_reading.other_text, *remaining.other_texts)).strip(),
+        gaps=list_reading.gaps,
+    )
 
 
-def _read_ingredients(text: str) -> tuple[LabelIngredient, ...]:
+def _correct_ingredients(ingredients: Iterable[ParsedIngredient]) -> tuple[LabelIngredient, ...]:
     items: dict[str, LabelIngredient] = {}
-    for ingredient in parse_ingredient_list(text):
+    for ingredient in ingredients:
         for item in correct_ingredient(ingredient):
             items.setdefault(make_lookup_key(item.ingredient.printed_name), item)
     return tuple(items.values())

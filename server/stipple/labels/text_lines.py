@@ -3,22 +3,20 @@
 import math
 from dataclasses import dataclass
 
-import cv2
-
 from stipple.labels.geometry import STRIP_HEIGHT, LineShape, straighten_line
 from stipple.labels.ocr_models import OcrModels, Recognition
 from stipple.labels.tracing import trace_upright_lines
 from stipple.labels.upright_view import UprightView
 
-# Line heights in the detector's input: it separates tightly set lines best at the target, starts
-# to lose them below the minimum, and sees none below the coarse minimum.
+# Line heights in the detector's input: it separates tightly set lines best at the target, and
+# starts to lose them below the minimum.
 TARGET_LINE_HEIGHT = 42
 MIN_LINE_HEIGHT = 18
-MIN_COARSE_LINE_HEIGHT = 13
 # The input grows beyond the preferred pixel count only to reach `MIN_LINE_HEIGHT`.
 PREFERRED_PIXEL_COUNT = 1_300_000
 MAX_PIXEL_COUNT = 4_000_000
-COARSE_SCALE_RATIO = 0.55
+# The detector follows condensed type better when its letters are less tall.
+VERTICAL_SCALE_RATIO = 0.8
 MAX_LINE_COUNT = 120
 # Strips are resized to this mean character width. Time grows with it, and the recognizer drops
 # narrow letters below it.
@@ -40,9 +38,14 @@ class TextLine:
     is_at_bottom: bool = False
 
 
-def read_text_lines(models: OcrModels, view: UprightView) -> list[TextLine]:
-    """Return the horizontal lines of `view`, unreadable ones included."""
-    shapes = sorted(_detect_lines(models, view), key=lambda shape: -shape.length)[:MAX_LINE_COUNT]
+def read_text_lines(models: OcrModels, view: UprightView, widening: float = 1) -> list[TextLine]:
+    """Return the horizontal lines of `view`, unreadable ones included.
+
+    The detector sees `view` widened by the factor `widening`.
+    """
+    shapes = sorted(_detect_lines(models, view, widening), key=lambda shape: -shape.length)[
+        :MAX_LINE_COUNT
+    ]
     stretch = CHARACTER_WIDTH / STRIP_HEIGHT / view.character_aspect
     strips = (straighten_line(view.image, shape, stretch) for shape in shapes)
     return [
@@ -51,15 +54,13 @@ def read_text_lines(models: OcrModels, view: UprightView) -> list[TextLine]:
     ]
 
 
-def _detect_lines(models: OcrModels, view: UprightView) -> list[LineShape]:
-    """Average two scales, because the detector leaves gaps in curved lines at any single one."""
-    scale = _choose_scale(view)
-    probability_map = models.detect_text(view.image, scale)
-    coarse_scale = scale * COARSE_SCALE_RATIO
-    if coarse_scale * view.small_print_height >= MIN_COARSE_LINE_HEIGHT:
-        coarse_map = models.detect_text(view.image, coarse_scale)
-        probability_map = (probability_map + cv2.resize(coarse_map, probability_map.T.shape)) / 2
-    return [shape.scale(1 / scale) for shape in trace_upright_lines(probability_map)]
+def _detect_lines(models: OcrModels, view: UprightView, widening: float) -> list[LineShape]:
+    scale_x = _choose_scale(view)
+    scale_y = scale_x * VERTICAL_SCALE_RATIO
+    scale_x *= widening
+    probability_map = models.detect_text(view.image, scale_x, scale_y)
+    shapes = trace_upright_lines(probability_map, line_height=view.small_print_height * scale_y)
+    return [shape.scale(1 / scale_x, 1 / scale_y) for shape in shapes]
 
 
 def _choose_scale(view: UprightView) -> float:

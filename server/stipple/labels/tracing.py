@@ -9,6 +9,7 @@ from stipple.labels.geometry import LineShape, rotate_points
 from stipple.photos.arrays import FloatArray, IntArray, Mask
 
 TEXT_PROBABILITY_THRESHOLD = 0.3
+MIN_PEAK_PROBABILITY = 0.4
 MIN_REGION_AREA = 20
 # The detector marks a line shrunk on each side by this multiple of its area over its perimeter.
 UNCLIP_RATIO = 1.7
@@ -29,11 +30,11 @@ def trace_lines(probability_map: FloatArray) -> list[LineShape]:
     return [_fit_shape(pixels, _find_major_axis(pixels)) for pixels in regions]
 
 
-def trace_upright_lines(probability_map: FloatArray) -> list[LineShape]:
+def trace_upright_lines(probability_map: FloatArray, line_height: float) -> list[LineShape]:
     """Return the horizontal lines, with touching lines separated and broken lines joined."""
     regions = [
         pixels
-        for region in _find_regions(probability_map > TEXT_PROBABILITY_THRESHOLD)
+        for region in _find_regions(_mask_lines(probability_map, line_height))
         for pixels in _separate_touching_lines(region)
         if np.ptp(pixels[:, 0]) >= np.ptp(pixels[:, 1])
     ]
@@ -45,6 +46,13 @@ def trace_upright_lines(probability_map: FloatArray) -> list[LineShape]:
             shape = _fit_shape(pixels)
         lines[shape] = pixels
     return list(lines)
+
+
+def _mask_lines(probability_map: FloatArray, line_height: float) -> Mask:
+    """Threshold relative to each line's own peak, which is low where lines are tightly set."""
+    window = round(line_height / 2) | 1
+    peaks = cv2.blur(cv2.dilate(probability_map, np.ones((window, 1), np.uint8)), (window, 1))
+    return probability_map > TEXT_PROBABILITY_THRESHOLD * np.maximum(peaks, MIN_PEAK_PROBABILITY)
 
 
 def _find_regions(mask: Mask) -> Iterator[IntArray]:

@@ -1,4 +1,4 @@
-"""Locates the text in a photo, measures its size, and turns it upright."""
+"""Locates the text in a photo, measures its size, turns it upright and flattens it."""
 
 import math
 from dataclasses import dataclass
@@ -6,6 +6,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+from stipple.labels.curvature import fit_curvature
 from stipple.labels.geometry import STRIP_HEIGHT, LineShape, rotate_points, straighten_line
 from stipple.labels.ocr_models import OcrModels, Recognition
 from stipple.labels.tracing import trace_lines
@@ -17,6 +18,7 @@ MAX_PREVIEW_SIDE = 2400
 # The share of all characters that is at most as high as what counts as small print.
 SMALL_PRINT_QUANTILE = 0.3
 CROP_MARGIN_IN_LINES = 4
+EDGE_POINT_COUNT = 16
 ORIENTATION_SAMPLE_COUNT = 3
 ORIENTATION_SAMPLE_WIDTH = 256
 MIN_SAMPLE_CONFIDENCE = 0.85
@@ -25,7 +27,7 @@ CONDENSED_CHARACTER_ASPECT = 0.3
 
 @dataclass(frozen=True, eq=False)
 class UprightView:
-    """A rotated crop of a photo. `photo_outline` holds the photo's corners in the crop's pixels."""
+    """A rotated, flattened crop of a photo. `photo_outline` is the photo's edge in its pixels."""
 
     image: ByteImage
     photo_outline: FloatArray
@@ -46,7 +48,9 @@ def create_upright_view(models: OcrModels, bgr_image: ByteImage) -> UprightView 
     if not shapes:
         return None
     height, width = bgr_image.shape[:2]
-    outline = np.array([(0, 0), (width, 0), (width, height), (0, height)])
+    corners = np.array([(0, 0), (width, 0), (width, height), (0, height)])
+    edges = np.linspace(corners, np.roll(corners, -1, axis=0), EDGE_POINT_COUNT, axis=1)
+    outline = edges.reshape(-1, 2)
     angle, character_aspect = _sample_text(models, bgr_image, shapes)
     return _crop_view(bgr_image, outline, shapes, angle, character_aspect)
 
@@ -59,21 +63,32 @@ def _crop_view(
     character_aspect: float,
 ) -> UprightView:
     """Cut out the area around `shapes`, rotated so that the direction `angle` points right."""
+    # Reducing large print first saves time, and loses nothing that a strip could hold.
+    scale = min(STRIP_HEIGHT / _estimate_small_print_height(shapes), 1)
+    image = cv2.resize(image, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    shapes = [shape.scale(scale, scale).rotate(-angle) for shape in shapes]
     small_print_height = _estimate_small_print_height(shapes)
-    corners = rotate_points(photo_outline, -angle)
-    text_points = rotate_points(np.concatenate([shape.centerline for shape in shapes]), -angle)
+    curvature = fit_curvature(shapes)
+    outline = curvature.flatten_points(rotate_points(photo_outline * scale, -angle))
+    text_points = curvature.flatten_points(np.concatenate([shape.centerline for shape in shapes]))
     margin = max(CROP_MARGIN_IN_LINES * small_print_height, *(shape.height for shape in shapes))
-    origin = np.maximum(text_points.min(axis=0) - margin, corners.min(axis=0))
-    size = np.minimum(text_points.max(axis=0) + margin, corners.max(axis=0)) - origin
-    cropped_image = cv2.warpAffine(
+    origin = np.maximum(text_points.min(axis=0) - margin, outline.min(axis=0))
+    size = np.minimum(text_points.max(axis=0) + margin, outline.max(axis=0)) - origin
+    x, y = (
+        np.arange(math.ceil(size[axis]), dtype=np.float32) + float(origin[axis]) for axis in (0, 1)
+    )
+    y = y[:, np.newaxis]
+    y = y + curvature.compute_offsets(x, y).astype(np.float32)
+    cosine, sine = math.cos(angle), math.sin(angle)
+    cropped_image = cv2.remap(
         image,
-        np.column_stack((rotate_points(np.eye(2), angle), -origin)),
-        (math.ceil(size[0]), math.ceil(size[1])),
-        flags=cv2.INTER_CUBIC,
+        cosine * x - sine * y,
+        sine * x + cosine * y,
+        cv2.INTER_CUBIC,
         borderValue=cv2.mean(image),
     )
     return UprightView(
-        cropped_image, (corners - origin).astype(np.float32), small_print_height, character_aspect
+        cropped_image, (outline - origin).astype(np.float32), small_print_height, character_aspect
     )
 
 
@@ -81,7 +96,8 @@ def _detect_preview_lines(models: OcrModels, image: ByteImage) -> list[LineShape
     pixel_count = image.shape[0] * image.shape[1]
     preview_pixel_count = np.clip(pixel_count * PREVIEW_SCALE**2, *PREVIEW_PIXEL_COUNT_RANGE)
     scale = min(math.sqrt(preview_pixel_count / pixel_count), MAX_PREVIEW_SIDE / max(image.shape))
-    return [shape.scale(1 / scale) for shape in trace_lines(models.detect_text(image, scale))]
+    shapes = trace_lines(models.detect_text(image, scale, scale))
+    return [shape.scale(1 / scale, 1 / scale) for shape in shapes]
 
 
 def _estimate_character_count(shape: LineShape) -> float:

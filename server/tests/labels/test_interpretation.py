@@ -51,6 +51,64 @@ def test_drops_barcode_digits_inside_the_list():
     assert read_names(lines) == ["Aqua", "Glycerin", "Cetearyl Alcohol"]
 
 
+def test_removes_barcode_digits_that_were_read_with_a_row():
+    lines = create_column("Ingredients: Aqua, Cetearyl", "4 005900 123456 Alcohol, Parfum.")
+    assert read_names(lines) == ["Aqua", "Cetearyl Alcohol", "Parfum"]
+
+
+def test_joins_rows_across_a_barcode():
+    lines = [
+        *create_column("Ingredients: Aqua, Glycerin, Panthenol, Urea,", "Cetearyl", "Sodium"),
+        create_line("Alcohol,", 0.9, left=340),
+        create_line("Chloride.", 1.9, left=340),
+    ]
+    assert read_names(lines)[-2:] == ["Cetearyl Alcohol", "Sodium Chloride"]
+
+
+def test_joins_the_last_names_below_a_barcode():
+    lines = [create_line("Ingredients: Aqua, Glycerin,", 0), create_line("Parfum, Limonene.", 8)]
+    assert read_names(lines) == ["Aqua", "Glycerin", "Parfum", "Limonene"]
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        ["FD&C Yellow No. 5 (CI 19140)"],
+        ["FD&C Yellow No.", "5 (CI 19140)."],
+        ["FD&C", "Yellow No. 5 (CI", "19140)."],
+        ["FD8CYellowN0.5(Cl19140)."],
+    ],
+    ids=str,
+)
+def test_keeps_a_color_name_at_the_end_of_the_list(rows):
+    reading = interpret_lines(create_column("Ingredients: Aqua, Parfum,", *rows, "Made in France"))
+    printed_names = [item.ingredient.printed_name for item in reading.ingredients]
+    assert printed_names == ["Aqua", "Parfum", "FD&C Yellow No. 5 (CI 19140)"]
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        create_line("Parfum, Limonene", 9),
+        create_line("Lmnxlcol", 1, confidence=0.4),
+        create_line("Zxqwvium", 1, left=150),
+    ],
+    ids=["names apart from the list", "faint row", "unfamiliar word within the list"],
+)
+def test_reports_text_that_was_not_understood_as_unread(line):
+    lines = [
+        *create_column("Ingredients: Aqua, Glycerin,", "Urea,", "Panthenol, Xanthan Gum."),
+        line,
+    ]
+    assert interpret_lines(lines).unread_texts == (line.text,)
+
+
+def test_passes_on_the_prose_around_the_list():
+    prose = "Massage this almond cream into your skin"
+    reading = interpret_lines([create_line(prose, -5), create_line("Ingredients: Aqua, Urea.", 0)])
+    assert (reading.unread_texts, reading.other_text) == ((), prose)
+
+
 def test_keeps_unfamiliar_names_at_the_end_of_the_list():
     lines = create_column("Ingredients: Aqua, Glycerin,", "Unheardofium.", "Exampleton EX1 1AA")
     assert read_names(lines) == ["Aqua", "Glycerin", "Unheardofium"]

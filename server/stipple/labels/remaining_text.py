@@ -1,0 +1,46 @@
+"""Accounts for the lines of a photo that the ingredient list does not include."""
+
+import re
+from typing import NamedTuple
+
+from stipple.ingredients.prose import has_prose_word
+from stipple.labels.ingredient_block import (
+    LIST_SEPARATOR,
+    MIN_READABLE_CONFIDENCE,
+    IngredientBlock,
+    has_ingredient_words,
+)
+from stipple.labels.layout import is_above
+from stipple.labels.text_lines import TextLine
+from stipple.labels.text_repair import repair_line
+
+# The detector also marks symbols and the bars of a barcode, which read as a character or two.
+_WORD = re.compile(r"[^\W\d_]{3,}")
+
+
+class RemainingText(NamedTuple):
+    unread_texts: list[str]
+    """Lines that may belong to the list."""
+    other_texts: list[str]
+
+
+def collect_remaining_text(lines: list[TextLine], block: IngredientBlock) -> RemainingText:
+    remaining = RemainingText([], [])
+    for line in sorted(lines, key=lambda line: line.shape.centerline[:, 1].mean()):
+        text = repair_line(line.text)
+        is_in_list = line in block.lines and line.confidence >= MIN_READABLE_CONFIDENCE
+        if is_in_list or not _WORD.search(text):
+            continue
+        is_unread = line in block.lines or (
+            not has_prose_word(text) and (_resembles_list(text) or _is_within_list(line, block))
+        )
+        (remaining.unread_texts if is_unread else remaining.other_texts).append(text)
+    return remaining
+
+
+def _resembles_list(text: str) -> bool:
+    return bool(LIST_SEPARATOR.search(text)) and has_ingredient_words(text)
+
+
+def _is_within_list(line: TextLine, block: IngredientBlock) -> bool:
+    return is_above(block.lines, [line]) and is_above([line], block.lines)
