@@ -5,7 +5,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ConfirmSheet } from '../ui';
 
 interface DeleteSheetProps {
   title: string;

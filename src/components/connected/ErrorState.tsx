@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isApiError, isNotFound } from '@/api/errors';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
-import { Button } from '../ui/Button';
-import { navigateBack } from '../ui/Header';
-import { EmptyState } from '../ui/States';
+import { Button, EmptyState, navigateBack } from '../ui';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();

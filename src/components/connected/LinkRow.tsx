@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
-import { Icon, type IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { Icon, ListRow, type IconName } from '../ui';
 
 interface LinkRowProps {
   url: string;

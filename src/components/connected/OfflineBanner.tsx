@@ -5,7 +5,7 @@ import { refetchQueries } from '@/api/baseApi';
 import { selectHasStaleResponses, useIsOnline } from '@/state/device';
 import { useAppDispatch } from '@/state/thunks';
 
-import { Banner } from '../ui/Banner';
+import { Banner } from '../ui';
 
 function StaleResponsesBanner() {
   const { t } = useTranslation();

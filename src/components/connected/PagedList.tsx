@@ -5,9 +5,7 @@ import { FlatList } from 'react-native';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
 import { ErrorState } from './ErrorState';
-import { Banner } from '../ui/Banner';
-import { SCREEN_CONTENT_STYLE } from '../ui/Screen';
-import { LoadingState } from '../ui/States';
+import { Banner, LoadingState, SCREEN_CONTENT_STYLE } from '../ui';
 
 const SKELETON_HEIGHT = 80;
 

@@ -4,7 +4,7 @@ import { setResourceSaved, unsaveUndone, type SavableResource } from '@/state/sa
 import { useAppDispatch } from '@/state/thunks';
 import { showToast } from '@/state/toast';
 
-import { Button, type ButtonProps } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui';
 
 interface SaveButtonProps extends Omit<ButtonProps, 'icon' | 'isLoading' | 'onPress'> {
   resource: SavableResource;

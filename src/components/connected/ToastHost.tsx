@@ -9,9 +9,7 @@ import { saveChanges, selectHasUnsavedChanges } from '@/state/device';
 import { useAppDispatch } from '@/state/thunks';
 import { hideToast, selectToast } from '@/state/toast';
 
-import { FadeIn } from '../ui/FadeIn';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { FadeIn, Text, Touchable } from '../ui';
 
 const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar, and a screen footer with one row of buttons and a footnote. */

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -76,21 +76,4 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove: ()
 /** Wraps chips onto several lines. */
 export function ChipGroup({ children }: PropsWithChildren) {
   return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
-}
-
-/** One line of chips that scrolls to the screen's edges. */
-export function ChipRow({ label, children }: PropsWithChildren<{ label: string }>) {
-  return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-5 grow-0"
-      contentContainerClassName="gap-2 px-5"
-    >
-      {children}
-    </ScrollView>
-  );
 }

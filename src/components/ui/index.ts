@@ -29,5 +29,3 @@ export * from './Text';
 export * from './TextField';
 export * from './TipsCard';
 export * from './Touchable';
-// eslint-disable-next-line import/no-restricted-paths -- until every caller imports it directly
-export * from '../connected';
