@@ -47,7 +47,7 @@ test('upgrade sheet on Pro', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Upgrade to Max' })).toBeVisible();
   await captureScreen(page, 'billing-sheet-pro');
 
-  await page.getByText('More alternatives to swap in').scrollIntoViewIfNeeded();
+  await page.getByText('Swap in an alternative').scrollIntoViewIfNeeded();
   await captureScreen(page, 'billing-sheet-deep-research');
 });
 

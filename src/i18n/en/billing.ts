@@ -109,9 +109,15 @@ export const billing = {
   },
   deepResearch: {
     title: 'What deeper research adds',
-    comparison: 'Compares up to four products for each step, not two, from twice the shop pages',
-    safety: 'Checks each product for official safety notices, and leaves out recalled ones',
-    alternatives: 'More alternatives to swap in or add to your shelf, each with its source',
+    comparison: { label: 'A wider search', description: 'Up to four products a step, not two' },
+    safety: {
+      label: 'Safety screening',
+      description: 'Checks official safety notices, and leaves out recalled products',
+    },
+    alternatives: {
+      label: 'More to choose from',
+      description: 'Swap in an alternative, or add it to your shelf',
+    },
   },
   limits: {
     scan: {

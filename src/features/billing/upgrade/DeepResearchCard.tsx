@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetCapabilitiesQuery } from '@/api/generated/api';
-import { TipsCard } from '@/components/ui';
+
+import { BenefitCard } from './BenefitCard';
 
 const ADDITIONS = [
   { key: 'comparison', icon: 'git-compare-outline' },
@@ -15,9 +16,13 @@ export function DeepResearchCard() {
   const { data: capabilities } = useGetCapabilitiesQuery();
   if (!capabilities?.deepResearch) return null;
   return (
-    <TipsCard
+    <BenefitCard
       title={t('title')}
-      tips={ADDITIONS.map(({ key, icon }) => ({ icon, text: t(key) }))}
+      benefits={ADDITIONS.map(({ key, icon }) => ({
+        icon,
+        label: t(`${key}.label`),
+        description: t(`${key}.description`),
+      }))}
     />
   );
 }
