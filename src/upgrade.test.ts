@@ -39,7 +39,7 @@ describe("with a phone's storage written by 1.1.0", () => {
 
   test.each([
     ['/', /Latest report/],
-    ['/progress', /Forehead/],
+    ['/progress', /Last 2 scan days/],
     ['/history', /8 Jan|Yesterday/],
     [`/report/${SCAN_ID}`, /Forehead/],
     [`/report/${SCAN_ID}/nose`, /Blackheads/],

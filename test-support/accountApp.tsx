@@ -57,6 +57,7 @@ export async function launchAccountApp({ isSignedIn = true, isOnboarded = true }
     'POST /auth/email/verify': issuedSession,
     'POST /auth/platform': issuedSession,
     'GET /auth/platform/clients': { data: [] },
+    'POST /avoid-terms/resolve': { data: [] },
     'GET /capabilities': { data: { aiGuidance: true, deepResearch: false } },
     'GET /entitlement': { data: buildEntitlement('free') },
     'GET /storefront': { data: { privacyPolicyUrl: 'https://example.com/privacy' } },

@@ -19,7 +19,10 @@ test('onboarding', async ({ page }) => {
   await pressButton(page, 'Next');
   await fillField(page, 'Ingredients to avoid', 'Fragrance, 1,2-Hexanediol');
   await captureScreen(page, 'onboarding-skin');
-  await page.getByRole('switch', { name: 'Pregnant or breastfeeding' }).click();
+  await fillField(page, 'Ingredients to avoid', 'pregnant');
+  await page.getByText('Avoid these three').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'onboarding-pregnancy-offer');
+  await page.getByRole('button', { name: 'Avoid these three' }).click();
   await captureScreen(page, 'onboarding-pregnancy');
   await pressButton(page, 'Next');
   await captureScreen(page, 'onboarding-consents');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 
 import type { AvoidTermResolution } from '@/api/generated/api';
 import { launchTestApp } from '@test-support/app';
 import { flushUpdates, pressControl } from '@test-support/interactions';
-import { renderRouter } from 'expo-router/testing-library';
 
 import { AvoidInput } from './AvoidInput';
 import { useAvoidInput } from './useAvoidInput';

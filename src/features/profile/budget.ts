@@ -30,7 +30,7 @@ const GROUPED_PATTERN =
 const PLAIN_PATTERN = /^(?=.*\d)(?<integer>\d*)(?:[.,](?<fraction>\d*))?$/;
 
 /** Reads an amount in any common notation, whatever the device's locale. */
-export function parseBudget(text: string, currency?: Currency): ParsedBudget {
+export function parseBudget(text: string, currency: Currency): ParsedBudget {
   const numeral = text.normalize('NFKC').trim().replace(CURRENCY_MARK_PATTERN, '').trim();
   if (numeral === '') return { error: 'empty' };
   if (/^[-−]/.test(numeral)) return { error: 'negative' };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ListRow, RowGroup, Section, SegmentedControl, ToggleRow } from '@/components/ui';
+import { RoutineReminderRow } from '@/features/routine/RoutineReminderRow';
 import { ScreenFlashRow } from '@/features/scan/ScreenFlashRow';
 import { useVoicePrompts } from '@/features/scan/voice/useVoicePrompts';
 import { ReminderLeadRow } from '@/features/shelf/ReminderLeadRow';
@@ -32,6 +33,7 @@ export function PreferencesSection() {
           onChange={voicePrompts.setIsEnabled}
         />
         <ScreenFlashRow />
+        <RoutineReminderRow />
         <ReminderLeadRow />
         <View className="pb-4">
           <ListRow icon="contrast-outline" label={t('account.settings.appearance.label')} />

@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { api } from '@/api/generated/api';
 import { ownershipToggled } from '@/features/planner/ownedStepsSlice';
+import { photoAdded, selectScanPhotos } from '@/features/report/photos/scanPhotosSlice';
 import { selectCaptures } from '@/features/scan/captureQueueSlice';
 import { queueCapture } from '@/features/scan/queue/captureFiles';
 import { selectShelfItemCount, shelfActions } from '@/features/shelf/shelfSlice';
@@ -121,6 +122,23 @@ describe('after another phone deletes the history', () => {
     await receiveDeletion();
 
     expect(await listCachedUrls()).not.toContain('/scans/scan-1');
+  });
+
+  test('only the photos of earlier scans are removed', async () => {
+    const photo = {
+      isMirrored: false,
+      area: 'keptScanPhotos',
+      imagePath: 'a',
+      overlayPath: 'b',
+    } as const;
+    await flushUpdates(() => {
+      app.store.dispatch(photoAdded({ ...photo, scanId: 'earlier', capturedAt: '2026-10-31' }));
+      app.store.dispatch(photoAdded({ ...photo, scanId: 'later', capturedAt: '2026-11-02' }));
+    });
+
+    await receiveDeletion();
+
+    expect(selectScanPhotos(app.store.getState())).toMatchObject([{ scanId: 'later' }]);
   });
 
   test('a capture that was never sent is kept', async () => {

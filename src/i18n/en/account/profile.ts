@@ -54,11 +54,11 @@ export const profile = {
     question: 'Anything your skin dislikes?',
     explanation: "All optional. We'll flag what you avoid on labels, and never suggest it.",
     hasSensitiveSkin: { label: 'Sensitive skin', description: 'Gentler suggestions' },
-    hasDrySkin: { label: 'Dry skin', description: 'More hydration, less drying' },
+    hasDrySkin: { label: 'Dry skin', description: 'More hydration' },
   },
   pregnancy: {
     label: 'Pregnant or breastfeeding',
-    description: 'This choice stays on your phone',
+    description: 'Stays on this phone',
     added: 'Retinoids, hydroquinone and salicylic acid are on your avoid list.',
     caution:
       "They aren't a complete list, and Stipple can't tell you that a product is safe. Ask a doctor or pharmacist.",

@@ -67,7 +67,7 @@ export const privacy = {
   },
   device: {
     title: 'Only on this phone',
-    text: "Your shelf and routine, with their photos, dates, ticks and reminders, and the light at your recent scans. So is the pregnancy or breastfeeding choice: your account holds only the three ingredients that it adds to your avoid list.\n\nAn iPhone's own backup includes shelf photos and the offline copies of your reports. A scan taken offline waits here until it can be sent, and is never backed up.",
+    text: "Your shelf and routine, with their photos, dates, ticks and reminders, and the light at your recent scans. The pregnancy or breastfeeding choice stays here too: your account holds only the three ingredients that it adds to your avoid list.\n\nAn iPhone's own backup includes shelf photos, scan photos that you keep and the offline copies of your reports. A scan taken offline waits here until it can be sent, and is never backed up.",
   },
   faceTracking: {
     title: 'Face tracking',
