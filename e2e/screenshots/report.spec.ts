@@ -50,6 +50,7 @@ test('report with limited detail and a hidden zone', async ({ page }) => {
     hasLimitedDetail: true,
     carePlan: {
       ...scan.carePlan,
+      steps: scan.carePlan.steps.filter(({ zones }) => !zones.includes('forehead')),
       exclusions: [{ shortName: 'vitamin C', reason: 'sensitive_skin' }],
     },
     zones: scan.zones.map((result) => ({

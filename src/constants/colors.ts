@@ -66,7 +66,7 @@ export const photoColors = {
   shadow: '#1A1714',
   poreSize: '#E9DEFF',
   oil: '#9DF0BC',
-  redness: '#FFC2C2',
+  redness: '#FF8F9C',
   darkSpots: '#FFEBD1',
   breakouts: '#FFDF8A',
   blackheads: '#D3E2FF',

@@ -5,8 +5,14 @@ from dataclasses import dataclass
 
 from stipple.domain.bands import Band
 from stipple.domain.measurements import ZoneMeasurement
-from stipple.domain.skin import Concern
-from stipple.guidance.context import CareContext, Exclusion, ExclusionReason, find_exclusion
+from stipple.domain.skin import Concern, Goal
+from stipple.guidance.context import (
+    CareContext,
+    Exclusion,
+    ExclusionReason,
+    find_exclusion,
+    is_every_sunscreen_excluded,
+)
 from stipple.guidance.ranking import FaceConcern, rank_face_concerns
 from stipple.guidance.treatments import (
     CERAMIDES,
@@ -38,7 +44,7 @@ class CarePlan:
 
 
 def build_care_plan(measurements: Sequence[ZoneMeasurement], context: CareContext) -> CarePlan:
-    """The highest score chooses its treatment first, so goals change only the order of steps."""
+    """The highest score chooses its treatment first, whatever the goals."""
     treatments: dict[Concern, Treatment] = {}
     for concern in rank_face_concerns(measurements, goals=()):
         treatments[concern.concern] = _select_treatment(concern, [*treatments.values()], context)
@@ -53,8 +59,13 @@ def build_care_plan(measurements: Sequence[ZoneMeasurement], context: CareContex
         for exclusion in _list_exclusions(step, context)
         if exclusion.treatment not in treatments.values()
     }
-    basics = [CLEANSER, _select_moisturizer(context), SUNSCREEN]
-    return CarePlan(steps, basics, list(exclusions.values()))
+    return CarePlan(steps, _list_basics(context), list(exclusions.values()))
+
+
+def can_share_week(first: Treatment, second: Treatment, context: CareContext) -> bool:
+    """With a redness goal, a week has one irritant at most."""
+    are_two_irritants = first != second and first.may_irritate and second.may_irritate
+    return can_combine(first, second) and not (are_two_irritants and Goal.REDNESS in context.goals)
 
 
 def _select_treatment(
@@ -69,14 +80,14 @@ def _select_treatment(
         treatment
         for treatment in _list_candidates(concern)
         if not _find_concern_exclusion(treatment, concern, context)
-        and all(can_combine(treatment, other) for other in selected)
+        and all(can_share_week(treatment, other, context) for other in selected)
     )
 
 
-def _select_moisturizer(context: CareContext) -> Treatment:
-    if context.has_dry_skin and not find_exclusion(CERAMIDES, context):
-        return CERAMIDES
-    return MOISTURIZER
+def _list_basics(context: CareContext) -> list[Treatment]:
+    uses_ceramides = context.has_dry_skin and not find_exclusion(CERAMIDES, context)
+    basics = [CLEANSER, CERAMIDES if uses_ceramides else MOISTURIZER]
+    return basics if is_every_sunscreen_excluded(context) else [*basics, SUNSCREEN]
 
 
 def _list_candidates(concern: FaceConcern) -> list[Treatment]:
@@ -89,6 +100,9 @@ def _find_concern_exclusion(
 ) -> Exclusion | None:
     if exclusion := find_exclusion(treatment, context):
         return exclusion
+    needs_sunscreen = treatment is SUNSCREEN or treatment.needs_sunscreen
+    if needs_sunscreen and is_every_sunscreen_excluded(context):
+        return Exclusion(treatment, ExclusionReason.AVOID_LIST)
     if treatment.may_irritate and concern.has_marked_redness:
         return Exclusion(treatment, ExclusionReason.REDNESS)
     return None

@@ -7,6 +7,11 @@ from enum import StrEnum
 from stipple.guidance.treatments import Treatment
 from stipple.ingredients.avoid import find_excluding_term
 
+SUN_FILTERS_BY_FAMILY = {
+    "chemical_filter": ("Avobenzone", "Octocrylene", "Homosalate", "Ethylhexyl Salicylate"),
+    "mineral_filter": ("Zinc Oxide",),
+}
+
 
 @dataclass(frozen=True)
 class CareContext:
@@ -41,3 +46,10 @@ def find_exclusion(treatment: Treatment, context: CareContext) -> Exclusion | No
     if context.has_dry_skin and treatment.is_drying:
         return Exclusion(treatment, ExclusionReason.DRY_SKIN)
     return None
+
+
+def is_every_sunscreen_excluded(context: CareContext) -> bool:
+    return all(
+        find_excluding_term(filters, family_id, context.avoid_terms)
+        for family_id, filters in SUN_FILTERS_BY_FAMILY.items()
+    )

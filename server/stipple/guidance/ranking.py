@@ -10,7 +10,6 @@ from stipple.domain.bands import Band, classify_band, needs_care
 from stipple.domain.measurements import Scores, ZoneMeasurement
 from stipple.domain.skin import GOAL_BY_METRIC, Concern, Metric, PoreShape, Zone
 
-MIN_PRIORITY = 50
 GOAL_BONUS = 15
 STRETCHED_SHAPES = (PoreShape.TEARDROP, PoreShape.ELONGATED)
 CHEEKS = (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
@@ -137,31 +136,3 @@ def _select_zones_to_treat(group: Sequence[VisibleZone], metric: Metric) -> list
 def _is_within_noise(first: VisibleZone, second: VisibleZone, metric: Metric) -> bool:
     deviation = hypot(first.uncertainty[metric], second.uncertainty[metric])
     return abs(first.scores[metric] - second.scores[metric]) <= MAX_NOISE_DEVIATIONS * deviation
-
-
-@dataclass(frozen=True)
-class RankedConcern:
-    concern: Concern
-    metric: Metric
-    score: int
-    priority: int
-    """`score`, plus `GOAL_BONUS` if the metric is one of the user's goals."""
-
-
-def rank_concerns(measurement: ZoneMeasurement, goals: Sequence[str]) -> list[RankedConcern]:
-    """Return the concerns that reach `MIN_PRIORITY`, highest first. A hidden zone has none."""
-    scores = measurement.scores
-    if scores is None:
-        return []
-    pore_concern = classify_pore_concern(measurement.pore_shape, scores.oil)
-    concerns = [
-        RankedConcern(
-            concern=pore_concern if metric is Metric.PORE_SIZE else Concern(metric),
-            metric=metric,
-            score=scores[metric],
-            priority=scores[metric] + (GOAL_BONUS if goal in goals else 0),
-        )
-        for metric, goal in GOAL_BY_METRIC.items()
-    ]
-    notable_concerns = (concern for concern in concerns if concern.priority >= MIN_PRIORITY)
-    return sorted(notable_concerns, key=lambda concern: concern.priority, reverse=True)

@@ -11,6 +11,9 @@ ACID_DAYS = (Weekday.MON, Weekday.THU)
 RETINOID_DAYS = (Weekday.TUE, Weekday.SAT)
 REMAINING_DAYS = (Weekday.WED, Weekday.FRI, Weekday.SUN)
 
+EXFOLIANT_FAMILY_IDS = frozenset({"aha", "bha", "pha"})
+ACID_AND_RETINOID_FAMILY_IDS = EXFOLIANT_FAMILY_IDS | {"azelaic_acid", "retinoid"}
+
 
 @dataclass(frozen=True)
 class Treatment:
@@ -30,6 +33,10 @@ class Treatment:
     """Replaces `weekdays` for the first `INTRO_WEEK_COUNT` weeks, unless empty."""
     may_irritate: bool = False
     is_drying: bool = False
+
+    @property
+    def needs_sunscreen(self) -> bool:
+        return self.family_id in ACID_AND_RETINOID_FAMILY_IDS
 
 
 SALICYLIC_ACID = Treatment(
@@ -184,7 +191,7 @@ TREATMENTS_BY_CONCERN = {
     Concern.FIRMNESS_RELATED_PORES: (RETINOID, PEPTIDES, HYALURONIC_ACID, LACTIC_ACID, MOISTURIZER),
     Concern.OIL: (NIACINAMIDE, CLAY, ZINC, CLEANSER),
     Concern.REDNESS: (CENTELLA, AZELAIC_ACID, CERAMIDES, NIACINAMIDE, MOISTURIZER),
-    Concern.DARK_SPOTS: (VITAMIN_C, AZELAIC_ACID, NIACINAMIDE, SUNSCREEN),
+    Concern.DARK_SPOTS: (VITAMIN_C, AZELAIC_ACID, NIACINAMIDE, SUNSCREEN, MOISTURIZER),
     Concern.BREAKOUTS: (BENZOYL_PEROXIDE, AZELAIC_ACID, SALICYLIC_ACID, SULFUR, CLEANSER),
     Concern.BLACKHEADS: (SALICYLIC_ACID, CLAY, PHA, CLEANSER),
 }
@@ -201,10 +208,12 @@ SUN_SENSITIVE_CONCERNS = {Concern.FIRMNESS_RELATED_PORES, Concern.DARK_SPOTS}
 
 
 def can_combine(first: Treatment, second: Treatment) -> bool:
-    """False if two irritants share a weekday, or a clashing pair shares a slot on one."""
+    """False for two irritants or two exfoliants on a day, or a clashing pair in a slot."""
     if first == second or set(first.weekdays).isdisjoint(second.weekdays):
         return True
     if first.may_irritate and second.may_irritate:
+        return False
+    if {first.family_id, second.family_id} <= EXFOLIANT_FAMILY_IDS:
         return False
     shares_slot = not set(first.slots).isdisjoint(second.slots)
     return not (shares_slot and find_clashes(first.ingredients, second.ingredients))

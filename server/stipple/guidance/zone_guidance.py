@@ -6,11 +6,12 @@ from dataclasses import dataclass
 
 from stipple.domain.bands import Band, classify_band, needs_care
 from stipple.domain.measurements import HiddenReason, Scores, ZoneMeasurement
-from stipple.domain.skin import Concern, Metric, PoreShape, Zone
+from stipple.domain.skin import Metric, Zone
 from stipple.guidance import zone_texts
 from stipple.guidance.care_plan import CarePlan, CareStep
-from stipple.guidance.ranking import CHEEKS, STRETCHED_SHAPES
+from stipple.guidance.ranking import CHEEKS
 from stipple.guidance.treatments import SUN_SENSITIVE_CONCERNS, SUNSCREEN, Treatment
+from stipple.guidance.zone_texts import join_phrases
 from stipple.ingredients.families import list_cautions
 
 
@@ -33,7 +34,7 @@ def build_zone_guidance(measurement: ZoneMeasurement, plan: CarePlan) -> ZoneGui
     if steps:
         text = f"{_describe_scores(zone_name, scores, steps)} {_describe_care(zone, plan)}"
         treatments = [step.treatment for step in steps]
-        if any(step.concern.concern in SUN_SENSITIVE_CONCERNS for step in steps):
+        if SUNSCREEN in plan.basics and any(map(_needs_sunscreen, steps)):
             treatments.append(SUNSCREEN)
     else:
         text = zone_texts.BALANCED_ZONE.format(zone=zone_name)
@@ -47,13 +48,12 @@ def describe_cautions(treatments: Iterable[Treatment]) -> str | None:
     return " ".join(list_cautions(ingredients)) or None
 
 
+def _needs_sunscreen(step: CareStep) -> bool:
+    return step.treatment.needs_sunscreen or step.concern.concern in SUN_SENSITIVE_CONCERNS
+
+
 def _list_zone_steps(zone: Zone, plan: CarePlan) -> list[CareStep]:
     return [step for step in plan.steps if zone in step.concern.zones]
-
-
-def _join_phrases(phrases: Sequence[str]) -> str:
-    *leading, last = phrases
-    return f"{', '.join(leading)} and {last}" if leading else last
 
 
 def _describe_scores(zone_name: str, scores: Scores, steps: Sequence[CareStep]) -> str:
@@ -69,10 +69,10 @@ def _describe_scores(zone_name: str, scores: Scores, steps: Sequence[CareStep]) 
 
     clauses = []
     if nouns_by_band:
-        first, *rest = (f"{band} {_join_phrases(nouns)}" for band, nouns in nouns_by_band.items())
+        first, *rest = (f"{band} {join_phrases(nouns)}" for band, nouns in nouns_by_band.items())
         clauses.append(f"shows {first}, with {', and '.join(rest)}" if rest else f"shows {first}")
     if shared_nouns:
-        clauses.append(f"scores close to your other cheek for {_join_phrases(shared_nouns)}")
+        clauses.append(f"scores close to your other cheek for {join_phrases(shared_nouns)}")
     return f"Your {zone_name} {', and '.join(clauses)}."
 
 
@@ -87,19 +87,10 @@ def _describe_care(zone: Zone, plan: CarePlan) -> str:
     for step in steps:
         nouns_by_treatment[step.treatment].append(zone_texts.METRIC_NOUNS[step.concern.metric])
     uses = [
-        f"{treatment.short_name} for the {_join_phrases(nouns)}"
+        f"{treatment.short_name} for the {join_phrases(nouns)}"
         for treatment, nouns in nouns_by_treatment.items()
     ]
-    sentences = [f"Use {_join_phrases(uses)}."]
+    sentences = [f"Use {join_phrases(uses)}."]
     if own_steps := [step for step in steps if step not in preceding_steps]:
         sentences.append(zone_texts.HABITS[zone][own_steps[0].concern.metric])
     return " ".join(sentences)
-
-
-MIN_SENSITIVE_REDNESS_SCORE = 65
-
-
-def requires_gentle_care(concern: Concern, scores: Scores, shape: PoreShape | None) -> bool:
-    """True for flushed skin, and for firming care that no measured pore shape supports."""
-    is_unconfirmed = concern is Concern.FIRMNESS_RELATED_PORES and shape not in STRETCHED_SHAPES
-    return is_unconfirmed or scores.redness >= MIN_SENSITIVE_REDNESS_SCORE

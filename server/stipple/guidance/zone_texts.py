@@ -1,5 +1,7 @@
 """The fixed sentences of zone guidance. None names an ingredient."""
 
+from collections.abc import Iterable
+
 from stipple.domain.measurements import HiddenReason
 from stipple.domain.skin import Metric, Zone
 
@@ -59,3 +61,9 @@ HABITS = {
         Metric.BLACKHEADS: "Keep lip balm to your lips, as it can clog the pores below.",
     },
 }
+
+
+def join_phrases(phrases: Iterable[str]) -> str:
+    """Return "a", "a and b" or "a, b and c". `phrases` must not be empty."""
+    *leading, last = phrases
+    return f"{', '.join(leading)} and {last}" if leading else last

@@ -122,6 +122,31 @@ def test_treatment_that_was_not_due_is_not_reported_as_left_out():
     assert plan.exclusions == []
 
 
+def test_redness_goal_allows_one_irritant():
+    selected = list_treatments(build_zone(blackheads=70, breakouts=60), goals=["redness"])
+
+    assert selected == [treatments.SALICYLIC_ACID, treatments.AZELAIC_ACID]
+
+
+def test_no_acid_is_suggested_without_a_usable_sunscreen():
+    selected = list_treatments(build_zone(blackheads=70), avoid_terms=["avobenzone", "zinc oxide"])
+
+    assert selected == [treatments.CLAY]
+
+
+@pytest.mark.parametrize(
+    ("avoid_terms", "expected"), [(["avobenzone"], True), (["avobenzone", "zinc oxide"], False)]
+)
+def test_sunscreen_is_a_basic_while_one_kind_is_allowed(avoid_terms, expected):
+    basics = build_care_plan([], CareContext(avoid_terms=avoid_terms)).basics
+
+    assert (treatments.SUNSCREEN in basics) is expected
+
+
+def test_two_exfoliants_do_not_combine():
+    assert not treatments.can_combine(treatments.SALICYLIC_ACID, treatments.PHA)
+
+
 def test_dry_skin_gets_a_barrier_cream():
     assert treatments.CERAMIDES in build_care_plan([], CareContext(has_dry_skin=True)).basics
 
@@ -141,7 +166,8 @@ def test_every_score_that_needs_care_gets_a_step(face, context):
 
 @SEEDED
 @given(FACES, CONTEXTS)
-def test_goals_change_only_the_order(face, context):
+def test_goals_other_than_redness_change_only_the_order(face, context):
+    context = replace(context, goals=[goal for goal in context.goals if goal != "redness"])
     with_goals, without_goals = (
         {(step.concern.concern, step.concern.zones, step.treatment) for step in plan.steps}
         for plan in (

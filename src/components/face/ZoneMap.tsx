@@ -12,6 +12,8 @@ import { buildDotsPath, type Dot } from './stipple';
 
 const MIN_DOT_RADIUS = 0.25;
 const MAX_DOT_RADIUS = 2.4;
+/** Lightens a zone's shade under dots. */
+const DOTTED_SHADE_FACTOR = 0.26;
 const ZONE_DELAY_MS = 120;
 const UNFOCUSED_OPACITY = 0.25;
 
@@ -74,7 +76,9 @@ export function ZoneMap({
             d={ZONE_PATHS[zone]}
             opacity={opacity}
             fill={score === null ? 'none' : color}
-            fillOpacity={dots.length > 0 ? 0.13 : computeShadeOpacity(score ?? 0)}
+            fillOpacity={
+              computeShadeOpacity(score ?? 0) * (dots.length > 0 ? DOTTED_SHADE_FACTOR : 1)
+            }
             stroke={color}
             strokeOpacity={0.6}
             strokeWidth={0.6}

@@ -8,7 +8,7 @@ import type { Metric } from '@/constants/skin';
 import { useAppDispatch } from '@/state/thunks';
 
 import { ViewSwitch, type FaceView } from './FaceControls';
-import { PhotoViewer } from './photos/PhotoViewer';
+import { PhotoViewer, summarizeFindings } from './photos/PhotoViewer';
 import { failedPhotosRetried } from './photos/scanPhotosSlice';
 import { useScanPhoto, type PhotoState } from './photos/useScanPhoto';
 
@@ -23,7 +23,7 @@ function PhotoPlaceholder({ status }: { status: Exclude<PhotoState['status'], 'r
     );
   }
   return (
-    <View className="flex-1 items-center justify-center gap-2 px-5 pt-10">
+    <View className="flex-1 items-center justify-center gap-2 px-5 pb-6">
       <IconTile icon={status === 'failed' ? 'cloud-offline-outline' : 'lock-closed-outline'} />
       <Text variant="bodyStrong" maxFontSizeMultiplier={1.2} className="text-center">
         {t(`report.photo.${status}Title`)}
@@ -64,36 +64,27 @@ export function FaceCard(props: FaceCardProps) {
   const { scanId, metric, focusedZone, onViewChange, mapCaption, children } = props;
   const photo = useScanPhoto(scanId);
   const view = props.view ?? (photo.status === 'absent' ? 'map' : 'photo');
+  const photoCaption =
+    photo.status === 'ready' && summarizeFindings({ ...photo, metric, focusedZone });
 
   function renderContent() {
-    if (view === 'map') return <View className="mt-[54px] flex-1">{children}</View>;
+    if (view === 'map') return children;
     if (photo.status !== 'ready') return <PhotoPlaceholder status={photo.status} />;
-    return <PhotoViewer {...photo} metric={metric} focusedZone={focusedZone} />;
+    return <PhotoViewer {...photo} metric={metric} focusedZone={focusedZone} hasZoomButton />;
   }
 
   return (
     <Card hasPadding={false} className="w-full max-w-md self-center">
-      <View className="aspect-square overflow-hidden rounded-[17px]">
-        {renderContent()}
-        <View
-          pointerEvents="box-none"
-          className="absolute left-2.5 right-4 top-2.5 flex-row items-center gap-2"
-        >
-          <View className="w-36">
-            <ViewSwitch value={view} onChange={onViewChange} />
-          </View>
-          {view === 'map' && (
-            <Text
-              variant="caption"
-              color="textMuted"
-              maxFontSizeMultiplier={1.2}
-              className="flex-1 text-right"
-            >
-              {mapCaption}
-            </Text>
-          )}
+      {/* The controls stand above the photo, because on it they would hide forehead findings. */}
+      <View className="flex-row items-center gap-2 py-2 pl-2 pr-4">
+        <View className="w-36">
+          <ViewSwitch value={view} onChange={onViewChange} />
         </View>
+        <Text variant="caption" color="textSecondary" className="flex-1 text-right">
+          {view === 'map' ? mapCaption : photoCaption}
+        </Text>
       </View>
+      <View className="aspect-[11/10] overflow-hidden rounded-b-[17px]">{renderContent()}</View>
     </Card>
   );
 }

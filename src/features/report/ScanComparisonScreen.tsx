@@ -53,7 +53,7 @@ function FaceColumn({ scan, metric, view }: { scan: Scan; metric: Metric; view: 
       <Card hasPadding={false}>
         <View className="aspect-[3/4] overflow-hidden rounded-[17px]">
           {view === 'photo' && photo.status === 'ready' ? (
-            <PhotoViewer {...photo} metric={metric} isCompact />
+            <PhotoViewer {...photo} metric={metric} />
           ) : (
             <View className="m-2 flex-1">
               <ZoneMap zones={scan.zones} metric={metric} />

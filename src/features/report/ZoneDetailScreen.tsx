@@ -84,7 +84,7 @@ function ZoneDetail({ scan, result }: ZoneProps) {
             onViewChange={setView}
             mapCaption={describeBand(result[metric])}
           >
-            <View className="mt-2.5 flex-1 overflow-hidden border-t border-textPrimary/8 bg-surfaceSheet">
+            <View className="flex-1 overflow-hidden border-t border-textPrimary/8 bg-surfaceSheet">
               <ZoneMap
                 zones={scan.zones}
                 metric={metric}

@@ -31,6 +31,11 @@ test.each<[string, Overrides]>([
     'Marked redness on your chin, with moderate shine on your nose',
     { chin: { redness: 70 }, nose: { oil: 55, redness: 45 } },
   ],
+  ['Marked redness and moderate shine on your nose', { nose: { redness: 70, oil: 55 } }],
+  [
+    'Moderate to marked pores on your cheeks',
+    { left_cheek: { poreSize: 59 }, right_cheek: { poreSize: 60 } },
+  ],
   ['Mostly calm, with mild dark spots on your left cheek', { left_cheek: { darkSpots: 25 } }],
   ['Your skin looks calm and balanced', { right_cheek: { ...TEARDROP, poreSize: 39 } }],
   ['The skin we could see looks calm and balanced', { forehead: HIDDEN_ZONE }],

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 
 import type { CarePlan, CareStep, Concern, Weekday } from '@/api/generated/api';
 import type { Metric } from '@/constants/skin';
+import { formatWeekdays } from '@/features/shelf/schedule/scheduleDisplay';
 import { formatList } from '@/i18n/format';
 
 export const METRIC_BY_CONCERN: Record<Concern, Metric> = {
@@ -27,8 +28,7 @@ export function describeConcern({ concern, hasStretchedPores }: CareStep): strin
 
 /** "daily" or "Mon and Thu" */
 export function describeWeekdays(weekdays: readonly Weekday[]): string {
-  if (weekdays.length === daysInWeek) return t('report.care.everyDay');
-  return formatList(weekdays.map((weekday) => t(`report.care.weekdays.${weekday}`)));
+  return weekdays.length === daysInWeek ? t('report.care.everyDay') : formatWeekdays(weekdays);
 }
 
 export function getTimeOfDay({ slots }: CareStep): 'am' | 'pm' | 'both' {

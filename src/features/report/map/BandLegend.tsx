@@ -23,7 +23,7 @@ export function BandLegend({ zones, metric }: { zones: readonly ZoneResult[]; me
   const backgroundColor = useColors()[metric];
   const hasDots = zones.some(({ grid }) => grid.some((cell) => cell[metric] !== null));
   return (
-    <View className="-mx-2 flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+    <View className="-mx-4 flex-row flex-wrap justify-center gap-x-2 gap-y-1">
       {BANDS.map((band) => {
         const { min, max } = getBandRange(band);
         return (

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
+import { t } from 'i18next';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
@@ -8,17 +8,17 @@ import Svg, { G, Path } from 'react-native-svg';
 import type { Zone } from '@/api/generated/api';
 import { formatViewBox } from '@/components/face/paths';
 import { buildDotsPath, type Point } from '@/components/face/stipple';
-import { IconButton, Text } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import { photoColors } from '@/constants/colors';
 import type { Metric } from '@/constants/skin';
 
-import type { ZoneOverlay } from './overlay';
-import type { LoadedPhoto } from './useScanPhoto';
+import type { Overlay } from './overlay';
 import { useZoom } from './useZoom';
 import { computeBounds, type Size } from './viewport';
 
-/** The gap between a mark and its ring, as a fraction of the face's width: about 0.5 mm. */
-const RING_GAP = 0.0035;
+/** A ring leaves its mark uncovered. The gap is a fraction of the face's width: about 0.4 mm. */
+const RING_SCALE = 1.4;
+const RING_GAP = 0.003;
 
 const SUMMARY_KEYS = {
   poreSize: 'pores',
@@ -32,38 +32,57 @@ const SUMMARY_KEYS = {
 const buildPolygonPath = (points: readonly Point[]) =>
   `M${points.map(({ x, y }) => `${x},${y}`).join('L')}Z`;
 
-function buildPaths(zones: readonly ZoneOverlay[], metric: Metric, faceWidth: number) {
-  const marks = zones.flatMap((zone) => zone.marks).filter((mark) => mark.metric === metric);
-  const regions = zones.flatMap((zone) => zone.regions).filter((item) => item.metric === metric);
-  const rings = marks.map((mark) => ({ ...mark, radius: mark.radius + RING_GAP * faceWidth }));
+interface Selection {
+  overlay: Overlay;
+  metric: Metric;
+  /** The viewer starts on this zone, and draws no other. */
+  focusedZone?: Zone;
+}
+
+function selectFindings({ overlay, metric, focusedZone }: Selection) {
+  const zones = overlay.zones.filter(({ zone }) => !focusedZone || zone === focusedZone);
   return {
-    count: marks.length + regions.length,
-    outlines: zones.map(({ outline }) => buildPolygonPath(outline)).join(''),
-    regions: regions.map(({ outline }) => buildPolygonPath(outline)).join(''),
-    rings: buildDotsPath(rings),
+    zones,
+    marks: zones.flatMap(({ marks }) => marks).filter((mark) => mark.metric === metric),
+    regions: zones.flatMap(({ regions }) => regions).filter((region) => region.metric === metric),
   };
 }
 
-interface PhotoViewerProps extends LoadedPhoto {
-  metric: Metric;
-  /** Starts on this zone, and draws no other. */
-  focusedZone?: Zone;
-  /** Omits the zoom button and the count. */
-  isCompact?: boolean;
+/** "3 found" or "2 patches" */
+export function summarizeFindings(selection: Selection): string {
+  const { marks, regions } = selectFindings(selection);
+  const count = marks.length + regions.length;
+  return t(`report.photo.found.${SUMMARY_KEYS[selection.metric]}`, { count });
+}
+
+function buildPaths(selection: Selection) {
+  const { zones, marks, regions } = selectFindings(selection);
+  const gap = RING_GAP * selection.overlay.faceBounds.width;
+  return {
+    outlines: zones.map(({ outline }) => buildPolygonPath(outline)).join(''),
+    regions: regions.map(({ outline }) => buildPolygonPath(outline)).join(''),
+    rings: buildDotsPath(
+      marks.map((mark) => ({ ...mark, radius: RING_SCALE * mark.radius + gap })),
+    ),
+  };
+}
+
+interface PhotoViewerProps extends Selection {
+  uri: string;
+  hasZoomButton?: boolean;
 }
 
 function FramedPhoto(props: PhotoViewerProps & { frame: Size }) {
-  const { uri, overlay, metric, focusedZone, isCompact, frame } = props;
-  const { t } = useTranslation();
+  const { uri, overlay, metric, focusedZone, hasZoomButton, frame } = props;
   const focusedOutline = overlay.zones.find(({ zone }) => zone === focusedZone)?.outline;
   const focus = focusedOutline ? computeBounds(focusedOutline) : overlay.faceBounds;
   const { viewport, isZoomed, gesture, toggleZoom } = useZoom(overlay, focus, frame);
   const scale = frame.width / viewport.width;
-  const paths = useMemo(() => {
-    const zones = overlay.zones.filter(({ zone }) => !focusedZone || zone === focusedZone);
-    return buildPaths(zones, metric, overlay.faceBounds.width);
-  }, [overlay, focusedZone, metric]);
-  const summary = t(`report.photo.found.${SUMMARY_KEYS[metric]}`, { count: paths.count });
+  const paths = useMemo(
+    () => buildPaths({ overlay, metric, focusedZone }),
+    [overlay, metric, focusedZone],
+  );
+  const summary = summarizeFindings(props);
   const lineWidth = (metric === 'poreSize' ? 0.7 : 1.4) / scale;
   const color = photoColors[metric];
 
@@ -103,7 +122,7 @@ function FramedPhoto(props: PhotoViewerProps & { frame: Size }) {
                 <Path
                   d={paths.regions + paths.rings}
                   stroke={photoColors.shadow}
-                  strokeOpacity={0.3}
+                  strokeOpacity={0.4}
                   strokeWidth={2.2 * lineWidth}
                 />
                 <Path d={paths.regions + paths.rings} stroke={color} strokeWidth={lineWidth} />
@@ -112,23 +131,15 @@ function FramedPhoto(props: PhotoViewerProps & { frame: Size }) {
           </View>
         </View>
       </GestureDetector>
-      {!isCompact && (
-        <>
-          <View className="absolute right-2.5 top-2.5">
-            <IconButton
-              icon={isZoomed ? 'contract-outline' : 'expand-outline'}
-              variant="surface"
-              accessibilityLabel={t(isZoomed ? 'report.photo.zoomOut' : 'report.photo.zoomIn')}
-              onPress={toggleZoom}
-            />
-          </View>
-          <View
-            aria-hidden
-            className="absolute bottom-2.5 right-2.5 rounded-card bg-surface px-3 py-1.5"
-          >
-            <Text variant="footnoteStrong">{summary}</Text>
-          </View>
-        </>
+      {hasZoomButton && (
+        <View className="absolute bottom-2.5 right-2.5">
+          <IconButton
+            icon={isZoomed ? 'contract-outline' : 'expand-outline'}
+            variant="surface"
+            accessibilityLabel={t(isZoomed ? 'report.photo.zoomOut' : 'report.photo.zoomIn')}
+            onPress={toggleZoom}
+          />
+        </View>
       )}
     </>
   );

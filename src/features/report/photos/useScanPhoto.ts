@@ -7,13 +7,8 @@ import type { FileStore } from '@/services/fileStore';
 import type { Overlay } from './overlay';
 import { selectScanPhotos, type ScanPhoto } from './scanPhotosSlice';
 
-export interface LoadedPhoto {
-  uri: string;
-  overlay: Overlay;
-}
-
 export type PhotoState =
-  { status: 'absent' | 'loading' | 'failed' } | ({ status: 'ready' } & LoadedPhoto);
+  { status: 'absent' | 'loading' | 'failed' } | { status: 'ready'; uri: string; overlay: Overlay };
 
 async function loadPhoto(fileStore: FileStore, photo: ScanPhoto): Promise<PhotoState> {
   if (photo.overlayPath === null) return { status: photo.hasFailed ? 'failed' : 'loading' };

@@ -8,8 +8,6 @@ import { clampViewport, fitViewport, resizeViewport, type Size } from './viewpor
 
 const MAX_ZOOM = 6;
 const BUTTON_ZOOM = 2.5;
-/** The size of the initial viewport, relative to the smallest one that holds the focus. */
-const INITIAL_PADDING = 1.08;
 const CENTER = { x: 0.5, y: 0.5 };
 
 /**
@@ -17,11 +15,7 @@ const CENTER = { x: 0.5, y: 0.5 };
  * The viewport is React state, not a transform, so that the overlay is redrawn sharp at any zoom.
  */
 export function useZoom(photo: Size, focus: Bounds, frame: Size) {
-  const fitted = fitViewport(focus, frame);
-  const initial = clampViewport(
-    resizeViewport(fitted, fitted.width * INITIAL_PADDING, CENTER),
-    photo,
-  );
+  const initial = fitViewport(focus, frame, photo);
   const [zoomed, setZoomed] = useState<Bounds | null>(null);
 
   function zoomBy(factor: number, anchor: Point) {

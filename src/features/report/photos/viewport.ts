@@ -2,6 +2,9 @@
 import type { Bounds } from '@/components/face/paths';
 import type { Point } from '@/components/face/stipple';
 
+/** The size of a fitted viewport, relative to the smallest one that holds the focus. */
+const FIT_PADDING = 1.1;
+
 export interface Size {
   width: number;
   height: number;
@@ -12,15 +15,6 @@ export function computeBounds(points: readonly Point[]): Bounds {
   const ys = points.map(({ y }) => y);
   const [x, y] = [Math.min(...xs), Math.min(...ys)];
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
-}
-
-/** Returns the smallest viewport with the shape of `frame` that is centered on all of `focus`. */
-export function fitViewport(focus: Bounds, frame: Size): Bounds {
-  const scale = Math.max(focus.width / frame.width, focus.height / frame.height);
-  const [width, height] = [frame.width * scale, frame.height * scale];
-  const x = focus.x + (focus.width - width) / 2;
-  const y = focus.y + (focus.height - height) / 2;
-  return { x, y, width, height };
 }
 
 /** `anchor`, a position as fractions of the frame, shows the same point of the photo afterwards. */
@@ -42,4 +36,15 @@ export function clampViewport(viewport: Bounds, photo: Size): Bounds {
     x: clampOffset(viewport.x, photo.width - viewport.width),
     y: clampOffset(viewport.y, photo.height - viewport.height),
   };
+}
+
+/** Returns a viewport with the shape of `frame` around `focus`, padded as far as `photo` allows. */
+export function fitViewport(focus: Bounds, frame: Size, photo: Size): Bounds {
+  const focusScale = Math.max(focus.width / frame.width, focus.height / frame.height);
+  const photoScale = Math.min(photo.width / frame.width, photo.height / frame.height);
+  const scale = Math.max(focusScale, Math.min(focusScale * FIT_PADDING, photoScale));
+  const [width, height] = [frame.width * scale, frame.height * scale];
+  const x = focus.x + (focus.width - width) / 2;
+  const y = focus.y + (focus.height - height) / 2;
+  return clampViewport({ x, y, width, height }, photo);
 }
