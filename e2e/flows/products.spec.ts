@@ -3,7 +3,12 @@ import { expect, test } from '@playwright/test';
 import { fillField, getHeading, pressButton } from '../support/account';
 import { getUpgradeSheet } from '../support/billing';
 import { matchApiPath, setAirplaneMode } from '../support/network';
-import { getProductRow, submitProductName, swipeProductRow } from '../support/products';
+import {
+  getProductRow,
+  submitIngredientList,
+  submitProductName,
+  swipeProductRow,
+} from '../support/products';
 import { signIn } from '../support/sessions';
 
 test('a label that lists parfum conflicts with an avoid list that has fragrance', async ({
@@ -17,12 +22,21 @@ test('a label that lists parfum conflicts with an avoid list that has fragrance'
   await expect(conflict).toContainText('Matches “fragrance” on your avoid list.');
 });
 
+test('an unknown avoid term blocks a clear verdict until it is matched as typed', async ({
+  page,
+}) => {
+  await signIn(page, { avoidIngredients: ['Thiuram mix'] }, '/products');
+  await submitIngredientList(page, 'Aqua, Glycerin');
+  await expect(getHeading(page, "What we couldn't check")).toBeVisible();
+
+  await page.getByText('Match as typed').click();
+
+  await expect(page.getByText('No conflicts found')).toBeVisible();
+});
+
 test('a second Product Scan on the Free plan opens the upgrade sheet', async ({ page }) => {
   await signIn(page, {}, '/products');
-  await pressButton(page, 'Product Scan');
-  await pressButton(page, 'Paste ingredients');
-  await fillField(page, 'Ingredients', 'Aqua, Glycerin');
-  await pressButton(page, 'Check product');
+  await submitIngredientList(page, 'Aqua, Glycerin');
   await expect(page.getByText('No conflicts found')).toBeVisible();
   await pressButton(page, 'Back');
 

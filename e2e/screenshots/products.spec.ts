@@ -4,7 +4,12 @@ import type { Capabilities, ProductReport } from '@/api/generated/api';
 
 import { fillField, getHeading, pressButton } from '../support/account';
 import { editApiResponse, matchApiPath, setAirplaneMode } from '../support/network';
-import { getProductRow, submitProductName, swipeProductRow } from '../support/products';
+import {
+  getProductRow,
+  submitIngredientList,
+  submitProductName,
+  swipeProductRow,
+} from '../support/products';
 import { captureScreen } from '../support/screenshots';
 import { signIn } from '../support/sessions';
 
@@ -103,15 +108,51 @@ test('product label states', async ({ page }) => {
   await editApiResponse<ProductReport>(page, REPORT_PATH, (report) => ({
     ...report,
     verdict: 'incomplete',
+    incompleteCauses: ['partial_label', 'uncertain_names'],
     ingredientDetails: report.ingredientDetails.map((detail, index) => ({
       ...detail,
       isUncertain: index % 5 === 3,
     })),
   }));
   await page.reload();
-  await captureWithText(page, 'Only partly read', 'report-partial');
+  await captureWithText(page, 'Not fully checked', 'report-partial');
   await pressButton(page, 'Correct the list');
   await captureWithText(page, 'Check these words', 'correction');
+});
+
+test('product report with unchecked input', async ({ page }) => {
+  await signIn(page, { avoidIngredients: ['Fragrance', 'penuts', 'Thiuram mix'] }, '/products');
+  await submitIngredientList(
+    page,
+    'With a light fragrance.\nIngredients: Aqua, Glycerin, Squalane, Cetearyl Alc... Read more',
+  );
+  await captureWithText(page, 'Did you mean Peanut?', 'report-unchecked');
+  await overrideReport(page, { remainingCorrections: 0 });
+  await page.reload();
+  await pressButton(page, 'Confirm the list');
+  await captureWithText(page, 'This is the whole list', 'corrections-used');
+});
+
+test('outdated product report', async ({ page }) => {
+  await overrideReport(page, { verdict: 'no_conflicts', appliedAvoidTerms: [] });
+  await signIn(page, MAX_ACCOUNT, '/products');
+  await getProductRow(page, 'Gentle Gel Cleanser').click();
+  await captureWithText(page, 'Needs a new check', 'report-outdated');
+});
+
+test('resolved avoid terms', async ({ page }) => {
+  const avoidIngredients = [
+    'Fragrance',
+    'Phenoxyethanol',
+    'Celery',
+    '"Thiuram mix"',
+    'Parabens (methylparaben, propylparaben)',
+    'Methylchloroisothiazolinone/Methylisothiazolinone',
+    'Heavy creams',
+    'penuts',
+  ];
+  await signIn(page, { avoidIngredients }, '/settings/avoid');
+  await captureWithText(page, 'Did you mean Peanut?', 'avoid-terms');
 });
 
 test('product reports', async ({ page }) => {

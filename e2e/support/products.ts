@@ -13,6 +13,14 @@ export async function submitProductName(page: Page, name: string) {
   await pressButton(page, 'Check product');
 }
 
+/** Starts on the Products tab. */
+export async function submitIngredientList(page: Page, text: string) {
+  await pressButton(page, 'Product Scan');
+  await pressButton(page, 'Paste ingredients');
+  await fillField(page, 'Ingredients', text);
+  await pressButton(page, 'Check product');
+}
+
 export async function swipeProductRow(page: Page, name: string) {
   const row = getProductRow(page, name);
   const { x, y, width, height } = (await row.boundingBox())!;

@@ -202,6 +202,8 @@ def _describe_terms(clauses: Iterable[str]) -> tuple[_Contents, frozenset[str]]:
         if phrase not in load_prose_words()
         for rule in rules
     }
+    if not rules:
+        return _Contents(), frozenset()
     named_ids = {rule.family_id for rule in rules if rule.family_id}
     covered_ids = named_ids.union(*(get_family(family_id).includes for family_id in named_ids))
     active_ids = frozenset(item for item in covered_ids if get_family(item).is_active)

@@ -154,6 +154,8 @@ def _strip_fillers(phrase: str) -> str:
 
 def _interpret_phrase(phrase: str) -> Rules:
     """Return the rules of "no parabens sulfates", or nothing if a word is not understood."""
+    if rules := find_rules(phrase):
+        return rules
     terms = list(split_terms(phrase))
     other_words = [text for text, rules in terms if not rules and not _is_filler(text)]
     rules = _merge_rules(rules for _, rules in terms)
@@ -161,7 +163,7 @@ def _interpret_phrase(phrase: str) -> Rules:
         return rules
     fragment = _strip_fillers(phrase)
     if not is_name_fragment(fragment):
-        return ()
+        return find_rules(fragment)
     # "Arachis hypogaea" is a genus and its species, and means the plant.
     source_rules = [rule for rule in terms[0][1] if rule.source and len(fragment.split()) == 2]
     return (*source_rules, make_literal_rule(fragment.capitalize()))

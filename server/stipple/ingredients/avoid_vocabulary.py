@@ -7,11 +7,14 @@ from functools import cache
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.families import find_family_ids, load_families
 from stipple.ingredients.lexicon import is_plausible_word, load_words
-from stipple.ingredients.normalization import match_longest_phrases, singularize_name
+from stipple.ingredients.normalization import (
+    collect_phrase_words,
+    match_longest_phrases,
+    singularize_name,
+)
 from stipple.ingredients.reference_table import ReferenceIngredient, load_reference
 from stipple.ingredients.sources import index_sources
 
-MAX_TERM_WORD_COUNT = 8
 # A synonym this short, such as "MIT" or "Salt", is also a word of unrelated text.
 MAX_AMBIGUOUS_LENGTH = 5
 
@@ -104,19 +107,24 @@ def _index_vocabulary() -> dict[str, Rules]:
     return {key: rules for phrase, rules in load_vocabulary().items() for key in _list_keys(phrase)}
 
 
+@cache
+def _load_phrase_words() -> frozenset[str]:
+    return collect_phrase_words(load_vocabulary())
+
+
 def find_rules(phrase: str) -> Rules:
     """Return the rules of `phrase` if the whole of it is a known term."""
-    if not phrase:
-        return ()
     if rules := load_vocabulary().get(phrase):
         return rules
+    if " " not in phrase:
+        return _index_vocabulary().get(phrase, ())
     return next(filter(None, map(_index_vocabulary().get, _list_keys(phrase))), ())
 
 
 def split_terms(phrase: str) -> Iterator[tuple[str, Rules]]:
     """Yield the known terms of `phrase` with their rules, and each other word with none."""
     follows_chemical_word = follows_source = follows_family = False
-    for text, rules in match_longest_phrases(phrase.split(), find_rules, MAX_TERM_WORD_COUNT):
+    for text, rules in match_longest_phrases(phrase.split(), find_rules, _load_phrase_words()):
         is_form = all(map(is_plant_word, text.split()))
         if is_form and (follows_source or (follows_family and not rules)):
             continue

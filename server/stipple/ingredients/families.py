@@ -11,14 +11,17 @@ from pydantic import TypeAdapter
 from stipple.ingredients.brackets import find_bracket_spans
 from stipple.ingredients.claims import remove_single_claims
 from stipple.ingredients.data_files import read_toml_file
-from stipple.ingredients.normalization import match_longest_phrases, normalize_name
+from stipple.ingredients.normalization import (
+    collect_phrase_words,
+    match_longest_phrases,
+    normalize_name,
+)
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.reference_table import Role, get_reference_ingredient
 from stipple.ingredients.sources import find_sources
 
 Slot = Literal["am", "pm"]
 
-MAX_MEMBER_WORD_COUNT = 6
 # These members also end the names of unrelated substances, such as "Isocetyl Alcohol".
 _GENERIC_MEMBERS = ("Alcohol", "Camphor", "Glycerin", "Urea")
 
@@ -137,12 +140,17 @@ def _load_specific_members() -> frozenset[str]:
     return frozenset(normalize_name(name) for name in members if name not in _GENERIC_MEMBERS)
 
 
+@cache
+def _load_member_words() -> frozenset[str]:
+    return collect_phrase_words(_load_specific_members())
+
+
 def _list_members(normalized_text: str) -> list[str]:
     """Find the members that are printed with extra words: "Zinc Oxide Dispersion"."""
     if "polymer" in normalized_text:
         return []
     phrases = match_longest_phrases(
-        normalized_text.split(), _load_specific_members().__contains__, MAX_MEMBER_WORD_COUNT
+        normalized_text.split(), _load_specific_members().__contains__, _load_member_words()
     )
     return [phrase for phrase, is_member in phrases if is_member]
 

@@ -11,7 +11,9 @@ from stipple.ingredients.reference_table import load_reference
 MIN_STEM_LENGTH = 3
 MAX_WORD_LENGTH = 80
 
-WordClass = Literal["descriptors", "fillers", "plant_forms", "plant_parts", "product_types"]
+WordClass = Literal[
+    "conjunctions", "descriptors", "fillers", "plant_forms", "plant_parts", "product_types"
+]
 
 
 @cache

@@ -30,9 +30,11 @@ def join_lines(text: str) -> str:
 
 
 def _is_boundary(last_entry: str, next_entry: str) -> bool:
-    """Return whether joining two lines would spoil a name that ends or starts at the break."""
-    has_whole_name = is_recognized_name(last_entry) or is_recognized_name(next_entry)
-    return has_whole_name and not is_recognized_name(f"{last_entry} {next_entry}")
+    """Return whether a whole name meets other text at a line break: "Parfum" and "Bestseller"."""
+    return any(
+        is_recognized_name(name) and not resembles_ingredient(other)
+        for name, other in ((last_entry, next_entry), (next_entry, last_entry))
+    ) and not is_recognized_name(f"{last_entry} {next_entry}")
 
 
 def _is_balanced(line: str) -> bool:

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Container, Iterable, Iterator, Sequence
 from functools import lru_cache
 from typing import TypeVar
 
@@ -20,6 +20,7 @@ SPELLING_VARIANTS = {
 }
 # Longer texts are pages and whole lists, which do not recur.
 MAX_CACHED_LENGTH = 200
+MAX_PHRASE_WORD_COUNT = 8
 
 ValueT = TypeVar("ValueT")
 
@@ -63,17 +64,25 @@ def singularize_name(text: str) -> str:
 
 
 def match_longest_phrases(
-    words: Sequence[str], find_value: Callable[[str], ValueT | None], max_word_count: int
+    words: Sequence[str], find_value: Callable[[str], ValueT | None], phrase_words: Container[str]
 ) -> Iterator[tuple[str, ValueT | None]]:
     """Cover `words` from the left with the longest phrases for which `find_value` has a value.
 
-    A word that starts no such phrase is yielded with None.
+    Only `phrase_words` are joined into phrases. A word without a value is yielded with None.
     """
-    start = 0
-    while start < len(words):
-        for end in range(min(start + max_word_count, len(words)), start, -1):
-            phrase = " ".join(words[start:end])
-            if value := find_value(phrase):
-                break
-        yield phrase, value or None
+    start, word_count = 0, len(words)
+    while start < word_count:
+        end, max_end = start, min(start + MAX_PHRASE_WORD_COUNT, word_count)
+        while end < max_end and words[end] in phrase_words:
+            end += 1
+        end = max(end, start + 1)
+        while not (value := find_value(" ".join(words[start:end]))) and end > start + 1:
+            end -= 1
+        yield " ".join(words[start:end]), value or None
         start = end
+
+
+def collect_phrase_words(phrases: Iterable[str]) -> frozenset[str]:
+    """Return the words of those `phrases` that have several, in the plural too."""
+    words = (word for phrase in phrases if " " in phrase for word in phrase.split())
+    return frozenset(form for word in words for form in (word, f"{word}s"))

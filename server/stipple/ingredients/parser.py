@@ -11,7 +11,7 @@ from itertools import groupby
 
 from stipple.ingredients.claims import remove_claims
 from stipple.ingredients.cleaning import clean_text, find_percentage, remove_annotations
-from stipple.ingredients.lexicon import list_words
+from stipple.ingredients.lexicon import list_words, load_words
 from stipple.ingredients.line_breaks import join_lines
 from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.normalization import make_lookup_key
@@ -149,7 +149,7 @@ def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
         printed_name = colorant
     name, *synonyms = split_printed_name(printed_name)
     percentage = find_percentage(entry)
-    if not list_words(printed_name):
+    if load_words("descriptors", "conjunctions").issuperset(list_words(printed_name)):
         return None
     return ParsedIngredient(
         printed_name=printed_name,

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from functools import lru_cache
 
 from stipple.ingredients.brackets import remove_bracketed_text
 from stipple.ingredients.families import find_family_ids
@@ -24,7 +25,7 @@ MIN_EMBEDDED_LIST_LENGTH = 3
 _PROSE_OPENING = re.compile(
     r"""\b(?:directions?|warnings?|caution|precautions?|how\ to\ use|made\ in|distributed\ by
         |manufactured\ (?:by|for|in)|for\ external\ use|keep\ out|avoid\ contact|mode\ d'emploi
-        |conseils?\ d'utilisation|fabriqu[eé]|anwendung|hergestellt|www|https?)\b
+        |conseils?\ d'utilisation|fabriqu[eé]|anwendung|hergestellt|www|https?|etc)\b
     | \b(?:(?:also\ )?contains|traces\ of)\b (?![^()]{0,70}\))
     | (?<=[^\s,;•:-])\s (?=\*+\ ?\w)""",
     re.IGNORECASE | re.VERBOSE,
@@ -35,6 +36,7 @@ def has_prose_word(text: str) -> bool:
     return not load_prose_words().isdisjoint(list_words(remove_bracketed_text(text)))
 
 
+@lru_cache(maxsize=8192)
 def resembles_ingredient(entry: str) -> bool:
     """Return whether `entry` is a recognized name or is mostly made of ingredient words."""
     if find_reference_ingredient(entry):

@@ -8,7 +8,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
 
-from stipple.ingredients.lexicon import list_words
+from stipple.ingredients.lexicon import list_words, load_words
 from stipple.ingredients.normalization import TOKEN, make_lookup_key
 from stipple.ingredients.parser import (
     ParsedIngredient,
@@ -33,8 +33,9 @@ MIN_UNREAD_ENTRY_COUNT = 3
 _BASE_ROLES = frozenset(
     (Role.SOLVENT, Role.EMOLLIENT, Role.ABSORBENT, Role.ABRASIVE, Role.CLEANSING, Role.PROPELLANT)
 )
-_BASE_WORDS = frozenset(("butter", "glycerin", "juice", "oil", "powder", "water", "wax", "cera"))
-_CONJUNCTIONS = frozenset(("and", "or", "et", "und"))
+_BASE_WORDS = frozenset(
+    ("bicarbonate", "butter", "glycerin", "juice", "oil", "powder", "water", "wax", "cera")
+)
 _ELLIPSIS = re.compile(r"[\s,(]*\.{3}")
 _CONTINUATION = re.compile(
     r"""[\s,(]* (?: \.{3} | etc\b | (?:and|&|\+)\ ?(?:\d+\ )?(?:more|others?)\b )
@@ -94,7 +95,7 @@ def read_ingredient_text(text: str) -> ListReading:
 
 
 def _has_words(text: str) -> bool:
-    return not _CONJUNCTIONS.issuperset(list_words(text))
+    return not load_words("conjunctions").issuperset(list_words(text))
 
 
 def _locate_entries(parsed: ParsedSection) -> Iterator[tuple[int, int, ParsedIngredient]]:
@@ -181,13 +182,13 @@ def _is_formula(run: _Run, is_only_run: bool, has_other_text: bool) -> bool:
     """Tell a whole list from a few ingredients that a description picks out."""
     if len(run.ingredients) >= MIN_SELF_EVIDENT_LENGTH:
         return True
-    first_entries = [resolve_names(item.printed_name)[0] for item in run.ingredients]
-    if first_entries[0].inci_name == WATER and len(run.ingredients) > 1:
+    entries = [resolve_names(item.printed_name)[0] for item in run.ingredients]
+    if any(entry.inci_name == WATER for entry in entries[:-1]):
         return True
     has_base = any(
         _BASE_ROLES.intersection(entry.roles)
         or _BASE_WORDS.intersection(list_words(entry.inci_name))
-        for entry in first_entries[:MAX_BASE_POSITION]
+        for entry in entries[:MAX_BASE_POSITION]
     )
     is_titled = run.section.kind is SectionKind.MAIN and is_only_run
     stands_alone = not has_other_text or (

@@ -13,6 +13,7 @@ from rapidfuzz.distance import OSA
 from stipple.ingredients.families import find_family_ids
 from stipple.ingredients.lexicon import (
     is_plausible_word,
+    load_lexicon,
     load_prose_words,
     load_words,
     remove_descriptors,
@@ -101,6 +102,15 @@ def _is_well_formed(name: str) -> bool:
 def _may_be_misspelled(word: str) -> bool:
     if resembles_lexicon_word(word):
         return True
-    return len(word) >= MIN_LENGTH_FOR_TWO_ERRORS and bool(
-        process.extractOne(word, _load_source_words(), scorer=OSA.distance, score_cutoff=2)
+    max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_ERRORS else 1
+    return word[1:] in _load_lexicon_tails() or bool(
+        process.extractOne(
+            word, _load_source_words(), scorer=OSA.distance, score_cutoff=max_distance
+        )
     )
+
+
+@cache
+def _load_lexicon_tails() -> frozenset[str]:
+    """Return what follows a wrong or an extra initial, which spelling correction leaves alone."""
+    return load_lexicon().union(word[1:] for word in load_lexicon())

@@ -19,6 +19,7 @@ from stipple.ingredients.translation import find_cognate, translate_name
 MIN_JOINED_PART_LENGTH = 5
 
 
+@lru_cache(maxsize=8192)
 def find_reference_ingredient(printed_name: str) -> ReferenceIngredient | None:
     """Look up `printed_name` as a whole, then by each name that it is printed with."""
     if reference := get_reference_ingredient(printed_name):

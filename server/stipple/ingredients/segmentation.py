@@ -6,7 +6,7 @@ from functools import cache
 from itertools import pairwise
 
 from stipple.ingredients.brackets import mask_brackets, remove_bracketed_text
-from stipple.ingredients.lexicon import is_lexicon_word
+from stipple.ingredients.lexicon import list_words, load_lexicon
 from stipple.ingredients.normalization import make_lookup_key, normalize_name
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import (
@@ -37,7 +37,7 @@ class _Segment:
 
 def split_run_on_entry(entry: str) -> list[str]:
     """Split "Parfum Limonene" in two. An entry that may be a single name is returned whole."""
-    if get_reference_ingredient(entry):
+    if get_reference_ingredient(entry) or load_lexicon().isdisjoint(list_words(entry)):
         return [entry]
     segments = _find_segments(entry)
     references = {segment.reference for segment in segments}
@@ -72,8 +72,8 @@ def rejoin_split_names(entries: list[str]) -> list[str]:
 
 def _is_one_name(text: str) -> bool:
     name = remove_bracketed_text(text)
-    words = name.split()
-    if 0 < sum(map(is_lexicon_word, words)) >= len(words) - 1:
+    words = list_words(name)
+    if 0 < sum(word in load_lexicon() for word in words) >= len(words) - 1:
         name = correct_spelling(name)
     return get_reference_ingredient(name) is not None
 

@@ -4,9 +4,12 @@ import re
 from functools import cache, lru_cache
 
 from stipple.ingredients.data_files import read_toml_file
-from stipple.ingredients.normalization import match_longest_phrases, normalize_name
+from stipple.ingredients.normalization import (
+    collect_phrase_words,
+    match_longest_phrases,
+    normalize_name,
+)
 
-MAX_NAME_WORD_COUNT = 4
 WILDCARD = "*"
 
 # "Orange 4" is a dye.
@@ -34,9 +37,14 @@ def find_sources(normalized_text: str) -> set[str]:
     words = _DYE_NAME.sub("", normalized_text).split()
     return {
         source
-        for phrase, sources in match_longest_phrases(words, _get_sources, MAX_NAME_WORD_COUNT)
+        for phrase, sources in match_longest_phrases(words, _get_sources, _load_phrase_words())
         for source in sources or _find_derivative_sources(phrase)
     }
+
+
+@cache
+def _load_phrase_words() -> frozenset[str]:
+    return collect_phrase_words(index_sources())
 
 
 def _get_sources(phrase: str) -> list[str] | None:

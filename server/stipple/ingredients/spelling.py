@@ -32,9 +32,10 @@ def correct_spelling(name: str) -> str:
     """Return the reference's spelling of `name`, or else `name` with its words corrected."""
     if len(name) > MAX_NAME_LENGTH:
         return name
-    reference_name = _find_reference_name(name) or _find_reference_name(correct_words(name))
-    if reference_name is None:
-        return correct_words(name)
+    if (reference_name := _find_reference_name(name)) is None:
+        corrected_name = correct_words(name)
+        if (reference_name := _find_reference_name(corrected_name)) is None:
+            return corrected_name
     return reference_name.upper() if name.isupper() else reference_name
 
 
@@ -54,21 +55,22 @@ def resembles_lexicon_word(word: str) -> bool:
 
 
 class _SpellingIndex:
-    """Spellings by shape key, grouped by length so that a search compares few of them."""
+    """Spellings by shape key, grouped so that a search compares few of them."""
 
     def __init__(self, spellings: Iterable[str]) -> None:
         self.spellings_by_key = {make_shape_key(spelling): spelling for spelling in spellings}
-        self._keys_by_query_length: dict[int, list[str]] = {}
+        self._keys_by_query: dict[tuple[str, int], list[str]] = {}
         for key in self.spellings_by_key:
             for length in range(max(len(key) - 2, MIN_CORRECTED_LENGTH), len(key) + 2):
-                if len(key) - length <= self._get_max_distance(length):
-                    self._keys_by_query_length.setdefault(length, []).append(key)
+                # After at most two lost letters, a query starts with one of the first three.
+                for initial in set(key[:3]):
+                    self._keys_by_query.setdefault((initial, length), []).append(key)
 
     def list_nearest_keys(self, key: str) -> tuple[list[str], int]:
         """Return the keys that are nearest to `key`, and their edit distance."""
         matches = process.extract(
             key,
-            self._keys_by_query_length.get(len(key), []),
+            self._keys_by_query.get((key[:1], len(key)), []),
             scorer=OSA.distance,
             score_cutoff=self._get_max_distance(len(key)),
         )
@@ -144,9 +146,10 @@ def _find_nearest(key: str, index: _SpellingIndex, allows_any_edit: bool) -> str
 @lru_cache(maxsize=8192)
 def _separate_joined_words(text: str) -> str | None:
     """Return "sodium cocoyl taurate" for "sodiumcocoyltaurate", or None if there is no split."""
-    if text in load_lexicon() and len(text) >= MIN_JOINED_WORD_LENGTH:
+    lexicon = load_lexicon()
+    if text in lexicon and len(text) >= MIN_JOINED_WORD_LENGTH:
         return text
     for index in range(len(text) - 1, MIN_JOINED_WORD_LENGTH - 1, -1):
-        if text[:index] in load_lexicon() and (rest := _separate_joined_words(text[index:])):
+        if text[:index] in lexicon and (rest := _separate_joined_words(text[index:])):
             return f"{text[:index]} {rest}"
     return None

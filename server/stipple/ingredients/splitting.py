@@ -54,5 +54,6 @@ def _drop_captions(part: str, *, follows_entry: bool) -> list[str]:
     *captions, last_piece = pieces
     if follows_entry:
         captions[0] = find_leading_name(captions[0]) or captions[0]
-    is_description = has_prose_word(last_piece) and not resembles_ingredient(last_piece)
-    return [*filter(is_recognized_name, captions), *([] if is_description else [last_piece])]
+    names = list(filter(is_recognized_name, captions))
+    is_prose = has_prose_word(last_piece) or (bool(names) and not follows_entry)
+    return names if is_prose and not resembles_ingredient(last_piece) else [*names, last_piece]

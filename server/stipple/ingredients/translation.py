@@ -5,10 +5,14 @@ from functools import cache, lru_cache
 
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.lexicon import is_plausible_word, load_lexicon, load_words
-from stipple.ingredients.normalization import make_lookup_key, match_longest_phrases, normalize_name
+from stipple.ingredients.normalization import (
+    collect_phrase_words,
+    make_lookup_key,
+    match_longest_phrases,
+    normalize_name,
+)
 from stipple.ingredients.reference_table import ReferenceIngredient, load_reference
 
-MAX_PHRASE_WORD_COUNT = 3
 MAX_NAME_WORD_COUNT = 12
 MAX_COMPOUND_LENGTH = 40
 MIN_COMPOUND_PART_LENGTH = 4
@@ -32,7 +36,8 @@ _DOUBLE_LETTER = re.compile(r"(?<=([a-z]))\1")
 _COGNATE_ENDING = re.compile(r"(?<=\w{3})(?:ic(?:[eos]|os)?|ium|io|[aeo]s?)\b")
 # In a German compound, these join any chemical word: "Natriumbenzoat", "Glykolsäure".
 _CHEMICAL_AFFIXES = ("natrium", "kalium", "saure", "alkohol")
-_INFLECTIONS = ("", "s", "n", "en", "es", "e")
+# The uninflected form comes last, so that it prevails.
+_INFLECTIONS = ("e", "es", "en", "n", "s", "")
 
 
 @cache
@@ -46,12 +51,19 @@ def _load_connectors() -> frozenset[str]:
     return frozenset(read_toml_file("translations.toml")["connectors"])
 
 
+@cache
+def _load_phrase_words() -> frozenset[str]:
+    return collect_phrase_words(_load_dictionary())
+
+
+@cache
+def _load_inflected_dictionary() -> dict[str, str]:
+    entries = _load_dictionary().items()
+    return {word + ending: english for ending in _INFLECTIONS for word, english in entries}
+
+
 def _look_up(phrase: str) -> str | None:
-    dictionary = _load_dictionary()
-    for inflection in _INFLECTIONS:
-        if english := dictionary.get(phrase.removesuffix(inflection)):
-            return english
-    return None
+    return _load_inflected_dictionary().get(phrase)
 
 
 @lru_cache(maxsize=16_384)
@@ -61,12 +73,12 @@ def _translate_compound(word: str) -> str | None:
     is_chemical = word in load_lexicon() or (is_plausible_word(word) and not word.endswith("ol"))
     if len(word) > MAX_COMPOUND_LENGTH or is_chemical:
         return None
-    dictionary, lexicon = _load_dictionary(), load_lexicon()
+    dictionary, lexicon, plant_forms = _load_dictionary(), load_lexicon(), load_words("plant_forms")
     for index in range(MIN_COMPOUND_PART_LENGTH, len(word) - 1):
         head, tail = word[:index], word[index:]
         if head in _CHEMICAL_AFFIXES or tail in _CHEMICAL_AFFIXES:
             return f"{dictionary.get(head, head)} {dictionary.get(tail, tail)}"
-        if tail in dictionary or tail in load_words("plant_forms"):
+        if tail in dictionary or tail in plant_forms:
             is_english = head in lexicon and tail in dictionary and not is_plausible_word(word)
             if english := _look_up(head) or (head if is_english else _translate_compound(head)):
                 return f"{english} {dictionary.get(tail, tail)}"
@@ -75,7 +87,7 @@ def _translate_compound(word: str) -> str | None:
 
 def translate_words(text: str) -> list[str]:
     """Return the phrases of `text` in printed order, in English where the dictionary has them."""
-    phrases = match_longest_phrases(normalize_name(text).split(), _look_up, MAX_PHRASE_WORD_COUNT)
+    phrases = match_longest_phrases(normalize_name(text).split(), _look_up, _load_phrase_words())
     return [english or _translate_compound(phrase) or phrase for phrase, english in phrases]
 
 
@@ -105,15 +117,15 @@ def find_cognate(name: str) -> ReferenceIngredient | None:
     """Return the reference entry that a foreign `name` means: "ácido cítrico" is Citric Acid."""
     all_parts = _list_name_parts(name)
     plain_parts = [part for part in all_parts if part not in load_words("descriptors")]
-    word_orders = (
-        " ".join(ordered_parts)
+    keys = (
+        "".join(map(_make_cognate_key, ordered_parts))
         for parts in (all_parts, plain_parts)
         for ordered_parts in (parts, parts[::-1], parts[-1:] + parts[:-1])
     )
-    keys = map(_make_cognate_key, dict.fromkeys(word_orders))
     return next(filter(None, map(_index_cognates().get, keys)), None)
 
 
+@lru_cache(maxsize=8192)
 def _make_cognate_key(normalized_name: str) -> str:
     for spelling, replacement in _COGNATE_SPELLINGS.items():
         normalized_name = normalized_name.replace(spelling, replacement)

@@ -96,6 +96,10 @@ def test_resolves_ambiguous_punctuation(text, expected_names):
         ("Glyce\nrin", "Glycerin"),
         ("Coco-\nGlucoside", "Coco-Glucoside"),
         ("PEG-\n100 Stearate", "PEG-100 Stearate"),
+        (
+            "Laneth-40 maleate/styrene\nsulfonate copolymer",
+            "Laneth-40 maleate/styrene sulfonate copolymer",
+        ),
         ("Cetearyl\nAlcohol", "Cetearyl Alcohol"),
         ("Unheard-\nofium Leaf\nWater", "Unheardofium Leaf Water"),
     ],

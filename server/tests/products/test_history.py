@@ -7,8 +7,7 @@ from stipple.accounts.models import Profile
 from stipple.core.clock import get_current_time
 from stipple.core.jobs import RETENTION_PERIOD
 from stipple.core.pagination import PAGE_SIZE
-from stipple.products.export import export_products
-from stipple.products.history import delete_user_products
+from stipple.products.service import delete_user_products, export_products
 from tests.billing.allowances import get_remaining
 from tests.products.api import check_product, get_report, list_reports
 

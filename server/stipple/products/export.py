@@ -1,1 +1,0 @@
-from stipple.products.service import export_products as export_products

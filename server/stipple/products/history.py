@@ -1,1 +1,0 @@
-from stipple.products.service import delete_user_products as delete_user_products
