@@ -5,6 +5,7 @@ import type { ProductReport } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import { OfflineBanner } from '@/components/connected';
 import { Banner, ErrorBanner, Screen, StackHeader } from '@/components/ui';
+import { BuyingDecision } from '@/features/comparison/BuyingDecision';
 import { getErrorMessage } from '@/i18n/errorMessage';
 import { selectHasStaleResponses, useIsOnline } from '@/state/device';
 
@@ -61,6 +62,7 @@ export function ReportView({ report }: { report: ProductReport }) {
       {report.cautions.map((caution) => (
         <Banner key={caution} tone="warning" message={caution} />
       ))}
+      <BuyingDecision report={report} />
       <NamePrompt report={report} />
       <MatchesSection report={report} />
       <SafetySection report={report} />
