@@ -25,7 +25,7 @@ def create_sample_scene(seed: int = 0) -> Scene:
     zones = {
         Zone.FOREHEAD: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.38), contrast=0.38, count_per_cm2=55),
-            oil=vary_amount(1.5),
+            oil=vary_amount(1.6),
             redness=vary_amount(0.05),
             dark_spots_per_cm2=vary_amount(0.3),
             pimples_per_cm2=vary_amount(0.04),
@@ -52,7 +52,7 @@ def create_sample_scene(seed: int = 0) -> Scene:
         seed=seed,
         zones=zones,
         pore_falloff=0.6,
-        light=Light(azimuth_degrees=-5, elevation_degrees=32),
+        light=Light(azimuth_degrees=-5, elevation_degrees=32, key_fraction=0.55),
         camera=Camera(frame_size=(2400, 3200)),
     )
 

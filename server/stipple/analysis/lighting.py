@@ -40,6 +40,14 @@ class Lighting:
         """Return log linear light without the haze, so that contrast ignores haze and exposure."""
         return cv2.LUT(srgb, self._log_levels)
 
+    def convert_to_contrast(self, luma: FloatArray, mean_luma: FloatArray) -> FloatArray:
+        """Return the first-order difference of `convert_to_log` between two maps of 8-bit levels.
+
+        The logarithm itself would make noise darker than it is bright, as pores are.
+        """
+        slopes = cv2.LUT(cv2.convertScaleAbs(mean_luma), np.gradient(self._log_levels))
+        return np.asarray((luma - mean_luma) * slopes)
+
     @cached_property
     def _log_levels(self) -> FloatArray:
         clear_levels = np.maximum(LINEAR_LEVELS - VEIL_FRACTION * self.black_level, 0)

@@ -30,7 +30,7 @@ COLOR_OFFSET = 0.003
 """Linear light that keeps the logarithm of an empty channel finite."""
 SCLERA_PERCENTILE = 80
 NOISE_BLOCK_PX = 16
-NOISE_PERCENTILE = 10
+NOISE_PERCENTILE = 2
 """Sensor noise is what the smoothest blocks still have."""
 REFERENCE_PIXELS_PER_MM = 7
 """Of the median selfie."""
@@ -112,7 +112,9 @@ def measure_light_imbalance(image: FaceImage) -> float:
 
 def measure_grain(image: FaceImage) -> Grain:
     sigmas = np.concatenate([_map_grain(patch).ravel() for patch in image.zone_patches.values()])
-    return Grain(*np.percentile(sigmas, (NOISE_PERCENTILE, 50)).tolist())
+    eye_sigmas = [_map_grain(patch).ravel() for patch in image.eye_patches]
+    noise_sigma = np.percentile(np.concatenate([sigmas, *eye_sigmas]), NOISE_PERCENTILE)
+    return Grain(float(noise_sigma), float(np.median(sigmas)))
 
 
 def measure_noise(image: FaceImage, lighting: Lighting, grain: Grain) -> float:

@@ -37,7 +37,7 @@ COLOR_IMBALANCE = Threshold(ideal=0.15, limit=0.45)
 HAZE = Threshold(ideal=0.03, limit=0.135)
 LIGHT_IMBALANCE = Threshold(ideal=0.4, limit=2.0)
 MID_FACE_COVER = Threshold(ideal=0.3, limit=0.7)
-NOISE = Threshold(ideal=0.01, limit=0.026)
+NOISE = Threshold(ideal=0.006, limit=0.016)
 BLUR = Threshold(ideal=0.2, limit=0.38)
 
 MIN_FULL_DETAIL_GRAIN = 1.05

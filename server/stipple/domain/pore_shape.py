@@ -18,7 +18,8 @@ MIN_TEARDROP_TAPER = 0.025
 """Half the taper of rendered teardrops."""
 MIN_CONFIDENCE = 0.8
 MIN_CLEAR_CONFIDENCE = 0.99
-"""From here on, a second selfie agrees in at least 90% of real pairs."""
+MAX_CLEAR_STANDARD_ERROR = 0.035
+"""One selfie's errors have heavy tails, so a clear reading needs precise evidence too."""
 
 
 class ShapeDecision(NamedTuple):
@@ -53,5 +54,7 @@ def decide_shape(evidence: ShapeEvidence) -> ShapeDecision | None:
 
 def is_shape_clear(evidence: ShapeEvidence | None) -> bool:
     """Whether a second photo is expected to agree on round or not round."""
-    decision = decide_shape(evidence) if evidence else None
+    if evidence is None or evidence.standard_error > MAX_CLEAR_STANDARD_ERROR:
+        return False
+    decision = decide_shape(evidence)
     return decision is not None and decision.confidence >= MIN_CLEAR_CONFIDENCE

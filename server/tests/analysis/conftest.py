@@ -1,9 +1,8 @@
 import pytest
 
-from dev.settings import FACE_MODEL_PATH
-from stipple.analysis.analyzer import PhotoAnalyzer
+from benchmarks.analysis.scores import load_analyzer
 
 
 @pytest.fixture(scope="session")
 def photo_analyzer():
-    return PhotoAnalyzer(FACE_MODEL_PATH)
+    return load_analyzer()

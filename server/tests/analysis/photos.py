@@ -4,7 +4,26 @@ import io
 
 from PIL import Image
 
-from dev.faces import Camera, Scene, render_face
+from benchmarks.analysis.scores import load_analyzer
+from dev.faces import Camera, Scene, render_face, render_photo
+from dev.faces.compositing import Closeup
+
+_zones_by_scene = {}
+
+
+def analyze_scene(**scene_fields):
+    """Return each zone's measurement. A scene is rendered once for each process."""
+    scene = Scene(**scene_fields)
+    if repr(scene) not in _zones_by_scene:
+        zones = load_analyzer().analyze_photo(render_photo(scene)).zones
+        _zones_by_scene[repr(scene)] = {zone.zone: zone for zone in zones}
+    return _zones_by_scene[repr(scene)]
+
+
+def render_closeup(pixels_per_mm=7, **scene_fields):
+    """Return a face that marks and camera faults can be added to."""
+    face = render_face(Scene(camera=Camera(pixels_per_mm), **scene_fields))
+    return Closeup(face.rgb, face.landmarks, pixels_per_mm)
 
 
 def render_small_face(**scene_fields):

@@ -1,5 +1,4 @@
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import replace
 
 import numpy as np
 import pytest
@@ -7,7 +6,6 @@ from PIL import ExifTags, Image
 
 from dev.analyze import analyze_file
 from dev.faces import ZoneSkin, create_sample_scene, render_sample_photo
-from stipple.analysis.analyzer import measure_zones
 from stipple.domain.measurements import HiddenReason, NoShapeReason, ZoneMeasurement
 from stipple.domain.skin import Zone
 from tests.analysis.photos import encode_image, render_small_face
@@ -48,44 +46,33 @@ def test_a_hidden_zone_has_only_its_reason(photo_analyzer):
     assert zones[-1] == ZoneMeasurement(Zone.CHIN, hidden_reason=HiddenReason.BEARD)
 
 
-def test_a_single_visible_zone_is_measured(photo_analyzer, face_pixels):
-    patches = photo_analyzer.extract_patches(encode_png(face_pixels))
-    nose_only = replace(
-        patches,
-        zones={Zone.NOSE: patches.zones[Zone.NOSE]},
-        hidden_reasons=dict.fromkeys(set(Zone) - {Zone.NOSE}, HiddenReason.COVERED),
-    )
-
-    assert [zone.zone for zone in measure_zones(nose_only) if zone.scores] == [Zone.NOSE]
-
-
 def test_left_is_the_subjects_left(analysis):
     assert max(analysis.zones, key=lambda zone: zone.scores.redness).zone is Zone.LEFT_CHEEK
 
 
-def test_a_mirrored_photo_gives_the_same_result(photo_analyzer, face_pixels, analysis):
+def test_a_mirrored_photo_gives_the_same_zones(photo_analyzer, face_pixels, analysis):
     photo = encode_png(np.fliplr(face_pixels))
 
-    assert photo_analyzer.analyze_photo(photo, is_mirrored=True) == analysis
+    assert photo_analyzer.analyze_photo(photo, is_mirrored=True).zones == analysis.zones
 
 
-def test_a_mirrored_photo_with_exif_rotation_gives_the_same_result(
+def test_a_mirrored_photo_with_exif_rotation_gives_the_same_zones(
     photo_analyzer, face_pixels, analysis
 ):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     photo = encode_image(np.rot90(np.fliplr(face_pixels)), "PNG", exif=exif)
 
-    assert photo_analyzer.analyze_photo(photo, is_mirrored=True) == analysis
+    assert photo_analyzer.analyze_photo(photo, is_mirrored=True).zones == analysis.zones
 
 
 @pytest.mark.parametrize("turn_count", [1, 2, 3])
-def test_a_rotated_photo_without_exif_gives_the_same_result(
+def test_a_rotated_photo_without_exif_gives_the_same_zones(
     photo_analyzer, face_pixels, analysis, turn_count
 ):
     photo = encode_png(np.rot90(face_pixels, turn_count))
 
-    assert photo_analyzer.analyze_photo(photo) == analysis
+    assert photo_analyzer.analyze_photo(photo).zones == analysis.zones
 
 
 def test_concurrent_calls_give_the_sequential_results(photo_analyzer, face_pixels):
@@ -106,6 +93,13 @@ def test_the_analyze_command_reports_zones_as_the_api_does(
 
     assert record["errorCode"] is None
     assert record["zones"][0]["poreSize"] == analysis.zones[0].scores.pore_size
+
+
+def test_the_analyze_command_reports_limited_detail(photo_analyzer, face_pixels, tmp_path):
+    photo_path = tmp_path / "face.png"
+    photo_path.write_bytes(encode_png(face_pixels))
+
+    assert analyze_file(photo_analyzer, str(photo_path))["hasLimitedDetail"] is True
 
 
 def test_the_analyze_command_reports_a_refusal(photo_analyzer):

@@ -3,16 +3,24 @@ import numpy as np
 import pytest
 
 from dev.faces import Pose, SkinTone, encode_jpeg
+from dev.faces.faults import Faults
 from stipple.analysis.gate import Check
-from stipple.analysis.imaging import blur_image, reduce_image
+from stipple.analysis.imaging import blur_image, fill_polygon, reduce_image
 from stipple.analysis.thresholds import MIN_QUALITY_SCORE, Threshold
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
-from tests.analysis.photos import render_small_face
+from tests.analysis.photos import render_closeup, render_small_face
+
+FACE_MASK_INDICES = [6, 346, 454, 361, 397, 378, 152, 149, 172, 132, 234, 117]
 
 
 @pytest.fixture(scope="module")
 def face_pixels():
     return render_small_face()
+
+
+@pytest.fixture(scope="module")
+def closeup():
+    return render_closeup()
 
 
 def remove_face(rgb):
@@ -33,6 +41,10 @@ def crop_chin(rgb):
 
 def underexpose(rgb):
     return rgb // 5
+
+
+def darken_to_black(rgb):
+    return rgb // 100
 
 
 def overexpose(rgb):
@@ -73,6 +85,7 @@ def add_motion_blur(rgb):
         (halve_resolution, RejectionCode.FACE_TOO_SMALL),
         (crop_chin, RejectionCode.FACE_CROPPED),
         (underexpose, RejectionCode.TOO_DARK),
+        (darken_to_black, RejectionCode.TOO_DARK),
         (overexpose, RejectionCode.TOO_BRIGHT),
         (shade_one_side, RejectionCode.UNEVEN_LIGHT),
         (convert_to_gray, RejectionCode.NOT_IN_COLOR),
@@ -87,6 +100,46 @@ def test_refuses_a_fault_with_its_reason(photo_analyzer, face_pixels, apply_faul
         photo_analyzer.analyze_photo(encode_jpeg(apply_fault(face_pixels)))
 
     assert rejection.value.quality_score < MIN_QUALITY_SCORE
+
+
+@pytest.mark.parametrize(
+    ("faults", "expected_code"),
+    [
+        (Faults(haze=0.3), RejectionCode.HAZE),
+        (Faults(light_gains=(0.2, 0.2, 0.2), is_backlit=True), RejectionCode.BACKLIGHT),
+        (Faults(light_gains=(1.3, 0.4, 0.5)), RejectionCode.COLORED_LIGHT),
+        (Faults(light_gains=(0.5, 0.9, 1.7)), RejectionCode.COLORED_LIGHT),
+        (Faults(light_gains=(0.7, 1.2, 0.7)), RejectionCode.COLORED_LIGHT),
+        (Faults(side_light_gains=(1.5, 0.8, 0.9)), RejectionCode.COLORED_LIGHT),
+        (Faults(noise_sigma=9), RejectionCode.NOISE),
+    ],
+)
+def test_refuses_a_camera_fault_with_its_reason(photo_analyzer, closeup, faults, expected_code):
+    with pytest.raises(PhotoRejectedError, match=expected_code):
+        photo_analyzer.analyze_photo(closeup.add_faults(faults).encode_photo())
+
+
+@pytest.mark.parametrize("color", [(140, 185, 215), (228, 228, 230), (50, 50, 54)])
+def test_refuses_a_face_under_a_mask(photo_analyzer, closeup, color):
+    rgb = closeup.rgb.copy()
+    rgb[fill_polygon(rgb.shape[:2], closeup.landmarks[FACE_MASK_INDICES])] = color
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.FACE_COVERED):
+        photo_analyzer.analyze_photo(encode_jpeg(rgb))
+
+
+@pytest.mark.parametrize("skin_tone", [SkinTone.VERY_LIGHT, SkinTone.VERY_DARK])
+def test_accepts_a_beard_a_fringe_and_glasses_together(photo_analyzer, skin_tone):
+    rgb = render_small_face(skin_tone=skin_tone, has_beard=True, has_fringe=True, has_glasses=True)
+
+    assert photo_analyzer.analyze_photo(encode_jpeg(rgb)).quality_score >= MIN_QUALITY_SCORE
+
+
+@pytest.mark.parametrize(("denoising_sigma", "expected"), [(0, False), (25, True)])
+def test_smoothing_gives_limited_detail(photo_analyzer, closeup, denoising_sigma, expected):
+    photo = closeup.add_faults(Faults(denoising_sigma=denoising_sigma)).encode_photo()
+
+    assert photo_analyzer.analyze_photo(photo).has_limited_detail is expected
 
 
 @pytest.mark.parametrize(

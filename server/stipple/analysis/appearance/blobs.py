@@ -17,6 +17,7 @@ from stipple.analysis.imaging import (
     sample_map,
     sample_rings,
 )
+from stipple.analysis.measurement import Marks
 from stipple.analysis.skin import Skin
 from stipple.analysis.zones import ZONE_OUTLINES
 from stipple.domain.skin import Zone
@@ -36,6 +37,8 @@ MIN_SALIENCE = 3.5
 MIN_DEPTH_PER_SPREAD = 0.6
 """Of the response over the texture, and the depth over the ring's spread. No metric counts less."""
 TEXTURE_WINDOW_MM = 15
+TEXTURE_WINDOW_RADII = 9
+"""The wider window applies, so that a large mark's own bright halo is little of it."""
 MAX_TEXTURE_RESPONSE = 0.05
 """Keeps one highlight from raising the texture of its whole window."""
 MAX_NOSE_SIGMA_MM = 1.0
@@ -66,9 +69,12 @@ def find_blobs(skin: Skin) -> Blobs:
         step = 2**octave
         for sigma_mm in sigmas_mm:
             mask = skin.bare_mask if sigma_mm <= MAX_NOSE_SIGMA_MM else skin.bare_mask & ~nose_mask
-            groups.append(_find_at_scale(green, mask[::step, ::step], sigma_mm, step))
+            groups.append(find_blobs_at_scale(green, mask, sigma_mm, step))
         green = cv2.pyrDown(green)
-    return _drop_overlaps(Blobs(*map(np.concatenate, zip(*groups, strict=True))), skin.image.shape)
+    blobs = Blobs(*map(np.concatenate, zip(*groups, strict=True)))
+    # Of one mark's scales, this weight keeps the largest that has nearly the full depth.
+    marks = Marks(blobs.centers, blobs.radii_mm, blobs.depths * np.sqrt(blobs.radii_mm))
+    return blobs.select(select_distinct_marks(marks, skin.image.shape))
 
 
 def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
@@ -76,25 +82,27 @@ def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
     return np.asarray((RING_RADIUS_RATIO * radii_mm + RING_MARGIN_MM) * PIXELS_PER_MM)
 
 
-def _find_at_scale(green: FloatArray, mask: Mask, sigma_mm: float, step: int) -> Blobs:
+def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: int) -> Blobs:
+    """Find dark blobs in an `image` that has one pixel for each `step` of `mask`."""
+    mask = mask[::step, ::step]
     sigma, radius_mm = sigma_mm * PIXELS_PER_MM / step, RADIUS_PER_SIGMA * sigma_mm
-    green = blur_image(green, sigma)
-    response = blur_image(green, SURROUND_SIGMA_RATIO * sigma) - green
+    image = blur_image(image, sigma)
+    response = blur_image(image, SURROUND_SIGMA_RATIO * sigma) - image
     texture = compute_weighted_mean(
         (-response[::2, ::2]).clip(0, MAX_TEXTURE_RESPONSE),
         mask[::2, ::2].astype(np.float32),
-        TEXTURE_WINDOW_MM * PIXELS_PER_MM / step / 2,
+        max(TEXTURE_WINDOW_MM, TEXTURE_WINDOW_RADII * radius_mm) * PIXELS_PER_MM / step / 2,
     )
     centers = find_peaks(response, int(sigma) + 1, mask & (response > MIN_RESPONSE))
     textures = sample_map(texture, centers // 2)
     is_salient = sample_map(response, centers) > MIN_SALIENCE * textures
     centers, textures = centers[is_salient], textures[is_salient]
 
-    rings = sample_rings(green, centers, compute_ring_radii(radius_mm) / step)
+    rings = sample_rings(image, centers, compute_ring_radii(radius_mm) / step)
     blobs = Blobs(
         centers=centers * step,
         radii_mm=np.full(len(centers), radius_mm),
-        depths=rings.mean(axis=0).min(axis=1) - sample_map(green, centers),
+        depths=rings.mean(axis=0).min(axis=1) - sample_map(image, centers),
         ring_spreads=rings.std(axis=(0, 2)),
         textures=textures,
     )
@@ -103,11 +111,11 @@ def _find_at_scale(green: FloatArray, mask: Mask, sigma_mm: float, step: int) ->
     )
 
 
-def _drop_overlaps(blobs: Blobs, shape: tuple[int, ...]) -> Blobs:
-    """Keep one scale of each mark: the largest that has nearly its full depth."""
-    blobs = blobs.select(np.argsort(blobs.depths * np.sqrt(blobs.radii_mm)))
+def select_distinct_marks(marks: Marks, shape: tuple[int, ...]) -> IntArray:
+    """Return the indices of the marks whose centers no mark of higher weight covers."""
     owners = np.zeros(shape, np.int32)
-    radii = (blobs.radii_mm * PIXELS_PER_MM).round().astype(int).tolist()
-    for index, center in enumerate(blobs.centers.tolist()):
-        cv2.circle(owners, center, radii[index] + 1, (index,), cv2.FILLED)
-    return blobs.select(sample_map(owners, blobs.centers) == np.arange(len(radii)))
+    centers = marks.centers.astype(int).tolist()
+    radii = (marks.radii_mm * PIXELS_PER_MM).round().astype(int).tolist()
+    for index in np.argsort(marks.weights).tolist():
+        cv2.circle(owners, centers[index], radii[index] + 1, (index,), cv2.FILLED)
+    return np.flatnonzero(sample_map(owners, marks.centers) == np.arange(len(radii)))

@@ -22,11 +22,12 @@ SIGMA_PX = 0.7
 SIDE_DISTANCE_PX = 5
 """At that resolution, each side of a bump of `RADIUS_MM` is a blob, and this window spans both."""
 RADIUS_MM = 1.5
-TEXTURE_WINDOW_MM = 13
-MAX_SHADE_CURVATURE = 0.09
-"""A piercing casts a darker shadow."""
+TEXTURE_WINDOW_MM = 25
+"""Wide enough that a cluster of bumps does not pass for texture."""
+MAX_SHADOW_STRENGTH = 0.48
+"""Of the shaded side's curvature times the salience. A real lip stud gave more."""
 MIN_TEXTURE = 0.004
-SALIENCE_RAMP = (1.4, 2.2)
+SALIENCE_RAMP = (1.35, 2.1)
 """Tuned: the weaker side's curvature over the mean curvature nearby, plus `MIN_TEXTURE`."""
 
 
@@ -43,8 +44,8 @@ def find_bumps(skin: Skin) -> Marks:
     salience = blur_image(np.minimum(shaded_side, lit_side) / (texture + MIN_TEXTURE), SIGMA_PX)
     is_searched = skin.hairless_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.NOSE])
     is_candidate = is_searched[::STEP, ::STEP] & (salience > SALIENCE_RAMP[0])
-    is_candidate &= shaded_side < MAX_SHADE_CURVATURE
-    centers = find_peaks(salience, SIDE_DISTANCE_PX, is_candidate)
+    centers = find_peaks(salience, SIDE_DISTANCE_PX // 2, is_candidate)
+    centers = centers[sample_map(shaded_side * salience, centers) < MAX_SHADOW_STRENGTH]
     return Marks(
         centers=centers * STEP,
         radii_mm=np.full(len(centers), RADIUS_MM),

@@ -25,8 +25,12 @@ RING_SPREAD_WEIGHT = 0.3
 CHIN_GRAIN_FACTOR = 1.5
 """Tuned. Shaved stubble and dimples mottle the chin."""
 GRAIN_WINDOW_MM = 7
-MAX_GRAIN_CONTRAST = 0.15
+MAX_GRAIN_CONTRAST = 0.1
 """Keeps a mole from raising its own threshold."""
+VISIBLE_DEPTH = 0.025
+"""Fainter marks count less, so that clusters of pores do not add up to spots."""
+LARGE_RADIUS_MM = 2.2
+"""A small spot's radius is mostly blur and counts little. Beyond this, its size counts in full."""
 INFLAMMATION_DISCOUNT = 0.95
 """A red mark is mostly a breakout, but hue is too noisy to rule pigment out."""
 AREA_EXPONENT = 0.5
@@ -40,14 +44,16 @@ MIN_LISTED_WEIGHT = 0.03
 
 
 def measure_dark_spots(skin: Skin, blobs: Blobs, inflammation: FloatArray) -> Measurement:
-    """Return the spots' summed contrast times root radius, over the root of the zone's area."""
+    """Return the spots' summed contrast times size, over the root of the zone's area."""
     grains = sample_map(_map_grain(skin), blobs.centers / PIXELS_PER_MM)
     grains[sample_map(skin.image.zone_labels, blobs.centers) == ZONE_LABELS[Zone.CHIN]] *= (
         CHIN_GRAIN_FACTOR
     )
     thresholds = np.hypot(THRESHOLD_PER_TEXTURE * blobs.textures, THRESHOLD_PER_GRAIN * grains)
     depths = (blobs.depths - RING_SPREAD_WEIGHT * blobs.ring_spreads - thresholds).clip(0)
-    weights = depths * np.sqrt(blobs.radii_mm) * (1 - INFLAMMATION_DISCOUNT * inflammation)
+    depths *= compute_ramp(depths, 0, VISIBLE_DEPTH)
+    sizes = np.sqrt(blobs.radii_mm) + (blobs.radii_mm / LARGE_RADIUS_MM) ** 3
+    weights = depths * sizes * (1 - INFLAMMATION_DISCOUNT * inflammation)
     weights *= 1 - _rate_blackheads(skin, blobs)
     spots = Marks(blobs.centers, blobs.radii_mm, weights)
     return measure_marks(

@@ -57,10 +57,10 @@ def measure_blackheads(
 
 def _rate_pores(zone: Zone, relief: Relief, centers: IntArray) -> Marks:
     inner_ring, outer_ring = (
-        sample_rings(relief.fine_luma, centers, radius_mm * PIXELS_PER_MM).mean(axis=0)
+        sample_rings(relief.fine_contrast, centers, radius_mm * PIXELS_PER_MM).mean(axis=0)
         for radius_mm in RING_RADII_MM
     )
-    depths = inner_ring.min(axis=1) - sample_map(relief.fine_luma, centers)
+    depths = inner_ring.min(axis=1) - sample_map(relief.fine_contrast, centers)
     depths -= FRECKLE_PENALTY * (outer_ring - inner_ring).mean(axis=1).clip(0)
     thresholds = THRESHOLD_PER_TEXTURE * sample_map(relief.fine_texture, centers)
     pore_threshold = THRESHOLD_PER_PORE_DEPTH * np.percentile(np.append(depths, 0), PORE_PERCENTILE)

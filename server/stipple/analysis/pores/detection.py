@@ -15,6 +15,8 @@ MIN_SPACING_PX = 2
 """Closer peaks belong to one pore."""
 MIN_SALIENCE = 3.0
 """A peak's curvature over the local texture: 2.4 sigmas of pure noise."""
+MIN_TESTED_SALIENCE = 3.5
+"""Tuned for the power of `compute_significance` on real selfies."""
 MIN_TEXTURE = 0.0004
 """The curvature of a fraction of an 8-bit level."""
 LISTED_RADIUS_MM = 0.25
@@ -29,17 +31,23 @@ class Pores(NamedTuple):
     centers: IntArray
     """(x, y) in pixels of the relief."""
     saliences: FloatArray
-    speck_count: int
-    """The bright peaks that pass the same test. Noise gives as many of them as dark ones."""
+    speck_saliences: FloatArray
+    """Of the bright peaks that pass the same test. Noise gives as many of them as dark ones."""
 
     @property
     def excess_count(self) -> int:
-        return max(len(self.centers) - self.speck_count, 0)
+        return max(len(self.centers) - len(self.speck_saliences), 0)
 
 
 def compute_significance(zone_pores: Iterable[Pores]) -> float:
     """Return the excess of dark over bright peaks, in standard deviations of pure noise."""
-    counts = [(len(pores.centers), pores.speck_count) for pores in zone_pores]
+    counts = [
+        [
+            np.count_nonzero(values >= MIN_TESTED_SALIENCE)
+            for values in (pores.saliences, pores.speck_saliences)
+        ]
+        for pores in zone_pores
+    ]
     pit_count, speck_count = np.sum(counts, axis=0)
     return float(pit_count - speck_count) / math.sqrt(pit_count + speck_count + 1)
 
@@ -51,7 +59,7 @@ def detect_pores(relief: Relief) -> Pores:
         for signed_salience in (salience, -salience)
     )
     centers = centers[np.argsort(-sample_map(salience, centers))]
-    return Pores(centers, sample_map(salience, centers), len(speck_centers))
+    return Pores(centers, sample_map(salience, centers), -sample_map(salience, speck_centers))
 
 
 def list_visible_pores(relief: Relief, pores: Pores) -> Marks:

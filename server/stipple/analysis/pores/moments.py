@@ -21,7 +21,7 @@ from stipple.photos.arrays import FloatArray, IntArray
 MAX_TILT_DEGREES = 45
 """Beyond it, foreshortening exceeds the elongation of a teardrop."""
 NORMAL_SMOOTHING_MM = 4
-MIN_PORE_COUNT = 20
+MIN_PORE_COUNT = 15
 MAX_PORE_COUNT = 250
 """More pores no longer lower the error, which the light then decides."""
 WINDOW_RADIUS_MM = 0.9

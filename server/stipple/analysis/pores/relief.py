@@ -38,7 +38,7 @@ class Relief:
     """Maps are at `PIXELS_PER_MM`."""
 
     patch: DetailPatch
-    log_luma: FloatArray
+    contrast: FloatArray
     mask: Mask
     """The hairless, unclipped core."""
 
@@ -47,17 +47,17 @@ class Relief:
         return np.count_nonzero(self.mask) / PIXELS_PER_MM**2
 
     @cached_property
-    def fine_luma(self) -> FloatArray:
-        return blur_image(self.log_luma, FINE_SIGMA_MM * PIXELS_PER_MM)
+    def fine_contrast(self) -> FloatArray:
+        return blur_image(self.contrast, FINE_SIGMA_MM * PIXELS_PER_MM)
 
     @cached_property
     def fine_curvature(self) -> FloatArray:
         """Positive in a pit, and negative on a glint."""
-        return cv2.Laplacian(self.fine_luma, -1, ksize=3, scale=1 / 8)
+        return cv2.Laplacian(self.fine_contrast, -1, ksize=3, scale=1 / 8)
 
     @cached_property
     def coarse_curvatures(self) -> tuple[FloatArray, FloatArray]:
-        return compute_curvatures(blur_image(self.log_luma, COARSE_SIGMA_MM * PIXELS_PER_MM))
+        return compute_curvatures(blur_image(self.contrast, COARSE_SIGMA_MM * PIXELS_PER_MM))
 
     @cached_property
     def fine_texture(self) -> FloatArray:
@@ -74,13 +74,15 @@ def create_relief(skin: Skin, zone: Zone) -> Relief:
     added_variance = (BASE_SIGMA_MM * patch.pixels_per_mm) ** 2 - CAMERA_BLUR_VARIANCE_PX
     sigma = math.sqrt(max(added_variance, MIN_ADDED_VARIANCE_PX))
     scale = PIXELS_PER_MM / patch.pixels_per_mm
-    log_luma = blur_image(skin.lighting.convert_to_log(patch.luma), sigma)
-    log_luma = trim_to_blocks(
-        cv2.resize(log_luma, None, None, scale, scale, cv2.INTER_CUBIC), PIXELS_PER_MM
+    luma = blur_image(patch.luma.astype(np.float32), sigma)
+    luma = trim_to_blocks(
+        cv2.resize(luma, None, None, scale, scale, cv2.INTER_CUBIC), PIXELS_PER_MM
     )
+    mean_luma = compute_local_mean(luma, TEXTURE_WINDOW_MM * PIXELS_PER_MM)
+    contrast = skin.lighting.convert_to_contrast(luma, mean_luma)
     core_mask = skin.image.core_mask & (skin.image.zone_labels == ZONE_LABELS[zone])
     mask = core_mask & skin.hairless_mask & ~skin.clipped_mask
     transform = np.column_stack([FACE_IMAGE_SCALE * np.eye(2), patch.origin])
     flags = cv2.INTER_NEAREST | cv2.WARP_INVERSE_MAP
-    mask = cv2.warpAffine(mask.view(np.uint8), transform, log_luma.shape[::-1], flags=flags)
-    return Relief(patch, log_luma, mask.view(bool))
+    mask = cv2.warpAffine(mask.view(np.uint8), transform, contrast.shape[::-1], flags=flags)
+    return Relief(patch, contrast, mask.view(bool))

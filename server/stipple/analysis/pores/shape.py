@@ -17,7 +17,7 @@ from stipple.domain.skin import Zone
 
 MIN_PIXELS_PER_MM = 5.0
 """Below it, composited round and elongated pores give the same moments."""
-MAX_STREAKS = 0.125
+MAX_STREAKS = 0.135
 """Over the whole face, as from a motion of about 0.4 mm."""
 STREAK_GAIN = 0.5
 """The slope of elongation on streaks among one person's selfies."""
@@ -25,7 +25,7 @@ MAX_WALL_SHADING = 0.7
 """Beyond it, the shaded wall of a composited round pore reads as an elongated pore."""
 MIN_FACE_SIGNIFICANCE = 1.64
 """A one-sided test at 95% that the photo shows pores, and not only noise."""
-MIN_ZONE_SIGNIFICANCE = 0.5
+MIN_ZONE_SIGNIFICANCE = 0.1
 """Given that it does, the zone must have more dark peaks than bright ones."""
 
 AXIS_DEGREES = {Zone.LEFT_CHEEK: -15, Zone.RIGHT_CHEEK: 15}

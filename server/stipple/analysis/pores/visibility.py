@@ -35,7 +35,9 @@ LINE_PENALTY = 0.5
 """At 1, a line has no depth, but neither has much of an elongated pore."""
 SALIENCE_RANGE = (1.4, 4.4)
 """Pit depths over the mean relief. A pixel counts from the first, and no more from the second."""
-PIT_EXPONENT = 1.4
+FULL_EXCESS = 0.06
+"""Near this mean, the relief is all pores, and only its depth tells more."""
+PIT_EXPONENT = 1.7
 GRAIN_EXPONENT = 0.32
 SHADING_EXPONENT = 0.2
 """Tuned. Sharpening and noise raise the finest grain, defocus lowers it, and hard light adds depth."""
@@ -78,10 +80,11 @@ def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
     curvature, anisotropy = relief.coarse_curvatures
     depth = average_blocks(np.abs(curvature), PIXELS_PER_MM)
     depth = compute_weighted_mean(depth, weights, TEXTURE_WINDOW_MM).clip(EPSILON)
-    grain = average_blocks(np.abs(cv2.Laplacian(relief.log_luma, -1, ksize=3)), PIXELS_PER_MM)
+    grain = average_blocks(np.abs(cv2.Laplacian(relief.contrast, -1, ksize=3)), PIXELS_PER_MM)
     salience = (curvature - LINE_PENALTY * anisotropy) / enlarge_image(depth, PIXELS_PER_MM)
     excess = average_blocks(salience.clip(*SALIENCE_RANGE) - SALIENCE_RANGE[0], PIXELS_PER_MM)
 
     log_depth = np.log(depth) - GRAIN_EXPONENT * np.log(grain + MIN_GRAIN)
-    gain = np.average(excess, weights=weights) ** (PIT_EXPONENT - 1)
+    mean_excess = np.average(excess, weights=weights) + EPSILON
+    gain = np.tanh(mean_excess / FULL_EXCESS) ** PIT_EXPONENT / mean_excess
     return np.asarray(excess * gain * np.exp(np.average(log_depth, weights=weights)))

@@ -4,11 +4,13 @@ from functools import cache, partial
 
 import pytest
 
-from benchmarks.analysis.rendered import MAX_UNRELATED_CHANGE, MIN_SPEARMAN, measure_response
+from benchmarks.analysis.rendered import measure_response
 from benchmarks.analysis.scores import score_scene, select_metric
 from dev.faces import Scene, ZoneSkin
 from stipple.domain.skin import Metric, Zone
 
+MIN_SPEARMAN = 0.9
+MAX_UNRELATED_CHANGE = 8
 CASES = [
     (Metric.PORE_SIZE, Zone.FOREHEAD),
     (Metric.PORE_SIZE, Zone.RIGHT_CHEEK),

@@ -5,29 +5,33 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
-from benchmarks.analysis.rendered import MAX_MEAN_CHANGE, MAX_TONE_RANGE
-from benchmarks.analysis.repeatability import MAX_PERTURBATION_CHANGE
 from benchmarks.analysis.scenes import create_varied_scene
-from benchmarks.analysis.scores import measure_photo, score_scene, select_metric, tabulate_scores
+from benchmarks.analysis.scores import score_scene, select_metric, tabulate_scores
 from dev.faces import Camera, Light, SkinTone, render_photo
 from stipple.domain.skin import Metric, Zone
 
+MAX_PERTURBATION_CHANGE = 2
+MAX_MEAN_CHANGE = 5
+MAX_TONE_RANGE = 8
 SCENE = create_varied_scene(seed=0)
 
 
 @pytest.fixture(scope="module")
-def zones_by_tone():
-    return {tone: measure_photo(render_photo(replace(SCENE, skin_tone=tone))) for tone in SkinTone}
+def analyses_by_tone(photo_analyzer):
+    return {
+        tone: photo_analyzer.analyze_photo(render_photo(replace(SCENE, skin_tone=tone)))
+        for tone in SkinTone
+    }
 
 
 @pytest.fixture(scope="module")
-def baseline_scores(zones_by_tone):
-    return tabulate_scores(zones_by_tone[SCENE.skin_tone])
+def baseline_scores(analyses_by_tone):
+    return tabulate_scores(analyses_by_tone[SCENE.skin_tone])
 
 
 @pytest.fixture(scope="module")
-def tone_ranges(zones_by_tone):
-    return np.ptp([tabulate_scores(zones) for zones in zones_by_tone.values()], axis=0)
+def tone_ranges(analyses_by_tone):
+    return np.ptp([tabulate_scores(analysis) for analysis in analyses_by_tone.values()], axis=0)
 
 
 def compute_largest_mean_change(first_scores, second_scores):
@@ -47,9 +51,9 @@ def test_six_skin_tones_score_alike_in_every_zone(tone_ranges, metric):
 
 
 @pytest.mark.parametrize("tone", SkinTone)
-def test_pore_shapes_are_recovered_in_every_skin_tone(zones_by_tone, tone):
+def test_pore_shapes_are_recovered_in_every_skin_tone(analyses_by_tone, tone):
     expected = [SCENE.get_skin(zone).pores.shape for zone in Zone]
-    assert [zone.pore_shape for zone in zones_by_tone[tone]] == expected
+    assert [zone.pore_shape for zone in analyses_by_tone[tone].zones] == expected
 
 
 @pytest.mark.parametrize(

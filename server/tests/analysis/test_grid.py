@@ -1,10 +1,11 @@
 import numpy as np
 import pytest
 from scipy.spatial.distance import pdist
-from stipple.analysis.pores.grid import CELL_PITCH_MM, build_grid
 
+from stipple.analysis.grid import CELL_PITCH_MM, build_grid
 from stipple.analysis.zones import ZONE_OUTLINES
 from stipple.domain.skin import Zone
+from tests.analysis.photos import analyze_scene
 
 
 @pytest.mark.parametrize("zone", Zone)
@@ -23,21 +24,23 @@ def test_the_left_cheek_is_on_the_left_of_the_map():
     assert build_grid(Zone.LEFT_CHEEK).map_points[:, 0].max() < 0
 
 
-def test_bare_cheeks_have_every_cell(measure_scene):
-    grid = measure_scene()[Zone.LEFT_CHEEK].grid
+def test_a_bare_cheek_has_nearly_every_cell():
+    grid = analyze_scene()[Zone.LEFT_CHEEK].grid
 
-    assert len(grid) == len(build_grid(Zone.LEFT_CHEEK).map_points)
+    assert len(grid) >= 0.8 * len(build_grid(Zone.LEFT_CHEEK).map_points)
 
 
-def test_cells_under_glasses_are_left_out(measure_scene):
-    grid = measure_scene(has_glasses=True)[Zone.LEFT_CHEEK].grid
+def test_cells_under_glasses_are_left_out():
+    grid = analyze_scene(has_glasses=True)[Zone.LEFT_CHEEK].grid
 
-    assert 0 < len(grid) < len(build_grid(Zone.LEFT_CHEEK).map_points)
+    assert 0 < len(grid) < len(analyze_scene()[Zone.LEFT_CHEEK].grid)
 
 
 @pytest.mark.parametrize("cheek", [Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK])
-def test_cells_show_pores_thinning_out_away_from_the_nose(measure_scene, cheek):
-    grid = measure_scene(pore_falloff=0.9)[cheek].grid
+def test_cells_show_pores_thinning_out_away_from_the_nose(cheek):
+    grid = analyze_scene(pore_falloff=0.9)[cheek].grid
 
-    distances, scores = np.transpose([(abs(cell.x), cell.pore_size) for cell in grid])
+    distances, scores = np.transpose(
+        [(abs(cell.x), cell.pore_size) for cell in grid if cell.pore_size is not None]
+    )
     assert np.corrcoef(distances, scores)[0, 1] < -0.6

@@ -1,0 +1,73 @@
+"""Marks that the renderer does not have, composited on its faces."""
+
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from benchmarks.analysis.scores import load_analyzer
+from dev.faces import SkinTone, ZoneSkin
+from dev.faces.marks import MarkStyle
+from dev.faces.skin import DARK_SPOT_STYLE, PIMPLE_STYLE
+from stipple.analysis.zones import CORE_INDICES
+from stipple.domain.skin import Zone
+from tests.analysis.photos import render_closeup
+
+CHEEK = Zone.LEFT_CHEEK
+PIMPLE = replace(PIMPLE_STYLE, diameter_mm=(4, 4))
+
+
+@pytest.fixture(scope="module")
+def closeup():
+    return render_closeup(skin_tone=SkinTone.LIGHT, skin=ZoneSkin(oil=0.3))
+
+
+def paint_disc(closeup, zone, diameter_mm, gains, y_offset_mm=0):
+    center = closeup.landmarks[CORE_INDICES[zone]].mean(axis=0, keepdims=True)
+    center[:, 1] += y_offset_mm * closeup.pixels_per_mm
+    return closeup.add_marks(MarkStyle((diameter_mm,) * 2, (1, 1), tuple(-np.log(gains))), center)
+
+
+def score_zones(closeup):
+    zones = load_analyzer().analyze_photo(closeup.encode_photo()).zones
+    return {zone.zone: zone.scores for zone in zones}
+
+
+def test_reddish_brown_mole_is_a_dark_spot_and_not_a_pimple(closeup):
+    scores = score_zones(paint_disc(closeup, CHEEK, 4, (0.4, 0.3, 0.27)))[CHEEK]
+    assert scores.dark_spots >= 15
+    assert scores.breakouts <= 5
+
+
+def test_age_spot_of_9_mm_is_a_dark_spot(closeup):
+    assert score_zones(paint_disc(closeup, CHEEK, 9, (0.8, 0.74, 0.69)))[CHEEK].dark_spots >= 40
+
+
+def test_dense_reddish_freckles_are_not_breakouts(closeup):
+    freckle = replace(DARK_SPOT_STYLE, absorbance=(0.55, 1, 1.05))
+    freckled = closeup.add_marks(freckle, closeup.scatter_points(CORE_INDICES[CHEEK], 4))
+    assert score_zones(freckled)[CHEEK].breakouts < 20
+
+
+def test_bump_without_red_color_is_a_pimple_on_shiny_dark_skin():
+    closeup = render_closeup(skin_tone=SkinTone.VERY_DARK, skin=ZoneSkin(oil=0.6))
+    closeup = paint_disc(closeup, Zone.FOREHEAD, 1.6, (1.6, 1.9, 2.1), y_offset_mm=-0.8)
+    closeup = paint_disc(closeup, Zone.FOREHEAD, 1.6, (0.6, 0.45, 0.36), y_offset_mm=0.8)
+    assert score_zones(closeup)[Zone.FOREHEAD].breakouts >= 8
+
+
+def test_skin_colored_bump_is_a_pimple_on_light_skin(closeup):
+    closeup = paint_disc(closeup, CHEEK, 1.8, (1.2, 1.2, 1.2), y_offset_mm=-0.8)
+    closeup = paint_disc(closeup, CHEEK, 1.8, (0.8, 0.8, 0.8), y_offset_mm=0.8)
+    assert score_zones(closeup)[CHEEK].breakouts >= 8
+
+
+@pytest.mark.parametrize(
+    "landmark_indices",
+    [[416], [364, 434], [287, 432], [430], [301, 298]],
+    ids=["lower cheek", "jaw", "beside the mouth", "border of cheek and chin", "temple"],
+)
+def test_a_pimple_counts_in_every_part_of_a_zone(closeup, landmark_indices):
+    center = closeup.landmarks[landmark_indices].mean(axis=0, keepdims=True)
+    zones = score_zones(closeup.add_marks(PIMPLE, center))
+    assert max(scores.breakouts for scores in zones.values()) >= 20

@@ -1,0 +1,23 @@
+"""Stored scores are compared within one analyzer version, so one version has one set of scores.
+
+If this test fails, raise `ANALYZER_VERSION` and add the new version's scores.
+"""
+
+import numpy as np
+import pytest
+
+from benchmarks.analysis.scenes import create_varied_scene
+from benchmarks.analysis.scores import score_scene
+from stipple.analysis.analyzer import ANALYZER_VERSION
+
+SCORES_BY_VERSION = {
+    "2.0": [],
+}
+"""One row for each `Zone`, and one column for each `Metric`."""
+
+
+def test_scores_match_the_analyzer_version():
+    expected = np.array(SCORES_BY_VERSION[ANALYZER_VERSION])
+
+    # The tolerance covers rounding that differs between processors.
+    assert score_scene(create_varied_scene(seed=0)) == pytest.approx(expected, abs=2)
