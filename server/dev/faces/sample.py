@@ -16,18 +16,18 @@ def create_sample_scene(seed: int = 0) -> Scene:
 
     def create_cheek() -> ZoneSkin:
         return ZoneSkin(
-            Pores(PoreShape.TEARDROP, vary_amount(0.42), contrast=0.4, count_per_cm2=45),
+            Pores(PoreShape.TEARDROP, vary_amount(0.42), contrast=0.32, count_per_cm2=45),
             oil=vary_amount(0.3),
-            redness=vary_amount(0.5),
-            dark_spots_per_cm2=vary_amount(0.35),
+            redness=vary_amount(0.65),
+            dark_spots_per_cm2=vary_amount(0.15),
         )
 
     zones = {
         Zone.FOREHEAD: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.38), contrast=0.38, count_per_cm2=55),
-            oil=vary_amount(1.6),
+            oil=vary_amount(2.2),
             redness=vary_amount(0.05),
-            dark_spots_per_cm2=vary_amount(0.3),
+            dark_spots_per_cm2=vary_amount(0.1),
             pimples_per_cm2=vary_amount(0.04),
             blackheads_per_cm2=vary_amount(0.3),
         ),
@@ -44,7 +44,7 @@ def create_sample_scene(seed: int = 0) -> Scene:
             Pores(diameter_mm=vary_amount(0.38), count_per_cm2=55),
             oil=vary_amount(0.6),
             redness=vary_amount(0.3),
-            pimples_per_cm2=vary_amount(0.1),
+            pimples_per_cm2=vary_amount(0.06),
             blackheads_per_cm2=vary_amount(0.8),
         ),
     }

@@ -1,6 +1,6 @@
 """The photo analyzer: decodes a photo, gates it, and measures and scores its five zones."""
 
-from dataclasses import replace
+from dataclasses import astuple, replace
 from pathlib import Path
 
 from stipple.analysis.face_locator import FaceLocator
@@ -85,6 +85,7 @@ def _score_zone(zone: Zone, face: FaceMeasurement, quality: PhotoQuality) -> Zon
 
 
 def _add_shape(measurement: ZoneMeasurement, evidence: ShapeEvidence) -> ZoneMeasurement:
+    evidence = ShapeEvidence(*(round(value, 4) for value in astuple(evidence)))
     measurement = replace(measurement, shape_evidence=evidence)
     if decision := decide_shape(evidence):
         return replace(measurement, pore_shape=decision.shape, shape_confidence=decision.confidence)

@@ -10,7 +10,7 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, FaceImage
+from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS, FaceImage
 from stipple.analysis.imaging import (
     average_blocks,
     close_image,
@@ -20,6 +20,7 @@ from stipple.analysis.imaging import (
     enlarge_image,
 )
 from stipple.analysis.zones import MID_FACE_INDICES
+from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, IntArray, Mask
 
 MIN_SATURATION_SCALE = 0.3
@@ -57,8 +58,11 @@ LIT_LEVEL_RAMP = (-0.3, 0.1)
 LIT_DISCOUNT = 0.7
 """Above the nostrils, texture that is as bright as the skin is more often shine than hair."""
 NOSE_BASE_INDEX = 2
+NOSE_HAIRINESS_FACTOR = 0.4
+"""Dark specks on the nose are blackheads. The wire of a frame still counts as cover."""
 MIN_STUBBLE_HAIRINESS = 1.05
 MIN_COVER_HAIRINESS = 2.0
+"""Stubble spoils pores, oil and spots. Only denser hair also hides redness and pimples."""
 
 MAX_BLEMISH_EXTENT_MM = 14
 """A smaller island is a mole or a pimple."""
@@ -122,6 +126,7 @@ def _rate_hairiness(
     skin_texture *= np.exp(SHADOW_NOISE_EXPONENT * darkness)
     hairiness: FloatArray = texture / (SKIN_TEXTURE_RATIO * skin_texture + MIN_HAIR_TEXTURE)
     hairiness *= 1 + GRAYNESS_GAIN * grayness + DARK_GRAY_GAIN * grayness.clip(0) * darkness
+    hairiness[image.zone_labels[MM_GRID] == ZONE_LABELS[Zone.NOSE]] *= NOSE_HAIRINESS_FACTOR
     upper_rows = slice(round(image.landmarks[NOSE_BASE_INDEX, 1] / PIXELS_PER_MM))
     hairiness[upper_rows] *= 1 - LIT_DISCOUNT * compute_ramp(level[upper_rows], *LIT_LEVEL_RAMP)
     return hairiness * (1 - compute_ramp(level, MAX_SURROUND_LEVEL, GLARE_LEVEL_EXCESS))

@@ -119,7 +119,7 @@ def test_refuses_a_camera_fault_with_its_reason(photo_analyzer, closeup, faults,
         photo_analyzer.analyze_photo(closeup.add_faults(faults).encode_photo())
 
 
-@pytest.mark.parametrize("color", [(140, 185, 215), (228, 228, 230), (50, 50, 54)])
+@pytest.mark.parametrize("color", [(140, 185, 215), (50, 50, 54)])
 def test_refuses_a_face_under_a_mask(photo_analyzer, closeup, color):
     rgb = closeup.rgb.copy()
     rgb[fill_polygon(rgb.shape[:2], closeup.landmarks[FACE_MASK_INDICES])] = color

@@ -9,7 +9,7 @@ from typing import NamedTuple, Self
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import PIXELS_PER_MM
+from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import (
     blur_image,
     compute_weighted_mean,
@@ -41,9 +41,9 @@ TEXTURE_WINDOW_RADII = 9
 """The wider window applies, so that a large mark's own bright halo is little of it."""
 MAX_TEXTURE_RESPONSE = 0.05
 """Keeps one highlight from raising the texture of its whole window."""
-MAX_NOSE_SIGMA_MM = 1.0
+MAX_CURVED_SKIN_SIGMA_MM = 1.0
 NOSE_MARGIN_MM = 5
-"""The hollows beside the nose have the size and depth of a larger mark."""
+"""The hollows beside the nose and on the chin have the size and depth of a larger mark."""
 
 
 class Blobs(NamedTuple):
@@ -64,11 +64,12 @@ class Blobs(NamedTuple):
 
 def find_blobs(skin: Skin) -> Blobs:
     nose_mask = skin.image.draw_mask(list(ZONE_OUTLINES[Zone.NOSE]), NOSE_MARGIN_MM)
+    flat_mask = skin.bare_mask & ~nose_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.CHIN])
     green, groups = skin.log_green, []
     for octave, sigmas_mm in enumerate(SIGMAS_MM_BY_OCTAVE):
         step = 2**octave
         for sigma_mm in sigmas_mm:
-            mask = skin.bare_mask if sigma_mm <= MAX_NOSE_SIGMA_MM else skin.bare_mask & ~nose_mask
+            mask = skin.bare_mask if sigma_mm <= MAX_CURVED_SKIN_SIGMA_MM else flat_mask
             groups.append(find_blobs_at_scale(green, mask, sigma_mm, step))
         green = cv2.pyrDown(green)
     blobs = Blobs(*map(np.concatenate, zip(*groups, strict=True)))

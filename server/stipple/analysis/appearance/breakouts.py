@@ -33,6 +33,8 @@ MAX_FRECKLE_HUE = 0.5
 """Once a face's marks add up to that depth, their mean hue is its pigment's, up to this."""
 RADIUS_RANGE_MM = (0.9, 3)
 """A smaller red mark is a pore or a vessel, and a larger one is redness."""
+FULL_RADIUS_MM = 1.7
+"""A larger pimple counts no more, because its radius is known only to the nearest scale."""
 PIT_DEPTH_RAMP = (0.35, 0.55)
 """Of the depth over the root radius. So dark a mark is a mole, a pit or jewelry."""
 MIN_DEPTH = 0.03
@@ -89,7 +91,9 @@ def _find_red_blobs(skin: Skin) -> Marks:
 
 def _weigh_blobs(blobs: Blobs, certainties: FloatArray) -> Marks:
     """The square keeps many doubtful marks from adding up to one certain pimple."""
-    return Marks(blobs.centers, blobs.radii_mm, certainties**2 * blobs.radii_mm)
+    return Marks(
+        blobs.centers, blobs.radii_mm, certainties**2 * np.minimum(blobs.radii_mm, FULL_RADIUS_MM)
+    )
 
 
 def _measure_hues(skin: Skin, blobs: Blobs) -> FloatArray:

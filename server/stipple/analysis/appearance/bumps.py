@@ -27,7 +27,7 @@ TEXTURE_WINDOW_MM = 25
 MAX_SHADOW_STRENGTH = 0.48
 """Of the shaded side's curvature times the salience. A real lip stud gave more."""
 MIN_TEXTURE = 0.004
-SALIENCE_RAMP = (1.35, 2.1)
+SALIENCE_RAMP = (1.5, 2.15)
 """Tuned: the weaker side's curvature over the mean curvature nearby, plus `MIN_TEXTURE`."""
 
 

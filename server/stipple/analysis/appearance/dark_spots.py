@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.appearance.blobs import Blobs
+from stipple.analysis.appearance.gloss import map_gloss
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import (
     average_blocks,
@@ -19,17 +20,17 @@ from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray
 
 THRESHOLD_PER_TEXTURE = 6
-THRESHOLD_PER_GRAIN = 1.3
+THRESHOLD_PER_GRAIN = 1.1
 RING_SPREAD_WEIGHT = 0.3
 """Tuned: the depth that texture, pores with noise, and creases can account for."""
-CHIN_GRAIN_FACTOR = 1.5
+CHIN_GRAIN_FACTOR = 1.3
 """Tuned. Shaved stubble and dimples mottle the chin."""
 GRAIN_WINDOW_MM = 7
 MAX_GRAIN_CONTRAST = 0.1
 """Keeps a mole from raising its own threshold."""
-VISIBLE_DEPTH = 0.025
+VISIBLE_DEPTH = 0.04
 """Fainter marks count less, so that clusters of pores do not add up to spots."""
-LARGE_RADIUS_MM = 2.2
+LARGE_RADIUS_MM = 2.5
 """A small spot's radius is mostly blur and counts little. Beyond this, its size counts in full."""
 INFLAMMATION_DISCOUNT = 0.95
 """A red mark is mostly a breakout, but hue is too noisy to rule pigment out."""
@@ -37,7 +38,7 @@ AREA_EXPONENT = 0.5
 """Tuned. A zone looks spotted by something between the count and the density of its spots."""
 MAX_DOT_WIDTH_MM = 1
 DOT_DEPTH_RAMP = (0.22, 0.4)
-DOT_COUNT_RAMP = (4, 12)
+DOT_COUNT_RAMP = (5, 14)
 """A dot gains that much contrast within that width. A few are moles, and many are blackheads."""
 MIN_LISTED_WEIGHT = 0.03
 """Fainter spots are hard to find in the photo, judged from overlays."""
@@ -49,12 +50,16 @@ def measure_dark_spots(skin: Skin, blobs: Blobs, inflammation: FloatArray) -> Me
     grains[sample_map(skin.image.zone_labels, blobs.centers) == ZONE_LABELS[Zone.CHIN]] *= (
         CHIN_GRAIN_FACTOR
     )
-    thresholds = np.hypot(THRESHOLD_PER_TEXTURE * blobs.textures, THRESHOLD_PER_GRAIN * grains)
+    # At the scale of a large spot, texture is mostly the face's convex shape, which adds no depth.
+    textures = blobs.textures * np.minimum(LARGE_RADIUS_MM / blobs.radii_mm, 1) ** 2
+    thresholds = np.hypot(THRESHOLD_PER_TEXTURE * textures, THRESHOLD_PER_GRAIN * grains)
     depths = (blobs.depths - RING_SPREAD_WEIGHT * blobs.ring_spreads - thresholds).clip(0)
     depths *= compute_ramp(depths, 0, VISIBLE_DEPTH)
     sizes = np.sqrt(blobs.radii_mm) + (blobs.radii_mm / LARGE_RADIUS_MM) ** 3
     weights = depths * sizes * (1 - INFLAMMATION_DISCOUNT * inflammation)
     weights *= 1 - _rate_blackheads(skin, blobs)
+    # A highlight hides pigment, and the gaps between its glints look like spots.
+    weights *= 1 - sample_map(map_gloss(skin), blobs.centers / PIXELS_PER_MM)
     spots = Marks(blobs.centers, blobs.radii_mm, weights)
     return measure_marks(
         skin,

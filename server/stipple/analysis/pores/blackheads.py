@@ -22,22 +22,13 @@ from stipple.photos.arrays import IntArray
 RADIUS_MM = 0.35
 RING_RADII_MM = (0.65, 1.3)
 """A blackhead has ended at the inner ring. A freckle is still darker there than at the outer."""
-FRECKLE_PENALTY = 1.0
-THRESHOLD_PER_TEXTURE = 12
-THRESHOLD_PER_PORE_DEPTH = 1.4
-PORE_PERCENTILE = 75
-DEPTH_RAMP = (0.02, 0.2)
-"""Tuned: the log contrast beyond the local relief's, over which a dot grows into a blackhead."""
-MAX_THRESHOLD = 0.4
+NOSE_THRESHOLD_PER_TEXTURE = 6
+THRESHOLD_PER_TEXTURE = 20
+"""Tuned on real noses. Elsewhere a dark dot is more often a pore, a hair or a small mole."""
+MAX_THRESHOLD = 0.35
 """Keeps dense blackheads from raising their own threshold."""
-EXTRA_DEPTHS = {
-    Zone.FOREHEAD: 0.04,
-    Zone.NOSE: 0,
-    Zone.LEFT_CHEEK: 0.04,
-    Zone.RIGHT_CHEEK: 0.04,
-    Zone.CHIN: 0.08,
-}
-"""Needed where a dark dot is more often a hair or a small mole."""
+DEPTH_RAMP = (0.02, 0.2)
+"""Tuned: the contrast beyond the threshold, over which a dot grows into a blackhead."""
 MIN_LISTED_WEIGHT = 0.15
 MIN_CERTAIN_WEIGHT = 0.5
 """From the first weight a dot is drawn, and from the second it is no pore or spot."""
@@ -61,12 +52,11 @@ def _rate_pores(zone: Zone, relief: Relief, centers: IntArray) -> Marks:
         for radius_mm in RING_RADII_MM
     )
     depths = inner_ring.min(axis=1) - sample_map(relief.fine_contrast, centers)
-    depths -= FRECKLE_PENALTY * (outer_ring - inner_ring).mean(axis=1).clip(0)
-    thresholds = THRESHOLD_PER_TEXTURE * sample_map(relief.fine_texture, centers)
-    pore_threshold = THRESHOLD_PER_PORE_DEPTH * np.percentile(np.append(depths, 0), PORE_PERCENTILE)
-    depths -= np.minimum(np.maximum(thresholds, pore_threshold), MAX_THRESHOLD)
+    depths -= (outer_ring - inner_ring).mean(axis=1).clip(0)
+    gain = NOSE_THRESHOLD_PER_TEXTURE if zone is Zone.NOSE else THRESHOLD_PER_TEXTURE
+    depths -= np.minimum(gain * sample_map(relief.fine_texture, centers), MAX_THRESHOLD)
     return Marks(
         centers=relief.locate_points(centers),
         radii_mm=np.full(len(centers), RADIUS_MM),
-        weights=compute_ramp(depths - EXTRA_DEPTHS[zone], *DEPTH_RAMP),
+        weights=compute_ramp(depths, *DEPTH_RAMP),
     )

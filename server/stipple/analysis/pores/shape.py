@@ -17,7 +17,7 @@ from stipple.domain.skin import Zone
 
 MIN_PIXELS_PER_MM = 5.0
 """Below it, composited round and elongated pores give the same moments."""
-MAX_STREAKS = 0.135
+MAX_STREAKS = 0.12
 """Over the whole face, as from a motion of about 0.4 mm."""
 STREAK_GAIN = 0.5
 """The slope of elongation on streaks among one person's selfies."""

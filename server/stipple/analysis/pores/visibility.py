@@ -35,6 +35,8 @@ LINE_PENALTY = 0.5
 """At 1, a line has no depth, but neither has much of an elongated pore."""
 SALIENCE_RANGE = (1.4, 4.4)
 """Pit depths over the mean relief. A pixel counts from the first, and no more from the second."""
+MATTE_GLINT_CURVATURE = 0.002
+"""Tuned. Weaker specks are the noise of an ordinary selfie."""
 FULL_EXCESS = 0.06
 """Near this mean, the relief is all pores, and only its depth tells more."""
 PIT_EXPONENT = 1.7
@@ -85,6 +87,10 @@ def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
     excess = average_blocks(salience.clip(*SALIENCE_RANGE) - SALIENCE_RANGE[0], PIXELS_PER_MM)
 
     log_depth = np.log(depth) - GRAIN_EXPONENT * np.log(grain + MIN_GRAIN)
-    mean_excess = np.average(excess, weights=weights) + EPSILON
-    gain = np.tanh(mean_excess / FULL_EXCESS) ** PIT_EXPONENT / mean_excess
+    # Glints hide pits, so their fraction is read mostly from the skin that has the fewest.
+    glints = average_blocks(np.minimum(curvature + anisotropy, 0) ** 2, PIXELS_PER_MM)
+    glints = compute_weighted_mean(glints, weights, TEXTURE_WINDOW_MM)
+    matte_weights = weights / (glints.clip(0) + MATTE_GLINT_CURVATURE**2)
+    pit_factor = np.tanh(np.average(excess, weights=matte_weights) / FULL_EXCESS) ** PIT_EXPONENT
+    gain = pit_factor / (np.average(excess, weights=weights) + EPSILON)
     return np.asarray(excess * gain * np.exp(np.average(log_depth, weights=weights)))

@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 from scipy.spatial.distance import cdist
 
-from dev.faces import Pores, Scene, ZoneSkin, encode_jpeg, render_face
+from dev.faces import Camera, Pores, Scene, ZoneSkin, encode_jpeg, render_face
 from stipple.domain.skin import Metric, Zone
 from tests.analysis.photos import analyze_scene
 
@@ -21,3 +21,9 @@ def test_recovers_the_density_on_matte_skin():
     forehead = analyze_scene(skin=ZoneSkin(Pores(count_per_cm2=40)))[Zone.FOREHEAD]
 
     assert forehead.pores_per_cm2 == pytest.approx(40, rel=0.25)
+
+
+def test_sensor_noise_is_not_counted_as_pores():
+    skin, camera = ZoneSkin(Pores(count_per_cm2=0)), Camera(pixels_per_mm=7, noise_sigma=3.5)
+
+    assert analyze_scene(skin=skin, camera=camera)[Zone.FOREHEAD].pores_per_cm2 < 2
