@@ -10,6 +10,8 @@ import {
 } from '@test-support/accountApp';
 import { fillField, pressControl } from '@test-support/interactions';
 
+import { selectOnboarding } from './onboardingSlice';
+
 let app: AccountApp;
 
 beforeEach(async () => {
@@ -85,6 +87,14 @@ test('a restart keeps the step and the answers', async () => {
     currency: 'CAD',
     avoidIngredients: ['Fragrance'],
   });
+});
+
+test('the phone forgets the answers once they are saved', async () => {
+  await pressControl('Redness', 'checkbox');
+
+  await pressButtons('Next', 'Next', 'Next', 'Finish');
+
+  expect(selectOnboarding(app.store.getState()).answers.goals).toEqual([]);
 });
 
 test('the pregnancy choice reaches the server only as avoid terms', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import type { EntitlementDetails } from '@/api/generated/api';
 import { launchBillingApp } from '@test-support/billingApp';
@@ -7,6 +7,7 @@ import { buildEntitlement } from '@test-support/entitlements';
 
 import { PlanBanner } from '../PlanBanner';
 import { BillingScreen } from './BillingScreen';
+import { syncFinished } from '../transactionSyncSlice';
 
 async function renderBilling(entitlement: EntitlementDetails, initialUrl = '/billing') {
   const app = await launchBillingApp(entitlement);
@@ -91,4 +92,15 @@ test('says when there is nothing to restore', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /Restore purchases/ }));
 
   expect(await screen.findByText(/No active subscription was found/)).toBeOnTheScreen();
+});
+
+test('stops saying that it keeps trying once a retry succeeds', async () => {
+  const { responseByUrl, store } = await renderBilling(buildEntitlement('free'));
+  responseByUrl['/purchases'] = { status: 503 };
+  fireEvent.press(await screen.findByRole('button', { name: 'Subscribe to Pro' }));
+  await screen.findByText(/We'll keep trying/);
+
+  act(() => void store.dispatch(syncFinished({ isComplete: true })));
+
+  expect(screen.queryByText(/We'll keep trying/)).toBeNull();
 });
