@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from itertools import chain, islice
 
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import MAX_LIST_LENGTH, ParsedIngredient, parse_ingredient_list
@@ -16,6 +17,9 @@ from stipple.research.product_names import (
 )
 from stipple.research.structured_data import StatedOffer, StatedProduct
 from stipple.research.text_blocks import TextBlock
+
+# Bounds the parsing time of a catalog page.
+MAX_LISTS_PER_PAGE = 16
 
 TITLE_SEPARATOR = re.compile(r" ?\| ?| [-–—·•:»] ")
 PAGE_PURPOSE = re.compile(
@@ -134,11 +138,12 @@ def collect_ingredient_texts(page: WebPage, stated_products: Sequence[StatedProd
         for line in product.description[:MAX_LIST_LENGTH].splitlines()
         if line.strip()
     ]
-    texts = [
-        *find_printed_lists(page.blocks),
-        *filter(is_list_text, (*stated_texts, *page.attribute_lists)),
-        *find_printed_lists(description_blocks),
-    ]
+    found_texts = chain(
+        find_printed_lists(page.blocks),
+        filter(is_list_text, dict.fromkeys((*stated_texts, *page.attribute_lists))),
+        find_printed_lists(description_blocks),
+    )
+    texts = list(islice(found_texts, MAX_LISTS_PER_PAGE))
     lists = {text: parse_ingredient_list(text) for text in texts if len(text) <= MAX_LIST_LENGTH}
     distinct_texts: list[str] = []
     for text in sorted(lists, key=lambda text: (len(lists[text]), len(text)), reverse=True):

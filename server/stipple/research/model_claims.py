@@ -17,7 +17,7 @@ from stipple.research.text_blocks import collapse_whitespace
 TOTAL_OPENING_LENGTH = 2400
 TOTAL_LIST_LENGTH = 2400
 MAX_LIST_EXCERPT_LENGTH = 300
-MAX_LISTS_PER_PAGE = 4
+MAX_EXCERPTED_LISTS = 4
 
 VARIANT = re.compile(
     r"\b(?:\w+[ -]free|spf ?\d+|(?:un)?(?:scented|tinted)|sensitive|rich|light)\b", re.IGNORECASE
@@ -40,7 +40,7 @@ class ProductClaim(BaseModel):
 
 
 def build_excerpts(listings: Sequence[Listing]) -> list[dict[str, object]]:
-    list_count = sum(len(listing.ingredient_texts[:MAX_LISTS_PER_PAGE]) for listing in listings)
+    list_count = sum(len(listing.ingredient_texts[:MAX_EXCERPTED_LISTS]) for listing in listings)
     list_length = min(TOTAL_LIST_LENGTH // list_count, MAX_LIST_EXCERPT_LENGTH)
     return [
         {
@@ -49,7 +49,7 @@ def build_excerpts(listings: Sequence[Listing]) -> list[dict[str, object]]:
             "text": get_text_from_name(listing)[: TOTAL_OPENING_LENGTH // len(listings)],
             "lists": [
                 {"list_index": list_index, "text": build_list_excerpt(listing, text, list_length)}
-                for list_index, text in enumerate(listing.ingredient_texts[:MAX_LISTS_PER_PAGE])
+                for list_index, text in enumerate(listing.ingredient_texts[:MAX_EXCERPTED_LISTS])
             ],
         }
         for page_index, listing in enumerate(listings)

@@ -7,7 +7,7 @@ from itertools import pairwise
 
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
 from stipple.ingredients.parser import MAX_LIST_LENGTH, parse_ingredient_list
-from stipple.ingredients.prose import resembles_ingredient
+from stipple.ingredients.prose import has_prose_word, resembles_ingredient
 from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import Role
 from stipple.ingredients.sections import has_heading, split_sections
@@ -33,7 +33,7 @@ OTHER_CAPTION = re.compile(
 )
 ADDENDUM = re.compile(r"\W*(?:(?:also |may )?contains?|allerg|\+/-)", re.IGNORECASE)
 LIST_PART_HEADING = re.compile(r"\b(?:inactive|active|other|medicinal) ingr", re.IGNORECASE)
-WATER_OPENING = re.compile(r"(?:[\w ]+: ?)?(?:aqua|water|eau)\b", re.IGNORECASE)
+WATER_OPENING = re.compile(r"(?:[\w ]+: ?)?(?:aqua|water|eau) ?(?:[,/(•]|$)", re.IGNORECASE)
 
 
 def find_printed_lists(blocks: Sequence[TextBlock]) -> Iterator[str]:
@@ -78,14 +78,16 @@ def ends_list(list_blocks: Sequence[TextBlock], block: TextBlock) -> bool:
 
 def continues_list(previous: TextBlock, block: TextBlock) -> bool:
     """Return whether a block without familiar names belongs to the list above it."""
-    is_next_item = (
-        block.parent_index == previous.parent_index
-        and ", " not in get_entry_text(previous.text)
-        and is_caption(block)
-    )
     if block.heading_level or is_heading(previous.text):
         return False
-    return is_next_item or previous.text.endswith(",") or bool(ADDENDUM.match(block.text))
+    if previous.text.endswith(",") or ADDENDUM.match(block.text):
+        return True
+    if block.parent_index != previous.parent_index:
+        return False
+    has_one_entry_per_block = ", " not in get_entry_text(previous.text)
+    if has_one_entry_per_block:
+        return is_caption(block)
+    return ", " in block.text and not has_prose_word(block.text)
 
 
 def join_blocks(blocks: Sequence[TextBlock]) -> str:
@@ -160,4 +162,6 @@ def is_subheading(block: TextBlock) -> bool:
 
 
 def is_other_caption(block: TextBlock) -> bool:
-    return is_caption(block) and bool(OTHER_CAPTION.search(block.text)) and ", " not in block.text
+    """A name such as "Star Anise Oil" is no caption."""
+    is_entry = ", " in block.text or resembles_ingredient(get_entry_text(block.text))
+    return is_caption(block) and bool(OTHER_CAPTION.search(block.text)) and not is_entry

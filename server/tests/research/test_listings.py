@@ -93,6 +93,19 @@ def test_keeps_an_unfamiliar_bullet(index):
     assert read_names(f"{HEADING}<ul>{repeat_markup('<li>{}', names)}</ul>") == names
 
 
+@pytest.mark.parametrize("name", ["Illicium Verum (Star Anise) Fruit Oil", "Water Lily Extract"])
+def test_bullet_with_a_caption_word_does_not_end_the_list(name):
+    names = [*INGREDIENTS, name, "Limonene"]
+
+    assert read_names(f"{HEADING}<ul>{repeat_markup('<li>{}', names)}</ul>") == names
+
+
+def test_keeps_a_second_paragraph_of_unfamiliar_names():
+    names = read_names(f"{LIST_SECTION}<p>Unheardofium, Zxqwvium, Limonene</p>")
+
+    assert names == [*INGREDIENTS, "Unheardofium", "Zxqwvium", "Limonene"]
+
+
 def test_includes_an_active_ingredient_printed_apart_from_the_list():
     body = (
         "<p>Active ingredient: Salicylic Acid 2%</p><h3>Directions</h3><p>Apply to your face.</p>"
