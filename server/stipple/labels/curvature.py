@@ -53,7 +53,7 @@ def fit_curvature(shapes: list[LineShape]) -> Curvature:
     lines = [
         shape for shape in shapes if abs(shape.right - shape.left) >= MIN_LINE_ASPECT * shape.height
     ]
-    coefficients = np.zeros((X_DEGREE + 1, 2))
+    coefficients: FloatArray = np.zeros((X_DEGREE + 1, 2))
     if not lines:
         return Curvature(coefficients, center=np.zeros(2), half_size=np.ones(2))
     points = np.concatenate([line.centerline for line in lines])

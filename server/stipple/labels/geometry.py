@@ -10,6 +10,9 @@ from stipple.photos.arrays import ByteImage, FloatArray
 
 STRIP_HEIGHT = 48
 MAX_STRIP_WIDTH = 3200
+SAMPLE_WIDTH = 256
+# Enough to make condensed type legible before its width is known.
+SAMPLE_STRETCH = 1.25
 
 
 @dataclass(frozen=True, eq=False)
@@ -81,6 +84,13 @@ def straighten_line(image: ByteImage, shape: LineShape, stretch: float) -> ByteI
     interpolation = cv2.INTER_AREA if shape.height > STRIP_HEIGHT else cv2.INTER_CUBIC
     size = (min(width, MAX_STRIP_WIDTH), STRIP_HEIGHT)
     return cv2.resize(strip, size, interpolation=interpolation)
+
+
+def cut_sample(image: ByteImage, shape: LineShape) -> ByteImage:
+    """Return the middle of the line's strip."""
+    strip = straighten_line(image, shape, SAMPLE_STRETCH)
+    start = max(strip.shape[1] - SAMPLE_WIDTH, 0) // 2
+    return strip[:, start : start + SAMPLE_WIDTH]
 
 
 def rotate_points(points: FloatArray, angle: float) -> FloatArray:

@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import replace
 
 import cv2
+from rapidfuzz import fuzz
 
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import ParsedIngredient
@@ -25,9 +26,12 @@ MAX_PHOTO_SIDE = 4096
 # The peak memory of one reading, beyond the decoded photo.
 READING_BYTES = 330_000_000
 MAX_CLOSE_UP_AREA_RATIO = 0.6
-# A list with more uncertain names is read again in a wider view, which suits condensed type.
-MAX_UNCERTAIN_FRACTION = 0.2
+# A list with more low-confidence lines is read again, widened, which suits condensed type.
+MAX_LOW_CONFIDENCE_FRACTION = 0.25
+LOW_CONFIDENCE = 0.92
 SECOND_READING_WIDENING = 1.5
+# Unread text that is this similar to a part of the second reading has been read after all.
+MIN_REREAD_SIMILARITY = 85
 
 
 class OcrLabelReader:
@@ -46,24 +50,18 @@ class OcrLabelReader:
             return interpret_lines([])
         lines = read_text_lines(self._models, view)
         reading = interpret_lines(lines)
-        if reading.is_partial and (second_reading := self._reread_list(view, lines, reading)):
-            # The second view shows the list alone.
-            return replace(
-                max(reading, second_reading, key=_score_reading),
-                product_name=reading.product_name,
-                brand=reading.brand,
-                other_text=reading.other_text,
-            )
+        is_whole = reading.ingredients and not reading.is_partial
+        if lines and not is_whole and (second_reading := self._reread_list(view, lines)):
+            return merge_readings(reading, second_reading)
         return reading
 
-    def _reread_list(
-        self, view: UprightView, lines: list[TextLine], reading: LabelReading
-    ) -> LabelReading | None:
+    def _reread_list(self, view: UprightView, lines: list[TextLine]) -> LabelReading | None:
         """Read the list again if it was hard to read, or fills only a small part of `view`."""
         block = find_ingredient_block(lines)
-        list_view = view.crop([line.shape for line in block.lines]) if block else view
-        uncertain_count = sum(item.is_uncertain for item in reading.ingredients)
-        if uncertain_count > MAX_UNCERTAIN_FRACTION * len(reading.ingredients):
+        list_lines = block.lines if block else lines
+        list_view = view.crop([line.shape for line in list_lines])
+        low_confidence_count = sum(line.confidence < LOW_CONFIDENCE for line in list_lines)
+        if low_confidence_count > MAX_LOW_CONFIDENCE_FRACTION * len(list_lines):
             widening = SECOND_READING_WIDENING
         elif list_view.image.size <= MAX_CLOSE_UP_AREA_RATIO * view.image.size:
             widening = 1
@@ -79,6 +77,26 @@ def _decode_bgr_image(photo: bytes) -> ByteImage:
     if scale * min(bounds.width, bounds.height) < 1:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE)
     return cv2.cvtColor(decoded_photo.read_region(bounds, scale), cv2.COLOR_RGB2BGR)
+
+
+def merge_readings(photo_reading: LabelReading, list_reading: LabelReading) -> LabelReading:
+    """Take the better list. Keep what `photo_reading` saw beyond the view of `list_reading`."""
+    if _score_reading(list_reading) <= _score_reading(photo_reading):
+        return photo_reading
+    names = (item.ingredient.printed_name for item in list_reading.ingredients)
+    list_key = make_lookup_key(" ".join((*names, *list_reading.unread_texts)))
+    missed_texts = [
+        text
+        for text in photo_reading.unread_texts
+        if fuzz.partial_ratio(make_lookup_key(text), list_key) < MIN_REREAD_SIMILARITY
+    ]
+    return replace(
+        list_reading,
+        product_name=photo_reading.product_name,
+        brand=photo_reading.brand,
+        unread_texts=(*list_reading.unread_texts, *missed_texts),
+        other_text=f"{photo_reading.other_text}\n{list_reading.other_text}".strip(),
+    )
 
 
 def _score_reading(reading: LabelReading) -> int:

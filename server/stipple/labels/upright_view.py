@@ -7,8 +7,8 @@ import cv2
 import numpy as np
 
 from stipple.labels.curvature import fit_curvature
-from stipple.labels.geometry import STRIP_HEIGHT, LineShape, rotate_points, straighten_line
-from stipple.labels.ocr_models import OcrModels, Recognition
+from stipple.labels.geometry import STRIP_HEIGHT, LineShape, cut_sample, rotate_points
+from stipple.labels.ocr_models import OcrModels
 from stipple.labels.tracing import trace_lines
 from stipple.photos.arrays import ByteImage, FloatArray
 
@@ -20,9 +20,6 @@ SMALL_PRINT_QUANTILE = 0.3
 CROP_MARGIN_IN_LINES = 4
 EDGE_POINT_COUNT = 16
 ORIENTATION_SAMPLE_COUNT = 3
-ORIENTATION_SAMPLE_WIDTH = 256
-MIN_SAMPLE_CONFIDENCE = 0.85
-CONDENSED_CHARACTER_ASPECT = 0.3
 
 
 @dataclass(frozen=True, eq=False)
@@ -32,14 +29,12 @@ class UprightView:
     image: ByteImage
     photo_outline: FloatArray
     small_print_height: float
-    character_aspect: float
-    """The width of a character of the small print, relative to its line's height."""
 
     def is_in_photo(self, x: float, y: float) -> bool:
         return cv2.pointPolygonTest(self.photo_outline, (x, y), measureDist=False) > 0
 
     def crop(self, shapes: list[LineShape]) -> "UprightView":
-        return _crop_view(self.image, self.photo_outline, shapes, 0, self.character_aspect)
+        return _crop_view(self.image, self.photo_outline, shapes, angle=0)
 
 
 def create_upright_view(models: OcrModels, bgr_image: ByteImage) -> UprightView | None:
@@ -51,16 +46,12 @@ def create_upright_view(models: OcrModels, bgr_image: ByteImage) -> UprightView 
     corners = np.array([(0, 0), (width, 0), (width, height), (0, height)])
     edges = np.linspace(corners, np.roll(corners, -1, axis=0), EDGE_POINT_COUNT, axis=1)
     outline = edges.reshape(-1, 2)
-    angle, character_aspect = _sample_text(models, bgr_image, shapes)
-    return _crop_view(bgr_image, outline, shapes, angle, character_aspect)
+    angle = _find_reading_direction(models, bgr_image, shapes)
+    return _crop_view(bgr_image, outline, shapes, angle)
 
 
 def _crop_view(
-    image: ByteImage,
-    photo_outline: FloatArray,
-    shapes: list[LineShape],
-    angle: float,
-    character_aspect: float,
+    image: ByteImage, photo_outline: FloatArray, shapes: list[LineShape], angle: float
 ) -> UprightView:
     """Cut out the area around `shapes`, rotated so that the direction `angle` points right."""
     # Reducing large print first saves time, and loses nothing that a strip could hold.
@@ -87,9 +78,7 @@ def _crop_view(
         cv2.INTER_CUBIC,
         borderValue=cv2.mean(image),
     )
-    return UprightView(
-        cropped_image, (outline - origin).astype(np.float32), small_print_height, character_aspect
-    )
+    return UprightView(cropped_image, (outline - origin).astype(np.float32), small_print_height)
 
 
 def _detect_preview_lines(models: OcrModels, image: ByteImage) -> list[LineShape]:
@@ -110,10 +99,8 @@ def _estimate_small_print_height(shapes: list[LineShape]) -> float:
     return float(np.quantile(heights, SMALL_PRINT_QUANTILE, weights=weights, method="inverted_cdf"))
 
 
-def _sample_text(
-    models: OcrModels, image: ByteImage, shapes: list[LineShape]
-) -> tuple[float, float]:
-    """Return the reading direction and the character aspect, from samples read both ways."""
+def _find_reading_direction(models: OcrModels, image: ByteImage, shapes: list[LineShape]) -> float:
+    """Average the lines' axes, then read samples both ways along the mean axis."""
     # Doubling the angles makes opposite directions add up instead of cancelling.
     vectors = (_estimate_character_count(shape) ** 2 * np.exp(2j * shape.angle) for shape in shapes)
     axis = float(np.angle(sum(vectors))) / 2
@@ -122,29 +109,13 @@ def _sample_text(
         key=lambda shape: _estimate_character_count(shape) * math.cos(shape.angle - axis) ** 2,
     )[-ORIENTATION_SAMPLE_COUNT:]
     strips = [
-        _cut_sample(image, shape if math.cos(shape.angle - axis) > 0 else shape.reverse())
+        cut_sample(image, shape if math.cos(shape.angle - axis) > 0 else shape.reverse())
         for shape in samples
     ]
     rotated_strips = [cv2.rotate(strip, cv2.ROTATE_180) for strip in strips]
-    recognitions = models.recognize_strips([*strips, *rotated_strips])
-    angle, readings = max(
-        (axis, recognitions[: len(strips)]),
-        (axis + math.pi, recognitions[len(strips) :]),
-        key=lambda option: sum(map(score_legibility, option[1])),
-    )
-    aspects = (
-        strip.shape[1] / STRIP_HEIGHT / len(reading.text)
-        for strip, reading in zip(strips, readings, strict=True)
-        if reading.text and reading.confidence >= MIN_SAMPLE_CONFIDENCE
-    )
-    return angle, min(aspects, default=CONDENSED_CHARACTER_ASPECT)
-
-
-def _cut_sample(image: ByteImage, shape: LineShape) -> ByteImage:
-    strip = straighten_line(image, shape, stretch=1)
-    start = max(strip.shape[1] - ORIENTATION_SAMPLE_WIDTH, 0) // 2
-    return strip[:, start : start + ORIENTATION_SAMPLE_WIDTH]
-
-
-def score_legibility(recognition: Recognition) -> float:
-    return len(recognition.text) * recognition.confidence**4
+    legibility_scores = [
+        len(text) * confidence**4
+        for text, confidence in models.recognize_strips([*strips, *rotated_strips])
+    ]
+    is_forward = sum(legibility_scores[: len(strips)]) >= sum(legibility_scores[len(strips) :])
+    return axis if is_forward else axis + math.pi

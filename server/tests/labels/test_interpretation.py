@@ -4,7 +4,7 @@ import numpy as np
 import pytest
 
 from stipple.labels.geometry import LineShape
-from stipple.labels.reader import interpret_lines
+from stipple.labels.reader import interpret_lines, merge_readings
 from stipple.labels.text_lines import TextLine
 
 LINE_HEIGHT = 20
@@ -101,6 +101,18 @@ def test_reports_text_that_was_not_understood_as_unread(line):
         line,
     ]
     assert interpret_lines(lines).unread_texts == (line.text,)
+
+
+def test_better_second_reading_keeps_only_the_unread_text_that_it_missed():
+    photo_lines = [
+        create_line("Ingredients: Aqua, Glycerin,", 0),
+        create_line("Cetearyl Alcohl,", 1, confidence=0.4),
+        create_line("Urea.", 2),
+        create_line("Parfum, Limonene", 12),
+    ]
+    list_lines = create_column("Ingredients: Aqua, Glycerin,", "Cetearyl Alcohol,", "Urea.")
+    reading = merge_readings(interpret_lines(photo_lines), interpret_lines(list_lines))
+    assert (len(reading.ingredients), reading.unread_texts) == (4, ("Parfum, Limonene",))
 
 
 def test_passes_on_the_prose_around_the_list():
