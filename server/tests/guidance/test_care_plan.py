@@ -72,6 +72,12 @@ def test_marked_redness_excludes_irritants():
     assert plan.exclusions == [Exclusion(treatments.SALICYLIC_ACID, ExclusionReason.REDNESS)]
 
 
+def test_irritant_is_not_reused_on_marked_redness():
+    zones = build_zone(Zone.NOSE, blackheads=70), build_zone(Zone.CHIN, redness=80, breakouts=25)
+
+    assert list_treatments(*zones)[-1] == treatments.AZELAIC_ACID
+
+
 def test_goal_moves_its_concern_ahead():
     plan = build_care_plan([build_zone(oil=60, breakouts=54)], CareContext(goals=["breakouts"]))
 
