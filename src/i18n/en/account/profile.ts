@@ -65,7 +65,7 @@ export const profile = {
     offer: {
       title: 'Pregnant or breastfeeding?',
       message:
-        'This adds retinoids, hydroquinone and salicylic acid to your avoid list. The reason stays on your phone.',
+        'This choice stays on your phone. It adds retinoids, hydroquinone and salicylic acid to your avoid list.',
       confirm: 'Avoid these three',
     },
   },
