@@ -98,3 +98,15 @@ def test_retained_usage_is_deleted_when_its_month_ends(
 
     with session_factory() as session:
         assert len(session.scalars(select(RetainedUsage)).all()) == expected_count
+
+
+def test_subscription_that_returns_to_an_account_counts_its_usage_once(
+    user, create_user, consume_quota
+):
+    subscription = buy_product(user, MAX_MONTHLY)
+    consume_quota(user, count=12)
+
+    for buyer in (create_user(), user):
+        send_receipt(buyer, replace(subscription, buyer_id=buyer.id).sign_receipt())
+
+    assert get_remaining(user, "product_scan") == 48

@@ -9,6 +9,7 @@ from structlog.testing import capture_logs
 
 from stipple.core.clock import get_current_time
 from stipple.core.errors import ServiceUnavailableError
+from stipple.core.job_leases import RELEASED_LEASE_ID
 from stipple.core.job_runner import JobFailedError, JobRunner
 from stipple.core.jobs import LEASE_DURATION, JobStatus
 from stipple.core.runtime import Runtime
@@ -257,3 +258,17 @@ def test_interrupted_job_is_logged(create_process, job, time_machine, execute_st
         scheduler.run_tasks()
 
     assert [(line["job_id"], line["error_code"]) for line in logs] == [(str(job.id), "interrupted")]
+
+
+def test_graceful_restart_keeps_an_earlier_interruption(
+    create_process, job, handler, executor, time_machine, execute_statement
+):
+    execute_statement(update(Scan).values(was_resumed=True, lease_id=RELEASED_LEASE_ID))
+    (_, killed_scheduler), (_, last_scheduler) = create_process(), create_process()
+
+    with executor.defer_jobs():
+        killed_scheduler.run_tasks()
+        time_machine.move_to(get_current_time() + LEASE_OVERRUN)
+        last_scheduler.run_tasks()
+
+    assert handler.saved_outcomes == ["interrupted"]

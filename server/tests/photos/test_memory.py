@@ -22,7 +22,7 @@ def reserve_and_release(photo):
 
 @pytest.fixture
 def thread_pool():
-    with ThreadPoolExecutor(1) as thread_pool:
+    with ThreadPoolExecutor(2) as thread_pool:
         yield thread_pool
 
 
@@ -51,3 +51,12 @@ def test_scan_waits_for_memory(thread_pool, create_user, complete_scan):
             future.result(BLOCKED_TIMEOUT_SECONDS)
 
     assert future.result(TIMEOUT_SECONDS)["status"] == "ready"
+
+
+def test_small_photo_does_not_overtake_a_waiting_large_one(thread_pool):
+    large_photo, small_photo = encode_blank_photo(8000, 8000), encode_blank_photo(100, 100)
+
+    with reserve_photo_memory(large_photo, 0):
+        for photo in (large_photo, small_photo):
+            with pytest.raises(TimeoutError):
+                thread_pool.submit(reserve_and_release, photo).result(BLOCKED_TIMEOUT_SECONDS)
