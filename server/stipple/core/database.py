@@ -74,6 +74,11 @@ def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
+def discard_connection_after_use(session: Session) -> None:
+    """Call before transferring a large value, because libpq never shrinks its buffers."""
+    session.connection().detach()
+
+
 async def limit_request_sessions(request: Request) -> AsyncIterator[None]:
     """Wait on the event loop until a connection is free.
 

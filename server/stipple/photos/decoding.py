@@ -95,9 +95,12 @@ class DecodedPhoto:
         if (integer_factor := int(1 / scale)) > 1:
             region = region.reduce(integer_factor)
             scale *= integer_factor
-        # Below a factor of 2, cubic interpolation keeps pore contrast and barely aliases.
-        rgbx = cv2.resize(_read_rgbx(region), None, None, scale, scale, cv2.INTER_CUBIC)
+        rgbx = _read_rgbx(region)
+        region.close()
+        # Upright first, so that the resampling grid does not depend on the stored orientation.
         rgb = self._convert_to_upright_rgb(rgbx)
+        # Below a factor of 2, cubic interpolation keeps pore contrast and barely aliases.
+        rgb = cv2.resize(rgb, None, None, scale, scale, cv2.INTER_CUBIC)
         return self.convert_to_srgb(rgb) if self.convert_to_srgb else rgb
 
     def read_luma(self, box: Box, reduction_factor: int = 1) -> ByteImage:

@@ -2,6 +2,7 @@
 
 import ctypes
 import platform
+import traceback
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from threading import Condition, Lock
@@ -54,7 +55,18 @@ def reserve_photo_memory(photo: bytes, working_bytes: int) -> Iterator[None]:
         if GLIBC and decoding_bytes > MAX_DECODING_BYTES / 4:
             # A large photo is mapped anew, in addition to what the heap keeps from earlier work.
             GLIBC.malloc_trim(0)
-        yield
+        try:
+            yield
+        except Exception as error:
+            _release_traceback_locals(error)
+            raise
+
+
+def _release_traceback_locals(error: BaseException | None) -> None:
+    """The frames of a traceback would keep the decoded photo for as long as `error` exists."""
+    while error is not None:
+        traceback.clear_frames(error.__traceback__)
+        error = error.__context__
 
 
 def share_heap_between_threads() -> None:

@@ -1,3 +1,4 @@
+import weakref
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -60,3 +61,17 @@ def test_small_photo_does_not_overtake_a_waiting_large_one(thread_pool):
         for photo in (large_photo, small_photo):
             with pytest.raises(TimeoutError):
                 thread_pool.submit(reserve_and_release, photo).result(BLOCKED_TIMEOUT_SECONDS)
+
+
+def test_error_does_not_keep_the_decoded_photo():
+    references = []
+
+    def reject_photo():
+        image = Image.new("RGB", (8, 8))
+        references.append(weakref.ref(image))
+        raise ValueError
+
+    with pytest.raises(ValueError) as error_info, reserve_photo_memory(b"", 0):
+        reject_photo()
+
+    assert (error_info.type, references[0]()) == (ValueError, None)
