@@ -42,10 +42,11 @@ _OPENING = re.compile(
 )
 _FIRST_ITEM = re.compile(rf" ?(?:{_QUALIFIER} )?{_SUBSTANCE}|", re.IGNORECASE)
 # The rest of the sentence. It continues on the next line only after a comma.
-_INLINE_ITEMS = re.compile(r"(?:[^.!:()\n]|(?<=,)\n)*")
+_INLINE_ITEMS = re.compile(r"(?:[^.!:()\n]|(?<=,)\n){0,600}")
 # Lines that all have the same bullet, or else lines without separators, or else one line.
 _ITEM_LINES = re.compile(
-    r"\n*(?:\n(?P<bullet>[^\w\s]).*(?:\n(?P=bullet).*)*|(?:\n[\w '/-]+$)+|\n[^.:\n]*)", re.MULTILINE
+    r"\n*(?:\n(?P<bullet>[^\w\s]).*(?:\n(?P=bullet).*){0,40}|(?:\n[\w '/-]+$){1,40}|\n[^.:\n]*)",
+    re.MULTILINE,
 )
 _WORD = re.compile(r"[^\W\d]+")
 _ENTRY_SEPARATOR = re.compile(r"[,;•]")

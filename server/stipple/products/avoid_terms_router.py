@@ -8,6 +8,7 @@ from stipple.accounts.schemas import AvoidTerms
 from stipple.core.schemas import ApiModel
 from stipple.ingredients.avoid import list_caught_names
 from stipple.ingredients.avoid_terms import TermStatus, resolve_avoid_term
+from stipple.ingredients.sources import WILDCARD, load_sources
 
 EXAMPLE_COUNT = 3
 
@@ -34,11 +35,17 @@ def resolve_avoid_terms(body: AvoidTermList) -> list[AvoidTermResolution]:
 
 def _describe_term(term: str, caught_names: list[str]) -> AvoidTermResolution:
     resolved_term = resolve_avoid_term(term)
+    sources = [rule.source for rule in resolved_term.rules if rule.source]
+    source_names = [
+        name.title()
+        for source in sources
+        for name in load_sources()[source]
+        if WILDCARD not in name
+    ]
     return AvoidTermResolution(
         term=term,
         status=resolved_term.status,
         meaning=resolved_term.label,
-        examples=caught_names[:EXAMPLE_COUNT],
-        has_more=len(caught_names) > EXAMPLE_COUNT
-        or any(rule.source for rule in resolved_term.rules),
+        examples=(caught_names or source_names)[:EXAMPLE_COUNT],
+        has_more=len(caught_names) > EXAMPLE_COUNT or bool(sources),
     )

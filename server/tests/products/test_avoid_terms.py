@@ -18,6 +18,10 @@ def test_known_term_lists_what_it_catches(resolve_term):
     assert (resolution["examples"][0], resolution["hasMore"]) == ("Parfum", True)
 
 
+def test_source_outside_the_reference_lists_its_other_names(resolve_term):
+    assert "Apium" in resolve_term("celery")["examples"]
+
+
 def test_misspelled_term_offers_its_correction(resolve_term):
     resolution = resolve_term("penuts")
 

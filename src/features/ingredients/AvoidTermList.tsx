@@ -16,6 +16,8 @@ const { useGetAvoidTermResolutionsQuery } = api.injectEndpoints({
   }),
 });
 
+const BREAKABLE_SLASH = '/\u200b';
+
 const STATUS_ICONS = {
   known: { name: 'checkmark-circle', color: 'success' },
   as_typed: { name: 'text', color: 'textSecondary' },
@@ -60,7 +62,7 @@ function TermChip({ term, resolution, pendingCaption, onReplace, onRemove }: Ter
         <Icon {...STATUS_ICONS[status]} size={18} />
       </View>
       <View className="min-w-0 flex-1 py-2.5">
-        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="bodyStrong">{name.replaceAll('/', BREAKABLE_SLASH)}</Text>
         <Text variant="caption" color="textSecondary">
           {resolution ? describeResolution(resolution) : pendingCaption}
         </Text>

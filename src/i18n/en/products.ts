@@ -8,7 +8,7 @@ export const products = {
   avoidTerm: {
     catches: 'Catches {{names}}',
     catchesMore: 'Catches {{names}} and more',
-    catchesItself: 'Caught under any name we know for it',
+    catchesItself: 'Caught by any name we know',
     pregnancy: 'Catches retinoids, hydroquinone and salicylic acid',
     misspelled: "We don't know this spelling",
     unknown: "We don't know this one, so we can't look for its other names",
