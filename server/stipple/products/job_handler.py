@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from stipple.billing.quota import commit_quota, release_quota
 from stipple.core.clock import get_current_time
-from stipple.core.database import SessionFactory
+from stipple.core.database import SessionFactory, discard_connection_after_use
 from stipple.core.job_runner import JobFailedError
 from stipple.core.workers import JobCancelledError
 from stipple.photos.errors import PhotoRejectedError
@@ -65,6 +65,7 @@ class ProductJobHandler:
 
     def _load_photo(self, report_id: UUID) -> bytes:
         with self._session_factory() as session:
+            discard_connection_after_use(session)
             photo = session.get(PendingLabelPhoto, report_id)
         if photo is None:
             raise JobCancelledError

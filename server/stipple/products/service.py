@@ -9,7 +9,7 @@ from stipple.accounts.models import Profile
 from stipple.billing.quota import release_quota, reserve_quota
 from stipple.billing.tiers import Resource
 from stipple.core.clock import get_current_time
-from stipple.core.database import SessionFactory
+from stipple.core.database import SessionFactory, discard_connection_after_use
 from stipple.core.jobs import JobStatus, get_user_job
 from stipple.core.pagination import fetch_page
 from stipple.core.photo_uploads import read_photo_within_limits
@@ -46,6 +46,7 @@ def queue_report(session: Session, user_id: UUID, form: schemas.ProductReportFor
     session.flush()
     if form.photo is not None:
         content = read_photo_within_limits(form.photo)
+        discard_connection_after_use(session)
         session.add(PendingLabelPhoto(report_id=report.id, content=content))
     reserve_quota(session, user_id, Resource.PRODUCT_SCAN, report.reservation_id)
     return report
