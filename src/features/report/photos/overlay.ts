@@ -7,8 +7,8 @@ import type { PhotoEdits } from '@/services/cropPhoto';
 
 import { computeBounds, type Size } from './viewport';
 
-/** On each side of the upright face, as fractions of its size. They make the crop about square. */
-const CROP_MARGINS = { x: 0.22, y: 0.06 };
+/** On each side of the upright face, as fractions of its size. They fill the photo frame. */
+const CROP_MARGINS = { x: 0.3, y: 0.06 };
 
 const METRIC_NAMES: Record<FindingMetric, Metric> = {
   pore_size: 'poreSize',
