@@ -1,5 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isNotFound } from '@/api/errors';
 import { api, type ProductReport } from '@/api/generated/api';
 import { PRODUCT_TYPES } from '@/components/product/productTypes';
 import { sessionEnded } from '@/state/session';
@@ -75,6 +76,12 @@ export function getIngredientLists(
 ): Pick<ShelfItem, 'ingredientNames' | 'irritantNames'> {
   const irritants = report.ingredientDetails.filter(({ isIrritant }) => isIrritant);
   return { ingredientNames: report.ingredients, irritantNames: irritants.map(({ name }) => name) };
+}
+
+function unlinkReport(state: ShelfState, reportId: string): void {
+  for (const item of state.items) {
+    if (item.productReportId === reportId) item.productReportId = null;
+  }
 }
 
 function findSlots(state: ShelfState, itemId: string): Slot[] {
@@ -180,10 +187,11 @@ export const shelfSlice = createSlice({
         const item = state.items.find(({ productReportId }) => productReportId === report.id);
         if (item && report.ingredients.length > 0) Object.assign(item, getIngredientLists(report));
       })
+      .addMatcher(api.endpoints.getProductReport.matchRejected, (state, { meta, payload }) => {
+        if (isNotFound(payload)) unlinkReport(state, meta.arg.originalArgs.reportId);
+      })
       .addMatcher(api.endpoints.deleteProductReport.matchFulfilled, (state, { meta }) => {
-        for (const item of state.items) {
-          if (item.productReportId === meta.arg.originalArgs.reportId) item.productReportId = null;
-        }
+        unlinkReport(state, meta.arg.originalArgs.reportId);
       })
       .addMatcher(api.endpoints.deleteHistory.matchFulfilled, (state) => {
         for (const item of state.items) {
