@@ -34,6 +34,10 @@ def describe_need(need: Need) -> str:
     return f"Your {zone_name} scores {need.evidence.score} for {describe_concern(need)}."
 
 
+def describe_missing_slot(plan_input: PlanInput) -> str:
+    return "evening" if plan_input.slots is PlanSlots.AM else "morning"
+
+
 def explain_step(formula: Formula, treated_needs: Sequence[Need], plan_input: PlanInput) -> str:
     suited_traits = [trait for trait in plan_input.skin_traits if trait in formula.suits]
     if treated_needs:
@@ -69,6 +73,6 @@ def explain_unmet_type(product_type: ProductType, plan_input: PlanInput) -> str:
     if not any(candidate.zones for candidate in candidates):
         return "Your scans show redness in every zone, and this could make it more visible."
     if not any(candidate.slots for candidate in candidates):
-        missing_slot = "evening" if plan_input.slots is PlanSlots.AM else "morning"
+        missing_slot = describe_missing_slot(plan_input)
         return f"It belongs in the {missing_slot}, which this plan doesn't cover."
     return "It would clash with another step on the same days."

@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator, Sequence
 
 from stipple.guidance.context import ExclusionReason, find_exclusion
 from stipple.ingredients.avoid import list_unchecked_terms
-from stipple.plans.explanations import describe_concern
+from stipple.plans.explanations import describe_concern, describe_missing_slot
 from stipple.plans.needs import Need
 from stipple.plans.rules import is_every_sunscreen_excluded, needs_moisturizer, needs_sunscreen
 from stipple.plans.schemas import NoteKind, PlanNote
@@ -27,7 +27,7 @@ def list_notes(
         *_advise_missing_basics(plan_input, selection),
         *_explain_budget(needs, selection, full_selection),
         *_explain_exclusions(plan_input, needs),
-        *_explain_untreated_needs(needs, selection, full_selection),
+        *_explain_untreated_needs(plan_input, needs, selection, full_selection),
     ]
 
 
@@ -70,9 +70,9 @@ def _explain_budget(
     if not concerns_by_treatment:
         return
     is_first_treated = selection.strengths[0] > 0
-    priority = f"your {describe_concern(needs[0])}" if is_first_treated else "the basics"
+    priority = f"care for {describe_concern(needs[0])}" if is_first_treated else "the basics"
     omissions = _join_names(f"{name} for {text}" for name, text in concerns_by_treatment.items())
-    message = f"Your budget went to {priority} first. It left out {omissions}."
+    message = f"Your budget went first to {priority}. It left out {omissions}."
     yield PlanNote(kind=NoteKind.BUDGET, message=message, required_budget=full_selection.cost)
 
 
@@ -96,14 +96,25 @@ def _explain_exclusions(plan_input: PlanInput, needs: Sequence[Need]) -> Iterato
 
 
 def _explain_untreated_needs(
-    needs: Sequence[Need], selection: Selection, full_selection: Selection
+    plan_input: PlanInput, needs: Sequence[Need], selection: Selection, full_selection: Selection
 ) -> Iterator[PlanNote]:
     """Name the needs that the plan's slots, types or length leave untreated at any budget."""
-    concerns = [
-        describe_concern(need)
+    untreated_needs = [
+        need
         for index, need in enumerate(needs)
         if selection.strengths[index] == full_selection.strengths[index] == 0
     ]
-    if concerns:
-        message = f"No step in this plan is aimed at your {_join_names(concerns)}."
-        yield PlanNote(kind=NoteKind.UNTREATED, message=message)
+    if not untreated_needs:
+        return
+    concerns = _join_names(map(describe_concern, untreated_needs))
+    message = f"No step in this plan is aimed at your {concerns}."
+    other_slot_names = [
+        treatment.short_name
+        for need in untreated_needs
+        if (treatment := need.reported_treatment)
+        and not any(map(plan_input.slots.includes, treatment.slots))
+    ]
+    if other_slot_names:
+        slot_name = describe_missing_slot(plan_input)
+        message += f" You could add {_join_names(other_slot_names)} in the {slot_name}."
+    yield PlanNote(kind=NoteKind.UNTREATED, message=message)

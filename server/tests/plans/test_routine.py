@@ -128,8 +128,17 @@ def test_tight_budget_treats_the_strongest_concern_instead_of_two_weaker_ones():
 
     assert "vitamin_c_serum" in get_zones_by_product(routine)
     assert get_note(routine, "budget").message == (
-        "Your budget went to your dark spots first. "
+        "Your budget went first to care for dark spots. "
         "It left out niacinamide for oil and azelaic acid for breakouts."
+    )
+
+
+def test_evening_plan_points_to_a_treatment_that_belongs_in_the_morning():
+    routine = plan_routine(slots="pm", rolling_profile=[build_measurement(Zone.CHIN, breakouts=30)])
+
+    assert get_note(routine, "untreated").message == (
+        "No step in this plan is aimed at your breakouts. "
+        "You could add azelaic acid in the morning."
     )
 
 
