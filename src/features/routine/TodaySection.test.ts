@@ -147,6 +147,25 @@ describe('with a followed plan', () => {
     expect(screen.getByTestId('routine-step')).toHaveTextContent(/Night serum/);
   });
 
+  test('a linked product with another irritant does not replace its step', async () => {
+    const planLinks = [{ planId: '1', productId: 'retinoid' }];
+
+    await followPlan([{ ...toner, planLinks }]);
+
+    expect(screen.getByTestId('routine-step')).toHaveTextContent(/Retinol serum/);
+  });
+
+  test('a plan that was deleted on another phone is no longer followed', async () => {
+    await followPlan();
+    screen.unmount();
+
+    const { store } = await renderPlanner('/routine', {
+      responses: { 'GET /plans/1': { status: 404, data: { code: 'not_found' } } },
+    });
+
+    expect(selectFollowedPlan(store.getState())).toBeNull();
+  });
+
   test('a step is omitted while the product with its active is paused', async () => {
     await followPlan([{ ...serum, pausedAt: '2027-01-02' }]);
 

@@ -35,8 +35,7 @@ export const shelf = {
     everyDay: 'Every day',
     withIntro: '{{introDays}} at first, then {{days}} from {{date}}',
     suggestionTitle: 'Give it some days off?',
-    suggestion:
-      'Most skin does better without it every day. Try {{days}}, unless a doctor said otherwise.',
+    suggestion: 'Used daily, it can irritate. Try {{days}}, unless a doctor said otherwise.',
     accept: 'Use these days',
     decline: 'Keep daily',
   },

@@ -34,7 +34,7 @@ export function PhotoField({
     <>
       <View className="flex-row items-center gap-4">
         <View>
-          <ProductPhoto uri={uri} className="h-24 w-20" />
+          <ProductPhoto uri={uri} productType={draft.productType} className="h-24 w-20" />
           {uri !== null && (
             <Touchable
               aria-label={t('shelf.form.removePhoto')}

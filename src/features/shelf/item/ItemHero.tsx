@@ -15,7 +15,7 @@ export function ItemHero({ item, expiry }: { item: ShelfItem; expiry: Expiry | n
   return (
     <View className="items-center gap-2 pb-2">
       <View className="mb-1 rounded-3xl bg-accent/15 p-2">
-        <ProductPhoto uri={photo.uri} className="h-44 w-36" />
+        <ProductPhoto uri={photo.uri} productType={item.productType} className="h-44 w-36" />
       </View>
       <Text role="heading" variant="heading" className="max-w-full text-center">
         {item.name}

@@ -56,7 +56,11 @@ export const ShelfCard = memo(function ShelfCard({
         className="flex-1 flex-row gap-3 py-3 pl-3"
       >
         <View>
-          <ProductPhoto uri={photo.uri} className="min-h-[92px] w-[72px] grow" />
+          <ProductPhoto
+            uri={photo.uri}
+            productType={item.productType}
+            className="min-h-[92px] w-[72px] grow"
+          />
           {slot !== 'unsorted' && (
             <View className="absolute -left-1 -top-1 min-w-6 items-center rounded-full border-2 border-surface bg-primary px-1 py-0.5">
               <Text variant="footnoteStrong" color="onPrimary">

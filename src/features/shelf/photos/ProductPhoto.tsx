@@ -4,16 +4,20 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import type { ProductType } from '@/api/generated/api';
 import { ContainerOutline } from '@/components/product/ContainerOutline';
+import { PRODUCT_STYLES } from '@/components/product/productTypes';
 
 interface ProductPhotoProps {
   uri: string | null;
+  /** Selects the drawing. */
+  productType: ProductType | null;
   /** Sets the size. */
   className: string;
 }
 
 /** Shows a drawing if `uri` is null or unreadable. The name beside it serves screen readers. */
-export function ProductPhoto({ uri, className }: ProductPhotoProps) {
+export function ProductPhoto({ uri, productType, className }: ProductPhotoProps) {
   const [failedUri, setFailedUri] = useState<string>();
   return (
     <View aria-hidden className={clsx('overflow-hidden rounded-2xl bg-surfaceMuted', className)}>
@@ -25,7 +29,9 @@ export function ProductPhoto({ uri, className }: ProductPhotoProps) {
           viewBox="10 0 80 100"
           style={StyleSheet.absoluteFill}
         >
-          <ContainerOutline shape="dropper" />
+          <ContainerOutline
+            {...(productType ? PRODUCT_STYLES[productType] : { shape: 'dropper' })}
+          />
         </Svg>
       ) : (
         <Image
