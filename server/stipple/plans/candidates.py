@@ -6,12 +6,11 @@ from dataclasses import dataclass, replace
 from typing import get_args
 
 from stipple.domain.skin import Concern, Goal, Zone
-from stipple.guidance.context import find_exclusion
+from stipple.guidance.context import find_exclusion, is_every_sunscreen_excluded
 from stipple.guidance.treatments import TREATMENTS_BY_CONCERN
 from stipple.ingredients.families import Slot
 from stipple.plans.formulas import Formula, load_formulas
 from stipple.plans.needs import Need, find_flushed_zones
-from stipple.plans.rules import is_every_sunscreen_excluded, needs_sunscreen
 from stipple.plans.types import WHOLE_FACE_TYPES, PlanInput, ProductType
 
 MAX_AUTOMATIC_TREATMENTS = 4
@@ -88,8 +87,8 @@ def list_candidate_groups(plan_input: PlanInput, needs: Sequence[Need]) -> list[
         ]
 
     candidates = [candidate for candidate in candidates if candidate.slots]
-    if is_every_sunscreen_excluded(plan_input):
-        candidates = [item for item in candidates if not needs_sunscreen(item.formula)]
+    if is_every_sunscreen_excluded(plan_input.care_context):
+        candidates = [item for item in candidates if not item.formula.treatment.needs_sunscreen]
     basic_groups = [_filter_by_type(candidates, product_type) for product_type in WHOLE_FACE_TYPES]
     return _group_treatments_by_need(candidates, needs) + basic_groups
 

@@ -3,11 +3,12 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 
-from stipple.guidance.context import ExclusionReason, find_exclusion
+from stipple.guidance.context import ExclusionReason, find_exclusion, is_every_sunscreen_excluded
+from stipple.guidance.zone_texts import join_phrases
 from stipple.ingredients.avoid import list_unchecked_terms
 from stipple.plans.explanations import describe_concern, describe_missing_slot
 from stipple.plans.needs import Need
-from stipple.plans.rules import is_every_sunscreen_excluded, needs_moisturizer, needs_sunscreen
+from stipple.plans.rules import needs_moisturizer
 from stipple.plans.schemas import NoteKind, PlanNote
 from stipple.plans.search import Selection
 from stipple.plans.types import PlanInput, ProductType
@@ -32,8 +33,7 @@ def list_notes(
 
 
 def _join_names(names: Iterable[str]) -> str:
-    *first_names, last_name = dict.fromkeys(names)
-    return f"{', '.join(first_names)} and {last_name}" if first_names else last_name
+    return join_phrases(dict.fromkeys(names))
 
 
 def _advise_missing_basics(plan_input: PlanInput, selection: Selection) -> Iterator[PlanNote]:
@@ -46,12 +46,12 @@ def _advise_missing_basics(plan_input: PlanInput, selection: Selection) -> Itera
 
     if ProductType.SUNSCREEN in product_types:
         return
-    if is_every_sunscreen_excluded(plan_input):
+    if is_every_sunscreen_excluded(plan_input.care_context):
         message = "Your avoid list rules out every sunscreen, so use a hat and shade by day."
         if not plan_input.product_types:
             message += " We left out acids and retinoids, which need sunscreen."
         yield PlanNote(kind=NoteKind.SUNSCREEN, message=message)
-    elif any(map(needs_sunscreen, formulas)):
+    elif any(formula.treatment.needs_sunscreen for formula in formulas):
         message = "Wear sunscreen by day. Acids and retinoids can make skin burn more easily."
         yield PlanNote(kind=NoteKind.SUNSCREEN, message=message)
     elif plan_input.slots.includes("am"):
