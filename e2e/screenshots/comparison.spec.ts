@@ -52,7 +52,7 @@ test('two products side by side', async ({ page }) => {
   await editApiResponse<ProductReport>(page, `/product-reports/${reportId}`, (report) => ({
     ...report,
     verdict: 'incomplete',
-    isPartial: true,
+    incompleteCauses: ['cut_off'],
   }));
   await page.reload();
   await expect(getHeading(page, "We can't pick one yet")).toBeVisible();

@@ -54,7 +54,7 @@ function OverlapRow({
 function getShelfStatus({ overlaps, report }: ComparedProduct) {
   if (!overlaps) return 'empty';
   if (overlaps.length > 0) return null;
-  return report.isPartial ? 'unsure' : 'clear';
+  return report.incompleteCauses.some((cause) => cause !== 'unchecked_terms') ? 'unsure' : 'clear';
 }
 
 /** The part of a product report that sets it against the shelf and against another product. */
@@ -76,7 +76,7 @@ export function BuyingDecision({ report }: { report: ProductReport }) {
           />
         )}
         <ListRow
-          icon="git-compare-outline"
+          icon="swap-horizontal"
           label={t('comparison.picker.action')}
           description={t('comparison.picker.description')}
           onPress={() => router.push(`/compare/${report.id}`)}

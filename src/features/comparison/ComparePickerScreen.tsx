@@ -30,7 +30,7 @@ function CandidateRow({ report, onPress }: { report: ProductReportSummary; onPre
           <ReportBadges report={report} />
         </View>
       </View>
-      <Icon name="git-compare-outline" size={18} color="textMuted" />
+      <Icon name="chevron-forward" size={16} color="textMuted" />
     </Card>
   );
 }
@@ -40,7 +40,7 @@ function NoCandidates({ isFiltered }: { isFiltered: boolean }) {
   const state = isFiltered ? 'noResults' : 'empty';
   return (
     <EmptyState
-      icon={isFiltered ? 'search-outline' : 'git-compare-outline'}
+      icon={isFiltered ? 'search-outline' : 'swap-horizontal'}
       title={t(`comparison.picker.${state}Title`)}
       message={t(`comparison.picker.${state}Message`)}
     >

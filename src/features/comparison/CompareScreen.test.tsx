@@ -74,7 +74,7 @@ describe('With your shelf', () => {
   );
 
   it('does not clear a list that was only partly read', async () => {
-    await openReport({ verdict: 'incomplete', isPartial: true });
+    await openReport({ verdict: 'incomplete', incompleteCauses: ['cut_off'] });
 
     expect(screen.getByText('No clash in the part we read')).toBeOnTheScreen();
   });
@@ -118,6 +118,15 @@ describe('Compare', () => {
 
     expect(screen.getByText("We can't pick one yet")).toBeOnTheScreen();
     expect(screen.queryByText('Nothing')).toBeNull();
+  });
+
+  it('does not pick a report whose other conflict hides that it is incomplete', async () => {
+    const conflicts = [buildConflict('Coconut Oil', 'skin_profile')];
+    await openReport({ verdict: 'conflicts', conflicts, incompleteCauses: ['unread_text'] });
+
+    await compareWithRoseCream();
+
+    expect(screen.getByText("We can't pick one yet")).toBeOnTheScreen();
   });
 
   it('only reads from the server, so it uses no allowance', async () => {

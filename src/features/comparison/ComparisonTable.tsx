@@ -103,7 +103,7 @@ interface ComparisonTableProps {
 export function ComparisonTable({ products, winner }: ComparisonTableProps) {
   return (
     <Card className="gap-3">
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-4">
         {products.map((product, index) => (
           <ColumnHeader key={index} report={product.report} isWinner={product === winner} />
         ))}
@@ -113,7 +113,7 @@ export function ComparisonTable({ products, winner }: ComparisonTableProps) {
           <Text role="heading" variant="overline" color="textMuted">
             {title}
           </Text>
-          <View className="flex-row gap-3">
+          <View className="flex-row gap-4">
             {products.map(({ report }, index) => (
               <Cell key={index} report={report} lines={cells[index]!} />
             ))}
