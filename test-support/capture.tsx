@@ -24,6 +24,9 @@ export const CENTERED_FACE: FaceObservation = {
   backlightStops: 0,
   warmthStops: 1.3,
   tintStops: 0,
+  tintImbalanceStops: 0,
+  hazeFraction: 0,
+  glareStops: 0,
   hasOtherFaces: false,
 };
 
@@ -51,6 +54,11 @@ export function createFrame(
   };
 }
 
+/** An even frame with a dark line through the pupils of `createFace`. */
+export function createLitFrame(level = 160): Frame {
+  return createFrame((_, y) => (y === 215 ? 10 : level));
+}
+
 /** By default, a face that is centered in the oval at the target distance. */
 export function createFace({ x = 180, y = 216.5, eyeDistance = 74 } = {}): DetectedFace {
   return {
@@ -67,7 +75,7 @@ export function createFace({ x = 180, y = 216.5, eyeDistance = 74 } = {}): Detec
 }
 
 export function createFakeCapture() {
-  const scene = { frame: createFrame() };
+  const scene = { frame: createLitFrame() };
   const session = {
     sampleFrame: jest.fn(async () => ({ ...scene.frame, capturedAtMs: performance.now() })),
     takePhoto: jest.fn(async (isFlashUsed: boolean) => ({ uri: 'photo.jpg', isFlashUsed })),

@@ -36,6 +36,9 @@ SCENES_BY_INSTRUCTION = {
     "turnRight": create_scene(pose=Pose(yaw_degrees=16)),
     "chinDown": create_scene(pose=Pose(pitch_degrees=20)),
     "coloredLight": create_scene({"white_balance": (1.0, 0.35, 0.9)}),
+    "overheadLight": create_scene(
+        light=Light(elevation_degrees=85, key_fraction=0.9), camera={"exposure_ev": 1}
+    ),
     "unevenLight": create_scene(light=Light(azimuth_degrees=75, key_fraction=0.85)),
 }
 

@@ -2,12 +2,11 @@ export const scan = {
   title: 'Face scan',
   choosePhoto: 'Choose a photo',
   backToHome: 'Back to Home',
-  privacy: "Your photo is deleted once it's analysed.",
+  privacy: 'Our server deletes the photo after analysis.',
   intro: {
     title: 'One selfie, five zones',
     message: 'A voice guides you into the oval, and the photo takes itself.',
-    flashMessage:
-      'A voice guides you into the oval. The screen will flash as the photo takes itself.',
+    flashMessage: 'A voice guides you into the oval. The screen will flash for the photo.',
     start: 'Start scan',
     offline: 'You can still scan. The photo is sent when you reconnect.',
   },
@@ -75,6 +74,7 @@ export const scan = {
       caption: 'Find light from the front',
       speech: 'The light is above you. Step back from it, or face a window.',
     },
+    wipeLens: { caption: 'Wipe the lens', speech: 'The picture is hazy. Wipe the lens.' },
     relaxFace: { caption: 'Relax your face', speech: 'Relax your face.' },
     openEyes: { caption: 'Open your eyes', speech: 'Open your eyes.' },
     moveCloser: { caption: 'Move closer', speech: 'Move closer.' },
@@ -93,7 +93,7 @@ export const scan = {
   },
   anyway: {
     action: 'Scan anyway',
-    message: 'In this light, you may be asked for a retake.',
+    message: 'A retake may follow in this light.',
     speech: '{{speech}} Or tap Scan anyway.',
   },
   usualLight: {
@@ -134,7 +134,7 @@ export const scan = {
       taken: 'Photo taken',
       uploading: 'Sending your photo',
       analysing: 'Measuring five zones',
-      ready: 'Report ready, photo deleted',
+      ready: 'Report ready',
     },
     stepStates: {
       done: '{{step}}: done',
@@ -239,11 +239,11 @@ export const scan = {
       },
       colored_light: {
         title: 'The light was too colourful',
-        message: 'Its colour would be read as redness or dark spots.',
+        message: 'Its colour could be mistaken for redness.',
       },
       haze: {
         title: 'A little hazy',
-        message: 'A smudge, steam or glare on the lens hid the fine detail.',
+        message: 'A smudge, steam or glare hid the fine detail.',
       },
       noise: {
         title: 'A little grainy',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createFace, createFrame } from '@test-support/capture';
+import { createFace, createLitFrame } from '@test-support/capture';
 import { advanceTime, flushUpdates, pressControl, setAppState } from '@test-support/interactions';
 import { createScanFixture, openCamera, type ScanFixture } from '@test-support/scanApp';
 
@@ -157,11 +157,11 @@ test.each([true, false])('uploads that the flash setting was %s', async (isEnabl
 });
 
 test('offers to scan anyway after 10 s in poor light', async () => {
-  fixture.capture.scene.frame = createFrame(() => 50);
+  fixture.capture.scene.frame = createLitFrame(50);
   fixture.capture.faceDetector.detectFaces.mockResolvedValue([createFace()]);
   await openCamera(fixture);
   await advanceTime(10_100);
-  expect(screen.getByText(/may be asked for a retake/)).toBeOnTheScreen();
+  expect(screen.getByText(/A retake may follow/)).toBeOnTheScreen();
 
   await pressControl('Scan anyway');
   await advanceTime(1100);
@@ -185,7 +185,7 @@ describe('usual light', () => {
     fixture.capture.faceDetector.detectFaces.mockResolvedValue([DISTANT_FACE]);
     await openCamera(fixture);
     await pressControl('Take photo');
-    fixture.capture.scene.frame = createFrame(() => nextLevel);
+    fixture.capture.scene.frame = createLitFrame(nextLevel);
     await flushUpdates(() => router.replace('/scan'));
     await advanceTime(200);
   }

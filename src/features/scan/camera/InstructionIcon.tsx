@@ -19,6 +19,7 @@ const ICONS: Partial<Record<Instruction, { name: IconName; edge: keyof typeof ED
   backlight: { name: 'sunny-outline', edge: 'bottom' },
   coloredLight: { name: 'color-filter-outline', edge: 'bottom' },
   overheadLight: { name: 'bulb-outline', edge: 'top' },
+  wipeLens: { name: 'aperture-outline', edge: 'top' },
   relaxFace: { name: 'remove', edge: 'bottom' },
   openEyes: { name: 'eye-outline', edge: 'bottom' },
   moveCloser: { name: 'expand-outline', edge: 'bottom' },

@@ -13,7 +13,7 @@ import { OvalFrame } from '../OvalFrame';
 import { OVAL_ASPECT_RATIO, OVAL_BOUNDS } from '../ovalGeometry';
 import type { Framing } from '../positioning/framing';
 import { PREVIEW_ASPECT_RATIO } from '../positioning/geometry';
-import type { PositioningState } from '../positioning/stateMachine';
+import { canIgnoreLight, type PositioningState } from '../positioning/stateMachine';
 
 interface ViewfinderProps extends PropsWithChildren {
   framing: Framing;
@@ -54,7 +54,7 @@ export function Viewfinder({ framing, positioning, stage, children }: Viewfinder
             {children}
           </View>
         </OvalFrame>
-        {positioning?.instruction && stage === 'guiding' && (
+        {positioning?.instruction && stage === 'guiding' && !canIgnoreLight(positioning) && (
           <InstructionIcon instruction={positioning.instruction} />
         )}
       </View>

@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   ErrorBanner,
+  Icon,
   ListRow,
   RowGroup,
   Screen,
@@ -95,7 +96,8 @@ export function PhotoConfirmation({
       }
     >
       {exceededLimit ? <ErrorBanner error={exceededLimit} /> : <PhotoWarning photo={photo} />}
-      <View className="min-h-48 grow overflow-hidden rounded-card bg-surfaceMuted">
+      <View className="min-h-48 grow items-center justify-center overflow-hidden rounded-card bg-surfaceMuted">
+        <Icon name="document-outline" size={40} color="textMuted" />
         <Image
           source={photo.uri}
           contentFit="contain"

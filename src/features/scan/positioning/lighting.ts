@@ -15,7 +15,7 @@ export interface LightSummary {
   lightLevel: number;
   /** The user's left cheek relative to the right cheek. */
   sideStops: number;
-  /** The forehead relative to the cheeks. */
+  /** The ridge of the nose, which faces up and which no fringe covers, relative to the cheeks. */
   overheadStops: number;
   /** The skin's red channel relative to its blue channel. */
   warmthStops: number;
@@ -28,6 +28,12 @@ export interface Lighting extends LightSummary {
   clippedFraction: number;
   /** The skin's green channel relative to the mean of the other two. */
   tintStops: number;
+  /** The difference in tint between the cheeks, as from a colored lamp on one side. */
+  tintImbalanceStops: number;
+  /** The linear light of the pupils as a fraction of `lightLevel`. Stray light raises it. */
+  hazeFraction: number;
+  /** `backlightStops` plus the haze, or 0 unless the background is clipped. */
+  glareStops: number;
 }
 
 /** Millimeters from the point between the eyes. A region is sampled on each side of the face. */
@@ -37,10 +43,13 @@ type Rgb = Uint8Array;
 const EYE: Region = { innerX: 18, outerX: 45, top: -3, bottom: 3, step: 1.5 };
 const CHEEK: Region = { innerX: 27, outerX: 51, top: 21, bottom: 45, step: 2 };
 const FOREHEAD: Region = { innerX: 0, outerX: 30, top: -48, bottom: -33, step: 2 };
+const NOSE: Region = { innerX: 0, outerX: 6, top: 14, bottom: 30, step: 2 };
 const BACKGROUND: Region = { innerX: 90, outerX: 126, top: -105, bottom: 15, step: 6 };
 
 const IMAGE_SAMPLE_STRIDE = 37;
 const CLIPPED_LEVEL = 250;
+/** As in the server's gate: light from behind does its harm by flare. */
+const GLARE_STOPS_PER_HAZE = 8;
 const SRGB_GAMMA = 2.2;
 
 function sampleRegion(image: RgbaImage, face: DetectedFace, region: Region, side: 1 | -1): Rgb[] {
@@ -78,33 +87,44 @@ function computeClippedFraction(pixels: Rgb[]): number {
   return clippedCount / Math.max(pixels.length * 3, 1);
 }
 
+function measureColor(pixels: Rgb[]) {
+  const measureChannel = (index: number) =>
+    toStops(computeQuantile(pixels, 0.5, (rgb) => rgb[index]!));
+  const [red, green, blue] = [measureChannel(0), measureChannel(1), measureChannel(2)];
+  return { warmthStops: red - blue, tintStops: green - (red + blue) / 2 };
+}
+
 /** `face` is in the pixels of `image`. */
 export function measureLighting(image: RgbaImage, face: DetectedFace): Lighting {
-  const sampleSides = (region: Region): [Rgb[], Rgb[]] => [
+  const sampleSides = (region: Region): [right: Rgb[], left: Rgb[]] => [
     sampleRegion(image, face, region, -1),
     sampleRegion(image, face, region, 1),
   ];
-  const cheeks = sampleSides(CHEEK);
-  const forehead = sampleSides(FOREHEAD).flat();
-  const skin = [...cheeks, forehead].flat();
   const measureStops = (pixels: Rgb[]) => toStops(computeQuantile(pixels, 0.5));
-  const measureChannel = (index: number) =>
-    toStops(computeQuantile(skin, 0.5, (rgb) => rgb[index]!));
-  const [red, green, blue] = [measureChannel(0), measureChannel(1), measureChannel(2)];
+  const [rightCheek, leftCheek] = sampleSides(CHEEK);
+  const cheeks = [...rightCheek, ...leftCheek];
+  const skin = [...cheeks, ...sampleSides(FOREHEAD).flat()];
+  const eyes = sampleSides(EYE).flat();
+
   // The eyes show that dark skin is well lit, which its own level cannot.
-  const lightLevel = Math.max(
-    computeQuantile(sampleSides(EYE).flat(), 0.9),
-    computeQuantile(skin, 0.9),
-  );
-  const backgroundLevel = computeQuantile(sampleSides(BACKGROUND).flat(), 0.75);
+  const lightLevel = Math.max(computeQuantile(eyes, 0.9), computeQuantile(skin, 0.9));
+  const hazeFraction = 2 ** (toStops(computeQuantile(eyes, 0.03)) - toStops(lightLevel));
+  const backgroundLevel = computeQuantile(sampleSides(BACKGROUND).flat(), 0.85);
+  const backlightStops = toStops(backgroundLevel) - toStops(lightLevel);
+  // A pale wall is two stops brighter than dark skin in the same light, but it does not clip.
+  const hasGlare = backgroundLevel >= CLIPPED_LEVEL;
   return {
     lightLevel,
-    sideStops: measureStops(cheeks[1]) - measureStops(cheeks[0]),
-    overheadStops: measureStops(forehead) - measureStops(cheeks.flat()),
-    warmthStops: red - blue,
-    backlightStops: toStops(backgroundLevel) - toStops(lightLevel),
+    hazeFraction,
+    backlightStops,
+    glareStops: hasGlare ? backlightStops + GLARE_STOPS_PER_HAZE * hazeFraction : 0,
     clippedFraction: computeClippedFraction(skin),
-    tintStops: green - (red + blue) / 2,
+    sideStops: measureStops(leftCheek) - measureStops(rightCheek),
+    overheadStops: measureStops(sampleSides(NOSE).flat()) - measureStops(cheeks),
+    ...measureColor(skin),
+    tintImbalanceStops: Math.abs(
+      measureColor(leftCheek).tintStops - measureColor(rightCheek).tintStops,
+    ),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { DetectedFace, Frame } from '@/services/capture/types';
-import { createFace, createFrame } from '@test-support/capture';
+import { createFace, createFrame, createLitFrame } from '@test-support/capture';
 
 import { observeFrame } from './observation';
 
@@ -88,8 +88,31 @@ describe('lighting', () => {
     ).toBeCloseTo(1, 1);
   });
 
-  it('measures a forehead that is one stop brighter than the cheeks', () => {
-    expect(observeLighting((_, y) => (y < 200 ? 188 : 137))?.overheadStops).toBeCloseTo(1, 1);
+  it.each([
+    ['a pale wall', 225, false],
+    ['a window', 400, true],
+  ])('tells whether %s behind dark skin glares', (_, level, expected) => {
+    const lighting = observeLighting((x) => (Math.abs(x - 180) < 85 ? 100 : level));
+
+    expect(lighting!.glareStops > 0).toBe(expected);
+  });
+
+  it('finds haze where the pupils are not dark', () => {
+    expect(observeFace(createLitFrame(), [createFace()])?.hazeFraction).toBeLessThan(0.01);
+    expect(observeLighting((_, y) => (y === 215 ? 85 : 160))?.hazeFraction).toBeCloseTo(0.25, 1);
+  });
+
+  it('does not take closed eyes for haze', () => {
+    const face = { ...createFace(), eyesOpenProbability: 0.1 };
+
+    expect(observeFace(PLAIN_FRAME, [face])?.hazeFraction).toBe(0);
+  });
+
+  it('measures a nose that is one stop brighter than the cheeks', () => {
+    expect(observeLighting((x) => (Math.abs(x - 180) < 15 ? 188 : 137))?.overheadStops).toBeCloseTo(
+      1,
+      1,
+    );
   });
 
   it.each([

@@ -63,6 +63,7 @@ export function observeFrame(frame: Frame, faces: DetectedFace[], framing: Frami
   const mmPerPixel = EYE_DISTANCE_MM / eyeDistance;
   // The preview shows the middle of a frame that has another shape.
   const viewWidthMm = Math.min(frame.width, frame.height * PREVIEW_ASPECT_RATIO) * mmPerPixel;
+  const lighting = measureLighting(thumbnail, scaleFace(face, thumbnail.height / frame.height));
   const observation: FaceObservation = {
     offsetXMm: (frame.width / 2 - center.x) * mmPerPixel,
     offsetYMm: (center.y - frame.height / 2) * mmPerPixel,
@@ -71,7 +72,9 @@ export function observeFrame(frame: Frame, faces: DetectedFace[], framing: Frami
       (other) => measureEyeDistance(other) > eyeDistance * MAX_BACKGROUND_FACE_RATIO,
     ),
     ...poseAndExpression,
-    ...measureLighting(thumbnail, scaleFace(face, thumbnail.height / frame.height)),
+    ...lighting,
+    // Closed eyes hide the pupils that haze is measured on.
+    hazeFraction: face.eyesOpenProbability < 0.5 ? 0 : lighting.hazeFraction,
   };
   return { capturedAtMs, face: observation, isUnlit: false };
 }

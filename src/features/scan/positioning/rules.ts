@@ -5,7 +5,7 @@ import type { FaceObservation } from './observation';
 export const CHECKS = ['position', 'angle', 'light'] as const;
 
 export type Check = (typeof CHECKS)[number];
-export type Quantity = Exclude<keyof FaceObservation, 'hasOtherFaces'>;
+export type Quantity = Exclude<keyof FaceObservation, 'hasOtherFaces' | 'backlightStops'>;
 
 type Rule = { correction: string; check: Check | 'expression'; quantity: Quantity } & (
   { min: number } | { max: number }
@@ -13,13 +13,14 @@ type Rule = { correction: string; check: Check | 'expression'; quantity: Quantit
 
 /** In order of priority. Directions are the user's own, which a mirrored preview preserves. */
 const RULES = [
-  { correction: 'backlight', check: 'light', quantity: 'backlightStops', max: 2.25 },
+  { correction: 'backlight', check: 'light', quantity: 'glareStops', max: 2.7 },
   { correction: 'tooDark', check: 'light', quantity: 'lightLevel', min: 85 },
-  { correction: 'tooBright', check: 'light', quantity: 'clippedFraction', max: 0.15 },
+  { correction: 'tooBright', check: 'light', quantity: 'clippedFraction', max: 0.2 },
   { correction: 'coloredLight', check: 'light', quantity: 'warmthStops', min: 0 },
-  { correction: 'coloredLight', check: 'light', quantity: 'warmthStops', max: 4 },
+  { correction: 'coloredLight', check: 'light', quantity: 'warmthStops', max: 3 },
   { correction: 'coloredLight', check: 'light', quantity: 'tintStops', min: -0.8 },
-  { correction: 'coloredLight', check: 'light', quantity: 'tintStops', max: 0.5 },
+  { correction: 'coloredLight', check: 'light', quantity: 'tintStops', max: 0.3 },
+  { correction: 'coloredLight', check: 'light', quantity: 'tintImbalanceStops', max: 0.45 },
   {
     correction: 'moveCloser',
     check: 'position',
@@ -37,10 +38,11 @@ const RULES = [
   { correction: 'chinDown', check: 'angle', quantity: 'pitchDegrees', max: 13 },
   { correction: 'levelHead', check: 'angle', quantity: 'rollDegrees', min: -8 },
   { correction: 'levelHead', check: 'angle', quantity: 'rollDegrees', max: 8 },
-  // These follow the angles, because turning the head changes them.
-  { correction: 'unevenLight', check: 'light', quantity: 'sideStops', min: -1 },
-  { correction: 'unevenLight', check: 'light', quantity: 'sideStops', max: 1 },
-  { correction: 'overheadLight', check: 'light', quantity: 'overheadStops', max: 1.5 },
+  // These follow the pose, because they depend on it.
+  { correction: 'wipeLens', check: 'light', quantity: 'hazeFraction', max: 0.135 },
+  { correction: 'unevenLight', check: 'light', quantity: 'sideStops', min: -1.5 },
+  { correction: 'unevenLight', check: 'light', quantity: 'sideStops', max: 1.5 },
+  { correction: 'overheadLight', check: 'light', quantity: 'overheadStops', max: 1.15 },
   { correction: 'relaxFace', check: 'expression', quantity: 'smileProbability', max: 0.7 },
   { correction: 'openEyes', check: 'expression', quantity: 'eyesOpenProbability', min: 0.2 },
 ] as const satisfies readonly Rule[];
@@ -53,7 +55,9 @@ const HYSTERESIS: Record<Quantity, number> = {
   clippedFraction: 0.04,
   sideStops: 0.15,
   overheadStops: 0.15,
-  backlightStops: 0.15,
+  glareStops: 0.15,
+  hazeFraction: 0.01,
+  tintImbalanceStops: 0.05,
   warmthStops: 0.1,
   tintStops: 0.05,
   offsetXMm: 3,

@@ -55,10 +55,12 @@ describe('instructions', () => {
     ['levelHead', { rollDegrees: -12 }],
     ['levelHead', { rollDegrees: 12 }],
     ['unevenLight', { sideStops: 2.5 }],
-    ['backlight', { backlightStops: 3.5, lightLevel: 60 }],
+    ['backlight', { glareStops: 3.5, lightLevel: 60 }],
     ['coloredLight', { warmthStops: 5 }],
     ['coloredLight', { warmthStops: -1 }],
     ['coloredLight', { tintStops: 1 }],
+    ['coloredLight', { tintImbalanceStops: 0.7 }],
+    ['wipeLens', { hazeFraction: 0.2 }],
     ['overheadLight', { overheadStops: 2.5 }],
     ['relaxFace', { smileProbability: 0.95 }],
     ['openEyes', { eyesOpenProbability: 0.05 }],
@@ -87,7 +89,7 @@ describe('instructions', () => {
   });
 
   it('keeps an instruction while the light jitters around its limit', () => {
-    const samples = [0.16, 0.14, 0.155, 0.12, 0.05].map((clippedFraction) => ({ clippedFraction }));
+    const samples = [0.21, 0.19, 0.205, 0.17, 0.1].map((clippedFraction) => ({ clippedFraction }));
 
     expect(listInstructions(samples)).toEqual([...Array(4).fill('tooBright'), 'holdStill']);
   });
