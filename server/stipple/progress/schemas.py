@@ -1,12 +1,13 @@
 """Query parameter and response body of the progress route."""
 
+from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
 from stipple.core.schemas import ApiModel
 from stipple.domain.skin import Zone
-from stipple.scans.schemas import MetricValues, ZoneSummary
+from stipple.scans.schemas import ZoneSummary
 
 
 class ProgressRange(StrEnum):
@@ -15,9 +16,23 @@ class ProgressRange(StrEnum):
     ALL = "all"
 
 
-class ZoneScores(MetricValues):
+# A response holds hundreds of these two, and validating them as models would double its time.
+@dataclass(kw_only=True)
+class MetricScores:
+    """A value is null where its metric was not measured."""
+
+    pore_size: int | None = None
+    oil: int | None = None
+    redness: int | None = None
+    dark_spots: int | None = None
+    breakouts: int | None = None
+    blackheads: int | None = None
+
+
+@dataclass(kw_only=True)
+class ZoneScores(MetricScores):
     zone: Zone
-    uncertainty: MetricValues | None
+    uncertainty: MetricScores | None
     """The standard deviation of each score between photos of unchanged skin, in points."""
 
 

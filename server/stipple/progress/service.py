@@ -9,9 +9,9 @@ from sqlalchemy.orm import Session
 
 from stipple.core.jobs import JobStatus
 from stipple.domain.measurements import ZoneMeasurement
-from stipple.domain.skin import Zone
+from stipple.domain.skin import Metric, Zone
 from stipple.progress.rolling_profile import average_results, average_scores
-from stipple.progress.schemas import Progress, ProgressRange, ScanDay, ZoneScores
+from stipple.progress.schemas import MetricScores, Progress, ProgressRange, ScanDay, ZoneScores
 from stipple.scans.models import Scan, ZoneResult
 from stipple.scans.schemas import ZoneSummary
 
@@ -65,16 +65,21 @@ def load_results_by_zone(session: Session, scans: Sequence[Scan]) -> list[list[Z
 
 def load_scan_days(session: Session, scans: Sequence[Scan]) -> list[ScanDay]:
     """Selects columns, which load several times faster than `ZoneResult` instances."""
-    field_names = list(ZoneScores.model_fields)
-    rows = session.execute(
-        select(ZoneResult.scan_id, *(getattr(ZoneResult, name) for name in field_names)).where(
-            ZoneResult.scan_id.in_([scan.id for scan in scans])
+    metric_names = [metric.value for metric in Metric]
+    query = select(
+        ZoneResult.scan_id,
+        ZoneResult.zone,
+        ZoneResult.uncertainty,
+        *(getattr(ZoneResult, name) for name in metric_names),
+    ).where(ZoneResult.scan_id.in_([scan.id for scan in scans]))
+    scores_by_key = {
+        (scan_id, zone): ZoneScores(
+            zone=zone,
+            uncertainty=MetricScores(**uncertainty) if uncertainty else None,
+            **dict(zip(metric_names, scores, strict=True)),
         )
-    ).all()
-    scores_by_key: dict[tuple[UUID, Zone], ZoneScores] = {}
-    for scan_id, *values in rows:
-        scores = ZoneScores.model_validate(dict(zip(field_names, values, strict=True)))
-        scores_by_key[scan_id, scores.zone] = scores
+        for scan_id, zone, uncertainty, *scores in session.execute(query).all()
+    }
     return [
         ScanDay(
             scan_day=scan.scan_day,
