@@ -25,3 +25,15 @@ test('a deleted resource is skipped', async () => {
 
   expect(await memoryResponseStore.listUrls(TEST_USER_ID)).toEqual(['/scans/2']);
 });
+
+test('a response that was deleted in this launch is requested again', async () => {
+  const { store, requestSpy } = await launchTestApp({ handleRequest: () => ({ data: {} }) });
+  await store.dispatch(storeMissingResponses(['/scans/1']));
+  await store.dispatch((_dispatch, _getState, { storage }) =>
+    storage.user?.responses.deleteResponses('/'),
+  );
+
+  await store.dispatch(storeMissingResponses(['/scans/1']));
+
+  expect(requestSpy).toHaveBeenCalledTimes(2);
+});

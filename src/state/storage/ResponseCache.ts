@@ -34,7 +34,7 @@ export class ResponseCache implements OfflineCache {
     return this.enqueue(() => this.store.listUrls(this.userId)).catch(() => []);
   }
 
-  /** Whether the server has answered `url` since this cache was opened. */
+  /** Whether the server has answered `url` since this cache was opened or `url` was deleted. */
   isRefreshed(url: string): boolean {
     return this.refreshedUrls.has(url);
   }
@@ -53,6 +53,7 @@ export class ResponseCache implements OfflineCache {
     return this.enqueue(async () => {
       const storedUrls = await this.store.listUrls(this.userId);
       const urls = storedUrls.filter((url) => url.startsWith(urlPrefix) && !shouldKeep?.(url));
+      urls.forEach((url) => this.refreshedUrls.delete(url));
       await Promise.all(urls.map((url) => this.store.deleteResponse(this.userId, url)));
       return urls.length;
     }).catch(() => 0);
