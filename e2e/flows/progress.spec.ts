@@ -67,7 +67,9 @@ test('deleting the only report empties Home', async ({ page }) => {
   await expect(page.getByText('You can scan again tomorrow')).toBeVisible();
 });
 
-test('a cold start offline opens Home, Progress and the reports that they list', async ({ page }) => {
+test('a cold start offline opens Home, Progress and the reports that they list', async ({
+  page,
+}) => {
   await signIn(page, { tier: 'pro', hasHistory: true });
   await expect(page.getByText('Latest report')).toBeVisible();
   await page.waitForLoadState('networkidle');

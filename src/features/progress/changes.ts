@@ -15,11 +15,13 @@ import {
 } from './readings';
 
 /** In standard errors. It is this high because a user sees 30 series at once. */
-const MIN_TEST_STATISTIC = 3.05;
+const MIN_TEST_STATISTIC = 2.9;
 /** In points: the error that more scans do not average out, such as that of a different room. */
-const SYSTEMATIC_ERROR = 3;
+const SYSTEMATIC_ERROR = 2.5;
 /** The served uncertainty weighs as much as this many of the user's own residuals. */
 const PRIOR_DEGREES_OF_FREEDOM = 10;
+/** Subtracted from a window's size, because a few readings do not average out heavy tails. */
+const WINDOW_SIZE_PENALTY = 1.5;
 
 const MIN_WINDOW_SIZE = 2;
 /** A window grows past this size only in a long series, to a third of its readings. */
@@ -83,8 +85,9 @@ function compareWindows(baseline: readonly Reading[], recent: readonly Reading[]
     ...recent.map(({ score }) => score - toScore),
   ];
   const variance = estimateVariance([...baseline, ...recent], residuals, 2);
-  // Residuals are heavy-tailed, so each window counts one reading less than it has.
-  const samplingVariance = variance / (baseline.length - 1) + variance / (recent.length - 1);
+  const samplingVariance =
+    variance / (baseline.length - WINDOW_SIZE_PENALTY) +
+    variance / (recent.length - WINDOW_SIZE_PENALTY);
   const standardError = Math.sqrt(samplingVariance + SYSTEMATIC_ERROR ** 2);
   const statistic = Math.abs(toScore - fromScore) / standardError;
   return { baseline, recent, fromScore, toScore, statistic };

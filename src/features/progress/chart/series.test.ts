@@ -54,6 +54,15 @@ test('the trend keeps both levels of a shift', () => {
   expect(points.map(({ trend }) => trend?.score)).toEqual([20, 20, 20, 20, 70, 70, 70]);
 });
 
+test('a gradual change is drawn without a step', () => {
+  const points = buildDailyPoints(Array.from({ length: 24 }, (_, index) => 70 - index));
+  const scores = points.map(({ trend }) => trend!.score);
+
+  const dailyDrops = scores.slice(1).map((score, index) => scores[index]! - score);
+
+  expect(Math.max(...dailyDrops)).toBeCloseTo(1);
+});
+
 test('an excluded reading does not move the trend', () => {
   const points = buildPoints([buildReading(0, 90, 'otherVersion'), buildReading(1, 40)]);
 

@@ -39,13 +39,13 @@ export function buildChartPoints(
   return groupReadings(oldestFirst).map((group) => {
     const exclusionReason = (group.find(isComparable) ?? group.at(-1))?.exclusionReason ?? null;
     const readings = group.filter((reading) => reading.exclusionReason === exclusionReason);
-    const endDay = readings.at(-1)?.day ?? '';
+    const days = readings.map(({ day }) => day);
     return {
-      startDay: readings[0]?.day ?? '',
-      endDay,
+      startDay: days[0] ?? '',
+      endDay: days.at(-1) ?? '',
       score: Math.round(computeMeanScore(readings)),
       exclusionReason,
-      trend: trendByDay.get(endDay),
+      trend: trendByDay.get(days[Math.floor(days.length / 2)] ?? ''),
     };
   });
 }

@@ -49,6 +49,14 @@ test('a product opened months before the first scan has no baseline', () => {
   expect(findProgress(buildRetinol(-90)).status).toBe('noBaseline');
 });
 
+test('scans from months before the opened date are no baseline', () => {
+  const scanDays = FALLING_DAYS.map((day, index) =>
+    index < 6 ? { ...day, scanDay: getDay(index - 200) } : day,
+  );
+
+  expect(findProgress(buildRetinol(40), scanDays).status).toBe('steady');
+});
+
 test('scans by an earlier analyzer version are no baseline', () => {
   const scanDays = FALLING_DAYS.map((day, index) => ({
     ...day,
