@@ -1186,6 +1186,14 @@ export type PageScanSummary = {
   items: ScanSummary[];
   nextOffset: number | null;
 };
+export type MetricScores = {
+  poreSize: number | null;
+  oil: number | null;
+  redness: number | null;
+  darkSpots: number | null;
+  breakouts: number | null;
+  blackheads: number | null;
+};
 export type ZoneScores = {
   poreSize: number | null;
   oil: number | null;
@@ -1194,7 +1202,7 @@ export type ZoneScores = {
   breakouts: number | null;
   blackheads: number | null;
   zone: Zone;
-  uncertainty: MetricValues | null;
+  uncertainty: MetricScores | null;
 };
 export type ScanDay = {
   scanDay: string;
