@@ -15,7 +15,7 @@ MAX_ROW_OFFSET = 0.45
 
 def group_blocks(lines: list[TextLine]) -> list[list[TextLine]]:
     """Group lines that are stacked closely, which keeps columns and distant paragraphs apart."""
-    return _group_connected(lines, _are_stacked)
+    return _group_connected(lines, are_stacked)
 
 
 def arrange_rows(lines: list[TextLine]) -> list[Row]:
@@ -47,7 +47,7 @@ def _group_connected(
     return groups
 
 
-def _are_stacked(first: LineShape, second: LineShape) -> bool:
+def are_stacked(first: LineShape, second: LineShape) -> bool:
     max_offset = MAX_LINE_SPACING * min(first.height, second.height)
     return first.measure_overlap(second) > 0 and abs(first.measure_offset(second)) < max_offset
 

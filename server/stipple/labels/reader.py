@@ -22,6 +22,8 @@ from stipple.photos.decoding import decode_photo
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from stipple.photos.memory import reserve_photo_memory
 
+# A process reads one label at a time. On four cores this leaves one for requests.
+DEFAULT_THREAD_COUNT = 3
 MAX_PHOTO_SIDE = 4096
 # The peak memory of one reading, beyond the decoded photo.
 READING_BYTES = 330_000_000
@@ -37,7 +39,7 @@ MIN_REREAD_SIMILARITY = 85
 class OcrLabelReader:
     """A thread-safe `LabelReader`. Each call uses up to `thread_count` threads."""
 
-    def __init__(self, thread_count: int = 2) -> None:
+    def __init__(self, thread_count: int = DEFAULT_THREAD_COUNT) -> None:
         self._models = OcrModels(thread_count)
 
     def read_label(self, photo: bytes) -> LabelReading:

@@ -4,13 +4,14 @@ import re
 from typing import NamedTuple
 
 from stipple.ingredients.prose import has_prose_word
+from stipple.labels.completeness import MIN_RELIABLE_CONFIDENCE
 from stipple.labels.ingredient_block import (
     LIST_SEPARATOR,
     MIN_READABLE_CONFIDENCE,
     IngredientBlock,
     has_ingredient_words,
 )
-from stipple.labels.layout import is_above
+from stipple.labels.layout import are_stacked, is_above
 from stipple.labels.text_lines import TextLine
 from stipple.labels.text_repair import repair_line
 
@@ -31,8 +32,10 @@ def collect_remaining_text(lines: list[TextLine], block: IngredientBlock) -> Rem
         is_in_list = line in block.lines and line.confidence >= MIN_READABLE_CONFIDENCE
         if is_in_list or not _WORD.search(text):
             continue
-        is_unread = line in block.lines or (
-            not has_prose_word(text) and (_resembles_list(text) or _is_within_list(line, block))
+        is_unread = (
+            line in block.lines
+            or _is_within_list(line, block)
+            or (not has_prose_word(text) and (_resembles_list(text) or _may_end_list(line, block)))
         )
         (remaining.unread_texts if is_unread else remaining.other_texts).append(text)
     return remaining
@@ -40,6 +43,14 @@ def collect_remaining_text(lines: list[TextLine], block: IngredientBlock) -> Rem
 
 def _resembles_list(text: str) -> bool:
     return bool(LIST_SEPARATOR.search(text)) and has_ingredient_words(text)
+
+
+def _may_end_list(line: TextLine, block: IngredientBlock) -> bool:
+    """A comma that is misread as a full stop ends the list a row early. An address has digits."""
+    is_unclear = line.confidence < MIN_RELIABLE_CONFIDENCE or bool(LIST_SEPARATOR.search(line.text))
+    last_line = block.lines[-1]
+    is_next_row = are_stacked(last_line.shape, line.shape) and is_above([last_line], [line])
+    return is_next_row and is_unclear and not re.search(r"^\*|\d", line.text)
 
 
 def _is_within_list(line: TextLine, block: IngredientBlock) -> bool:

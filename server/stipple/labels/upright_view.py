@@ -19,6 +19,8 @@ MAX_PREVIEW_SIDE = 2400
 SMALL_PRINT_QUANTILE = 0.3
 CROP_MARGIN_IN_LINES = 4
 EDGE_POINT_COUNT = 16
+# The coordinates of a whole view would take ten times the memory of its pixels.
+REMAP_ROW_COUNT = 512
 ORIENTATION_SAMPLE_COUNT = 3
 
 
@@ -65,20 +67,27 @@ def _crop_view(
     margin = max(CROP_MARGIN_IN_LINES * small_print_height, *(shape.height for shape in shapes))
     origin = np.maximum(text_points.min(axis=0) - margin, outline.min(axis=0))
     size = np.minimum(text_points.max(axis=0) + margin, outline.max(axis=0)) - origin
-    x, y = (
-        np.arange(math.ceil(size[axis]), dtype=np.float32) + float(origin[axis]) for axis in (0, 1)
+    xs, ys = (origin[axis] + np.arange(math.ceil(size[axis])) for axis in (0, 1))
+    row_bands = np.array_split(ys[:, np.newaxis], math.ceil(len(ys) / REMAP_ROW_COUNT))
+    cropped_image = np.concatenate(
+        [
+            _sample_rotated(image, xs, band + curvature.compute_offsets(xs, band), angle)
+            for band in row_bands
+        ]
     )
-    y = y[:, np.newaxis]
-    y = y + curvature.compute_offsets(x, y).astype(np.float32)
+    return UprightView(cropped_image, (outline - origin).astype(np.float32), small_print_height)
+
+
+def _sample_rotated(image: ByteImage, x: FloatArray, y: FloatArray, angle: float) -> ByteImage:
+    """Return the pixels at the points (`x`, `y`) rotated by `angle`. The arguments broadcast."""
     cosine, sine = math.cos(angle), math.sin(angle)
-    cropped_image = cv2.remap(
+    return cv2.remap(
         image,
-        cosine * x - sine * y,
-        sine * x + cosine * y,
+        (cosine * x - sine * y).astype(np.float32),
+        (sine * x + cosine * y).astype(np.float32),
         cv2.INTER_CUBIC,
         borderValue=cv2.mean(image),
     )
-    return UprightView(cropped_image, (outline - origin).astype(np.float32), small_print_height)
 
 
 def _detect_preview_lines(models: OcrModels, image: ByteImage) -> list[LineShape]:

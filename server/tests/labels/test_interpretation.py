@@ -92,8 +92,9 @@ def test_keeps_a_color_name_at_the_end_of_the_list(rows):
         create_line("Parfum, Limonene", 9),
         create_line("Lmnxlcol", 1, confidence=0.4),
         create_line("Zxqwvium", 1, left=150),
+        create_line("Zxqwvium, Qwzxium", 3),
     ],
-    ids=["names apart from the list", "faint row", "unfamiliar word within the list"],
+    ids=["names apart from the list", "faint row", "unfamiliar word within the list", "next row"],
 )
 def test_reports_text_that_was_not_understood_as_unread(line):
     lines = [
