@@ -28,7 +28,11 @@ function NoticeRow({ notice }: { notice: SafetyNotice }) {
   );
 }
 
-export function SafetySection({ report }: { report: ProductReport }) {
+interface SafetySectionProps {
+  report: Pick<ProductReport, 'safetyStatus' | 'safetyNotices'>;
+}
+
+export function SafetySection({ report }: SafetySectionProps) {
   const { t } = useTranslation();
   const { safetyStatus, safetyNotices } = report;
   return (
