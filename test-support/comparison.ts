@@ -15,7 +15,7 @@ export const SAFETY_NOTICE: SafetyNotice = {
 };
 
 export function buildMatch(ingredient: string, zones: Zone[] = []): IngredientMatch {
-  return { ingredient, reason: 'A reason.', zone: zones[0] ?? null, zones };
+  return { ingredient, reason: 'A reason.', zone: zones[0] ?? null, zones, trait: null };
 }
 
 export function buildConflict(ingredient: string, kind: ConflictKind): IngredientConflict {
