@@ -15,7 +15,7 @@ MAX_PHOTO_BYTES = 25 * 1024 * 1024
 # Sensors sold as 64 megapixels write up to 9280 x 6944 pixels, which is 64.4 million.
 MAX_PIXEL_COUNT = 9280 * 6944
 MAX_SIDE_LENGTH = 0xFFFF
-MAX_DECODING_BYTES = 600_000_000
+MAX_DECODING_BYTES = 570_000_000
 """With the idle process, this keeps the peak under 1 GB."""
 DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
 
@@ -50,10 +50,11 @@ def is_plain_webp(image: Image.Image) -> bool:
 
 def _get_peak_bytes_per_pixel(image: Image.Image) -> int:
     if image.format == "WEBP":
-        return 9 if is_plain_webp(image) else 17
+        return 8 if is_plain_webp(image) else 16
     if image.format == "HEIF":
         if image.mode != "RGB" or image.info.get("chroma") != 420:
-            return 20
-        return 8 if image.info["bit_depth"] == 8 or "tiling" in image.info else 12
-    is_streamed = image.mode == "RGB" and not image.info.get("progressive")
-    return 5 if is_streamed else 9
+            return 21
+        return 8 if image.info["bit_depth"] == 8 or "tiling" in image.info else 10
+    if image.info.get("progressive"):
+        return 10 if image.mode == "CMYK" else 8
+    return 5 if image.mode == "RGB" else 8

@@ -4,13 +4,20 @@ import ctypes
 import platform
 import traceback
 from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import AbstractContextManager, contextmanager, suppress
 from threading import Condition, Lock
 
 from stipple.photos.errors import PhotoRejectedError
-from stipple.photos.limits import MAX_DECODING_BYTES, estimate_decoding_bytes, open_photo
+from stipple.photos.limits import (
+    MAX_DECODING_BYTES,
+    MAX_PHOTO_BYTES,
+    estimate_decoding_bytes,
+    open_photo,
+)
 
 FILE_COPY_COUNT = 2
+TRANSFER_COPY_COUNT = 7
+"""PostgreSQL sends a file as hexadecimal text, which the driver buffers twice."""
 M_ARENA_MAX = -8
 """The `mallopt` parameter, from glibc's malloc.h."""
 
@@ -60,6 +67,11 @@ def reserve_photo_memory(photo: bytes, working_bytes: int) -> Iterator[None]:
         except Exception as error:
             _release_traceback_locals(error)
             raise
+
+
+def reserve_transfer_memory(byte_count: int = MAX_PHOTO_BYTES) -> AbstractContextManager[None]:
+    """Wait for the memory to store or load a file. Do not nest it with another reservation."""
+    return PHOTO_MEMORY.reserve_bytes(TRANSFER_COPY_COUNT * byte_count)
 
 
 def _release_traceback_locals(error: BaseException | None) -> None:

@@ -12,6 +12,7 @@ from stipple.core.database import SessionFactory, discard_connection_after_use
 from stipple.core.job_runner import JobFailedError
 from stipple.core.workers import JobCancelledError
 from stipple.photos.errors import PhotoRejectedError
+from stipple.photos.memory import reserve_transfer_memory
 from stipple.products.checker import ProductCheck, ProductChecker
 from stipple.products.errors import AmbiguousNameError
 from stipple.products.models import PendingLabelPhoto, ProductReport
@@ -64,7 +65,7 @@ class ProductJobHandler:
         return self._checker.check_known_list(report.product_name, report.brand)
 
     def _load_photo(self, report_id: UUID) -> bytes:
-        with self._session_factory() as session:
+        with reserve_transfer_memory(), self._session_factory() as session:
             discard_connection_after_use(session)
             photo = session.get(PendingLabelPhoto, report_id)
         if photo is None:

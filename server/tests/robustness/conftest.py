@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 
@@ -10,6 +12,7 @@ def owned_ids(user, complete_scan):
         "scan_id": complete_scan(user)["id"],
         "report_id": report.json()["id"],
         "plan_id": plan.json().get("id"),
+        "idempotency_key": str(uuid4()),
     }
 
 

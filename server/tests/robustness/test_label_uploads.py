@@ -1,7 +1,9 @@
 import io
+from unittest.mock import Mock
 
 import pytest
 from PIL import Image
+from sqlalchemy import event
 
 from stipple.labels.reader import OcrLabelReader
 from stipple.photos.limits import MAX_PHOTO_BYTES
@@ -35,3 +37,13 @@ def test_truncated_label_fails_and_uses_no_quota(user, byte_count):
     report = check_product(user, photo=photo)
 
     assert (report["errorCode"], get_remaining(user, "product_scan")) == ("unreadable_file", 60)
+
+
+def test_connections_that_carried_a_label_leave_the_pool(user, engine):
+    record_detach = Mock()
+    event.listen(engine, "detach", record_detach)
+
+    post_report(user, photo=b"label")
+
+    event.remove(engine, "detach", record_detach)
+    assert record_detach.call_count == 2
