@@ -129,7 +129,8 @@ def _rate_hairiness(
     hairiness[image.zone_labels[MM_GRID] == ZONE_LABELS[Zone.NOSE]] *= NOSE_HAIRINESS_FACTOR
     upper_rows = slice(round(image.landmarks[NOSE_BASE_INDEX, 1] / PIXELS_PER_MM))
     hairiness[upper_rows] *= 1 - LIT_DISCOUNT * compute_ramp(level[upper_rows], *LIT_LEVEL_RAMP)
-    return hairiness * (1 - compute_ramp(level, MAX_SURROUND_LEVEL, GLARE_LEVEL_EXCESS))
+    hairiness *= 1 - compute_ramp(level, MAX_SURROUND_LEVEL, GLARE_LEVEL_EXCESS)
+    return hairiness
 
 
 def _find_other_materials(image: FaceImage, colors: _Colors) -> Mask:

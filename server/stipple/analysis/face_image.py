@@ -5,7 +5,7 @@ amount that depends on the head's roll. Points are (x, y).
 """
 
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, reduce
 
 import cv2
 import numpy as np
@@ -97,7 +97,7 @@ class FaceImage:
     @cached_property
     def core_mask(self) -> Mask:
         cores = [self.draw_mask(indices) for indices in zones.CORE_INDICES.values()]
-        return np.asarray(np.any(cores, axis=0) & (self.zone_labels > 0))
+        return np.asarray(reduce(np.logical_or, cores) & (self.zone_labels > 0))
 
 
 def crop_face(subject: Subject, mesh: CanonicalMesh) -> FaceImage:

@@ -1,6 +1,7 @@
 """Fits MediaPipe's face mesh to each detected face."""
 
 import math
+from dataclasses import replace
 
 import cv2
 import numpy as np
@@ -15,6 +16,11 @@ from stipple.photos.decoding import Box, DecodedPhoto
 INPUT_SIZE = 192
 CROP_SIZE_FACTOR = 1.5
 """The mesh model's input, and the margin that it was trained with."""
+ENCLOSURE_RISE = 0.064
+ENCLOSURE_SIZE_RATIO = 1.07
+"""The median position and size of the mesh's square in real selfies, relative to the detection."""
+MAX_CROP_OFFSET = 0.06
+"""A second pass on a closer crop would take a tenth of the analysis and change little."""
 MIN_CERTAIN_SCORE = 0.75
 MIN_CERTAIN_PRESENCE = 7
 """One model must be certain. A tattooed forearm gave 0.69 and 4, and real faces at least 9."""
@@ -35,9 +41,10 @@ class FaceLocator:
 
     def fit_face(self, photo: DecodedPhoto, detection: Detection) -> Face | None:
         """Return None if there is no face at `detection`."""
-        first_fit = self._fit_mesh(photo, detection)
-        # The second pass is cropped from the first mesh, which is steadier than a detection.
-        face = first_fit and self._fit_mesh(photo, _enclose_face(first_fit))
+        crop = _estimate_enclosure(detection)
+        face = self._fit_mesh(photo, crop)
+        if face and _measure_offset(crop, enclosure := _enclose_face(face)) > MAX_CROP_OFFSET:
+            face = self._fit_mesh(photo, enclosure)
         if face and (detection.score >= MIN_CERTAIN_SCORE or face.presence >= MIN_CERTAIN_PRESENCE):
             return face
         return None
@@ -73,6 +80,17 @@ class FaceLocator:
         )
         head_rotation = fit_rotation(self._canonical_vertices, landmarks)
         return Face(landmarks, head_rotation, float(presence_logit[0]))
+
+
+def _estimate_enclosure(detection: Detection) -> Detection:
+    down = _build_rotation(detection.roll_radians)[:, 1]
+    center = detection.center - ENCLOSURE_RISE * detection.size * down
+    return replace(detection, center=center, size=ENCLOSURE_SIZE_RATIO * detection.size)
+
+
+def _measure_offset(first: Detection, second: Detection) -> float:
+    """Return how far apart the squares' centers or sizes are, as a fraction of the size."""
+    return max(math.dist(first.center, second.center), abs(first.size - second.size)) / second.size
 
 
 def _enclose_face(face: Face) -> Detection:

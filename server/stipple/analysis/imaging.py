@@ -101,11 +101,11 @@ def sample_map(image: FloatArray, points: FloatArray) -> FloatArray:
 
 def sample_rings(image: FloatArray, centers: FloatArray, radii: FloatArray | float) -> FloatArray:
     """Return (2, n, 8, ...): for each of n `centers`, the two ends of eight diameters."""
-    angles = np.linspace(0, np.pi, 8, endpoint=False)
-    offsets = np.multiply.outer(
-        np.atleast_1d(radii), np.column_stack([np.cos(angles), np.sin(angles)])
-    )
-    return sample_map(image, centers[:, np.newaxis] + np.round([offsets, -offsets]))
+    offsets = np.multiply.outer(np.atleast_1d(radii), np.exp(1j * np.pi * np.arange(8) / 8)).round()
+    index_offsets = (offsets.real + offsets.imag * image.shape[1]).astype(int)
+    center_indices = compute_flat_indices(centers, image.shape[:2])[:, np.newaxis]
+    indices = center_indices + np.array([index_offsets, -index_offsets])
+    return image.reshape(-1, *image.shape[2:]).take(indices, axis=0, mode="clip")
 
 
 def trim_to_blocks(image: FloatArray, size: int) -> FloatArray:

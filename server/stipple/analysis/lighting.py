@@ -6,7 +6,7 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import FaceImage
+from stipple.analysis.face_image import MM_GRID, FaceImage
 from stipple.analysis.imaging import blur_image
 from stipple.analysis.zones import EYE_INDICES
 from stipple.photos.arrays import ByteImage, FloatArray
@@ -58,7 +58,9 @@ def measure_lighting(image: FaceImage) -> Lighting:
     luma = cv2.cvtColor(image.rgb, cv2.COLOR_RGB2GRAY)
     levels = blur_image(cv2.LUT(luma, np.maximum(LINEAR_LEVELS, MIN_LEVEL)), sigma=1)
     eyes = (levels[image.draw_mask(indices, LASH_MARGIN_MM)] for indices in EYE_INDICES)
-    skin_level, lit_skin_level = np.percentile(levels[image.core_mask][::9], (50, WHITE_PERCENTILE))
+    skin_level, lit_skin_level = np.percentile(
+        levels[MM_GRID][image.core_mask[MM_GRID]], (50, WHITE_PERCENTILE)
+    )
     sclera_level = np.percentile(levels[image.draw_eye_mask()], WHITE_PERCENTILE)
     return Lighting(
         black_level=float(min(np.percentile(eye, BLACK_PERCENTILE) for eye in eyes)),

@@ -1,7 +1,7 @@
 """What the measurement of one metric returns, before it is scored."""
 
 from dataclasses import dataclass
-from typing import NamedTuple, Self
+from typing import NamedTuple
 
 import cv2
 import numpy as np
@@ -33,8 +33,8 @@ class Marks(NamedTuple):
     weights: FloatArray
     """What each mark adds to the measurement."""
 
-    def select(self, selection: Mask | IntArray) -> Self:
-        return self._make(field[selection] for field in self)
+    def select(self, selection: Mask | IntArray) -> "Marks":
+        return Marks(*(field[selection] for field in self))
 
     def draw_mask(self, shape: tuple[int, ...]) -> Mask:
         """Cover each mark with its blurred rim."""

@@ -56,7 +56,7 @@ def measure_chroma_spread(image: FaceImage) -> float:
 
     It is near 0 in a gray photo, and also in a tinted one such as sepia.
     """
-    thumbnail = cv2.resize(cv2.pyrDown(image.rgb), (THUMBNAIL_SIDE,) * 2)
+    thumbnail = cv2.resize(image.rgb, (THUMBNAIL_SIDE,) * 2)
     denoised = blur_image(thumbnail.astype(np.float32), sigma=1)
     pixels = cv2.cvtColor(denoised, cv2.COLOR_RGB2YCrCb).reshape(-1, 3).astype(float)
     luma_powers, chroma = np.vander(pixels[:, 0] / 255, 5), pixels[:, 1:]
@@ -92,7 +92,7 @@ def measure_color_cast(image: FaceImage) -> float:
 
     The whites of the eyes count as much as the skin, so that no skin tone passes for a cast.
     """
-    eye_colors = image.rgb[image.draw_eye_mask()]
+    eye_colors = image.rgb[MM_GRID][image.draw_eye_mask()[MM_GRID]]
     is_sclera = eye_colors[:, 1] >= np.percentile(eye_colors[:, 1], SCLERA_PERCENTILE)
     skin_color = _compute_log_color(image.rgb[MM_GRID][image.core_mask[MM_GRID]])
     color = COLOR_AXES @ (skin_color + _compute_log_color(eye_colors[is_sclera])) / 2

@@ -2,14 +2,13 @@
 
 from dataclasses import dataclass
 from functools import cached_property
-from statistics import geometric_mean
 
 import cv2
 import numpy as np
 
 from stipple.analysis.cover import find_cover
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS, FaceImage
-from stipple.analysis.imaging import EPSILON, average_blocks, compute_weighted_mean
+from stipple.analysis.imaging import average_blocks
 from stipple.analysis.lighting import Lighting
 from stipple.domain.measurements import HiddenReason
 from stipple.domain.skin import Zone
@@ -27,10 +26,6 @@ MIN_BEARD_FRACTION = 0.2
 """Of the chin. Creases and the jaw's edge pass for less hair than this."""
 CHANNEL_MIX = 0.06
 """Of red, added to green and blue, whose logarithms are noisy on saturated dark skin."""
-SHADING_BAND_MM = (9, 25)
-"""Wider than a highlight, and narrower than a zone."""
-SHADING_CONTRAST_RANGE = (0.04, 0.12)
-"""Of nine in ten selfies. More than that is mostly the sheen of dark skin."""
 
 
 @dataclass(frozen=True)
@@ -69,16 +64,6 @@ class Skin:
         mixing = np.eye(3)
         mixing[:, 0] += CHANNEL_MIX
         return np.asarray(np.log(cv2.transform(np.exp(cv2.pyrDown(self.log_rgb)), mixing)))
-
-    @cached_property
-    def shading_contrast(self) -> float:
-        """The log contrast of the cores' broad shading. Hard light raises it."""
-        level, weights = self.coarse_log_rgb[..., 0], self.hairless_mask[MM_GRID].astype(np.float32)
-        fine, coarse = (compute_weighted_mean(level, weights, width) for width in SHADING_BAND_MM)
-        labels = (self.image.zone_labels * (self.image.core_mask & self.hairless_mask))[MM_GRID]
-        bands = ((fine - coarse)[labels == ZONE_LABELS[zone]] for zone in self.visible_zones)
-        contrast = geometric_mean(float(band.std()) + EPSILON for band in bands)
-        return float(np.clip(contrast, *SHADING_CONTRAST_RANGE))
 
     @cached_property
     def hidden_reasons(self) -> dict[Zone, HiddenReason]:

@@ -6,7 +6,7 @@ from stipple.domain.skin import Zone
 
 Outline: TypeAlias = dict[int, tuple[float, float]]
 """Maps each mesh vertex of a zone's border to the matching point on the app's zone map."""
-Border: TypeAlias = list[tuple[int, int, float, float]]
+Border: TypeAlias = list[tuple[int, int, int, int]]
 """Each item is a left vertex, its mirror image on the right, and the latter's zone-map x and y."""
 
 

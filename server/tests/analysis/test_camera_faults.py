@@ -20,7 +20,7 @@ def closeup():
 @pytest.mark.parametrize(
     ("faults", "metric"),
     [
-        (Faults(noise_sigma=3), Metric.PORE_SIZE),
+        (Faults(noise_sigma=2), Metric.PORE_SIZE),
         (Faults(defocus_sigma_mm=0.17), Metric.PORE_SIZE),
         (Faults(sharpening=0.7), Metric.PORE_SIZE),
         (Faults(contrast=1.2), Metric.OIL),

@@ -11,7 +11,13 @@ from benchmarks.analysis.scores import score_scene
 from stipple.analysis.analyzer import ANALYZER_VERSION
 
 SCORES_BY_VERSION = {
-    "2.0": [],
+    "2.0": [
+        [73, 47, 2, 41, 47, 19],
+        [64, 57, 10, 30, 39, 67],
+        [82, 20, 22, 8, 0, 0],
+        [82, 19, 1, 67, 0, 1],
+        [77, 29, 2, 30, 60, 26],
+    ],
 }
 """One row for each `Zone`, and one column for each `Metric`."""
 

@@ -4,7 +4,7 @@ A mark's depth is its least drop in log green below two opposite points of a rin
 wrinkle, a hair and the edge of a shadow all have a depth near 0.
 """
 
-from typing import NamedTuple, Self
+from typing import NamedTuple
 
 import cv2
 import numpy as np
@@ -58,8 +58,8 @@ class Blobs(NamedTuple):
     textures: FloatArray
     """The mean bright response nearby. Marks are dark, while noise and glints go both ways."""
 
-    def select(self, selection: Mask | IntArray) -> Self:
-        return self._make(field[selection] for field in self)
+    def select(self, selection: Mask | IntArray) -> "Blobs":
+        return Blobs(*(field[selection] for field in self))
 
 
 def find_blobs(skin: Skin) -> Blobs:

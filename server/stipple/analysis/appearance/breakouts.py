@@ -101,7 +101,7 @@ def _measure_hues(skin: Skin, blobs: Blobs) -> FloatArray:
     log_color = blur_image(skin.log_color, COLOR_SIGMA_MM * PIXELS_PER_MM / 2)
     centers = blobs.centers / 2 + 0.5
     rings = sample_rings(log_color, centers, compute_ring_radii(blobs.radii_mm) / 2)
-    absorbances = np.median(rings.mean(axis=0), axis=1) - sample_map(log_color, centers)
+    absorbances = (rings[0] + rings[1]).mean(axis=1) / 2 - sample_map(log_color, centers)
     depths = absorbances[:, 1]
     hues = (absorbances @ HUE_WEIGHTS / depths.clip(MIN_DEPTH)).clip(*HUE_RANGE)
     return np.where(depths > MIN_DEPTH, hues, 0)

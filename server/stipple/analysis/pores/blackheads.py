@@ -20,17 +20,17 @@ from stipple.domain.skin import Zone
 from stipple.photos.arrays import IntArray
 
 RADIUS_MM = 0.35
-RING_RADII_MM = (0.65, 1.3)
-"""A blackhead has ended at the inner ring. A freckle is still darker there than at the outer."""
+RING_RADII_MM = (0.35, 0.65, 1.3)
+"""A hair crosses the first ring. A blackhead ends at the second, and a freckle at the third."""
 NOSE_THRESHOLD_PER_TEXTURE = 6
-THRESHOLD_PER_TEXTURE = 20
+THRESHOLD_PER_TEXTURE = 14
 """Tuned on real noses. Elsewhere a dark dot is more often a pore, a hair or a small mole."""
-MAX_THRESHOLD = 0.35
+MAX_THRESHOLD = 0.3
 """Keeps dense blackheads from raising their own threshold."""
 DEPTH_RAMP = (0.02, 0.2)
 """Tuned: the contrast beyond the threshold, over which a dot grows into a blackhead."""
 MIN_LISTED_WEIGHT = 0.15
-MIN_CERTAIN_WEIGHT = 0.5
+MIN_CERTAIN_WEIGHT = 0.7
 """From the first weight a dot is drawn, and from the second it is no pore or spot."""
 
 
@@ -47,12 +47,14 @@ def measure_blackheads(
 
 
 def _rate_pores(zone: Zone, relief: Relief, centers: IntArray) -> Marks:
-    inner_ring, outer_ring = (
+    rim, inner_ring, outer_ring = (
         sample_rings(relief.fine_contrast, centers, radius_mm * PIXELS_PER_MM).mean(axis=0)
         for radius_mm in RING_RADII_MM
     )
     depths = inner_ring.min(axis=1) - sample_map(relief.fine_contrast, centers)
     depths -= (outer_ring - inner_ring).mean(axis=1).clip(0)
+    if zone is not Zone.NOSE:
+        depths -= np.ptp(rim, axis=1)
     gain = NOSE_THRESHOLD_PER_TEXTURE if zone is Zone.NOSE else THRESHOLD_PER_TEXTURE
     depths -= np.minimum(gain * sample_map(relief.fine_texture, centers), MAX_THRESHOLD)
     return Marks(

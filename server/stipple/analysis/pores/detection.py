@@ -22,7 +22,8 @@ MIN_TEXTURE = 0.0004
 LISTED_RADIUS_MM = 0.25
 MIN_LISTED_SALIENCE = 4.0
 """3.2 sigmas, which noise reaches about once in a cm²."""
-MAX_LISTED_COUNT = 150
+MAX_LISTED_COUNT = 100
+"""For one zone. More would hide the photo under them."""
 
 
 class Pores(NamedTuple):

@@ -22,7 +22,7 @@ MAX_TILT_DEGREES = 45
 """Beyond it, foreshortening exceeds the elongation of a teardrop."""
 NORMAL_SMOOTHING_MM = 4
 MIN_PORE_COUNT = 15
-MAX_PORE_COUNT = 250
+MAX_PORE_COUNT = 200
 """More pores no longer lower the error, which the light then decides."""
 WINDOW_RADIUS_MM = 0.9
 PORE_SIGMA_MM = 0.16
@@ -52,6 +52,8 @@ class PoreMoments(NamedTuple):
 
 def measure_moments(skin: Skin, relief: Relief, pores: Pores) -> PoreMoments | None:
     """Return None if fewer than `MIN_PORE_COUNT` pores face the camera."""
+    if len(pores.centers) < MIN_PORE_COUNT:
+        return None
     centers, saliences = pores.centers[:MAX_PORE_COUNT], pores.saliences[:MAX_PORE_COUNT]
     normals = _interpolate_normals(skin.image, relief.locate_points(centers))
     faces_camera = -normals[:, 2] >= np.cos(np.radians(MAX_TILT_DEGREES))
@@ -80,10 +82,15 @@ def measure_moments(skin: Skin, relief: Relief, pores: Pores) -> PoreMoments | N
 
 
 def _interpolate_normals(image: FaceImage, points: FloatArray) -> FloatArray:
-    x_offsets = points[:, :1].astype(np.float32) - image.landmarks[:, 0]
-    y_offsets = points[:, 1:].astype(np.float32) - image.landmarks[:, 1]
+    margin = 3 * NORMAL_SMOOTHING_MM * PIXELS_PER_MM
+    is_near = (image.landmarks > points.min(axis=0) - margin) & (
+        image.landmarks < points.max(axis=0) + margin
+    )
+    indices = np.flatnonzero(is_near.all(axis=1))
+    x_offsets = points[:, :1] - image.landmarks[indices, 0]
+    y_offsets = points[:, 1:] - image.landmarks[indices, 1]
     proximity = 1 / (1 + (x_offsets**2 + y_offsets**2) / (NORMAL_SMOOTHING_MM * PIXELS_PER_MM) ** 2)
-    normals = (proximity * proximity * proximity) @ image.landmark_normals.astype(np.float32)
+    normals = (proximity * proximity * proximity) @ image.landmark_normals[indices]
     return np.asarray(normals / np.linalg.norm(normals, axis=1, keepdims=True))
 
 

@@ -11,7 +11,6 @@ from stipple.analysis import face_image
 from stipple.analysis.face_image import ZONE_LABELS, DetailPatch
 from stipple.analysis.imaging import (
     blur_image,
-    compute_curvatures,
     compute_local_mean,
     trim_to_blocks,
 )
@@ -27,8 +26,6 @@ CAMERA_BLUR_VARIANCE_PX = 0.4
 MIN_ADDED_VARIANCE_PX = 0.12
 FINE_SIGMA_MM = 0.14
 """Added to the base, it matches a pore of 0.4 mm."""
-COARSE_SIGMA_MM = 0.38
-"""Tuned. A phone's noise and smoothing decide what finer detail shows."""
 TEXTURE_WINDOW_MM = 7
 """It holds about 20 pores."""
 
@@ -54,10 +51,6 @@ class Relief:
     def fine_curvature(self) -> FloatArray:
         """Positive in a pit, and negative on a glint."""
         return cv2.Laplacian(self.fine_contrast, -1, ksize=3, scale=1 / 8)
-
-    @cached_property
-    def coarse_curvatures(self) -> tuple[FloatArray, FloatArray]:
-        return compute_curvatures(blur_image(self.contrast, COARSE_SIGMA_MM * PIXELS_PER_MM))
 
     @cached_property
     def fine_texture(self) -> FloatArray:

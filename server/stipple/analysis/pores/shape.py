@@ -21,8 +21,10 @@ MAX_STREAKS = 0.12
 """Over the whole face, as from a motion of about 0.4 mm."""
 STREAK_GAIN = 0.5
 """The slope of elongation on streaks among one person's selfies."""
-MAX_WALL_SHADING = 0.7
+MAX_WALL_SHADING = 0.6
 """Beyond it, the shaded wall of a composited round pore reads as an elongated pore."""
+WALL_SHADING_NOISE = 0.35
+"""Below it, correcting real selfies makes them agree less."""
 MIN_FACE_SIGNIFICANCE = 1.64
 """A one-sided test at 95% that the photo shows pores, and not only noise."""
 MIN_ZONE_SIGNIFICANCE = 0.1
@@ -31,6 +33,8 @@ MIN_ZONE_SIGNIFICANCE = 0.1
 AXIS_DEGREES = {Zone.LEFT_CHEEK: -15, Zone.RIGHT_CHEEK: 15}
 """Pores stretch down the face, and on the cheeks a little outward, along the skin's tension lines."""
 FORESHORTENING_GAIN = 0.25
+WALL_GAIN = 0.44
+CRESCENT_GAIN = 2.0
 TAPER_ELONGATION_GAIN = 0.6
 """Tuned on rendered pores. A teardrop's moments center on its round end and understate its length."""
 REFERENCE_PIXELS_PER_MM = 10
@@ -74,24 +78,36 @@ def _measure_shape(
         return NoShapeReason.TOO_FEW_PORES
     if abs(moments.wall_shading) > MAX_WALL_SHADING:
         return NoShapeReason.SIDE_LIGHT
-    moments = moments._replace(elongation=moments.elongation - STREAK_GAIN * streaks)
+    moments = _correct_moments(moments, streaks)
     axis = skin.image.down_direction * cmath.rect(1, math.radians(AXIS_DEGREES.get(zone, 0)))
     # A reduced patch is sharper for its resolution than a photo that was taken at it.
     pixels_per_mm = math.sqrt(relief.patch.pixels_per_mm * skin.image.photo_pixels_per_mm)
     return _project_moments(moments, axis, min(pixels_per_mm, REFERENCE_PIXELS_PER_MM))
 
 
+def _correct_moments(moments: PoreMoments, streaks: complex) -> PoreMoments:
+    """Remove the elongation that streaks, the surface's tilt and side light add."""
+    # A shaded wall is a crescent, which lies across the light.
+    wall_contrast, light_angle = cmath.polar(moments.wall_shading)
+    crescent = -cmath.rect(max(wall_contrast - WALL_SHADING_NOISE, 0), 2 * light_angle)
+    bias = (
+        STREAK_GAIN * streaks + FORESHORTENING_GAIN * moments.foreshortening + WALL_GAIN * crescent
+    )
+    return moments._replace(elongation=moments.elongation - bias)
+
+
 def _project_moments(moments: PoreMoments, axis: complex, pixels_per_mm: float) -> ShapeEvidence:
     resolution_ratio = REFERENCE_PIXELS_PER_MM / pixels_per_mm
     gain = resolution_ratio**ELONGATION_RESOLUTION_EXPONENT
-    taper = (moments.taper / axis**3).real
-    elongation = (
-        (moments.elongation - FORESHORTENING_GAIN * moments.foreshortening) / axis**2
-    ).real
-    elongation += TAPER_ELONGATION_GAIN * max(taper - moments.elongation_error, 0)
+    taper = moments.taper / axis**3
+    elongation = (moments.elongation / axis**2).real
+    elongation += TAPER_ELONGATION_GAIN * max(taper.real - moments.elongation_error, 0)
+    # A pore that tapers sideways is a crescent under side light.
+    sideways_taper = abs(taper.imag) - max(taper.real, 0)
+    elongation -= CRESCENT_GAIN * max(sideways_taper - 2 * moments.elongation_error, 0)
     return ShapeEvidence(
         elongation=gain * elongation,
-        taper=taper * resolution_ratio**TAPER_RESOLUTION_EXPONENT,
+        taper=taper.real * resolution_ratio**TAPER_RESOLUTION_EXPONENT,
         standard_error=math.hypot(gain * moments.elongation_error, LIGHT_ERROR),
     )
 

@@ -20,7 +20,8 @@ def measure_streaks(relief: Relief, pores: Pores) -> complex:
     is_pore = np.zeros_like(relief.mask)
     is_pore[pores.centers[:, 1], pores.centers[:, 0]] = True
     is_between_pores = relief.mask & ~dilate_mask(is_pore, PORE_EXCLUSION_RADIUS_MM * PIXELS_PER_MM)
-    x_gradient = cv2.Scharr(relief.fine_curvature, -1, 1, 0)[is_between_pores]
-    y_gradient = cv2.Scharr(relief.fine_curvature, -1, 0, 1)[is_between_pores]
+    indices = np.flatnonzero(is_between_pores)[::3]
+    x_gradient = cv2.Scharr(relief.fine_curvature, -1, 1, 0).take(indices)
+    y_gradient = cv2.Scharr(relief.fine_curvature, -1, 0, 1).take(indices)
     xx, yy, xy = x_gradient @ x_gradient, y_gradient @ y_gradient, x_gradient @ y_gradient
     return complex(yy - xx, -2 * xy) / float(xx + yy + EPSILON)

@@ -14,6 +14,8 @@ from stipple.analysis import face_image
 from stipple.analysis.imaging import (
     EPSILON,
     average_blocks,
+    blur_image,
+    compute_curvatures,
     compute_flat_indices,
     compute_weighted_mean,
     enlarge_image,
@@ -31,19 +33,23 @@ from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, Mask
 
+CELL_CENTERS = (slice(PIXELS_PER_MM // 2, None, PIXELS_PER_MM),) * 2
+"""Selects one pixel for each mm² of a relief."""
+COARSE_PIXELS_PER_MM = PIXELS_PER_MM // 2
+COARSE_SIGMA_PX = 0.95
+"""Tuned, for a total blur near 0.4 mm. A phone's noise and smoothing decide what finer detail shows."""
 LINE_PENALTY = 0.5
 """At 1, a line has no depth, but neither has much of an elongated pore."""
 SALIENCE_RANGE = (1.4, 4.4)
 """Pit depths over the mean relief. A pixel counts from the first, and no more from the second."""
-MATTE_GLINT_CURVATURE = 0.002
+MATTE_GLINT_CURVATURE = 0.005
 """Tuned. Weaker specks are the noise of an ordinary selfie."""
 FULL_EXCESS = 0.06
 """Near this mean, the relief is all pores, and only its depth tells more."""
 PIT_EXPONENT = 1.7
-GRAIN_EXPONENT = 0.32
-SHADING_EXPONENT = 0.2
-"""Tuned. Sharpening and noise raise the finest grain, defocus lowers it, and hard light adds depth."""
-FACE_WEIGHT = 0.25
+GRAIN_EXPONENT = 0.3
+"""Tuned. Sharpening and noise raise the finest grain with the depth, and defocus lowers both."""
+FACE_WEIGHT = 0.3
 """Tuned. A zone's own reading is noisy enough that the other zones improve it."""
 MIN_GRAIN = 0.005
 """The grain of rounding to 8 bits."""
@@ -57,11 +63,11 @@ def measure_pore_visibility(
     values, weights = np.zeros((2, *mark_mask[face_image.MM_GRID].shape), np.float32)
     zone_values = {}
     for zone, relief in reliefs.items():
-        rows, columns = np.indices(np.floor_divide(relief.mask.shape, PIXELS_PER_MM))
+        zone_weights = relief.mask[CELL_CENTERS].astype(np.float32)
+        rows, columns = np.indices(zone_weights.shape)
         points = relief.locate_points((np.dstack([columns, rows]) + 0.5) * PIXELS_PER_MM)
-        zone_weights = average_blocks(relief.mask.astype(np.float32), PIXELS_PER_MM)
         zone_weights[sample_map(mark_mask, points)] *= MARK_WEIGHT
-        visibility = _map_visibility(relief, zone_weights) / skin.shading_contrast**SHADING_EXPONENT
+        visibility = _map_visibility(relief, zone_weights)
         zone_values[zone] = float(np.average(visibility, weights=zone_weights))
 
         is_core = zone_weights > 0
@@ -79,16 +85,21 @@ def _blend_with_face(zone_values: dict[Zone, float]) -> dict[Zone, float]:
 
 def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
     """Return a map at 1 px/mm, like `weights`, whose weighted mean is the zone's value."""
-    curvature, anisotropy = relief.coarse_curvatures
-    depth = average_blocks(np.abs(curvature), PIXELS_PER_MM)
+    coarse_contrast = blur_image(cv2.pyrDown(relief.fine_contrast), COARSE_SIGMA_PX)
+    curvature, anisotropy = compute_curvatures(coarse_contrast)
+    depth = average_blocks(np.abs(curvature), COARSE_PIXELS_PER_MM)
     depth = compute_weighted_mean(depth, weights, TEXTURE_WINDOW_MM).clip(EPSILON)
-    grain = average_blocks(np.abs(cv2.Laplacian(relief.contrast, -1, ksize=3)), PIXELS_PER_MM)
-    salience = (curvature - LINE_PENALTY * anisotropy) / enlarge_image(depth, PIXELS_PER_MM)
-    excess = average_blocks(salience.clip(*SALIENCE_RANGE) - SALIENCE_RANGE[0], PIXELS_PER_MM)
+    grain = average_blocks(
+        np.abs(cv2.Laplacian(relief.contrast, -1, ksize=3)[::2, ::2]), COARSE_PIXELS_PER_MM
+    )
+    salience = (curvature - LINE_PENALTY * anisotropy) / enlarge_image(depth, COARSE_PIXELS_PER_MM)
+    excess = average_blocks(
+        salience.clip(*SALIENCE_RANGE) - SALIENCE_RANGE[0], COARSE_PIXELS_PER_MM
+    )
 
     log_depth = np.log(depth) - GRAIN_EXPONENT * np.log(grain + MIN_GRAIN)
     # Glints hide pits, so their fraction is read mostly from the skin that has the fewest.
-    glints = average_blocks(np.minimum(curvature + anisotropy, 0) ** 2, PIXELS_PER_MM)
+    glints = average_blocks(np.minimum(curvature + anisotropy, 0) ** 2, COARSE_PIXELS_PER_MM)
     glints = compute_weighted_mean(glints, weights, TEXTURE_WINDOW_MM)
     matte_weights = weights / (glints.clip(0) + MATTE_GLINT_CURVATURE**2)
     pit_factor = np.tanh(np.average(excess, weights=matte_weights) / FULL_EXCESS) ** PIT_EXPONENT
