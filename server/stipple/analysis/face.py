@@ -12,6 +12,7 @@ from stipple.photos.decoding import Box
 RIGHT_EYE_CORNERS = [33, 133]
 LEFT_EYE_CORNERS = [362, 263]
 EYE_DISTANCE_MM = 63.0
+"""The adult mean, which sets the scale of every face."""
 
 
 @dataclass(frozen=True)

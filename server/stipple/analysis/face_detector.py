@@ -15,6 +15,7 @@ ANCHOR_LAYERS = ((16, 2), (8, 6))
 """Cells per side and anchors per cell."""
 MIN_SCORE = 0.5
 MAX_OVERLAP = 0.3
+"""MediaPipe's defaults: a probability, and an intersection over union."""
 MAX_FACE_COUNT = 4
 
 

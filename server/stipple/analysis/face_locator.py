@@ -20,7 +20,8 @@ ENCLOSURE_RISE = 0.064
 ENCLOSURE_SIZE_RATIO = 1.07
 """The median position and size of the mesh's square in real selfies, relative to the detection."""
 MAX_CROP_OFFSET = 0.06
-"""A second pass on a closer crop would take a tenth of the analysis and change little."""
+MIN_FINAL_PRESENCE = 18
+"""After so close a crop and so certain a fit, a second pass would change little."""
 MIN_CERTAIN_SCORE = 0.75
 MIN_CERTAIN_PRESENCE = 7
 """One model must be certain. A tattooed forearm gave 0.69 and 4, and real faces at least 9."""
@@ -43,8 +44,13 @@ class FaceLocator:
         """Return None if there is no face at `detection`."""
         crop = _estimate_enclosure(detection)
         face = self._fit_mesh(photo, crop)
-        if face and _measure_offset(crop, enclosure := _enclose_face(face)) > MAX_CROP_OFFSET:
-            face = self._fit_mesh(photo, enclosure)
+        if face:
+            enclosure = _enclose_face(face)
+            if (
+                face.presence < MIN_FINAL_PRESENCE
+                or _measure_offset(crop, enclosure) > MAX_CROP_OFFSET
+            ):
+                face = self._fit_mesh(photo, enclosure)
         if face and (detection.score >= MIN_CERTAIN_SCORE or face.presence >= MIN_CERTAIN_PRESENCE):
             return face
         return None

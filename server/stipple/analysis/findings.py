@@ -20,6 +20,7 @@ MIN_REGION_AREA_MM2 = 20
 OUTLINE_TOLERANCE_MM = 0.7
 """Smaller regions and finer outlines do not show on a phone's screen."""
 DECIMAL_COUNT = 4
+"""Half a pixel of a 12 MP photo."""
 
 
 def locate_findings(

@@ -21,8 +21,9 @@ from stipple.photos.arrays import FloatArray, IntArray, Mask
 CELL_WIDTH_MM = 7
 """The window around a cell of the zone map, which is a little wider than the cell."""
 RIM_RADIUS_RATIO = 2
+"""A mark still darkens the blurred photo at this multiple of its radius."""
 CHEEKS = (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
-OTHER_CHEEK_WEIGHT = 0.35
+OTHER_CHEEK_WEIGHT = 0.3
 """Side light changes the cheeks in opposite ways. Below 0.5, a real difference keeps its sign."""
 
 

@@ -128,7 +128,7 @@ def measure_noise(image: FaceImage, lighting: Lighting, grain: Grain) -> float:
 
 
 def _map_grain(patch: DetailPatch) -> FloatArray:
-    """Return each block's sigma, from a mixed derivative that ignores shading and straight lines."""
+    """Return each block's sigma, from a mixed derivative that ignores shading and lines."""
     detail = np.abs(cv2.Sobel(patch.luma, cv2.CV_32F, 1, 1, scale=math.sqrt(math.pi / 2) / 2))
     return average_blocks(detail, NOISE_BLOCK_PX)
 

@@ -55,7 +55,7 @@ class Skin:
 
     @cached_property
     def log_green(self) -> FloatArray:
-        """Both melanin and blood have more contrast in green than in red, and less noise than in blue."""
+        """Marks have more contrast in green than in red, and less noise than in blue."""
         return cv2.extractChannel(self.log_rgb, 1)
 
     @cached_property

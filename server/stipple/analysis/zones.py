@@ -86,4 +86,5 @@ MID_FACE_INDICES = [
 
 MESH_TOP_INDICES = [54, 103, 67, 109, 10, 338, 297, 332, 284]
 MESH_SECOND_ROW_INDICES = [68, 104, 69, 108, 151, 337, 299, 333, 298]
+"""The two highest rows of the mesh, from the subject's right."""
 # fmt: on

@@ -14,8 +14,8 @@ ROUND_PRIOR_ODDS = 3
 """Most real zones pool to round. These odds alone stay below `MIN_CONFIDENCE`."""
 MIN_ROUND_ELONGATION = -0.13
 """Pores that look this much wider than long show lines or overhead light, and not their shape."""
-MIN_TEARDROP_TAPER = 0.025
-"""Half the taper of rendered teardrops."""
+MIN_TEARDROP_TAPER = 0.02
+"""About half the taper of rendered teardrops."""
 MIN_CONFIDENCE = 0.8
 MIN_CLEAR_CONFIDENCE = 0.99
 MAX_CLEAR_STANDARD_ERROR = 0.035

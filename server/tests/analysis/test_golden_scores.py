@@ -12,11 +12,11 @@ from stipple.analysis.analyzer import ANALYZER_VERSION
 
 SCORES_BY_VERSION = {
     "2.0": [
-        [73, 47, 2, 41, 47, 19],
-        [64, 57, 10, 30, 39, 67],
-        [82, 20, 22, 8, 0, 0],
-        [82, 19, 1, 67, 0, 1],
-        [77, 29, 2, 30, 60, 26],
+        [63, 45, 2, 42, 49, 21],
+        [46, 57, 10, 37, 35, 67],
+        [75, 20, 22, 6, 0, 0],
+        [76, 17, 1, 66, 0, 1],
+        [67, 28, 2, 30, 59, 26],
     ],
 }
 """One row for each `Zone`, and one column for each `Metric`."""

@@ -20,7 +20,7 @@ from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray
 
 THRESHOLD_PER_TEXTURE = 6
-THRESHOLD_PER_GRAIN = 1.1
+THRESHOLD_PER_GRAIN = 1.3
 RING_SPREAD_WEIGHT = 0.3
 """Tuned: the depth that texture, pores with noise, and creases can account for."""
 CHIN_GRAIN_FACTOR = 1.3

@@ -30,7 +30,7 @@ MAX_THRESHOLD = 0.3
 DEPTH_RAMP = (0.02, 0.2)
 """Tuned: the contrast beyond the threshold, over which a dot grows into a blackhead."""
 MIN_LISTED_WEIGHT = 0.15
-MIN_CERTAIN_WEIGHT = 0.7
+MIN_CERTAIN_WEIGHT = 0.45
 """From the first weight a dot is drawn, and from the second it is no pore or spot."""
 
 

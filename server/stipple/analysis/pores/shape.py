@@ -31,12 +31,12 @@ MIN_ZONE_SIGNIFICANCE = 0.1
 """Given that it does, the zone must have more dark peaks than bright ones."""
 
 AXIS_DEGREES = {Zone.LEFT_CHEEK: -15, Zone.RIGHT_CHEEK: 15}
-"""Pores stretch down the face, and on the cheeks a little outward, along the skin's tension lines."""
+"""Pores stretch down the face, and on the cheeks a little outward, along the tension lines."""
 FORESHORTENING_GAIN = 0.25
 WALL_GAIN = 0.44
 CRESCENT_GAIN = 2.0
 TAPER_ELONGATION_GAIN = 0.6
-"""Tuned on rendered pores. A teardrop's moments center on its round end and understate its length."""
+"""Tuned on rendered pores. A teardrop's moments understate its length."""
 REFERENCE_PIXELS_PER_MM = 10
 ELONGATION_RESOLUTION_EXPONENT = 0.5
 TAPER_RESOLUTION_EXPONENT = 1.5

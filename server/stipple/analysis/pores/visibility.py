@@ -37,7 +37,7 @@ CELL_CENTERS = (slice(PIXELS_PER_MM // 2, None, PIXELS_PER_MM),) * 2
 """Selects one pixel for each mm² of a relief."""
 COARSE_PIXELS_PER_MM = PIXELS_PER_MM // 2
 COARSE_SIGMA_PX = 0.95
-"""Tuned, for a total blur near 0.4 mm. A phone's noise and smoothing decide what finer detail shows."""
+"""Tuned, for a total blur near 0.4 mm. Finer detail is mostly the phone's noise or smoothing."""
 LINE_PENALTY = 0.5
 """At 1, a line has no depth, but neither has much of an elongated pore."""
 SALIENCE_RANGE = (1.4, 4.4)
