@@ -86,6 +86,14 @@ def test_open_graph_restores_a_truncated_price():
     assert find_prices(tags + build_offer(3, "EUR"), "EUR") == [Decimal("3.49")]
 
 
+@pytest.mark.parametrize("property_name", ["referenceQuantity", "priceType"])
+def test_stated_unit_price_or_former_price_is_skipped(property_name):
+    specifications = [{"price": 25.98, property_name: "any"}, {"price": 12.99}]
+    body = build_json_ld(offers={"priceCurrency": "USD", "priceSpecification": specifications})
+
+    assert find_prices(body) == [Decimal("12.99")]
+
+
 def test_delivery_threshold_alone_is_no_price():
     assert find_prices(f"{HEADLINE}<p>Free delivery over $35</p>") == []
 
