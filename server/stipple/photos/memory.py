@@ -1,7 +1,6 @@
 """Bounds the memory that all photos in one process use at once."""
 
 import ctypes
-import gc
 import platform
 import traceback
 from collections.abc import Iterator
@@ -60,8 +59,9 @@ def reserve_photo_memory(photo: bytes, working_bytes: int) -> Iterator[None]:
     with suppress(PhotoRejectedError):
         decoding_bytes += estimate_decoding_bytes(open_photo(photo))
     with PHOTO_MEMORY.reserve_bytes(decoding_bytes + working_bytes):
-        if decoding_bytes > MAX_DECODING_BYTES / 4:
-            _release_unused_memory()
+        if GLIBC and decoding_bytes > MAX_DECODING_BYTES / 4:
+            # A large photo is mapped anew, in addition to what the heap keeps from earlier work.
+            GLIBC.malloc_trim(0)
         try:
             yield
         except Exception as error:
@@ -72,13 +72,6 @@ def reserve_photo_memory(photo: bytes, working_bytes: int) -> Iterator[None]:
 def reserve_transfer_memory(byte_count: int = MAX_PHOTO_BYTES) -> AbstractContextManager[None]:
     """Wait for the memory to store or load a file. Do not nest it with another reservation."""
     return PHOTO_MEMORY.reserve_bytes(TRANSFER_COPY_COUNT * byte_count)
-
-
-def _release_unused_memory() -> None:
-    """A large photo is mapped anew, in addition to what the heap keeps from earlier work."""
-    gc.collect()
-    if GLIBC:
-        GLIBC.malloc_trim(0)
 
 
 def _release_traceback_locals(error: BaseException | None) -> None:
