@@ -1,10 +1,10 @@
-import familyCases from '../../../server/tests/ingredients/active_family_cases.json';
 import {
   activeFamilies,
   findActiveFamilies,
   findActiveIngredients,
   suggestActiveIngredients,
 } from './activeIngredients';
+import familyCases from '../../../server/tests/ingredients/active_family_cases.json';
 
 describe('findActiveIngredients in a product name', () => {
   it.each([
