@@ -1,4 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import { api } from '@/api/generated/api';
 
 /** The latest `UserProfile.historyDeletedAt` for which this device has erased its copies. */
 export const historyErasureSlice = createSlice({
@@ -12,3 +14,6 @@ export const historyErasureSlice = createSlice({
 
 export const { historyErased } = historyErasureSlice.actions;
 export const { selectErasedUntil } = historyErasureSlice.selectors;
+
+/** Matches a deletion of the history, on this device or on another. */
+export const isHistoryDeleted = isAnyOf(api.endpoints.deleteHistory.matchFulfilled, historyErased);

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api } from '@/api/generated/api';
-import { historyErased } from '@/features/settings/historyErasureSlice';
+import { isHistoryDeleted } from '@/features/settings/historyErasureSlice';
 
 import type { LightSummary } from '../positioning/lighting';
 
@@ -22,8 +22,7 @@ export const usualLightSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(historyErased, () => [])
-      .addMatcher(api.endpoints.deleteHistory.matchFulfilled, () => [])
+      .addMatcher(isHistoryDeleted, () => [])
       .addMatcher(api.endpoints.deleteScan.matchFulfilled, (records, { meta }) =>
         records.filter(({ scanId }) => scanId !== meta.arg.originalArgs.scanId),
       ),
