@@ -1,5 +1,7 @@
 """Profile updates that keep the changes made on the user's other devices."""
 
+from typing import Any
+
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
@@ -8,6 +10,8 @@ from stipple.accounts.models import Profile, UserSession
 from stipple.accounts.schemas import MAX_AVOID_TERMS, ProfileLists, ProfileUpdate
 from stipple.core.errors import DomainError
 from stipple.core.schemas import Currency
+
+ADDITIVE_FIELDS = {*ProfileLists.model_fields, "has_sensitive_skin", "has_dry_skin"}
 
 
 def _fold_case(entries: list[str]) -> set[str]:
@@ -22,6 +26,10 @@ def merge_lists(base: list[str], edited: list[str], stored: list[str]) -> list[s
         *(entry for entry in edited if entry.casefold() not in removed_elsewhere),
         *(entry for entry in stored if entry.casefold() in added_elsewhere),
     ]
+
+
+def _select_additions(changes: dict[str, Any]) -> dict[str, Any]:
+    return {name: value for name, value in changes.items() if name in ADDITIVE_FIELDS and value}
 
 
 def mark_profile_read(session: Session, user_session: UserSession) -> None:
@@ -42,6 +50,9 @@ def apply_profile_update(
 
     changes = profile_update.model_dump(exclude_none=True)
     base_lists = changes.pop("base_lists", {})
+    if profile_update.is_onboarded and profile.is_onboarded and user_session.has_stale_profile:
+        # Onboarding sends its defaults too, and another device has finished it first.
+        changes = _select_additions(changes)
     for name in changes.keys() & ProfileLists.model_fields.keys():
         stored = getattr(profile, name)
         # Without a base, a stale session's removals cannot be told from entries it never saw.

@@ -2,7 +2,18 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.accounts.api import create_session_client, get_error
+from tests.accounts.api import create_session_client, get_error, sign_in_by_email
+
+DEFAULT_ANSWERS = {
+    "goals": [],
+    "avoidIngredients": [],
+    "budgetMonthly": 60,
+    "currency": "USD",
+    "hasSensitiveSkin": False,
+    "hasDrySkin": False,
+    "consentAiGuidance": False,
+    "consentDeepResearch": False,
+}
 
 
 @pytest.fixture
@@ -14,6 +25,17 @@ def user(create_user):
 def second_phone(client, user):
     email = user.client.get("/profile").json()["email"]
     return create_session_client(client, client.post("/dev/sessions", json={"email": email}).json())
+
+
+@pytest.fixture
+def onboarding_phones(client):
+    return [create_session_client(client, sign_in_by_email(client)) for _ in range(2)]
+
+
+def finish_onboarding(client, **answers):
+    base_lists = {"goals": [], "avoidIngredients": []}
+    body = {**DEFAULT_ANSWERS, **answers, "isOnboarded": True, "baseLists": base_lists}
+    return client.patch("/profile", json=body).raise_for_status().json()
 
 
 def save_avoid_list(client, terms, base_terms=None):
@@ -152,3 +174,30 @@ def test_merged_list_over_the_limit_is_refused(user, second_phone):
     response = save_avoid_list(second_phone, ["Lanolin", "Talc"], ["Lanolin"])
 
     assert get_error(response) == (422, "avoid_list_full")
+
+
+def test_onboarding_on_a_second_phone_overwrites_no_answer(onboarding_phones):
+    first_phone, second_phone = onboarding_phones
+    expected_profile = finish_onboarding(
+        first_phone, budgetMonthly=25, currency="EUR", hasDrySkin=True, consentAiGuidance=True
+    )
+
+    profile = finish_onboarding(second_phone, budgetMonthly=90, consentDeepResearch=True)
+
+    assert profile == expected_profile
+
+
+def test_onboarding_on_a_second_phone_adds_its_lists_and_skin_context(onboarding_phones):
+    first_phone, second_phone = onboarding_phones
+    finish_onboarding(first_phone, avoidIngredients=["Peanut"])
+
+    profile = finish_onboarding(second_phone, avoidIngredients=["Talc"], hasSensitiveSkin=True)
+
+    assert (profile["avoidIngredients"], profile["hasSensitiveSkin"]) == (["Talc", "Peanut"], True)
+
+
+def test_onboarding_repeated_on_one_phone_stores_the_later_answers(onboarding_phones):
+    phone = onboarding_phones[0]
+    finish_onboarding(phone, consentAiGuidance=True)
+
+    assert finish_onboarding(phone)["consentAiGuidance"] is False

@@ -106,6 +106,19 @@ test('the pregnancy choice reaches the server only as avoid terms', async () => 
   expect(JSON.stringify(app.requestSpy.mock.calls)).not.toMatch(/pregnan/i);
 });
 
+test.each([
+  ['says so', { budgetMonthly: 25 }, 1],
+  ['says nothing', {}, 0],
+])('%s if the server kept %j from another phone', async (_, keptAnswers, expectedToastCount) => {
+  app.responses['PATCH /profile'] = { data: { ...app.profile, ...keptAnswers, isOnboarded: true } };
+  await pressControl('Next');
+  await fillField('Budget per month', '60 usd');
+
+  await pressButtons('Next', 'Next', 'Finish');
+
+  expect(screen.queryAllByText(/from your other phone/)).toHaveLength(expectedToastCount);
+});
+
 test('stays open and says why if the save fails', async () => {
   app.responses['PATCH /profile'] = 'unreachable';
 

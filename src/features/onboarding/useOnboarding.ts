@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { getSuggestedBudget } from '@/features/profile/budgetPresets';
@@ -9,6 +10,7 @@ import { useBudgetInput } from '@/features/profile/useBudgetInput';
 import { useSaveProfile } from '@/features/profile/useSaveProfile';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useAppDispatch } from '@/state/thunks';
+import { showToast } from '@/state/toast';
 
 import {
   answersChanged,
@@ -19,10 +21,19 @@ import {
 
 export const STEPS = ['goals', 'budget', 'skin', 'consents'] as const;
 
+/** The server keeps another device's values of these, if it finished onboarding first. */
+const UNMERGED_FIELDS = [
+  'budgetMonthly',
+  'currency',
+  'consentAiGuidance',
+  'consentDeepResearch',
+] as const;
+
 export type Onboarding = ReturnType<typeof useOnboarding>;
 
 /** Keeps the answers of every step on the device, and saves them to the profile at the end. */
 export function useOnboarding() {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { stepIndex, answers } = useSelector(selectOnboarding);
   const { budget: storedBudget, ...otherAnswers } = answers;
@@ -32,7 +43,7 @@ export function useOnboarding() {
     avoidInput.setTerms(terms);
     return true;
   });
-  const { saveProfile, isSaving, error } = useSaveProfile();
+  const { sendUpdate, isSaving, error } = useSaveProfile();
   const step = STEPS[stepIndex] ?? STEPS[0];
 
   useEffect(() => {
@@ -57,11 +68,14 @@ export function useOnboarding() {
   }
 
   async function saveAnswers() {
-    const isSaved = await saveProfile(
-      { ...otherAnswers, ...budgetInput.commitBudget(), isOnboarded: true },
-      { goals: [], avoidIngredients: [] },
-    );
-    if (isSaved) void notificationAsync(NotificationFeedbackType.Success);
+    const changes = { ...otherAnswers, ...budgetInput.commitBudget(), isOnboarded: true };
+    const baseLists = { goals: [], avoidIngredients: [] };
+    const profile = await sendUpdate({ ...changes, baseLists });
+    if (!profile) return;
+    void notificationAsync(NotificationFeedbackType.Success);
+    if (UNMERGED_FIELDS.some((name) => profile[name] !== changes[name])) {
+      dispatch(showToast({ message: t('account.onboarding.finishedElsewhere') }));
+    }
   }
 
   return {

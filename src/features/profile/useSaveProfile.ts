@@ -21,10 +21,11 @@ export function useSaveProfile() {
     );
   }
 
-  async function sendUpdate(profileUpdate: ProfileUpdate): Promise<boolean> {
+  /** Resolves to the stored profile, or to undefined if the request fails. */
+  async function sendUpdate(profileUpdate: ProfileUpdate): Promise<UserProfile | undefined> {
     const { data: profile } = await updateProfile({ profileUpdate });
     if (profile) updateCachedProfile(profile);
-    return profile !== undefined;
+    return profile;
   }
 
   /**
@@ -33,15 +34,16 @@ export function useSaveProfile() {
    */
   async function saveProfile(changes: ProfileChanges, baseLists?: ProfileLists): Promise<boolean> {
     const patch = updateCachedProfile(changes);
-    const isSaved = await sendUpdate({ ...changes, baseLists });
+    const isSaved = Boolean(await sendUpdate({ ...changes, baseLists }));
     if (!isSaved) patch.undo();
     return isSaved;
   }
 
   /** Adds `terms` to the stored avoid list, whatever it holds. Resolves to false on failure. */
-  function addAvoidTerms(terms: readonly string[]): Promise<boolean> {
-    return sendUpdate({ avoidIngredients: [...terms], baseLists: { avoidIngredients: [] } });
+  async function addAvoidTerms(terms: readonly string[]): Promise<boolean> {
+    const baseLists = { avoidIngredients: [] };
+    return Boolean(await sendUpdate({ avoidIngredients: [...terms], baseLists }));
   }
 
-  return { saveProfile, addAvoidTerms, isSaving: isLoading, error };
+  return { sendUpdate, saveProfile, addAvoidTerms, isSaving: isLoading, error };
 }

@@ -94,4 +94,5 @@ export const onboarding = {
   finish: 'Finish',
   signOut: 'Use another account',
   changeLater: 'You can change this later in Settings.',
+  finishedElsewhere: 'We kept the budget and sharing choices from your other phone.',
 } as const;
