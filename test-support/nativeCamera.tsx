@@ -18,6 +18,10 @@ export type CameraFault =
   | 'staysSmall'
   /** The change back fires `onMountError`. */
   | 'failsRebind'
+  /** Every capture at a reduced size never ends. */
+  | 'hangsWhenSmall'
+  /** The next capture never ends, and blocks its view. */
+  | 'hangsOnce'
   | 'hangsWithFlash'
   | 'rejectsFlash';
 
@@ -113,7 +117,12 @@ export class CameraView extends Component<CameraViewProps> {
     } = this;
     if (flash === 'screen' && hasFault('rejectsFlash')) throw new Error('Failed to capture image.');
     this.isCapturing = true;
-    if (flash === 'screen' && hasFault('hangsWithFlash')) return new Promise(() => undefined);
+    const isHanging =
+      hasFault('hangsOnce') ||
+      (hasFault('hangsWithFlash') && flash === 'screen') ||
+      (hasFault('hangsWhenSmall') && size !== FULL_SIZE);
+    nativeCamera.faults = nativeCamera.faults.filter((fault) => fault !== 'hangsOnce');
+    if (isHanging) return new Promise(() => undefined);
 
     const uri = `capture-${nativeCamera.captures.length}.jpg`;
     const idleDurationMs = performance.now() - this.idleSinceMs;

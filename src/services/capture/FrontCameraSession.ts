@@ -48,20 +48,6 @@ function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-/** `disposeResult` receives a result that arrives after the timeout. */
-function enforceCaptureTimeout<Result>(
-  capture: Promise<Result>,
-  disposeResult: (result: Result) => unknown,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      reject(new Error(`takePictureAsync did not settle within ${CAPTURE_TIMEOUT_MS} ms.`));
-      capture.then(disposeResult, () => undefined);
-    }, CAPTURE_TIMEOUT_MS);
-    capture.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
-
 function readOptics({ width, height, exif }: CameraCapturedPicture): CameraOptics {
   const focalLengthMm = Number(exif?.FocalLenIn35mmFilm ?? exif?.FocalLengthIn35mmFilm);
   const { min, max } = PLAUSIBLE_FOCAL_LENGTH_MM;
@@ -139,7 +125,7 @@ export class FrontCameraSession implements CameraSession {
       const capture = this.getView().takePictureAsync(SAMPLE_OPTIONS);
       return {
         capturedAtMs,
-        picture: await enforceCaptureTimeout(capture, (late) => late.release()),
+        picture: await this.awaitCapture(capture, (late) => late.release()),
       };
     });
     return saveFrame(picture, capturedAtMs);
@@ -173,15 +159,32 @@ export class FrontCameraSession implements CameraSession {
       return { uri: picture.uri, width: readOptics(picture).photoWidth, isFlashUsed };
     } catch (error) {
       if (!isFlashUsed) throw error;
-      // A capture that never ended blocks the native view.
-      await this.remountView();
       return this.capturePhoto(false);
     }
   }
 
   private async capturePicture(): Promise<CameraCapturedPicture> {
     const capture = this.getView().takePictureAsync(PHOTO_OPTIONS);
-    return enforceCaptureTimeout(capture, (late) => this.options.deleteFile(late.uri));
+    return this.awaitCapture(capture, (late) => this.options.deleteFile(late.uri));
+  }
+
+  /**
+   * A capture that never ends blocks every later one, so a timeout replaces the native view.
+   * `disposeResult` receives a result that arrives after the timeout.
+   */
+  private async awaitCapture<Result extends object>(
+    capture: Promise<Result>,
+    disposeResult: (result: Result) => unknown,
+  ): Promise<Result> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise<null>((resolve) => {
+      timer = setTimeout(() => resolve(null), CAPTURE_TIMEOUT_MS);
+    });
+    const result = await Promise.race([capture, timeout]).finally(() => clearTimeout(timer));
+    if (result !== null) return result;
+    capture.then(disposeResult).catch(() => undefined);
+    await (this.settings.pictureSize ? this.disableSizeChanges() : this.remountView());
+    throw new Error(`takePictureAsync did not settle within ${CAPTURE_TIMEOUT_MS} ms.`);
   }
 
   /** Neither platform reports a flash change, so the settling time also covers its delivery. */

@@ -134,6 +134,30 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     },
   );
 
+  it('samples again after a sample that never ends', async () => {
+    const camera = await openCamera();
+    nativeCamera.faults = ['hangsOnce'];
+    await expect(camera.sampleFrame()).rejects.toThrow('did not settle');
+
+    expect(await camera.sampleFrame()).toMatchObject({ flash: 'off' });
+  });
+
+  it('takes a second photo after one without the flash that never ends', async () => {
+    const camera = await openCamera();
+    nativeCamera.faults = ['hangsOnce'];
+    await expect(camera.takePhoto(false)).rejects.toThrow('did not settle');
+
+    expect((await camera.takePhoto(false)).size).toBe(FULL_SIZE);
+  });
+
+  it('samples after a measuring picture that never ends', async () => {
+    nativeCamera.faults = ['hangsOnce'];
+
+    const camera = await openCamera(NEW_PROFILE);
+
+    expect((await camera.sampleFrame()).size).toBe(FULL_SIZE);
+  });
+
   it('measures an unknown camera and deletes that picture', async () => {
     const camera = await openCamera(NEW_PROFILE);
 
@@ -211,6 +235,14 @@ describe('size changes on Android', () => {
     await camera.takePhoto();
 
     expect(camera.deleteTemporaryFile.mock.calls).toEqual([['capture-0.jpg']]);
+  });
+
+  it('samples at full size after a small sample that never ends', async () => {
+    nativeCamera.faults = ['hangsWhenSmall'];
+    const camera = await openCamera();
+    await expect(camera.sampleFrame()).rejects.toThrow('did not settle');
+
+    expect((await camera.sampleFrame()).size).toBe(FULL_SIZE);
   });
 
   it('samples at full size after a failed change', async () => {
