@@ -1,6 +1,8 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isAfter } from 'date-fns/isAfter';
 
 import { api } from '@/api/generated/api';
+import { historyErased } from '@/features/settings/historyErasureSlice';
 
 import type { LightSummary } from './positioning/lighting';
 
@@ -61,11 +63,17 @@ export const captureQueueSlice = createSlice({
       captures.filter(({ id }) => id !== captureId),
   },
   extraReducers: (builder) =>
-    builder.addMatcher(api.endpoints.deleteScan.matchFulfilled, (captures, { meta }) =>
-      captures.filter(
-        ({ state }) => state.status !== 'ready' || state.scanId !== meta.arg.originalArgs.scanId,
+    builder
+      .addCase(historyErased, (captures, { payload: deletedAt }) =>
+        captures.filter(
+          ({ state, capturedAt }) => state.status !== 'ready' || isAfter(capturedAt, deletedAt),
+        ),
+      )
+      .addMatcher(api.endpoints.deleteScan.matchFulfilled, (captures, { meta }) =>
+        captures.filter(
+          ({ state }) => state.status !== 'ready' || state.scanId !== meta.arg.originalArgs.scanId,
+        ),
       ),
-    ),
   selectors: {
     selectCaptures: createSelector([(captures: Capture[]) => captures], (captures) =>
       captures.filter(isCaptureVisible),

@@ -4,7 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { api } from '@/api/generated/api';
 import { ownershipToggled } from '@/features/planner/ownedStepsSlice';
 import { photoAdded, selectScanPhotos } from '@/features/report/photos/scanPhotosSlice';
-import { selectCaptures } from '@/features/scan/captureQueueSlice';
+import { captureQueued, selectCaptures } from '@/features/scan/captureQueueSlice';
 import { queueCapture } from '@/features/scan/queue/captureFiles';
 import { selectShelfItemCount, shelfActions } from '@/features/shelf/shelfSlice';
 import { launchAccountApp, renderAccountRoutes, type AccountApp } from '@test-support/accountApp';
@@ -139,6 +139,23 @@ describe('after another phone deletes the history', () => {
     await receiveDeletion();
 
     expect(selectScanPhotos(app.store.getState())).toMatchObject([{ scanId: 'later' }]);
+  });
+
+  test('only the notices of earlier ready scans are removed', async () => {
+    const capture = {
+      filePath: 'face.jpg',
+      timeZone: 'UTC',
+      isMirrored: false,
+      state: { status: 'ready', scanId: 'scan-1' },
+    } as const;
+    await flushUpdates(() => {
+      app.store.dispatch(captureQueued({ ...capture, id: 'earlier', capturedAt: '2026-10-31' }));
+      app.store.dispatch(captureQueued({ ...capture, id: 'later', capturedAt: '2026-11-02' }));
+    });
+
+    await receiveDeletion();
+
+    expect(selectCaptures(app.store.getState())).toMatchObject([{ id: 'later' }]);
   });
 
   test('a capture that was never sent is kept', async () => {
