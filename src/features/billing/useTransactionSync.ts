@@ -2,14 +2,12 @@ import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { subscribeToForeground } from '@/services/appState';
+import { computeBackoffMs } from '@/services/backoff';
 import { useIsOnline } from '@/state/device';
 import { useAppDispatch } from '@/state/thunks';
 
 import { useBilling } from './billingApi';
 import { selectFailedSyncCount, syncFinished } from './transactionSyncSlice';
-
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
  * Sends the store's transactions at start, on reconnection, on foreground and on a store event,
@@ -38,8 +36,7 @@ export function useTransactionSync(): void {
 
   useEffect(() => {
     if (!isOnline || failedSyncCount === 0) return;
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failedSyncCount - 1), MAX_RETRY_DELAY_MS);
-    const timeout = setTimeout(syncTransactions, delayMs);
+    const timeout = setTimeout(syncTransactions, computeBackoffMs(failedSyncCount));
     return () => clearTimeout(timeout);
   }, [failedSyncCount, isOnline, syncTransactions]);
 }

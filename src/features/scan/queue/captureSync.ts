@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { ApiError } from '@/api/errors';
 import { api } from '@/api/generated/api';
 import { adoptScanPhoto } from '@/features/report/photos/scanPhotoFiles';
+import { computeBackoffMs } from '@/services/backoff';
 import type { AppThunk } from '@/state/thunks';
 
 import { blurReported } from '../camera/cameraSlice';
@@ -18,8 +19,6 @@ import { requestNextState } from './captureRequests';
 import { lightRecorded } from '../usualLight/usualLightSlice';
 
 const POLL_INTERVAL_MS = 400;
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 const FILE_ERROR: ApiError = { status: null, code: 'unknown' };
 
@@ -30,8 +29,7 @@ export interface CaptureSync {
 }
 
 function computeRetryDelayMs({ retryAfterSeconds = 0 }: ApiError, failureCount: number): number {
-  const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return Math.max(backoffMs, retryAfterSeconds * 1000);
+  return Math.max(computeBackoffMs(failureCount), retryAfterSeconds * 1000);
 }
 
 /** Uploads a capture and polls its scan until it ends, with one request in flight at most. */
