@@ -29,8 +29,9 @@ function OverlapRow({
   const { t } = useTranslation();
   const style = OVERLAP_STYLES[kind];
   const isSameIngredient = ingredient.toLowerCase() === shelfIngredient.toLowerCase();
+  const openItem = () => (item.id ? openShelfItem(item.id) : router.dismissTo('/routine'));
   return (
-    <Touchable onPress={() => openShelfItem(item.id)} className="flex-row items-center gap-3 py-3">
+    <Touchable onPress={openItem} className="flex-row items-center gap-3 py-3">
       <View className="self-start">
         <IconTile {...style} />
       </View>

@@ -1,11 +1,14 @@
 import { renderRouter, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import type { ProductReport } from '@/api/generated/api';
+import { copyPlan, routineSlice } from '@/features/routine/routineSlice';
 import { shelfActions } from '@/features/shelf/shelfSlice';
 import type { ShelfItem } from '@/features/shelf/types';
 import { launchTestApp } from '@test-support/app';
 import { buildConflict, buildMatch } from '@test-support/comparison';
 import { flushUpdates, pressControl } from '@test-support/interactions';
+import { buildPlan } from '@test-support/planner';
 import { buildProductReport } from '@test-support/products';
 import { buildShelfItem } from '@test-support/shelfItems';
 
@@ -64,6 +67,32 @@ describe('With your shelf', () => {
     expect(screen.getByText(/^Its retinol already does the job of the retinal/)).toBeOnTheScreen();
   });
 
+  it('names a clash with a step of the followed plan', async () => {
+    const { store } = await openReport(
+      { ingredients: ['Glycolic Acid'] },
+      { activeIngredients: [] },
+    );
+    const plan = copyPlan(buildPlan(), '2027-01-01');
+
+    await flushUpdates(() => store.dispatch(routineSlice.actions.followedPlanChanged(plan)));
+
+    expect(screen.getByRole('button', { name: /Clashes with.*Retinol serum/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Pore Serum', 'No clash, nothing doubled'],
+    ['Gel Cleanser', 'Doubles up with'],
+  ])('%s beside a cleanser with the same acid gives %j', async (productName, expectedText) => {
+    const ingredients = ['Salicylic Acid'];
+
+    await openReport(
+      { productName, ingredients },
+      { productType: 'cleanser', activeIngredients: ingredients },
+    );
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it.each([{ productReportId: '1' }, { pausedAt: '2027-01-01' }])(
     'ignores an item with %j',
     async (itemFields) => {
@@ -81,12 +110,32 @@ describe('With your shelf', () => {
 });
 
 describe('Compare', () => {
+  afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
+
   it('does not offer the report itself', async () => {
     await openReport();
 
     await pressControl(/Compare with another product/);
 
     expect(screen.queryByText('Water Gel')).toBeNull();
+  });
+
+  it('says that the better product clashes with the shelf', async () => {
+    await openReport({ ingredients: ['Glycolic Acid'] });
+
+    await compareWithRoseCream();
+
+    expect(screen.getByText(/It does clash with a product that you use/)).toBeOnTheScreen();
+  });
+
+  it('names the product in each cell when large text stacks the columns', async () => {
+    const window = { width: 390, height: 844, scale: 3, fontScale: 1.4 };
+    jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+    await openReport();
+
+    await compareWithRoseCream();
+
+    expect(screen.getByLabelText('Rose Cream. Conflict: Parfum')).toHaveTextContent(/^Rose Cream/);
   });
 
   it('concludes in one sentence', async () => {

@@ -1,12 +1,14 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ProductReport } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { Badge, Card, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import { getDisplayName } from '@/features/products/productNames';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { buildRows, type CellLine } from './comparisonText';
 import {
@@ -17,6 +19,8 @@ import {
 } from './recommendation';
 
 const FACE_HEIGHT = 92;
+/** At a font scale of 1. In a narrower window, two columns would split ingredient names. */
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 const TONE_STYLES: Record<CellLine['tone'], { color: ColorToken; icon?: IconName }> = {
   good: { color: 'success', icon: 'checkmark' },
@@ -64,7 +68,13 @@ function ColumnHeader({ report, isWinner }: { report: ProductReport; isWinner: b
   );
 }
 
-function Cell({ report, lines }: { report: ProductReport; lines: CellLine[] }) {
+interface CellProps {
+  report: ProductReport;
+  lines: CellLine[];
+  isStacked: boolean;
+}
+
+function Cell({ report, lines, isStacked }: CellProps) {
   const { t } = useTranslation();
   const shownLines: CellLine[] =
     lines.length > 0 ? lines : [{ tone: 'neutral', text: t('comparison.cells.neutral') }];
@@ -74,8 +84,13 @@ function Cell({ report, lines }: { report: ProductReport; lines: CellLine[] }) {
       accessible
       role="group"
       aria-label={[getDisplayName(report), ...descriptions].join('. ')}
-      className="flex-1 gap-1"
+      className={clsx('gap-1', !isStacked && 'flex-1')}
     >
+      {isStacked && (
+        <Text variant="footnoteStrong" numberOfLines={2}>
+          {getDisplayName(report)}
+        </Text>
+      )}
       {shownLines.map(({ tone, text }) => {
         const { color, icon } = TONE_STYLES[tone];
         return (
@@ -101,6 +116,7 @@ interface ComparisonTableProps {
 }
 
 export function ComparisonTable({ products, winner }: ComparisonTableProps) {
+  const isStacked = useWindowDimensions().width < MIN_TWO_COLUMN_WIDTH * useFontScale();
   return (
     <Card className="gap-3">
       <View className="flex-row gap-4">
@@ -113,9 +129,9 @@ export function ComparisonTable({ products, winner }: ComparisonTableProps) {
           <Text role="heading" variant="overline" color="textMuted">
             {title}
           </Text>
-          <View className="flex-row gap-4">
+          <View className={isStacked ? 'gap-3' : 'flex-row gap-4'}>
             {products.map(({ report }, index) => (
-              <Cell key={index} report={report} lines={cells[index]!} />
+              <Cell key={index} report={report} lines={cells[index]!} isStacked={isStacked} />
             ))}
           </View>
         </View>

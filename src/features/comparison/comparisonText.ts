@@ -56,12 +56,14 @@ function describeWinner({ winner, other, reason }: Extract<Recommendation, { out
   const getName = ({ report }: ComparedProduct) =>
     (needsBrand && getFullName(report)) || getDisplayName(report);
   const helpedZones = listBenefits(winner.report).flatMap(({ zones }) => zones);
+  const advantage =
+    reason === 'avoided' && helpedZones.length > 0
+      ? t('comparison.reasons.avoidedAndHelps', { areas: describeAreas(helpedZones) })
+      : t(`comparison.reasons.${reason}`, { other: getName(other) });
+  const hasClash = winner.overlaps?.some(({ kind }) => kind === 'clash');
   return {
     headline: t('comparison.headlines.winner', { name: getName(winner) }),
-    reason:
-      reason === 'avoided' && helpedZones.length > 0
-        ? t('comparison.reasons.avoidedAndHelps', { areas: describeAreas(helpedZones) })
-        : t(`comparison.reasons.${reason}`, { other: getName(other) }),
+    reason: hasClash ? t('comparison.reasons.withClash', { advantage }) : advantage,
   };
 }
 

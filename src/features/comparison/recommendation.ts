@@ -7,7 +7,7 @@ export interface ComparedProduct {
   report: ProductReport;
   /** False if the report could be missing a conflict. */
   isFullyChecked: boolean;
-  /** Null if the shelf has no other product. */
+  /** Null if the user has no other product. */
   overlaps: ShelfOverlap[] | null;
 }
 

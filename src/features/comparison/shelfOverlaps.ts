@@ -4,17 +4,23 @@ import {
   findActiveIngredients,
 } from '@/features/ingredients/activeIngredients';
 import { findClashes } from '@/features/ingredients/clashes';
+import { inferProductType } from '@/features/shelf/inferProductType';
 import type { ShelfItem } from '@/features/shelf/types';
+
+export interface UsedProduct extends Pick<ShelfItem, 'name' | 'productType' | 'activeIngredients'> {
+  /** The shelf item's id, or null for a step of the followed plan that is not on the shelf. */
+  id: string | null;
+}
 
 export interface ShelfOverlap {
   kind: 'clash' | 'doubled';
-  item: ShelfItem;
+  item: UsedProduct;
   /** The active ingredient of the reported product. */
   ingredient: string;
   shelfIngredient: string;
 }
 
-function findItemClashes(actives: string[], item: ShelfItem): ShelfOverlap[] {
+function findItemClashes(actives: string[], item: UsedProduct): ShelfOverlap[] {
   return findClashes(actives, item.activeIngredients).map(({ first, second }) => ({
     kind: 'clash',
     item,
@@ -24,7 +30,7 @@ function findItemClashes(actives: string[], item: ShelfItem): ShelfOverlap[] {
 }
 
 /** Returns one overlap for each family that both products contain. */
-function findItemDoubles(actives: string[], item: ShelfItem): ShelfOverlap[] {
+function findItemDoubles(actives: string[], item: UsedProduct): ShelfOverlap[] {
   const families = new Set(actives.flatMap((active) => findActiveFamilies(active)));
   return [...families].flatMap((family) => {
     const isMember = (active: string) => findActiveFamilies(active).includes(family);
@@ -34,24 +40,18 @@ function findItemDoubles(actives: string[], item: ShelfItem): ShelfOverlap[] {
   });
 }
 
-/** The items of `shelfItems` that are not the reported product itself. */
-export function listOtherItems(
-  report: ProductReport,
-  shelfItems: readonly ShelfItem[],
-): ShelfItem[] {
-  return shelfItems.filter(({ productReportId }) => productReportId !== report.id);
-}
-
 /** Returns the clashes, and then the doubled active ingredients. */
 export function findShelfOverlaps(
   report: ProductReport,
-  shelfItems: readonly ShelfItem[],
+  items: readonly UsedProduct[],
 ): ShelfOverlap[] {
   const actives = findActiveIngredients(report.ingredients);
-  const items = listOtherItems(report, shelfItems);
+  // A cleanser is rinsed off, so it doubles only another cleanser.
+  const isCleanser = inferProductType(report.productName ?? '') === 'cleanser';
+  const comparableItems = items.filter((item) => (item.productType === 'cleanser') === isCleanser);
   return [
     ...items.flatMap((item) => findItemClashes(actives, item)),
-    ...items.flatMap((item) => findItemDoubles(actives, item)),
+    ...comparableItems.flatMap((item) => findItemDoubles(actives, item)),
   ];
 }
 

@@ -9,7 +9,7 @@ export const comparison = {
     kinds: { clash: 'Clashes with', doubled: 'Doubles up with' },
     clear: {
       label: 'No clash, nothing doubled',
-      description: 'Checked against the active ingredients on your shelf.',
+      description: 'Checked against the active ingredients that you use.',
     },
     unsure: {
       label: 'No clash in the part we read',
@@ -44,6 +44,7 @@ export const comparison = {
     skin: 'It has fewer ingredients that may not suit your skin.',
     shelf: 'It goes better with what is on your shelf.',
     matches: 'It has more of what your skin needs.',
+    withClash: '{{advantage}} It does clash with a product that you use.',
     tie: 'They suit you about equally, so go by price and feel.',
     neither: 'Each has something that you avoid, a banned ingredient or a safety notice.',
     unsure: "{{name}} isn't fully checked, so it could hide a conflict.",
