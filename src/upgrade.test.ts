@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 
 import { createBillingServices } from '@/services/billing';
 import { launchTestApp } from '@test-support/app';
@@ -9,6 +9,7 @@ import { MemoryNotifications } from '@test-support/shelfApp';
 // Every AsyncStorage record that the 1.1.0 app wrote for a sample account. Never edit it.
 import RECORDS from '@test-support/storage-1.1.0.json';
 
+const RECORDED_AT = new Date('2027-01-09T21:05:00Z');
 const USER_ID = '02839227-13ad-47a7-844d-a72e51ce0098';
 const SCAN_ID = '18ef294b-c67d-4938-a255-32704c914d84';
 const PRODUCT_REPORT_ID = '43e2e0fc-6ec4-42e2-a992-8bdde668cdf9';
@@ -17,6 +18,12 @@ const PLAN_ID = 'a1be4f86-25bf-440e-8c37-9a52f1cff9d8';
 const STORED_SLICES = Object.entries(RECORDS)
   .filter(([key]) => !key.includes('/responses/'))
   .map(([key, record]) => [key.split('/').at(-1)!, JSON.parse(record).value]);
+
+// Transforming every route can outlast a test's timeout, which does not apply at module scope.
+const routeContext = getMockContext('./app');
+routeContext.keys().forEach((routePath) => routeContext(routePath));
+
+beforeEach(() => jest.useFakeTimers({ now: RECORDED_AT }));
 
 async function launchOffline() {
   await AsyncStorage.multiSet(Object.entries(RECORDS));
