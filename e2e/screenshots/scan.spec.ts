@@ -78,7 +78,7 @@ test('usual light and poor light', async ({ page }) => {
 test('a file that is no photo', async ({ page }) => {
   await signIn(page, {}, '/scan');
   await chooseFacePhoto(page, Buffer.from('Shopping list'));
-  await expect(page.getByText("We can't show this file")).toBeVisible();
+  await expect(page.getByText("This file isn't a photo we can open")).toBeVisible();
   await captureScreen(page, 'scan-library-unreadable');
 });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import { createFace, createLitFrame } from '@test-support/capture';
 import { advanceTime, flushUpdates, pressControl, setAppState } from '@test-support/interactions';
@@ -15,6 +16,8 @@ beforeEach(() => {
   fixture = createScanFixture();
 });
 
+afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
+
 test('captions and speaks the instruction', async () => {
   fixture.capture.faceDetector.detectFaces.mockResolvedValue([DISTANT_FACE]);
 
@@ -22,6 +25,18 @@ test('captions and speaks the instruction', async () => {
 
   expect(screen.getByText('Move closer')).toBeOnTheScreen();
   expect(fixture.capture.speech.speak.mock.calls).toEqual([['Move closer.']]);
+});
+
+test.each([
+  [1, 1],
+  [1.4, 0],
+])('a small phone at a font scale of %d shows %d footnotes', async (fontScale, expectedCount) => {
+  const window = { width: 320, height: 568, scale: 2, fontScale };
+  jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+  await openCamera(fixture);
+
+  expect(screen.queryAllByText(/Our server deletes the photo/)).toHaveLength(expectedCount);
 });
 
 test('keeps the caption and stops the voice when muted', async () => {

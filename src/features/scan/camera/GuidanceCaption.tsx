@@ -24,15 +24,40 @@ function CheckBadge({ check, isPassed }: { check: Check; isPassed: boolean }) {
   );
 }
 
+function CheckBadges({ positioning }: { positioning: PositioningState | null }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap justify-center gap-2">
+      {positioning ? (
+        CHECKS.map((check) => (
+          <CheckBadge
+            key={check}
+            check={check}
+            isPassed={positioning.passedChecks.includes(check)}
+          />
+        ))
+      ) : (
+        <Badge label={t('scan.camera.guidanceUnavailable')} icon="information-circle-outline" />
+      )}
+    </View>
+  );
+}
+
 interface GuidanceCaptionProps {
   /** Null while guidance is unavailable. */
   positioning: PositioningState | null;
   isCapturing: boolean;
   isSilent: boolean;
+  hasChecks: boolean;
 }
 
 /** Shows and speaks the current instruction. */
-export function GuidanceCaption({ positioning, isCapturing, isSilent }: GuidanceCaptionProps) {
+export function GuidanceCaption({
+  positioning,
+  isCapturing,
+  isSilent,
+  hasChecks,
+}: GuidanceCaptionProps) {
   const { t } = useTranslation();
   const instruction = positioning ? positioning.instruction : 'manual';
   // The user must keep still until the photo exists, which is a second or two after the hold.
@@ -57,19 +82,7 @@ export function GuidanceCaption({ positioning, isCapturing, isSilent }: Guidance
       >
         {t(`scan.prompts.${prompt ?? 'starting'}.caption`)}
       </Text>
-      <View className="flex-row flex-wrap justify-center gap-2">
-        {positioning ? (
-          CHECKS.map((check) => (
-            <CheckBadge
-              key={check}
-              check={check}
-              isPassed={positioning.passedChecks.includes(check)}
-            />
-          ))
-        ) : (
-          <Badge label={t('scan.camera.guidanceUnavailable')} icon="information-circle-outline" />
-        )}
-      </View>
+      {hasChecks && <CheckBadges positioning={positioning} />}
     </View>
   );
 }

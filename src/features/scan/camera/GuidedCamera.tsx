@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button, Screen, Sheet, Text } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { CameraSession } from '@/services/capture/types';
 import { useServices } from '@/services/context';
 import { useAppDispatch } from '@/state/thunks';
@@ -22,6 +23,8 @@ import { UsualLightNote } from '../usualLight/UsualLightNote';
 
 /** The native camera can neither answer nor report an error, as when another app holds it. */
 const CAMERA_TIMEOUT_MS = 20_000;
+/** At a font scale of 1. A shorter window drops the checks and the footnote, to enlarge the oval. */
+const MIN_FULL_LAYOUT_HEIGHT = 500;
 
 function HelpSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation();
@@ -60,6 +63,7 @@ export function GuidedCamera({
     isHelpOpen ? null : session,
     submitPhoto,
   );
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT * useFontScale();
   const isCapturing = stage !== 'guiding';
   const isAwaitingCamera = isRunning && (session === null || isCapturing);
   const handleTimeout = useEffectEvent(onCameraError);
@@ -92,13 +96,14 @@ export function GuidedCamera({
             )}
           </Viewfinder>
           {positioning && canIgnoreLight(positioning) && !isCapturing && (
-            <ScanAnywayOffer onAccept={ignoreLight} />
+            <ScanAnywayOffer isStacked={isCompact} onAccept={ignoreLight} />
           )}
         </View>
         <GuidanceCaption
           positioning={positioning}
           isCapturing={isCapturing}
           isSilent={isHelpOpen}
+          hasChecks={!isCompact}
         />
         <CameraControls
           isCameraReady={session !== null}
@@ -107,7 +112,7 @@ export function GuidedCamera({
           onTakePhoto={takePhoto}
           onShowHelp={() => setIsHelpOpen(true)}
         />
-        <PrivacyFootnote />
+        {!isCompact && <PrivacyFootnote />}
       </View>
       <HelpSheet isOpen={isHelpOpen} onClose={() => setIsHelpOpen(false)} />
     </Screen>

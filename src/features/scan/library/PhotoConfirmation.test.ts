@@ -70,7 +70,7 @@ test("Android's back button returns to the scan", async () => {
 
 test.each([
   ['a small landscape', { width: 800, height: 600 }, "We can't see a face"],
-  ['a text file', { width: -1, height: -1 }, "We can't show this file"],
+  ['a text file', { width: -1, height: -1 }, "This file isn't a photo we can open"],
 ])('names the fault of %s', async (_, size, expectedWarning) => {
   Object.assign(fixture.libraryPhoto, size);
   await openScan(fixture);
@@ -78,6 +78,17 @@ test.each([
   await pressControl('Choose a photo');
 
   expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
+});
+
+test('a file that is sent anyway gets the cause from the server', async () => {
+  Object.assign(fixture.libraryPhoto, { width: 0, height: 0 });
+  fixture.scanResponse = { data: { id: 'scan-1', status: 'failed', errorCode: 'unreadable_file' } };
+  await openScan(fixture);
+  await pressControl('Choose a photo');
+
+  await pressControl('Send it anyway');
+
+  expect(await screen.findByText(/isn't really a JPEG/)).toBeOnTheScreen();
 });
 
 test("a blurred library photo does not change the camera's distance", async () => {

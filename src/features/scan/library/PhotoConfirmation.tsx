@@ -7,8 +7,8 @@ import { findExceededLimit } from '@/api/photoLimits';
 import {
   Banner,
   Button,
+  EmptyState,
   ErrorBanner,
-  Icon,
   ListRow,
   RowGroup,
   Screen,
@@ -25,11 +25,7 @@ import { EYE_DISTANCE_MM, measureEyeDistance } from '../positioning/geometry';
 import { PrivacyFootnote } from '../sharedControls';
 import type { SubmitPhoto } from '../useSubmitPhoto';
 
-/** `faces` is null if detection failed or has not ended. */
-function findWarning(photo: Photo, faces: DetectedFace[] | null) {
-  // The picker reports a width of 0 or -1 for a file that it cannot decode.
-  if (photo.width <= 0) return 'unreadable';
-  if (!faces) return null;
+function findWarning(faces: DetectedFace[]) {
   if (faces.length === 0) return 'noFace';
   const pixelsPerMm = Math.max(...faces.map(measureEyeDistance)) / EYE_DISTANCE_MM;
   return pixelsPerMm < MIN_FULL_DETAIL_PIXELS_PER_MM ? 'small' : null;
@@ -44,7 +40,7 @@ function PhotoWarning({ photo }: { photo: Photo }) {
     faceDetector.detectFaces(photo.uri).then(setFaces, () => setFaces(null));
   }, [faceDetector, photo.uri]);
 
-  const warning = findWarning(photo, faces);
+  const warning = faces && findWarning(faces);
   if (!warning) return null;
   return (
     <Banner
@@ -76,9 +72,31 @@ export function PhotoConfirmation({
 
   useBackButton(onBack);
 
+  const header = <StackHeader title={t('scan.library.title')} onLeadingPress={onBack} />;
+  // The picker reports a width of 0 or -1 for a file that it cannot decode.
+  if (photo.width <= 0 && !exceededLimit) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="document-outline"
+          title={t('scan.library.unreadableTitle')}
+          message={t('scan.library.unreadableMessage')}
+        >
+          <Button label={t('scan.library.chooseAnother')} onPress={onChoosePhoto} />
+          {/* Android 8 cannot decode HEIC, which the server reads. */}
+          <Button
+            label={t('scan.library.sendAnyway')}
+            variant="text"
+            isLoading={isSubmitting}
+            onPress={() => submitPhoto(photo.uri, { isMirrored })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={<StackHeader title={t('scan.library.title')} onLeadingPress={onBack} />}
+      header={header}
       footer={
         <>
           <Button
@@ -96,8 +114,7 @@ export function PhotoConfirmation({
       }
     >
       {exceededLimit ? <ErrorBanner error={exceededLimit} /> : <PhotoWarning photo={photo} />}
-      <View className="min-h-48 grow items-center justify-center overflow-hidden rounded-card bg-surfaceMuted">
-        <Icon name="document-outline" size={40} color="textMuted" />
+      <View className="min-h-48 grow overflow-hidden rounded-card bg-surfaceMuted">
         <Image
           source={photo.uri}
           contentFit="contain"

@@ -35,6 +35,12 @@ it('repeats an unchanged prompt every 5 s', () => {
   expect(runScript([['closer', 11_000]]).map(([, timeMs]) => timeMs)).toEqual([0, 5000, 10_000]);
 });
 
+it('does not repeat a long prompt while it is still spoken', () => {
+  const prompt = 'The light is above you. Step back from it, or face a window. Or tap Scan anyway.';
+
+  expect(runScript([[prompt, 7000]])).toHaveLength(1);
+});
+
 it('waits 3 s before speaking a prompt that returns', () => {
   const utterances = runScript([
     ['closer', 500],

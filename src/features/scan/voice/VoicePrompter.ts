@@ -2,6 +2,8 @@ import type { Speech } from '@/services/capture/types';
 
 const MIN_REPEAT_INTERVAL_MS = 3000;
 const REMINDER_INTERVAL_MS = 5000;
+/** Slower than a system voice, so that a reminder does not cut off the prompt that it repeats. */
+const SPEECH_MS_PER_CHARACTER = 110;
 
 /** Speaks the current prompt and no other, and repeats it while it applies. */
 export class VoicePrompter {
@@ -33,7 +35,8 @@ export class VoicePrompter {
         this.spokenAtMsByPrompt.set(prompt, performance.now());
         this.lastPrompt = prompt;
         this.speech.speak(prompt);
-        this.schedulePrompt(prompt, REMINDER_INTERVAL_MS);
+        const durationMs = prompt.length * SPEECH_MS_PER_CHARACTER;
+        this.schedulePrompt(prompt, Math.max(REMINDER_INTERVAL_MS, durationMs));
       },
       Math.max(delayMs, 0),
     );
