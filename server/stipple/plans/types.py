@@ -98,6 +98,8 @@ class Product:
     brand: str | None = None
     sources: tuple[PlanSource, ...] = ()
     safety: SafetyCheck | None = None
+    other_text: str = ""
+    """The text around the list, such as "May contain traces of nuts"."""
 
     @property
     def full_name(self) -> str:
