@@ -41,7 +41,7 @@ def _advise_missing_basics(plan_input: PlanInput, selection: Selection) -> Itera
     product_types = {formula.product_type for formula in formulas}
     is_moisturizer_needed = plan_input.has_dry_skin or any(map(needs_moisturizer, formulas))
     if is_moisturizer_needed and ProductType.MOISTURIZER not in product_types:
-        message = "This plan has no moisturiser. Follow it with one, so your skin doesn't dry out."
+        message = "This plan has no moisturiser. Add one, so your skin doesn't dry out."
         yield PlanNote(kind=NoteKind.MOISTURIZER, message=message)
 
     if ProductType.SUNSCREEN in product_types:
@@ -62,16 +62,18 @@ def _advise_missing_basics(plan_input: PlanInput, selection: Selection) -> Itera
 def _explain_budget(
     needs: Sequence[Need], selection: Selection, full_selection: Selection
 ) -> Iterator[PlanNote]:
-    concerns_by_treatment: dict[str, str] = {}
+    omissions_by_treatment: dict[str, str] = {}
     for index, need in enumerate(needs):
-        if selection.strengths[index] < full_selection.strengths[index]:
+        strength = selection.strengths[index]
+        if strength < full_selection.strengths[index]:
             name = full_selection.get_strongest_option(index).candidate.formula.treatment.short_name
-            concerns_by_treatment.setdefault(name, describe_concern(need))
-    if not concerns_by_treatment:
+            template = "{} (a better fit for {})" if strength else "{} for {}"
+            omissions_by_treatment.setdefault(name, template.format(name, describe_concern(need)))
+    if not omissions_by_treatment:
         return
     is_first_treated = selection.strengths[0] > 0
     priority = f"care for {describe_concern(needs[0])}" if is_first_treated else "the basics"
-    omissions = _join_names(f"{name} for {text}" for name, text in concerns_by_treatment.items())
+    omissions = _join_names(omissions_by_treatment.values())
     message = f"Your budget went first to {priority}. It left out {omissions}."
     yield PlanNote(kind=NoteKind.BUDGET, message=message, required_budget=full_selection.cost)
 

@@ -6,9 +6,7 @@ from typing import Protocol
 
 from stipple.core.job_runner import JobFailedError
 from stipple.plans.candidates import list_candidate_groups
-from stipple.plans.errors import (
-    NO_PRODUCTS_CODE,
-)
+from stipple.plans.errors import NO_PRODUCTS_CODE
 from stipple.plans.explanations import explain_unmet_type
 from stipple.plans.needs import list_needs
 from stipple.plans.notes import list_notes

@@ -253,3 +253,9 @@ def test_ingredients_of_each_formula_belong_to_its_family():
     ]
 
     assert mismatches == []
+
+
+def test_budget_note_calls_a_costlier_treatment_of_a_treated_concern_a_better_fit():
+    routine = plan_routine(kind="pore", slots="pm", budget=15)
+
+    assert "salicylic acid (a better fit for round pores)" in routine.notes[0].message
