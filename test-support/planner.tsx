@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { Text } from 'react-native';
 
 import type { Plan, PlanStep, ProductType, Suggestion } from '@/api/generated/api';
 import { PlannerScreen } from '@/features/planner/form/PlannerScreen';
 import { RoutineScreen } from '@/features/planner/list/RoutineScreen';
 import { PlanScreen } from '@/features/planner/result/PlanScreen';
 import { NewItemScreen } from '@/features/shelf/form/NewItemScreen';
+import { ItemScreen } from '@/features/shelf/item/ItemScreen';
 import { WEEKDAYS } from '@/features/shelf/types';
 import { NativeDatePicker } from '@/services/shelf/DatePicker';
 
@@ -23,7 +23,7 @@ const ROUTES = {
   planner: PlannerScreen,
   'shelf-item/new': NewItemScreen,
   'plan/[id]': PlanScreen,
-  'shelf-item/[id]': () => <Text>Shelf item</Text>,
+  'shelf-item/[id]': ItemScreen,
 };
 
 export function buildSuggestion(name: string, estPrice: number, isEstimate = true): Suggestion {
@@ -125,6 +125,7 @@ export async function renderPlanner(initialUrl: string, options: PlannerAppOptio
     'GET /entitlement': { data: buildEntitlement('max') },
     'GET /plans': { data: { items: [plan], nextOffset: null } },
     'GET /profile': { data: { budgetMonthly: 45, currency: 'USD', avoidIngredients: [] } },
+    'POST /avoid-terms/resolve': { data: [] },
     ...options.responses,
   };
   const app = await launchTestApp({

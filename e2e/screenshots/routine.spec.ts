@@ -1,8 +1,10 @@
 import { expect, test } from '@playwright/test';
 
+import type { UserProfile } from '@/api/generated/api';
 import { buildShelfItem } from '@test-support/shelfItems';
 
 import { pressButton } from '../support/account';
+import { editApiResponse } from '../support/network';
 import { createPlan } from '../support/planner';
 import { captureScreen } from '../support/screenshots';
 import { createAccount, openApp, signIn } from '../support/sessions';
@@ -38,4 +40,28 @@ test('a followed plan', async ({ page }) => {
   await pressButton(page, 'Follow this plan');
   await page.getByRole('radio', { name: /Monday/ }).click();
   await captureScreen(page, 'routine-followed-plan');
+
+  await editApiResponse<UserProfile>(page, '/profile', (profile) => ({
+    ...profile,
+    hasSensitiveSkin: true,
+  }));
+  await page.reload();
+  await expect(page.getByText('Left out of your plan')).toBeVisible();
+  await captureScreen(page, 'routine-omitted-step');
+
+  await page.getByRole('button', { name: /Following: / }).click();
+  await page
+    .getByRole('button', { name: /^Add to Shelf/ })
+    .first()
+    .click();
+  await pressButton(page, 'Add product');
+  await expect(page.getByText(/^Skip this step/)).toBeVisible();
+  await captureScreen(page, 'routine-plan-skipped-step');
+
+  await page
+    .getByText(/^On your shelf: /)
+    .first()
+    .click();
+  await expect(page.getByText('In the plan you follow')).toBeVisible();
+  await captureScreen(page, 'routine-plan-item');
 });

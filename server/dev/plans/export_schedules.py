@@ -17,6 +17,7 @@ if __name__ == "__main__":
                 "weekdays": treatment.weekdays,
                 "introWeekdays": treatment.intro_weekdays,
                 "mayIrritate": treatment.may_irritate,
+                "isDrying": treatment.is_drying,
             }
             for family_id, treatment in TREATMENTS_BY_FAMILY.items()
             if treatment.weekdays != EVERY_DAY

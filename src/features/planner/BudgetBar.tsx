@@ -13,15 +13,14 @@ import { useColors } from '@/state/theme';
 
 import { useOwnedProducts } from './useOwnedProducts';
 
-export function BudgetBadge({
-  overBudgetAmount,
-  currency,
-}: Pick<PlanSummary, 'overBudgetAmount' | 'currency'>) {
+/** Judges what is left to buy, which is the total while the user owns nothing. */
+export function BudgetBadge({ plan }: { plan: PlanSummary }) {
   const { t } = useTranslation();
-  if (overBudgetAmount === 0) {
+  const { remainingOverBudget } = useOwnedProducts(plan);
+  if (remainingOverBudget === 0) {
     return <Badge color="success" icon="checkmark" label={t('planner.budget.within')} />;
   }
-  const amount = formatMoney(overBudgetAmount, currency);
+  const amount = formatMoney(remainingOverBudget, plan.currency);
   return (
     <Badge color="warning" icon="warning-outline" label={t('planner.budget.over', { amount })} />
   );

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api } from '@/api/generated/api';
+import { isHistoryDeleted } from '@/features/settings/historyErasureSlice';
 
 /** The ids of the products that the user already has, by plan id. Stored on the device only. */
 type OwnedStepsState = Record<string, string[]>;
@@ -24,7 +25,7 @@ export const ownedStepsSlice = createSlice({
       .addMatcher(api.endpoints.deletePlan.matchFulfilled, (state, { meta }) => {
         delete state[meta.arg.originalArgs.planId];
       })
-      .addMatcher(api.endpoints.deleteHistory.matchFulfilled, () => initialState),
+      .addMatcher(isHistoryDeleted, () => initialState),
   selectors: {
     selectOwnedProductIds: (state, planId: string) => state[planId] ?? NO_PRODUCT_IDS,
   },

@@ -20,8 +20,8 @@ const LEAVE_ON_TREATMENT_TYPES: (ProductType | null)[] = [
   null,
 ];
 
-export function isBasic(product: PlanProduct): boolean {
-  return BASIC_TYPES.includes(product.productType);
+export function isBasic({ productType }: Pick<PlanProduct, 'productType'>): boolean {
+  return BASIC_TYPES.includes(productType);
 }
 
 export function isLinked(item: ShelfItem, planId: string, productId: string): boolean {

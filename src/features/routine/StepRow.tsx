@@ -2,10 +2,10 @@ import { clsx } from 'clsx';
 import { t } from 'i18next';
 import { View } from 'react-native';
 
-import { useGetProfileQuery } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { Icon, Text, Touchable } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
+import { findAvoidedTerm } from '@/features/shelf/avoidedIngredients';
 import { getExpiry } from '@/features/shelf/expiry';
 import { openShelfItem } from '@/features/shelf/navigation';
 import { listFamilyIds } from '@/features/shelf/schedule/usageRules';
@@ -35,16 +35,12 @@ function describeApplication({ zones, productType, activeIngredients }: RoutineS
   return isRetinoid ? `${areas} · ${t('routine.step.retinoidAmount')}` : areas;
 }
 
-/** The server's matcher never sees the shelf, so only active ingredients are compared here. */
 function findWarning(
   step: RoutineStep,
   avoidTerms: readonly string[],
   date: Date,
 ): string | undefined {
-  const familyIds = listFamilyIds(step.activeIngredients);
-  const term = avoidTerms.find((candidate) =>
-    listFamilyIds([candidate]).some((familyId) => familyIds.includes(familyId)),
-  );
+  const term = findAvoidedTerm(step, avoidTerms);
   if (term) return t('routine.step.avoided', { term });
   const isExpired = step.item && getExpiry(step.item, date)?.status === 'expired';
   return isExpired ? t('routine.step.expired') : undefined;
@@ -53,6 +49,7 @@ function findWarning(
 interface StepRowProps {
   step: RoutineStep;
   date: Date;
+  avoidTerms: readonly string[];
   /** Shown instead of the tick while `onToggle` is undefined. */
   position: number;
   isDone: boolean;
@@ -60,9 +57,8 @@ interface StepRowProps {
   onToggle: (() => void) | undefined;
 }
 
-export function StepRow({ step, date, position, isDone, onToggle }: StepRowProps) {
+export function StepRow({ step, date, avoidTerms, position, isDone, onToggle }: StepRowProps) {
   const { name, item } = step;
-  const avoidTerms = useGetProfileQuery().data?.avoidIngredients ?? [];
   const warning = findWarning(step, avoidTerms, date);
   const intro = getCurrentIntro(step.schedule, date);
   const face = (

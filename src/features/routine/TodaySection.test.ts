@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
+import type { UserProfile } from '@/api/generated/api';
+import { openShelfItem } from '@/features/shelf/navigation';
 import { shelfActions } from '@/features/shelf/shelfSlice';
 import type { ShelfItem } from '@/features/shelf/types';
 import { buildEntitlement } from '@test-support/entitlements';
@@ -35,6 +38,10 @@ async function moveClockTo(localTime: string) {
   jest.setSystemTime(new Date(localTime));
   await advanceTime(60_000);
 }
+
+const mockProfile = (profile: Partial<UserProfile>) => ({
+  'GET /profile': { data: { avoidIngredients: [], ...profile } },
+});
 
 const getCard = () => screen.getByTestId('routine-card');
 
@@ -109,8 +116,32 @@ describe('with the shelf', () => {
     expect(screen.queryByText(/Toner/)).toBeNull();
   });
 
+  test('returning to the tab shows the current slot again', async () => {
+    await renderWithShelf([cream]);
+    await pressControl(/Monday/, 'radio');
+
+    await flushUpdates(() => router.push('/planner'));
+    await flushUpdates(() => router.back());
+
+    expect(getCard()).toHaveTextContent(/Tonight/);
+  });
+
+  test('an acid cleanser makes no acid night', async () => {
+    await renderWithShelf([{ ...toner, productType: 'cleanser' }]);
+
+    expect(getCard()).toHaveTextContent(/Evening routine/);
+  });
+
+  test('no schedule is suggested for an avoided product', async () => {
+    await renderWithShelf([serum], '/routine', {
+      responses: mockProfile({ avoidIngredients: ['Retinoids'] }),
+    });
+
+    expect(screen.queryByText(/some days off/)).toBeNull();
+  });
+
   test('a step warns about an avoided ingredient family', async () => {
-    const responses = { 'GET /profile': { data: { avoidIngredients: ['Retinoids'] } } };
+    const responses = mockProfile({ avoidIngredients: ['Retinoids'] });
 
     await renderWithShelf([serum], '/routine', { responses });
 
@@ -119,8 +150,11 @@ describe('with the shelf', () => {
 });
 
 describe('with a followed plan', () => {
-  async function followPlan(items: ShelfItem[] = []) {
-    const responses = { 'GET /entitlement': { data: buildEntitlement('free') } };
+  async function followPlan(items: ShelfItem[] = [], profile: Partial<UserProfile> = {}) {
+    const responses = {
+      'GET /entitlement': { data: buildEntitlement('free') },
+      ...mockProfile(profile),
+    };
     const app = await renderWithShelf(items, '/plan/1', { responses });
     await pressControl('Follow this plan');
     return app;
@@ -172,6 +206,44 @@ describe('with a followed plan', () => {
     await pressControl(/Evening/, 'radio');
 
     expect(screen.queryByTestId('routine-step')).toBeNull();
+  });
+
+  test.each([
+    [{ avoidIngredients: ['Retinoids'] }, 'you avoid Retinoids'],
+    [{ hasSensitiveSkin: true }, 'your skin is sensitive'],
+  ])('the profile %j omits the retinol step because %s', async (profile, reason) => {
+    await followPlan([], profile);
+
+    expect(screen.queryByRole('radio', { name: /Retinol night/ })).toBeNull();
+    expect(screen.getByText(`Retinol serum, because ${reason}.`)).toBeOnTheScreen();
+  });
+
+  test('a paused basic keeps its step for a different product', async () => {
+    const planLinks = [{ planId: '1', productId: 'cleanser' }];
+    await followPlan([buildShelfItem('Wash', { planLinks, pausedAt: '2027-01-02' })]);
+
+    await pressControl(/Morning/, 'radio');
+
+    expect(screen.getByTestId('routine-step')).toHaveTextContent(/A different cleanser/);
+  });
+
+  test('the plan cannot be unsaved', async () => {
+    await followPlan();
+
+    await pressControl(/Following: /);
+
+    expect(screen.getByRole('button', { name: 'Saved' })).toBeDisabled();
+  });
+
+  test.each([
+    [serum.id, /the plan's days: Sat at first, then Tue and Sat/],
+    [toner.id, /a plan that doesn't use this product/],
+  ])('the screen of the shelf item %s says %s', async (itemId, expectedText) => {
+    await followPlan([serum, toner]);
+
+    await flushUpdates(() => openShelfItem(itemId));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('the steps show after a restart without a server', async () => {

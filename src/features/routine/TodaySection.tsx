@@ -1,13 +1,14 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useGetPlanQuery } from '@/api/generated/api';
-import { ListRow, RowGroup, SegmentedControl } from '@/components/ui';
+import { Banner, ListRow, RowGroup, SegmentedControl } from '@/components/ui';
 import { SLOT_ICONS } from '@/constants/slotIcons';
 import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
 import { AvoidListChangeBanner } from '@/features/planner/result/PlanNotices';
+import { findAvoidedTerm } from '@/features/shelf/avoidedIngredients';
 import { ScheduleSuggestion } from '@/features/shelf/schedule/ScheduleSuggestion';
 import { suggestSchedule } from '@/features/shelf/schedule/suggestions';
 import { selectRoutines } from '@/features/shelf/shelfSlice';
@@ -18,14 +19,15 @@ import { rescheduleItems } from '@/features/shelf/undoableActions';
 import { useToday } from '@/hooks/clock';
 import { useAppDispatch } from '@/state/thunks';
 
+import type { RoutineTime } from './day';
 import { RoutineReminderRow } from './RoutineReminderRow';
 import type { FollowedPlan } from './routineSlice';
 import { SlotCard } from './SlotCard';
 import type { Routine } from './useRoutine';
 import { WeekStrip } from './WeekStrip';
 
-/** Shows the slot's timing tips or, if it has none, its first suggested schedule. */
-function ShelfAdvice({ slot }: { slot: RoutineSlot }) {
+/** Shows the slot's timing tips or, if it has none, a schedule for a product that is not avoided. */
+function ShelfAdvice({ slot, avoidTerms }: { slot: RoutineSlot; avoidTerms: readonly string[] }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -34,7 +36,10 @@ function ShelfAdvice({ slot }: { slot: RoutineSlot }) {
   if (tips.length > 0) return <TimingTipList tips={tips} />;
 
   const item = routines[slot].find(
-    (candidate) => candidate.schedule === null && suggestSchedule(candidate, routines, today),
+    (candidate) =>
+      candidate.schedule === null &&
+      !findAvoidedTerm(candidate, avoidTerms) &&
+      suggestSchedule(candidate, routines, today),
   );
   const suggestion = item && suggestSchedule(item, routines, today);
   if (!item || !suggestion) return null;
@@ -63,8 +68,11 @@ function FollowedPlanRow({ plan }: { plan: FollowedPlan }) {
 
 function RoutineWeek({ routine }: { routine: Routine }) {
   const { t } = useTranslation();
-  const [time, setTime] = useState(routine.currentTime);
-  const { followedPlan } = routine;
+  const [selectedTime, setSelectedTime] = useState<RoutineTime | null>(null);
+  // Home's line and the reminders lead to the current slot, and the tab stays mounted.
+  useFocusEffect(useCallback(() => () => setSelectedTime(null), []));
+  const time = selectedTime ?? routine.currentTime;
+  const { followedPlan, omissions } = routine;
   const segments = ROUTINE_SLOTS.map((slot) => ({
     value: slot,
     label: t(`planner.slots.${slot}`),
@@ -78,19 +86,26 @@ function RoutineWeek({ routine }: { routine: Routine }) {
       <WeekStrip
         routine={routine}
         selectedDate={time.date}
-        onSelect={(date) => setTime({ ...time, date })}
+        onSelect={(date) => setSelectedTime({ ...time, date })}
       />
       <SegmentedControl
         label={t('planner.form.slots')}
         segments={segments}
         value={time.slot}
-        onChange={(slot) => setTime({ ...time, slot })}
+        onChange={(slot) => setSelectedTime({ ...time, slot })}
       />
       <SlotCard routine={routine} time={time} />
+      {omissions.length > 0 && (
+        <Banner
+          icon="ban-outline"
+          title={t('routine.omissions.title')}
+          message={omissions.join('\n')}
+        />
+      )}
       {followedPlan ? (
         <AvoidListChangeBanner plan={followedPlan} />
       ) : (
-        <ShelfAdvice slot={time.slot} />
+        <ShelfAdvice slot={time.slot} avoidTerms={routine.avoidTerms} />
       )}
       <RowGroup>
         {followedPlan && <FollowedPlanRow plan={followedPlan} />}

@@ -52,8 +52,11 @@ export function listRestingSteps(steps: readonly RoutineStep[], date: Date): Res
     }));
 }
 
+/** A cleanser is rinsed off, so its active ingredients do not count. */
 export function classifyNight(dueSteps: readonly RoutineStep[]): NightKind {
-  const actives = dueSteps.flatMap(({ activeIngredients }) => activeIngredients);
+  const actives = dueSteps
+    .filter(({ productType }) => productType !== 'cleanser')
+    .flatMap(({ activeIngredients }) => activeIngredients);
   const familyIds = findUsageRules(actives).map(({ familyId }) => familyId);
   const hasAcid = familyIds.some((familyId) => ACID_FAMILY_IDS.includes(familyId));
   if (familyIds.includes('retinoid')) {

@@ -1,8 +1,10 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { isAfter } from 'date-fns/isAfter';
 
 import { isNotFound } from '@/api/errors';
 import { api, type Plan } from '@/api/generated/api';
 import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
+import { historyErased } from '@/features/settings/historyErasureSlice';
 
 /** The week strip shows no older day. */
 const MAX_TICKED_DAY_COUNT = 7;
@@ -16,7 +18,7 @@ export type ReminderTimes = Record<RoutineSlot, string | null>;
 /** The device's copy of a plan, so that following it needs neither a network nor a cache. */
 export interface FollowedPlan extends Pick<
   Plan,
-  'id' | 'kind' | 'steps' | 'products' | 'appliedAvoidTerms'
+  'id' | 'kind' | 'createdAt' | 'steps' | 'products' | 'appliedAvoidTerms'
 > {
   /** The ISO date from which gradual starts are counted. */
   startedAt: string;
@@ -37,9 +39,9 @@ const initialState: RoutineState = {
 };
 
 export function copyPlan(plan: Plan, startedAt: string): FollowedPlan {
-  const { id, kind, products, appliedAvoidTerms } = plan;
+  const { id, kind, createdAt, products, appliedAvoidTerms } = plan;
   const steps = plan.steps.map((step) => ({ ...step, suggestions: step.suggestions.slice(0, 1) }));
-  return { id, kind, steps, products, appliedAvoidTerms, startedAt };
+  return { id, kind, createdAt, steps, products, appliedAvoidTerms, startedAt };
 }
 
 const { deleteHistory, deletePlan, getPlan, updatePlan } = api.endpoints;
@@ -73,6 +75,10 @@ export const routineSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(historyErased, (state, { payload: deletedAt }) => {
+        const plan = state.followedPlan;
+        if (plan && !isAfter(plan.createdAt, deletedAt)) state.followedPlan = null;
+      })
       .addMatcher(
         isAnyOf(getPlan.matchFulfilled, updatePlan.matchFulfilled),
         (state, { payload: plan }) => {

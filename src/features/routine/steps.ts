@@ -1,10 +1,12 @@
 /** Builds the steps of the morning and the evening from the followed plan, or else the shelf. */
 import { addWeeks } from 'date-fns/addWeeks';
 import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
 
-import type { PlanProduct, PlanStep, ProductType, Zone } from '@/api/generated/api';
+import type { PlanProduct, PlanStep, ProductType, UserProfile, Zone } from '@/api/generated/api';
 import { ZONES } from '@/constants/skin';
-import { findActiveIngredients, type RoutineSlot } from '@/features/ingredients/activeIngredients';
+import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
+import { findExclusionReason, getStepIngredients } from '@/features/planner/profileChanges';
 import {
   findCoveringItems,
   hasOtherIrritant,
@@ -12,33 +14,44 @@ import {
   isEquivalent,
   isLinked,
 } from '@/features/planner/shelfCoverage';
+import type { IngredientLists } from '@/features/shelf/avoidedIngredients';
 import { formatIsoDate } from '@/features/shelf/expiry';
 import { isActive } from '@/features/shelf/shelfSlice';
 import type { Routines, Schedule, ShelfItem } from '@/features/shelf/types';
 
 import type { FollowedPlan } from './routineSlice';
 
-export interface RoutineStep {
+export interface RoutineStep extends IngredientLists {
   /** Unique within a slot. */
   id: string;
   name: string;
   productType: ProductType | null;
   zones: readonly Zone[];
-  activeIngredients: string[];
   schedule: Schedule | null;
   /** Undefined for a plan step that no shelf item covers. */
-  item: ShelfItem | undefined;
+  item?: ShelfItem;
 }
 
-export type RoutineSteps = Record<RoutineSlot, RoutineStep[]>;
+interface RoutineContents {
+  steps: Record<RoutineSlot, RoutineStep[]>;
+  /** One sentence for each product that is left out of a followed plan. */
+  omissions: string[];
+}
+
+type StepProduct = Pick<RoutineStep, 'name' | 'item' | keyof IngredientLists>;
+
+function getItemProduct(item: ShelfItem): StepProduct {
+  const { name, activeIngredients, ingredientNames } = item;
+  return { name, activeIngredients, ingredientNames, item };
+}
 
 function convertItem(item: ShelfItem): RoutineStep {
-  const { id, name, productType, zones, activeIngredients, schedule } = item;
-  return { id, name, productType, zones: zones ?? ZONES, activeIngredients, schedule, item };
+  const { id, productType, zones, schedule } = item;
+  return { id, productType, zones: zones ?? ZONES, schedule, ...getItemProduct(item) };
 }
 
-export function listShelfSteps(routines: Routines): RoutineSteps {
-  return { am: routines.am.map(convertItem), pm: routines.pm.map(convertItem) };
+export function buildShelfRoutine({ am, pm }: Routines): RoutineContents {
+  return { steps: { am: am.map(convertItem), pm: pm.map(convertItem) }, omissions: [] };
 }
 
 function createSchedule({ weekdays, intro }: PlanStep, startedAt: string): Schedule {
@@ -46,43 +59,58 @@ function createSchedule({ weekdays, intro }: PlanStep, startedAt: string): Sched
   return { weekdays, intro: intro && { weekdays: intro.weekdays, endsAt } };
 }
 
+/** Returns the paused item that is `product` itself or, for a treatment, has its active ingredient. */
+function findPausedItem(
+  plan: FollowedPlan,
+  product: PlanProduct,
+  items: readonly ShelfItem[],
+): ShelfItem | undefined {
+  return items.find(
+    (item) =>
+      !isActive(item) &&
+      (isLinked(item, plan.id, product.id) || (!isBasic(product) && isEquivalent(item, product))),
+  );
+}
+
 /**
  * Keeps the plan's order, zones and weekdays, and names the shelf items that cover its products.
- * Omits a step whose product, or whose active ingredient, the user has paused.
+ * Omits a treatment that is paused or that `profile` rules out. A paused basic keeps its step, so
+ * that an acid never loses its moisturizer or sunscreen.
  */
-export function listPlanSteps(
+export function buildPlanRoutine(
   plan: FollowedPlan,
   items: readonly ShelfItem[],
+  profile: UserProfile | undefined,
   today: Date,
-): RoutineSteps {
+): RoutineContents {
   const coveringItems = findCoveringItems(plan, items, today);
-  const pausedItems = items.filter((item) => !isActive(item));
-  const isPaused = (product: PlanProduct) =>
-    !coveringItems.has(product.id) &&
-    pausedItems.some(
-      (item) =>
-        isLinked(item, plan.id, product.id) || (!isBasic(product) && isEquivalent(item, product)),
-    );
+  const steps: RoutineContents['steps'] = { am: [], pm: [] };
+  const omissions = new Set<string>();
 
-  function convertStep(step: PlanStep): RoutineStep | [] {
+  for (const step of plan.steps) {
     const product = plan.products.find(({ id }) => id === step.productId);
-    if (!product || isPaused(product)) return [];
-    const coveringItem = coveringItems.get(product.id);
-    const item =
-      coveringItem && !hasOtherIrritant(coveringItem, product) ? coveringItem : undefined;
-    return {
-      id: product.id,
-      name: item?.name ?? product.name,
-      productType: step.productType,
-      zones: step.zones,
-      activeIngredients:
-        item?.activeIngredients ?? findActiveIngredients(step.suggestions[0]?.ingredients ?? []),
-      schedule: createSchedule(step, plan.startedAt),
-      item,
-    };
-  }
+    if (!product) continue;
+    const { id, name, productType } = product;
+    const schedule = createSchedule(step, plan.startedAt);
+    const addStep = (stepProduct: StepProduct) =>
+      steps[step.slot].push({ id, productType, zones: step.zones, schedule, ...stepProduct });
+    const item = coveringItems.get(id);
+    const pausedItem = item ? undefined : findPausedItem(plan, product, items);
+    const reason = pausedItem
+      ? t('planner.exclusions.paused', { name: pausedItem.name })
+      : findExclusionReason(plan, step, profile);
 
-  const listSteps = (slot: RoutineSlot) =>
-    plan.steps.filter((step) => step.slot === slot).flatMap(convertStep);
-  return { am: listSteps('am'), pm: listSteps('pm') };
+    if (pausedItem && isBasic(product)) {
+      const typeName = t(`planner.productTypes.${productType}`).toLowerCase();
+      const replacementName = t('routine.step.replacement', { productType: typeName });
+      addStep({ name: replacementName, activeIngredients: [], ingredientNames: [] });
+    } else if (reason) {
+      omissions.add(t('routine.omissions.item', { name, reason }));
+    } else if (item && !hasOtherIrritant(item, product)) {
+      addStep(getItemProduct(item));
+    } else {
+      addStep({ name, ...getStepIngredients(step) });
+    }
+  }
+  return { steps, omissions: [...omissions] };
 }

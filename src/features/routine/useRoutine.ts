@@ -2,13 +2,14 @@ import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useGetProfileQuery } from '@/api/generated/api';
 import { formatIsoDate } from '@/features/shelf/expiry';
 import { selectRoutines, selectShelfItems } from '@/features/shelf/shelfSlice';
 import { useCurrentMinute, useToday } from '@/hooks/clock';
 
 import { classifyNight, getRoutineTime, listDueSteps, type RoutineTime } from './day';
 import { selectFollowedPlan, selectTicks } from './routineSlice';
-import { listPlanSteps, listShelfSteps, type RoutineStep } from './steps';
+import { buildPlanRoutine, buildShelfRoutine, type RoutineStep } from './steps';
 
 export interface SlotProgress {
   title: string;
@@ -20,21 +21,26 @@ export interface SlotProgress {
 
 export type Routine = ReturnType<typeof useRoutine>;
 
-/** Reads only the device's state, so it works offline. */
+/** Reads only the device's state and the stored profile, so it works offline. */
 export function useRoutine() {
   const followedPlan = useSelector(selectFollowedPlan);
   const items = useSelector(selectShelfItems);
   const routines = useSelector(selectRoutines);
   const ticks = useSelector(selectTicks);
+  const { data: profile } = useGetProfileQuery();
   const today = useToday();
   const now = getRoutineTime(new Date(useCurrentMinute()));
-  const steps = useMemo(
-    () => (followedPlan ? listPlanSteps(followedPlan, items, today) : listShelfSteps(routines)),
-    [followedPlan, items, routines, today],
+  const { steps, omissions } = useMemo(
+    () =>
+      followedPlan
+        ? buildPlanRoutine(followedPlan, items, profile, today)
+        : buildShelfRoutine(routines),
+    [followedPlan, items, profile, routines, today],
   );
   const hasActiveNights = classifyNight(steps.pm) !== 'rest';
   const otherSlot = now.slot === 'am' ? 'pm' : 'am';
-  const currentTime: RoutineTime = steps[now.slot].length > 0 ? now : { ...now, slot: otherSlot };
+  const hasOnlyOtherSlot = steps[now.slot].length === 0 && steps[otherSlot].length > 0;
+  const currentTime: RoutineTime = hasOnlyOtherSlot ? { ...now, slot: otherSlot } : now;
 
   function getProgress({ date, slot }: RoutineTime): SlotProgress {
     const dueSteps = listDueSteps(steps[slot], date);
@@ -54,7 +60,9 @@ export function useRoutine() {
   return {
     followedPlan,
     steps,
-    isEmpty: steps.am.length + steps.pm.length === 0,
+    omissions,
+    avoidTerms: profile?.avoidIngredients ?? [],
+    isEmpty: !followedPlan && steps.am.length + steps.pm.length === 0,
     hasActiveNights,
     currentTime,
     getProgress,

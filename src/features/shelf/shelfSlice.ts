@@ -3,6 +3,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { isNotFound } from '@/api/errors';
 import { api, type ProductReport } from '@/api/generated/api';
 import { PRODUCT_TYPES } from '@/components/product/productTypes';
+import { isHistoryDeleted } from '@/features/settings/historyErasureSlice';
 import { sessionEnded } from '@/state/session';
 
 import { inferProductType } from './inferProductType';
@@ -193,7 +194,7 @@ export const shelfSlice = createSlice({
       .addMatcher(api.endpoints.deleteProductReport.matchFulfilled, (state, { meta }) => {
         unlinkReport(state, meta.arg.originalArgs.reportId);
       })
-      .addMatcher(api.endpoints.deleteHistory.matchFulfilled, (state) => {
+      .addMatcher(isHistoryDeleted, (state) => {
         for (const item of state.items) {
           item.productReportId = null;
           item.planLinks = [];
@@ -204,12 +205,6 @@ export const shelfSlice = createSlice({
     /** The items that are not paused. */
     selectActiveItems: createSelector([(state: ShelfState) => state.items], (items) =>
       items.filter(isActive),
-    ),
-    /** The items that are in the morning or evening routine and not paused. */
-    selectRoutineItems: createSelector(
-      [(state: ShelfState) => state.items, (state: ShelfState) => state.order.unsorted],
-      (items, unsortedIds) =>
-        items.filter((item) => isActive(item) && !unsortedIds.includes(item.id)),
     ),
     /** The linked reports whose ingredient lists the items do not hold yet. */
     selectUnreadReportIds: (state) =>
@@ -270,7 +265,6 @@ export const {
   selectPlacement,
   selectReminderRecords,
   selectReminderStatus,
-  selectRoutineItems,
   selectSelectedSlot,
   selectShelfExport,
   selectShelfItem,

@@ -84,8 +84,14 @@ export const planner = {
     ownsNone_other: '{{count}} products · {{amount}} left to buy',
     ownsSome: 'You own {{ownedCount}} of {{totalCount}} · {{amount}} left to buy',
     ownsAll: 'You own everything in this plan',
-    fitsWithOwned: ', which fits your budget',
     remaining: 'Left to buy',
+  },
+  exclusions: {
+    step: 'Skip this step, because {{reason}}.',
+    avoided: 'you avoid {{term}}',
+    sensitiveSkin: 'your skin is sensitive',
+    drySkin: 'your skin is dry',
+    paused: 'you paused {{name}}',
   },
   plan: {
     title: 'Routine plan',

@@ -31,6 +31,7 @@ export const routine = {
     sunscreenAmount: 'two finger-lengths',
     intro: 'Starting slowly until {{date}}',
     avoided: 'Check first: you avoid {{term}}',
+    replacement: 'A different {{productType}}',
     expired: 'Past its period after opening',
   },
   resting: {
@@ -39,6 +40,15 @@ export const routine = {
     alone: '{{name}} rests {{when}}.',
     apart: "{{name}} rests {{when}}, so it doesn't meet {{otherName}}.",
   },
+  omissions: { title: 'Left out of your plan', item: '{{name}}, because {{reason}}.' },
+  itemInPlan: {
+    title: 'In the plan you follow',
+    message: "Your routine uses the plan's days: {{days}}.",
+  },
+  itemOutsidePlan: {
+    title: "Not in today's routine",
+    message: "You follow a plan that doesn't use this product.",
+  },
   suggestionTitle: 'Give {{name}} some days off?',
   following: 'Following: {{name}}',
   followingDetail: 'See the plan, or go back to your shelf',
@@ -46,7 +56,7 @@ export const routine = {
     message:
       'Get these steps day by day in the Routine tab, with a slow start for strong products.',
     start: 'Follow this plan',
-    since: 'This plan has been your routine since {{date}}.',
+    since: 'This plan has been your routine since {{date}}. It stays saved while you follow it.',
     stop: 'Stop following',
     startedToast: 'This plan is now your routine',
     stoppedToast: 'Your shelf is your routine again',

@@ -20,7 +20,7 @@ import { useOwnedProducts } from '../useOwnedProducts';
 
 function PlanPreview({ plan }: { plan: PlanSummary }) {
   const { t } = useTranslation();
-  const { ownedCount, remainingCost, remainingOverBudget } = useOwnedProducts(plan);
+  const { ownedCount, remainingCost } = useOwnedProducts(plan);
   const isFollowed = useSelector(selectFollowedPlan)?.id === plan.id;
   if (isUnfinished(plan)) {
     return (
@@ -52,7 +52,7 @@ function PlanPreview({ plan }: { plan: PlanSummary }) {
         {isFollowed && (
           <Badge color="primary" icon="calendar-outline" label={t('planner.list.followed')} />
         )}
-        <BudgetBadge overBudgetAmount={remainingOverBudget} currency={plan.currency} />
+        <BudgetBadge plan={plan} />
         {plan.depth === 'deep' && <Badge icon="search" label={t('planner.deepResearch')} />}
       </View>
     </>

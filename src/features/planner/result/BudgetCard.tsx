@@ -22,7 +22,7 @@ export function BudgetCard({ plan }: { plan: Plan }) {
         <Text variant="overline" color="textMuted">
           {t(`planner.budget.${hasEstimates ? 'estimatedTotal' : 'total'}`)}
         </Text>
-        <BudgetBadge overBudgetAmount={plan.overBudgetAmount} currency={plan.currency} />
+        {ownedCount === 0 && <BudgetBadge plan={plan} />}
       </View>
       <View accessible className="-mt-1 flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="title" testID="plan-total">
@@ -34,12 +34,12 @@ export function BudgetCard({ plan }: { plan: Plan }) {
       </View>
       <BudgetBar plan={plan} height={10} />
       {ownedCount > 0 && (
-        <Text variant="captionStrong" color={remainingOverBudget > 0 ? 'textSecondary' : 'success'}>
-          {describeOwnership(plan, ownedCount, remainingCost)}
-          {plan.overBudgetAmount > 0 &&
-            remainingOverBudget === 0 &&
-            t('planner.budget.fitsWithOwned')}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="captionStrong" color="textSecondary" className="shrink">
+            {describeOwnership(plan, ownedCount, remainingCost)}
+          </Text>
+          <BudgetBadge plan={plan} />
+        </View>
       )}
       {remainingOverBudget > 0 && (
         <Text variant="caption" color="warning">

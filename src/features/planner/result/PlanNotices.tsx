@@ -5,6 +5,8 @@ import { LinkRow } from '@/components/connected';
 import { Banner, RowGroup, Section, TipsCard, type IconName } from '@/components/ui';
 import { formatMoney } from '@/i18n/format';
 
+import { listAddedAvoidTerms } from '../profileChanges';
+
 const NOTE_ICONS: Record<NoteKind, IconName> = {
   moisturizer: 'water-outline',
   sunscreen: 'sunny-outline',
@@ -15,12 +17,9 @@ const NOTE_ICONS: Record<NoteKind, IconName> = {
   untreated: 'information-circle-outline',
 };
 
-/** A stored plan is not rebuilt, so it can suggest an ingredient that the user now avoids. */
 export function AvoidListChangeBanner({ plan }: { plan: Pick<Plan, 'appliedAvoidTerms'> }) {
   const { t } = useTranslation();
-  const avoidTerms = useGetProfileQuery().data?.avoidIngredients ?? [];
-  const appliedTerms = new Set(plan.appliedAvoidTerms.map((term) => term.toLowerCase()));
-  const addedTerms = avoidTerms.filter((term) => !appliedTerms.has(term.toLowerCase()));
+  const addedTerms = listAddedAvoidTerms(plan, useGetProfileQuery().data);
   if (addedTerms.length === 0) return null;
   return (
     <Banner

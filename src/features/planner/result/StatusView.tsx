@@ -116,7 +116,11 @@ function NoStepsView({ plan }: { plan: Plan }) {
       message={t('planner.plan.noSteps.message')}
     >
       <UnmetTypeBanners plan={plan} />
-      <Button label={t('planner.plan.noSteps.action')} onPress={() => reopenForm(plan)} />
+      <Button
+        className="mt-2"
+        label={t('planner.plan.noSteps.action')}
+        onPress={() => reopenForm(plan)}
+      />
     </EmptyState>
   );
 }

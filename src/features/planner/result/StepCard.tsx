@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Plan, PlanStep } from '@/api/generated/api';
+import { useGetProfileQuery, type Plan, type PlanStep } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { PRODUCT_STYLES } from '@/components/product/productTypes';
 import { Badge, Banner, Card, Text } from '@/components/ui';
@@ -9,11 +9,13 @@ import { formatWeekdays } from '@/features/shelf/schedule/scheduleDisplay';
 import { describeAreas } from '@/i18n/areas';
 
 import { formatPrice } from '../prices';
+import { findExclusionReason } from '../profileChanges';
 import { ComparisonButton } from './ComparisonButton';
 import { StepActions } from './StepActions';
 
 export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
   const { t } = useTranslation();
+  const reason = findExclusionReason(plan, step, useGetProfileQuery().data);
   const [suggestion] = step.suggestions;
   if (!suggestion) return null;
   const price = formatPrice(suggestion, plan.currency);
@@ -39,6 +41,13 @@ export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
           height={84}
         />
       </View>
+      {reason !== undefined && (
+        <Banner
+          tone="warning"
+          icon="ban-outline"
+          message={t('planner.exclusions.step', { reason })}
+        />
+      )}
       <View className="flex-row flex-wrap gap-1.5">
         <Badge color="primary" icon="locate-outline" label={t('planner.step.areas', { areas })} />
         <Badge color="primary" icon="calendar-outline" label={formatWeekdays(step.weekdays)} />

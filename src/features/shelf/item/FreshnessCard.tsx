@@ -12,15 +12,9 @@ import { useReminderText } from '../reminders/useReminderText';
 import type { ShelfItem } from '../types';
 import { markItemOpened } from '../undoableActions';
 
-interface DateColumnProps {
-  label: string;
-  date: Date | string;
-  className?: string;
-}
-
-function DateColumn({ label, date, className }: DateColumnProps) {
+function DateColumn({ label, date }: { label: string; date: Date | string }) {
   return (
-    <View className={className}>
+    <View>
       <Text variant="overline" color="textMuted">
         {label}
       </Text>
@@ -50,13 +44,12 @@ export function FreshnessCard({ item, expiry }: { item: ShelfItem; expiry: Expir
   return (
     <Card className="gap-3">
       {openedAt !== null && (
-        <View className="flex-row flex-wrap justify-between gap-3">
+        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
           <DateColumn label={t('shelf.expiry.opened')} date={openedAt} />
           {expiry && (
             <DateColumn
               label={t(`shelf.expiry.${expiry.status === 'expired' ? 'expired' : 'expires'}`)}
               date={expiry.date}
-              className="ml-auto items-end"
             />
           )}
         </View>

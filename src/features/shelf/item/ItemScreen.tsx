@@ -14,6 +14,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { SinceYouStartedCard } from '@/features/progress/products/SinceYouStartedCard';
+import { FollowedPlanNotice } from '@/features/routine/FollowedPlanNotice';
 import { useToday } from '@/hooks/clock';
 import { formatShortDate } from '@/i18n/format';
 import { useAppDispatch } from '@/state/thunks';
@@ -68,6 +69,7 @@ export function ItemScreen() {
       )}
       <SinceYouStartedCard item={item} />
       <FreshnessCard item={item} expiry={expiry} />
+      <FollowedPlanNotice item={item} />
       <Card className="gap-4">
         <PlacementControl
           value={placement}

@@ -4,7 +4,7 @@ import { pressControl } from '@test-support/interactions';
 import { launchShelfApp, type ShelfApp } from '@test-support/shelfApp';
 import { renderShelf } from '@test-support/shelfRouter';
 
-import { selectRoutineItems } from '../shelfSlice';
+import { selectActiveItems } from '../shelfSlice';
 
 let app: ShelfApp;
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 test('the product is paused at once', () => {
-  expect(selectRoutineItems(app.store.getState())).toEqual([]);
+  expect(selectActiveItems(app.store.getState())).toEqual([]);
 });
 
 test('no ingredient is preselected', () => {
@@ -37,5 +37,5 @@ test('a paused product can be used again', async () => {
   await pressControl('Not now');
   await pressControl('Use it again');
 
-  expect(selectRoutineItems(app.store.getState())).toMatchObject([{ id: 'Cream' }]);
+  expect(selectActiveItems(app.store.getState())).toMatchObject([{ id: 'Cream' }]);
 });

@@ -44,12 +44,15 @@ test('a suggestion avoids the days of another irritant', () => {
   expect(schedule?.weekdays).toEqual(['tue', 'fri']);
 });
 
-test('alternate days never take a sunscreen off a day', () => {
-  const sunscreen = buildProduct('Ascorbic Acid', { productType: 'sunscreen' });
-  const gel = buildProduct('Benzoyl Peroxide');
+test.each(['sunscreen', 'cleanser'] as const)(
+  'alternate days never take a %s off a day',
+  (productType) => {
+    const basic = buildProduct('Ascorbic Acid', { productType });
+    const gel = buildProduct('Benzoyl Peroxide');
 
-  expect(planAlternateDays(gel, [sunscreen], { am: [gel, sunscreen], pm: [] }, TODAY)).toBeNull();
-});
+    expect(planAlternateDays(gel, [basic], { am: [gel, basic], pm: [] }, TODAY)).toBeNull();
+  },
+);
 
 describe('over seeded shelves', () => {
   const ACTIVES = [

@@ -9,6 +9,10 @@ import { ROUTINE_SLOTS, WEEKDAYS, type Routines, type Schedule, type ShelfItem }
 import { findUsageRules, INTRO_WEEK_COUNT, type UsageRule } from './usageRules';
 import { haveCommonWeekday } from './weekdays';
 
+function isAlwaysDaily({ productType }: ShelfItem): boolean {
+  return productType === 'sunscreen' || productType === 'cleanser';
+}
+
 function shiftWeekdays(weekdays: readonly Weekday[], offset: number): Weekday[] {
   const indexes = weekdays.map((weekday) => (WEEKDAYS.indexOf(weekday) + offset) % WEEKDAYS.length);
   return WEEKDAYS.filter((_, index) => indexes.includes(index));
@@ -69,10 +73,10 @@ function fitSchedule(
   };
 }
 
-/** Returns null for an item that suits daily use, which a daily basic does without a retinoid. */
+/** Returns null for an item that suits daily use, as a moisturizer without a retinoid does. */
 export function suggestSchedule(item: ShelfItem, routines: Routines, today: Date): Schedule | null {
   const { productType, activeIngredients } = item;
-  if (productType === 'sunscreen' || productType === 'cleanser') return null;
+  if (isAlwaysDaily(item)) return null;
   const rule = findUsageRules(activeIngredients).find(
     ({ familyId }) => productType !== 'moisturizer' || familyId === 'retinoid',
   );
@@ -87,7 +91,7 @@ function replaceItem(routines: Routines, item: ShelfItem): Routines {
 
 /**
  * Returns the items whose schedules change so that `item` shares no weekday with `clashingItems`,
- * or null if they do not fit in a week. A sunscreen always stays daily.
+ * or null if they do not fit in a week. A sunscreen or a cleanser always stays daily.
  */
 export function planAlternateDays(
   item: ShelfItem,
@@ -102,7 +106,7 @@ export function planAlternateDays(
   function rescheduleItem(target: ShelfItem): boolean {
     const [rule] = findUsageRules(target.activeIngredients);
     const schedule = rule && fitSchedule(target, rule, nextRoutines, today);
-    if (!schedule || target.productType === 'sunscreen') return false;
+    if (!schedule || isAlwaysDaily(target)) return false;
     const changedItem = { ...target, schedule };
     changedItems.push(changedItem);
     nextRoutines = replaceItem(nextRoutines, changedItem);

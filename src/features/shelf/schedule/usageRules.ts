@@ -9,8 +9,10 @@ export interface UsageRule {
   /** The subset of `weekdays` for the first `INTRO_WEEK_COUNT` weeks. */
   introWeekdays: Weekday[];
   mayIrritate: boolean;
+  isDrying: boolean;
 }
 
+export const USAGE_RULES = scheduleData.rules as readonly UsageRule[];
 export const INTRO_WEEK_COUNT = scheduleData.introWeekCount;
 
 export function listFamilyIds(activeIngredients: readonly string[]): string[] {
@@ -21,7 +23,7 @@ export function listFamilyIds(activeIngredients: readonly string[]): string[] {
 /** Returns the rules that apply to `activeIngredients`, fewest weekdays first. */
 export function findUsageRules(activeIngredients: readonly string[]): UsageRule[] {
   const familyIds = listFamilyIds(activeIngredients);
-  return (scheduleData.rules as UsageRule[])
-    .filter(({ familyId }) => familyIds.includes(familyId))
-    .sort((first, second) => first.weekdays.length - second.weekdays.length);
+  return USAGE_RULES.filter(({ familyId }) => familyIds.includes(familyId)).sort(
+    (first, second) => first.weekdays.length - second.weekdays.length,
+  );
 }
