@@ -13,6 +13,8 @@ from stipple.photos.arrays import ByteImage, FloatArray
 from stipple.photos.srgb import LINEAR_LEVELS
 
 LASH_MARGIN_MM = 1.3
+BROW_MARGIN_MM = 20
+"""Around the eyes."""
 BLACK_PERCENTILE = 1.5
 """Of an eye with its lashes, which is about the area of a small pupil."""
 WHITE_PERCENTILE = 90
@@ -27,7 +29,7 @@ MIN_LEVEL = LINEAR_LEVELS[1]
 @dataclass(frozen=True)
 class Lighting:
     black_level: float
-    """Of the pupils and lashes. Haze and flare raise it."""
+    """Of the darkest part of the face. Haze and flare raise it."""
     skin_level: float
     sclera_level: float
     white_level: float
@@ -57,13 +59,15 @@ class Lighting:
 def measure_lighting(image: FaceImage) -> Lighting:
     luma = cv2.cvtColor(image.rgb, cv2.COLOR_RGB2GRAY)
     levels = blur_image(cv2.LUT(luma, np.maximum(LINEAR_LEVELS, MIN_LEVEL)), sigma=1)
-    eyes = (levels[image.draw_mask(indices, LASH_MARGIN_MM)] for indices in EYE_INDICES)
+    dark_regions = [levels[image.draw_mask(indices, LASH_MARGIN_MM)] for indices in EYE_INDICES]
+    # Closed lids and reflecting glasses hide the pupils, but haze lifts brows and frames too.
+    dark_regions.append(levels[MM_GRID][image.draw_eye_mask(BROW_MARGIN_MM)[MM_GRID]])
     skin_level, lit_skin_level = np.percentile(
         levels[MM_GRID][image.core_mask[MM_GRID]], (50, WHITE_PERCENTILE)
     )
     sclera_level = np.percentile(levels[image.draw_eye_mask()], WHITE_PERCENTILE)
     return Lighting(
-        black_level=float(min(np.percentile(eye, BLACK_PERCENTILE) for eye in eyes)),
+        black_level=float(min(np.percentile(region, BLACK_PERCENTILE) for region in dark_regions)),
         skin_level=float(skin_level),
         sclera_level=float(sclera_level),
         white_level=float(max(sclera_level, lit_skin_level)),

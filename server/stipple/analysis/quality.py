@@ -30,7 +30,8 @@ COLOR_OFFSET = 0.003
 """Linear light that keeps the logarithm of an empty channel finite."""
 SCLERA_PERCENTILE = 80
 NOISE_BLOCK_PX = 16
-NOISE_PERCENTILE = 2
+MAX_NOISY_SRGB_LEVEL = 235
+NOISE_PERCENTILE = 1
 """Sensor noise is what the smoothest blocks still have."""
 REFERENCE_PIXELS_PER_MM = 7
 """Of the median selfie."""
@@ -81,7 +82,10 @@ def measure_haze(lighting: Lighting) -> float:
 
 def measure_backlight(subject: Subject, lighting: Lighting) -> float:
     """Return the stops by which a clipped background outshines the face, or 0 without one."""
-    thumbnail = subject.photo.read_thumbnail(subject.photo.bounds, THUMBNAIL_SIDE)
+    bounds = subject.photo.bounds
+    # Below the chin, a clipped area is more often a white shirt.
+    upper_box = bounds._replace(bottom=min(subject.face.box.bottom, bounds.bottom))
+    thumbnail = subject.photo.read_thumbnail(upper_box, THUMBNAIL_SIDE)
     if np.mean(thumbnail[..., 1] >= CLIPPED_SRGB_LEVEL) < MIN_BACKLIGHT_FRACTION:
         return 0
     return STOPS_PER_HAZE * measure_haze(lighting) - math.log2(lighting.white_level)
@@ -111,10 +115,12 @@ def measure_light_imbalance(image: FaceImage) -> float:
 
 
 def measure_grain(image: FaceImage) -> Grain:
-    sigmas = np.concatenate([_map_grain(patch).ravel() for patch in image.zone_patches.values()])
-    eye_sigmas = [_map_grain(patch).ravel() for patch in image.eye_patches]
-    noise_sigma = np.percentile(np.concatenate([sigmas, *eye_sigmas]), NOISE_PERCENTILE)
-    return Grain(float(noise_sigma), float(np.median(sigmas)))
+    skin_blocks = np.vstack([_measure_blocks(patch) for patch in image.zone_patches.values()])
+    levels, sigmas = np.vstack([skin_blocks, *map(_measure_blocks, image.eye_patches)]).T
+    skin_level, skin_sigma = np.median(skin_blocks, axis=0)
+    # Clipping and a tone curve's toe remove the noise of the brightest and the darkest blocks.
+    is_mid_tone = (levels >= skin_level / 2) & (levels <= max(MAX_NOISY_SRGB_LEVEL, skin_level))
+    return Grain(float(np.percentile(sigmas[is_mid_tone], NOISE_PERCENTILE)), float(skin_sigma))
 
 
 def measure_noise(image: FaceImage, lighting: Lighting, grain: Grain) -> float:
@@ -127,10 +133,12 @@ def measure_noise(image: FaceImage, lighting: Lighting, grain: Grain) -> float:
     return grain.noise_sigma * min(ratio, 1 / ratio) / measure_light_level(lighting)
 
 
-def _map_grain(patch: DetailPatch) -> FloatArray:
-    """Return each block's sigma, from a mixed derivative that ignores shading and lines."""
+def _measure_blocks(patch: DetailPatch) -> FloatArray:
+    """Return each block's mean level and sigma. The mixed derivative ignores shading and lines."""
     detail = np.abs(cv2.Sobel(patch.luma, cv2.CV_32F, 1, 1, scale=math.sqrt(math.pi / 2) / 2))
-    return average_blocks(detail, NOISE_BLOCK_PX)
+    return np.column_stack(
+        [average_blocks(values, NOISE_BLOCK_PX).ravel() for values in (patch.luma, detail)]
+    )
 
 
 def _compare_cheeks(image: FaceImage) -> FloatArray:

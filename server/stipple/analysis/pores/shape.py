@@ -30,7 +30,7 @@ MIN_FACE_SIGNIFICANCE = 1.64
 MIN_ZONE_SIGNIFICANCE = 0.1
 """Given that it does, the zone must have more dark peaks than bright ones."""
 
-AXIS_DEGREES = {Zone.LEFT_CHEEK: -15, Zone.RIGHT_CHEEK: 15}
+AXIS_DEGREES = {Zone.LEFT_CHEEK: -10, Zone.RIGHT_CHEEK: 10}
 """Pores stretch down the face, and on the cheeks a little outward, along the tension lines."""
 FORESHORTENING_GAIN = 0.25
 WALL_GAIN = 0.44

@@ -36,8 +36,10 @@ from stipple.photos.arrays import FloatArray, Mask
 CELL_CENTERS = (slice(PIXELS_PER_MM // 2, None, PIXELS_PER_MM),) * 2
 """Selects one pixel for each mm² of a relief."""
 COARSE_PIXELS_PER_MM = PIXELS_PER_MM // 2
-COARSE_SIGMA_PX = 0.95
+COARSE_SIGMA_PX = 1.0
 """Tuned, for a total blur near 0.4 mm. Finer detail is mostly the phone's noise or smoothing."""
+MAX_PORE_DEPTH = 0.2
+"""In log units. A blackhead counts no more than the deepest pores of real selfies."""
 LINE_PENALTY = 0.5
 """At 1, a line has no depth, but neither has much of an elongated pore."""
 SALIENCE_RANGE = (1.4, 4.4)
@@ -53,7 +55,7 @@ FACE_WEIGHT = 0.3
 """Tuned. A zone's own reading is noisy enough that the other zones improve it."""
 MIN_GRAIN = 0.005
 """The grain of rounding to 8 bits."""
-MARK_WEIGHT = 0.01
+MARK_WEIGHT = 0.1
 """Of spots, pimples and blackheads. It leaves a value to a zone that they fill."""
 
 
@@ -85,7 +87,8 @@ def _blend_with_face(zone_values: dict[Zone, float]) -> dict[Zone, float]:
 
 def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
     """Return a map at 1 px/mm, like `weights`, whose weighted mean is the zone's value."""
-    coarse_contrast = blur_image(cv2.pyrDown(relief.fine_contrast), COARSE_SIGMA_PX)
+    contrast = np.maximum(relief.fine_contrast, -MAX_PORE_DEPTH)
+    coarse_contrast = blur_image(cv2.pyrDown(contrast), COARSE_SIGMA_PX)
     curvature, anisotropy = compute_curvatures(coarse_contrast)
     depth = average_blocks(np.abs(curvature), COARSE_PIXELS_PER_MM)
     depth = compute_weighted_mean(depth, weights, TEXTURE_WINDOW_MM).clip(EPSILON)
