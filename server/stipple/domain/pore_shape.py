@@ -18,8 +18,9 @@ MIN_TEARDROP_TAPER = 0.02
 """About half the taper of rendered teardrops."""
 MIN_CONFIDENCE = 0.8
 MIN_CLEAR_CONFIDENCE = 0.99
-MAX_CLEAR_STANDARD_ERROR = 0.035
-"""One selfie's errors have heavy tails, so a clear reading needs precise evidence too."""
+MAX_CLEAR_ROUND_ERROR = 0.04
+MAX_CLEAR_STRETCHED_ERROR = 0.024
+"""A retest confirms round pores, but seldom stretched ones, which need more than one photo."""
 
 
 class ShapeDecision(NamedTuple):
@@ -54,7 +55,8 @@ def decide_shape(evidence: ShapeEvidence) -> ShapeDecision | None:
 
 def is_shape_clear(evidence: ShapeEvidence | None) -> bool:
     """Whether a second photo is expected to agree on round or not round."""
-    if evidence is None or evidence.standard_error > MAX_CLEAR_STANDARD_ERROR:
+    if evidence is None or (decision := decide_shape(evidence)) is None:
         return False
-    decision = decide_shape(evidence)
-    return decision is not None and decision.confidence >= MIN_CLEAR_CONFIDENCE
+    is_round = decision.shape is PoreShape.ROUND
+    max_error = MAX_CLEAR_ROUND_ERROR if is_round else MAX_CLEAR_STRETCHED_ERROR
+    return decision.confidence >= MIN_CLEAR_CONFIDENCE and evidence.standard_error <= max_error

@@ -15,6 +15,7 @@ from stipple.analysis.imaging import (
 )
 from stipple.analysis.measurement import Measurement, average_by_zone, average_locally, blend_cheeks
 from stipple.analysis.skin import Skin
+from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, Mask
 
 MAX_GAP_MM = 1.0
@@ -27,6 +28,8 @@ SHADING_CONTRAST_RANGE = (0.04, 0.12)
 """Of nine in ten selfies. More than that is mostly the sheen of dark skin."""
 SHADING_EXPONENT = 0.4
 """Tuned. Hard light strengthens the highlights of unchanged skin."""
+NOSE_GAIN = 0.7
+"""The nose's ridge narrows all light, matte or not. Tuned on real and rendered matte noses."""
 TONE_EXPONENT = 0.6
 """Equal shine has more contrast on darker skin. Tuned so that rendered tones score alike."""
 
@@ -39,6 +42,7 @@ def measure_oil(skin: Skin, mark_mask: Mask) -> Measurement:
     energy *= (
         relative_tone**TONE_EXPONENT / _measure_shading(skin, weights) ** SHADING_EXPONENT
     ) ** 2
+    energy[skin.image.zone_labels[MM_GRID] == ZONE_LABELS[Zone.NOSE]] *= NOSE_GAIN**2
     mean_energies = average_by_zone(skin, energy, weights)
     return Measurement(
         zone_values=blend_cheeks({zone: math.sqrt(mean) for zone, mean in mean_energies.items()}),
