@@ -25,7 +25,7 @@ def create_sample_scene(seed: int = 0) -> Scene:
     zones = {
         Zone.FOREHEAD: ZoneSkin(
             Pores(diameter_mm=vary_amount(0.38), contrast=0.38, count_per_cm2=55),
-            oil=vary_amount(2.2),
+            oil=vary_amount(2.6),
             redness=vary_amount(0.05),
             dark_spots_per_cm2=vary_amount(0.1),
             pimples_per_cm2=vary_amount(0.04),

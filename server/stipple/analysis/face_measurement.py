@@ -29,7 +29,7 @@ class FaceMeasurement:
 
 
 def measure_face(skin: Skin) -> FaceMeasurement:
-    """Each mark counts for one metric, and the later metrics skip it."""
+    """Marks are found first, so that pores, oil and redness can skip them."""
     reliefs = {zone: create_relief(skin, zone) for zone in skin.visible_zones}
     pores = {zone: detect_pores(relief) for zone, relief in reliefs.items()}
     blackheads = measure_blackheads(skin, reliefs, pores)

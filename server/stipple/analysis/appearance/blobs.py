@@ -75,7 +75,7 @@ def find_blobs(skin: Skin) -> Blobs:
     blobs = Blobs(*map(np.concatenate, zip(*groups, strict=True)))
     # Of one mark's scales, this weight keeps the largest that has nearly the full depth.
     marks = Marks(blobs.centers, blobs.radii_mm, blobs.depths * np.sqrt(blobs.radii_mm))
-    return blobs.select(select_distinct_marks(marks, skin.image.shape))
+    return blobs.select(find_distinct_indices(marks, skin.image.shape))
 
 
 def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
@@ -112,7 +112,7 @@ def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: in
     )
 
 
-def select_distinct_marks(marks: Marks, shape: tuple[int, ...]) -> IntArray:
+def find_distinct_indices(marks: Marks, shape: tuple[int, ...]) -> IntArray:
     """Return the indices of the marks whose centers no mark of higher weight covers."""
     owners = np.zeros(shape, np.int32)
     centers = marks.centers.astype(int).tolist()

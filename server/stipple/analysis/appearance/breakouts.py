@@ -6,7 +6,7 @@ from stipple.analysis.appearance.blobs import (
     Blobs,
     compute_ring_radii,
     find_blobs_at_scale,
-    select_distinct_marks,
+    find_distinct_indices,
 )
 from stipple.analysis.appearance.bumps import find_bumps
 from stipple.analysis.face_image import PIXELS_PER_MM
@@ -43,7 +43,7 @@ RING_SPREAD_WEIGHT = 0.7
 """Tuned: the depth that noise, texture and creases can account for."""
 FULL_EXCESS_DEPTH = 0.1
 """A pimple counts in full from this depth on, so that faint red on dark skin counts too."""
-PALLOR_WEIGHTS = np.array([-1, 1.7, -0.7], np.float32)
+NEGATIVE_ERYTHEMA_WEIGHTS = np.array([-1, 1.7, -0.7], np.float32)
 """On log R, G and B, they give a channel in which only blood is dark."""
 RED_SIGMA_MM = 1.0
 RED_FILL_WINDOW_PX = 21
@@ -66,7 +66,7 @@ def measure_breakouts(skin: Skin, blobs: Blobs, inflammation: FloatArray) -> Mea
     """Return the sum of the pimples' radii in mm, so that one scores alike in every zone."""
     groups = [_rate_dark_blobs(blobs, inflammation), _find_red_blobs(skin), find_bumps(skin)]
     marks = concatenate_marks([group.select(group.weights > 0) for group in groups])
-    marks = marks.select(select_distinct_marks(marks, skin.image.shape))
+    marks = marks.select(find_distinct_indices(marks, skin.image.shape))
     return measure_marks(skin, marks, skin.bare_mask, area_exponent=0, min_weight=MIN_LISTED_WEIGHT)
 
 
@@ -79,11 +79,16 @@ def _rate_dark_blobs(blobs: Blobs, inflammation: FloatArray) -> Marks:
 
 def _find_red_blobs(skin: Skin) -> Marks:
     """Search by color alone, which steep shading at the jaw and the mouth does not disturb."""
-    pallor, is_bare = skin.log_color @ PALLOR_WEIGHTS, skin.bare_mask[::2, ::2]
+    negative_erythema, is_bare = (
+        skin.log_color @ NEGATIVE_ERYTHEMA_WEIGHTS,
+        skin.bare_mask[::2, ::2],
+    )
     # Lips, hair and the background would otherwise break the ring of a pimple next to them.
-    skin_pallor = compute_weighted_mean(pallor, is_bare.astype(np.float32), RED_FILL_WINDOW_PX)
-    pallor = np.where(is_bare, pallor, skin_pallor)
-    blobs = find_blobs_at_scale(pallor, skin.bare_mask, RED_SIGMA_MM, step=2)
+    skin_negative_erythema = compute_weighted_mean(
+        negative_erythema, is_bare.astype(np.float32), RED_FILL_WINDOW_PX
+    )
+    negative_erythema = np.where(is_bare, negative_erythema, skin_negative_erythema)
+    blobs = find_blobs_at_scale(negative_erythema, skin.bare_mask, RED_SIGMA_MM, step=2)
     depths = blobs.depths - blobs.ring_spreads - RED_THRESHOLD_PER_TEXTURE * blobs.textures
     inflammation = compute_ramp(_measure_hues(skin, blobs), *HUE_RAMP)
     return _weigh_blobs(blobs, inflammation * compute_ramp(depths, *RED_DEPTH_RAMP))
