@@ -1,10 +1,6 @@
 """Creates the production application in each process that `python -m stipple` starts."""
 
-import sys
-import traceback
-
 from fastapi import FastAPI
-from uvicorn.config import STARTUP_FAILURE
 
 from stipple.accounts.wiring import create_account_services
 from stipple.app import Services, create_app
@@ -32,10 +28,5 @@ def create_services(settings: Settings) -> Services:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings()
-    try:
-        runtime = create_runtime(settings.database_url, settings.database_pool_size)
-        return create_app(runtime, create_services(settings))
-    except Exception:
-        # After any other exit code, Uvicorn would start this process again without end.
-        traceback.print_exc()
-        sys.exit(STARTUP_FAILURE)
+    runtime = create_runtime(settings.database_url, settings.database_pool_size)
+    return create_app(runtime, create_services(settings))

@@ -68,7 +68,14 @@ def test_invalid_setting_is_reported_once_with_a_failing_exit_code(deployment, c
     assert capfd.readouterr().err.count("SESSION_SECRET") == 1
 
 
-def test_worker_that_cannot_start_is_not_started_again(deployment, capfd):
-    run_until_exit({**deployment.environment, "PHOTO_DIRECTORY": f"{__file__}/photos"})
+def test_worker_that_cannot_start_ends_the_server_with_a_failing_exit_code(deployment, capfd):
+    exit_code = run_until_exit({**deployment.environment, "PHOTO_DIRECTORY": f"{__file__}/photos"})
 
+    assert exit_code != 0
     assert 1 <= capfd.readouterr().err.count("NotADirectoryError") <= 2
+
+
+def test_missing_library_ends_the_server_with_a_failing_exit_code(deployment, tmp_path):
+    (tmp_path / "onnxruntime.py").write_text("raise ImportError")
+
+    assert run_until_exit({**deployment.environment, "PYTHONPATH": str(tmp_path)}) != 0
