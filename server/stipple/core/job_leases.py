@@ -1,6 +1,7 @@
 """Queries on the leases of one job table. Each runs in the caller's transaction."""
 
 from collections.abc import Collection, Sequence
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select, update
@@ -13,9 +14,15 @@ RELEASED_LEASE_ID = UUID(int=0)
 """The `lease_id` of a job that no process holds."""
 
 
-def lock_leased_job(session: Session, model: type[JobT], lease_id: UUID) -> JobT | None:
-    """Return None if the job was deleted, ended or leased to another process."""
-    return session.scalar(select(model).where(_match_leases(model, [lease_id])).with_for_update())
+class Lease(NamedTuple):
+    id: UUID
+    job_id: UUID
+
+
+def lock_leased_job(session: Session, model: type[JobT], lease: Lease) -> JobT | None:
+    """Return None if the job was deleted, released or leased to another process."""
+    query = select(model).where(model.id == lease.job_id, model.lease_id == lease.id)
+    return session.scalar(query.with_for_update())
 
 
 def list_valid_leases(

@@ -10,11 +10,13 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy.orm import Session
+from structlog.contextvars import bind_contextvars
 
 from stipple.core import job_leases
 from stipple.core.database import DATABASE_UNAVAILABLE_ERRORS
 from stipple.core.errors import INTERNAL_ERROR_CODE, ServiceUnavailableError
-from stipple.core.jobs import LEASE_DURATION, JobStatus, JobT
+from stipple.core.job_leases import Lease
+from stipple.core.jobs import LEASE_DURATION, UNFINISHED_STATUSES, JobStatus, JobT
 from stipple.core.logs import format_exception_types
 from stipple.core.runtime import Runtime
 from stipple.core.workers import (
@@ -30,6 +32,8 @@ BUSY_RETRY_SECONDS = 5
 MAX_PENDING_FRACTION_PER_USER = 0.75
 POLL_INTERVAL_SECONDS = 1
 """How soon a process notices that a job was released or deleted."""
+LEASE_RENEWAL_INTERVAL_SECONDS = 5
+"""Not the scheduler's default, so that a slow cleanup task cannot let the leases expire."""
 DATABASE_RETRY_INTERVAL_SECONDS = 0.25
 DATABASE_RETRY_TIMEOUT_SECONDS = 600
 
@@ -86,7 +90,9 @@ class JobRunner(Generic[JobT, ResultT]):
 
         table_name = self.model.__tablename__
         scheduler = runtime.scheduler
-        scheduler.add_task(f"renew_{table_name}_leases", self._renew_leases)
+        scheduler.add_task(
+            f"renew_{table_name}_leases", self._renew_leases, LEASE_RENEWAL_INTERVAL_SECONDS
+        )
         scheduler.add_task(f"claim_{table_name}", self._claim_jobs, POLL_INTERVAL_SECONDS)
         scheduler.add_task(f"cancel_{table_name}", self._cancel_lost_runs, POLL_INTERVAL_SECONDS)
         scheduler.add_shutdown_task(f"release_{table_name}", self._release_jobs)
@@ -103,13 +109,14 @@ class JobRunner(Generic[JobT, ResultT]):
 
     def submit_job(self, job: JobT) -> None:
         """Start a queued job. Call it after the job's row is committed."""
-        run = JobRun(job.user_id, self._pools, partial(self._mark_started, job.lease_id))
-        self._runs_by_lease_id[job.lease_id] = run
-        self._executor.submit(Context().run, self._run_job, run, job.id, job.lease_id)
+        lease = Lease(job.lease_id, job.id)
+        run = JobRun(job.user_id, self._pools, partial(self._mark_started, lease))
+        self._runs_by_lease_id[lease.id] = run
+        self._executor.submit(Context().run, self._run_job, run, lease)
 
-    def _run_job(self, run: JobRun, job_id: UUID, lease_id: UUID) -> None:
+    def _run_job(self, run: JobRun, lease: Lease) -> None:
         current_run.set(run)
-        structlog.contextvars.bind_contextvars(kind=self.model.__tablename__, job_id=str(job_id))
+        bind_contextvars(kind=self.model.__tablename__, job_id=str(lease.job_id))
         started_at = time.monotonic()
 
         def log_outcome(outcome: str, **fields: object) -> None:
@@ -118,7 +125,7 @@ class JobRunner(Generic[JobT, ResultT]):
             log("job_ended", outcome=outcome, duration_ms=duration_ms, **fields)
 
         try:
-            if error := self._complete_job(lease_id):
+            if error := self._complete_job(lease):
                 log_outcome("failed", error_code=error.code, **describe_cause(error))
             else:
                 log_outcome("ready")
@@ -127,17 +134,17 @@ class JobRunner(Generic[JobT, ResultT]):
         except Exception as save_error:
             log_outcome("not_saved", exc_info=save_error)
         finally:
-            del self._runs_by_lease_id[lease_id]
+            del self._runs_by_lease_id[lease.id]
 
-    def _complete_job(self, lease_id: UUID) -> JobFailedError | None:
+    def _complete_job(self, lease: Lease) -> JobFailedError | None:
         """Execute the job and save its outcome. Returns its failure, if any."""
-        job = self._update_job(lease_id, lambda session, job: None)
+        job = self._update_job(lease, lambda session, job: None)
         try:
             result = self._execute_job(job)
         except JobFailedError as error:
-            self._update_job(lease_id, partial(self._save_failure, error=error))
+            self._update_job(lease, partial(self._save_failure, error=error))
             return error
-        self._update_job(lease_id, partial(self._save_result, result=result))
+        self._update_job(lease, partial(self._save_result, result=result))
         return None
 
     def _execute_job(self, job: JobT) -> ResultT:
@@ -148,11 +155,11 @@ class JobRunner(Generic[JobT, ResultT]):
         except Exception as error:
             raise JobFailedError(INTERNAL_ERROR_CODE) from error
 
-    def _mark_started(self, lease_id: UUID) -> None:
+    def _mark_started(self, lease: Lease) -> None:
         def set_status(session: Session, job: JobT) -> None:
             job.status = JobStatus.ANALYSING
 
-        self._update_job(lease_id, set_status)
+        self._update_job(lease, set_status)
 
     def _save_result(self, session: Session, job: JobT, result: ResultT) -> None:
         job.status = JobStatus.READY
@@ -162,7 +169,7 @@ class JobRunner(Generic[JobT, ResultT]):
         job.record_failure(error.code)
         self._handler.save_failure(session, job, error)
 
-    def _update_job(self, lease_id: UUID, apply_update: Callable[[Session, JobT], None]) -> JobT:
+    def _update_job(self, lease: Lease, apply_update: Callable[[Session, JobT], None]) -> JobT:
         """Commit `apply_update` under the lease, or raise `JobCancelledError` if it is lost.
 
         Retries while the database is unavailable, because the result may exist only in memory.
@@ -171,10 +178,12 @@ class JobRunner(Generic[JobT, ResultT]):
         while True:
             try:
                 with self._session_factory.begin() as session:
-                    job = job_leases.lock_leased_job(session, self.model, lease_id)
+                    job = job_leases.lock_leased_job(session, self.model, lease)
                     if job is None:
                         raise JobCancelledError
-                    apply_update(session, job)
+                    # A commit can succeed although its connection drops.
+                    if job.status in UNFINISHED_STATUSES:
+                        apply_update(session, job)
                 return job
             except DATABASE_UNAVAILABLE_ERRORS:
                 if time.monotonic() > deadline:
@@ -227,6 +236,7 @@ class JobRunner(Generic[JobT, ResultT]):
         if job.lease_id == job_leases.RELEASED_LEASE_ID:
             job.requeue(was_resumed=job.was_resumed)
         elif job.was_resumed:
+            job.lease_id = job_leases.RELEASED_LEASE_ID
             self._save_failure(session, job, JobFailedError("interrupted"))
             log.error("job_ended", outcome="failed", error_code="interrupted", cause="LeaseExpired")
         else:

@@ -1,5 +1,6 @@
 """Runs maintenance tasks in background threads of each API process."""
 
+import time
 from collections import defaultdict
 from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
@@ -11,6 +12,8 @@ from stipple.core.database import DATABASE_UNAVAILABLE_ERRORS
 from stipple.core.logs import format_exception_types
 
 DEFAULT_INTERVAL_SECONDS = 10
+TASK_DRAIN_SECONDS = 1
+"""How long running periodic tasks delay the shutdown tasks."""
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
 Task = Callable[[], None]
@@ -26,7 +29,10 @@ class Scheduler:
     def add_task(
         self, name: str, task: Task, interval_seconds: float = DEFAULT_INTERVAL_SECONDS
     ) -> None:
-        """Register `task`. It must be quick, and safe to run in several processes at once."""
+        """Register `task`, which must be safe to run in several processes at once.
+
+        Tasks with equal `interval_seconds` share a thread, so a slow one delays the others.
+        """
         self._tasks_by_interval[interval_seconds][name] = task
 
     def add_shutdown_task(self, name: str, task: Task) -> None:
@@ -51,17 +57,15 @@ class Scheduler:
             while not stop_event.wait(interval_seconds):
                 _run_each_task(tasks)
 
-        def stop_tasks() -> None:
-            stop_event.set()
-            for thread in threads:
-                thread.join()
-            self.run_shutdown_tasks()
-
         threads = [_start_thread(repeat_tasks, *item) for item in self._tasks_by_interval.items()]
         try:
             yield
         finally:
-            _start_thread(stop_tasks).join(SHUTDOWN_TIMEOUT_SECONDS)
+            stop_event.set()
+            deadline = time.monotonic() + TASK_DRAIN_SECONDS
+            for thread in threads:
+                thread.join(deadline - time.monotonic())
+            _start_thread(self.run_shutdown_tasks).join(SHUTDOWN_TIMEOUT_SECONDS)
 
 
 def _start_thread(target: Callable[..., None], *arguments: object) -> Thread:

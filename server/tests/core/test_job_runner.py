@@ -1,4 +1,5 @@
 from datetime import timedelta
+from threading import Event
 from unittest.mock import Mock, patch
 from uuid import uuid4
 
@@ -7,6 +8,7 @@ from sqlalchemy import delete, update
 from sqlalchemy.exc import OperationalError
 from structlog.testing import capture_logs
 
+from stipple.core import job_leases
 from stipple.core.clock import get_current_time
 from stipple.core.errors import ServiceUnavailableError
 from stipple.core.job_leases import RELEASED_LEASE_ID
@@ -272,3 +274,18 @@ def test_graceful_restart_keeps_an_earlier_interruption(
         last_scheduler.run_tasks()
 
     assert handler.saved_outcomes == ["interrupted"]
+
+
+def test_hung_cleanup_task_does_not_stop_lease_renewal(session_factory, job, handler, executor):
+    runtime = Runtime(session_factory, create_executor=lambda worker_count: executor)
+    renewal_event = Event()
+    runtime.scheduler.add_task("hung_cleanup", renewal_event.wait)
+    runner = JobRunner(runtime, handler, worker_counts={Workload.CPU: 1}, max_pending_jobs=1)
+
+    with (
+        executor.defer_jobs(),
+        patch.object(job_leases, "renew_leases", lambda *_: renewal_event.set()),
+    ):
+        runner.submit_job(job)
+        with runtime.scheduler.run_in_background():
+            assert renewal_event.wait(LEASE_DURATION.total_seconds())

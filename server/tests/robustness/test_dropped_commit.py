@@ -2,6 +2,7 @@
 
 import pytest
 from sqlalchemy import text
+from structlog.testing import capture_logs
 
 from dev.databases import connect_to_server
 from tests.billing.allowances import get_remaining
@@ -39,3 +40,10 @@ def test_result_is_stored_once_and_the_photo_is_absent(
     assert len(dropped_backend_ids) == 1
     assert (scan["status"], len(scan["zones"]), get_remaining(user, "scan")) == ("ready", 5, 0)
     assert list(photo_store.list_photos()) == []
+
+
+def test_outcome_is_logged_as_ready(create_user, complete_scan, dropped_backend_ids):
+    with capture_logs() as logs:
+        complete_scan(create_user())
+
+    assert [line["outcome"] for line in logs if line["event"] == "job_ended"] == ["ready"]
