@@ -45,19 +45,22 @@ def retain_usage(session: Session, subscription: Subscription) -> None:
 
 
 def restore_usage(session: Session, subscription: Subscription, purchase: VerifiedPurchase) -> None:
-    """Give the owner of `subscription` the reset day and usage that an earlier owner left."""
-    now = get_current_time()
+    """Give the owner of `subscription` the reset day and usage that an earlier owner left.
+
+    The record stays until it expires, because a lapsed `subscription` would not retain it again.
+    """
     store_ids = filter(None, (purchase.subscription_id, purchase.replaced_subscription_id))
     hashes = [_hash_id(purchase.store, store_id) for store_id in store_ids]
-    usage = session.scalar(
-        select(RetainedUsage).where(
-            RetainedUsage.subscription_hash.in_(hashes), RetainedUsage.expires_at > now
-        )
+    query = select(RetainedUsage).where(
+        RetainedUsage.subscription_hash.in_(hashes), RetainedUsage.expires_at > get_current_time()
     )
-    if usage is None:
-        return
+    for usage in session.scalars(query).all():
+        _apply_usage(session, subscription, usage)
+
+
+def _apply_usage(session: Session, subscription: Subscription, usage: RetainedUsage) -> None:
     subscription.allowance_anchor = usage.allowance_anchor
-    month = compute_allowance_month(usage.allowance_anchor, now)
+    month = compute_allowance_month(usage.allowance_anchor, get_current_time())
     for resource in MONTHLY_RESOURCES:
         # An account that owned the subscription earlier this month still has its own reservations.
         own_count = count_monthly_usage(session, subscription.user_id, resource, month)
@@ -71,7 +74,6 @@ def restore_usage(session: Session, subscription: Subscription, purchase: Verifi
             )
             for _ in range(usage.used_counts[resource] - own_count)
         )
-    session.delete(usage)
 
 
 def delete_expired_usage(session_factory: SessionFactory) -> None:

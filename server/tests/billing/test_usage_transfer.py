@@ -110,3 +110,21 @@ def test_subscription_that_returns_to_an_account_counts_its_usage_once(
         send_receipt(buyer, replace(subscription, buyer_id=buyer.id).sign_receipt())
 
     assert get_remaining(user, "product_scan") == 48
+
+
+def test_receipt_of_an_earlier_period_does_not_erase_the_usage(
+    user, create_user, consume_quota, clock, delete_and_restore
+):
+    subscription = buy_product(user, PRO_MONTHLY)
+    earlier_receipt = subscription.sign_receipt()
+    clock.set_time("2027-02-10 12:00")
+    renewed = subscription.renew_period()
+    send_receipt(user, renewed.sign_receipt()).raise_for_status()
+    consume_quota(user, count=12)
+    user.client.delete("/account").raise_for_status()
+    second_user = create_user()
+    send_receipt(second_user, earlier_receipt)
+
+    third_user = delete_and_restore(second_user, renewed)
+
+    assert get_remaining(third_user, "product_scan") == 18
