@@ -5,7 +5,7 @@ import gc
 import cv2
 from threadpoolctl import threadpool_limits
 
-from stipple.photos.memory import share_heap_between_threads
+from stipple.photos.heap import configure_heap
 
 YOUNG_GENERATION_THRESHOLD = 50_000
 
@@ -15,7 +15,7 @@ def tune_process() -> None:
     # Jobs already run in parallel, and the libraries' own threads double the CPU time of a scan.
     cv2.setNumThreads(1)
     threadpool_limits(1)
-    share_heap_between_threads()
+    configure_heap()
     # A full collection takes half a second to scan the objects of start-up.
     gc.freeze()
     gc.set_threshold(YOUNG_GENERATION_THRESHOLD)

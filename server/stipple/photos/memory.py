@@ -1,13 +1,12 @@
 """Bounds the memory that all photos in one process use at once."""
 
-import ctypes
-import platform
 import traceback
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager, suppress
 from threading import Condition, Lock
 
 from stipple.photos.errors import PhotoRejectedError
+from stipple.photos.heap import release_free_heap
 from stipple.photos.limits import (
     MAX_DECODING_BYTES,
     MAX_PHOTO_BYTES,
@@ -18,10 +17,6 @@ from stipple.photos.limits import (
 FILE_COPY_COUNT = 2
 TRANSFER_COPY_COUNT = 7
 """PostgreSQL sends a file as hexadecimal text, which the driver buffers twice."""
-M_ARENA_MAX = -8
-"""The `mallopt` parameter, from glibc's malloc.h."""
-
-GLIBC = ctypes.CDLL(None) if platform.libc_ver()[0] == "glibc" else None
 
 
 class MemoryBudget:
@@ -54,14 +49,14 @@ PHOTO_MEMORY = MemoryBudget(MAX_DECODING_BYTES)
 @contextmanager
 def reserve_photo_memory(photo: bytes, working_bytes: int) -> Iterator[None]:
     """Wait for the memory to decode `photo`, and for `working_bytes` more."""
-    decoding_bytes = FILE_COPY_COUNT * len(photo)
+    byte_count = FILE_COPY_COUNT * len(photo) + working_bytes
     # `decode_photo` reports a refused header, and decodes no pixels for it.
     with suppress(PhotoRejectedError):
-        decoding_bytes += estimate_decoding_bytes(open_photo(photo))
-    with PHOTO_MEMORY.reserve_bytes(decoding_bytes + working_bytes):
-        if GLIBC and decoding_bytes > MAX_DECODING_BYTES / 4:
-            # A large photo is mapped anew, in addition to what the heap keeps from earlier work.
-            GLIBC.malloc_trim(0)
+        byte_count += estimate_decoding_bytes(open_photo(photo))
+    with PHOTO_MEMORY.reserve_bytes(byte_count):
+        if byte_count > MAX_DECODING_BYTES / 3:
+            # Large buffers are mapped anew, in addition to what the heap keeps from earlier work.
+            release_free_heap()
         try:
             yield
         except Exception as error:
@@ -79,9 +74,3 @@ def _release_traceback_locals(error: BaseException | None) -> None:
     while error is not None:
         traceback.clear_frames(error.__traceback__)
         error = error.__context__
-
-
-def share_heap_between_threads() -> None:
-    """By default, glibc gives each thread a heap that keeps its freed memory."""
-    if GLIBC:
-        GLIBC.mallopt(M_ARENA_MAX, 1)
