@@ -14,6 +14,7 @@ import cv2
 import numpy as np
 from onnxruntime import InferenceSession, RunOptions, SessionOptions
 
+from stipple.labels.geometry import STRIP_HEIGHT
 from stipple.photos.arrays import ByteImage, FloatArray
 
 MODEL_DIRECTORY = files("rapidocr") / "models"
@@ -25,6 +26,7 @@ MAX_BAND_PIXEL_COUNT = 1_100_000
 BAND_OVERLAP = 2 * DETECTOR_STRIDE
 MIN_STRIP_WIDTH = 160
 MID_GRAY = (127.5, 127.5, 127.5)
+BLANK_STRIP = np.zeros((STRIP_HEIGHT, STRIP_HEIGHT, 3), np.uint8)
 
 
 class Recognition(NamedTuple):
@@ -65,7 +67,10 @@ class OcrModels:
     def recognize_strips(self, bgr_strips: Iterable[ByteImage]) -> list[Recognition]:
         """Return the text of each straight line."""
         with ThreadPoolExecutor(self._thread_count) as executor:
-            return list(executor.map(self._recognize_strip, bgr_strips))
+            recognitions = list(executor.map(self._recognize_strip, bgr_strips))
+        # The arena would keep over 100 MB, and only a run can shrink it.
+        _run_model(self._recognizer, BLANK_STRIP, _create_shrinking_options())
+        return recognitions
 
     def _recognize_strip(self, bgr_strip: ByteImage) -> Recognition:
         """Decode greedily (CTC): merge repeated classes, and drop class 0, which is the blank."""
@@ -85,10 +90,8 @@ class OcrModels:
         """Detect `height` rows from `top`. One band runs at a time, which bounds memory."""
         top_overlap = min(top, BAND_OVERLAP)
         rows = bgr_image[top - top_overlap : top + height + BAND_OVERLAP]
-        options = RunOptions()
-        options.add_run_config_entry("memory.enable_memory_arena_shrinkage", "cpu:0")
         with self._detector_lock:
-            probabilities = _run_model(self._detector, rows, options)
+            probabilities = _run_model(self._detector, rows, _create_shrinking_options())
         return probabilities[0, 0, top_overlap : top_overlap + height].copy()
 
 
@@ -99,6 +102,13 @@ def _create_session(model_path: str, thread_count: int) -> InferenceSession:
     options.enable_mem_pattern = False
     options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     return InferenceSession(model_path, options, ["CPUExecutionProvider"])
+
+
+def _create_shrinking_options() -> RunOptions:
+    """A run with these options ends by freeing the unused memory of its session's arena."""
+    options = RunOptions()
+    options.add_run_config_entry("memory.enable_memory_arena_shrinkage", "cpu:0")
+    return options
 
 
 def _run_model(
