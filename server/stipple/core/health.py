@@ -60,7 +60,7 @@ def load_head_revision() -> str:
 
 
 def check_database(session_factory: SessionFactory) -> None:
-    """A newer schema passes, because a deployment migrates before it replaces the processes."""
+    """Raise unless the database has this release's schema, or a newer one."""
     with session_factory() as session:
         revision = session.scalar(text("SELECT version_num FROM alembic_version"))
     if revision is None or revision < load_head_revision():
