@@ -15,8 +15,8 @@ MAX_PHOTO_BYTES = 25 * 1024 * 1024
 # Sensors sold as 64 megapixels write up to 9280 x 6944 pixels, which is 64.4 million.
 MAX_PIXEL_COUNT = 9280 * 6944
 MAX_SIDE_LENGTH = 0xFFFF
-MAX_DECODING_BYTES = 570_000_000
-"""With the idle process, this keeps the peak under 1 GB."""
+MAX_DECODING_BYTES = 520_000_000
+"""Fits `MAX_PIXEL_COUNT` in the encodings of cameras, and keeps the process under 1 GB."""
 DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
 
 

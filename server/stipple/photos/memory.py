@@ -43,7 +43,7 @@ class MemoryBudget:
                 self._condition.notify()
 
 
-PHOTO_MEMORY = MemoryBudget(MAX_DECODING_BYTES)
+PHOTO_MEMORY = MemoryBudget(MAX_DECODING_BYTES + FILE_COPY_COUNT * MAX_PHOTO_BYTES)
 
 
 @contextmanager
@@ -53,15 +53,19 @@ def reserve_photo_memory(photo: bytes, working_bytes: int) -> Iterator[None]:
     # `decode_photo` reports a refused header, and decodes no pixels for it.
     with suppress(PhotoRejectedError):
         byte_count += estimate_decoding_bytes(open_photo(photo))
+    # Free heap memory is outside the budget, so it is released before and after a large photo.
+    is_large = byte_count > MAX_DECODING_BYTES / 3
     with PHOTO_MEMORY.reserve_bytes(byte_count):
-        if byte_count > MAX_DECODING_BYTES / 3:
-            # Large buffers are mapped anew, in addition to what the heap keeps from earlier work.
+        if is_large:
             release_free_heap()
         try:
             yield
         except Exception as error:
             _release_traceback_locals(error)
             raise
+        finally:
+            if is_large:
+                release_free_heap()
 
 
 def reserve_transfer_memory(byte_count: int = MAX_PHOTO_BYTES) -> AbstractContextManager[None]:

@@ -1,10 +1,11 @@
 import weakref
 from concurrent.futures import ThreadPoolExecutor
+from types import SimpleNamespace
 
 import pytest
 from PIL import Image
 
-from stipple.photos.limits import MAX_DECODING_BYTES
+from stipple.photos.limits import MAX_DECODING_BYTES, estimate_decoding_bytes
 from stipple.photos.memory import reserve_photo_memory
 from tests.analysis.photos import encode_image
 
@@ -75,3 +76,17 @@ def test_error_does_not_keep_the_decoded_photo():
         reject_photo()
 
     assert (error_info.type, references[0]()) == (ValueError, None)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "info"),
+    [
+        ("JPEG", {"progressive": True}),
+        ("HEIF", {"chroma": 420, "bit_depth": 8}),
+        ("HEIF", {"chroma": 420, "bit_depth": 10, "tiling": {}}),
+    ],
+)
+def test_64_megapixel_phone_photo_fits_the_memory_limit(image_format, info):
+    header = SimpleNamespace(format=image_format, mode="RGB", width=9280, height=6944, info=info)
+
+    assert estimate_decoding_bytes(header) <= MAX_DECODING_BYTES
