@@ -11,6 +11,7 @@ from dev.settings import FACE_MODEL_PATH
 from stipple.analysis.analyzer import PhotoAnalyzer
 from stipple.analysis.types import ScanAnalysis, ScanAnalyzer
 from stipple.photos.errors import PhotoRejectedError
+from stipple.photos.heap import configure_heap
 from stipple.scans.schemas import MeasuredZone
 
 
@@ -45,6 +46,7 @@ def main() -> None:
         parser.error(f"no such file: {', '.join(missing_paths)}")
 
     cv2.setNumThreads(1)
+    configure_heap()
     analyzer = PhotoAnalyzer(FACE_MODEL_PATH)
     for file_path in file_paths:
         print(json.dumps(analyze_file(analyzer, file_path)), flush=True)
