@@ -20,6 +20,7 @@ from stipple.app import Services
 from stipple.core.logs import configure_logging
 from stipple.core.runtime import create_runtime
 from stipple.core.serving import run_server
+from stipple.photos.heap import configure_heap
 from stipple.research.clients import create_language_model
 from stipple.research.settings import ResearchSettings
 
@@ -51,6 +52,7 @@ def main() -> None:
         "--temporary-database", action="store_true", help="use a new database and drop it on exit"
     )
     arguments = parser.parse_args()
+    configure_heap()
     configure_logging(logging.WARNING)
     settings = DevSettings()
     # Uvicorn raises SIGTERM again after its shutdown, and the default handler skips cleanup.

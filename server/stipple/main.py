@@ -7,6 +7,7 @@ from stipple.app import Services, create_app
 from stipple.billing.wiring import create_billing_services
 from stipple.core.logs import configure_logging
 from stipple.core.runtime import create_runtime
+from stipple.photos.heap import configure_heap
 from stipple.plans.wiring import create_plan_services
 from stipple.products.wiring import create_product_services
 from stipple.research.clients import create_language_model
@@ -26,6 +27,7 @@ def create_services(settings: Settings) -> Services:
 
 
 def create_production_app() -> FastAPI:
+    configure_heap()
     configure_logging()
     settings = load_settings()
     runtime = create_runtime(settings.database_url, settings.database_pool_size)

@@ -5,8 +5,6 @@ import gc
 import cv2
 from threadpoolctl import threadpool_limits
 
-from stipple.photos.heap import configure_heap
-
 YOUNG_GENERATION_THRESHOLD = 50_000
 
 
@@ -15,7 +13,6 @@ def tune_process() -> None:
     # Jobs already run in parallel, and the libraries' own threads double the CPU time of a scan.
     cv2.setNumThreads(1)
     threadpool_limits(1)
-    configure_heap()
     # A full collection takes half a second to scan the objects of start-up.
     gc.freeze()
     gc.set_threshold(YOUNG_GENERATION_THRESHOLD)

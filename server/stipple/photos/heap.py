@@ -20,6 +20,7 @@ def configure_heap() -> None:
     """Make all threads share one heap, which keeps a scan's freed buffers for the next scan.
 
     By default they return to the kernel, and faulting them in again takes a third of a scan's time.
+    Call it before a model starts threads, whose heaps `release_free_heap` could not shrink.
     """
     if GLIBC:
         GLIBC.mallopt(M_ARENA_MAX, 1)
