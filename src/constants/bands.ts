@@ -1,5 +1,5 @@
 /** The server's band table. */
-import type { Band } from '@/api/generated/api';
+import type { Band, Zone } from '@/api/generated/api';
 import bandTable from '@/api/generated/bands.json';
 
 import { MAX_SCORE, type Metric } from './skin';
@@ -18,6 +18,6 @@ export function getBandRange(band: Band): { min: number; max: number } {
   };
 }
 
-export function needsCare(metric: Metric, score: number | null): boolean {
-  return score !== null && score >= bandTable.minCareScoreByMetric[metric];
+export function needsCare(zone: Zone, metric: Metric, score: number | null): boolean {
+  return score !== null && score >= bandTable.minCareScoresByZone[zone][metric];
 }

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from enum import StrEnum
 
-from stipple.domain.skin import Metric
+from stipple.domain.skin import Metric, Zone
 
 
 class Band(StrEnum):
@@ -30,10 +30,22 @@ MIN_CARE_BAND_BY_METRIC: Mapping[Metric, Band] = {
 }
 """Ordinary skin has mild pores and oil, so care for those starts one band higher."""
 
+MIN_CARE_BAND_OVERRIDES: Mapping[tuple[Zone, Metric], Band] = {
+    (Zone.NOSE, Metric.OIL): Band.MARKED,
+    (Zone.NOSE, Metric.REDNESS): Band.MODERATE,
+    (Zone.CHIN, Metric.OIL): Band.MARKED,
+}
+"""The median selfie scores one band higher here than in the other zones."""
+
 
 def classify_band(score: float) -> Band:
     return next(band for band in reversed(Band) if score >= MIN_SCORE_BY_BAND[band])
 
 
-def needs_care(metric: Metric, score: float) -> bool:
-    return score >= MIN_SCORE_BY_BAND[MIN_CARE_BAND_BY_METRIC[metric]]
+def get_min_care_score(zone: Zone, metric: Metric) -> int:
+    band = MIN_CARE_BAND_OVERRIDES.get((zone, metric), MIN_CARE_BAND_BY_METRIC[metric])
+    return MIN_SCORE_BY_BAND[band]
+
+
+def needs_care(zone: Zone, metric: Metric, score: float) -> bool:
+    return score >= get_min_care_score(zone, metric)

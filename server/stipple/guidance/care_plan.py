@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from stipple.domain.bands import Band
 from stipple.domain.measurements import ZoneMeasurement
 from stipple.domain.skin import Concern, Goal
 from stipple.guidance.context import (
@@ -71,8 +70,8 @@ def can_share_week(first: Treatment, second: Treatment, context: CareContext) ->
 def _select_treatment(
     concern: FaceConcern, selected: Sequence[Treatment], context: CareContext
 ) -> Treatment:
-    """A mild or late concern reuses a member of `selected` if it can, to keep the plan short."""
-    if concern.band is Band.MILD or len(set(selected)) >= TARGET_TREATMENT_COUNT:
+    """A low or late concern reuses a member of `selected` if it can, to keep the plan short."""
+    if not concern.is_pronounced or len(set(selected)) >= TARGET_TREATMENT_COUNT:
         for treatment in TREATMENTS_BY_CONCERN[concern.concern]:
             if treatment in selected and not _find_concern_exclusion(treatment, concern, context):
                 return treatment

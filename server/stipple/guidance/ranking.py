@@ -8,7 +8,11 @@ from typing import NamedTuple
 
 from stipple.domain.bands import Band, classify_band, needs_care
 from stipple.domain.measurements import Scores, ZoneMeasurement
+from stipple.domain.pore_type import MIN_MIXED_OIL_SCORE
 from stipple.domain.skin import GOAL_BY_METRIC, Concern, Metric, PoreShape, Zone
+
+MIN_PRONOUNCED_SCORE = 50
+"""A lower score can read as mild in the next photo of the same skin."""
 
 GOAL_BONUS = 15
 STRETCHED_SHAPES = (PoreShape.TEARDROP, PoreShape.ELONGATED)
@@ -26,6 +30,9 @@ class VisibleZone(NamedTuple):
     scores: Scores
     uncertainty: Scores
     pore_shape: PoreShape | None
+
+    def needs_care(self, metric: Metric) -> bool:
+        return needs_care(self.zone, metric, self.scores[metric])
 
 
 @dataclass(frozen=True)
@@ -45,11 +52,14 @@ class FaceConcern:
         return classify_band(self.score)
 
     @property
+    def is_pronounced(self) -> bool:
+        return self.score >= MIN_PRONOUNCED_SCORE
+
+    @property
     def justifies_irritant(self) -> bool:
-        """False for a mild concern, and for firming care that no measured pore shape supports."""
-        if self.concern is Concern.FIRMNESS_RELATED_PORES:
-            return self.has_stretched_pores
-        return self.band is not Band.MILD
+        """Firming care also needs the support of a measured pore shape."""
+        is_firming = self.concern is Concern.FIRMNESS_RELATED_PORES
+        return self.is_pronounced and (self.has_stretched_pores or not is_firming)
 
     @property
     def is_gentle_only(self) -> bool:
@@ -58,7 +68,7 @@ class FaceConcern:
 
 def classify_pore_concern(shape: PoreShape | None, oil_score: float) -> Concern:
     """Pores get oil control unless they are stretched or the zone is not oily."""
-    if shape in STRETCHED_SHAPES or not needs_care(Metric.OIL, oil_score):
+    if shape in STRETCHED_SHAPES or oil_score < MIN_MIXED_OIL_SCORE:
         return Concern.FIRMNESS_RELATED_PORES
     return Concern.OIL_PRONE_PORES
 
@@ -124,12 +134,10 @@ def _split_by_concern(
 def _select_zones_to_treat(group: Sequence[VisibleZone], metric: Metric) -> list[VisibleZone]:
     """Return the zones that need care, and those that differ from one by noise alone."""
     highest = max(group, key=lambda zone: zone.scores[metric])
-    if not needs_care(metric, highest.scores[metric]):
+    if not highest.needs_care(metric):
         return []
     return [
-        zone
-        for zone in group
-        if needs_care(metric, zone.scores[metric]) or _is_within_noise(zone, highest, metric)
+        zone for zone in group if zone.needs_care(metric) or _is_within_noise(zone, highest, metric)
     ]
 
 

@@ -4,14 +4,19 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-from stipple.domain.bands import Band, classify_band, needs_care
+from stipple.domain.bands import (
+    MIN_CARE_BAND_BY_METRIC,
+    Band,
+    classify_band,
+    needs_care,
+)
 from stipple.domain.measurements import HiddenReason, Scores, ZoneMeasurement
 from stipple.domain.skin import Metric, Zone
 from stipple.guidance import zone_texts
 from stipple.guidance.care_plan import CarePlan, CareStep
 from stipple.guidance.ranking import CHEEKS
 from stipple.guidance.treatments import SUN_SENSITIVE_CONCERNS, SUNSCREEN, Treatment
-from stipple.guidance.zone_texts import join_phrases
+from stipple.guidance.zone_texts import format_zone, join_phrases
 from stipple.ingredients.families import list_cautions
 
 
@@ -25,19 +30,18 @@ class ZoneGuidance:
 def build_zone_guidance(measurement: ZoneMeasurement, plan: CarePlan) -> ZoneGuidance:
     """The text says what was seen, what to use, and one habit that suits the zone."""
     zone, scores = measurement.zone, measurement.scores
-    zone_name = zone.replace("_", " ")
     if scores is None:
         template = zone_texts.HIDDEN_ZONE[measurement.hidden_reason or HiddenReason.COVERED]
-        return ZoneGuidance(template.format(zone=zone_name), [], caution=None)
+        return ZoneGuidance(template.format(zone=format_zone(zone)), [], caution=None)
 
     steps = _list_zone_steps(zone, plan)
     if steps:
-        text = f"{_describe_scores(zone_name, scores, steps)} {_describe_care(zone, plan)}"
+        text = f"{_describe_scores(zone, scores, steps)} {_describe_care(zone, plan)}"
         treatments = [step.treatment for step in steps]
         if SUNSCREEN in plan.basics and any(map(_needs_sunscreen, steps)):
             treatments.append(SUNSCREEN)
     else:
-        text = zone_texts.BALANCED_ZONE.format(zone=zone_name)
+        text = _describe_untreated_zone(zone, scores)
         treatments = plan.basics
     product_types = list(dict.fromkeys(treatment.product_type for treatment in treatments))
     return ZoneGuidance(text, product_types, describe_cautions(treatments))
@@ -56,13 +60,25 @@ def _list_zone_steps(zone: Zone, plan: CarePlan) -> list[CareStep]:
     return [step for step in plan.steps if zone in step.concern.zones]
 
 
-def _describe_scores(zone_name: str, scores: Scores, steps: Sequence[CareStep]) -> str:
+def _describe_untreated_zone(zone: Zone, scores: Scores) -> str:
+    """Name the scores that would need care in another zone, so that the text matches the bars."""
+    phrases = [
+        f"{band} {zone_texts.METRIC_NOUNS[metric]}"
+        for metric in Metric
+        if (band := classify_band(scores[metric])) is MIN_CARE_BAND_BY_METRIC[metric]
+    ]
+    if not phrases:
+        return zone_texts.BALANCED_ZONE.format(zone=format_zone(zone))
+    return zone_texts.ORDINARY_ZONE.format(zone=format_zone(zone), findings=join_phrases(phrases))
+
+
+def _describe_scores(zone: Zone, scores: Scores, steps: Sequence[CareStep]) -> str:
     """Name the band of each treated metric, highest first."""
     treated_metrics = {step.concern.metric for step in steps}
     nouns_by_band: dict[Band, list[str]] = defaultdict(list)
     shared_nouns = []  # Treated only because the other cheek needs it.
     for metric in sorted(Metric, key=lambda metric: scores[metric], reverse=True):
-        if needs_care(metric, scores[metric]):
+        if needs_care(zone, metric, scores[metric]):
             nouns_by_band[classify_band(scores[metric])].append(zone_texts.METRIC_NOUNS[metric])
         elif metric in treated_metrics:
             shared_nouns.append(zone_texts.METRIC_NOUNS[metric])
@@ -70,10 +86,10 @@ def _describe_scores(zone_name: str, scores: Scores, steps: Sequence[CareStep]) 
     clauses = []
     if nouns_by_band:
         first, *rest = (f"{band} {join_phrases(nouns)}" for band, nouns in nouns_by_band.items())
-        clauses.append(f"shows {first}, with {', and '.join(rest)}" if rest else f"shows {first}")
+        clauses.append(f"shows {first}, with {join_phrases(rest)}" if rest else f"shows {first}")
     if shared_nouns:
         clauses.append(f"scores close to your other cheek for {join_phrases(shared_nouns)}")
-    return f"Your {zone_name} {', and '.join(clauses)}."
+    return f"Your {format_zone(zone)} {', and '.join(clauses)}."
 
 
 def _describe_care(zone: Zone, plan: CarePlan) -> str:

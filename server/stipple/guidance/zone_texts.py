@@ -6,6 +6,7 @@ from stipple.domain.measurements import HiddenReason
 from stipple.domain.skin import Metric, Zone
 
 BALANCED_ZONE = "Nothing stands out on your {zone}, so your daily basics are enough."
+ORDINARY_ZONE = "Your {zone} shows {findings}, as most do. Your daily basics are enough."
 SAME_CHEEK_CARE = "Give it the same care as your left cheek."
 
 HIDDEN_ZONE = {
@@ -63,7 +64,12 @@ HABITS = {
 }
 
 
+def format_zone(zone: Zone) -> str:
+    return zone.replace("_", " ")
+
+
 def join_phrases(phrases: Iterable[str]) -> str:
-    """Return "a", "a and b" or "a, b and c". `phrases` must not be empty."""
+    """Return "a", "a, b and c" or "a and b, and c". `phrases` must not be empty."""
     *leading, last = phrases
-    return f"{', '.join(leading)} and {last}" if leading else last
+    comma = "," if any(" and " in phrase for phrase in (*leading, last)) else ""
+    return f"{', '.join(leading)}{comma} and {last}" if leading else last

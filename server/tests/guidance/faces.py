@@ -16,7 +16,7 @@ AVOID_TERMS = (
 )
 
 
-def build_zone(zone=Zone.NOSE, shape=PoreShape.ROUND, **scores):
+def build_zone(zone=Zone.FOREHEAD, shape=PoreShape.ROUND, **scores):
     return ZoneMeasurement(
         zone, scores=replace(LOW_SCORES, **scores), uncertainty=UNCERTAINTY, pore_shape=shape
     )

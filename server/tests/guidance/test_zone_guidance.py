@@ -22,11 +22,23 @@ def test_low_scores_get_basic_care():
     assert guidance.product_types == ["Gentle cleanser", "Light moisturiser", "Sunscreen"]
 
 
+def test_ordinary_nose_is_told_why_it_gets_basic_care():
+    [guidance] = list_guidance(build_zone(Zone.NOSE, oil=55, redness=33))
+
+    assert guidance.text.startswith("Your nose shows moderate shine and mild redness, as most do.")
+
+
+def test_comma_separates_treatments_that_serve_several_concerns():
+    [guidance] = list_guidance(build_zone(oil=70, pore_size=60, redness=25))
+
+    assert "niacinamide for the shine and redness, and salicylic acid" in guidance.text
+
+
 def test_text_names_each_band_highest_first():
     [guidance] = list_guidance(build_zone(oil=70, pore_size=45, blackheads=42))
 
     assert guidance.text.startswith(
-        "Your nose shows marked shine, with moderate pores and blackheads."
+        "Your forehead shows marked shine, with moderate pores and blackheads."
     )
 
 

@@ -24,14 +24,17 @@ test.each<[string, Overrides]>([
     'Oil-prone T-zone, with mild breakouts on your chin',
     { forehead: OILY, nose: OILY, chin: { breakouts: 20 } },
   ],
+  ['Oil-prone nose, with moderate redness', { nose: { ...OILY, redness: 45 } }],
+  ['Moderate pores and shine on your forehead', { forehead: { poreSize: 50, oil: 45 } }],
   ['Oil-prone skin', { forehead: OILY, nose: OILY, left_cheek: OILY, chin: OILY }],
   ['Teardrop pores on your right cheek', { right_cheek: TEARDROP }],
   ['Moderate pores on your nose', { nose: { poreSize: 40 } }],
   [
-    'Marked redness on your chin, with moderate shine on your nose',
-    { chin: { redness: 70 }, nose: { oil: 55, redness: 45 } },
+    'Marked redness on your chin, with moderate shine on your forehead',
+    { chin: { redness: 70 }, forehead: { oil: 55, redness: 45 } },
   ],
-  ['Marked redness and moderate shine on your nose', { nose: { redness: 70, oil: 55 } }],
+  ['Marked redness and moderate pores on your nose', { nose: { redness: 70, poreSize: 55 } }],
+  ['Moderate shine on your forehead', { forehead: { oil: 40 }, nose: { oil: 59 } }],
   [
     'Moderate to marked pores on your cheeks',
     { left_cheek: { poreSize: 59 }, right_cheek: { poreSize: 60 } },
@@ -41,6 +44,12 @@ test.each<[string, Overrides]>([
   ['The skin we could see looks calm and balanced', { forehead: HIDDEN_ZONE }],
 ])('the finding is "%s"', (expectedFinding, overrides) => {
   expect(describeFinding(buildFace(overrides))).toBe(expectedFinding);
+});
+
+test("a nose's ordinary shine and redness make no headline", () => {
+  const zones = buildFace({ nose: { oil: 59, redness: 39 } });
+
+  expect(describeFinding(zones)).toBe('Your skin looks calm and balanced');
 });
 
 test('pore scores alone do not make a face calm and balanced', () => {

@@ -24,7 +24,8 @@ interface Observation {
 }
 
 interface Clause {
-  subject: string;
+  adjective: string;
+  noun: string;
   location: string;
 }
 
@@ -36,41 +37,49 @@ const isOilProne = ({ poreType }: ZoneSummary) => poreType === 'oil_prone';
 function listObservations(zones: readonly ZoneSummary[]): Observation[] {
   return METRICS.map((metric) => {
     const getScore = (result: ZoneSummary) => result[metric] ?? 0;
-    const score = Math.max(...zones.map(getScore));
-    const results = zones
-      .filter((result) => needsCare(metric, result[metric]) && isSimilar(getScore(result), score))
+    const treatedZones = zones.filter((result) => needsCare(result.zone, metric, result[metric]));
+    const score = Math.max(...treatedZones.map(getScore));
+    const results = treatedZones
+      .filter((result) => isSimilar(getScore(result), score))
       .sort((first, second) => getScore(second) - getScore(first));
     return { metric, score, results };
   })
-    .filter(({ metric, score }) => needsCare(metric, score))
+    .filter(({ results }) => results.length > 0)
     .sort((first, second) => second.score - first.score);
 }
 
-function describeSubject({ metric, score, results }: Observation): string {
+function chooseAdjective({ metric, score, results }: Observation): string {
   if (metric === 'poreSize' && results.every(({ poreType }) => poreType === 'firmness_related')) {
     const isTeardrop = results.every(({ poreShape }) => poreShape === 'teardrop');
     return t(isTeardrop ? 'report.findings.teardrop' : 'report.findings.stretched');
   }
   const high = t(`report.findings.bands.${getBand(score)}`);
   const low = t(`report.findings.bands.${getBand(results.at(-1)?.[metric] ?? score)}`);
-  return t('report.findings.subject', {
-    band: low === high ? high : t('report.findings.bandRange', { low, high }),
-    noun: t(`report.findings.nouns.${metric}`),
-  });
+  return low === high ? high : t('report.findings.bandRange', { low, high });
 }
 
 function buildClause(observation: Observation): Clause {
+  const noun = t(`report.findings.nouns.${observation.metric}`);
   if (observation.results.length >= MIN_WHOLE_FACE_ZONE_COUNT) {
-    return { subject: describeSubject(observation), location: t('report.findings.acrossFace') };
+    return {
+      adjective: chooseAdjective(observation),
+      noun,
+      location: t('report.findings.acrossFace'),
+    };
   }
   const highestZone = observation.results[0]?.zone;
   const area = AREAS.find((zones) => zones.some((zone) => zone === highestZone));
   const results = observation.results.filter(({ zone }) => area?.includes(zone));
   const areas = describeAreas(results.map(({ zone }) => zone));
   return {
-    subject: describeSubject({ ...observation, results }),
+    adjective: chooseAdjective({ ...observation, results }),
+    noun,
     location: t('report.findings.inAreas', { areas }),
   };
+}
+
+function describeSubject(observation: Observation): string {
+  return t('report.findings.subject', { ...buildClause(observation) });
 }
 
 function describeObservation(observation: Observation): string {
@@ -81,14 +90,15 @@ function joinClauses(first: string, second?: string): string {
   return capitalizeSentence(second ? t('report.findings.pair', { first, second }) : first);
 }
 
-/** Names a shared location once. */
+/** Names a shared location or adjective once. */
 function describePair(first: Observation, second: Observation): string {
-  const [{ subject, location }, other] = [buildClause(first), buildClause(second)];
-  if (location !== other.location) {
+  const [clause, other] = [buildClause(first), buildClause(second)];
+  if (clause.location !== other.location) {
     return joinClauses(describeObservation(first), describeObservation(second));
   }
+  const otherSubject = other.adjective === clause.adjective ? other.noun : describeSubject(second);
   return joinClauses(
-    t('report.findings.clause', { subject: formatList([subject, other.subject]), location }),
+    t('report.findings.clause', { ...clause, noun: formatList([clause.noun, otherSubject]) }),
   );
 }
 
@@ -102,11 +112,13 @@ function describeOilProneFace(zones: readonly ZoneSummary[]): string {
       poreSize: isOilProne(result) ? null : result.poreSize,
     })),
   );
+  const isInOilyZones =
+    other?.results.length === oilyZones.length && other.results.every(isOilProne);
   return joinClauses(
     oilyZones.length >= MIN_WHOLE_FACE_ZONE_COUNT
       ? t('report.findings.oilProneFace')
       : t('report.findings.oilProne', { areas: describeAreas(oilyZones) }),
-    other && describeObservation(other),
+    other && (isInOilyZones ? describeSubject(other) : describeObservation(other)),
   );
 }
 

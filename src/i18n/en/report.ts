@@ -12,13 +12,13 @@ export const report = {
     pair: '{{first}}, with {{second}}',
     oilProne: 'oil-prone {{areas}}',
     oilProneFace: 'oil-prone skin',
-    clause: '{{subject}} {{location}}',
+    clause: '{{adjective}} {{noun}} {{location}}',
     inAreas: 'on your {{areas}}',
     acrossFace: 'across your face',
-    subject: '{{band}} {{noun}}',
+    subject: '{{adjective}} {{noun}}',
     bandRange: '{{low}} to {{high}}',
-    teardrop: 'teardrop pores',
-    stretched: 'stretched pores',
+    teardrop: 'teardrop',
+    stretched: 'stretched',
     bands: { minimal: 'barely visible', mild: 'mild', moderate: 'moderate', marked: 'marked' },
     nouns: {
       poreSize: 'pores',
@@ -158,8 +158,8 @@ export const report = {
     metrics: {
       poreSize:
         'How large and easy to see your pores are. Everyone has them, and mild is ordinary.',
-      oil: 'How much your skin shines. Mild shine is ordinary.',
-      redness: 'How flushed or blotchy your skin looks.',
+      oil: 'How much your skin shines. Mild shine is ordinary, and so is moderate shine on the nose and chin.',
+      redness: 'How flushed or blotchy your skin looks. Mild redness on the nose is ordinary.',
       darkSpots: 'Freckles, sun spots and marks that are darker than the skin around them.',
       breakouts: 'Blemishes and bumps, whether they are red or the colour of your skin.',
       blackheads: 'Pores that look dark and clogged.',
