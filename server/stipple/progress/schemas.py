@@ -16,17 +16,17 @@ class ProgressRange(StrEnum):
     ALL = "all"
 
 
-# A response holds hundreds of these two, and validating them as models would double its time.
-@dataclass(kw_only=True)
+# A response holds hundreds of these three, and validating them as models would double its time.
+@dataclass
 class MetricScores:
     """A value is null where its metric was not measured."""
 
-    pore_size: int | None = None
-    oil: int | None = None
-    redness: int | None = None
-    dark_spots: int | None = None
-    breakouts: int | None = None
-    blackheads: int | None = None
+    pore_size: int | None
+    oil: int | None
+    redness: int | None
+    dark_spots: int | None
+    breakouts: int | None
+    blackheads: int | None
 
 
 @dataclass(kw_only=True)
@@ -36,7 +36,8 @@ class ZoneScores(MetricScores):
     """The standard deviation of each score between photos of unchanged skin, in points."""
 
 
-class ScanDay(ApiModel):
+@dataclass
+class ScanDay:
     scan_day: date
     scan_id: UUID
     analyzer_version: str | None

@@ -1,9 +1,12 @@
 """Reads a user's scan days and rolling profile."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
+from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -24,19 +27,34 @@ DAY_COUNT_BY_RANGE: Mapping[ProgressRange, int] = {
     ProgressRange.YEAR: 366,
 }
 
+METRIC_COUNT = len(Metric)
+SCORE_COLUMNS = [getattr(ZoneResult, metric) for metric in Metric]
+UNCERTAINTY_COLUMNS = [ZoneResult.uncertainty[metric.value].as_integer() for metric in Metric]
 
-def load_daily_scans(session: Session, user_id: UUID, limit: int | None) -> Sequence[Scan]:
+
+class DailyScan(NamedTuple):
+    """The columns of `Scan` that progress needs."""
+
+    id: UUID
+    scan_day: date
+    analyzer_version: str | None
+    has_limited_detail: bool
+    is_flash_used: bool
+
+
+def load_daily_scans(session: Session, user_id: UUID, limit: int | None) -> Sequence[DailyScan]:
     """Return the last ready scan of each of the latest `limit` scan days, newest first."""
-    return session.scalars(
-        select(Scan)
+    rows = session.execute(
+        select(*(getattr(Scan, name) for name in DailyScan._fields))
         .ext(distinct_on(Scan.scan_day))
         .where(Scan.user_id == user_id, Scan.status == JobStatus.READY)
         .order_by(Scan.scan_day.desc(), Scan.captured_at.desc(), Scan.created_at.desc())
         .limit(limit)
     ).all()
+    return [DailyScan(*row) for row in rows]
 
 
-def filter_to_profile(newest_first: Sequence[Scan]) -> list[Scan]:
+def filter_to_profile(newest_first: Sequence[DailyScan]) -> list[DailyScan]:
     """Keep the latest analyzer version only, because each version has its own scales."""
     return [
         scan
@@ -45,7 +63,7 @@ def filter_to_profile(newest_first: Sequence[Scan]) -> list[Scan]:
     ]
 
 
-def filter_to_range(newest_first: Sequence[Scan], day_count: int) -> list[Scan]:
+def filter_to_range(newest_first: Sequence[DailyScan], day_count: int) -> list[DailyScan]:
     """The range ends on the latest scan day, so that it is never empty after a pause."""
     return [
         scan
@@ -54,32 +72,32 @@ def filter_to_range(newest_first: Sequence[Scan], day_count: int) -> list[Scan]:
     ]
 
 
-def load_results_by_zone(session: Session, scans: Sequence[Scan]) -> list[list[ZoneResult]]:
+def match_results(scans: Sequence[DailyScan]) -> ColumnElement[bool]:
+    """Binds one array, because psycopg parses a statement with many parameters on every call."""
+    return ZoneResult.scan_id == any_(literal([scan.id for scan in scans], ARRAY(Uuid)))
+
+
+def load_results_by_zone(session: Session, scans: Sequence[DailyScan]) -> list[list[ZoneResult]]:
     """Return each zone's results in the order of `scans`, or nothing without scans."""
     if not scans:
         return []
-    query = select(ZoneResult).where(ZoneResult.scan_id.in_([scan.id for scan in scans]))
+    query = select(ZoneResult).where(match_results(scans))
     results = {(result.scan_id, result.zone): result for result in session.scalars(query)}
     return [[results[scan.id, zone] for scan in scans] for zone in Zone]
 
 
-def load_scan_days(session: Session, scans: Sequence[Scan]) -> list[ScanDay]:
-    """Selects columns, which load several times faster than `ZoneResult` instances."""
-    metric_names = [metric.value for metric in Metric]
-    query = select(
-        ZoneResult.scan_id,
-        ZoneResult.zone,
-        ZoneResult.uncertainty,
-        *(getattr(ZoneResult, name) for name in metric_names),
-    ).where(ZoneResult.scan_id.in_([scan.id for scan in scans]))
-    scores_by_key = {
-        (scan_id, zone): ZoneScores(
+def load_scan_days(session: Session, scans: Sequence[DailyScan]) -> list[ScanDay]:
+    """Selects integer columns, which load several times faster than instances or JSON."""
+    query = select(ZoneResult.scan_id, ZoneResult.zone, *SCORE_COLUMNS, *UNCERTAINTY_COLUMNS)
+    zones_by_scan: dict[UUID, dict[Zone, ZoneScores]] = defaultdict(dict)
+    for scan_id, zone, *values in session.execute(query.where(match_results(scans))).all():
+        scores, uncertainties = values[:METRIC_COUNT], values[METRIC_COUNT:]
+        has_uncertainty = uncertainties.count(None) < METRIC_COUNT
+        zones_by_scan[scan_id][zone] = ZoneScores(
+            *scores,
             zone=zone,
-            uncertainty=MetricScores(**uncertainty) if uncertainty else None,
-            **dict(zip(metric_names, scores, strict=True)),
+            uncertainty=MetricScores(*uncertainties) if has_uncertainty else None,
         )
-        for scan_id, zone, uncertainty, *scores in session.execute(query).all()
-    }
     return [
         ScanDay(
             scan_day=scan.scan_day,
@@ -87,7 +105,7 @@ def load_scan_days(session: Session, scans: Sequence[Scan]) -> list[ScanDay]:
             analyzer_version=scan.analyzer_version,
             has_limited_detail=scan.has_limited_detail,
             is_flash_used=scan.is_flash_used,
-            zones=[scores_by_key[scan.id, zone] for zone in Zone],
+            zones=[zones_by_scan[scan.id][zone] for zone in Zone],
         )
         for scan in scans
     ]
