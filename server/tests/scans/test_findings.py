@@ -75,3 +75,9 @@ def test_an_old_scan_does_not_expire_the_findings_of_a_new_one(
 @pytest.mark.parametrize("method", ["GET", "DELETE"])
 def test_another_users_findings_answer_404(scan_url, create_user, method):
     assert create_user().client.request(method, f"{scan_url}/findings").status_code == 404
+
+
+def test_scan_ids_are_those_of_the_user(user, scan_url, create_user, complete_scan):
+    complete_scan(create_user())
+
+    assert user.client.get("/scans/ids").json() == [scan_url.removeprefix("/scans/")]

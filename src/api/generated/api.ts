@@ -162,6 +162,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      listScanIds: build.query<ListScanIdsApiResponse, ListScanIdsApiArg>({
+        query: () => ({ url: `/scans/ids` }),
+        providesTags: ["scans"],
+      }),
       getScanFindings: build.query<
         GetScanFindingsApiResponse,
         GetScanFindingsApiArg
@@ -457,6 +461,9 @@ export type ReceiveAppStoreNotificationApiResponse = unknown;
 export type ReceiveAppStoreNotificationApiArg = {
   appStoreNotificationRequest: AppStoreNotificationRequest;
 };
+export type ListScanIdsApiResponse =
+  /** status 200 Successful Response */ string[];
+export type ListScanIdsApiArg = void;
 export type GetScanFindingsApiResponse =
   /** status 200 Successful Response */ ScanFindings;
 export type GetScanFindingsApiArg = {
@@ -1334,6 +1341,7 @@ export const {
   useGetStorefrontQuery,
   useRecordPurchaseMutation,
   useReceiveAppStoreNotificationMutation,
+  useListScanIdsQuery,
   useGetScanFindingsQuery,
   useDeleteScanFindingsMutation,
   useCreateScanMutation,

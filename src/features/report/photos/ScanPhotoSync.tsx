@@ -6,7 +6,7 @@ import { useIsOnline } from '@/state/device';
 import { selectUserId } from '@/state/session';
 import { useAppDispatch } from '@/state/thunks';
 
-import { syncScanPhotos } from './scanPhotoFiles';
+import { removeOrphanedPhotos, syncScanPhotos } from './scanPhotoFiles';
 import { failedPhotosRetried, overduePhotosRemoved, scanPhotosSlice } from './scanPhotosSlice';
 
 /** Stays mounted while signed out, so that the last user's recent photos are deleted too. */
@@ -19,7 +19,9 @@ export function ScanPhotoSync() {
 
   useEffect(() => {
     dispatch(overduePhotosRemoved(Date.now()));
-    if (isAppActive && isOnline) dispatch(failedPhotosRetried());
+    if (!isAppActive || !isOnline) return;
+    dispatch(failedPhotosRetried());
+    void dispatch(removeOrphanedPhotos());
   }, [dispatch, userId, isAppActive, isOnline]);
 
   useEffect(() => {

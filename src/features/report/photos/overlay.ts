@@ -19,7 +19,7 @@ const METRIC_NAMES: Record<FindingMetric, Metric> = {
   blackheads: 'blackheads',
 };
 
-export interface ZoneOverlay {
+interface ZoneOverlay {
   zone: Zone;
   outline: Point[];
   marks: (Dot & { metric: Metric })[];

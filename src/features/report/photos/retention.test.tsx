@@ -35,10 +35,10 @@ async function launchWithPhoto({ isKeeping = false, responses = {} } = {}) {
   return app;
 }
 
-async function relaunchAfter(hourCount: number, app: App, userId?: string) {
+async function relaunchAfter(hourCount: number, app: App, options = {}) {
   screen.unmount();
   jest.setSystemTime(addHours(SCAN.capturedAt, hourCount));
-  return renderReportApp({ scans: [SCAN], fileStore: app.services.fileStore, userId });
+  return renderReportApp({ scans: [SCAN], fileStore: app.services.fileStore, ...options });
 }
 
 async function openReport() {
@@ -115,7 +115,7 @@ describe('with the opt-in', () => {
   });
 
   test.each([TEST_USER_ID, 'user-2'])('a launch by %s days later keeps it', async (userId) => {
-    const app = await relaunchAfter(72, await launchWithPhoto({ isKeeping: true }), userId);
+    const app = await relaunchAfter(72, await launchWithPhoto({ isKeeping: true }), { userId });
 
     expect(await countFiles(app)).toEqual(KEPT_PHOTO);
   });
@@ -162,6 +162,19 @@ describe('with the opt-in', () => {
     act(() => app.store.dispatch(earlierPhotosRemoved(addHours(SCAN.capturedAt, -1).toJSON())));
 
     expect(await countFiles(app)).toEqual(KEPT_PHOTO);
+  });
+
+  test.each([
+    ['deletes the photo of a scan that another phone deleted', { data: [] }, NO_FILES],
+    ['keeps the photo of a listed scan', { data: [SCAN.id] }, KEPT_PHOTO],
+    ['keeps the photo if the list of scans fails', { status: 500 }, KEPT_PHOTO],
+    ['keeps the photo if the response is no list', { data: '<html>' }, KEPT_PHOTO],
+  ])('a launch %s', async (_, response, expectedCounts) => {
+    const responses = { 'GET /scans/ids': response };
+
+    const app = await relaunchAfter(1, await launchWithPhoto({ isKeeping: true }), { responses });
+
+    expect(await countFiles(app)).toEqual(expectedCounts);
   });
 
   test('opening a report that another phone deleted deletes the photo', async () => {

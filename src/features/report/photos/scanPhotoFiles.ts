@@ -111,6 +111,21 @@ function deleteUnusedFiles(area: ScanPhoto['area']): AppThunk<Promise<void>> {
   };
 }
 
+/** Removes the photos of scans that another device has deleted. */
+export function removeOrphanedPhotos(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { apiClient }) => {
+    // Selected before the request, because its response can lack a scan that is made meanwhile.
+    const photos = selectScanPhotos(getState());
+    if (photos.length === 0) return;
+    const result = await apiClient.sendRequest({ url: '/scans/ids' });
+    if (result.error || !Array.isArray(result.data)) return;
+    const scanIds = new Set(result.data);
+    for (const { scanId } of photos) {
+      if (!scanIds.has(scanId)) dispatch(photoRemoved(scanId));
+    }
+  };
+}
+
 export function syncScanPhotos(): AppThunk<Promise<void>> {
   return (dispatch, getState, { apiClient, storage }) =>
     enqueueTask(async () => {
