@@ -5,6 +5,7 @@ from datetime import date, timedelta
 import pytest
 
 from dev.scans.sample_face import SAMPLE_CAMERA
+from dev.scans.seed import CHEEK_PORE_DROP
 from dev.settings import FACE_MODEL_PATH
 from stipple.analysis.analyzer import PhotoAnalyzer
 from stipple.analysis.face import EYE_DISTANCE_MM
@@ -60,7 +61,11 @@ def test_seeded_history_ends_yesterday(seeded_scans):
     assert date.fromisoformat(seeded_scans[0]["scanDay"]) == yesterday
 
 
-def test_seeded_pores_improve_in_every_zone(seeded_scans):
-    zone_pairs = zip(seeded_scans[0]["zones"], seeded_scans[-1]["zones"], strict=True)
+def test_seeded_pores_improve_on_the_cheeks_only(seeded_scans):
+    improved_zones = [
+        newest["zone"]
+        for newest, oldest in zip(seeded_scans[0]["zones"], seeded_scans[-1]["zones"], strict=True)
+        if oldest["poreSize"] - newest["poreSize"] > CHEEK_PORE_DROP / 2
+    ]
 
-    assert [newest["poreSize"] < oldest["poreSize"] for newest, oldest in zone_pairs] == [True] * 5
+    assert improved_zones == ["left_cheek", "right_cheek"]
