@@ -17,7 +17,7 @@ import {
 /** In standard errors. It is this high because a user sees 30 series at once. */
 const MIN_TEST_STATISTIC = 2.9;
 /** In points: the error that more scans do not average out, such as that of a different room. */
-const SYSTEMATIC_ERROR = 2.5;
+const SYSTEMATIC_ERROR = 3.3;
 /** The served uncertainty weighs as much as this many of the user's own residuals. */
 const PRIOR_DEGREES_OF_FREEDOM = 10;
 /** Subtracted from a window's size, because a few readings do not average out heavy tails. */
