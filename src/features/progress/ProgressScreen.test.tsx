@@ -148,7 +148,11 @@ describe('with an opened retinol on the shelf', () => {
       openedAt: OPENED_AT,
       activeIngredients: ['Retinol'],
     });
-    const record = JSON.stringify({ version: 1, value: { items: [item] } });
+    const newerItem = buildShelfItem('Spot gel', {
+      openedAt: getDay(70, FIRST_DATE),
+      activeIngredients: ['Benzoyl Peroxide'],
+    });
+    const record = JSON.stringify({ version: 1, value: { items: [newerItem, item] } });
     await AsyncStorage.setItem(`stipple/users/${TEST_USER_ID}/slices/shelf`, record);
   });
 
@@ -162,6 +166,12 @@ describe('with an opened retinol on the shelf', () => {
     await renderProgress(FALLING_CHEEK_DAYS);
 
     expect(screen.getByText('Week 9 · pores down 15 on your cheeks')).toBeOnTheScreen();
+  });
+
+  test('its row precedes that of a newer product without a change', async () => {
+    await renderProgress(FALLING_CHEEK_DAYS);
+
+    expect(screen.getAllByText(/^(Night serum|Spot gel)$/)[0]).toHaveTextContent('Night serum');
   });
 
   test('no request carries its name or date', async () => {

@@ -1,15 +1,22 @@
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button, Footnote, Icon, RowGroup, Section, Text, Touchable } from '@/components/ui';
 import { openShelfItem } from '@/features/shelf/navigation';
 import { selectShelfItems } from '@/features/shelf/shelfSlice';
+import { useToday } from '@/hooks/clock';
 import { describeAreas } from '@/i18n/areas';
 
+import { useRecentProgress } from '../progressApi';
 import { countPoints } from '../summary';
-import { isStartedItem, type ProductProgress, type StartedItem } from './productProgress';
+import {
+  findProductProgress,
+  isStartedItem,
+  type ProductProgress,
+  type StartedItem,
+} from './productProgress';
 import { useProductProgress } from './useProductProgress';
 
 const PAGE_SIZE = 5;
@@ -48,12 +55,26 @@ function ProductRow({ item }: { item: StartedItem }) {
   );
 }
 
-/** Lists the shelf's started products, newest first. Renders nothing without one. */
+/** Returns the items with a recent change first, and otherwise the newest first. */
+function useStartedItems(): StartedItem[] {
+  const items = useSelector(selectShelfItems);
+  const scanDays = useRecentProgress().data?.scanDays;
+  const today = useToday();
+  return useMemo(() => {
+    const newestFirst = items
+      .filter(isStartedItem)
+      .sort((first, second) => second.openedAt.localeCompare(first.openedAt));
+    const changedItems = newestFirst.filter(
+      (item) => findProductProgress(item, scanDays ?? [], today).status === 'changed',
+    );
+    return [...new Set([...changedItems, ...newestFirst])];
+  }, [items, scanDays, today]);
+}
+
+/** Lists the shelf's started products. Renders nothing without one. */
 export function SinceYouStarted() {
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  const items = useSelector(selectShelfItems)
-    .filter(isStartedItem)
-    .sort((first, second) => second.openedAt.localeCompare(first.openedAt));
+  const items = useStartedItems();
   if (items.length === 0) return null;
   return (
     <Section title={t('progress.products.title')}>
