@@ -33,7 +33,6 @@ MIN_CARE_BAND_BY_METRIC: Mapping[Metric, Band] = {
 MIN_CARE_BAND_OVERRIDES: Mapping[tuple[Zone, Metric], Band] = {
     (Zone.NOSE, Metric.OIL): Band.MARKED,
     (Zone.NOSE, Metric.REDNESS): Band.MODERATE,
-    (Zone.CHIN, Metric.OIL): Band.MARKED,
 }
 """The median selfie scores one band higher here than in the other zones."""
 
