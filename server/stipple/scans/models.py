@@ -1,6 +1,6 @@
 """Scan tables. Of the photo, they keep only zone values and a coarse grid beyond an hour."""
 
-from dataclasses import asdict, astuple
+from dataclasses import asdict
 from datetime import date, datetime
 from typing import Any, Self
 from uuid import UUID
@@ -66,7 +66,7 @@ class ZoneResult(Base):
             no_shape_reason=measurement.no_shape_reason,
             shape_confidence=measurement.shape_confidence,
             shape_evidence=measurement.shape_evidence,
-            grid_rows=[astuple(cell) for cell in measurement.grid],
+            grid_rows=[tuple(vars(cell).values()) for cell in measurement.grid],
             **(asdict(measurement.scores) if measurement.scores else {}),
         )
 
