@@ -17,7 +17,7 @@ import { getPoreTypeColor } from '@/constants/skin';
 import { useOfflineReports } from '@/features/history/historyApi';
 import { NoScansState } from '@/features/history/NoScansState';
 import { describeFinding } from '@/features/report/finding';
-import { describePoreType } from '@/features/report/zoneLabels';
+import { summarizePores } from '@/features/report/zoneLabels';
 import { useToday } from '@/hooks/clock';
 import { formatRelativeDate } from '@/i18n/format';
 
@@ -29,7 +29,7 @@ function ZoneLine({ result }: { result: ZoneResult }) {
       <View className="flex-1">
         <Text variant="captionStrong">{t(`skin.zones.${result.zone}`)}</Text>
         <Text variant="caption" color={getPoreTypeColor(result.poreType)}>
-          {describePoreType(result)}
+          {summarizePores(result)}
         </Text>
       </View>
     </View>

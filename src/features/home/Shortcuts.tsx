@@ -7,7 +7,11 @@ import { Card, IconTile, Skeleton, Text, type IconName } from '@/components/ui';
 import { useAllowance } from '@/features/billing/useAllowance';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
 import { selectShelfItemCount } from '@/features/shelf/shelfSlice';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsOnline } from '@/state/device';
+
+/** Fits the longest word of a title at a font scale of 1. */
+const MIN_SHORTCUT_WIDTH = 72;
 
 const TOOLS = [
   {
@@ -35,19 +39,21 @@ interface ShortcutProps {
 
 function Shortcut({ icon, title, caption, onPress }: ShortcutProps) {
   return (
-    <Card onPress={onPress} hasPadding={false} className="flex-1 gap-0.5 py-3 pl-3 pr-1">
-      <IconTile icon={icon} size={36} />
-      <Text variant="captionStrong" className="mt-2">
-        {title}
-      </Text>
-      {caption === undefined ? (
-        <Skeleton width="70%" height={18} />
-      ) : (
-        <Text variant="caption" color="textMuted">
-          {caption}
+    <View className="flex-1" style={{ minWidth: MIN_SHORTCUT_WIDTH * useFontScale() }}>
+      <Card onPress={onPress} hasPadding={false} className="grow gap-0.5 py-3 pl-3 pr-1">
+        <IconTile icon={icon} size={36} />
+        <Text variant="captionStrong" className="mt-2">
+          {title}
         </Text>
-      )}
-    </Card>
+        {caption === undefined ? (
+          <Skeleton width="70%" height={18} />
+        ) : (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        )}
+      </Card>
+    </View>
   );
 }
 
@@ -77,7 +83,7 @@ export function Shortcuts() {
   const { t } = useTranslation();
   const shelfItemCount = useSelector(selectShelfItemCount);
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {TOOLS.map((tool) => (
         <ToolShortcut key={tool.name} {...tool} />
       ))}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Progress, ZoneSummary } from '@/api/generated/api';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
@@ -8,9 +8,10 @@ import { PoreTypeLegend } from '@/components/face/PoreTypeLegend';
 import { Card, SectionTitle, Text } from '@/components/ui';
 import { applyOpacity } from '@/constants/colors';
 import { MAX_SCORE, METRICS } from '@/constants/skin';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatScore } from '@/i18n/format';
 import { useColors } from '@/state/theme';
+
+const MIN_FULL_LABEL_WINDOW_WIDTH = 350;
 
 // Six columns leave no room for larger text.
 const TABLE_TEXT = { variant: 'footnote', maxFontSizeMultiplier: 1.1 } as const;
@@ -62,9 +63,10 @@ function Row({ label, zones, describeCell, renderCell }: RowProps) {
 
 function HeaderRow({ zones }: { zones: readonly ZoneSummary[] }) {
   const { t } = useTranslation();
-  const labelGroup = useIsShortWindow()
-    ? 'progress.profile.shortColumns'
-    : 'progress.profile.columns';
+  const labelGroup =
+    useWindowDimensions().width < MIN_FULL_LABEL_WINDOW_WIDTH
+      ? 'progress.profile.shortColumns'
+      : 'progress.profile.columns';
   return (
     <View aria-hidden className="flex-row items-end gap-[3px] pl-[77px]">
       {zones.map(({ zone }) => (

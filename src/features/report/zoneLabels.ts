@@ -11,6 +11,14 @@ export function describePoreType({ poreType, hiddenReason, noShapeReason }: Zone
   return t(`skin.poreTypes.${poreType ?? 'none'}`);
 }
 
+/** Names the zone's pore type, or else how visible its pores are. */
+export function summarizePores(result: ZoneResult): string {
+  const { poreType, poreSize, noShapeReason } = result;
+  if (poreType || poreSize === null || noShapeReason === 'fine_pores')
+    return describePoreType(result);
+  return t('report.poresInBand', { band: describeBand(poreSize) });
+}
+
 export function getBadgeColor({ poreType, noShapeReason }: ZoneResult): ColorToken {
   return noShapeReason === 'fine_pores' ? 'success' : getPoreTypeColor(poreType);
 }

@@ -124,12 +124,13 @@ export const report = {
     covered: 'Covered in this photo',
   },
   poreShapes: { round: 'Round pores', teardrop: 'Teardrop pores', elongated: 'Elongated pores' },
+  poresInBand: '{{band}} pores',
   finePores: 'Fine pores',
   finePoresTitle: 'Pores barely show',
   noShape: 'Shape unclear',
   noShapeReasons: {
     fine_pores: 'Good news: your pores here are too fine to have a shape',
-    too_few_pores: 'Too few visible pores to tell their shape',
+    too_few_pores: 'Too few pores have a clear outline in this photo',
     low_resolution: 'This photo has too little detail to tell the pore shape',
     motion_blur: 'A slight movement blurred the pore shape',
     side_light: 'Light from the side hid the pore shape',
@@ -158,7 +159,7 @@ export const report = {
     metrics: {
       poreSize:
         'How large and easy to see your pores are. Everyone has them, and mild is ordinary.',
-      oil: 'How much your skin shines. Mild shine is ordinary, and so is moderate shine on the nose and chin.',
+      oil: 'How much your skin shines. Mild shine is ordinary, and so is moderate shine on the nose.',
       redness: 'How flushed or blotchy your skin looks. Mild redness on the nose is ordinary.',
       darkSpots: 'Freckles, sun spots and marks that are darker than the skin around them.',
       breakouts: 'Blemishes and bumps, whether they are red or the colour of your skin.',

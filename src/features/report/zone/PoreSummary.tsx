@@ -19,6 +19,7 @@ function ReadingBadge({ isClear }: { isClear: boolean }) {
 export function PoreSummary({ scan, result }: { scan: Scan; result: ZoneResult }) {
   const { t } = useTranslation();
   const { poreShape, poresPerCm2, noShapeReason, isShapeClear } = result;
+  const isCountReliable = !scan.hasLimitedDetail && noShapeReason !== 'too_few_pores';
   const noShapeTitle = t(
     noShapeReason === 'fine_pores' ? 'report.finePoresTitle' : 'report.noShape',
   );
@@ -36,7 +37,7 @@ export function PoreSummary({ scan, result }: { scan: Scan; result: ZoneResult }
           {describePoreShape(result)}.
         </Text>
       )}
-      {poresPerCm2 !== null && !scan.hasLimitedDetail && (
+      {poresPerCm2 !== null && isCountReliable && (
         <Text variant="caption" color="textSecondary">
           {t('report.zone.density', {
             density: Math.round(poresPerCm2),

@@ -37,10 +37,10 @@ export function ZoneCard({ result, showsCaution, onPress }: ZoneCardProps) {
     <Card onPress={onPress} className="gap-3" testID="zone-card">
       <View className="gap-1">
         <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" className="grow">
-            {t(`skin.zones.${result.zone}`)}
-          </Text>
-          <Badge label={describePoreType(result)} color={getBadgeColor(result)} />
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="bodyStrong">{t(`skin.zones.${result.zone}`)}</Text>
+            <Badge label={describePoreType(result)} color={getBadgeColor(result)} />
+          </View>
           <Icon name="chevron-forward" size={16} color="textMuted" />
         </View>
         <View className="flex-row items-center gap-1.5">
