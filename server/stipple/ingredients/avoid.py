@@ -8,8 +8,9 @@ from functools import lru_cache
 from stipple.ingredients.avoid_terms import TermStatus, resolve_avoid_term
 from stipple.ingredients.avoid_vocabulary import Rules, find_rules, split_terms
 from stipple.ingredients.claims import remove_claims, remove_single_claims
-from stipple.ingredients.cleaning import normalize_characters
+from stipple.ingredients.cleaning import expand_elided_names, normalize_characters
 from stipple.ingredients.families import (
+    Family,
     add_parent_ids,
     find_family_ids,
     find_text_family_ids,
@@ -104,17 +105,25 @@ def find_excluding_term(
 def find_mentioned_terms(text: str, avoid_terms: Sequence[str]) -> list[str]:
     """Return the terms that running `text` names outside an absence claim.
 
-    Text can name an active family as a whole ("a retinoid"), which mentions each of its members.
+    Text can name a group as a whole ("a retinoid", "tree nuts"), which mentions each member.
     """
     if not text:
         return []
-    contents, active_family_ids = _describe_text(text)
+    contents, group_ids = _describe_text(text)
     terms = _get_matcher(tuple(avoid_terms)).find_terms(contents)
     return [
         term
         for term in avoid_terms
-        if term in terms or not active_family_ids.isdisjoint(_find_term_family_ids(term))
+        if term in terms or not group_ids.isdisjoint(_find_term_family_ids(term))
     ]
+
+
+@lru_cache(maxsize=8192)
+def is_avoid_term(printed_name: str) -> bool:
+    """Return whether an entry is no ingredient's name but a known term, such as "fruit acids"."""
+    return not find_reference_ingredient(printed_name) and bool(
+        find_rules(singularize_name(printed_name))
+    )
 
 
 def list_unchecked_terms(avoid_terms: Sequence[str]) -> list[str]:
@@ -149,11 +158,12 @@ def _list_rules(avoid_term: str) -> Rules:
 @lru_cache(maxsize=8192)
 def _find_term_family_ids(avoid_term: str) -> frozenset[str]:
     """Return the families that `avoid_term` names, or names a member of."""
-    return frozenset(
-        family_id
-        for rule in _list_rules(avoid_term)
-        for family_id in ([rule.family_id] if rule.family_id else find_family_ids(rule.label))
-    )
+    family_ids: set[str] = set()
+    for rule in _list_rules(avoid_term):
+        family_ids |= {rule.family_id} if rule.family_id else find_family_ids(rule.label)
+        if rule.source:
+            family_ids |= find_family_ids(f"{rule.source} oil") & {"essential_oil"}
+    return frozenset(family_ids)
 
 
 def _merge_contents(*items: _Contents) -> _Contents:
@@ -175,25 +185,24 @@ def _describe_name(printed_name: str) -> _Contents:
     name = remove_single_claims(printed_name)
     contents = _describe_texts((name, *list_equivalent_names(name)), find_family_ids(name))
     # An entry can also be a family's or a trade name, or a name among other words.
-    is_term = not find_reference_ingredient(name) and find_rules(singularize_name(name))
-    if is_term or not is_recognized_name(name):
+    if is_avoid_term(name) or not is_recognized_name(name):
         return _merge_contents(contents, _describe_terms([name])[0])
     return contents
 
 
 @lru_cache(maxsize=512)
 def _describe_text(text: str) -> tuple[_Contents, frozenset[str]]:
-    """Return what `text` names, and the ids of the active families that it names as a whole."""
-    clauses = _CLAUSE_SEPARATOR.split(remove_claims(normalize_characters(text)))
-    readings = {normalize_name(clause) for clause in clauses}
+    """Return what `text` names, and the ids of the groups that it names as a whole."""
+    text = remove_claims(expand_elided_names(normalize_characters(text)))
+    readings = set(map(normalize_name, _CLAUSE_SEPARATOR.split(text)))
     readings |= {" ".join(translate_words(clause)) for clause in readings}
     family_ids = frozenset().union(*map(find_text_family_ids, readings))
-    term_contents, active_family_ids = _describe_terms(readings)
-    return _merge_contents(_describe_texts(readings, family_ids), term_contents), active_family_ids
+    term_contents, group_ids = _describe_terms(readings)
+    return _merge_contents(_describe_texts(readings, family_ids), term_contents), group_ids
 
 
 def _describe_terms(clauses: Iterable[str]) -> tuple[_Contents, frozenset[str]]:
-    """Return what the known terms in `clauses` stand for, and the active families among them."""
+    """Return what the known terms in `clauses` stand for, and the ids of the groups among them."""
     rules = {
         rule
         for clause in clauses
@@ -207,7 +216,13 @@ def _describe_terms(clauses: Iterable[str]) -> tuple[_Contents, frozenset[str]]:
     named_ids = {rule.family_id for rule in rules if rule.family_id}
     covered_ids = named_ids.union(*(get_family(family_id).includes for family_id in named_ids))
     active_ids = frozenset(item for item in covered_ids if get_family(item).is_active)
+    group_ids = {item for item in named_ids if _is_specific_group(get_family(item))}
     names = [rule.label for rule in rules if not rule.family_id]
     family_ids = add_parent_ids(active_ids | named_ids).union(*map(find_family_ids, names))
     equivalent_names = (item for name in names for item in list_equivalent_names(name))
-    return _describe_texts(equivalent_names, family_ids), active_ids
+    return _describe_texts(equivalent_names, family_ids), active_ids | group_ids
+
+
+def _is_specific_group(family: Family) -> bool:
+    """Leave out the families that text names in passing: "colours", "not tested on animals"."""
+    return family.is_common or family.is_irritant or bool(family.sources and not family.includes)

@@ -138,7 +138,8 @@ def _extract_pregnancy(phrase: str) -> tuple[str, Rules]:
 
 @cache
 def _load_fillers() -> frozenset[str]:
-    return frozenset(map(singularize_name, load_words("fillers", "descriptors", "product_types")))
+    words = load_words("fillers", "descriptors", "product_qualifiers", "product_types")
+    return frozenset(map(singularize_name, words))
 
 
 def _is_filler(word: str) -> bool:

@@ -84,18 +84,27 @@ def load_vocabulary() -> dict[str, Rules]:
 def _list_reference_rules(
     phrase: str, entry: ReferenceIngredient, rules_by_phrase: dict[str, Rules]
 ) -> Rules:
-    """An everyday name, such as "almond oil", means its whole source. An INCI name does not."""
+    """An everyday name, such as "almond oil", means its source, and an INCI name its species."""
     source_rules = tuple(rule for rule in rules_by_phrase.get(phrase, ()) if rule.source)
     if any(rule.source == phrase for rule in source_rules):
         return source_rules
     inci_phrase, *synonyms = map(singularize_name, entry.names)
     long_synonyms = (synonym for synonym in synonyms if len(synonym) > MAX_AMBIGUOUS_LENGTH)
-    reference_rule = AvoidRule(entry.inci_name, phrases=(inci_phrase, *long_synonyms))
+    phrases = (_remove_plant_part(inci_phrase), *long_synonyms)
+    reference_rule = AvoidRule(entry.inci_name, phrases=phrases)
     if phrase == inci_phrase:
         return (reference_rule,)
     plant_name = " ".join(word for word in phrase.split() if not is_plant_word(word))
     plant_rules = (rule for rule in rules_by_phrase.get(plant_name, ()) if rule.source)
     return (*(source_rules or plant_rules), reference_rule)
+
+
+def _remove_plant_part(phrase: str) -> str:
+    """Reduce "rosa canina fruit oil" to its species, as labels name the part in several ways."""
+    words = phrase.split()
+    while len(words) > 2 and is_plant_word(words[-1]):
+        words.pop()
+    return " ".join(words)
 
 
 def is_plant_word(word: str) -> bool:

@@ -5,13 +5,14 @@ import re
 # A longer pair holds a list of its own, or joins two brackets that each lost their partner.
 MAX_BRACKETED_LENGTH = 70
 MASK_CHARACTER = "\x00"
+BRACKET = re.compile(r"[()]")
 
 
 def find_bracket_spans(text: str) -> list[tuple[int, int]]:
     """Return the (start, end) slices of the outermost bracket pairs, in order."""
     spans: list[tuple[int, int]] = []
     open_indices: list[int] = []
-    for bracket in re.finditer(r"[()]", text):
+    for bracket in BRACKET.finditer(text):
         if bracket[0] == "(":
             open_indices.append(bracket.start())
         elif open_indices and bracket.end() - (start := open_indices.pop()) <= MAX_BRACKETED_LENGTH:

@@ -6,16 +6,19 @@ its wording proves.
 
 import re
 
-from stipple.ingredients.lexicon import list_words, load_prose_words, load_words
+from stipple.ingredients.lexicon import is_plausible_word, list_words, load_prose_words, load_words
+from stipple.ingredients.normalization import normalize_name, singularize_name
 from stipple.ingredients.reference import find_reference_ingredient
+from stipple.ingredients.translation import translate_words
 
 _SUBSTANCE = (
     r"(?:(?:essential|mineral|palm|nut|coconut) oils?|\w+ic acids?|benzoyl peroxide|vitamin \w"
-    r"|\w+ylene glycol|(?:sodium )?laur\w+ sul\w+|huiles? (?:de )?\w+|\w+)"
+    r"|\w+ylene glycol|(?:sodium )?laur\w+ sul\w+|huiles? (?:de )?\w+|(?:shea|cocoa) butter"
+    r"|(?:\w+/){0,2}\w+)"
 )
 _QUALIFIER = r"(?:added|any|artificial|synthetic|harsh|drying)"
 _NEGATION = r"(?:no|without|sans|ohne|sin|senza|sem|zero)"
-_PRODUCT_TYPE = "|".join(sorted({*load_words("product_types"), "day", "night", "eye", "face"}))
+_PRODUCT_TYPE = "|".join(sorted(load_words("product_types", "product_qualifiers")))
 
 # The app uses this pattern too, so it has no syntax that JavaScript lacks. Without a hyphen, "free"
 # can start a caption instead of ending a claim: "Parfum Free shipping".
@@ -24,17 +27,21 @@ SINGLE_CLAIM_PATTERN = (
     rf"| free\b(?! (?!(?:and|or|{_PRODUCT_TYPE}|\w+[ -]free)s?\b)\w))"
     rf"|\b{_NEGATION} (?!\d)(?:{_QUALIFIER} )?{_SUBSTANCE}"
     r"|\b(?:phyto|bio|non)[ -]?retino\w+|\bnon[ -]comedogenic|\bun(?:scent|fragranc|perfum)ed"
-    r"|\b\w+-?frei\b"
+    r"|\b\w+-?frei\b|\b(?:non|n[aã]o) (?:parfum|profum|perfum)\w+"
 )
 _SINGLE_CLAIM = re.compile(SINGLE_CLAIM_PATTERN, re.IGNORECASE)
+# Every single claim holds one of these, which are much faster to search for.
+_SINGLE_CLAIM_CUE = re.compile(rf"fre[ei]|like|alternative|retino|\b(?:{_NEGATION}|n[aã]o|un)")
 
 _OPENING = re.compile(
     rf"""(?P<explicit>
         \b(?: free[ -](?:from|of) | (?:formulated|made)\ without | contains\ no | frei\ von
-        | (?P<verb>do(?:es)?(?:\ not|n't)|never)\ (?:contains?|include|use)
+        | (?P<verb>do(?:es)?(?:\ not|n't)|never)\ (?:contains?|include)
+        | we\ (?:do\ not|don't|never)\ use | what's\ not\ in(?:side|\ it) | formul[eé]e?\ sans
+        | enth[aä]lt\ keine? | isent[oa]\ de
         | exempte?\ de | ne\ contient\ pas\ de | no\ contiene | n[aã]o\ cont[eé]m
         | non\ contiene | li[bv]re\ de | priv[oa]\ di )\b
-        (?: [\w ]{{0,30}}? \b(?:including|such\ as|(?:these|following)\ \w+) )?
+        (?: [\w ]{{0,40}}? (?:,\ )? \b(?:including|such\ as|(?:these|following)\ \w+) )?
     ) (?P<colon>\ ?:)?
     | (?: \b{_NEGATION} | (?<![\d.,<])0\ ?% )
     (?: (?P<bare_colon>\ ?:)(?!\ ?\d) | (?=\ [^\W\d]) )""",
@@ -42,34 +49,47 @@ _OPENING = re.compile(
 )
 _FIRST_ITEM = re.compile(rf" ?(?:{_QUALIFIER} )?{_SUBSTANCE}|", re.IGNORECASE)
 # The rest of the sentence. It continues on the next line only after a comma.
-_INLINE_ITEMS = re.compile(r"(?:[^.!:()\n]|(?<=,)\n){0,600}")
+_INLINE_ITEMS = re.compile(r"(?:[^.!:()\n]|(?<=,)\n|\([^()\n]{1,40}\)){0,600}")
 # Lines that all have the same bullet, or else lines without separators, or else one line.
 _ITEM_LINES = re.compile(
     r"\n*(?:\n(?P<bullet>[^\w\s]).*(?:\n(?P=bullet).*){0,40}|(?:\n[\w '/-]+$){1,40}|\n[^.:\n]*)",
     re.MULTILINE,
 )
 _WORD = re.compile(r"[^\W\d]+")
+_ITEM_END = re.compile(r"(?! \w)| (?:and|n?or|et|ni|ou|und|oder|[eoy])\b", re.IGNORECASE)
 _ENTRY_SEPARATOR = re.compile(r"[,;•]")
 _CONJUNCTION = re.compile(r"\b(?:or|nor|ni|ou|oder)\b", re.IGNORECASE)
+_ADDITIVE_CONJUNCTION = re.compile(r" (?:and|&|et|und|y|e) ", re.IGNORECASE)
+# "Not fragrance-free", "We cannot guarantee that it is free from nuts", "Fragrance-free: no"
+_DENIED_CLAIM = re.compile(
+    rf"""( (?:\bnot|n't|\bnicht|\bno\ longer)\ (?:(?:an?|\w+ly|100%|certified|considered)\ )?
+        (?: (?-x:{_SUBSTANCE})[ -]?fre[ei]\b | fre[ei]\ (?:from|of|von)\b )
+    | (?:not|n't|unable\ to)\ (?:be\ )?(?:guarantee|confirm|certify|promise)[^.!\n]*
+    | \b(?:go|complete|live)\ without\b[^.!\n]*
+    | \b\w+[ -]free\ ?[:?]\s?no(?=\.|$) )""",
+    re.IGNORECASE | re.VERBOSE | re.MULTILINE,
+)
 # "Paraben, sulfate and fragrance free", as a sentence of its own.
 _TRAILING_CLAIM = re.compile(
-    r"(?:^|(?<=\. ))(?<!,\n)(?:\w+-?, ){0,4}\w+-?,? (?:and|&) \w+[ -]free(?=\.|$)",
+    r"(?:^|(?<=\. ))(?<!,\n)(?:\w+-?, ){0,4}\w+-?,? (?:and|&) \w+[ -]free(?=(?: formula)?(?:\.|$))",
     re.IGNORECASE | re.MULTILINE,
 )
-
-_CONTRAST_WORDS = frozenset(("but", "just", "then", "plus", "mais", "aber", "pero"))
-_ENUMERATION_WORDS = frozenset(("and", "based", "derived", "ingredients", "oder", "und"))
-# No product is advertised as lacking these, so an enumeration with one is an ingredient list.
-_STAPLE_WORDS = frozenset(("aqua", "water", "eau", "glycerin", "xanthan", "tocopherol", "carbomer"))
 
 
 def remove_single_claims(text: str) -> str:
     """Remove "fragrance-free", "no parabens" and "retinol alternative"."""
-    return _SINGLE_CLAIM.sub("", text)
+    return _SINGLE_CLAIM.sub("", text) if _SINGLE_CLAIM_CUE.search(text.casefold()) else text
 
 
 def remove_claims(text: str) -> str:
     """Remove single claims, and enumerations such as "Free from parabens, SLS and talc"."""
+    # The parts at odd indices are denied claims, which stay.
+    parts = _DENIED_CLAIM.split(text)
+    parts[::2] = map(_remove_asserted_claims, parts[::2])
+    return "".join(parts)
+
+
+def _remove_asserted_claims(text: str) -> str:
     text = _TRAILING_CLAIM.sub(lambda claim: claim[0] if _has_staple(claim[0]) else "", text)
     kept_parts = []
     start = 0
@@ -90,6 +110,7 @@ def _find_claimed_items(opening: re.Match[str]) -> str:
         or opening["bare_colon"]
         or _CONJUNCTION.search(items)
         or not _is_inside_list(opening)
+        or (_follows_prose(opening) and _ADDITIVE_CONJUNCTION.search(items))
     )
     return max(items, first_item, key=len) if is_enumeration else first_item
 
@@ -100,21 +121,35 @@ def _match_after(pattern: re.Pattern[str], opening: re.Match[str]) -> str:
 
 
 def _has_staple(text: str) -> bool:
-    return not _STAPLE_WORDS.isdisjoint(list_words(text))
+    return not load_words("staples").isdisjoint(list_words(text))
 
 
 def _cut_at_prose(items: str) -> str:
     """End `items` before a word that starts another statement, and before that word's clause."""
-    for match in _WORD.finditer(items):
-        word = match[0].casefold()
-        if word in _CONTRAST_WORDS or (
-            word in load_prose_words() and word not in _ENUMERATION_WORDS
-        ):
-            text = items[: match.start()]
-            clause_start = max(text.rfind(","), text.rfind("\n"))
-            is_last_item = clause_start < 0 or _CONJUNCTION.search(text, clause_start)
-            return text if is_last_item else text[:clause_start]
-    return items
+    match = next(filter(_starts_statement, _WORD.finditer(items)), None)
+    if match is None:
+        return items
+    text = items[: match.start()]
+    clause_start = max(map(text.rfind, ",;\n"))
+    is_last_item = clause_start < 0 or _CONJUNCTION.search(text, clause_start)
+    return text if is_last_item else text[:clause_start]
+
+
+def _starts_statement(match: re.Match[str]) -> bool:
+    """An unfamiliar word can end an item ("nasties"), but not lead one ("rich almond oil")."""
+    word = normalize_name(match[0])
+    if word in load_words("claim_words", "conjunctions"):
+        return False
+    if word in load_words("contrasts") or word in load_prose_words():
+        return True
+    is_familiar = is_plausible_word(singularize_name(word)) or translate_words(word) != [word]
+    return not is_familiar and not _ITEM_END.match(match.string, match.end())
+
+
+def _follows_prose(opening: re.Match[str]) -> bool:
+    """Recognize "This cream is free from" and "A light lotion without"."""
+    preceding_words = opening.string[: opening.start()].rsplit(maxsplit=2)[-2:]
+    return not load_prose_words().isdisjoint(map(str.casefold, preceding_words))
 
 
 def _is_inside_list(opening: re.Match[str]) -> bool:

@@ -30,11 +30,17 @@ _TEXT_REPLACEMENTS = [
         (r"</?(?:a|b|i|u|ul|ol|em|strong|span)\b[^<>]{0,200}>", ""),
         # Markdown emphasis around a heading
         (r"\*\*([\w ]{4,30})(?::\*\*|\*\*:)", r"\1:"),
+        # Words that were joined when a page's markup was removed: "IngredientsAlcohol"
+        (r"(?-i:(?<=[a-z]{3})(?=[A-Z][a-z]{2}))", " "),
+        # A cross before what a product lacks
+        (r"[❌✗✘✖🚫]\ufe0f? ?(?:no\b ?)?", ". No "),
         # Soft hyphens
         (r"\xad\n?", ""),
         # Formula codes: "(F.I.L. B54234/1)", "<ILN46321>", "C46187/1"
         (r"\(?(?:code )?\bF(?:IL\b|\. ?[IL1]\. ?L)[.: ]*[A-Z]?\d[\w/.]*\)?", " "),
         (r"<[A-Z]{1,4} ?\d[\w -]{2,20}>|\b[A-Z]\d{5,}/\d+", " "),
+        # Abbreviations with full stops: "B.H.T.", "E.D.T.A."
+        (r"\b([a-z])\.([a-z])\.([a-z])(?:\.([a-z]))?\b", r"\1\2\3\4"),
         # Colour Index numbers, also as "C.I." and with a misread "I"
         (r"\bC\.? ?[IL1]\.?[ :-]*(?=\d[\dO]{4}\b)", "CI "),
         # The letter "O" in a number: "PEG-10O", "CI 147OO"
@@ -49,12 +55,31 @@ _TEXT_REPLACEMENTS = [
     )
 ]
 
+# Names that print their shared first word once: "Vitamins A, C and E", "Yellow 5 & 6".
+_ELIDED_SEPARATOR = r"(?:,? (?:and|et|und|y) | ?[,/&+] ?)"
+_ELIDED_END = r"(?=$|[;)/\n]|,(?! ?\d-)|\.(?!\w)| (?:and|et|und|y|\+) | & (?!C \w))"
+_ELIDED_NAMES = [
+    re.compile(rf"\b({head}){first}((?:{_ELIDED_SEPARATOR}{code})+){end}", re.IGNORECASE)
+    for head, first, code, end in (
+        (
+            "vitamin",
+            r"[ae]?s? [A-EK]\d{0,2}",
+            r"(?:[ACDEK]|B\d{0,2})",
+            rf"(?:{_ELIDED_END}|(?-i:(?<![a-z])(?= [a-z])))",
+        ),
+        ("red|yellow|blue|green", r" (?:no\.? ?|#)?\d\d?", r"\d\d?", _ELIDED_END),
+        ("CI", r" \d{5}(?= ?/)", r"\d{5}", _ELIDED_END),
+    )
+]
+
 _PERCENTAGE = re.compile(r"(?<![\w.,-])(\d{1,3}(?:[.,]\d+)?|[.,]\d+) ?%")
+_UNIT = "pp[mb]|percent|mg/(?:g|ml)"
 _AMOUNT = re.compile(
-    rf"[<>≤≥]? ?(?:\b\d+ ?- ?\d+ ?%|{_PERCENTAGE.pattern}|\b\d[\d.,]{{0,9}} ?pp[mb]\b)"
+    rf"[<>≤≥]? ?(?:\b\d+ ?- ?\d+ ?%|{_PERCENTAGE.pattern}|\b\d[\d.,]{{0,9}} ?(?:{_UNIT})\b)"
     r"(?: ?\(?[wv]/[wv]\)?)?",
     re.IGNORECASE,
 )
+_PLAIN_NAME = re.compile(r"[A-Za-z]+(?: [A-Za-z]+)*")
 _FOOTNOTE_MARK = re.compile(r"\(\*+[A-Za-z]?\)|\(\d\)|\*")
 
 
@@ -68,7 +93,20 @@ def clean_text(text: str) -> str:
     text = normalize_characters(html.unescape(text))
     for pattern, replacement in _TEXT_REPLACEMENTS:
         text = pattern.sub(replacement, text)
-    return normalize_characters(text)
+    return expand_elided_names(normalize_characters(text))
+
+
+def expand_elided_names(text: str) -> str:
+    """Rewrite "Vitamin C & E" as "Vitamin C, Vitamin E"."""
+    for pattern in _ELIDED_NAMES:
+        text = pattern.sub(_repeat_first_word, text)
+    return text
+
+
+def _repeat_first_word(match: re.Match[str]) -> str:
+    first_word, codes = match.groups()
+    names = re.sub(_ELIDED_SEPARATOR, f", {first_word} ", codes, flags=re.IGNORECASE)
+    return match[0].removesuffix(codes) + names
 
 
 def find_percentage(entry: str) -> float | None:
@@ -78,9 +116,13 @@ def find_percentage(entry: str) -> float | None:
 
 def remove_annotations(entry: str) -> str:
     """Return `entry` without amounts, footnote marks and stray punctuation."""
+    name = entry if _PLAIN_NAME.fullmatch(entry) else _strip_annotations(entry)
+    return f"{name}." if name.casefold().endswith(" denat") else name
+
+
+def _strip_annotations(entry: str) -> str:
     name = _AMOUNT.sub(" ", _FOOTNOTE_MARK.sub("", entry))
     name = re.sub(r" ?\([ ,]*", " (", " ".join(name.split()))
     name = re.sub(r"\(\W?\)", "", name.replace(" )", ")"))
     name = " ".join(name.split()).strip(" .,:;-+/&'?!#=<>•")
-    name = re.sub(r"^\(([^()]*)\)$", r"\1", name)
-    return f"{name}." if name.casefold().endswith(" denat") else name
+    return re.sub(r"^\(([^()]*)\)$", r"\1", name)

@@ -11,8 +11,19 @@ from stipple.ingredients.reference_table import load_reference
 MIN_STEM_LENGTH = 3
 MAX_WORD_LENGTH = 80
 
+_WORD = re.compile(r"[^\d ]{2,}")
+
 WordClass = Literal[
-    "conjunctions", "descriptors", "fillers", "plant_forms", "plant_parts", "product_types"
+    "claim_words",
+    "conjunctions",
+    "contrasts",
+    "descriptors",
+    "fillers",
+    "plant_forms",
+    "plant_parts",
+    "product_qualifiers",
+    "product_types",
+    "staples",
 ]
 
 
@@ -50,7 +61,7 @@ def is_lexicon_word(word: str) -> bool:
 
 def list_words(text: str) -> list[str]:
     """Return the normalized words of `text` that have at least two letters."""
-    return re.findall(r"[^\d ]{2,}", normalize_name(text))
+    return _WORD.findall(normalize_name(text))
 
 
 @cache

@@ -25,6 +25,7 @@ MAX_PHRASE_WORD_COUNT = 8
 ValueT = TypeVar("ValueT")
 
 TOKEN = re.compile(r"[^\W\d_]+|\d+")
+_IES_ENDING = re.compile(r"(?<=\w{3})ies\b")
 _PLURAL_ENDING = re.compile(r"(?:(?<=\w{3}o)es|(?<=ch)es|(?<=\w{3})s)\b")
 # "Red No. 40" is "Red 40", and "FD&C" or "D&C" only names its certification.
 _COLOR_NAME_PARTS = re.compile(r"\bno (?=\d)|\bf? ?d (?:and )?c (?=[a-z]{3,6} (?:no )?\d)")
@@ -60,7 +61,7 @@ def shorten_color_name(text: str) -> str:
 
 def singularize_name(text: str) -> str:
     """Normalize `text` and drop plural endings. Terms and names are compared in this form."""
-    return _PLURAL_ENDING.sub("", shorten_color_name(text).replace("berries", "berry"))
+    return _PLURAL_ENDING.sub("", _IES_ENDING.sub("y", shorten_color_name(text)))
 
 
 def match_longest_phrases(

@@ -36,6 +36,7 @@ _SECTION_HEADINGS = {
 }
 # "CI 77491, 77492" prints the prefix once.
 _BARE_COLOR_INDEX = re.compile(r"^(?=\d{5}\b)")
+_ADDITIVE_NUMBER = re.compile(r"^E[ -]?\d{3,4}", re.IGNORECASE)
 
 
 class IngredientListTooLongError(ValueError):
@@ -143,19 +144,23 @@ def _holds_list(parsed: ParsedSection, min_name_count: int) -> bool:
     )
 
 
+def _may_name_substance(name: str) -> bool:
+    has_word = not load_words("descriptors", "conjunctions").issuperset(list_words(name))
+    return has_word or bool(_ADDITIVE_NUMBER.search(name) or find_reference_ingredient(name))
+
+
 def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:
     printed_name = remove_annotations(entry)
     if find_reference_ingredient(colorant := _BARE_COLOR_INDEX.sub("CI ", printed_name)):
         printed_name = colorant
-    name, *synonyms = split_printed_name(printed_name)
-    percentage = find_percentage(entry)
-    if load_words("descriptors", "conjunctions").issuperset(list_words(printed_name)):
+    if not _may_name_substance(printed_name):
         return None
+    name, *synonyms = split_printed_name(printed_name)
     return ParsedIngredient(
         printed_name=printed_name,
         name=name,
         synonyms=tuple(synonyms),
-        percentage=percentage,
+        percentage=find_percentage(entry),
         is_active=kind is SectionKind.ACTIVE,
         may_contain=kind is SectionKind.MAY_CONTAIN,
     )

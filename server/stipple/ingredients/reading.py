@@ -8,6 +8,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
 
+from stipple.ingredients.families import collect_family_ids
 from stipple.ingredients.lexicon import list_words, load_words
 from stipple.ingredients.normalization import TOKEN, make_lookup_key
 from stipple.ingredients.parser import (
@@ -22,6 +23,7 @@ from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.reference_table import WATER, Role
 from stipple.ingredients.sections import Section, SectionKind
 from stipple.ingredients.splitting import split_entries, split_sentences
+from stipple.ingredients.truncation import is_truncated
 
 # This many consecutive entries are a full list wherever they stand. Highlights are shorter.
 MIN_SELF_EVIDENT_LENGTH = 8
@@ -29,6 +31,7 @@ MIN_SELF_EVIDENT_LENGTH = 8
 MAX_BASE_POSITION = 2
 # A sentence with this many unfamiliar entries may be a list in another language.
 MIN_UNREAD_ENTRY_COUNT = 3
+MIN_TOTAL_PERCENTAGE = 99
 
 _BASE_ROLES = frozenset(
     (Role.SOLVENT, Role.EMOLLIENT, Role.ABSORBENT, Role.ABRASIVE, Role.CLEANSING, Role.PROPELLANT)
@@ -36,13 +39,8 @@ _BASE_ROLES = frozenset(
 _BASE_WORDS = frozenset(
     ("bicarbonate", "butter", "glycerin", "juice", "oil", "powder", "water", "wax", "cera")
 )
+_WATER_SOLUBLE_FAMILY_IDS = frozenset(("aha", "hyaluronic_acid", "niacinamide", "peptide"))
 _ELLIPSIS = re.compile(r"[\s,(]*\.{3}")
-_CONTINUATION = re.compile(
-    r"""[\s,(]* (?: \.{3} | etc\b | (?:and|&|\+)\ ?(?:\d+\ )?(?:more|others?)\b )
-    | [\ ,(]* (?:read|show|see|view)\ (?:more|all|full) | [\ ,(]* (?:lire|voir|mehr|ver|leggi)\b""",
-    re.IGNORECASE | re.VERBOSE,
-)
-_OPEN_ENDING = re.compile(r"(?:[,/(-]|\b(?:and(?: more| others)?|etc\.?))$", re.IGNORECASE)
 _LINE_CONTINUES = re.compile(r"[ :,-]*\w")
 
 
@@ -158,7 +156,8 @@ def _find_gap(runs: Sequence[_Run], text: str, *, has_other_text: bool) -> ListG
     main_runs = [run for run in runs if run.section.kind in main_kinds]
     full_runs = [run for run in main_runs if not run.section.is_highlights]
     longest_run = max(full_runs, key=lambda run: len(run.ingredients), default=None)
-    if longest_run and _is_cut_off(longest_run, text):
+    colorant_runs = [run for run in runs if run.section.kind is SectionKind.MAY_CONTAIN]
+    if longest_run and any(_is_cut_off(run, text) for run in (longest_run, *colorant_runs[-1:])):
         return ListGap.CUT_OFF
     is_only_run = len(full_runs) == 1
     if any(_is_formula(run, is_only_run, has_other_text) for run in full_runs) or not runs:
@@ -170,12 +169,22 @@ def _find_gap(runs: Sequence[_Run], text: str, *, has_other_text: bool) -> ListG
 
 
 def _is_cut_off(run: _Run, text: str) -> bool:
-    if run.has_ellipsis or _CONTINUATION.match(run.following_text):
-        return True
-    # The sections cannot tell, because a removed claim or formula code also leaves a comma.
-    ending = _OPEN_ENDING.search(text.rstrip())
-    last_key = make_lookup_key(run.ingredients[-1].printed_name)
-    return ending is not None and make_lookup_key(text[: ending.start()]).endswith(last_key)
+    last_name = run.ingredients[-1].printed_name
+    return run.has_ellipsis or is_truncated(last_name, run.following_text, text)
+
+
+def _lacks_base(ingredients: Sequence[ParsedIngredient]) -> bool:
+    """Return whether a short list without water needs some, or its amounts leave a remainder."""
+    percentages = [item.percentage for item in ingredients if item.percentage is not None]
+    if len(percentages) == len(ingredients):
+        return sum(percentages) < MIN_TOTAL_PERCENTAGE
+    family_ids = collect_family_ids(item.printed_name for item in ingredients)
+    entries = [resolve_names(item.printed_name)[0] for item in ingredients[:MAX_BASE_POSITION]]
+    return not _WATER_SOLUBLE_FAMILY_IDS.isdisjoint(family_ids) or not any(
+        _BASE_ROLES.intersection(entry.roles)
+        or _BASE_WORDS.intersection(list_words(entry.inci_name))
+        for entry in entries
+    )
 
 
 def _is_formula(run: _Run, is_only_run: bool, has_other_text: bool) -> bool:
@@ -185,13 +194,8 @@ def _is_formula(run: _Run, is_only_run: bool, has_other_text: bool) -> bool:
     entries = [resolve_names(item.printed_name)[0] for item in run.ingredients]
     if any(entry.inci_name == WATER for entry in entries[:-1]):
         return True
-    has_base = any(
-        _BASE_ROLES.intersection(entry.roles)
-        or _BASE_WORDS.intersection(list_words(entry.inci_name))
-        for entry in entries[:MAX_BASE_POSITION]
-    )
     is_titled = run.section.kind is SectionKind.MAIN and is_only_run
     stands_alone = not has_other_text or (
         is_titled and not _LINE_CONTINUES.match(run.following_text)
     )
-    return (has_base or run.ingredients[0].percentage == 100) and stands_alone
+    return stands_alone and not _lacks_base(run.ingredients)

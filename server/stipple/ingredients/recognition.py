@@ -13,6 +13,7 @@ from rapidfuzz.distance import OSA
 from stipple.ingredients.families import find_family_ids
 from stipple.ingredients.lexicon import (
     is_plausible_word,
+    list_words,
     load_lexicon,
     load_prose_words,
     load_words,
@@ -21,7 +22,7 @@ from stipple.ingredients.lexicon import (
 from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.sources import find_sources, index_sources
-from stipple.ingredients.spelling import resembles_lexicon_word
+from stipple.ingredients.spelling import resembles_lexicon_word, resembles_reference_name
 from stipple.ingredients.translation import translate_name
 
 # A longer entry is a run of names whose separators are lost.
@@ -44,7 +45,10 @@ def is_recognized_name(printed_name: str) -> bool:
     if translated_name and _is_known_wording(translated_name):
         return True
     corrected_name = entries[0].inci_name
-    return _is_known_wording(corrected_name) or _is_well_formed(corrected_name)
+    if not (_is_known_wording(corrected_name) or _is_well_formed(corrected_name)):
+        return False
+    has_only_lexicon_words = load_lexicon().issuperset(list_words(corrected_name))
+    return has_only_lexicon_words or not resembles_reference_name(corrected_name)
 
 
 def _list_tokens(name: str) -> list[str]:
@@ -60,7 +64,8 @@ def _is_known_token(token: str) -> bool:
     return (
         token.isdigit()
         or (len(token) == 1 and token.isascii())
-        or is_plausible_word(token)
+        or token in load_lexicon()
+        or (is_plausible_word(token) and token not in load_prose_words())
         or token in _load_source_words()
         or _is_generic_word(token)
     )

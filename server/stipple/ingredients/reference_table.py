@@ -78,3 +78,13 @@ def _index_reference() -> dict[str, ReferenceIngredient]:
 def get_reference_ingredient(name: str) -> ReferenceIngredient | None:
     """Look up one INCI name or synonym. Case, spacing and punctuation are ignored."""
     return _index_reference().get(make_lookup_key(name))
+
+
+@cache
+def _load_key_prefixes() -> frozenset[str]:
+    return frozenset(key[:end] for key in _index_reference() for end in range(1, len(key) + 1))
+
+
+def is_reference_prefix(lookup_key: str) -> bool:
+    """Return whether the lookup key of a reference name starts with `lookup_key`."""
+    return lookup_key in _load_key_prefixes()

@@ -21,8 +21,8 @@ class Section:
 
 
 _TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list)? | inhaltsstoffe | bestandteile
-    | zutaten | inci | composi(?:tion|ci[oó]n|zione) | sk[lł]ad(?:niki)? | slo[zž]en[ií] | sastojci
-    | ainesosat | i[cç]indekiler | состав | 전성분 | 全?成分 )"""
+    | zutaten | inci | composi(?:tion|ci[oó]n|zione|[cç][aã]o) | sk[lł]ad(?:niki)? | slo[zž]en[ií]
+    | sastojci | ainesosat | i[cç]indekiler | состав | 전성분 | 全?成分 )"""
 
 _HEADING = re.compile(
     rf"""
@@ -30,28 +30,34 @@ _HEADING = re.compile(
         \b(?:organic|natural)\s{_TITLE}\ ?:
         | (?P<highlights>
             \b(?:key|hero|star|main|featured|highlighted)\s(?:actives?\s?)?{_TITLE}?
-            | \b{_TITLE}\s(?:cl[eé]s?|phares?|claves?|chiave|principa\w+)
+            | \b(?:top|special|signature|notable|power|core|principa\w+|wichtigste)\ {_TITLE}
+            | \b{_TITLE}\s(?:cl[eé]s?|phares?|claves?|chiave|principa\w+|destacados|includes?)
         ) \ ?(?::|$)
     )
     | (?P<main>
-        (?P<continued> \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:? | \binactives?\ ?: )
+        (?P<continued> \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:?
+            | \b(?:inactives?|excipiente?s|{_TITLE}\ (?:ina[ct]+i[fv]\w*|non\ m[eé]dicinaux))\ ?: )
         | (?<!these\ )(?<!following\ )\b{_TITLE} (?:\ ?/\ ?\w+){{0,8}} (?:\ ?\(\w+\))? \s?:
         | ^(?:full\ )?{_TITLE} (?:\ ?/\ ?{_TITLE}){{0,8}} \b (?!\ (?:from|of|are|issus?|d[e'u])\b)
     )
-    | (?P<active> \b(?:active|medicinal)\s{_TITLE}\b(?:\(s\))?(?:\ purpose)?\ ?:? | \bactives?\ ?: )
+    | (?P<active> \b(?:active|medicinal)\s{_TITLE}\b(?:\(s\))?(?:\ purpose)?\ ?:?
+        | \b(?:actives?|wirkstoffe?|(?:{_TITLE}|princ[ií]p\w+)\ a[ct]+i[fv]\w*)\ ?: )
     | (?P<may_contain>
         (?: \+\ ?/\ ?-? | \+\ ?- | ± | \bmay\s(?:also\s)?contain | \bpeut\scontenir
-        | \bpuede\scontener | \bkann\senthalten | \bpu[oò]\scontenere ) [\s):/]*
+        | \bpuede\scontener | \bkann\senthalten | \bpu[oò]\scontenere | \bpode\sconter ) [\s):/]*
     )
     """,
     re.IGNORECASE | re.VERBOSE | re.MULTILINE,
 )
 _OTHER_PRODUCTS_HEADING = re.compile(
-    r"""\b(?: you\ (?:may|might)\ (?:also\ )?(?:like|love) | customers\ (?:also|who)
+    r"""\b(?: you(?:\ may|\ might|'ll)\ (?:also\ )?(?:like|love)(?!\ (?:it|how|the)\b)
+    | (?:customers|people|others|shoppers)\ also | customers\ who | we\ also\ recommend
     | (?:related|similar|recommended)\ (?:products|items) | (?:frequently|often)\ bought
-    | recently\ viewed | complete\ (?:your|the)\ (?:routine|look) | pairs?\ (?:it|well)\ with
-    | vous\ aimerez | kunden\ kauften | tambi[eé]n\ te\ puede | potrebbe\ piacerti
-    | voc[eê]\ tamb[eé]m )\b""",
+    | recently\ viewed | complete\ (?:your|the)\ (?:routine|look)
+    | (?:pairs?|goes)\ (?:it|well)\ with | vous\ aimerez | kunden\ kauften
+    | k[oö]nnte\ (?:ihnen|dir)\ auch | [aä]hnliche\ (?:produkte|artikel) | tambi[eé]n\ te\ puede
+    | potrebbe\ (?:piacerti|interessarti) | voc[eê]\ tamb[eé]m
+    | prod(?:uits|uctos|otti|utos)\ (?:simil|relacionad|correlat|associ)\w+ )\b""",
     re.IGNORECASE | re.VERBOSE,
 )
 

@@ -12,6 +12,7 @@ from stipple.ingredients.reference import find_reference_ingredient
 from stipple.ingredients.reference_table import (
     ReferenceIngredient,
     get_reference_ingredient,
+    is_reference_prefix,
     load_reference,
 )
 from stipple.ingredients.spelling import correct_spelling
@@ -112,17 +113,11 @@ def _match_longest_name(entry: str, tokens: list[tuple[int, int]]) -> _Segment:
     key = ""
     for start, end in tokens:
         key += make_lookup_key(_PERCENTAGE.sub("", remove_bracketed_text(entry[start:end])))
-        if key not in _load_key_prefixes():
+        if not is_reference_prefix(key):
             break
         if reference := get_reference_ingredient(key):
             segment = _Segment(segment.start, end, reference)
     return segment
-
-
-@cache
-def _load_key_prefixes() -> frozenset[str]:
-    keys = (make_lookup_key(name) for ingredient in load_reference() for name in ingredient.names)
-    return frozenset(key[:length] for key in keys for length in range(1, len(key) + 1))
 
 
 @cache

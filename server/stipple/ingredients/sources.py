@@ -52,20 +52,24 @@ def _get_sources(phrase: str) -> list[str] | None:
 
 
 @cache
-def _list_derivative_patterns() -> list[tuple[str, re.Pattern[str], str]]:
-    """Return the stem, the pattern and the source of each name with a wildcard."""
+def _list_derivative_patterns() -> list[tuple[re.Pattern[str], str]]:
+    """Return the pattern and the source of each name with a wildcard."""
     return [
-        (name.strip(WILDCARD), re.compile(name.replace(WILDCARD, r"\w*")), source)
+        (re.compile(name.replace(WILDCARD, r"\w*")), source)
         for source, names in load_sources().items()
         for name in names
         if WILDCARD in name
     ]
 
 
+@cache
+def _compile_derivative_stems() -> re.Pattern[str]:
+    names = (name for names in load_sources().values() for name in names if WILDCARD in name)
+    return re.compile("|".join(name.strip(WILDCARD) for name in names))
+
+
 @lru_cache(maxsize=16_384)
 def _find_derivative_sources(word: str) -> list[str]:
-    return [
-        source
-        for stem, pattern, source in _list_derivative_patterns()
-        if stem in word and pattern.fullmatch(word)
-    ]
+    if not _compile_derivative_stems().search(word):
+        return []
+    return [source for pattern, source in _list_derivative_patterns() if pattern.fullmatch(word)]

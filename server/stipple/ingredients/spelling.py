@@ -54,6 +54,11 @@ def resembles_lexicon_word(word: str) -> bool:
     return bool(_index_words().list_nearest_keys(make_shape_key(word))[0])
 
 
+def resembles_reference_name(name: str) -> bool:
+    """Return whether `name` is one edit away from a reference name: "Dimethicine"."""
+    return _index_names().list_nearest_keys(make_shape_key(name))[1] == 1
+
+
 class _SpellingIndex:
     """Spellings by shape key, grouped so that a search compares few of them."""
 

@@ -2,7 +2,7 @@
 
 import re
 
-from stipple.ingredients.brackets import split_outside_brackets
+from stipple.ingredients.brackets import BRACKET, split_outside_brackets
 from stipple.ingredients.prose import find_leading_name, has_prose_word, resembles_ingredient
 from stipple.ingredients.recognition import is_recognized_name
 
@@ -26,7 +26,6 @@ _SEPARATOR = re.compile(
 )
 _BLEND_CONJUNCTION = re.compile(r"\( ?(?:and|et|und|&) ?\)", re.IGNORECASE)
 _COLON = re.compile(r"(?P<keep>\d:\d|: ?[\d.,]+ ?%)|:")
-_UNPAIRED_BRACKET = re.compile(r"[()]")
 
 
 def split_sentences(text: str) -> list[str]:
@@ -37,7 +36,7 @@ def split_sentences(text: str) -> list[str]:
 def split_entries(sentence: str) -> list[str]:
     parts = split_outside_brackets(_SEPARATOR, _BLEND_CONJUNCTION.sub(",", sentence))
     return [
-        " ".join(split_outside_brackets(_UNPAIRED_BRACKET, entry))
+        " ".join(split_outside_brackets(BRACKET, entry))
         for index, part in enumerate(parts)
         for entry in _drop_captions(part, follows_entry=index > 0)
     ]

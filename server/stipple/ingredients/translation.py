@@ -4,7 +4,7 @@ import re
 from functools import cache, lru_cache
 
 from stipple.ingredients.data_files import read_toml_file
-from stipple.ingredients.lexicon import is_plausible_word, load_lexicon, load_words
+from stipple.ingredients.lexicon import is_lexicon_word, is_plausible_word, load_lexicon, load_words
 from stipple.ingredients.normalization import (
     collect_phrase_words,
     make_lookup_key,
@@ -99,7 +99,9 @@ def _list_name_parts(name: str) -> list[str]:
     if not 0 < len(words) <= MAX_NAME_WORD_COUNT or words[-1] in load_words("plant_forms"):
         return []
     *parts, last_part = translate_words(name)
-    if [*parts, last_part] == words and all(map(is_plausible_word, filter(str.isalpha, words))):
+    # A single word, such as French "linalol", easily looks like a regular English derivation.
+    is_english_word = is_plausible_word if parts else is_lexicon_word
+    if [*parts, last_part] == words and all(map(is_english_word, filter(str.isalpha, words))):
         return []
     return [*(part for part in parts if part not in _load_connectors()), last_part]
 
@@ -115,12 +117,14 @@ def translate_name(name: str) -> str | None:
 
 def find_cognate(name: str) -> ReferenceIngredient | None:
     """Return the reference entry that a foreign `name` means: "ácido cítrico" is Citric Acid."""
-    all_parts = _list_name_parts(name)
-    plain_parts = [part for part in all_parts if part not in load_words("descriptors")]
+    parts = _list_name_parts(name)
+    all_keys = list(map(_make_cognate_key, parts))
+    descriptors = load_words("descriptors")
+    plain_keys = [key for key, part in zip(all_keys, parts, strict=True) if part not in descriptors]
     keys = (
-        "".join(map(_make_cognate_key, ordered_parts))
-        for parts in (all_parts, plain_parts)
-        for ordered_parts in (parts, parts[::-1], parts[-1:] + parts[:-1])
+        "".join(ordered_keys)
+        for part_keys in (all_keys, plain_keys)
+        for ordered_keys in (part_keys, part_keys[::-1], part_keys[-1:] + part_keys[:-1])
     )
     return next(filter(None, map(_index_cognates().get, keys)), None)
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from stipple.ingredients.avoid import find_mentioned_terms, list_unchecked_terms
+from stipple.ingredients.avoid import find_mentioned_terms, is_avoid_term, list_unchecked_terms
 from stipple.ingredients.families import is_common_irritant, list_cautions
 from stipple.ingredients.parser import ParsedIngredient, format_ingredient_list
 from stipple.ingredients.reading import ListReading
@@ -60,11 +60,11 @@ def build_report(report: ProductReport, context: SkinContext) -> schemas.Product
 def _assess_report(report: ProductReport, context: SkinContext) -> _Assessment:
     # The list is withheld until the report's quota is committed: deleting it before then is free.
     reading = report.reading if report.checked_at else ListReading(ingredients=())
-    findings = match_ingredients([item.printed_name for item in reading.ingredients], context)
+    names = [item.printed_name for item in reading.ingredients]
+    findings = match_ingredients(names, context)
     matched_terms = {conflict.avoid_term for conflict in findings.conflicts}
-    mentioned_terms = find_mentioned_terms(
-        ".\n".join([*reading.unread_texts, reading.other_text]), context.avoid_terms
-    )
+    texts = [*filter(is_avoid_term, names), *reading.unread_texts, reading.other_text]
+    mentioned_terms = find_mentioned_terms(".\n".join(texts), context.avoid_terms)
     return _Assessment(
         reading,
         findings,

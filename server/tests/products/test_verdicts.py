@@ -61,6 +61,16 @@ def test_absent_ingredient_is_no_conflict(text, avoid_terms):
         f"{LIST}. Fragrance-free, paraben free.",
         f"{LIST}\nFormulated without:\n- Parabens\n- Synthetic fragrance",
         f"{LIST}. Sans parfum, sans parabènes.",
+        f"{LIST}. Non parfumé.",
+        f"{LIST}\nEnthält keine Parabene",
+        f"{LIST}\nParaben/Fragrance free",
+        f"{LIST}\nNo animal testing, parabens or fragrance",
+        f"{LIST}\nSkin type: Normal, Dry, Combination, Oily\nView all reviews",
+        f"{LIST}, Aloe Barbadensis",
+        f"❌ Parabens ❌ Fragrance\n{LIST}",
+        f"Not tested on animals and fragrance free.\n{LIST}",
+        f"Fragrance Free Body Lotion\n{LIST}",
+        f"This cream is free from sulfates (SLS and SLES), parabens and fragrance.\n{LIST}",
         f"{LIST}. Frei von Duftstoffen und Parabenen.",
         "Ingredientes: agua, glicerina, alcohol cetílico, ácido cítrico, benzoato de sodio",
     ],
@@ -84,7 +94,26 @@ def test_fully_understood_input_is_cleared(text):
         (f"{LIST}, etc.", "cut_off"),
         (f"{LIST} Read more", "cut_off"),
         ("Aqua, Glycerin, [...], Xanthan Gum", "cut_off"),
-        (f"{LIST}, Sodium Lauryl", "uncertain_names"),
+        (f"{LIST}, Sodium Lauryl", "cut_off"),
+        (f"{LIST}, Sodium Laureth", "cut_off"),
+        (f"{LIST}, Phenoxyethan", "cut_off"),
+        (f"{LIST}, Butyrospermum Parkii (Shea", "cut_off"),
+        (f"{LIST},\nAdd to basket", "cut_off"),
+        (f"{LIST}\nShow more", "cut_off"),
+        (f"{LIST}, and other ingredients", "cut_off"),
+        (f"{LIST}. See the packaging for the full list of ingredients.", "cut_off"),
+        (f"{LIST}. May contain: CI 77491,", "cut_off"),
+        (f"Ingredients include: {LIST}", "highlights"),
+        ("Principaux ingrédients : Beurre de karité, Glycérine", "highlights"),
+        ("Shea Butter, Vitamin E, Niacinamide", "highlights"),
+        ("Petrolatum 41%", "highlights"),
+        ("Ingredientes activos: Glicerina, Pantenol", "actives_only"),
+        (f"{LIST}. Not fragrance-free.", "mentioned_terms"),
+        (f"{LIST}. We cannot guarantee that it is free from fragrance.", "mentioned_terms"),
+        (f"No parabens, lightly scented.\nIngredients: {LIST}", "mentioned_terms"),
+        (f"Sin parabenos, con perfume.\nIngredientes: {LIST}", "mentioned_terms"),
+        (f"{LIST}, Sodium Lauryl, Urea", "uncertain_names"),
+        (f"{LIST}, Limonine", "uncertain_names"),
         (f"{LIST}, Preservative", "uncertain_names"),
         (f"{LIST}, Zyxwort", "uncertain_names"),
         (f"{LIST}, Lavendola Stoechas Extract", "uncertain_names"),
@@ -98,6 +127,53 @@ def test_incomplete_report_gives_its_cause(text, expected_cause):
     report = check_text(text, "fragrance")
 
     assert (report.verdict, report.incomplete_causes[0]) == ("incomplete", expected_cause)
+
+
+@pytest.mark.parametrize(
+    ("text", "term"),
+    [
+        (f"IngredientsAlcohol Denat., {LIST}", "alcohol"),
+        (f"{LIST}, B.H.T.", "BHT"),
+        (f"{LIST}, E120", "carmine"),
+        (f"{LIST}, Vitamins A, C and E", "vitamin E"),
+        (f"{LIST}, Yellow 5 & 6", "Yellow 6"),
+        (f"{LIST}, CI 77491/75470", "carmine"),
+        (f"{LIST}, Linalol", "linalool"),
+        ("Sans paraben, Huile d'amande douce, Cire d'abeille", "almond"),
+    ],
+)
+def test_shortened_or_joined_name_is_a_conflict(text, term):
+    assert list_avoided_names(check_text(text, term)) != []
+
+
+@pytest.mark.parametrize(
+    "names",
+    [
+        ["Vitamin E", "D-Panthenol"],
+        ["Vitamin E", "C12-15 Alkyl Benzoate"],
+        ["Red 40", "1,2-Hexanediol"],
+    ],
+)
+def test_name_after_a_vitamin_or_dye_is_not_expanded(names):
+    assert check_text(", ".join(names)).ingredients == names
+
+
+@pytest.mark.parametrize(
+    ("text", "term"),
+    [
+        (f"{LIST}. Made in a facility that handles nuts.", "peanut"),
+        (f"{LIST}. Contains tree nuts.", "almond"),
+        (f"{LIST}. Contains gluten.", "wheat"),
+        (f"{LIST}. Contains essential oils.", "lavender"),
+        (f"{LIST}, Fruit Acids", "glycolic acid"),
+    ],
+)
+def test_named_group_mentions_its_avoided_member(text, term):
+    assert check_text(text, term).mentioned_terms == [term]
+
+
+def test_animal_testing_claim_does_not_mention_an_animal_product():
+    assert check_text(f"{LIST}. Not tested on animals.", "milk").verdict == "no_conflicts"
 
 
 def test_text_around_the_list_is_returned():
