@@ -6,27 +6,32 @@ from collections.abc import Sequence
 from stipple.ingredients.avoid import find_mentioned_terms
 from stipple.ingredients.normalization import normalize_name
 
-LINK = re.compile(r"://|\]\(|<a\b|\w@\w|\w\w\.(?:[a-z]{2,}|COM|ORG|NET)\b|\bdot com\b")
+LINK = re.compile(
+    r"://|\]\(|<a\b|\w@\w|\w\w\.(?:[a-z]{2,}|COM|ORG|NET)\b|(?:\bdot|\.) com\b|\b(?:www|WWW)\b"
+)
 # These two patterns match normalized text.
 DIAGNOSIS = re.compile(
     r"""\b(?:
-        \w+(?:itis|osis|oses|iasis|ectasias?) | (?:melan|carcin|angi|syring|chloas|melas)o?mas?
+        \w+(?:itis|osis|atoses|iasis|ectasias?) | (?:melan|carcin|angi|syring|chloas|melas)o?mas?
         | acne\w* | rosacea | eczema\w* | couperose | erythema\w* | lupus | impetigo | herpes
         | vitiligo | urticaria | hives | tinea | ringworm | seborrh\w+ | milia | lentig\w+ | pcos
         | cold\ sores? | cyst(?:s|ic)? | (?:pre)?cancer\w* | tumou?rs? | lesions? | infect\w+
         | fungal | demodex | diagnos\w+ | diseases? | disorders? | syndromes? | symptoms?
-        | deficienc\w+ | hormonal | allergic\ reactions?
+        | deficienc\w+ | hormonal | allerg(?:y|ies|ic\ reactions?) | rash(?:es)? | warts? | moles?
+        | scabies | shingles | (?:pap|pust|nod)ules? | overgrowth | biops\w+ | inflammatory\ skin
     )\b""",
     re.VERBOSE,
 )
 MEDICINE = re.compile(
     r"""\b(?:
         \w*(?:tretinoin|mycin|cycline|cillin|conazole|nidazole|crolimus|cortisone|steroids?)
-        | \w+(?:asone|isone|solone|nolone|etasol|ciclovir|cyclovir)
+        | \w+(?:asone|isone|solone|nolone|etasol|ciclovir|cyclovir|trimazole|afine|oxacin|tirizine|tadine)
+        | \w+(?:asteride|umab|itinib) | metformin | minoxidil | permethrin | diphenhydramine
         | anti\ ?(?:biotic|histamine|viral|fungal)s? | adapalene | tazarotene | trifarotene
         | spironolactone | ivermectin | dapsone | brimonidine | oxymetazoline | clascoterone
         | hydroquinone | mupirocin | fusidic | ibuprofen | aspirin | botulinum
-        | (?:ro)?accutane | differin | epiduo | retin\ a | botox
+        | (?:ro)?accutane | differin | epiduo | retin\ a | tret | botox | tazorac | aklief
+        | winlevi | soolantra | finacea | skinoren | duac | benadryl | neosporin | supplements
         | prescri\w+ | medicines? | medicat\w+ | drugs? | pills? | tablets? | contracepti\w+
         | birth\ control | injections?
     )\b""",

@@ -8,7 +8,6 @@ from decimal import Decimal
 from pydantic import BaseModel, Field
 
 from stipple.core.schemas import Currency
-from stipple.ingredients.reading import read_ingredient_text
 from stipple.ingredients.recognition import is_recognized_name
 from stipple.plans.formulas import Formula, estimate_price
 from stipple.plans.prices import find_product_prices
@@ -120,7 +119,7 @@ def settle_offers(
 def build_product(offer: Offer) -> Product | None:
     """Return None unless the list is whole and understood, as the avoid check requires."""
     listing = offer.listing
-    reading = read_ingredient_text(listing.ingredient_texts[0])
+    reading = listing.read_first_list()
     names = tuple(ingredient.printed_name for ingredient in reading.ingredients)
     if reading.gaps or reading.unread_texts or not all(map(is_recognized_name, names)):
         return None

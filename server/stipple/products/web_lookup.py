@@ -6,7 +6,7 @@ from itertools import takewhile
 
 from pydantic import BaseModel, Field
 
-from stipple.ingredients.reading import read_ingredient_text
+from stipple.ingredients.normalization import make_lookup_key
 from stipple.products.selection import list_candidates, select_match
 from stipple.products.types import FoundProduct, ProductSource
 from stipple.research.clients import ResearchClients
@@ -89,30 +89,42 @@ def merge_listings(listings: Iterable[Listing]) -> list[FoundProduct]:
 
 def build_found_product(listing: Listing) -> FoundProduct:
     """Of several lists, the first is taken for the product's and the others are unread."""
-    text, *other_texts = listing.ingredient_texts
-    reading = read_ingredient_text(text)
+    reading = listing.read_first_list()
     return FoundProduct(
         listing.name,
         listing.brand,
         reading.ingredients,
         sources=(ProductSource(title=listing.page.title, url=listing.page.url),),
-        unread_texts=(*reading.unread_texts, *other_texts),
+        unread_texts=(*reading.unread_texts, *listing.ingredient_texts[1:]),
         other_text=reading.other_text,
         gaps=reading.gaps,
     )
 
 
 def merge_sources(products: Sequence[FoundProduct]) -> FoundProduct:
-    """Take the best-ranked whole list, or a longer one that holds it, and the pages that agree."""
+    """Take the best-ranked whole list, or a longer one that holds it, and the pages that agree.
+
+    Names that only other pages list go into `other_text`, because either formula may be the user's.
+    """
     first = min(products, key=lambda item: bool(item.gaps or item.unread_texts))
     best = max(
         (item for item in (first, *products) if is_excerpt(first.ingredients, item.ingredients)),
         key=lambda item: len(item.ingredients),
     )
+    keys = collect_lookup_keys(best.ingredients)
+    other_names = dict.fromkeys(
+        ingredient.printed_name
+        for product in products
+        for ingredient in product.ingredients
+        if make_lookup_key(ingredient.name) not in keys
+    )
+    other_lines = [best.other_text]
+    if other_names:
+        other_lines.append(f"Other pages also list: {', '.join(other_names)}")
     sources = {
         source.url: source
         for product in products
         for source in product.sources
-        if collect_lookup_keys(product.ingredients) == collect_lookup_keys(best.ingredients)
+        if collect_lookup_keys(product.ingredients) == keys
     }
-    return replace(best, sources=tuple(sources.values()))
+    return replace(best, sources=tuple(sources.values()), other_text="\n".join(other_lines).strip())

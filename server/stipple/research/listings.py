@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import chain, islice
 
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import MAX_LIST_LENGTH, ParsedIngredient, parse_ingredient_list
+from stipple.ingredients.reading import ListReading, read_ingredient_text
 from stipple.research.pages import WebPage
-from stipple.research.printed_lists import find_printed_lists, is_list_text
+from stipple.research.printed_lists import find_list_notes, find_printed_lists, is_list_text
 from stipple.research.product_names import (
     MAX_NAME_LENGTH,
     PACK_SIZE,
@@ -52,6 +53,12 @@ class Listing:
     @property
     def is_certain(self) -> bool:
         return self.is_name_certain and self.has_one_list
+
+    def read_first_list(self) -> ListReading:
+        """The page's notes on the list join `other_text`, which is searched for avoided terms."""
+        reading = read_ingredient_text(self.ingredient_texts[0])
+        texts = dict.fromkeys((reading.other_text, *find_list_notes(self.page.blocks)))
+        return replace(reading, other_text="\n".join(filter(None, texts))[:MAX_LIST_LENGTH])
 
 
 def read_listing(page: WebPage) -> Listing | None:

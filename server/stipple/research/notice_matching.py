@@ -26,7 +26,13 @@ MIN_NEAR_WORD_COUNT = 3
 OPTIONAL_BRAND_WORDS = frozenset(
     ("the", "paris", "london", "skincare", "cosmetics", "laboratories", "inc", "ltd", "llc")
 )
-EQUIVALENT_WORDS = {"aerosol": "spray", "mist": "spray", "sunblock": "sunscreen", "creme": "cream"}
+EQUIVALENT_WORDS = {
+    "aerosol": "spray",
+    "mist": "spray",
+    "sunblock": "sunscreen",
+    "creme": "cream",
+    "facial": "face",
+}
 
 SPF = re.compile(r"\bspf ?-?(\d{1,3}\b\+?(?:(?:, ?| and | or |/)\d{1,3}\b\+?)*)", re.IGNORECASE)
 SENTENCE_END = re.compile(r"(?<=\w{3})(?<!Inc|Ltd|LLC)(?<!Corp)[.!?]\s|;|…|\.{3}|,? but ")

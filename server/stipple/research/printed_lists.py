@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from functools import lru_cache
-from itertools import pairwise
+from itertools import islice, pairwise, takewhile
 
 from stipple.ingredients.lexicon import is_lexicon_word, list_words
 from stipple.ingredients.parser import MAX_LIST_LENGTH, parse_ingredient_list
@@ -17,12 +17,14 @@ MIN_INGREDIENT_FRACTION = 0.5
 MIN_LEXICON_WORD_FRACTION = 0.25
 MAX_CAPTION_WORD_COUNT = 8
 MAX_INTERRUPTION_BLOCK_COUNT = 2
+MAX_FOOTNOTE_BLOCK_COUNT = 3
 SECTION_HEADING_LEVEL = 2
 MIN_UNTITLED_LIST_LENGTH = 5
 # A formula has ingredients with these roles. A menu or a list of highlights names actives alone.
 BASE_ROLES = frozenset((Role.SOLVENT, Role.PRESERVATIVE, Role.EMULSIFIER, Role.TEXTURE))
 MIN_BASE_INGREDIENT_COUNT = 2
 
+ROW_NUMBER = re.compile(rf"^\d+\.?{re.escape(CELL_SEPARATOR)}")
 ELLIPSIS = re.compile(r"…|\.{3}")
 # What follows such a caption is not the product's list.
 OTHER_CAPTION = re.compile(
@@ -31,13 +33,38 @@ OTHER_CAPTION = re.compile(
     r"|sans|anwendung)\b",
     re.IGNORECASE,
 )
-ADDENDUM = re.compile(r"\W*(?:(?:also |may )?contains?|allerg|\+/-)", re.IGNORECASE)
+ADDENDUM = re.compile(
+    r"\W*(?:(?:also |may )?contains?|allerg|\+/-|(?:see|view) (?:the )?full ingr)", re.IGNORECASE
+)
 LIST_PART_HEADING = re.compile(r"\b(?:inactive|active|other|medicinal) ingr", re.IGNORECASE)
 WATER_OPENING = re.compile(r"(?:[\w ]+: ?)?(?:aqua|water|eau) ?(?:[,/(•]|$)", re.IGNORECASE)
 
 
 def find_printed_lists(blocks: Sequence[TextBlock]) -> Iterator[str]:
     """Yield each list as text for the parser."""
+    return (join_blocks(blocks[start:end]) for start, end in find_list_spans(blocks))
+
+
+def find_list_notes(blocks: Sequence[TextBlock]) -> Iterator[str]:
+    """Yield the text outside the lists that may name an ingredient.
+
+    That is the first list's further table columns and footnotes, and any "Contains" warning.
+    """
+    for start, end in islice(find_list_spans(blocks), 1):
+        for block in blocks[start:end]:
+            first_cell, _, other_cells = block.text.partition(CELL_SEPARATOR)
+            if other_cells and not is_heading(first_cell):
+                yield other_cells
+        footnotes = takewhile(may_be_footnote, blocks[end : end + MAX_FOOTNOTE_BLOCK_COUNT])
+        yield from (block.text for block in footnotes)
+    yield from (block.text for block in blocks if ADDENDUM.match(block.text) and not block.is_link)
+
+
+def may_be_footnote(block: TextBlock) -> bool:
+    return not (block.heading_level or block.is_link or is_other_caption(block))
+
+
+def find_list_spans(blocks: Sequence[TextBlock]) -> Iterator[tuple[int, int]]:
     start = 0
     while start < len(blocks):
         if not is_list_block(blocks[start]):
@@ -46,7 +73,7 @@ def find_printed_lists(blocks: Sequence[TextBlock]) -> Iterator[str]:
         end = find_list_end(blocks, start)
         text = join_blocks(blocks[start:end])
         if is_product_list(blocks[start:end], text, blocks[start - 1] if start else None):
-            yield text
+            yield start, end
         start = end
 
 
@@ -145,7 +172,7 @@ def is_list_text(text: str) -> bool:
 
 def get_entry_text(text: str) -> str:
     """A table row holds a heading and the list, or one ingredient and remarks about it."""
-    first_cell, _, other_cells = text.partition(CELL_SEPARATOR)
+    first_cell, _, other_cells = ROW_NUMBER.sub("", text).partition(CELL_SEPARATOR)
     return f"{first_cell}\n{other_cells}" if other_cells and is_heading(first_cell) else first_cell
 
 

@@ -41,9 +41,12 @@ def find_missing_words(words: Iterable[str], other_words: Iterable[str]) -> set[
 
 
 def contains_phrase(text: str, phrase: str) -> bool:
-    """Ignores spacing within `phrase`: "Fern Hollow" is in "Fernhollow Serum"."""
-    letters = " ?".join(map(re.escape, "".join(list_name_words(phrase))))
-    return bool(letters and re.search(rf"\b{letters}s?\b", " ".join(list_name_words(text))))
+    """Ignores spacing and "and" within `phrase`: "Fern Hollow" is in "Fernhollow Serum"."""
+    text_words, phrase_words = (
+        [word for word in list_name_words(item) if word != "and"] for item in (text, phrase)
+    )
+    letters = " ?".join(map(re.escape, "".join(phrase_words)))
+    return bool(letters and re.search(rf"\b{letters}s?\b", " ".join(text_words)))
 
 
 def format_full_name(name: str, brand: str | None) -> str:

@@ -10,6 +10,10 @@ from stipple.ai_guidance.screening import is_suitable_tip
         "It may be seborrhoeic dermatitis or folliculitis.",
         "These patches suggest melasma.",
         "Hormonal acne often shows on the chin.",
+        "You likely have an allergy.",
+        "Those bumps are warts.",
+        "Try clotrimazole.",
+        "Visit WWW.EXAMPLE.IO.",
         "Ask for tretinoin.",
         "A course of doxycycline clears it.",
         "Dab on hydrocortisone cream.",
@@ -31,6 +35,7 @@ def test_diagnosis_medicine_or_link_is_unsuitable(text):
         "A hydrocolloid patch keeps fingers off breakouts.",
         "Wear SPF 30 every a.m. to keep dark spots from deepening.",
         "Choose a fragrance-free cream.",
+        "Skin loses water overnight, so use a cream.",
     ],
 )
 def test_cosmetic_advice_is_suitable(text):

@@ -68,6 +68,47 @@ def test_verified_list_and_its_source_are_reported(user):
     assert get_remaining(user, "product_scan") == 59
 
 
+@pytest.mark.parametrize(
+    "body",
+    [
+        f"<p>{OTHER_LIST}.</p><p>*Limonene and linalool occur naturally in this product.</p>",
+        f"<p>{OTHER_LIST}.</p><h2>Warnings</h2><p>Contains a light fragrance for you.</p>",
+        "<h2>Ingredients</h2><table><tr><td>Aqua<td>Urea<tr><td>Squalane<td>Parfum</table>",
+    ],
+)
+def test_avoided_term_beside_the_list_is_not_cleared(user, servers, body):
+    servers.serve_page(PAGE_URL, title=NAME, body=body)
+
+    report = check_product(user, name=NAME)
+
+    assert (report["verdict"], report["mentionedTerms"]) == ("incomplete", ["fragrance"])
+
+
+def test_list_with_a_link_to_the_full_one_is_not_cleared(user, servers):
+    body = f"<p>{OTHER_LIST}</p><p><a href=/inci>See full ingredient list</a></p>"
+    servers.serve_page(PAGE_URL, title=NAME, body=body)
+
+    assert check_product(user, name=NAME)["verdict"] == "incomplete"
+
+
+def test_absence_claim_below_the_list_is_cleared(user, servers):
+    body = f"<p>{OTHER_LIST}.</p><p>Fragrance-free.</p><p>Free from</p><ul><li>Lanolin</ul>"
+    servers.serve_page(PAGE_URL, title=NAME, body=body)
+
+    assert check_product(user, name=NAME)["verdict"] == "no_conflicts"
+
+
+def test_avoided_ingredient_on_another_page_is_not_cleared(user, servers):
+    servers.serve_page(PAGE_URL, title=NAME, body=f"<p>{OTHER_LIST}</p>")
+    servers.add_page(
+        "https://other.example/serum", title=NAME, body=PAGE_BODY, query_word="Serum ingredients"
+    )
+
+    report = check_product(user, name=NAME)
+
+    assert (report["verdict"], report["mentionedTerms"]) == ("incomplete", ["fragrance"])
+
+
 def test_page_that_leaves_no_doubt_needs_no_model_call(product_lookup, servers):
     assert [product.full_name for product in product_lookup.find_products(NAME)] == [NAME]
     assert servers.model.requests == []

@@ -34,6 +34,7 @@ LIST_LAYOUTS = {
     "adjacent links": f"{HEADING}<div>{repeat_markup('<a href=#>{}</a>')}</div>",
     "table row": f"<table><tr><th>Ingredients<td>{LIST_TEXT}<tr><th>Size<td>50 ml</table>",
     "table column": f"{HEADING}<table>{repeat_markup('<tr><td>{}<td>What it does')}</table>",
+    "numbered rows": f"{HEADING}<table>{repeat_markup('<tr><td>1.<td>{}')}</table>",
     "tabs": f"<button>Ingredients</button><button>Delivery</button><div>{LIST_TEXT}</div>",
     "read more button": (
         f"{HEADING}<p>{LIST_START},</p><button>Read more</button><p hidden>{LIST_END}</p>"

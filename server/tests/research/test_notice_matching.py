@@ -44,6 +44,11 @@ def test_matches_other_forms_of_the_brand(brand):
     )
 
 
+@pytest.mark.parametrize("brand", ["Fern & Oak", "Fern+Oak"])
+def test_matches_a_brand_whose_sign_is_spelled_out(brand):
+    assert match_product("<p>Fern and Oak Rose Toner</p>", "Rose Toner", brand) == NoticeMatch.EXACT
+
+
 @pytest.mark.parametrize(
     "html",
     [
