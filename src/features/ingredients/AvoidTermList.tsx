@@ -36,11 +36,12 @@ function describeResolution({ term, status, meaning, examples, hasMore }: AvoidT
 
 function TermAction({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <Touchable onPress={onPress} className="min-h-11 max-w-full flex-row items-center gap-1">
-      <Text variant="captionStrong" color="warning" className="shrink">
-        {label}
-      </Text>
-      <Icon name="chevron-forward" size={14} color="warning" />
+    <Touchable onPress={onPress} className="max-w-full py-1">
+      <View className="min-h-9 justify-center rounded-card bg-surface px-3.5 py-1">
+        <Text variant="captionStrong" color="warning">
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -67,7 +68,7 @@ function TermChip({ term, resolution, pendingCaption, onReplace, onRemove }: Ter
           {resolution ? describeResolution(resolution) : pendingCaption}
         </Text>
         {resolution && (status === 'misspelled' || status === 'unknown') && (
-          <View className="-mb-2.5 -mr-8 flex-row flex-wrap gap-x-4">
+          <View className="-mr-8 mt-1 flex-row flex-wrap gap-x-2">
             {status === 'misspelled' && (
               <TermAction
                 label={t('products.avoidTerm.didYouMean', { meaning: resolution.meaning })}

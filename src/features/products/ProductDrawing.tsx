@@ -5,6 +5,8 @@ import { ContainerOutline } from '@/components/product/ContainerOutline';
 import type { ContainerShape } from '@/components/product/containerShapes';
 import type { ColorToken } from '@/constants/colors';
 
+import { useHasIllustrationSpace } from './useHasIllustrationSpace';
+
 const CONTAINERS: readonly { pattern: RegExp; shape: ContainerShape; tint: ColorToken }[] = [
   { pattern: /spf|\bsun/i, shape: 'tube', tint: 'breakouts' },
   { pattern: /cleans|wash|lotion/i, shape: 'pump', tint: 'oil' },
@@ -14,6 +16,8 @@ const CONTAINERS: readonly { pattern: RegExp; shape: ContainerShape; tint: Color
 
 /** A drawing of the container that `name` suggests. No product photo is kept. */
 export function ProductDrawing({ name, height }: { name: string; height: number }) {
+  const hasSpace = useHasIllustrationSpace();
+  if (!hasSpace) return null;
   const container = CONTAINERS.find(({ pattern }) => pattern.test(name));
   return (
     <View aria-hidden className="rounded-2xl bg-background">

@@ -8,11 +8,13 @@ import { useQuotaGate } from '@/features/billing/useQuotaGate';
 import { useIsOnline } from '@/state/device';
 
 import { LabelIllustration } from '../LabelIllustration';
+import { useHasIllustrationSpace } from '../useHasIllustrationSpace';
 
 export function ProductScanCard() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const runWithQuota = useQuotaGate('product_scan');
+  const hasIllustrationSpace = useHasIllustrationSpace();
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -20,7 +22,7 @@ export function ProductScanCard() {
           <Text variant="heading">{t('products.history.pitch')}</Text>
           <AllowanceBadge resource="product_scan" />
         </View>
-        <LabelIllustration size={96} />
+        {hasIllustrationSpace && <LabelIllustration size={96} />}
       </View>
       <Button
         label={t('products.scan.title')}
