@@ -7,6 +7,7 @@ from dataclasses import dataclass, field, replace
 from typing import NamedTuple, Protocol
 
 from stipple.core.schemas import Currency
+from stipple.ingredients.avoid import find_mentioned_terms
 from stipple.plans.candidates import Candidate
 from stipple.plans.formulas import Formula
 from stipple.plans.schemas import ExcludedProduct
@@ -73,6 +74,7 @@ def find_suitable_products(
         product
         for product in finder.find_products(formula, plan_input.currency, scope.pages_per_formula)
         if is_suitable_product(product, formula, plan_input)
+        and not find_mentioned_terms(product.other_text, plan_input.avoid_terms)
     ]
     products = sorted(products, key=lambda product: product.price)[: scope.products_per_formula]
     if plan_input.depth is PlanDepth.STANDARD:

@@ -129,6 +129,7 @@ def build_product(offer: Offer) -> Product | None:
         price=offer.prices[0],
         ingredients=names,
         sources=(PlanSource(title=listing.page.title, url=listing.page.url),),
+        other_text=reading.other_text,
     )
 
 
@@ -142,6 +143,11 @@ def merge_listings(listings: Iterable[Product]) -> list[Product]:
         sources = {source.url: source for listing in group for source in listing.sources}
         names = {name.casefold(): name for listing in group for name in listing.ingredients}
         products.append(
-            replace(group[0], sources=tuple(sources.values()), ingredients=tuple(names.values()))
+            replace(
+                group[0],
+                sources=tuple(sources.values()),
+                ingredients=tuple(names.values()),
+                other_text=".\n".join(listing.other_text for listing in group),
+            )
         )
     return products
