@@ -25,8 +25,8 @@ DIAGNOSIS = re.compile(
 MEDICINE = re.compile(
     r"""\b(?:
         \w*(?:tretinoin|mycin|cycline|cillin|conazole|nidazole|crolimus|cortisone|steroids?)
-        | \w+(?:asone|isone|solone|nolone|etasol|ciclovir|cyclovir|trimazole|afine|oxacin|tirizine|tadine)
-        | \w+(?:asteride|umab|itinib) | metformin | minoxidil | permethrin | diphenhydramine
+        | \w+(?:asone|isone|solone|nolone|etasol|ciclovir|cyclovir|trimazole|afine|oxacin)
+        | \w+(?:tirizine|tadine|hydramine|asteride|umab|itinib) | metformin | minoxidil | permethrin
         | anti\ ?(?:biotic|histamine|viral|fungal)s? | adapalene | tazarotene | trifarotene
         | spironolactone | ivermectin | dapsone | brimonidine | oxymetazoline | clascoterone
         | hydroquinone | mupirocin | fusidic | ibuprofen | aspirin | botulinum

@@ -38,7 +38,8 @@ _HEADING = re.compile(
         (?P<continued> \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:?
             | \b(?:inactives?|excipiente?s|{_TITLE}\ (?:ina[ct]+i[fv]\w*|non\ m[eé]dicinaux))\ ?: )
         | (?<!these\ )(?<!following\ )\b{_TITLE} (?:\ ?/\ ?\w+){{0,8}} (?:\ ?\(\w+\))? \s?:
-        | ^(?:full\ )?{_TITLE} (?:\ ?/\ ?{_TITLE}){{0,8}} \b (?!\ (?:from|of|are|issus?|d[e'u])\b)
+        | ^(?:full\ )?{_TITLE} (?:\ ?/\ ?{_TITLE}){{0,8}} \b
+          (?!\ (?:from|of|are|issus?|d[e'u]|a[ct]+i[fv]\w*)\b)
     )
     | (?P<active> \b(?:active|medicinal)\s{_TITLE}\b(?:\(s\))?(?:\ purpose)?\ ?:?
         | \b(?:actives?|wirkstoffe?|(?:{_TITLE}|princ[ií]p\w+)\ a[ct]+i[fv]\w*)\ ?: )
