@@ -198,5 +198,5 @@ def test_failure_log_omits_the_address(client, start_smtp_server, tls_context):
     with capture_logs() as logs:
         start_sign_in(client)
 
-    assert [log["event"] for log in logs] == ["mail_not_sent"]
+    assert [log["event"] for log in logs] == ["mail_not_sent", "request_ended"]
     assert EMAIL not in str(logs)
