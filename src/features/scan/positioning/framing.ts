@@ -1,4 +1,5 @@
 /** Chooses the distance to guide to. Focus outranks resolution. */
+import bandTable from '@/api/generated/bands.json';
 import type { CameraOptics } from '@/services/capture/types';
 
 export interface Framing {
@@ -12,7 +13,7 @@ export interface Framing {
 export const DISTANCE_TOLERANCE_MM = 25;
 
 /** The server marks a scan as limited in detail below this value. */
-export const MIN_FULL_DETAIL_PIXELS_PER_MM = 6;
+export const MIN_FULL_DETAIL_PIXELS_PER_MM = bandTable.minFullDetailPixelsPerMm;
 const PREFERRED_PIXELS_PER_MM = 8;
 
 /** A fixed-focus camera blurs pores when it is nearer than `min`. */
