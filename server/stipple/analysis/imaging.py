@@ -105,7 +105,7 @@ def sample_rings(image: FloatArray, centers: FloatArray, radii: FloatArray | flo
     index_offsets = (offsets.real + offsets.imag * image.shape[1]).astype(int)
     center_indices = compute_flat_indices(centers, image.shape[:2])[:, np.newaxis]
     indices = center_indices + np.array([index_offsets, -index_offsets])
-    return image.reshape(-1, *image.shape[2:]).take(indices, axis=0, mode="clip")
+    return np.asarray(image.reshape(-1, *image.shape[2:]).take(indices, axis=0, mode="clip"))
 
 
 def trim_to_blocks(image: FloatArray, size: int) -> FloatArray:
