@@ -63,9 +63,10 @@ def accept_subject(subject: Subject, mesh: CanonicalMesh) -> tuple[Skin, PhotoQu
 def check_framing(subject: Subject) -> Iterator[Check]:
     """Yield the checks that must pass before the face can be cropped."""
     face = subject.face
-    # A face in profile also looks small.
-    yield Check(RejectionCode.ANGLE, abs(face.yaw_degrees), thresholds.YAW_DEGREES)
-    yield Check(RejectionCode.FACE_TOO_SMALL, face.pixels_per_mm, thresholds.PIXELS_PER_MM)
+    size = Check(RejectionCode.FACE_TOO_SMALL, face.pixels_per_mm, thresholds.PIXELS_PER_MM)
+    yaw = Check(RejectionCode.ANGLE, abs(face.yaw_degrees), thresholds.YAW_DEGREES)
+    # A face in profile also looks small, so the worse of the two names the fault.
+    yield min(size, yaw, key=Check.compute_score)
     frame_margin = quality.measure_frame_margin(subject)
     yield Check(RejectionCode.FACE_CROPPED, frame_margin, thresholds.FRAME_MARGIN)
     yield Check(RejectionCode.ANGLE, abs(face.pitch_degrees), thresholds.PITCH_DEGREES)

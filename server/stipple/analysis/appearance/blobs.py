@@ -41,6 +41,8 @@ TEXTURE_WINDOW_RADII = 9
 """The wider window applies, so that a large mark's own bright halo is little of it."""
 MAX_TEXTURE_RESPONSE = 0.05
 """Keeps one highlight from raising the texture of its whole window."""
+SHADOW_KERNEL = np.ones((16 * PIXELS_PER_MM + 1,) * 2, np.uint8)
+"""Reaches 8 mm, the radius of the largest ring."""
 MAX_CURVED_SKIN_SIGMA_MM = 1.0
 NOSE_MARGIN_MM = 5
 """The hollows beside the nose and on the chin have the size and depth of a larger mark."""
@@ -65,6 +67,9 @@ class Blobs(NamedTuple):
 def find_blobs(skin: Skin) -> Blobs:
     nose_mask = skin.image.draw_mask(list(ZONE_OUTLINES[Zone.NOSE]), NOSE_MARGIN_MM)
     flat_mask = skin.bare_mask & ~nose_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.CHIN])
+    # The skin beside a frame or a beard lies in its shadow.
+    is_cover = (skin.image.zone_labels > 0) & ~skin.hairless_mask
+    flat_mask &= ~cv2.dilate(is_cover.view(np.uint8), SHADOW_KERNEL).view(bool)
     green, groups = skin.log_green, []
     for octave, sigmas_mm in enumerate(SIGMAS_MM_BY_OCTAVE):
         step = 2**octave
