@@ -69,12 +69,10 @@ export const deviceFileStore: FileStore = {
       .list()
       .filter((entry) => entry instanceof Directory)
       .flatMap((userDirectory) =>
-        userDirectory
-          .list()
-          .map(({ name, size }) => ({
-            path: `${userDirectory.name}/${name}`,
-            byteCount: size ?? 0,
-          })),
+        userDirectory.list().map(({ name, size }) => ({
+          path: `${userDirectory.name}/${name}`,
+          byteCount: size ?? 0,
+        })),
       );
   },
 
