@@ -52,8 +52,8 @@ def create_sample_scene(seed: int = 0) -> Scene:
         seed=seed,
         zones=zones,
         pore_falloff=0.6,
-        light=Light(azimuth_degrees=-5, elevation_degrees=32, key_fraction=0.55),
-        camera=Camera(frame_size=(2400, 3200)),
+        light=Light(azimuth_degrees=-5, elevation_degrees=45, key_fraction=0.5),
+        camera=Camera(frame_size=(2400, 3200), exposure_ev=-0.3),
     )
 
 

@@ -7,6 +7,7 @@ from typing import NamedTuple
 from stipple.analysis import quality, thresholds
 from stipple.analysis.blur import measure_blur
 from stipple.analysis.face_image import FaceImage, crop_face
+from stipple.analysis.face_locator import MIN_CERTAIN_PRESENCE
 from stipple.analysis.face_model import CanonicalMesh
 from stipple.analysis.lighting import Lighting, measure_lighting
 from stipple.analysis.occlusion import measure_mid_face_cover
@@ -65,8 +66,8 @@ def check_framing(subject: Subject) -> Iterator[Check]:
     face = subject.face
     size = Check(RejectionCode.FACE_TOO_SMALL, face.pixels_per_mm, thresholds.PIXELS_PER_MM)
     yaw = Check(RejectionCode.ANGLE, abs(face.yaw_degrees), thresholds.YAW_DEGREES)
-    # A face in profile also looks small, so the worse of the two names the fault.
-    yield min(size, yaw, key=Check.compute_score)
+    # The mesh model is uncertain of a face in profile, which also looks small.
+    yield from (size, yaw) if face.presence >= MIN_CERTAIN_PRESENCE else (yaw, size)
     frame_margin = quality.measure_frame_margin(subject)
     yield Check(RejectionCode.FACE_CROPPED, frame_margin, thresholds.FRAME_MARGIN)
     yield Check(RejectionCode.ANGLE, abs(face.pitch_degrees), thresholds.PITCH_DEGREES)

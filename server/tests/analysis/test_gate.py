@@ -106,7 +106,7 @@ def test_refuses_a_fault_with_its_reason(photo_analyzer, face_pixels, apply_faul
     ("faults", "expected_code"),
     [
         (Faults(haze=0.3), RejectionCode.HAZE),
-        (Faults(light_gains=(0.2, 0.2, 0.2), is_backlit=True), RejectionCode.BACKLIGHT),
+        (Faults(light_gains=(0.2, 0.2, 0.2), is_backlit=True, haze=0.03), RejectionCode.BACKLIGHT),
         (Faults(light_gains=(1.3, 0.4, 0.5)), RejectionCode.COLORED_LIGHT),
         (Faults(light_gains=(0.5, 0.9, 1.7)), RejectionCode.COLORED_LIGHT),
         (Faults(light_gains=(0.7, 1.2, 0.7)), RejectionCode.COLORED_LIGHT),
