@@ -9,6 +9,7 @@ import { getProductRow } from '../support/products';
 test('one session leads from sign-up to account deletion', async ({ page }) => {
   test.slow();
   const getButton = (name: string) => page.getByRole('button', { name });
+  const avoidListConflict = page.getByTestId('product-conflict').filter({ hasText: 'Avoid list' });
   const openTab = (name: string) => page.getByRole('tab', { name }).click();
 
   await test.step('sign up with fragrance on the avoid list', async () => {
@@ -55,7 +56,7 @@ test('one session leads from sign-up to account deletion', async ({ page }) => {
     await fillField(page, 'Ingredients', 'Aqua, Glycerin, Retinol, Parfum');
     await fillField(page, 'Product name', 'Night serum');
     await pressButton(page, 'Check product');
-    await expect(page.getByTestId('product-conflict')).toContainText('fragrance');
+    await expect(avoidListConflict).toContainText('fragrance');
     await pressButton(page, 'Back');
 
     await expect(getButton('Product Scan')).toContainText('29 of 30');
@@ -99,7 +100,7 @@ test('one session leads from sign-up to account deletion', async ({ page }) => {
     await page.reload();
     await expect(getButton('Product Scan')).toBeDisabled();
     await getProductRow(page, 'Night serum').click();
-    await expect(page.getByTestId('product-conflict')).toContainText('fragrance');
+    await expect(avoidListConflict).toContainText('fragrance');
     await pressButton(page, 'Back');
 
     await setAirplaneMode(page, false);

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
 import { setAirplaneMode } from '../support/network';
+import { countStoredReports } from '../support/reports';
 import { createReadyScan } from '../support/scans';
 import { createAccount, openApp, signIn } from '../support/sessions';
 
@@ -70,9 +71,9 @@ test('deleting the only report empties Home', async ({ page }) => {
 test('a cold start offline opens Home, Progress and the reports that they list', async ({
   page,
 }) => {
-  await signIn(page, { tier: 'pro', hasHistory: true });
+  const { userId } = await signIn(page, { tier: 'pro', hasHistory: true });
   await expect(page.getByText('Latest report')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect.poll(() => countStoredReports(page, userId)).toBeGreaterThanOrEqual(3);
 
   await setAirplaneMode(page, true);
   await page.reload();

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { FILE_CACHE_NAME } from '../../dev/browser/fileStore';
+import { RESPONSE_CACHE_PREFIX } from '../../dev/browser/responseStore';
 
 export const getPhotos = (page: Page) => page.getByRole('img', { name: /^Your photo/ });
 
@@ -17,4 +18,11 @@ export function countScanPhotoFiles(page: Page): Promise<number> {
     const files = await (await caches.open(cacheName)).keys();
     return files.filter(({ url }) => /ScanPhotos|captures/.test(url)).length;
   }, FILE_CACHE_NAME);
+}
+
+export function countStoredReports(page: Page, userId: string): Promise<number> {
+  return page.evaluate(async (cacheName) => {
+    const requests = await (await caches.open(cacheName)).keys();
+    return requests.filter(({ url }) => url.includes('/scans/')).length;
+  }, RESPONSE_CACHE_PREFIX + userId);
 }
