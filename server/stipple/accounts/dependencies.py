@@ -7,7 +7,6 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from stipple.accounts.email_sign_in.mailer import Mailer
-from stipple.accounts.errors import AccountDeletedError
 from stipple.accounts.models import Profile, Provider, UserSession
 from stipple.accounts.platform_sign_in.apple import AppleSignIn
 from stipple.accounts.platform_sign_in.google import GoogleSignIn
@@ -58,11 +57,8 @@ def get_current_user_session(
 CurrentUserSession = Annotated[UserSession, Depends(get_current_user_session)]
 
 
-def get_current_profile(user_session: CurrentUserSession, session: DatabaseSession) -> Profile:
-    profile = session.get(Profile, user_session.user_id)
-    if profile is None:
-        raise AccountDeletedError("The account is deleted.")
-    return profile
+async def get_current_profile(user_session: CurrentUserSession) -> Profile:
+    return user_session.profile
 
 
 CurrentProfile = Annotated[Profile, Depends(get_current_profile)]

@@ -6,7 +6,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, false
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from stipple.core.clock import get_current_time
 from stipple.core.database import Base
@@ -49,6 +49,7 @@ class UserSession(Base):
     """Whether another session has changed the profile since this session last read it."""
     expires_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    profile: Mapped[Profile] = relationship(lazy="joined", innerjoin=True, viewonly=True)
 
 
 class PlatformIdentity(Base):

@@ -44,7 +44,10 @@ def mark_profile_read(session: Session, user_session: UserSession) -> None:
 def apply_profile_update(
     session: Session, user_session: UserSession, profile_update: ProfileUpdate
 ) -> Profile:
-    profile = session.get(Profile, user_session.user_id, with_for_update={"key_share": True})
+    # Authentication loaded the profile without a lock, so those values can be stale.
+    profile = session.get(
+        Profile, user_session.user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
     if profile is None:
         raise AccountDeletedError("The account is deleted.")
 

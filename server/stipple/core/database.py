@@ -1,12 +1,13 @@
 """SQLAlchemy base class, engine and the per-request session."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Numeric, Text, create_engine, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import OperationalError
@@ -79,23 +80,20 @@ def discard_connection_after_use(session: Session) -> None:
     session.connection().detach()
 
 
-async def limit_request_sessions(request: Request) -> AsyncIterator[None]:
-    """Wait on the event loop until a connection is free.
+async def open_request_session(request: Request) -> AsyncIterator[Session]:
+    """Commit before the response is sent, or roll back if the route raises.
 
-    Waiting in a worker thread instead would deadlock under load: requests that hold a connection
-    need a worker thread to finish.
+    Waits on the event loop until a connection is free. Waiting in a worker thread instead would
+    deadlock under load: requests that hold a connection need a worker thread to finish.
     """
     async with request.app.state.session_semaphore:
-        yield
-
-
-def open_request_session(
-    request: Request, _: Annotated[None, Depends(limit_request_sessions, scope="function")]
-) -> Iterator[Session]:
-    """Commit before the response is sent, or roll back if the route raises."""
-    with request.app.state.session_factory() as session:
-        yield session
-        session.commit()
+        with request.app.state.session_factory() as session:
+            try:
+                yield session
+                await run_in_threadpool(session.commit)
+            except BaseException:
+                await run_in_threadpool(session.close)
+                raise
 
 
 DatabaseSession = Annotated[Session, Depends(open_request_session, scope="function")]

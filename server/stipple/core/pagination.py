@@ -6,7 +6,7 @@ from fastapi import Query
 from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
-from stipple.core.schemas import ApiModel
+from stipple.core.schemas import ResponseModel
 
 PAGE_SIZE = 20
 
@@ -15,7 +15,7 @@ ItemT = TypeVar("ItemT")
 PageOffset = Annotated[int, Query(ge=0, le=1_000_000)]
 
 
-class Page(ApiModel, Generic[ItemT]):
+class Page(ResponseModel, Generic[ItemT]):
     items: list[ItemT]
     next_offset: int | None
 

@@ -23,8 +23,8 @@ def reject_nul_characters(value: object) -> None:
         raise ValueError("must not contain NUL characters")
 
 
-class ApiModel(BaseModel):
-    """Serializes snake_case fields as camelCase JSON."""
+class ResponseModel(BaseModel):
+    """Serializes snake_case fields as camelCase JSON. For trusted values only."""
 
     model_config = ConfigDict(
         alias_generator=to_camel,
@@ -34,6 +34,10 @@ class ApiModel(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class ApiModel(ResponseModel):
+    """Also validates untrusted text, which costs one Python call for each field."""
 
     @field_validator("*")
     @classmethod

@@ -5,7 +5,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from stipple.core.schemas import ApiModel
+from stipple.core.schemas import ResponseModel
 from stipple.domain.skin import Zone
 from stipple.scans.schemas import ZoneSummary
 
@@ -46,7 +46,7 @@ class ScanDay:
     zones: list[ZoneScores]
 
 
-class Progress(ApiModel):
+class Progress(ResponseModel):
     scan_days: list[ScanDay]
     """The last ready scan of each day, oldest first."""
     has_earlier_days: bool

@@ -1,12 +1,11 @@
 """Reads a user's scan days and rolling profile."""
 
-from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -15,7 +14,7 @@ from stipple.domain.measurements import ZoneMeasurement
 from stipple.domain.skin import Metric, Zone
 from stipple.progress.rolling_profile import average_results, average_scores
 from stipple.progress.schemas import MetricScores, Progress, ProgressRange, ScanDay, ZoneScores
-from stipple.scans.models import Scan, ZoneResult
+from stipple.scans.models import SCORE_COLUMNS, ZONES, Scan, ZoneResult
 from stipple.scans.schemas import ZoneSummary
 
 ROLLING_WINDOW_DAYS = 7
@@ -28,8 +27,16 @@ DAY_COUNT_BY_RANGE: Mapping[ProgressRange, int] = {
 }
 
 METRIC_COUNT = len(Metric)
-SCORE_COLUMNS = [getattr(ZoneResult, metric) for metric in Metric]
 UNCERTAINTY_COLUMNS = [ZoneResult.uncertainty[metric.value].as_integer() for metric in Metric]
+
+# Binds one array, because psycopg parses a statement with many parameters on every call.
+IS_IN_SCANS = ZoneResult.scan_id == any_(bindparam("scan_ids", type_=ARRAY(Uuid)))
+RESULTS_QUERY = select(ZoneResult).where(IS_IN_SCANS)
+SCORES_QUERY = (
+    select(Scan.scan_day, ZoneResult.zone, *SCORE_COLUMNS, *UNCERTAINTY_COLUMNS)
+    .join(Scan.zone_results)
+    .where(IS_IN_SCANS)
+)
 
 
 class DailyScan(NamedTuple):
@@ -72,32 +79,27 @@ def filter_to_range(newest_first: Sequence[DailyScan], day_count: int) -> list[D
     ]
 
 
-def match_results(scans: Sequence[DailyScan]) -> ColumnElement[bool]:
-    """Binds one array, because psycopg parses a statement with many parameters on every call."""
-    return ZoneResult.scan_id == any_(literal([scan.id for scan in scans], ARRAY(Uuid)))
-
-
 def load_results_by_zone(session: Session, scans: Sequence[DailyScan]) -> list[list[ZoneResult]]:
     """Return each zone's results in the order of `scans`, or nothing without scans."""
     if not scans:
         return []
-    query = select(ZoneResult).where(match_results(scans))
-    results = {(result.scan_id, result.zone): result for result in session.scalars(query)}
-    return [[results[scan.id, zone] for scan in scans] for zone in Zone]
+    rows = session.scalars(RESULTS_QUERY, {"scan_ids": [scan.id for scan in scans]})
+    results = {(result.scan_id, result.zone): result for result in rows}
+    return [[results[scan.id, zone] for scan in scans] for zone in ZONES]
+
+
+def build_zone_scores(zone: Zone, values: Sequence[int | None]) -> ZoneScores:
+    """`values` holds the `SCORE_COLUMNS`, then the `UNCERTAINTY_COLUMNS`."""
+    scores, uncertainties = values[:METRIC_COUNT], values[METRIC_COUNT:]
+    has_uncertainty = uncertainties.count(None) < METRIC_COUNT
+    uncertainty = MetricScores(*uncertainties) if has_uncertainty else None
+    return ZoneScores(*scores, zone=zone, uncertainty=uncertainty)
 
 
 def load_scan_days(session: Session, scans: Sequence[DailyScan]) -> list[ScanDay]:
-    """Selects integer columns, which load several times faster than instances or JSON."""
-    query = select(ZoneResult.scan_id, ZoneResult.zone, *SCORE_COLUMNS, *UNCERTAINTY_COLUMNS)
-    zones_by_scan: dict[UUID, dict[Zone, ZoneScores]] = defaultdict(dict)
-    for scan_id, zone, *values in session.execute(query.where(match_results(scans))).all():
-        scores, uncertainties = values[:METRIC_COUNT], values[METRIC_COUNT:]
-        has_uncertainty = uncertainties.count(None) < METRIC_COUNT
-        zones_by_scan[scan_id][zone] = ZoneScores(
-            *scores,
-            zone=zone,
-            uncertainty=MetricScores(*uncertainties) if has_uncertainty else None,
-        )
+    """Reads integer columns without the ORM, several times faster than instances or JSON."""
+    rows = session.connection().execute(SCORES_QUERY, {"scan_ids": [scan.id for scan in scans]})
+    values = {(row[0], row[1]): row[2:] for row in rows.all()}
     return [
         ScanDay(
             scan_day=scan.scan_day,
@@ -105,7 +107,7 @@ def load_scan_days(session: Session, scans: Sequence[DailyScan]) -> list[ScanDay
             analyzer_version=scan.analyzer_version,
             has_limited_detail=scan.has_limited_detail,
             is_flash_used=scan.is_flash_used,
-            zones=[zones_by_scan[scan.id][zone] for zone in Zone],
+            zones=[build_zone_scores(zone, values[scan.scan_day, zone]) for zone in ZONES],
         )
         for scan in scans
     ]

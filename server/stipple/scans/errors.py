@@ -5,3 +5,7 @@ from stipple.core.errors import DomainError
 
 class CaptureExpiredError(DomainError):
     code = "capture_expired"
+
+
+class UploadDiscardedError(DomainError):
+    code = "upload_discarded"

@@ -1,13 +1,12 @@
 """Exports all scans of a user."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, selectinload
 
 from stipple.accounts.models import Profile
 from stipple.scans import schemas
-from stipple.scans.models import Scan
+from stipple.scans.models import Scan, ZoneResult
 from stipple.scans.reports import build_report
-from stipple.scans.service import WITH_GRIDS
 
 
 def export_scans(session: Session, profile: Profile) -> list[schemas.Scan]:
@@ -15,6 +14,6 @@ def export_scans(session: Session, profile: Profile) -> list[schemas.Scan]:
         select(Scan)
         .where(Scan.user_id == profile.id)
         .order_by(Scan.captured_at)
-        .options(WITH_GRIDS)
+        .options(selectinload(Scan.zone_results).undefer(ZoneResult.grid_rows))
     )
     return [build_report(scan, profile) for scan in scans]

@@ -5,13 +5,15 @@ from datetime import date, datetime
 from typing import Any, Self
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import Double, ForeignKey, Index, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from stipple.analysis.types import ScanAnalysis
 from stipple.core.database import Base
-from stipple.core.jobs import Job
+from stipple.core.jobs import Job, JobStatus
+from stipple.domain.findings import Findings
 from stipple.domain.measurements import (
     GridCell,
     HiddenReason,
@@ -23,6 +25,9 @@ from stipple.domain.measurements import (
 from stipple.domain.pore_shape import is_shape_clear
 from stipple.domain.pore_type import classify_pore_type
 from stipple.domain.skin import Metric, PoreShape, PoreType, Zone
+
+FINDINGS = TypeAdapter(Findings)
+ZONES = tuple(Zone)
 
 
 class ZoneResult(Base):
@@ -109,6 +114,9 @@ class ZoneResult(Base):
         )
 
 
+SCORE_COLUMNS = tuple(getattr(ZoneResult, metric) for metric in Metric)
+
+
 class ScanFindings(Base):
     """Waits for the phone to fetch it. Unlogged, so that no write-ahead log archive keeps it."""
 
@@ -125,7 +133,7 @@ class ScanFindings(Base):
 class Scan(Job):
     __tablename__ = "scans"
     __table_args__ = (
-        Index(None, "user_id", "captured_at"),
+        Index(None, "user_id", "captured_at", "created_at", "id"),
         Index(None, "user_id", "scan_day", "captured_at", "created_at"),
     )
 
@@ -149,8 +157,10 @@ class Scan(Job):
 
     @property
     def zones(self) -> list[ZoneResult]:
-        """`zone_results` in the order of `Zone`."""
-        return sorted(self.zone_results, key=lambda result: list(Zone).index(result.zone))
+        """`zone_results` in the order of `Zone`. Loads none unless the scan is ready."""
+        if self.status is not JobStatus.READY:
+            return []
+        return sorted(self.zone_results, key=lambda result: ZONES.index(result.zone))
 
     def record_analysis(self, analysis: ScanAnalysis) -> None:
         self.analyzer_version = analysis.analyzer_version
@@ -159,4 +169,16 @@ class Scan(Job):
         self.has_limited_detail = analysis.has_limited_detail
         self.zone_results = [ZoneResult.from_measurement(zone) for zone in analysis.zones]
         if analysis.findings:
-            self.findings = ScanFindings(document=asdict(analysis.findings))
+            self.findings = ScanFindings(document=FINDINGS.dump_python(analysis.findings))
+
+
+class DiscardedUpload(Base):
+    """The idempotency key of an upload that must not create a scan."""
+
+    __tablename__ = "discarded_uploads"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profiles.id", ondelete="CASCADE"), primary_key=True
+    )
+    idempotency_key: Mapped[UUID] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]

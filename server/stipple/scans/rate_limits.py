@@ -16,6 +16,9 @@ from stipple.scans.models import Scan
 UPLOAD_LIMIT = RateLimit("scan_uploads", max_requests=600, window=timedelta(hours=1))
 """Counts every upload, so it also holds if failed scans are deleted."""
 
+DISCARD_LIMIT = RateLimit("scan_discards", max_requests=600, window=timedelta(hours=1))
+"""Bounds the rows that discards store."""
+
 DISCARD_REFUND_LIMIT = RateLimit("scan_refunds", max_requests=1, window=timedelta(days=1))
 """The server cannot tell whether a discarded report was read, so refunds are not unlimited."""
 

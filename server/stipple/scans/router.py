@@ -10,16 +10,16 @@ from stipple.accounts.dependencies import CurrentProfile
 from stipple.billing.schemas import QUOTA_RESPONSES
 from stipple.core.database import DatabaseSession
 from stipple.core.job_submission import InjectedJobSubmitter
-from stipple.core.jobs import get_user_job
 from stipple.core.pagination import Page, PageOffset, fetch_page
 from stipple.core.schemas import IdempotencyKey
 from stipple.scans import findings_router, schemas
 from stipple.scans.dependencies import InjectedPhotoStore, InjectedScanRunner
+from stipple.scans.discards import discard_scan
 from stipple.scans.models import Scan
 from stipple.scans.rate_limits import UPLOAD_LIMIT
 from stipple.scans.reports import build_report
-from stipple.scans.service import WITH_GRIDS, delete_scans, select_ready_scans
-from stipple.scans.uploads import discard_scan, queue_scan
+from stipple.scans.service import delete_scans, get_user_scan, select_ready_scans
+from stipple.scans.uploads import queue_scan
 
 router = APIRouter(prefix="/scans", tags=["scans"])
 router.include_router(findings_router.router)
@@ -38,7 +38,7 @@ def create_scan(
     """Queues a photo for analysis. A photo that is refused for its content ends as failed."""
     scan = submitter.create_job(
         runner,
-        lambda: queue_scan(session, photo_store, profile, upload),
+        lambda: queue_scan(session, photo_store, profile, upload, idempotency_key),
         user_id=profile.id,
         body=upload,
         idempotency_key=idempotency_key,
@@ -56,7 +56,7 @@ def discard_upload(
     session: DatabaseSession,
     photo_store: InjectedPhotoStore,
 ) -> None:
-    """Deletes the scan, if any, of an upload whose response was lost. Refunds one scan a day."""
+    """Deletes the scan of an upload, or refuses it if it arrives later. Refunds one scan a day."""
     discard_scan(session, photo_store, profile.id, idempotency_key)
 
 
@@ -72,8 +72,7 @@ def list_scans(
 
 @router.get("/{scan_id}")
 def get_scan(scan_id: UUID, profile: CurrentProfile, session: DatabaseSession) -> schemas.Scan:
-    scan = get_user_job(session, Scan, profile.id, scan_id, options=[WITH_GRIDS])
-    return build_report(scan, profile)
+    return build_report(get_user_scan(session, profile.id, scan_id), profile)
 
 
 @router.delete("/{scan_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -83,5 +82,5 @@ def delete_scan(
     session: DatabaseSession,
     photo_store: InjectedPhotoStore,
 ) -> None:
-    scan = get_user_job(session, Scan, profile.id, scan_id)
+    scan = get_user_scan(session, profile.id, scan_id)
     delete_scans(session, photo_store, Scan.id == scan.id)

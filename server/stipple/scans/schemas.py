@@ -8,10 +8,16 @@ from fastapi import UploadFile
 from pydantic import AwareDatetime
 
 from stipple.core.jobs import JobStatus
-from stipple.core.schemas import ApiModel, TimeZoneName
+from stipple.core.schemas import ApiModel, ResponseModel, TimeZoneName
 from stipple.domain.bands import Band
 from stipple.domain.findings import ZoneFindings
-from stipple.domain.measurements import HiddenReason, NoShapeReason, ShapeEvidence, ZoneMeasurement
+from stipple.domain.measurements import (
+    GridCell,
+    HiddenReason,
+    NoShapeReason,
+    ShapeEvidence,
+    ZoneMeasurement,
+)
 from stipple.domain.pore_shape import is_shape_clear
 from stipple.domain.pore_type import classify_pore_type
 from stipple.domain.schedule import INTRO_WEEK_COUNT, Weekday
@@ -29,7 +35,7 @@ class ScanUpload(ApiModel):
     is_flash_used: bool = False
 
 
-class MetricValues(ApiModel):
+class MetricValues(ResponseModel):
     """A value is null where its metric was not measured."""
 
     pore_size: int | None = None
@@ -38,11 +44,6 @@ class MetricValues(ApiModel):
     dark_spots: int | None = None
     breakouts: int | None = None
     blackheads: int | None = None
-
-
-class GridCell(MetricValues):
-    x: float
-    y: float
 
 
 class ZoneSummary(MetricValues):
@@ -79,7 +80,7 @@ class ZoneResult(MeasuredZone):
     caution: str | None
 
 
-class CareStep(ApiModel):
+class CareStep(ResponseModel):
     """One concern of the face, and its treatment."""
 
     concern: Concern
@@ -97,12 +98,12 @@ class CareStep(ApiModel):
     caution: str | None
 
 
-class ExcludedTreatment(ApiModel):
+class ExcludedTreatment(ResponseModel):
     short_name: str
     reason: ExclusionReason
 
 
-class CarePlan(ApiModel):
+class CarePlan(ResponseModel):
     steps: list[CareStep]
     """Highest priority first."""
     basics: list[str]
@@ -110,7 +111,7 @@ class CarePlan(ApiModel):
     exclusions: list[ExcludedTreatment]
 
 
-class ScanFields(ApiModel):
+class ScanFields(ResponseModel):
     id: UUID
     status: JobStatus
     error_code: str | None
@@ -134,7 +135,7 @@ class Scan(ScanFields):
     care_plan: CarePlan
 
 
-class ScanFindings(ApiModel):
+class ScanFindings(ResponseModel):
     """Positions are fractions of the photo's width and height, after its EXIF orientation."""
 
     face_box: tuple[float, float, float, float]

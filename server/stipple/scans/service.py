@@ -1,25 +1,31 @@
-"""Lists and deletes scans."""
+"""Reads, lists and deletes scans."""
 
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, lazyload, selectinload
 
 from stipple.billing.quota import release_quota
-from stipple.core.jobs import JobStatus
-from stipple.scans.models import Scan, ZoneResult
+from stipple.core.jobs import JobStatus, get_user_job
+from stipple.scans.models import SCORE_COLUMNS, Scan, ZoneResult
 from stipple.scans.photo_store import PhotoStore
 
-WITH_GRIDS = selectinload(Scan.zone_results).undefer(ZoneResult.grid_rows)
+SUMMARY_COLUMNS = (ZoneResult.pore_shape, *SCORE_COLUMNS)
+
+
+def get_user_scan(session: Session, user_id: UUID, scan_id: UUID) -> Scan:
+    """Zone results load on first access, so a poll of an unfinished scan reads none."""
+    with_grids = lazyload(Scan.zone_results).undefer(ZoneResult.grid_rows)
+    return get_user_job(session, Scan, user_id, scan_id, options=[with_grids])
 
 
 def select_ready_scans(user_id: UUID) -> Select[Scan]:
-    """Newest capture first, with zone results but no grids."""
+    """Newest capture first, with only the `SUMMARY_COLUMNS` of the zone results."""
     return (
         select(Scan)
         .where(Scan.user_id == user_id, Scan.status == JobStatus.READY)
-        .order_by(Scan.captured_at.desc(), Scan.created_at.desc(), Scan.id)
-        .options(selectinload(Scan.zone_results))
+        .order_by(Scan.captured_at.desc(), Scan.created_at.desc(), Scan.id.desc())
+        .options(selectinload(Scan.zone_results).load_only(*SUMMARY_COLUMNS, raiseload=True))
     )
 
 

@@ -10,19 +10,18 @@ from sqlalchemy.orm import Session
 
 from stipple.accounts.models import Profile
 from stipple.billing.entitlements import get_effective_tier
-from stipple.billing.quota import refund_quota, reserve_scan_quota
+from stipple.billing.quota import reserve_scan_quota
 from stipple.billing.tiers import Tier
 from stipple.core.clock import get_current_time
 from stipple.core.errors import ServiceUnavailableError
-from stipple.core.jobs import JobStatus, find_job_by_idempotency_key
+from stipple.core.jobs import JobStatus
 from stipple.core.photo_uploads import read_photo_within_limits
-from stipple.core.rate_limits import count_request
+from stipple.scans.discards import reject_discarded_upload
 from stipple.scans.errors import CaptureExpiredError
 from stipple.scans.models import Scan
 from stipple.scans.photo_store import PHOTO_SUFFIX, PhotoStore
-from stipple.scans.rate_limits import DISCARD_REFUND_LIMIT, enforce_failed_scan_limit
+from stipple.scans.rate_limits import enforce_failed_scan_limit
 from stipple.scans.schemas import ScanUpload
-from stipple.scans.service import delete_scans
 
 MAX_CAPTURE_AGE = timedelta(days=7)
 STORAGE_RETRY_SECONDS = 30
@@ -31,8 +30,13 @@ logger = structlog.get_logger()
 
 
 def queue_scan(
-    session: Session, photo_store: PhotoStore, profile: Profile, upload: ScanUpload
+    session: Session,
+    photo_store: PhotoStore,
+    profile: Profile,
+    upload: ScanUpload,
+    idempotency_key: UUID | None,
 ) -> Scan:
+    reject_discarded_upload(session, profile.id, idempotency_key)
     enforce_failed_scan_limit(session, profile.id)
     captured_at = resolve_capture_time(session, profile, upload.captured_at)
     photo = read_photo_within_limits(upload.photo)
@@ -46,7 +50,6 @@ def queue_scan(
         photo_path=photo_path,
         is_mirrored=upload.is_mirrored,
         is_flash_used=upload.is_flash_used,
-        zone_results=[],
     )
     reserve_scan_quota(
         session, profile.id, scan_id, scan_day=scan.scan_day, time_zone=upload.time_zone
@@ -55,21 +58,6 @@ def queue_scan(
     session.flush()
     store_photo(photo_store, photo_path, photo)
     return scan
-
-
-def discard_scan(
-    session: Session, photo_store: PhotoStore, user_id: UUID, idempotency_key: UUID
-) -> None:
-    """Undo the upload that had `idempotency_key`, if it arrived."""
-    scan = find_job_by_idempotency_key(session, Scan, user_id, idempotency_key)
-    if scan is None:
-        return
-    session.refresh(scan, with_for_update=True)
-    if scan.status is JobStatus.READY:
-        is_refundable = count_request(session, DISCARD_REFUND_LIMIT, user_id) is None
-        if is_refundable:
-            refund_quota(session, scan.id)
-    delete_scans(session, photo_store, Scan.id == scan.id)
 
 
 def resolve_capture_time(session: Session, profile: Profile, reported_at: datetime) -> datetime:

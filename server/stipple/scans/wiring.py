@@ -9,6 +9,7 @@ from stipple.core.job_runner import JobRunner
 from stipple.core.runtime import Runtime
 from stipple.core.workers import Workload
 from stipple.scans.dependencies import ScanServices
+from stipple.scans.discards import delete_expired_discards
 from stipple.scans.job_handler import ScanJobHandler
 from stipple.scans.photo_cleanup import (
     delete_orphaned_photos,
@@ -41,6 +42,9 @@ def register_scans(app: FastAPI, runtime: Runtime, services: ScanServices) -> No
     )
     runtime.scheduler.add_task(
         "delete_overdue_findings", partial(delete_overdue_findings, runtime.session_factory)
+    )
+    runtime.scheduler.add_task(
+        "delete_expired_discards", partial(delete_expired_discards, runtime.session_factory)
     )
     app.state.scan_runner = JobRunner(
         runtime,

@@ -1,7 +1,11 @@
+from dataclasses import replace
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
+from stipple.core.clock import get_current_time
+from stipple.scans import discards
 from tests.billing.allowances import get_remaining
 
 
@@ -49,3 +53,49 @@ def test_key_of_another_user_discards_nothing(create_user, upload_scan):
     response = create_user().client.delete(f"/scans/uploads/{key}")
 
     assert (response.status_code, len(owner.client.get("/scans").json()["items"])) == (204, 1)
+
+
+def test_upload_that_arrives_after_its_discard_creates_no_scan(create_user, upload_scan):
+    user, key = create_user("free"), uuid4()
+    user.client.delete(f"/scans/uploads/{key}").raise_for_status()
+
+    response = upload_scan(user, idempotency_key=key)
+
+    assert (response.status_code, response.json()["code"]) == (422, "upload_discarded")
+    assert (user.client.get("/scans/ids").json(), get_remaining(user, "scan")) == ([], 1)
+
+
+def test_discard_refuses_no_upload_of_another_user(create_user, upload_scan):
+    key = uuid4()
+    create_user().client.delete(f"/scans/uploads/{key}").raise_for_status()
+
+    assert upload_scan(create_user(), idempotency_key=key).status_code == 202
+
+
+def test_repeated_discard_succeeds(create_user):
+    user, key = create_user(), uuid4()
+    user.client.delete(f"/scans/uploads/{key}")
+
+    assert user.client.delete(f"/scans/uploads/{key}").status_code == 204
+
+
+@pytest.mark.parametrize(("age_minutes", "expected_status"), [(59, 422), (61, 202)])
+def test_discarded_key_is_kept_for_an_hour(
+    create_user, upload_scan, runtime, time_machine, age_minutes, expected_status
+):
+    user, key = create_user(), uuid4()
+    user.client.delete(f"/scans/uploads/{key}")
+    time_machine.move_to(get_current_time() + timedelta(minutes=age_minutes))
+
+    runtime.scheduler.run_tasks()
+
+    assert upload_scan(user, idempotency_key=key).status_code == expected_status
+
+
+def test_discards_are_rate_limited(create_user, monkeypatch):
+    monkeypatch.setattr(discards, "DISCARD_LIMIT", replace(discards.DISCARD_LIMIT, max_requests=1))
+    user = create_user()
+
+    statuses = [user.client.delete(f"/scans/uploads/{uuid4()}").status_code for _ in range(2)]
+
+    assert statuses == [204, 429]

@@ -1,5 +1,7 @@
 """Fails when a table is added without being exported and deleted."""
 
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import func, select
 
@@ -24,7 +26,12 @@ EXPORTED_ROWS_BY_TABLE = {
     "plans": lambda export: export["plans"],
 }
 # Rows that live for minutes: deleted with the account, but not exported.
-TRANSIENT_TABLES = {"email_challenges", "pending_label_photos", "scan_findings"}
+TRANSIENT_TABLES = {
+    "email_challenges",
+    "pending_label_photos",
+    "scan_findings",
+    "discarded_uploads",
+}
 # Rows that name no user and must outlive the account.
 ANONYMOUS_TABLES = {
     "rate_limit_counters",
@@ -39,6 +46,7 @@ ACCOUNT_TABLES = {
     "email_challenges",
     "subscriptions",
     "quota_reservations",
+    "discarded_uploads",
 }
 
 
@@ -65,6 +73,7 @@ def create_populated_user(client, create_user, complete_scan, session_factory):
         sign_in_by_platform(client, "apple", sub=str(user.id), email=email).raise_for_status()
         start_sign_in(client, email).raise_for_status()
         scan = complete_scan(user)
+        user.client.delete(f"/scans/uploads/{uuid4()}").raise_for_status()
         report = check_product(user, ingredientsText="Aqua, Glycerin")
         create_plan(user)
         with session_factory.begin() as session:

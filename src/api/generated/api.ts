@@ -726,14 +726,14 @@ export type ShapeEvidence = {
   standardError: number;
 };
 export type GridCell = {
+  x: number;
+  y: number;
   poreSize: number | null;
   oil: number | null;
   redness: number | null;
   darkSpots: number | null;
   breakouts: number | null;
   blackheads: number | null;
-  x: number;
-  y: number;
 };
 export type ZoneResult = {
   poreSize: number | null;
