@@ -14,6 +14,7 @@ from stipple.photos.limits import DECODE_ERRORS, open_photo
 from stipple.photos.pixels import decode_pixels
 
 THUMBNAIL_OVERSAMPLING = 3
+"""Samples along each side of a thumbnail's pixel. Fewer let noise move the landmarks."""
 
 
 class Box(NamedTuple):
@@ -72,13 +73,13 @@ class DecodedPhoto:
     to the whole photo takes longer than measuring it.
     """
 
-    stored_image: Image.Image
+    stored_pixels: ByteImage
     orientation: Orientation
     convert_to_srgb: ColorConverter | None
 
     @property
     def bounds(self) -> Box:
-        width, height = self.stored_image.size
+        height, width = self.stored_pixels.shape[:2]
         return Box(0, 0, height, width) if self.orientation.transposes else Box(0, 0, width, height)
 
     def flip_horizontally(self) -> Self:
@@ -91,46 +92,42 @@ class DecodedPhoto:
 
     def read_region(self, box: Box, scale: float = 1.0) -> ByteImage:
         """Return `box` as (height, width, 3) sRGB, resized by `scale`."""
-        region = self.stored_image.crop(self._get_stored_box(box))
-        if (integer_factor := int(1 / scale)) > 1:
-            region = region.reduce(integer_factor)
-            scale *= integer_factor
-        rgbx = _read_rgbx(region)
-        region.close()
+        factor = max(int(1 / scale), 1)
         # Upright first, so that the resampling grid does not depend on the stored orientation.
-        rgb = self._convert_to_upright_rgb(rgbx)
+        rgb = self._make_upright(_reduce_pixels(self._crop_blocks(box, factor), factor))
+        scale *= factor
         # Below a factor of 2, cubic interpolation keeps pore contrast and barely aliases.
         rgb = cv2.resize(rgb, None, None, scale, scale, cv2.INTER_CUBIC)
         return self.convert_to_srgb(rgb) if self.convert_to_srgb else rgb
 
     def read_luma(self, box: Box, reduction_factor: int = 1) -> ByteImage:
         """Return `box` as (height, width) luma, which a color profile barely changes."""
-        region = self.stored_image.crop(self._get_stored_box(box)).convert("L")
-        return self._make_upright(np.asarray(region.reduce(reduction_factor)))
+        luma = cv2.cvtColor(self._crop_blocks(box, reduction_factor), cv2.COLOR_RGB2GRAY)
+        return self._make_upright(_reduce_pixels(luma, reduction_factor))
 
     def read_thumbnail(self, box: Box, longest_side: int) -> ByteImage:
         """Return `box` resampled from a subset of its pixels, without color conversion."""
-        stored_box = self._get_stored_box(box)
+        pixels = self._crop_blocks(box, block_size=1)
         scale = longest_side / max(box.width, box.height)
-        sample_size = (
-            max(round(stored_box.width * scale), 1) * THUMBNAIL_OVERSAMPLING,
-            max(round(stored_box.height * scale), 1) * THUMBNAIL_OVERSAMPLING,
+        height, width = (
+            max(round(length * scale), 1) * THUMBNAIL_OVERSAMPLING for length in pixels.shape[:2]
         )
-        samples = self.stored_image.resize(sample_size, Image.Resampling.NEAREST, stored_box)
-        return self._convert_to_upright_rgb(_read_rgbx(samples.reduce(THUMBNAIL_OVERSAMPLING)))
+        samples = cv2.resize(pixels, (width, height), interpolation=cv2.INTER_NEAREST_EXACT)
+        thumbnail = Image.fromarray(samples).reduce(THUMBNAIL_OVERSAMPLING)
+        return self._make_upright(np.asarray(thumbnail))
 
-    def _get_stored_box(self, box: Box) -> Box:
+    def _crop_blocks(self, box: Box, block_size: int) -> ByteImage:
+        """Return a view of the stored pixels in `box`, less its partial blocks."""
         left, top, right, bottom = box
+        right -= box.width % block_size
+        bottom -= box.height % block_size
         if self.orientation.flips_x:
             left, right = self.bounds.width - right, self.bounds.width - left
         if self.orientation.flips_y:
             top, bottom = self.bounds.height - bottom, self.bounds.height - top
         if self.orientation.transposes:
-            return Box(top, left, bottom, right)
-        return Box(left, top, right, bottom)
-
-    def _convert_to_upright_rgb(self, rgbx: ByteImage) -> ByteImage:
-        return cv2.cvtColor(self._make_upright(rgbx), cv2.COLOR_RGBA2RGB)
+            return self.stored_pixels[left:right, top:bottom]
+        return self.stored_pixels[top:bottom, left:right]
 
     def _make_upright(self, pixels: ByteImage) -> ByteImage:
         if self.orientation.transposes:
@@ -146,11 +143,11 @@ def decode_photo(photo: bytes) -> DecodedPhoto:
     """Decode a JPEG, PNG, WebP or HEIC file, or raise `PhotoRejectedError`."""
     image = open_photo(photo)
     try:
-        stored_image = decode_pixels(image, photo)
+        stored_pixels = decode_pixels(image, photo)
     except DECODE_ERRORS as error:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE) from error
     return DecodedPhoto(
-        stored_image=stored_image,
+        stored_pixels=stored_pixels,
         orientation=_read_orientation(image),
         convert_to_srgb=select_srgb_converter(image),
     )
@@ -165,7 +162,10 @@ def _read_orientation(image: Image.Image) -> Orientation:
     return EXIF_ORIENTATIONS.get(exif_orientation, Orientation())
 
 
-def _read_rgbx(image: Image.Image) -> ByteImage:
-    """Return (height, width, 4). Padded pixels are faster to copy, resize and transpose."""
-    pixels = np.frombuffer(image.tobytes("raw", "RGBX"), np.uint8)
-    return pixels.reshape(image.height, image.width, 4)
+def _reduce_pixels(pixels: ByteImage, factor: int) -> ByteImage:
+    """Average square blocks of `factor` pixels. OpenCV vectorizes only a factor of 2."""
+    while factor > 1:
+        step = factor if factor % 2 else 2
+        pixels = cv2.resize(pixels, None, None, 1 / step, 1 / step, cv2.INTER_AREA)
+        factor //= step
+    return pixels

@@ -1,54 +1,82 @@
 """Decodes the pixels of each supported format to RGB, within the memory limit."""
 
 import re
+from contextlib import suppress
 
 import cv2
 import numpy as np
+import simplejpeg
 from PIL import Image
 from PIL.JpegImagePlugin import JpegImageFile
 
+from stipple.photos.arrays import ByteImage
 from stipple.photos.limits import is_plain_webp, open_photo
 
 MAX_FULL_SCALE_PIXEL_COUNT = 33_000_000
+"""The largest selfie cameras have 32 MP. Larger sensors resolve no more skin than at half scale."""
 BAND_HEIGHT = 256
+"""Rows. A band of a 12 MP photo takes 4 MB."""
 
 JPEG_END_MARKER = b"\xff\xd9"
 # After the first scan header, only tables, scan headers and restart markers belong to the image.
 JPEG_FOREIGN_MARKER = re.compile(rb"\xff[^\x00\xc4\xd0-\xd7\xda\xdb\xdd\xff]")
 JPEG_PADDING = bytes(range(255)) * 4
+JPEG_SEQUENTIAL_SCAN_PARAMETERS = bytes([0, 63, 0])
+"""All 64 coefficients at full precision (ITU-T T.81, table B.3)."""
 
 
-def decode_pixels(image: Image.Image, photo: bytes) -> Image.Image:
+def decode_pixels(image: Image.Image, photo: bytes) -> ByteImage:
     """Decode `image`, which is `open_photo(photo)`, or raise one of `DECODE_ERRORS`.
 
-    A photo over `MAX_FULL_SCALE_PIXEL_COUNT` is decoded at half scale.
+    The result is (height, width, 3), at half scale for a photo over `MAX_FULL_SCALE_PIXEL_COUNT`.
     """
     if is_plain_webp(image):
         return _decode_webp(photo, is_halved=_is_oversized(image))
     if isinstance(image, JpegImageFile):
-        image = _load_jpeg(image, photo)
-    if image.mode == "RGB" and not _is_oversized(image):
-        image.load()
-        return image
-    return _convert_in_bands(image, reduction_factor=2 if _is_oversized(image) else 1)
+        return _decode_jpeg(image, photo)
+    return _convert_in_bands(image)
 
 
 def _is_oversized(image: Image.Image) -> bool:
     return image.width * image.height > MAX_FULL_SCALE_PIXEL_COUNT
 
 
-def _decode_webp(photo: bytes, *, is_halved: bool) -> Image.Image:
+def _get_decoded_size(image: Image.Image) -> tuple[int, int]:
+    return (image.width // 2, image.height // 2) if _is_oversized(image) else image.size
+
+
+def _decode_webp(photo: bytes, *, is_halved: bool) -> ByteImage:
     """OpenCV needs half the memory of Pillow, which decodes every WebP as an animation."""
     flags = cv2.IMREAD_REDUCED_COLOR_2 if is_halved else cv2.IMREAD_COLOR
     bgr = cv2.imdecode(np.frombuffer(photo, np.uint8), flags | cv2.IMREAD_IGNORE_ORIENTATION)
     if bgr is None:
         raise OSError("The WebP data is damaged.")
-    return Image.frombuffer("RGB", (bgr.shape[1], bgr.shape[0]), bgr, "raw", "BGR", 0, 1)
+    return cv2.cvtColor(bgr, cv2.COLOR_BGR2RGB, dst=bgr)
 
 
-def _load_jpeg(image: JpegImageFile, photo: bytes) -> Image.Image:
-    """Some phones omit the end marker, and append a motion photo directly to the pixel data."""
+def _decode_jpeg(image: JpegImageFile, photo: bytes) -> ByteImage:
+    """`simplejpeg` decodes straight into an array. Pillow decodes the files that it cannot."""
     scan_offset = image.fp.tell() if image.fp else 0
+    if image.mode == "RGB":
+        width, height = _get_decoded_size(image)
+        is_progressive = image.info.get("progressive")
+        data = photo if is_progressive else _repair_scan_header(photo, scan_offset)
+        with suppress(ValueError):
+            # Without `strict`, a damaged file yields uninitialized memory instead of an error.
+            rgb = simplejpeg.decode_jpeg(data, min_height=height, min_width=width, strict=True)
+            return np.asarray(rgb)
+    return _convert_in_bands(_load_jpeg(image, photo, scan_offset))
+
+
+def _repair_scan_header(photo: bytes, scan_offset: int) -> bytes:
+    """Samsung phones leave the last three bytes at zero, which only a lenient decoder ignores."""
+    if not photo.endswith(bytes(3), 0, scan_offset):
+        return photo
+    return photo[: scan_offset - 3] + JPEG_SEQUENTIAL_SCAN_PARAMETERS + photo[scan_offset:]
+
+
+def _load_jpeg(image: JpegImageFile, photo: bytes, scan_offset: int) -> Image.Image:
+    """Some phones omit the end marker, and append a motion photo directly to the pixel data."""
     try:
         return _load_scaled_jpeg(image)
     except OSError:
@@ -66,23 +94,22 @@ def _load_jpeg(image: JpegImageFile, photo: bytes) -> Image.Image:
 
 
 def _load_scaled_jpeg(image: Image.Image) -> Image.Image:
-    if _is_oversized(image):
-        image.draft(None, (image.width // 2, image.height // 2))
+    image.draft(None, _get_decoded_size(image))
     image.load()
     return image
 
 
-def _convert_in_bands(image: Image.Image, reduction_factor: int) -> Image.Image:
+def _convert_in_bands(image: Image.Image) -> ByteImage:
     """Convert `BAND_HEIGHT` rows at a time, so that no intermediate copy has the full size."""
     image.load()
-    width, height = image.size
-    rgb_image = Image.new(
-        "RGB", (max(width // reduction_factor, 1), max(height // reduction_factor, 1))
-    )
+    width, height = _get_decoded_size(image)
+    factor = image.width // width
+    rgb = np.empty((height, width, 3), np.uint8)
     for top in range(0, height, BAND_HEIGHT):
-        band = _convert_to_rgb(image.crop((0, top, width, min(top + BAND_HEIGHT, height))))
-        rgb_image.paste(band.reduce(reduction_factor), (0, top // reduction_factor))
-    return rgb_image
+        bottom = min(top + BAND_HEIGHT, height)
+        band = image.crop((0, top * factor, width * factor, bottom * factor))
+        rgb[top:bottom] = np.asarray(_convert_to_rgb(band).reduce(factor))
+    return rgb
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
