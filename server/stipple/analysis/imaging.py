@@ -84,7 +84,8 @@ def compute_curvatures(image: FloatArray) -> tuple[FloatArray, FloatArray]:
     xx = cv2.Sobel(image, -1, 2, 0, scale=1 / 8)
     yy = cv2.Sobel(image, -1, 0, 2, scale=1 / 8)
     xy = cv2.Sobel(image, -1, 1, 1, scale=1 / 4)
-    return xx + yy, cv2.magnitude(xx - yy, xy)
+    # The last bit of `cv2.magnitude` depends on memory alignment, so its peaks are not repeatable.
+    return xx + yy, np.sqrt(np.square(xx - yy) + np.square(xy))
 
 
 def compute_flat_indices(points: FloatArray, shape: tuple[int, ...]) -> IntArray:
