@@ -10,7 +10,7 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS, FaceImage
+from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, FaceImage
 from stipple.analysis.imaging import (
     average_blocks,
     close_image,
@@ -126,7 +126,7 @@ def _rate_hairiness(
     skin_texture *= np.exp(SHADOW_NOISE_EXPONENT * darkness)
     hairiness: FloatArray = texture / (SKIN_TEXTURE_RATIO * skin_texture + MIN_HAIR_TEXTURE)
     hairiness *= 1 + GRAYNESS_GAIN * grayness + DARK_GRAY_GAIN * grayness.clip(0) * darkness
-    hairiness[image.zone_labels[MM_GRID] == ZONE_LABELS[Zone.NOSE]] *= NOSE_HAIRINESS_FACTOR
+    hairiness[image.coarse_zone_masks[Zone.NOSE]] *= NOSE_HAIRINESS_FACTOR
     upper_rows = slice(round(image.landmarks[NOSE_BASE_INDEX, 1] / PIXELS_PER_MM))
     hairiness[upper_rows] *= 1 - LIT_DISCOUNT * compute_ramp(level[upper_rows], *LIT_LEVEL_RAMP)
     hairiness *= 1 - compute_ramp(level, MAX_SURROUND_LEVEL, GLARE_LEVEL_EXCESS)

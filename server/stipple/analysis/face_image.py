@@ -79,7 +79,11 @@ class FaceImage:
         return right_eye | left_eye
 
     def get_zone_outline(self, zone: Zone) -> FloatArray:
-        return _extend_forehead(self.landmarks)[list(zones.ZONE_OUTLINES[zone])]
+        return self._extended_landmarks[list(zones.ZONE_OUTLINES[zone])]
+
+    @cached_property
+    def _extended_landmarks(self) -> FloatArray:
+        return _extend_forehead(self.landmarks)
 
     @cached_property
     def zone_labels(self) -> IntArray:
@@ -87,7 +91,7 @@ class FaceImage:
         labels = np.zeros(self.shape, np.uint8)
         for zone, label in ZONE_LABELS.items():
             cv2.fillPoly(labels, [self.get_zone_outline(zone).round().astype(np.int32)], (label,))
-        silhouette = cv2.convexHull(_extend_forehead(self.landmarks).round().astype(np.int32))
+        silhouette = cv2.convexHull(self._extended_landmarks.round().astype(np.int32))
         thickness = round(2 * SILHOUETTE_MARGIN_MM * PIXELS_PER_MM)
         cv2.polylines(labels, [silhouette], isClosed=True, color=(0,), thickness=thickness)
         for landmark_indices, margin_mm in FEATURE_MARGINS_MM:
@@ -95,9 +99,23 @@ class FaceImage:
         return labels
 
     @cached_property
+    def coarse_zone_masks(self) -> dict[Zone, Mask]:
+        """On `MM_GRID`."""
+        labels = self.zone_labels[MM_GRID].copy()
+        return {zone: labels == label for zone, label in ZONE_LABELS.items()}
+
+    @cached_property
     def core_mask(self) -> Mask:
         cores = [self.draw_mask(indices) for indices in zones.CORE_INDICES.values()]
         return np.asarray(reduce(np.logical_or, cores) & (self.zone_labels > 0))
+
+    def select_colors(self, coarse_mask: Mask) -> ByteImage:
+        """Return the (n, 3) colors in a mask on `MM_GRID`."""
+        return self._coarse_colors.compress(coarse_mask.ravel(), axis=0)
+
+    @cached_property
+    def _coarse_colors(self) -> ByteImage:
+        return self.rgb[MM_GRID].reshape(-1, 3)
 
 
 def crop_face(subject: Subject, mesh: CanonicalMesh) -> FaceImage:

@@ -1,11 +1,12 @@
 """Locates what was measured in the uploaded photo, so that the app can draw it there."""
 
+from collections import defaultdict
 from collections.abc import Mapping
 
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS, FaceImage
+from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS, FaceImage
 from stipple.analysis.imaging import sample_map
 from stipple.analysis.measurement import Measurement
 from stipple.analysis.skin import Skin
@@ -44,12 +45,13 @@ def locate_findings(
         fractions = np.column_stack([1 - x if is_mirrored else x, y])
         return tuple(map(tuple, fractions.round(DECIMAL_COUNT).tolist()))
 
-    def list_marks(zone: Zone, metric: Metric) -> list[Mark]:
+    marks_by_label: dict[int, list[Mark]] = defaultdict(list)
+    for metric in Metric:
         marks = metrics[metric].marks
-        marks = marks.select(sample_map(image.zone_labels, marks.centers) == ZONE_LABELS[zone])
+        labels = sample_map(image.zone_labels, marks.centers).tolist()
         radii = (marks.radii_mm / uploaded_width_mm).round(DECIMAL_COUNT).tolist()
-        centers = convert_points(marks.centers)
-        return [Mark(metric, x, y, radius) for (x, y), radius in zip(centers, radii, strict=True)]
+        for label, (x, y), radius in zip(labels, convert_points(marks.centers), radii, strict=True):
+            marks_by_label[label].append(Mark(metric, x, y, radius))
 
     corners = convert_points(np.array([(0, 0), image.shape[::-1]]) - 0.5)
     (left, top), (right, bottom) = np.sort(corners, axis=0).tolist()
@@ -60,7 +62,7 @@ def locate_findings(
             ZoneFindings(
                 zone=zone,
                 outline=convert_points(_trace_zone(image, zone)),
-                marks=tuple(mark for metric in Metric for mark in list_marks(zone, metric)),
+                marks=tuple(marks_by_label[ZONE_LABELS[zone]]),
                 regions=tuple(
                     Region(metric, convert_points(outline))
                     for metric in AREA_METRICS
@@ -73,13 +75,13 @@ def locate_findings(
 
 
 def _trace_zone(image: FaceImage, zone: Zone) -> FloatArray:
-    outlines = _trace_outlines(image.zone_labels[MM_GRID] == ZONE_LABELS[zone])
+    outlines = _trace_outlines(image.coarse_zone_masks[zone])
     return max(outlines, key=cv2.contourArea)
 
 
 def _trace_regions(image: FaceImage, zone: Zone, scores: FloatArray) -> list[FloatArray]:
-    is_zone = image.zone_labels[MM_GRID] == ZONE_LABELS[zone]
-    return _trace_outlines(is_zone & (scores >= MIN_SCORE_BY_BAND[Band.MODERATE]))
+    is_notable = scores >= MIN_SCORE_BY_BAND[Band.MODERATE]
+    return _trace_outlines(image.coarse_zone_masks[zone] & is_notable)
 
 
 def _trace_outlines(mask: Mask) -> list[FloatArray]:

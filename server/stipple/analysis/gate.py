@@ -93,9 +93,10 @@ def check_skin(subject: Subject, skin: Skin) -> Iterator[Check]:
     yield Check(RejectionCode.FACE_COVERED, cover, thresholds.MID_FACE_COVER)
     color_cast = quality.measure_color_cast(skin.image)
     yield Check(RejectionCode.COLORED_LIGHT, color_cast, thresholds.COLOR_CAST)
-    light_imbalance = quality.measure_light_imbalance(skin.image)
+    cheek_difference = quality.compare_cheeks(skin.image)
+    light_imbalance = quality.measure_light_imbalance(cheek_difference)
     yield Check(RejectionCode.UNEVEN_LIGHT, light_imbalance, thresholds.LIGHT_IMBALANCE)
-    color_imbalance = quality.measure_color_imbalance(skin.image)
+    color_imbalance = quality.measure_color_imbalance(cheek_difference)
     yield Check(RejectionCode.COLORED_LIGHT, color_imbalance, thresholds.COLOR_IMBALANCE)
 
 

@@ -34,11 +34,11 @@ def sample_cells(
     map_points, outline_weights = build_grid(zone)
     centers = outline_weights @ image.get_zone_outline(zone) / PIXELS_PER_MM
     cell_scores = np.column_stack([sample_map(local_scores[metric], centers) for metric in Metric])
-    return tuple(
-        GridCell(x, y, *(None if math.isnan(score) else int(score) for score in scores))
-        for (x, y), scores in zip(map_points.tolist(), cell_scores.tolist(), strict=True)
-        if not all(map(math.isnan, scores))
-    )
+    is_missing = np.isnan(cell_scores)
+    optional_scores = np.nan_to_num(cell_scores).astype(int).astype(object)
+    optional_scores[is_missing] = None
+    rows = np.column_stack([map_points, optional_scores])[~is_missing.all(axis=1)]
+    return tuple(GridCell(*row) for row in rows.tolist())
 
 
 @functools.cache

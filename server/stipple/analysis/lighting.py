@@ -47,8 +47,12 @@ class Lighting:
 
         The logarithm itself would make noise darker than it is bright, as pores are.
         """
-        slopes = cv2.LUT(cv2.convertScaleAbs(mean_luma), np.gradient(self._log_levels))
+        slopes = cv2.LUT(cv2.convertScaleAbs(mean_luma), self._log_slopes)
         return np.asarray((luma - mean_luma) * slopes)
+
+    @cached_property
+    def _log_slopes(self) -> FloatArray:
+        return np.asarray(np.gradient(self._log_levels))
 
     @cached_property
     def _log_levels(self) -> FloatArray:

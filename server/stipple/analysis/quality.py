@@ -6,7 +6,7 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import MM_GRID, ZONE_LABELS, DetailPatch, FaceImage
+from stipple.analysis.face_image import MM_GRID, DetailPatch, FaceImage
 from stipple.analysis.imaging import average_blocks, blur_image, convert_to_linear
 from stipple.analysis.lighting import Lighting
 from stipple.analysis.subject import Subject
@@ -72,7 +72,7 @@ def measure_light_level(lighting: Lighting) -> float:
 
 def measure_clipped_fraction(image: FaceImage) -> float:
     """Return the fraction of the cores' color samples that are saturated."""
-    return float(np.mean(image.rgb[MM_GRID][image.core_mask[MM_GRID]] >= CLIPPED_SRGB_LEVEL))
+    return float(np.mean(image.select_colors(image.core_mask[MM_GRID]) >= CLIPPED_SRGB_LEVEL))
 
 
 def measure_haze(lighting: Lighting) -> float:
@@ -96,21 +96,31 @@ def measure_color_cast(image: FaceImage) -> float:
 
     The whites of the eyes count as much as the skin, so that no skin tone passes for a cast.
     """
-    eye_colors = image.rgb[MM_GRID][image.draw_eye_mask()[MM_GRID]]
+    eye_colors = image.select_colors(image.draw_eye_mask()[MM_GRID])
     is_sclera = eye_colors[:, 1] >= np.percentile(eye_colors[:, 1], SCLERA_PERCENTILE)
-    skin_color = _compute_log_color(image.rgb[MM_GRID][image.core_mask[MM_GRID]])
+    skin_color = _compute_log_color(image.select_colors(image.core_mask[MM_GRID]))
     color = COLOR_AXES @ (skin_color + _compute_log_color(eye_colors[is_sclera])) / 2
     return math.hypot(*(color - TYPICAL_COLOR) / MAX_COLOR_CAST)
 
 
-def measure_color_imbalance(image: FaceImage) -> float:
+def compare_cheeks(image: FaceImage) -> FloatArray:
+    """Return the left cheek's log R, G and B minus the right cheek's."""
+    is_core = image.core_mask[MM_GRID]
+    left, right = (
+        _compute_log_color(image.select_colors(image.coarse_zone_masks[cheek] & is_core))
+        for cheek in (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
+    )
+    return np.asarray(left - right)
+
+
+def measure_color_imbalance(cheek_difference: FloatArray) -> float:
     """Return the difference between the cheeks from green to magenta, in natural log units."""
-    return abs(float(COLOR_AXES[1] @ _compare_cheeks(image)))
+    return abs(float(COLOR_AXES[1] @ cheek_difference))
 
 
-def measure_light_imbalance(image: FaceImage) -> float:
+def measure_light_imbalance(cheek_difference: FloatArray) -> float:
     """Return the difference between the cheeks' light, in stops."""
-    red, green, _ = _compare_cheeks(image)
+    red, green, _ = cheek_difference
     return abs(float(red + green)) / 2 / math.log(2)
 
 
@@ -139,15 +149,6 @@ def _measure_blocks(patch: DetailPatch) -> FloatArray:
     return np.column_stack(
         [average_blocks(values, NOISE_BLOCK_PX).ravel() for values in (patch.luma, detail)]
     )
-
-
-def _compare_cheeks(image: FaceImage) -> FloatArray:
-    labels = image.zone_labels[MM_GRID] * image.core_mask[MM_GRID]
-    left, right = (
-        _compute_log_color(image.rgb[MM_GRID][labels == ZONE_LABELS[cheek]])
-        for cheek in (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
-    )
-    return np.asarray(left - right)
 
 
 def _compute_log_color(colors: ByteImage) -> FloatArray:

@@ -46,12 +46,12 @@ class Skin:
 
     @cached_property
     def has_beard(self) -> bool:
-        is_chin = self.image.zone_labels[MM_GRID] == ZONE_LABELS[Zone.CHIN]
+        is_chin = self.image.coarse_zone_masks[Zone.CHIN]
         return bool(self.hair_mask[MM_GRID][is_chin].mean() >= MIN_BEARD_FRACTION)
 
     @cached_property
     def clipped_mask(self) -> Mask:
-        return np.asarray(self.image.rgb[..., 1] >= CLIPPED_SRGB_LEVEL)
+        return np.asarray(cv2.extractChannel(self.image.rgb, 1) >= CLIPPED_SRGB_LEVEL)
 
     @cached_property
     def log_green(self) -> FloatArray:
@@ -78,7 +78,8 @@ class Skin:
         core_mask = zone_mask & self.image.core_mask
         pixel_count = np.count_nonzero(core_mask & self.hairless_mask & ~self.clipped_mask)
         has_core = pixel_count >= MIN_CORE_AREA_MM2 * PIXELS_PER_MM**2
-        if has_core and self.bare_mask[zone_mask].mean() >= MIN_BARE_FRACTION:
+        bare_count = np.count_nonzero(zone_mask & self.bare_mask)
+        if has_core and bare_count >= MIN_BARE_FRACTION * np.count_nonzero(zone_mask):
             return None
         if np.median(self.clipped_mask[core_mask]):
             return HiddenReason.GLARE
