@@ -80,12 +80,11 @@ def filter_to_range(newest_first: Sequence[DailyScan], day_count: int) -> list[D
 
 
 def load_results_by_zone(session: Session, scans: Sequence[DailyScan]) -> list[list[ZoneResult]]:
-    """Return each zone's results in the order of `scans`, or nothing without scans."""
-    if not scans:
-        return []
+    """Return each zone's results in the order of `scans`, except those deleted meanwhile."""
     rows = session.scalars(RESULTS_QUERY, {"scan_ids": [scan.id for scan in scans]})
     results = {(result.scan_id, result.zone): result for result in rows}
-    return [[results[scan.id, zone] for scan in scans] for zone in ZONES]
+    scan_ids = [scan.id for scan in scans if (scan.id, ZONES[0]) in results]
+    return [[results[scan_id, zone] for scan_id in scan_ids] for zone in ZONES] if scan_ids else []
 
 
 def build_zone_scores(zone: Zone, values: Sequence[int | None]) -> ZoneScores:
@@ -97,7 +96,10 @@ def build_zone_scores(zone: Zone, values: Sequence[int | None]) -> ZoneScores:
 
 
 def load_scan_days(session: Session, scans: Sequence[DailyScan]) -> list[ScanDay]:
-    """Reads integer columns without the ORM, several times faster than instances or JSON."""
+    """Return `scans` with their scores, except those deleted meanwhile.
+
+    Reads integer columns without the ORM, which is several times faster than instances or JSON.
+    """
     rows = session.connection().execute(SCORES_QUERY, {"scan_ids": [scan.id for scan in scans]})
     values = {(row[0], row[1]): row[2:] for row in rows.all()}
     return [
@@ -110,6 +112,7 @@ def load_scan_days(session: Session, scans: Sequence[DailyScan]) -> list[ScanDay
             zones=[build_zone_scores(zone, values[scan.scan_day, zone]) for zone in ZONES],
         )
         for scan in scans
+        if (scan.scan_day, ZONES[0]) in values
     ]
 
 

@@ -1,11 +1,13 @@
 from dataclasses import asdict
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
+from sqlalchemy import delete
 
 from stipple.core.jobs import JobStatus
 from stipple.domain.measurements import HiddenReason, Scores, ShapeEvidence
 from stipple.domain.skin import PoreShape, Zone
+from stipple.progress import service
 from stipple.progress.service import load_rolling_profile
 from stipple.scans.models import Scan, ZoneResult
 
@@ -225,3 +227,24 @@ def test_progress_omits_the_scans_of_another_user(create_user, add_scan):
     add_scan(1)
 
     assert get_progress(create_user())["scanDays"] == []
+
+
+@pytest.mark.parametrize(("first_deleted_day", "expected_oils"), [(2, [10]), (1, [])])
+def test_scans_deleted_during_the_request_are_omitted(
+    user, add_scan, session_factory, monkeypatch, first_deleted_day, expected_oils
+):
+    add_scan(1, oil=10)
+    add_scan(2, oil=90)
+    load_daily_scans = service.load_daily_scans
+
+    def load_and_delete_scans(*arguments):
+        scans = load_daily_scans(*arguments)
+        with session_factory.begin() as session:
+            session.execute(delete(Scan).where(Scan.scan_day >= date(2027, 1, first_deleted_day)))
+        return scans
+
+    monkeypatch.setattr(service, "load_daily_scans", load_and_delete_scans)
+    progress = get_progress(user)
+
+    assert [day["zones"][0]["oil"] for day in progress["scanDays"]] == expected_oils
+    assert [zone["oil"] for zone in progress["rollingProfile"][:1]] == expected_oils
