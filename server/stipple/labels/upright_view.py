@@ -15,7 +15,7 @@ from stipple.photos.arrays import ByteImage, FloatArray
 PREVIEW_SCALE = 0.4
 PREVIEW_PIXEL_COUNT_RANGE = (250_000, 1_600_000)
 MAX_PREVIEW_SIDE = 2400
-# The share of all characters that is at most as high as what counts as small print.
+# The quantile of the character heights that is taken as the height of small print.
 SMALL_PRINT_QUANTILE = 0.3
 CROP_MARGIN_IN_LINES = 4
 EDGE_POINT_COUNT = 16

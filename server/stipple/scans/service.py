@@ -29,6 +29,10 @@ def select_ready_scans(user_id: UUID) -> Select[Scan]:
     )
 
 
+def list_user_scan_ids(session: Session, user_id: UUID) -> list[UUID]:
+    return list(session.scalars(select(Scan.id).where(Scan.user_id == user_id)))
+
+
 def delete_scans(session: Session, photo_store: PhotoStore, condition: ColumnElement[bool]) -> None:
     """Delete the scans that match `condition`. An unfinished one frees its photo and its quota."""
     deleted_rows = session.execute(

@@ -13,9 +13,9 @@ def plan_services():
 
 @pytest.fixture
 def create_consenting_user(create_user):
-    def create(tier="max", **options):
+    def create_with_consent(tier="max", **options):
         user = create_user(tier, **options)
         update_profile(user, consentDeepResearch=True)
         return user
 
-    return create
+    return create_with_consent

@@ -31,7 +31,7 @@ def add_offer(research_servers):
     """Serve a shop page. The mock model reports its product, changed by `claims`."""
     claims_by_title = {}
 
-    def add(name="Pore Liquid", price=12.99, ingredients=INGREDIENTS, claims=None):
+    def add_shop_page(name="Pore Liquid", price=12.99, ingredients=INGREDIENTS, claims=None):
         index = len(claims_by_title)
         title, url = f"Fernhill {name} | Shop {index}", f"http://shop{index}.example/product"
         body = f"<h1>Fernhill {name}</h1><p>${price}</p><p>Ingredients: {ingredients}</p>"
@@ -51,7 +51,7 @@ def add_offer(research_servers):
             for page in data["pages"]
         ]
     }
-    return add
+    return add_shop_page
 
 
 def get_suggestions(plan):

@@ -24,7 +24,7 @@ def scan_services(scan_analyzer, photo_store):
 def upload_scan():
     """Send `POST /scans` and return the response."""
 
-    def upload(
+    def send_upload(
         user, *, photo=b"photo", captured_at=None, time_zone="UTC", idempotency_key=None, **fields
     ):
         captured_at = captured_at or get_current_time()
@@ -35,15 +35,15 @@ def upload_scan():
             headers={"Idempotency-Key": str(idempotency_key)} if idempotency_key else {},
         )
 
-    return upload
+    return send_upload
 
 
 @pytest.fixture
 def complete_scan(upload_scan):
     """Upload a photo and return the scan's JSON after its job has run."""
 
-    def complete(user, **options):
+    def upload_and_read(user, **options):
         scan_id = upload_scan(user, **options).raise_for_status().json()["id"]
         return user.client.get(f"/scans/{scan_id}").json()
 
-    return complete
+    return upload_and_read
