@@ -4,7 +4,7 @@ from unittest.mock import Mock, patch
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import delete, event, update
 from sqlalchemy.exc import OperationalError
 from structlog.testing import capture_logs
 
@@ -97,6 +97,32 @@ def test_failed_job_reports_a_code(create_process, job, handler, error, expected
     runner.submit_job(job)
 
     assert handler.saved_outcomes == [expected_code]
+
+
+def test_job_is_analysing_while_it_holds_a_worker(create_process, job, handler, session_factory):
+    runner, _ = create_process()
+    statuses = []
+
+    def record_status():
+        with session_factory() as session:
+            statuses.append(session.get(Scan, job.id).status)
+
+    handler.work = record_status
+    runner.submit_job(job)
+
+    assert statuses == [JobStatus.ANALYSING]
+
+
+def test_result_is_saved_once_if_the_connection_drops_after_its_commit(
+    create_process, job, handler, session_factory
+):
+    runner, _ = create_process()
+    drop_connection = Mock(side_effect=OperationalError("", (), OSError()))
+    handler.work = lambda: event.listen(session_factory, "after_commit", drop_connection, once=True)
+
+    runner.submit_job(job)
+
+    assert (drop_connection.call_count, handler.saved_outcomes) == (1, ["result"])
 
 
 def test_job_deleted_while_queued_saves_nothing(

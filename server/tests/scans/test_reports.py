@@ -198,6 +198,16 @@ def test_list_continues_at_the_next_offset(create_user, upload_scan):
     assert (len(last_page["items"]), last_page["nextOffset"]) == (1, None)
 
 
+def test_full_last_page_has_no_next_offset(create_user, upload_scan):
+    user = create_user(tier="pro")
+    for _ in range(PAGE_SIZE):
+        upload_scan(user)
+
+    page = user.client.get("/scans").json()
+
+    assert (len(page["items"]), page["nextOffset"]) == (PAGE_SIZE, None)
+
+
 @pytest.mark.parametrize("method", ["GET", "DELETE"])
 def test_another_users_scan_answers_404(create_user, complete_scan, method):
     scan = complete_scan(create_user())

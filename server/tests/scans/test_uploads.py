@@ -73,6 +73,15 @@ def test_failed_scans_are_rate_limited_for_one_window(create_user, upload_scan, 
         assert upload_scan(user).status_code == 202
 
 
+def test_failed_scans_limit_no_other_user(create_user, upload_scan, scan_analyzer):
+    user = create_user()
+    scan_analyzer.outcome = PhotoRejectedError(RejectionCode.NO_FACE)
+    for _ in range(MAX_FAILED_SCANS):
+        upload_scan(user).raise_for_status()
+
+    assert upload_scan(create_user()).status_code == 202
+
+
 def test_one_user_cannot_fill_the_queue(create_user, upload_scan, executor):
     user = create_user(tier="pro")
 
