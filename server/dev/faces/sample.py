@@ -17,7 +17,7 @@ def create_sample_scene(seed: int = 0) -> Scene:
     def create_cheek() -> ZoneSkin:
         return ZoneSkin(
             Pores(PoreShape.TEARDROP, vary_amount(0.42), contrast=0.32, count_per_cm2=45),
-            oil=vary_amount(0.3),
+            oil=vary_amount(0.15),
             redness=vary_amount(0.65),
             dark_spots_per_cm2=vary_amount(0.15),
         )

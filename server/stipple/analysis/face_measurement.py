@@ -29,7 +29,7 @@ class FaceMeasurement:
 
 
 def measure_face(skin: Skin) -> FaceMeasurement:
-    """Marks are found first, so that pores, oil and redness can skip them."""
+    """Marks are found first, so that pores and redness can skip them."""
     reliefs = {zone: create_relief(skin, zone) for zone in skin.visible_zones}
     pores = {zone: detect_pores(relief) for zone, relief in reliefs.items()}
     blackheads = measure_blackheads(skin, reliefs, pores)
@@ -49,7 +49,7 @@ def measure_face(skin: Skin) -> FaceMeasurement:
     return FaceMeasurement(
         metrics={
             Metric.PORE_SIZE: pore_visibility,
-            Metric.OIL: measure_oil(skin, spot_mask | blackhead_mask),
+            Metric.OIL: measure_oil(skin),
             Metric.REDNESS: measure_redness(skin, breakouts.marks.draw_mask(skin.image.shape)),
             Metric.DARK_SPOTS: dark_spots,
             Metric.BREAKOUTS: breakouts,

@@ -71,8 +71,8 @@ def test_clear_skin_has_minimal_blackheads(clear_scores):
     assert select_metric(clear_scores, Metric.BLACKHEADS).max() < BAND_WIDTH
 
 
-def test_matte_skin_has_at_most_mild_oil(clear_scores):
-    assert select_metric(clear_scores, Metric.OIL).max() < 2 * BAND_WIDTH
+def test_matte_skin_has_minimal_oil(clear_scores):
+    assert select_metric(clear_scores, Metric.OIL).max() < BAND_WIDTH
 
 
 @pytest.mark.parametrize("metric", APPEARANCE_METRICS)
