@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
-from itertools import chain, islice
+from itertools import chain, islice, pairwise
 
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import MAX_LIST_LENGTH, ParsedIngredient, parse_ingredient_list
@@ -13,6 +13,7 @@ from stipple.research.printed_lists import find_list_notes, find_printed_lists, 
 from stipple.research.product_names import (
     MAX_NAME_LENGTH,
     PACK_SIZE,
+    contains_phrase,
     format_full_name,
     split_words,
 )
@@ -23,6 +24,9 @@ from stipple.research.text_blocks import TextBlock
 MAX_LISTS_PER_PAGE = 16
 
 TITLE_SEPARATOR = re.compile(r" ?\| ?| [-–—·•:»] ")
+FORMULA_VARIANT = re.compile(
+    r"\b(?:(?:fragrance|perfume)[ -]free|unscented|tinted|spf ?\d+)\b\+?", re.IGNORECASE
+)
 PAGE_PURPOSE = re.compile(
     r"^(?:buy|shop) |\W+(?:ingredients?(?: list| \(explained\))?|reviews?|online kaufen)$",
     re.IGNORECASE,
@@ -79,7 +83,7 @@ def read_listing(page: WebPage) -> Listing | None:
         name = choose_fuller_name(headline or title_parts[0], title_parts)
     return Listing(
         page,
-        clean_name(name, brand),
+        add_page_variants(clean_name(name, brand), page),
         brand,
         tuple(ingredient_texts),
         is_name_certain=bool(stated_name or headline),
@@ -128,6 +132,19 @@ def choose_fuller_name(name: str, other_names: Iterable[str]) -> str:
     return next((other for other in other_names if name_words < split_words(other)), name)
 
 
+def add_page_variants(name: str, page: WebPage) -> str:
+    """Append the variant that only the page's title, or the line below its headline, names."""
+    subtitles = (
+        block.text
+        for previous, block in pairwise(page.blocks)
+        if previous.heading_level == 1 and FORMULA_VARIANT.fullmatch(block.text)
+    )
+    for variant in FORMULA_VARIANT.findall(" | ".join((page.title, *subtitles))):
+        if not contains_phrase(name, variant):
+            name = f"{name} {variant}"
+    return name[:MAX_NAME_LENGTH]
+
+
 def clean_name(name: str, brand: str | None) -> str:
     """Remove the pack size, a leading brand, and words such as "Buy" that describe the page."""
     text = PAGE_PURPOSE.sub("", name[:MAX_NAME_LENGTH])
@@ -141,7 +158,7 @@ def collect_ingredient_texts(page: WebPage, stated_products: Sequence[StatedProd
     stated_texts = [text for product in stated_products for text in product.ingredient_texts]
     description_blocks = [
         TextBlock(line.strip())
-        for product in stated_products[:1]
+        for product in (*stated_products[:1], page.open_graph)
         for line in product.description[:MAX_LIST_LENGTH].splitlines()
         if line.strip()
     ]

@@ -1,14 +1,12 @@
-"""Decides whether a regulator's page names a product.
-
-The brand and the name must meet in one entry: a sentence, a list item or a table row. The brand
-may instead come from the entry's heading, or from the title or the brand field of the page.
-"""
+"""Decides whether a regulator's page names a product. The brand and the name meet in one entry."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import IntEnum
+from itertools import pairwise
 
+from stipple.research.notice_entries import NoticeEntry, list_brand_entries
 from stipple.research.pages import WebPage
 from stipple.research.product_names import (
     CONNECTIVES,
@@ -22,9 +20,14 @@ MIN_UNBRANDED_WORD_COUNT = 3
 # An entry is a near match if it has this fraction, or this number, of the name's words.
 MIN_NEAR_WORD_FRACTION = 0.6
 MIN_NEAR_WORD_COUNT = 3
+# Words that start alike for this many letters are forms of one: "moisturising", "moisturizer".
+STEM_LENGTH = 7
 
 OPTIONAL_BRAND_WORDS = frozenset(
-    ("the", "paris", "london", "skincare", "cosmetics", "laboratories", "inc", "ltd", "llc")
+    (
+        *("the", "paris", "london", "skincare", "cosmetics", "laboratories", "labs", "beauty"),
+        *("botanicals", "naturals", "organics", "co", "company", "gmbh", "inc", "ltd", "llc"),
+    )
 )
 EQUIVALENT_WORDS = {
     "aerosol": "spray",
@@ -32,22 +35,15 @@ EQUIVALENT_WORDS = {
     "sunblock": "sunscreen",
     "creme": "cream",
     "facial": "face",
+    "vit": "vitamin",
 }
 
 SPF = re.compile(r"\bspf ?-?(\d{1,3}\b\+?(?:(?:, ?| and | or |/)\d{1,3}\b\+?)*)", re.IGNORECASE)
-SENTENCE_END = re.compile(r"(?<=\w{3})(?<!Inc|Ltd|LLC)(?<!Corp)[.!?]\s|;|…|\.{3}|,? but ")
-BRAND_FIELD = re.compile(
-    r"^(?:(?:brand(?: names?)?|brands|marque)(?:\(s\))? ?[:|\n][\s|]*){1,2}(.+)",
-    re.IGNORECASE | re.MULTILINE,
+WHOLE_RANGE = re.compile(
+    r"\b(?:all|every|entire|various|several|not use|stop using)"
+    r"(?! lot| batch| other)((?: \w+){1,7})"
 )
-EXCLUSION = re.compile(
-    r"\b(?:not (?:part of|affected|included|impacted|involved|subject to|being recalled)"
-    r"|unaffected|does not (?:apply to|affect|include))\b",
-    re.IGNORECASE,
-)
-# "Other lots are not affected" excludes only a part of the product.
-PARTIAL_EXCLUSION = re.compile(r"\b(?:other|only|lots?|batch(?:es)?)\b", re.IGNORECASE)
-WHOLE_RANGE = re.compile(r"\b(?:all|entire|various|several)(?! lots| batches)((?: \w+){1,5})")
+RANGE_WORDS = frozenset(("products", "cosmetics", "range"))
 
 
 class NoticeMatch(IntEnum):
@@ -82,61 +78,56 @@ def build_product_pattern(name: str, brand: str | None) -> ProductPattern | None
 
 
 def match_page(page: WebPage, pattern: ProductPattern) -> NoticeMatch:
-    matches = (
-        match_entry(entry, pattern)
-        for entry in list_brand_entries(page, pattern.brand)
-        if not EXCLUSION.search(entry) or PARTIAL_EXCLUSION.search(entry)
-    )
+    matches = (match_entry(entry, pattern) for entry in list_brand_entries(page, pattern.brand))
     return max(matches, default=NoticeMatch.NONE)
 
 
-def list_brand_entries(page: WebPage, brand: str) -> Iterator[str]:
-    """Yield the entries that are about `brand`. A link leads to another notice, so must name it."""
-    brand_fields = BRAND_FIELD.findall(page.text)
-    is_brand_page = contains_phrase(page.title, brand) or (
-        bool(brand_fields) and all(contains_phrase(field, brand) for field in brand_fields)
-    )
-    if is_brand_page:
-        yield page.title
-    is_brand_section = is_brand_page
-    for block in page.blocks:
-        has_brand = contains_phrase(block.text, brand)
-        if block.heading_level == 1:
-            is_brand_page |= has_brand
-        if block.heading_level or block.text.endswith(":"):
-            is_brand_section = is_brand_page or has_brand
-        if is_brand_section and not block.is_link:
-            yield from SENTENCE_END.split(block.text)
-        elif has_brand:
-            yield from (
-                entry for entry in SENTENCE_END.split(block.text) if contains_phrase(entry, brand)
-            )
-
-
-def match_entry(entry: str, pattern: ProductPattern) -> NoticeMatch:
-    entry_words = list_entry_words(entry)
-    name_words = set(pattern.words) - CONNECTIVES
-    shared_count = len(name_words - find_missing_words(name_words, entry_words))
-    if shared_count == len(name_words):
-        spf_values = find_spf_values(entry)
+def match_entry(entry: NoticeEntry, pattern: ProductPattern) -> NoticeMatch:
+    entry_words = list_entry_words(entry.text)
+    # Such a link may lead to another brand's notice, whose text would start with that brand.
+    if entry.is_unbranded_link and find_missing_words(entry_words[:1], pattern.words):
+        return NoticeMatch.NONE
+    name_stems = list_stems(join_compounds(pattern.words, entry_words))
+    entry_stems = list_stems(join_compounds(entry_words, pattern.words))
+    required_stems = set(name_stems) - CONNECTIVES
+    shared_count = len(required_stems - find_missing_words(required_stems, entry_stems))
+    if shared_count == len(required_stems):
+        spf_values = find_spf_values(entry.text)
         has_same_spf = not spf_values or bool(spf_values & pattern.spf_values)
         are_adjacent = any(
-            not find_missing_words(name_words, entry_words[start : start + len(pattern.words)])
-            for start in range(len(entry_words))
+            not find_missing_words(required_stems, entry_stems[start : start + len(name_stems)])
+            for start in range(len(entry_stems))
         )
-        return NoticeMatch.EXACT if has_same_spf and are_adjacent else NoticeMatch.NEAR
-    is_near = shared_count >= min(MIN_NEAR_WORD_FRACTION * len(name_words), MIN_NEAR_WORD_COUNT)
-    return NoticeMatch.NEAR if is_near or covers_range(entry, pattern) else NoticeMatch.NONE
+        is_exact = entry.is_certain and has_same_spf and are_adjacent
+        return NoticeMatch.EXACT if is_exact else NoticeMatch.NEAR
+    is_near = shared_count >= min(MIN_NEAR_WORD_FRACTION * len(required_stems), MIN_NEAR_WORD_COUNT)
+    is_near = is_near or covers_range(" ".join(entry_words), pattern)
+    return NoticeMatch.NEAR if is_near else NoticeMatch.NONE
 
 
-def covers_range(entry: str, pattern: ProductPattern) -> bool:
-    """Recognize "all Fernhollow products", and "all Fernhollow sunscreens" for a sunscreen."""
-    range_words = {"products", "range", *pattern.words} - CONNECTIVES
-    return any(
-        contains_phrase(phrase, pattern.brand)
-        and find_missing_words(range_words, phrase.split()) != range_words
-        for phrase in WHOLE_RANGE.findall(" ".join(list_entry_words(entry)))
+def covers_range(text: str, pattern: ProductPattern) -> bool:
+    """Recognize "all Fernhollow products", and "Fernhollow sunscreens" for a sunscreen."""
+    if not contains_phrase(text, pattern.brand):
+        return False
+    range_words = {*RANGE_WORDS, *pattern.words} - CONNECTIVES
+    plurals = {f"{word}s" for word in pattern.words} & set(text.split())
+    return any(contains_phrase(text, f"{pattern.brand} {plural}") for plural in plurals) or any(
+        find_missing_words(range_words, phrase.split()) != range_words
+        for phrase in WHOLE_RANGE.findall(text)
     )
+
+
+def join_compounds(words: Sequence[str], other_words: Sequence[str]) -> list[str]:
+    """Join two adjacent `words` that `other_words` writes as one, as in "HydraBoost"."""
+    text, compounds = " ".join(words), set(other_words)
+    for first, second in pairwise(words):
+        if first + second in compounds:
+            text = re.sub(rf"\b{first} {second}\b", first + second, text)
+    return text.split()
+
+
+def list_stems(words: Sequence[str]) -> list[str]:
+    return [word[:STEM_LENGTH] for word in words]
 
 
 def list_entry_words(text: str) -> list[str]:

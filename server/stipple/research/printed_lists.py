@@ -37,6 +37,9 @@ ADDENDUM = re.compile(
     r"\W*(?:(?:also |may )?contains?|allerg|\+/-|(?:see|view) (?:the )?full ingr)", re.IGNORECASE
 )
 LIST_PART_HEADING = re.compile(r"\b(?:inactive|active|other|medicinal) ingr", re.IGNORECASE)
+LIST_SUBHEADING = re.compile(
+    r"\d ?%|\b(?:per ?cent|preservatives?|colou?rants|allergens|may contain)\b", re.IGNORECASE
+)
 WATER_OPENING = re.compile(r"(?:[\w ]+: ?)?(?:aqua|water|eau) ?(?:[,/(•]|$)", re.IGNORECASE)
 
 
@@ -48,15 +51,19 @@ def find_printed_lists(blocks: Sequence[TextBlock]) -> Iterator[str]:
 def find_list_notes(blocks: Sequence[TextBlock]) -> Iterator[str]:
     """Yield the text outside the lists that may name an ingredient.
 
-    That is the first list's further table columns and footnotes, and any "Contains" warning.
+    That is the first list's further table columns and footnotes, names under the next heading,
+    and any "Contains" warning.
     """
     for start, end in islice(find_list_spans(blocks), 1):
         for block in blocks[start:end]:
             first_cell, _, other_cells = block.text.partition(CELL_SEPARATOR)
             if other_cells and not is_heading(first_cell):
                 yield other_cells
-        footnotes = takewhile(may_be_footnote, blocks[end : end + MAX_FOOTNOTE_BLOCK_COUNT])
-        yield from (block.text for block in footnotes)
+        next_blocks = blocks[end : end + MAX_FOOTNOTE_BLOCK_COUNT]
+        yield from (block.text for block in takewhile(may_be_footnote, next_blocks))
+        for block in takewhile(lambda block: not is_other_caption(block), next_blocks):
+            if ", " in block.text and is_list_block(block):
+                yield block.text
     yield from (block.text for block in blocks if ADDENDUM.match(block.text) and not block.is_link)
 
 
@@ -93,13 +100,15 @@ def find_list_end(blocks: Sequence[TextBlock], start: int) -> int:
 
 def ends_list(list_blocks: Sequence[TextBlock], block: TextBlock) -> bool:
     """Return whether `block` starts another section, or the next list of a set of products."""
-    first_entry = next((item.text for item in list_blocks if not is_heading(item.text)), None)
+    entry_blocks = (item for item in list_blocks if not is_heading(item.text))
+    first_entry = next((item.text for item in entry_blocks if is_list_block(item)), None)
     if is_other_caption(block):
         return True
     if has_heading(block.text):
         return first_entry is not None and not LIST_PART_HEADING.search(block.text)
     if block.heading_level and not is_list_block(block):
-        return block.heading_level <= (list_blocks[0].heading_level or SECTION_HEADING_LEVEL)
+        list_level = list_blocks[0].heading_level or SECTION_HEADING_LEVEL
+        return block.heading_level <= list_level and not LIST_SUBHEADING.search(block.text)
     return all(WATER_OPENING.match(text or "") for text in (first_entry, block.text))
 
 

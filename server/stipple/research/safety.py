@@ -17,13 +17,17 @@ from stipple.research.notice_matching import (
     match_page,
 )
 from stipple.research.pages import WebPage
-from stipple.research.product_names import PACK_SIZE, format_full_name
+from stipple.research.product_names import PACK_SIZE, contains_phrase, format_full_name
 from stipple.research.regulators import REGULATORS, find_regulator
 from stipple.research.text_blocks import TextBlock
 
 MAX_NOTICE_PAGES = 8
+MAX_PLACEHOLDER_LENGTH = 500
 
 NOTICE_TERM = re.compile(r"recall|rappel|alert|warn|safety|advisor|notification", re.IGNORECASE)
+PLACEHOLDER_TERM = re.compile(
+    r"javascript|your browser|access denied|captcha|are human|loading\W*$|no results", re.IGNORECASE
+)
 SITE_FILTER = " OR ".join(f"site:{item.domain}{item.path_prefix}" for item in REGULATORS)
 
 
@@ -72,12 +76,18 @@ def check_safety_notices(clients: ResearchClients, name: str, brand: str | None)
         all_results = clients.search.search_web(f"{search_name} recall {SITE_FILTER}")
     except ResearchError:
         return UNCHECKED_SAFETY
-    results = [result for result in all_results if find_regulator(result.url)][:MAX_NOTICE_PAGES]
+    results = [result for result in all_results if find_regulator(result.url)]
     # An engine that ignores `site:` has not searched the regulators.
     if all_results and not results:
         return UNCHECKED_SAFETY
 
-    pages = clients.pages.fetch_pages([result.url for result in results])
+    brand_urls = [
+        item.url
+        for item in results
+        if contains_phrase(f"{item.title} {item.content}", pattern.brand)
+    ]
+    urls = list(dict.fromkeys((*brand_urls, *(item.url for item in results))))[:MAX_NOTICE_PAGES]
+    pages = [page for page in clients.pages.fetch_pages(urls) if not is_placeholder(page)]
     regulator_pages = [(item, page) for page in pages if (item := find_regulator(page.url))]
     dates = {result.url: result.published_at.date() for result in results if result.published_at}
     notices = {
@@ -93,11 +103,16 @@ def check_safety_notices(clients: ResearchClients, name: str, brand: str | None)
     }
     # A page that renders its text with scripts names the product only in the search snippet.
     snippets = (WebPage(item.url, item.title, (TextBlock(item.content or ""),)) for item in results)
-    if not notices and (
-        len(regulator_pages) < len(results) or any(match_notice(item, pattern) for item in snippets)
-    ):
+    read_count = sum(bool(page.blocks) and not page.is_truncated for _, page in regulator_pages)
+    is_all_read = read_count == len(urls) and set(brand_urls) <= set(urls)
+    if not notices and (not is_all_read or any(match_notice(item, pattern) for item in snippets)):
         return UNCHECKED_SAFETY
     return build_safety_check(list(notices.values()))
+
+
+def is_placeholder(page: WebPage) -> bool:
+    """Recognize a script's empty shell, a bot challenge, and a search that found nothing."""
+    return len(page.text) <= MAX_PLACEHOLDER_LENGTH and bool(PLACEHOLDER_TERM.search(page.text))
 
 
 def match_notice(page: WebPage, pattern: ProductPattern) -> NoticeMatch:

@@ -9,7 +9,12 @@ from dataclasses import dataclass
 
 from lxml.html import HtmlElement
 
-from stipple.research.text_blocks import collapse_whitespace, get_element_text
+from stipple.research.text_blocks import (
+    HEADING_LEVELS,
+    TextBlock,
+    collapse_whitespace,
+    get_element_text,
+)
 
 Node = dict[str, object]
 """A schema.org item, from JSON-LD or from microdata."""
@@ -21,6 +26,9 @@ ACTIVE_KEY = re.compile(r"(?<!in)active", re.IGNORECASE)
 UNAVAILABLE = re.compile(r"out ?of ?stock|sold ?out|discontinued", re.IGNORECASE)
 BLOCK_MARKUP = re.compile(r"</?(?:br|p|li|div|h\d)\b[^<>]*>", re.IGNORECASE)
 INLINE_MARKUP = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
+SCRIPT_WRAPPER = re.compile(
+    r"^[/* ]{0,4}<!(?:\[CDATA\[|--)[/* ]{0,4}|(?:[/* ]{0,4}(?:]]|--)>[/* ]{0,4}|;)$"
+)
 # Only these properties lead to a page's own product. Others hold related or listed products.
 CONTAINER_KEYS = ("@graph", "mainEntity")
 
@@ -62,18 +70,19 @@ def read_open_graph(document: HtmlElement) -> StatedProduct:
         get_tag("price:currency").upper(),
         is_available=not UNAVAILABLE.search(get_tag("availability")),
     )
-    return StatedProduct(get_tag("title"), get_tag("brand"), (offer,) if offer.amount_text else ())
+    offers = (offer,) if offer.amount_text else ()
+    return StatedProduct(
+        get_tag("title"), get_tag("brand"), offers, description=get_tag("description")
+    )
 
 
-def read_ingredient_attributes(document: HtmlElement) -> list[str]:
-    """Return the lists in attributes such as `data-inci`, from which scripts fill the page."""
-    return [
-        text
-        for element in document.iter()
-        for text in list_ingredient_texts(
-            {name: value for name, value in element.items() if name.startswith("data-")}
-        )
-    ]
+def read_ingredient_attributes(document: HtmlElement) -> Iterator[TextBlock]:
+    """Yield the lists in attributes such as `data-inci`, between the headings of the page."""
+    for element in document.iter():
+        if level := HEADING_LEVELS.get(str(element.tag)):
+            yield TextBlock(collapse_whitespace(element.text_content()), level)
+        attributes = {name: value for name, value in element.items() if name.startswith("data-")}
+        yield from map(TextBlock, list_ingredient_texts(attributes))
 
 
 def is_product(type_value: object) -> bool:
@@ -81,10 +90,13 @@ def is_product(type_value: object) -> bool:
 
 
 def list_json_ld_nodes(document: HtmlElement) -> Iterator[Node]:
-    for script in document.iterfind(".//script[@type='application/ld+json']"):
+    for script in document.iter("script"):
+        if "application/ld+json" not in script.get("type", "").lower():
+            continue
+        text = SCRIPT_WRAPPER.sub("", (script.text or "").strip())
         with suppress(ValueError, RecursionError):
             # Shops leave raw line breaks in strings, which strict JSON forbids.
-            yield from list_top_nodes(json.loads(script.text or "", strict=False))
+            yield from list_top_nodes(json.loads(text, strict=False))
 
 
 def list_top_nodes(value: object) -> Iterator[Node]:
@@ -122,7 +134,7 @@ def read_microdata_value(element: HtmlElement) -> object:
 
 def build_product(node: Node) -> StatedProduct:
     named_properties = {
-        get_text(item.get("name")): item.get("value")
+        get_text(item.get("name") or item.get("propertyID")): item.get("value")
         for item in list_nodes(node.get("additionalProperty"))
     }
     offer_holders = (node, *list_nodes(node.get("hasVariant")))

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import islice
 
 from lxml.etree import iterwalk
 from lxml.html import HtmlElement
@@ -32,6 +33,8 @@ class TextBlock:
     """It labels a button or a tab."""
     parent_index: int = 0
     """Equal for blocks whose elements have the same parent."""
+    record_index: int | None = None
+    """Equal for the blocks of one list item, table row, or rows that share a cell."""
 
 
 def collapse_whitespace(text: str) -> str:
@@ -48,6 +51,7 @@ def list_text_blocks(root: HtmlElement) -> Iterator[TextBlock]:
     open_blocks = [root]
     chips: set[HtmlElement] = set()
     parent_indices: dict[HtmlElement | None, int] = {}
+    record_indices = index_records(root)
     text = unlinked_text = ""
     link_depth = 0
     for event, element in iterwalk(root, events=("start", "end")):
@@ -62,6 +66,7 @@ def list_text_blocks(root: HtmlElement) -> Iterator[TextBlock]:
                     parent_index=parent_indices.setdefault(
                         open_blocks[-1].getparent(), len(parent_indices)
                     ),
+                    record_index=record_indices.get(open_blocks[-1]),
                 )
             text = unlinked_text = ""
             open_blocks = [*open_blocks, element] if is_start else open_blocks[:-1]
@@ -69,11 +74,33 @@ def list_text_blocks(root: HtmlElement) -> Iterator[TextBlock]:
             chips.update(element)
         if is_start and element.tag in CELL_TAGS:
             text += CELL_SEPARATOR
+        if is_start and is_raised_cents(element, text):
+            text += "."
         if element.tag == "a":
             link_depth += 1 if is_start else -1
         fragment = (element.text if is_start else element.tail) or ""
         text += fragment
         unlinked_text += "" if link_depth else fragment
+
+
+def index_records(root: HtmlElement) -> dict[HtmlElement, int]:
+    """Map each element within a list item or table row to the index of the outermost one."""
+    indices: dict[HtmlElement, int] = {}
+    for index, record in enumerate(root.iter("li", "tr")):
+        if record in indices:
+            continue
+        spans = (cell.get("rowspan", "") for cell in record)
+        row_count = max(
+            (int(span) for span in spans if re.fullmatch("[1-9][0-9]?", span)), default=1
+        )
+        for row in (record, *islice(record.itersiblings("tr"), row_count - 1)):
+            indices.update(dict.fromkeys(row.iter(), index))
+    return indices
+
+
+def is_raised_cents(element: HtmlElement, preceding_text: str) -> bool:
+    is_raised_number = element.tag == "sup" and re.fullmatch(r"\d\d", element.text or "")
+    return bool(is_raised_number) and preceding_text[-1:].isdigit()
 
 
 def is_block(element: HtmlElement) -> bool:

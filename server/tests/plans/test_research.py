@@ -209,6 +209,7 @@ def test_deeper_research_excludes_a_recalled_product(
     research_servers.add_page(
         "https://www.fda.gov/safety/recalls/fernhill",
         title="Recall of Fernhill Night Peel",
+        body="<p>Return it to the shop.</p>",
         query_word="recall",
     )
 

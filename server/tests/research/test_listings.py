@@ -1,6 +1,7 @@
 import pytest
 
 from stipple.ingredients.parser import parse_ingredient_list
+from stipple.ingredients.reading import ListGap
 from tests.research.shop_pages import (
     HEADLINE,
     INGREDIENTS,
@@ -45,6 +46,23 @@ LIST_LAYOUTS = {
     ),
     "preview and full text": f"{HEADING}<p>{LIST_TEXT[:20]}…</p><p hidden>{LIST_TEXT}</p>",
     "subheading": f"{HEADING}<p>{LIST_START}</p><h3>Less than 1%</h3><p>{LIST_END}</p>",
+    "subheading of the heading's level": (
+        f"{HEADING}<p>{LIST_START}</p><h2>Less than 1%</h2><p>{LIST_END}</p>"
+    ),
+    "read more paragraph": f"{HEADING}<p>{LIST_START}</p><p>Continue reading</p><p>{LIST_END}</p>",
+    "counter before hidden names": (
+        f"{HEADING}<p>{LIST_START}, <button>+2 more</button><span hidden>{LIST_END}</span></p>"
+    ),
+    "open graph description": build_meta_tags({"og:description": f"Ingredients: {LIST_TEXT}"}),
+    "json-ld property id": build_json_ld(
+        additionalProperty={"propertyID": "ingredients", "value": LIST_TEXT}
+    ),
+    "json-ld with a charset": build_json_ld(ingredients=LIST_TEXT).replace(
+        "+json", "+json; charset=utf-8"
+    ),
+    "json-ld in cdata": build_json_ld(ingredients=LIST_TEXT)
+    .replace(">{", ">//<![CDATA[\n{")
+    .replace("}<", "}\n//]]><"),
     "data attribute": f'{HEADING}<div data-original-ingredients="{LIST_TEXT}"></div>',
     "json-ld property": build_json_ld(
         additionalProperty=[{"@type": "PropertyValue", "name": "Ingredients", "value": LIST_TEXT}]
@@ -60,6 +78,9 @@ LIST_LAYOUTS = {
 }
 OTHER_PASSAGES = {
     "menu": f"<div>Ingredients</div><ul>{repeat_markup('<li><a href=#>{}</a>', ACTIVES)}</ul>",
+    "drop-down": f"<p>Ingredients</p><select>{repeat_markup('<option>{}', ACTIVES)}</select>",
+    "filter": f"<h3>Ingredients</h3>{repeat_markup('<label><input>{} (3)</label>', ACTIVES)}",
+    "other product's attribute": f'<h2>Goes well with</h2><p data-inci="{OTHER_LIST_TEXT}"></p>',
     "highlights": f"<h2>Why it works</h2><ul>{repeat_markup('<li>{}', ACTIVES)}</ul>",
     "key ingredients": "<p>Key ingredients: Niacinamide, Zinc PCA</p>",
     "key ingredients attribute": '<p data-key-ingredients="Niacinamide, Zinc PCA"></p>',
@@ -116,6 +137,40 @@ def test_includes_an_active_ingredient_printed_apart_from_the_list():
     assert read_names(body) == ["Salicylic Acid", *INGREDIENTS]
 
 
+@pytest.mark.parametrize(
+    "expander",
+    [
+        '<a href="/list">Read more</a>',
+        '<p><a href="/list">Read more</a>',
+        "<button>+2 more</button>",
+    ],
+)
+def test_list_whose_rest_is_not_on_the_page_is_cut_off(expander):
+    listing = build_listing(f"{HEADLINE}{HEADING}<p>{LIST_START} {expander}")
+
+    assert listing.read_first_list().gaps == (ListGap.CUT_OFF,)
+
+
+@pytest.mark.parametrize(
+    "following_markup",
+    ['<a href="#">Read more</a>', '<h2>Our story</h2><a href="/story">Read more</a>'],
+)
+def test_other_expander_leaves_the_list_whole(following_markup):
+    assert build_listing(HEADLINE + LIST_SECTION + following_markup).read_first_list().gaps == ()
+
+
+def test_names_under_the_next_heading_are_kept_for_the_avoid_check():
+    listing = build_listing(f"{HEADLINE}{LIST_SECTION}<h2>The rest</h2><p>Lanolin, BHT</p>")
+
+    assert "Lanolin, BHT" in listing.read_first_list().other_text
+
+
+def test_lists_of_two_variants_stay_apart():
+    variants = f"<h3>Original</h3><p>{LIST_TEXT}</p><h3>Fragrance Free</h3><p>{OTHER_LIST_TEXT}</p>"
+
+    assert len(build_listing(HEADLINE + HEADING + variants).ingredient_texts) == 2
+
+
 def test_set_with_two_lists_is_uncertain():
     listing = build_listing(f"{HEADLINE}{LIST_SECTION}<h3>Night Balm</h3><p>{OTHER_LIST_TEXT}</p>")
 
@@ -151,6 +206,19 @@ def test_headline_adds_the_variant_to_the_stated_name():
     listing = build_listing(f"{build_json_ld()}<h1>Day Cream SPF 15</h1>{LIST_SECTION}")
 
     assert listing.name == "Day Cream SPF 15"
+
+
+@pytest.mark.parametrize("variant", ["Fragrance Free", "SPF 15"])
+def test_title_adds_the_variant_to_the_name(variant):
+    listing = build_listing(build_json_ld() + LIST_SECTION, f"Day Cream - {variant} | Shop")
+
+    assert listing.name == f"Day Cream {variant}"
+
+
+def test_subtitle_adds_the_variant_to_the_name():
+    listing = build_listing(f"{HEADLINE}<p>Unscented</p>{LIST_SECTION}")
+
+    assert listing.name == "Fernhollow Day Cream Unscented"
 
 
 def test_logo_headline_is_not_the_name():

@@ -3,7 +3,12 @@ from datetime import date
 import pytest
 
 from stipple.research.regulators import find_regulator
-from stipple.research.safety import SafetyNotice, SafetyStatus, check_safety_notices
+from stipple.research.safety import (
+    MAX_NOTICE_PAGES,
+    SafetyNotice,
+    SafetyStatus,
+    check_safety_notices,
+)
 
 NOTICE_URL = "https://www.fda.gov/safety/recalls/fernhill"
 NOTICE_TITLE = "Fernhill recalls Clear Serum"
@@ -38,7 +43,7 @@ def test_regulator_page_that_names_the_product_is_a_notice(research_servers):
     ],
 )
 def test_other_page_is_not_a_notice(research_servers, url, title):
-    research_servers.add_page(url, title=title)
+    research_servers.add_page(url, title=title, body=f"<h1>{title}</h1>")
 
     assert check_serum(research_servers).status == SafetyStatus.NONE_FOUND
 
@@ -91,8 +96,42 @@ def test_unreadable_regulator_page_could_not_check(research_servers):
     assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
 
 
+@pytest.mark.parametrize(
+    "body",
+    [
+        "<app-root></app-root>",
+        "<noscript>Please enable JavaScript</noscript>",
+        "<p>Checking your browser</p>",
+        "<p>No results for Fernhill Clear Serum</p>",
+        f"<p>{'Oakmere recalls a balm. ' * 10_000}</p>",
+    ],
+    ids=["empty", "script shell", "bot challenge", "search page", "too long"],
+)
+def test_regulator_page_whose_text_is_missing_could_not_check(research_servers, body):
+    research_servers.add_page(NOTICE_URL, title="Alerts", body=body)
+
+    assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
+
+
+def test_result_that_names_the_brand_is_read_before_the_others(research_servers):
+    for index in range(MAX_NOTICE_PAGES):
+        research_servers.add_page(f"{NOTICE_URL}-{index}", title="Oakmere recalls Night Balm")
+    research_servers.add_page(NOTICE_URL, title=NOTICE_TITLE)
+
+    assert check_serum(research_servers).status == SafetyStatus.FOUND
+
+
+def test_more_results_about_the_brand_than_are_read_could_not_check(research_servers):
+    for index in range(MAX_NOTICE_PAGES + 1):
+        research_servers.add_page(f"{NOTICE_URL}-{index}", title="Fernhill recall", body="Balm")
+
+    assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
+
+
 def test_product_named_only_in_the_snippet_could_not_check(research_servers):
-    research_servers.add_page(NOTICE_URL, title="Alerts", content=NOTICE_TITLE)
+    research_servers.add_page(
+        NOTICE_URL, title="Alerts", body="Latest alerts", content=NOTICE_TITLE
+    )
 
     assert check_serum(research_servers).status == SafetyStatus.COULD_NOT_CHECK
 
