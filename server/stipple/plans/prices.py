@@ -3,11 +3,13 @@
 import re
 from collections.abc import Iterable
 from decimal import Decimal
+from itertools import pairwise
 from urllib.parse import urlsplit
 
 from stipple.core.schemas import Currency
 from stipple.research.listings import Listing
 from stipple.research.structured_data import StatedOffer
+from stipple.research.text_blocks import TextBlock
 
 CURRENCY_MARKS = {
     Currency.USD: r"USD\s?\$?|US\s?\$",
@@ -28,13 +30,20 @@ STRUCTURED_AMOUNT = re.compile(r"\d{1,7}(?:\.\d{1,10})?")
 # An amount is not the product's price if its phrase has such a word before or after it.
 OTHER_AMOUNT_PREFIX = re.compile(
     r"\b(?:deliver\w*|shipping|postage|orders?|over|above|spend|save|was|rrp|msrp|worth|value"
-    r"|payments?|instal+ments?|subscri\w+|versand\w*|uvp|statt|livraison|dès)\b[^.!|·•)]*$",
+    r"|payments?|instal+ments?|subscri\w+"
+    r"|versand\w*|uvp|statt|livraison|dès|ships|gift with)\b[^.!|·•)]*$"
+    r"|\b(?:min\.?|minimum|\d ?[x×]) ?$",
     re.IGNORECASE,
 )
 OTHER_AMOUNT_SUFFIX = re.compile(
     r"\W{0,2}(?:/ ?(?:(?:1|10|100) ?)?(?:ml|l|g|kg|oz|fl|mo)|(?:per|je|pro|off|away|or more|value"
-    r"|(?:flat |standard )?(?:delivery|shipping)|voucher|gift)\b)|\+",
+    r"|(?:flat |standard )?(?:delivery|shipping)|voucher|gift|min|minimum|more|and up"
+    r"|(?:from|for|to get) free|purchase|when you)\b)|\+",
     re.IGNORECASE,
+)
+# A block that ends like this is the caption of the amount in the next block.
+OTHER_AMOUNT_CAPTION = re.compile(
+    r"(?:\b(?:over|above|spend)|^(?:delivery|shipping|postage|rrp|was)):?$", re.IGNORECASE
 )
 
 
@@ -83,7 +92,11 @@ def find_printed_prices(listing: Listing, currency: Currency) -> list[Decimal]:
     )
     blocks = listing.page.blocks
     start = next((index for index, block in enumerate(blocks) if block.heading_level == 1), 0)
-    block_prices = (list_prices(item.text, pattern) for item in blocks[start:] if not item.is_link)
+    block_prices = (
+        list_prices(block.text, pattern)
+        for previous, block in pairwise((TextBlock(""), *blocks[start:]))
+        if not block.is_link and not OTHER_AMOUNT_CAPTION.search(previous.text)
+    )
     return next(filter(None, block_prices), [])
 
 

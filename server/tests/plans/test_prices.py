@@ -100,3 +100,27 @@ def test_delivery_threshold_alone_is_no_price():
 
 def test_sold_out_product_has_no_price():
     assert find_prices(build_offer(9, availability="https://schema.org/OutOfStock") + "$9") == []
+
+
+@pytest.mark.parametrize(
+    "banner",
+    [
+        "$35 minimum for free shipping",
+        "Free shipping on orders over<br>$35",
+        "Add $35 more to get free shipping",
+        "You're $35 from free delivery",
+        "Ships free at $35",
+        "Free shipping (min. $35)",
+        "$35 and up ships free",
+        "Delivery<br>$4.95",
+        "4 x $4.50",
+        "Get $10 when you refer a friend",
+        "Free gift with $50 purchase",
+    ],
+)
+def test_amount_in_a_banner_above_the_price_is_ignored(banner):
+    assert find_prices(f"{HEADLINE}<p>{banner}</p><p>$18</p>") == [Decimal(18)]
+
+
+def test_raised_digits_are_cents():
+    assert find_prices("$18<sup>50</sup>") == [Decimal("18.50")]
