@@ -13,6 +13,8 @@ MAX_STRIP_WIDTH = 3200
 SAMPLE_WIDTH = 256
 # Enough to make condensed type legible before its width is known.
 SAMPLE_STRETCH = 1.25
+# The quantile of the character heights that is taken as the height of small print.
+SMALL_PRINT_QUANTILE = 0.3
 
 
 @dataclass(frozen=True, eq=False)
@@ -25,6 +27,11 @@ class LineShape:
     @property
     def length(self) -> float:
         return float(_measure_arc_lengths(self.centerline)[-1])
+
+    @property
+    def character_count(self) -> float:
+        """An estimate, for type of ordinary width."""
+        return 2 * self.length / self.height
 
     @property
     def left(self) -> float:
@@ -43,6 +50,9 @@ class LineShape:
     def get_y(self, x: float) -> float:
         """Return the centerline's y at `x`, or at the end that is nearest to `x`."""
         return float(np.interp(x, self.centerline[:, 0], self.centerline[:, 1]))
+
+    def measure_strip_width(self, stretch: float) -> int:
+        return math.ceil(stretch * STRIP_HEIGHT * self.length / self.height)
 
     def measure_overlap(self, other: "LineShape") -> float:
         """Return the width that both shapes cover. A negative value is the gap between them."""
@@ -64,6 +74,12 @@ class LineShape:
         return LineShape(self.centerline[::-1], self.height)
 
 
+def estimate_small_print_height(shapes: list[LineShape]) -> float:
+    heights = [shape.height for shape in shapes]
+    weights = [shape.character_count for shape in shapes]
+    return float(np.quantile(heights, SMALL_PRINT_QUANTILE, weights=weights, method="inverted_cdf"))
+
+
 def straighten_line(image: ByteImage, shape: LineShape, stretch: float) -> ByteImage:
     """Resample the band under `shape` into `STRIP_HEIGHT` rows, widened by the factor `stretch`."""
     arc_lengths = _measure_arc_lengths(shape.centerline)
@@ -80,9 +96,8 @@ def straighten_line(image: ByteImage, shape: LineShape, stretch: float) -> ByteI
         cv2.INTER_CUBIC,
         borderMode=cv2.BORDER_REPLICATE,
     )
-    width = math.ceil(stretch * STRIP_HEIGHT * arc_lengths[-1] / shape.height)
     interpolation = cv2.INTER_AREA if shape.height > STRIP_HEIGHT else cv2.INTER_CUBIC
-    size = (min(width, MAX_STRIP_WIDTH), STRIP_HEIGHT)
+    size = (min(shape.measure_strip_width(stretch), MAX_STRIP_WIDTH), STRIP_HEIGHT)
     return cv2.resize(strip, size, interpolation=interpolation)
 
 
@@ -91,6 +106,16 @@ def cut_sample(image: ByteImage, shape: LineShape) -> ByteImage:
     strip = straighten_line(image, shape, SAMPLE_STRETCH)
     start = max(strip.shape[1] - SAMPLE_WIDTH, 0) // 2
     return strip[:, start : start + SAMPLE_WIDTH]
+
+
+def resize_image(image: ByteImage, scale_x: float, scale_y: float) -> ByteImage:
+    """Halving, then interpolating, takes a fifth of the time of `INTER_AREA` at any factor."""
+    size = (math.ceil(image.shape[1] * scale_x), math.ceil(image.shape[0] * scale_y))
+    while image.shape[1] >= 2 * size[0] and image.shape[0] >= 2 * size[1]:
+        image = cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
+    return cv2.resize(
+        image, size, interpolation=cv2.INTER_LINEAR if scale_x <= 1 else cv2.INTER_CUBIC
+    )
 
 
 def rotate_points(points: FloatArray, angle: float) -> FloatArray:

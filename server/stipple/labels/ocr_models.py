@@ -14,7 +14,7 @@ import cv2
 import numpy as np
 from onnxruntime import InferenceSession, RunOptions, SessionOptions
 
-from stipple.labels.geometry import STRIP_HEIGHT
+from stipple.labels.geometry import STRIP_HEIGHT, resize_image
 from stipple.photos.arrays import ByteImage, FloatArray
 
 MODEL_DIRECTORY = files("rapidocr") / "models"
@@ -49,12 +49,8 @@ class OcrModels:
 
     def detect_text(self, bgr_image: ByteImage, scale_x: float, scale_y: float) -> FloatArray:
         """Return the probability of text at each pixel of the resized `bgr_image`."""
-        height, width = (
-            math.ceil(bgr_image.shape[0] * scale_y),
-            math.ceil(bgr_image.shape[1] * scale_x),
-        )
-        interpolation = cv2.INTER_AREA if scale_x < 1 else cv2.INTER_CUBIC
-        resized = cv2.resize(bgr_image, (width, height), interpolation=interpolation)
+        resized = resize_image(bgr_image, scale_x, scale_y)
+        height, width = resized.shape[:2]
         bottom, right = -height % DETECTOR_STRIDE, -width % DETECTOR_STRIDE
         padded = cv2.copyMakeBorder(resized, 0, bottom, 0, right, cv2.BORDER_REPLICATE)
         band_count = math.ceil(height * width / MAX_BAND_PIXEL_COUNT)

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import replace
+from typing import NamedTuple
 
 import cv2
 from rapidfuzz import fuzz
@@ -10,10 +11,12 @@ from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import ParsedIngredient
 from stipple.ingredients.reading import read_ingredient_text
 from stipple.labels.correction import correct_ingredient, is_legible
+from stipple.labels.geometry import LineShape
 from stipple.labels.ingredient_block import find_ingredient_block
 from stipple.labels.ocr_models import OcrModels
+from stipple.labels.preview import detect_previews, find_reading_direction, group_by_direction
 from stipple.labels.product_identity import find_product_identity
-from stipple.labels.remaining_text import collect_remaining_text
+from stipple.labels.remaining_text import collect_crosswise_text, collect_remaining_text
 from stipple.labels.text_lines import TextLine, read_text_lines
 from stipple.labels.types import LabelIngredient, LabelReading
 from stipple.labels.upright_view import UprightView, create_upright_view
@@ -28,12 +31,21 @@ MAX_PHOTO_SIDE = 4096
 # The peak memory of one reading, beyond the decoded photo.
 READING_BYTES = 330_000_000
 MAX_CLOSE_UP_AREA_RATIO = 0.6
+# A close-up does not settle a few uncertain names: they are rare names, or blurred.
+MAX_UNCERTAIN_FRACTION = 0.1
 # A list with more low-confidence lines is read again, widened, which suits condensed type.
 MAX_LOW_CONFIDENCE_FRACTION = 0.25
 LOW_CONFIDENCE = 0.92
 SECOND_READING_WIDENING = 1.5
 # Unread text that is this similar to a part of the second reading has been read after all.
 MIN_REREAD_SIMILARITY = 85
+
+
+class Panel(NamedTuple):
+    """The text of a photo that runs in one direction."""
+
+    reading: LabelReading
+    lines: list[TextLine]
 
 
 class OcrLabelReader:
@@ -47,29 +59,45 @@ class OcrLabelReader:
             return self._read_photo(photo)
 
     def _read_photo(self, photo: bytes) -> LabelReading:
-        view = create_upright_view(self._models, _decode_bgr_image(photo))
-        if view is None:
-            return interpret_lines([])
-        lines = read_text_lines(self._models, view)
-        reading = interpret_lines(lines)
-        is_whole = reading.ingredients and not reading.is_partial
-        if lines and not is_whole and (second_reading := self._reread_list(view, lines)):
-            return merge_readings(reading, second_reading)
+        image = _decode_bgr_image(photo)
+        for shapes in detect_previews(self._models, image):
+            panels = [self._read_panel(image, group) for group in group_by_direction(shapes)]
+            reading = merge_panels(panels)
+            if reading.ingredients:
+                break
         return reading
 
-    def _reread_list(self, view: UprightView, lines: list[TextLine]) -> LabelReading | None:
-        """Read the list again if it was hard to read, or fills only a small part of `view`."""
+    def _read_panel(self, image: ByteImage, shapes: list[LineShape]) -> Panel:
+        angle = find_reading_direction(self._models, image, shapes)
+        view = create_upright_view(image, shapes, angle)
+        lines = read_text_lines(self._models, view)
+        reading = interpret_lines(lines)
+        if lines and (second_reading := self._reread_list(view, lines, reading)):
+            reading = merge_readings(reading, second_reading)
+        return Panel(reading, lines)
+
+    def _reread_list(
+        self, view: UprightView, lines: list[TextLine], reading: LabelReading
+    ) -> LabelReading | None:
+        """Read a partial list again if it was hard to read, or is faulty and small in `view`."""
+        if reading.ingredients and not reading.is_partial:
+            return None
         block = find_ingredient_block(lines)
         list_lines = block.lines if block else lines
-        list_view = view.crop([line.shape for line in list_lines])
+        list_shapes = [line.shape for line in list_lines]
         low_confidence_count = sum(line.confidence < LOW_CONFIDENCE for line in list_lines)
         if low_confidence_count > MAX_LOW_CONFIDENCE_FRACTION * len(list_lines):
-            widening = SECOND_READING_WIDENING
-        elif list_view.image.size <= MAX_CLOSE_UP_AREA_RATIO * view.image.size:
-            widening = 1
-        else:
+            return self._read_view(view.crop(list_shapes), SECOND_READING_WIDENING)
+        uncertain_count = sum(item.is_uncertain for item in reading.ingredients)
+        has_few_faults = uncertain_count <= MAX_UNCERTAIN_FRACTION * len(reading.ingredients)
+        if block and block.is_complete and has_few_faults:
             return None
-        return interpret_lines(read_text_lines(self._models, list_view, widening))
+        list_view = view.crop(list_shapes)
+        is_small = list_view.image.size <= MAX_CLOSE_UP_AREA_RATIO * view.image.size
+        return self._read_view(list_view, widening=1) if is_small else None
+
+    def _read_view(self, view: UprightView, widening: float) -> LabelReading:
+        return interpret_lines(read_text_lines(self._models, view, widening))
 
 
 def _decode_bgr_image(photo: bytes) -> ByteImage:
@@ -79,6 +107,24 @@ def _decode_bgr_image(photo: bytes) -> ByteImage:
     if scale * min(bounds.width, bounds.height) < 1:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE)
     return cv2.cvtColor(decoded_photo.read_region(bounds, scale), cv2.COLOR_RGB2BGR)
+
+
+def merge_panels(panels: list[Panel]) -> LabelReading:
+    """Take the best list, or else the first panel, and account for the other panels' lines."""
+    if not panels:
+        return interpret_lines([])
+    best, *others = sorted(panels, key=lambda panel: len(panel.reading.ingredients), reverse=True)
+    crosswise = collect_crosswise_text([line for panel in others for line in panel.lines])
+    named_reading = next(
+        (panel.reading for panel in panels if panel.reading.product_name), best.reading
+    )
+    return replace(
+        best.reading,
+        product_name=named_reading.product_name,
+        brand=named_reading.brand,
+        unread_texts=(*best.reading.unread_texts, *crosswise.unread_texts),
+        other_text="\n".join((best.reading.other_text, *crosswise.other_texts)).strip(),
+    )
 
 
 def merge_readings(photo_reading: LabelReading, list_reading: LabelReading) -> LabelReading:

@@ -41,6 +41,15 @@ def collect_remaining_text(lines: list[TextLine], block: IngredientBlock) -> Rem
     return remaining
 
 
+def collect_crosswise_text(lines: list[TextLine]) -> RemainingText:
+    """Account for `lines` that run across the list, which may continue on a pack's side."""
+    remaining = RemainingText([], [])
+    for text in filter(_WORD.search, (repair_line(line.text) for line in lines)):
+        is_unread = not has_prose_word(text) and _resembles_list(text)
+        (remaining.unread_texts if is_unread else remaining.other_texts).append(text)
+    return remaining
+
+
 def _resembles_list(text: str) -> bool:
     return bool(LIST_SEPARATOR.search(text)) and has_ingredient_words(text)
 

@@ -2,11 +2,10 @@
 
 import math
 from dataclasses import dataclass
-from heapq import nlargest
-from statistics import fmean
 
-from stipple.labels.geometry import SAMPLE_STRETCH, LineShape, cut_sample, straighten_line
+from stipple.labels.geometry import LineShape
 from stipple.labels.ocr_models import OcrModels, Recognition
+from stipple.labels.recognition import recognize_lines
 from stipple.labels.tracing import trace_upright_lines
 from stipple.labels.upright_view import UprightView
 
@@ -20,12 +19,6 @@ MAX_PIXEL_COUNT = 4_000_000
 # The detector follows condensed type better when its letters are less tall.
 VERTICAL_SCALE_RATIO = 0.8
 MAX_LINE_COUNT = 120
-# Strips are resized to this mean character width. Time grows with it, and the recognizer drops
-# narrow letters below it.
-CHARACTER_WIDTH = 20
-WIDTH_SAMPLE_COUNT = 2
-MIN_SAMPLE_CONFIDENCE = 0.85
-MIN_STRETCH = 0.6
 
 
 @dataclass(frozen=True, eq=False)
@@ -51,11 +44,10 @@ def read_text_lines(models: OcrModels, view: UprightView, widening: float = 1) -
     shapes = sorted(_detect_lines(models, view, widening), key=lambda shape: -shape.length)[
         :MAX_LINE_COUNT
     ]
-    stretch = widening * _choose_stretch(models, view, shapes)
-    strips = (straighten_line(view.image, shape, stretch) for shape in shapes)
+    recognitions = recognize_lines(models, view.image, shapes, widening)
     return [
         _build_line(view, shape, recognition)
-        for shape, recognition in zip(shapes, models.recognize_strips(strips), strict=True)
+        for shape, recognition in zip(shapes, recognitions, strict=True)
     ]
 
 
@@ -76,21 +68,6 @@ def _choose_scale(view: UprightView) -> float:
         TARGET_LINE_HEIGHT / view.small_print_height,
         math.sqrt(MAX_PIXEL_COUNT / pixel_count),
     )
-
-
-def _choose_stretch(models: OcrModels, view: UprightView, shapes: list[LineShape]) -> float:
-    """Return the factor that gives the longest lines' characters `CHARACTER_WIDTH` pixels."""
-    longest_shapes = nlargest(WIDTH_SAMPLE_COUNT, shapes, lambda shape: shape.length / shape.height)
-    samples = [cut_sample(view.image, shape) for shape in longest_shapes]
-    character_widths = [
-        sample.shape[1] / len(text)
-        for sample, (text, confidence) in zip(
-            samples, models.recognize_strips(samples), strict=True
-        )
-        if text and confidence >= MIN_SAMPLE_CONFIDENCE
-    ]
-    character_width = fmean(character_widths or [CHARACTER_WIDTH])
-    return max(SAMPLE_STRETCH * CHARACTER_WIDTH / character_width, MIN_STRETCH)
 
 
 def _build_line(view: UprightView, shape: LineShape, recognition: Recognition) -> TextLine:

@@ -1,13 +1,15 @@
 """Runs the real OCR models on rendered labels."""
 
+import textwrap
 from concurrent.futures import ThreadPoolExecutor
 
 import cv2
 import numpy as np
 import pytest
-from PIL import ExifTags, Image, ImageDraw
+from PIL import ExifTags, Image, ImageDraw, ImageFont
 
 from dev.labels import (
+    INK_COLOR,
     PAPER_COLOR,
     SAMPLE_BRAND,
     SAMPLE_INGREDIENTS,
@@ -20,6 +22,9 @@ from dev.labels import (
 from stipple.labels.reader import OcrLabelReader
 from stipple.labels.types import LabelReading
 from stipple.photos.errors import PhotoRejectedError
+
+LIST_TEXT = f"Ingredients: {', '.join(SAMPLE_INGREDIENTS)}."
+DIRECTIONS = "Apply a few drops to your face, morning and evening."
 
 
 @pytest.fixture(scope="module")
@@ -43,6 +48,20 @@ def get_printed_names(reading):
 
 def read_names(reader, image):
     return get_printed_names(reader.read_label(encode_jpeg(image)))
+
+
+def draw_text(image, position, text, font_size=36):
+    ImageDraw.Draw(image).text(position, text, INK_COLOR, ImageFont.load_default(font_size))
+
+
+def add_side_text(image, text):
+    """Return `image` with a panel on its right, in which `text` runs upwards."""
+    panel = Image.new("RGB", (image.height, 400), PAPER_COLOR)
+    draw_text(panel, (50, 50), text)
+    pack = Image.new("RGB", (image.width + panel.height, image.height))
+    pack.paste(image)
+    pack.paste(panel.rotate(90, expand=True), (image.width, 0))
+    return pack
 
 
 def wrap_around_cylinder(image):
@@ -103,6 +122,37 @@ def test_reads_small_print_in_a_large_photo(reader):
     image = Image.new("RGB", (3000, 4000), "gray")
     image.paste(draw_back_label().reduce(2), (1200, 1700))
     assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+def test_reads_small_print_far_from_a_large_name(reader):
+    image = Image.new("RGB", (3000, 4000), PAPER_COLOR)
+    draw_text(image, (300, 200), SAMPLE_PRODUCT_NAME, font_size=160)
+    draw_text(image, (1200, 3000), textwrap.fill(LIST_TEXT, 54), font_size=19)
+    assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+def test_reads_a_condensed_list_beside_wider_print(reader):
+    image = Image.new("RGB", (2000, 1500), PAPER_COLOR)
+    draw_text(image, (50, 50), f"{DIRECTIONS} {DIRECTIONS}\n" * 3)
+    image.paste(draw_back_label().resize((720, 1200), Image.Resampling.LANCZOS), (0, 300))
+    assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+def test_reads_a_list_that_is_printed_across_the_other_text(reader):
+    image = Image.new("RGB", (1200, 1200), PAPER_COLOR)
+    draw_text(image, (50, 50), f"{DIRECTIONS}\n" * 12)
+    image = add_side_text(image, textwrap.fill(LIST_TEXT, 54))
+    assert read_names(reader, image) == SAMPLE_INGREDIENTS
+
+
+def test_names_printed_across_the_list_are_unread(reader):
+    image = add_side_text(draw_back_label(), "Lanolin, Arachis Hypogaea Oil")
+    assert reader.read_label(encode_jpeg(image)).unread_texts == ("Lanolin, Arachis Hypogaea Oil",)
+
+
+def test_warning_printed_across_the_list_is_kept_for_the_avoid_check(reader):
+    image = add_side_text(draw_back_label(), "This product contains peanuts")
+    assert "contains peanuts" in reader.read_label(encode_jpeg(image)).other_text
 
 
 def test_reads_a_list_that_spans_several_detector_bands(reader, monkeypatch):
