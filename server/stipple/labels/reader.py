@@ -32,7 +32,7 @@ MAX_PHOTO_SIDE = 4096
 READING_BYTES = 330_000_000
 MAX_CLOSE_UP_AREA_RATIO = 0.6
 # A close-up does not settle a few uncertain names: they are rare names, or blurred.
-MAX_UNCERTAIN_FRACTION = 0.1
+MAX_UNCERTAIN_FRACTION = 0.2
 # A list with more low-confidence lines is read again, widened, which suits condensed type.
 MAX_LOW_CONFIDENCE_FRACTION = 0.25
 LOW_CONFIDENCE = 0.92
