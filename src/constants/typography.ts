@@ -29,3 +29,14 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 1.6;
+
+/** As in the platforms' own type scales, titles grow less than body text and stay larger than it. */
+export const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  title: 1.15,
+  heading: 1.3,
+  subheading: 1.4,
+};
+
+/** For text in a fixed header, footer or row of segments, which takes its space from the content. */
+export const MAX_BAR_FONT_SCALE = 1.2;

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -16,7 +18,17 @@ export function Footnote({ text, icon }: { text: string; icon?: IconName }) {
   );
 }
 
-export function Disclaimer() {
+/** Stands in a screen's fixed footer, so it grows less than a `Footnote`. */
+export function Disclaimer({ text }: { text?: string }) {
   const { t } = useTranslation();
-  return <Footnote text={t('common.disclaimer')} />;
+  return (
+    <Text
+      variant="footnote"
+      color="textMuted"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      className="text-center"
+    >
+      {text ?? t('common.disclaimer')}
+    </Text>
+  );
 }

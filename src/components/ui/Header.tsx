@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -36,7 +38,13 @@ export function StackHeader({
       />
       <View className="flex-1">
         {title !== undefined && (
-          <Text role="heading" variant="subheading" numberOfLines={1} className="text-center">
+          <Text
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="text-center"
+          >
             {title}
           </Text>
         )}
@@ -58,11 +66,11 @@ export function TabHeader({ title, overline, trailing }: TabHeaderProps) {
     <View className="min-h-[72px] flex-row items-center gap-3 px-5 pb-2 pt-3">
       <View className="flex-1">
         {overline !== undefined && (
-          <Text variant="overline" color="textMuted">
+          <Text variant="overline" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" style={isNarrow && { fontSize: 26 }}>
+        <Text role="heading" variant="title" style={isNarrow && { fontSize: 26, lineHeight: 34 }}>
           {title}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './Card';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,7 +31,11 @@ interface RowLabelProps {
 function RowLabel({ label, description, icon, isDestructive }: RowLabelProps) {
   return (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      {icon && (
+        <Decoration>
+          <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />
+        </Decoration>
+      )}
       <View className="flex-1 gap-0.5">
         <Text color={isDestructive ? 'danger' : 'textPrimary'}>{label}</Text>
         {description !== undefined && (

@@ -1,12 +1,11 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Lower than that of other text, because the segments share one row. */
-const MAX_SEGMENT_FONT_SCALE = 1.2;
 
 interface Segment<Value> {
   value: Value;
@@ -51,17 +50,13 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="captionStrong"
                 color={color}
-                maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 className="shrink text-center"
               >
                 {segment.label}
               </Text>
               {segment.count !== undefined && (
-                <Text
-                  variant="caption"
-                  color={color}
-                  maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
-                >
+                <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                   {segment.count}
                 </Text>
               )}

@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={21} color={color} />
             </View>
-            <Text variant="footnoteStrong" color={color} maxFontSizeMultiplier={1.15}>
+            <Text variant="footnoteStrong" color={color} maxFontSizeMultiplier={1.05}>
               {t(`common.tabs.${name}`)}
             </Text>
           </Touchable>

@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
+export * from './Decoration';
 export * from './DiscardGuard';
 export * from './DoubleTapGuard';
 export * from './FadeIn';

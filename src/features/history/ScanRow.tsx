@@ -1,14 +1,15 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScanSummary } from '@/api/generated/api';
 import { ZoneMap } from '@/components/face/ZoneMap';
-import { Card, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { Card, Decoration, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { describeFinding } from '@/features/report/finding';
 import { useToday } from '@/hooks/clock';
 import { formatDateTime } from '@/i18n/format';
+import { ThemeScope } from '@/state/theme';
 
 const ROW_CLASS_NAME = 'flex-row items-center gap-3 p-3';
 
@@ -17,9 +18,14 @@ function ScanDescription({ scan }: { scan: ScanSummary }) {
   const time = formatDateTime(scan.capturedAt, useToday());
   return (
     <>
-      <View className="h-14 w-12">
-        <ZoneMap zones={scan.zones} strokeWidth={2.4} />
-      </View>
+      <Decoration>
+        <View className="h-14 w-12">
+          {/* Light in both color schemes, like `HighlightedFace`. */}
+          <ThemeScope scheme="light">
+            <ZoneMap zones={scan.zones} strokeWidth={2.4} />
+          </ThemeScope>
+        </View>
+      </Decoration>
       <View className="flex-1">
         <Text variant="bodyStrong">{time}</Text>
         <Text variant="caption" color="textSecondary">

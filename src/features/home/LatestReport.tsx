@@ -12,7 +12,7 @@ import {
 import { ErrorState } from '@/components/connected';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
 import { ZoneMap } from '@/components/face/ZoneMap';
-import { Card, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
+import { Card, Decoration, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
 import { getPoreTypeColor } from '@/constants/skin';
 import { useOfflineReports } from '@/features/history/historyApi';
 import { NoScansState } from '@/features/history/NoScansState';
@@ -56,10 +56,12 @@ function ReportCard({ scan }: { scan: Scan }) {
         {describeFinding(scan.zones)}
       </Text>
       <View className="flex-row gap-2">
-        <View className="flex-1">
-          <ZoneMap zones={scan.zones} />
-        </View>
-        <View className="w-[48%] min-w-[132px] gap-1">
+        <Decoration>
+          <View className="flex-1">
+            <ZoneMap zones={scan.zones} />
+          </View>
+        </Decoration>
+        <View className="min-w-[132px] flex-1 gap-1">
           {scan.zones.map((result) => (
             <ZoneLine key={result.zone} result={result} />
           ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GradientFill, Icon, Text, Touchable } from '@/components/ui';
+import { Decoration, GradientFill, Icon, Text, Touchable } from '@/components/ui';
 import { useEntitlement } from '@/features/billing/useEntitlement';
 import { useScanAllowance, useStartScan } from '@/features/scan/useStartScan';
 
@@ -31,9 +31,11 @@ export function ScanButton() {
           </Text>
         )}
       </View>
-      <View className="h-14 w-14 items-center justify-center rounded-full border border-onPrimary/30 bg-onPrimary/15">
-        <Icon name="scan" size={26} color="onPrimary" />
-      </View>
+      <Decoration>
+        <View className="h-14 w-14 items-center justify-center rounded-full border border-onPrimary/30 bg-onPrimary/15">
+          <Icon name="scan" size={26} color="onPrimary" />
+        </View>
+      </Decoration>
     </Touchable>
   );
 }

@@ -40,7 +40,7 @@ interface ShortcutProps {
 function Shortcut({ icon, title, caption, onPress }: ShortcutProps) {
   return (
     <View className="flex-1" style={{ minWidth: MIN_SHORTCUT_WIDTH * useFontScale() }}>
-      <Card onPress={onPress} hasPadding={false} className="grow gap-0.5 py-3 pl-3 pr-1">
+      <Card onPress={onPress} hasPadding={false} className="grow gap-0.5 py-3 pl-3 pr-1.5">
         <IconTile icon={icon} size={36} />
         <Text variant="captionStrong" className="mt-2">
           {title}

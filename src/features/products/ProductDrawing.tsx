@@ -3,9 +3,8 @@ import Svg from 'react-native-svg';
 
 import { ContainerOutline } from '@/components/product/ContainerOutline';
 import type { ContainerShape } from '@/components/product/containerShapes';
+import { Decoration } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
-
-import { useHasIllustrationSpace } from './useHasIllustrationSpace';
 
 const CONTAINERS: readonly { pattern: RegExp; shape: ContainerShape; tint: ColorToken }[] = [
   { pattern: /spf|\bsun/i, shape: 'tube', tint: 'breakouts' },
@@ -16,14 +15,14 @@ const CONTAINERS: readonly { pattern: RegExp; shape: ContainerShape; tint: Color
 
 /** A drawing of the container that `name` suggests. No product photo is kept. */
 export function ProductDrawing({ name, height }: { name: string; height: number }) {
-  const hasSpace = useHasIllustrationSpace();
-  if (!hasSpace) return null;
   const container = CONTAINERS.find(({ pattern }) => pattern.test(name));
   return (
-    <View aria-hidden className="rounded-2xl bg-background">
-      <Svg width={height * 0.8} height={height} viewBox="10 0 80 100">
-        <ContainerOutline shape={container?.shape ?? 'bottle'} tint={container?.tint} />
-      </Svg>
-    </View>
+    <Decoration>
+      <View aria-hidden className="rounded-2xl bg-background">
+        <Svg width={height * 0.8} height={height} viewBox="10 0 80 100">
+          <ContainerOutline shape={container?.shape ?? 'bottle'} tint={container?.tint} />
+        </Svg>
+      </View>
+    </Decoration>
   );
 }

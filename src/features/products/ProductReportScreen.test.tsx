@@ -239,3 +239,11 @@ test('a name that was not found returns to the form', async () => {
 
   expect(screen.getByDisplayValue('Zinc & Clay 10%')).toBeOnTheScreen();
 });
+
+test('a single candidate is offered for confirmation', async () => {
+  const candidates = [{ name: 'Rose Cream', brand: null, fullName: 'Rose Cream' }];
+
+  await renderProducts(REPORT_URL, { report: { status: 'failed', checkedAt: null, candidates } });
+
+  expect(screen.getByRole('heading', { name: 'Is this the one?' })).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HighlightedFace } from '@/components/face/HighlightedFace';
-import { Badge, Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Badge, Decoration, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { ZONES } from '@/constants/skin';
 import { describeAreas } from '@/i18n/areas';
 
@@ -26,7 +26,9 @@ function Row({
 }: PropsWithChildren<RowText & { leading: ReactNode }>) {
   return (
     <View className="flex-row items-center gap-3 py-2.5">
-      <View className="w-9 items-center">{leading}</View>
+      <Decoration>
+        <View className="w-9 items-center">{leading}</View>
+      </Decoration>
       <View className="flex-1">
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textSecondary">

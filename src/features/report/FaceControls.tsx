@@ -7,7 +7,7 @@ import { METRICS, type Metric } from '@/constants/skin';
 import { useFontScale } from '@/hooks/useFontScale';
 
 /** Fits the longest metric name at a font scale of 1. */
-const MIN_CHIP_WIDTH = 86;
+const MIN_CHIP_WIDTH = 84;
 
 const FACE_VIEWS = ['map', 'photo'] as const;
 

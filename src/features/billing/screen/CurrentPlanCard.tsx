@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { EntitlementDetails } from '@/api/generated/api';
 import { StippledFace } from '@/components/face/StippledFace';
-import { Text } from '@/components/ui';
+import { Decoration, Text } from '@/components/ui';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { ThemeScope } from '@/state/theme';
 
@@ -28,7 +28,9 @@ export function CurrentPlanCard({ entitlement }: { entitlement: EntitlementDetai
               {formatPlanStatus(entitlement)}
             </Text>
           </View>
-          <StippledFace height={108} />
+          <Decoration>
+            <StippledFace height={108} />
+          </Decoration>
         </View>
       </ThemeScope>
     </View>

@@ -79,7 +79,7 @@ export function ReportRow({ report, onDelete }: ReportRowProps) {
             <Text variant="bodyStrong" numberOfLines={2}>
               {name}
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
               {report.brand ? `${report.brand} · ${date}` : date}
             </Text>
             <View className="mt-1.5 flex-row flex-wrap gap-1.5">

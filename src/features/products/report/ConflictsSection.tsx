@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { IngredientConflict } from '@/api/generated/api';
 import { LinkRow } from '@/components/connected';
-import { IconTile, RowGroup, Section, Text } from '@/components/ui';
+import { Decoration, IconTile, RowGroup, Section, Text } from '@/components/ui';
 
 import { describeSubject, groupFindings, joinIngredientNames } from './findings';
 
@@ -18,7 +18,9 @@ function ConflictRow({ conflict, names }: { conflict: IngredientConflict; names:
   const { kind, reason, url } = conflict;
   return (
     <View testID="product-conflict" className="flex-row gap-3 py-3.5">
-      <IconTile {...KIND_STYLES[kind]} />
+      <Decoration>
+        <IconTile {...KIND_STYLES[kind]} />
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <Text variant="overline" color={KIND_STYLES[kind].color}>
           {kind === 'skin_profile'

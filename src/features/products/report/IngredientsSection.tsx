@@ -5,10 +5,13 @@ import { View } from 'react-native';
 
 import type { IngredientDetail, ProductReport } from '@/api/generated/api';
 import { Badge, Button, Footnote, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { FLAG_COLORS, flagIngredients, type IngredientFlag } from './findings';
 import { canCorrectList } from './permissions';
 
+/** At a font scale of 1. With less, the badges move under the name. */
+const MIN_NAME_WIDTH = 120;
 const INITIAL_ROW_COUNT = 12;
 const ROW_BATCH_SIZE = 100;
 
@@ -21,6 +24,7 @@ interface IngredientRowProps {
 function IngredientRow({ ingredient, position, flag }: IngredientRowProps) {
   const { t } = useTranslation();
   const { name, roles, percentage, isActive, mayContain, isUncertain } = ingredient;
+  const minNameWidth = MIN_NAME_WIDTH * useFontScale();
   const notes = [
     percentage !== null && t('products.report.ingredients.percentage', { percentage }),
     isActive && t('products.report.ingredients.active'),
@@ -32,21 +36,26 @@ function IngredientRow({ ingredient, position, flag }: IngredientRowProps) {
       <Text variant="caption" color="textMuted" className="min-w-5">
         {position}
       </Text>
-      <View className="flex-1">
-        <Text>{name}</Text>
-        {notes.length > 0 && (
-          <Text variant="footnote" color="textMuted">
-            {notes.join(' · ')}
-          </Text>
-        )}
-      </View>
-      <View className="items-end gap-1">
-        {flag && (
-          <Badge color={FLAG_COLORS[flag]} label={t(`products.report.ingredients.flags.${flag}`)} />
-        )}
-        {isUncertain && (
-          <Badge color="warning" label={t('products.report.ingredients.uncertain')} />
-        )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="flex-1" style={{ minWidth: minNameWidth }}>
+          <Text>{name}</Text>
+          {notes.length > 0 && (
+            <Text variant="footnote" color="textMuted">
+              {notes.join(' · ')}
+            </Text>
+          )}
+        </View>
+        <View className="items-start gap-1">
+          {flag && (
+            <Badge
+              color={FLAG_COLORS[flag]}
+              label={t(`products.report.ingredients.flags.${flag}`)}
+            />
+          )}
+          {isUncertain && (
+            <Badge color="warning" label={t('products.report.ingredients.uncertain')} />
+          )}
+        </View>
       </View>
     </View>
   );

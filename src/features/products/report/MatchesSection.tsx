@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { IngredientMatch, ProductReport, Zone } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
-import { Card, Footnote, Section, Text } from '@/components/ui';
+import { Card, Decoration, Footnote, Section, Text } from '@/components/ui';
 import { ZONES } from '@/constants/skin';
 
 import { describeSubject, groupFindings, joinIngredientNames } from './findings';
@@ -19,7 +19,9 @@ interface ZoneMatchesCardProps {
 function ZoneMatchesCard({ title, zones, matches }: ZoneMatchesCardProps) {
   return (
     <Card className="flex-row gap-3">
-      <HighlightedFace zones={zones} tint="success" height={FACE_HEIGHT} />
+      <Decoration>
+        <HighlightedFace zones={zones} tint="success" height={FACE_HEIGHT} />
+      </Decoration>
       <View className="flex-1 gap-2">
         <Text variant="overline" color="success" className="-mb-1.5">
           {title}
@@ -52,7 +54,9 @@ export function MatchesSection({ report }: { report: ProductReport }) {
       ))}
       {zoneGroups.length === 0 && (
         <Card className="flex-row items-center gap-3">
-          <HighlightedFace zones={[]} tint="success" height={FACE_HEIGHT} />
+          <Decoration>
+            <HighlightedFace zones={[]} tint="success" height={FACE_HEIGHT} />
+          </Decoration>
           <Text color="textSecondary" className="flex-1">
             {t('products.report.noMatches')}
           </Text>

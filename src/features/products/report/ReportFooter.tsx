@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ProductReport } from '@/api/generated/api';
 import { SaveButton } from '@/components/connected';
-import { Button, Footnote } from '@/components/ui';
+import { Button, Disclaimer } from '@/components/ui';
 import { useAddToShelf, useIsOnShelf } from '@/features/shelf/useAddToShelf';
 
 import { getFullName } from '../productNames';
@@ -34,7 +34,7 @@ export function ReportFooter({ report }: { report: ProductReport }) {
           className="flex-1"
         />
       </View>
-      <Footnote text={t('products.report.disclaimer')} />
+      <Disclaimer text={t('products.report.disclaimer')} />
     </>
   );
 }

@@ -15,7 +15,7 @@ export function CandidatesView({ report }: { report: ProductReport }) {
     <>
       <View className="mb-1 gap-1">
         <Text role="heading" variant="heading">
-          {t('products.failure.candidatesTitle')}
+          {t('products.failure.candidatesTitle', { count: report.candidates.length })}
         </Text>
         <Text color="textSecondary">{t('products.failure.candidatesMessage')}</Text>
       </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ScanDay } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
-import { Icon, RowGroup, Sheet, Tag, Text, Touchable } from '@/components/ui';
+import { Decoration, Icon, RowGroup, Sheet, Tag, Text, Touchable } from '@/components/ui';
 import { METRICS, ZONES } from '@/constants/skin';
 
 import { ChangeLabel } from '../ChangeLabel';
@@ -27,7 +27,9 @@ function OptionRow({ label, series, scanDays, isSelected, onPress }: OptionRowPr
       onPress={() => onPress()}
       className="min-h-14 flex-row items-center gap-3 py-2"
     >
-      <HighlightedFace zones={[series.zone]} tint={series.metric} height={38} />
+      <Decoration>
+        <HighlightedFace zones={[series.zone]} tint={series.metric} height={38} />
+      </Decoration>
       <Text variant={isSelected ? 'bodyStrong' : 'body'} className="flex-1">
         {label}
       </Text>

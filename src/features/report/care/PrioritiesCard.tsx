@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import type { CarePlan, CareStep, Zone } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
-import { Banner, Button, Card, Icon, Sheet, Text, Touchable } from '@/components/ui';
+import { Banner, Button, Card, Decoration, Icon, Sheet, Text, Touchable } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import { ZONES } from '@/constants/skin';
 import { describeAreas } from '@/i18n/areas';
@@ -34,7 +34,9 @@ interface FaceLabelProps {
 function FaceLabel({ zones, tint, title, caption }: FaceLabelProps) {
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      <HighlightedFace zones={zones} tint={tint} height={48} />
+      <Decoration>
+        <HighlightedFace zones={zones} tint={tint} height={48} />
+      </Decoration>
       <View className="flex-1">
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textSecondary">

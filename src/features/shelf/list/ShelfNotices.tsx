@@ -22,7 +22,7 @@ interface NoticeRowProps {
   onPress: () => void;
 }
 
-/** A banner of at most two lines, so that three of them leave room for a product on any phone. */
+/** A compact banner, so that three of them leave room for a product on any phone. */
 function NoticeRow({ icon, color, title, detail, onPress }: NoticeRowProps) {
   const tint = useColors()[color];
   return (
@@ -36,7 +36,7 @@ function NoticeRow({ icon, color, title, detail, onPress }: NoticeRowProps) {
     >
       <Icon name={icon} size={18} color={color} />
       <View className="flex-1">
-        <Text variant="captionStrong" color={color} numberOfLines={1}>
+        <Text variant="captionStrong" color={color}>
           {title}
         </Text>
         <Text variant="footnote" color="textSecondary" numberOfLines={1}>
