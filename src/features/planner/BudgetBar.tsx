@@ -29,7 +29,7 @@ export function BudgetBadge({ plan }: { plan: PlanSummary }) {
 /** Has one segment for each product. A line marks the budget if the total exceeds it. */
 export function BudgetBar({ plan, height }: { plan: PlanSummary; height: number }) {
   const colors = useColors();
-  const { isOwned } = useOwnedProducts(plan);
+  const { isOwned, skipReasons } = useOwnedProducts(plan);
   const maxAmount = Math.max(plan.budget, plan.totalCost);
   const filledPercent = (100 * plan.totalCost) / maxAmount;
   const animatedPercent = useSharedValue(0);
@@ -46,7 +46,7 @@ export function BudgetBar({ plan, height }: { plan: PlanSummary; height: number 
           {plan.products.map(({ id, productType, estPrice }) => (
             <View
               key={id}
-              className={clsx(isOwned(id) && 'opacity-25')}
+              className={clsx((isOwned(id) || skipReasons.has(id)) && 'opacity-25')}
               style={{ flex: estPrice, backgroundColor: colors[PRODUCT_STYLES[productType].tint] }}
             />
           ))}

@@ -1,7 +1,13 @@
 import { t } from 'i18next';
 
-import type { Currency, PlanSummary, Suggestion } from '@/api/generated/api';
+import type { Currency, Suggestion } from '@/api/generated/api';
 import { formatMoney } from '@/i18n/format';
+
+interface Ownership {
+  neededCount: number;
+  ownedCount: number;
+  remainingCost: number;
+}
 
 /** Adds in whole cents, so that the result has no floating-point error. */
 export function sumAmounts(amounts: readonly number[]): number {
@@ -10,15 +16,13 @@ export function sumAmounts(amounts: readonly number[]): number {
 
 /** "You own 4 of 6 · $16 left to buy" */
 export function describeOwnership(
-  plan: PlanSummary,
-  ownedCount: number,
-  remainingCost: number,
+  { neededCount, ownedCount, remainingCost }: Ownership,
+  currency: Currency,
 ): string {
-  const count = plan.products.length;
-  const amount = formatMoney(remainingCost, plan.currency);
-  if (ownedCount === count) return t('planner.budget.ownsAll');
-  if (ownedCount === 0) return t('planner.budget.ownsNone', { count, amount });
-  return t('planner.budget.ownsSome', { ownedCount, totalCount: count, amount });
+  const amount = formatMoney(remainingCost, currency);
+  if (ownedCount === 0) return t('planner.budget.ownsNone', { count: neededCount, amount });
+  if (ownedCount === neededCount) return t('planner.budget.ownsAll');
+  return t('planner.budget.ownsSome', { ownedCount, totalCount: neededCount, amount });
 }
 
 export function formatPrice(

@@ -24,7 +24,7 @@ export function isBasic({ productType }: Pick<PlanProduct, 'productType'>): bool
   return BASIC_TYPES.includes(productType);
 }
 
-export function isLinked(item: ShelfItem, planId: string, productId: string): boolean {
+function isLinked(item: ShelfItem, planId: string, productId: string): boolean {
   return item.planLinks.some((link) => link.planId === planId && link.productId === productId);
 }
 
@@ -56,6 +56,19 @@ export function isEquivalent(item: ShelfItem, product: PlanProduct): boolean {
   // A keyword such as "hyaluronate" is in many ingredient lists, so it needs the exact type.
   if (item.productType === product.productType && hasKeyword(item, product)) return true;
   return listFamilyIds(item.activeIngredients).some((familyId) => familyId === product.familyId);
+}
+
+/** Returns the paused item that is `product` itself or, for a treatment, has its active ingredient. */
+export function findPausedItem(
+  plan: PlanProducts,
+  product: PlanProduct,
+  items: readonly ShelfItem[],
+): ShelfItem | undefined {
+  return items.find(
+    (item) =>
+      !isActive(item) &&
+      (isLinked(item, plan.id, product.id) || (!isBasic(product) && isEquivalent(item, product))),
+  );
 }
 
 /**

@@ -1,7 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
-import type { PlanSummary } from '@/api/generated/api';
+import {
+  useGetProfileQuery,
+  type Plan,
+  type PlanSummary,
+  type UserProfile,
+} from '@/api/generated/api';
 import { selectShelfItems } from '@/features/shelf/shelfSlice';
 import type { ShelfItem } from '@/features/shelf/types';
 import { useToday } from '@/hooks/clock';
@@ -14,29 +19,49 @@ import {
 } from './ownedStepsSlice';
 import { sumAmounts } from './prices';
 import { findCoveringItems } from './shelfCoverage';
+import { findSkipReasons } from './skippedSteps';
 
 /** Every row of a plan calls the hook, and they share one result. */
-const getCoveringItems = weakMapMemoize(
-  (plan: PlanSummary, items: readonly ShelfItem[], todayMs: number) =>
-    findCoveringItems(plan, items, new Date(todayMs)),
+const matchPlan = weakMapMemoize(
+  (
+    plan: Plan | PlanSummary,
+    items: readonly ShelfItem[],
+    profile: UserProfile | undefined,
+    todayMs: number,
+  ) => {
+    const coveringItems = findCoveringItems(plan, items, new Date(todayMs));
+    const skipReasons =
+      'steps' in plan
+        ? findSkipReasons(plan, items, coveringItems, profile)
+        : new Map<string, string>();
+    return { coveringItems, skipReasons };
+  },
 );
 
-/** A product is owned if a shelf item covers it or the user has ticked it. */
-export function useOwnedProducts(plan: PlanSummary) {
+/**
+ * A product is owned if a shelf item covers it or the user has ticked it. A skipped product counts
+ * as neither owned nor missing. A summary has no steps, so it skips none.
+ */
+export function useOwnedProducts(plan: Plan | PlanSummary) {
   const dispatch = useAppDispatch();
   const { id: planId, products, budget } = plan;
   const tickedIds = useSelector((state: OwnedStepsRootState) =>
     selectOwnedProductIds(state, planId),
   );
-  const coveringItems = getCoveringItems(plan, useSelector(selectShelfItems), useToday().getTime());
+  const items = useSelector(selectShelfItems);
+  const { data: profile } = useGetProfileQuery();
+  const { coveringItems, skipReasons } = matchPlan(plan, items, profile, useToday().getTime());
   const isOwned = (productId: string) =>
     coveringItems.has(productId) || tickedIds.includes(productId);
-  const missingProducts = products.filter(({ id }) => !isOwned(id));
+  const neededProducts = products.filter(({ id }) => !skipReasons.has(id));
+  const missingProducts = neededProducts.filter(({ id }) => !isOwned(id));
   const remainingCost = sumAmounts(missingProducts.map(({ estPrice }) => estPrice));
   return {
     coveringItems,
+    skipReasons,
     isOwned,
-    ownedCount: products.length - missingProducts.length,
+    neededCount: neededProducts.length,
+    ownedCount: neededProducts.length - missingProducts.length,
     remainingCost,
     remainingOverBudget: Math.max(sumAmounts([remainingCost, -budget]), 0),
     toggleOwnership: (productId: string) => dispatch(ownershipToggled({ planId, productId })),

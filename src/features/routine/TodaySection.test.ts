@@ -45,6 +45,14 @@ const mockProfile = (profile: Partial<UserProfile>) => ({
 
 const getCard = () => screen.getByTestId('routine-card');
 
+test("an item's screen repeats the warning of its step", async () => {
+  const responses = mockProfile({ avoidIngredients: ['Retinoids'] });
+
+  await renderWithShelf([serum], `/shelf-item/${serum.id}`, { responses });
+
+  expect(screen.getByText('Check first: you avoid Retinoids')).toBeOnTheScreen();
+});
+
 describe('with the shelf', () => {
   test('the steps are in order of application, each with its area', async () => {
     await renderWithShelf([cream, serum]);
@@ -225,6 +233,12 @@ describe('with a followed plan', () => {
     await pressControl(/Morning/, 'radio');
 
     expect(screen.getByTestId('routine-step')).toHaveTextContent(/A different cleanser/);
+  });
+
+  test('the shelf products that the plan does not use are counted', async () => {
+    await followPlan([serum, toner]);
+
+    expect(screen.getByText(/^It doesn't use 1 product on your shelf/)).toBeOnTheScreen();
   });
 
   test('the plan cannot be unsaved', async () => {

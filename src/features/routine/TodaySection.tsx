@@ -52,15 +52,18 @@ function ShelfAdvice({ slot, avoidTerms }: { slot: RoutineSlot; avoidTerms: read
   );
 }
 
-function FollowedPlanRow({ plan }: { plan: FollowedPlan }) {
+function FollowedPlanRow({ plan, steps }: { plan: FollowedPlan; steps: Routine['steps'] }) {
   const { t } = useTranslation();
+  const { am, pm } = useSelector(selectRoutines);
+  const usedItemIds = [...steps.am, ...steps.pm].map(({ item }) => item?.id);
+  const unusedItems = new Set([...am, ...pm].filter(({ id }) => !usedItemIds.includes(id)));
   // The response updates the device's copy, and a 404 deletes it.
   useGetPlanQuery({ planId: plan.id });
   return (
     <ListRow
       icon="list-outline"
       label={t('routine.following', { name: t(`planner.kinds.${plan.kind}.label`) })}
-      description={t('routine.followingDetail')}
+      description={t('routine.followingDetail', { count: unusedItems.size })}
       onPress={() => router.navigate(`/plan/${plan.id}`)}
     />
   );
@@ -108,7 +111,7 @@ function RoutineWeek({ routine }: { routine: Routine }) {
         <ShelfAdvice slot={time.slot} avoidTerms={routine.avoidTerms} />
       )}
       <RowGroup>
-        {followedPlan && <FollowedPlanRow plan={followedPlan} />}
+        {followedPlan && <FollowedPlanRow plan={followedPlan} steps={routine.steps} />}
         <RoutineReminderRow />
       </RowGroup>
     </>

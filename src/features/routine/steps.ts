@@ -3,20 +3,17 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
-import type { PlanProduct, PlanStep, ProductType, UserProfile, Zone } from '@/api/generated/api';
+import type { PlanStep, ProductType, UserProfile, Zone } from '@/api/generated/api';
 import { ZONES } from '@/constants/skin';
 import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
-import { findExclusionReason, getStepIngredients } from '@/features/planner/profileChanges';
 import {
   findCoveringItems,
+  findPausedItem,
   hasOtherIrritant,
-  isBasic,
-  isEquivalent,
-  isLinked,
 } from '@/features/planner/shelfCoverage';
+import { findSkipReasons, getStepIngredients } from '@/features/planner/skippedSteps';
 import type { IngredientLists } from '@/features/shelf/avoidedIngredients';
 import { formatIsoDate } from '@/features/shelf/expiry';
-import { isActive } from '@/features/shelf/shelfSlice';
 import type { Routines, Schedule, ShelfItem } from '@/features/shelf/types';
 
 import type { FollowedPlan } from './routineSlice';
@@ -59,19 +56,6 @@ function createSchedule({ weekdays, intro }: PlanStep, startedAt: string): Sched
   return { weekdays, intro: intro && { weekdays: intro.weekdays, endsAt } };
 }
 
-/** Returns the paused item that is `product` itself or, for a treatment, has its active ingredient. */
-function findPausedItem(
-  plan: FollowedPlan,
-  product: PlanProduct,
-  items: readonly ShelfItem[],
-): ShelfItem | undefined {
-  return items.find(
-    (item) =>
-      !isActive(item) &&
-      (isLinked(item, plan.id, product.id) || (!isBasic(product) && isEquivalent(item, product))),
-  );
-}
-
 /**
  * Keeps the plan's order, zones and weekdays, and names the shelf items that cover its products.
  * Omits a treatment that is paused or that `profile` rules out. A paused basic keeps its step, so
@@ -84,6 +68,7 @@ export function buildPlanRoutine(
   today: Date,
 ): RoutineContents {
   const coveringItems = findCoveringItems(plan, items, today);
+  const skipReasons = findSkipReasons(plan, items, coveringItems, profile);
   const steps: RoutineContents['steps'] = { am: [], pm: [] };
   const omissions = new Set<string>();
 
@@ -95,17 +80,14 @@ export function buildPlanRoutine(
     const addStep = (stepProduct: StepProduct) =>
       steps[step.slot].push({ id, productType, zones: step.zones, schedule, ...stepProduct });
     const item = coveringItems.get(id);
-    const pausedItem = item ? undefined : findPausedItem(plan, product, items);
-    const reason = pausedItem
-      ? t('planner.exclusions.paused', { name: pausedItem.name })
-      : findExclusionReason(plan, step, profile);
+    const reason = skipReasons.get(id);
 
-    if (pausedItem && isBasic(product)) {
+    if (reason) {
+      omissions.add(t('routine.omissions.item', { name, reason }));
+    } else if (!item && findPausedItem(plan, product, items)) {
       const typeName = t(`planner.productTypes.${productType}`).toLowerCase();
       const replacementName = t('routine.step.replacement', { productType: typeName });
       addStep({ name: replacementName, activeIngredients: [], ingredientNames: [] });
-    } else if (reason) {
-      omissions.add(t('routine.omissions.item', { name, reason }));
     } else if (item && !hasOtherIrritant(item, product)) {
       addStep(getItemProduct(item));
     } else {

@@ -83,11 +83,12 @@ export const planner = {
     ownsNone_one: '{{count}} product · {{amount}} left to buy',
     ownsNone_other: '{{count}} products · {{amount}} left to buy',
     ownsSome: 'You own {{ownedCount}} of {{totalCount}} · {{amount}} left to buy',
-    ownsAll: 'You own everything in this plan',
+    ownsAll: 'You own everything you need',
     remaining: 'Left to buy',
   },
   exclusions: {
     step: 'Skip this step, because {{reason}}.',
+    product: 'No need to buy, because {{reason}}.',
     avoided: 'you avoid {{term}}',
     sensitiveSkin: 'your skin is sensitive',
     drySkin: 'your skin is dry',

@@ -51,7 +51,9 @@ export const routine = {
   },
   suggestionTitle: 'Give {{name}} some days off?',
   following: 'Following: {{name}}',
-  followingDetail: 'See the plan, or go back to your shelf',
+  followingDetail_zero: 'See the plan, or go back to your shelf',
+  followingDetail_one: "It doesn't use 1 product on your shelf",
+  followingDetail_other: "It doesn't use {{count}} products on your shelf",
   follow: {
     message:
       'Get these steps day by day in the Routine tab, with a slow start for strong products.',

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { api, type PlanSummary } from '@/api/generated/api';
+import { useGetPlanQuery, type PlanSummary } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import { Badge, Card, Text, Touchable } from '@/components/ui';
 import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
@@ -20,7 +19,7 @@ import { useOwnedProducts } from '../useOwnedProducts';
 
 function PlanPreview({ plan }: { plan: PlanSummary }) {
   const { t } = useTranslation();
-  const { ownedCount, remainingCost } = useOwnedProducts(plan);
+  const ownership = useOwnedProducts(plan);
   const isFollowed = useSelector(selectFollowedPlan)?.id === plan.id;
   if (isUnfinished(plan)) {
     return (
@@ -46,7 +45,7 @@ function PlanPreview({ plan }: { plan: PlanSummary }) {
       <ProductLineup productTypes={plan.products.map((item) => item.productType)} height={72} />
       <BudgetBar plan={plan} height={6} />
       <Text variant="captionStrong" color="textSecondary">
-        {describeOwnership(plan, ownedCount, remainingCost)}
+        {describeOwnership(ownership, plan.currency)}
       </Text>
       <View className="flex-row flex-wrap gap-1.5">
         {isFollowed && (
@@ -61,15 +60,15 @@ function PlanPreview({ plan }: { plan: PlanSummary }) {
 
 export function PlanCard({ plan }: { plan: PlanSummary }) {
   const { t } = useTranslation();
-  const prefetchPlan = api.usePrefetch('getPlan', { force: true });
   const name = t(`planner.kinds.${plan.kind}.label`);
   const date = formatRelativeDate(plan.createdAt);
   useAllowanceRefetch(!isUnfinished(plan) && plan.products.length === 0);
 
-  // Puts the full plan in the response cache, so that it can be opened offline.
-  useEffect(() => {
-    if (plan.status === 'ready') prefetchPlan({ planId: plan.id });
-  }, [prefetchPlan, plan.id, plan.status]);
+  // Only the full plan shows which steps are skipped. Loading it also stores it for offline use.
+  const { data: fullPlan } = useGetPlanQuery(
+    { planId: plan.id },
+    { skip: plan.status !== 'ready', refetchOnMountOrArgChange: true },
+  );
 
   return (
     <Card hasPadding={false}>
@@ -84,7 +83,7 @@ export function PlanCard({ plan }: { plan: PlanSummary }) {
             {`${t(`planner.slots.${plan.slots}`)} · ${date}`}
           </Text>
         </View>
-        <PlanPreview plan={plan} />
+        <PlanPreview plan={fullPlan?.status === 'ready' ? fullPlan : plan} />
       </Touchable>
       <View className="absolute right-1.5 top-2">
         <DeletePlanButton

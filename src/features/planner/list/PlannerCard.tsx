@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Text, type ButtonProps } from '@/components/ui';
+import { Button, Card, Decoration, Text, type ButtonProps } from '@/components/ui';
 import { AllowanceBadge } from '@/features/billing/AllowanceBadge';
 import { useQuotaGate } from '@/features/billing/useQuotaGate';
 import { useIsOnline } from '@/state/device';
@@ -33,7 +33,9 @@ export function PlannerCard() {
           <Text variant="heading">{t('planner.list.pitch')}</Text>
           <AllowanceBadge resource="plan" />
         </View>
-        <RoutineIllustration size={96} />
+        <Decoration>
+          <RoutineIllustration size={96} />
+        </Decoration>
       </View>
       <CreatePlanButton />
     </Card>

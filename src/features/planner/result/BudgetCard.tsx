@@ -13,7 +13,8 @@ import { useOwnedProducts } from '../useOwnedProducts';
 export function BudgetCard({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const hasEstimates = plan.products.some(({ isEstimate }) => isEstimate);
-  const { ownedCount, remainingCost, remainingOverBudget } = useOwnedProducts(plan);
+  const ownership = useOwnedProducts(plan);
+  const needsEverything = ownership.ownedCount === 0 && ownership.skipReasons.size === 0;
   const date = formatDate(plan.createdAt);
   return (
     <Card className="gap-2">
@@ -22,7 +23,7 @@ export function BudgetCard({ plan }: { plan: Plan }) {
         <Text variant="overline" color="textMuted">
           {t(`planner.budget.${hasEstimates ? 'estimatedTotal' : 'total'}`)}
         </Text>
-        {ownedCount === 0 && <BudgetBadge plan={plan} />}
+        {needsEverything && <BudgetBadge plan={plan} />}
       </View>
       <View accessible className="-mt-1 flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="title" testID="plan-total">
@@ -33,15 +34,15 @@ export function BudgetCard({ plan }: { plan: Plan }) {
         </Text>
       </View>
       <BudgetBar plan={plan} height={10} />
-      {ownedCount > 0 && (
+      {!needsEverything && (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="captionStrong" color="textSecondary" className="shrink">
-            {describeOwnership(plan, ownedCount, remainingCost)}
+            {describeOwnership(ownership, plan.currency)}
           </Text>
           <BudgetBadge plan={plan} />
         </View>
       )}
-      {remainingOverBudget > 0 && (
+      {ownership.remainingOverBudget > 0 && (
         <Text variant="caption" color="warning">
           {t('planner.budget.overMessage')}
           {plan.productTypes.length > 1 && ` ${t('planner.budget.fewerTypes')}`}

@@ -5,7 +5,7 @@ import { LinkRow } from '@/components/connected';
 import { Banner, RowGroup, Section, TipsCard, type IconName } from '@/components/ui';
 import { formatMoney } from '@/i18n/format';
 
-import { listAddedAvoidTerms } from '../profileChanges';
+import { listAddedAvoidTerms } from '../skippedSteps';
 
 const NOTE_ICONS: Record<NoteKind, IconName> = {
   moisturizer: 'water-outline',
@@ -82,7 +82,8 @@ export function ExcludedProducts({ plan }: { plan: Plan }) {
 
 export function LabelReminder({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
-  const terms = plan.appliedAvoidTerms.join(', ');
+  const addedTerms = listAddedAvoidTerms(plan, useGetProfileQuery().data);
+  const terms = [...plan.appliedAvoidTerms, ...addedTerms].join(', ');
   return (
     <Banner
       icon="eye-outline"

@@ -243,3 +243,49 @@ test('a budget note gives the budget that leaves nothing out', async () => {
     screen.getByText('It left out retinol. A budget of $46 would cover it all.'),
   ).toBeOnTheScreen();
 });
+
+describe('a treatment that the avoid list now rules out', () => {
+  const responses = { 'GET /profile': { data: { avoidIngredients: ['Retinol'] } } };
+
+  it('is not left to buy', async () => {
+    await renderPlanner('/plan/1', { responses });
+
+    expect(screen.getByTestId('remaining-cost')).toHaveTextContent(/\$5\.10$/);
+  });
+
+  it('is among the terms to look for on a label', async () => {
+    await renderPlanner('/plan/1', { responses, plan: { appliedAvoidTerms: ['fragrance'] } });
+
+    expect(screen.getByText(/Look out for: fragrance, Retinol\./)).toBeOnTheScreen();
+  });
+
+  it('has no instruction', async () => {
+    await renderPlanner('/plan/1', { responses });
+
+    await pressControl(/Evening/, 'radio');
+
+    expect(screen.getByTestId('plan-step')).not.toHaveTextContent(/Apply a thin layer/);
+  });
+
+  it('cannot be ticked on the shopping list', async () => {
+    await renderPlanner('/plan/1', { responses });
+
+    expect(screen.getByText('No need to buy, because you avoid Retinol.')).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox', { name: /Retinol serum/ })).toBeNull();
+  });
+
+  it("is not counted on the plan's card", async () => {
+    await renderPlanner('/routine', { responses });
+
+    expect(await screen.findByText('1 product · $5.10 left to buy')).toBeOnTheScreen();
+  });
+});
+
+test('a treatment that the user paused is not left to buy', async () => {
+  const { store } = await renderPlanner('/plan/1');
+  const item = buildShelfItem('item-1', { activeIngredients: ['Retinol'], pausedAt: '2027-01-09' });
+
+  await flushUpdates(() => store.dispatch(shelfActions.itemSaved({ item, placement: 'pm' })));
+
+  expect(screen.getByTestId('remaining-cost')).toHaveTextContent(/\$5\.10$/);
+});

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Plan, PlanProduct } from '@/api/generated/api';
 import { PRODUCT_STYLES } from '@/components/product/productTypes';
-import { Footnote, RowGroup, Section, Text } from '@/components/ui';
+import { Footnote, ListRow, RowGroup, Section, Text } from '@/components/ui';
 import { useColors } from '@/state/theme';
 
 import { formatPrice } from '../prices';
@@ -24,7 +24,9 @@ function ProductCaution({ plan, productId }: { plan: Plan; productId: string }) 
 export function ShoppingList({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { coveringItems } = useOwnedProducts(plan);
+  const { coveringItems, skipReasons } = useOwnedProducts(plan);
+  const neededProducts = plan.products.filter(({ id }) => !skipReasons.has(id));
+  const skippedProducts = plan.products.filter(({ id }) => skipReasons.has(id));
 
   function describeProduct(product: PlanProduct): string {
     const shelfItem = coveringItems.get(product.id);
@@ -38,7 +40,7 @@ export function ShoppingList({ plan }: { plan: Plan }) {
       trailing={<Footnote text={t('planner.plan.shoppingHint')} />}
     >
       <RowGroup>
-        {plan.products.map((product) => (
+        {neededProducts.map((product) => (
           <OwnershipCheckbox
             key={product.id}
             plan={plan}
@@ -57,6 +59,14 @@ export function ShoppingList({ plan }: { plan: Plan }) {
               style={{ backgroundColor: colors[PRODUCT_STYLES[product.productType].tint] }}
             />
           </OwnershipCheckbox>
+        ))}
+        {skippedProducts.map(({ id, name }) => (
+          <ListRow
+            key={id}
+            icon="ban-outline"
+            label={name}
+            description={t('planner.exclusions.product', { reason: skipReasons.get(id)! })}
+          />
         ))}
       </RowGroup>
       {plan.products.some(({ isEstimate }) => isEstimate) && (

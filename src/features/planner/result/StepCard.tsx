@@ -1,53 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useGetProfileQuery, type Plan, type PlanStep } from '@/api/generated/api';
+import type { Plan, PlanStep, Suggestion } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { PRODUCT_STYLES } from '@/components/product/productTypes';
-import { Badge, Banner, Card, Text } from '@/components/ui';
+import { Badge, Banner, Card, Decoration, Text } from '@/components/ui';
 import { formatWeekdays } from '@/features/shelf/schedule/scheduleDisplay';
 import { describeAreas } from '@/i18n/areas';
 
 import { formatPrice } from '../prices';
-import { findExclusionReason } from '../profileChanges';
+import { useOwnedProducts } from '../useOwnedProducts';
 import { ComparisonButton } from './ComparisonButton';
 import { StepActions } from './StepActions';
 
-export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
-  const { t } = useTranslation();
-  const reason = findExclusionReason(plan, step, useGetProfileQuery().data);
-  const [suggestion] = step.suggestions;
-  if (!suggestion) return null;
-  const price = formatPrice(suggestion, plan.currency);
-  const areas = describeAreas(step.zones);
+interface StepProps {
+  plan: Plan;
+  step: PlanStep;
+}
 
+function StepDetails({ plan, step, suggestion }: StepProps & { suggestion: Suggestion }) {
+  const { t } = useTranslation();
+  const areas = describeAreas(step.zones);
   return (
-    <Card testID="plan-step" hasPadding={false} className="gap-3 px-4 pt-4">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-0.5">
-          <Text variant="overline" color="textMuted">
-            {t(`planner.productTypes.${step.productType}`)}
-          </Text>
-          <Text role="heading" variant="subheading">
-            {suggestion.name}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {suggestion.isEstimate ? `${t('planner.step.lookFor')} · ${price}` : price}
-          </Text>
-        </View>
-        <HighlightedFace
-          zones={step.zones}
-          tint={PRODUCT_STYLES[step.productType].tint}
-          height={84}
-        />
-      </View>
-      {reason !== undefined && (
-        <Banner
-          tone="warning"
-          icon="ban-outline"
-          message={t('planner.exclusions.step', { reason })}
-        />
-      )}
+    <>
       <View className="flex-row flex-wrap gap-1.5">
         <Badge color="primary" icon="locate-outline" label={t('planner.step.areas', { areas })} />
         <Badge color="primary" icon="calendar-outline" label={formatWeekdays(step.weekdays)} />
@@ -71,6 +46,50 @@ export function StepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
         <ComparisonButton plan={plan} step={step} selectedSuggestion={suggestion} />
       )}
       <StepActions plan={plan} step={step} suggestion={suggestion} />
+    </>
+  );
+}
+
+export function StepCard({ plan, step }: StepProps) {
+  const { t } = useTranslation();
+  const reason = useOwnedProducts(plan).skipReasons.get(step.productId);
+  const [suggestion] = step.suggestions;
+  if (!suggestion) return null;
+  const price = formatPrice(suggestion, plan.currency);
+
+  return (
+    <Card testID="plan-step" hasPadding={false} className="gap-3 px-4 pt-4">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text variant="overline" color="textMuted">
+            {t(`planner.productTypes.${step.productType}`)}
+          </Text>
+          <Text role="heading" variant="subheading">
+            {suggestion.name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {suggestion.isEstimate ? `${t('planner.step.lookFor')} · ${price}` : price}
+          </Text>
+        </View>
+        <Decoration>
+          <HighlightedFace
+            zones={step.zones}
+            tint={PRODUCT_STYLES[step.productType].tint}
+            height={84}
+          />
+        </Decoration>
+      </View>
+      {reason === undefined ? (
+        <StepDetails plan={plan} step={step} suggestion={suggestion} />
+      ) : (
+        <View className="pb-4">
+          <Banner
+            tone="warning"
+            icon="ban-outline"
+            message={t('planner.exclusions.step', { reason })}
+          />
+        </View>
+      )}
     </Card>
   );
 }

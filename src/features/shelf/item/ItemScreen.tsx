@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useGetProfileQuery } from '@/api/generated/api';
 import {
   Banner,
   Card,
@@ -19,6 +20,7 @@ import { useToday } from '@/hooks/clock';
 import { formatShortDate } from '@/i18n/format';
 import { useAppDispatch } from '@/state/thunks';
 
+import { findAvoidedTerm } from '../avoidedIngredients';
 import { getExpiry } from '../expiry';
 import { openShelfItemForm } from '../navigation';
 import { ActiveIngredientList } from './ActiveIngredientList';
@@ -40,6 +42,7 @@ export function ItemScreen() {
   const today = useToday();
   const { item, placement } = useRouteItem();
   const { am: morningTips, pm: eveningTips } = useSelector(selectTipsBySlot);
+  const { data: profile } = useGetProfileQuery();
   const [isClosing, setIsClosing] = useState(false);
   const [isSuspectsSheetOpen, setIsSuspectsSheetOpen] = useState(false);
   // After a deletion, the closing transition must not show the not-found message.
@@ -47,6 +50,7 @@ export function ItemScreen() {
 
   const { productReportId } = item;
   const expiry = getExpiry(item, today);
+  const avoidedTerm = findAvoidedTerm(item, profile?.avoidIngredients ?? []);
   const tips = [...morningTips, ...eveningTips].filter((tip) => isItemInTip(tip, item));
   const editButton = (
     <IconButton
@@ -66,6 +70,9 @@ export function ItemScreen() {
           message={t('shelf.pause.bannerMessage')}
           action={{ label: t('shelf.pause.resume'), onPress: () => dispatch(resumeItem(item)) }}
         />
+      )}
+      {avoidedTerm !== undefined && (
+        <Banner tone="warning" title={t('routine.step.avoided', { term: avoidedTerm })} />
       )}
       <SinceYouStartedCard item={item} />
       <FreshnessCard item={item} expiry={expiry} />
