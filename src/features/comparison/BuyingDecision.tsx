@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProductReport } from '@/api/generated/api';
-import { Icon, IconTile, ListRow, RowGroup, Section, Text, Touchable } from '@/components/ui';
+import {
+  Decoration,
+  Icon,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Section,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { openShelfItem } from '@/features/shelf/navigation';
 
 import type { ComparedProduct } from './recommendation';
@@ -13,6 +22,7 @@ import { useComparedProduct } from './useComparedProduct';
 const OVERLAP_STYLES = {
   clash: { icon: 'flash-outline', color: 'danger' },
   doubled: { icon: 'copy-outline', color: 'warning' },
+  planned: { icon: 'calendar-outline', color: 'primary' },
 } as const;
 
 const STATUS_ICONS = {
@@ -28,13 +38,16 @@ function OverlapRow({
 }) {
   const { t } = useTranslation();
   const style = OVERLAP_STYLES[kind];
-  const isSameIngredient = ingredient.toLowerCase() === shelfIngredient.toLowerCase();
+  const isSameIngredient =
+    kind === 'doubled' && ingredient.toLowerCase() === shelfIngredient.toLowerCase();
   const openItem = () => (item.id ? openShelfItem(item.id) : router.dismissTo('/routine'));
   return (
     <Touchable onPress={openItem} className="flex-row items-center gap-3 py-3">
-      <View className="self-start">
-        <IconTile {...style} />
-      </View>
+      <Decoration>
+        <View className="self-start">
+          <IconTile {...style} />
+        </View>
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <Text variant="overline" color={style.color}>
           {t(`comparison.shelf.kinds.${kind}`)}

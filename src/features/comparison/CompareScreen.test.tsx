@@ -67,6 +67,12 @@ describe('With your shelf', () => {
     expect(screen.getByText(/^Its retinol already does the job of the retinal/)).toBeOnTheScreen();
   });
 
+  it('does not call a product a double of an expired item', async () => {
+    await openReport({ ingredients: ['Retinol'] }, { openedAt: '2020-01-01', paoMonths: 6 });
+
+    expect(screen.getByText('No clash, nothing doubled')).toBeOnTheScreen();
+  });
+
   it('names a clash with a step of the followed plan', async () => {
     const { store } = await openReport(
       { ingredients: ['Glycolic Acid'] },
@@ -77,6 +83,17 @@ describe('With your shelf', () => {
     await flushUpdates(() => store.dispatch(routineSlice.actions.followedPlanChanged(plan)));
 
     expect(screen.getByRole('button', { name: /Retinol serum/ })).toBeOnTheScreen();
+  });
+
+  it('does not call a product a double of a plan step that is still to buy', async () => {
+    const { store } = await openReport({ ingredients: ['Retinol'] }, { activeIngredients: [] });
+    const plan = copyPlan(buildPlan(), '2027-01-01');
+
+    await flushUpdates(() => store.dispatch(routineSlice.actions.followedPlanChanged(plan)));
+
+    expect(screen.getByRole('button', { name: /Retinol serum/ })).toHaveTextContent(
+      /Matches your plan/,
+    );
   });
 
   it.each([

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useGetProductReportQuery, type ProductReport } from '@/api/generated/api';
 import { ErrorState, OfflineBanner } from '@/components/connected';
-import { Footnote, LoadingState, Screen, StackHeader, Text } from '@/components/ui';
+import { Disclaimer, LoadingState, Screen, StackHeader, Text } from '@/components/ui';
 
 import { ComparisonTable } from './ComparisonTable';
 import { describeRecommendation } from './comparisonText';
@@ -49,7 +49,7 @@ export function CompareScreen() {
   return (
     <Screen
       header={<StackHeader title={t('comparison.title')} />}
-      footer={<Footnote text={t('products.report.disclaimer')} />}
+      footer={<Disclaimer text={t('products.report.disclaimer')} />}
     >
       {renderContent()}
     </Screen>

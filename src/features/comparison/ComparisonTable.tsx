@@ -54,7 +54,7 @@ function ColumnHeader({ report, isWinner }: { report: ProductReport; isWinner: b
           {name}
         </Text>
         {report.brand !== null && (
-          <Text variant="caption" color="textMuted" numberOfLines={1} className="max-w-full">
+          <Text variant="caption" color="textMuted" numberOfLines={2} className="max-w-full">
             {report.brand}
           </Text>
         )}

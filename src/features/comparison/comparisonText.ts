@@ -29,6 +29,7 @@ export interface ComparisonRow {
 
 const MAX_NAME_COUNT = 3;
 const AREA_ZONES: Zone[][] = [['forehead', 'nose'], ['left_cheek', 'right_cheek'], ['chin']];
+const OVERLAP_TONES = { clash: 'bad', doubled: 'caution', planned: 'neutral' } as const;
 const SAFETY_TONES = {
   found: 'bad',
   possibly_related: 'caution',
@@ -102,7 +103,7 @@ function describeShelf(product: ComparedProduct): CellLine[] {
   if (!overlaps) return [{ tone: 'neutral', text: t('comparison.cells.emptyShelf') }];
   if (overlaps.length === 0) return [describeAbsence(product, t('comparison.cells.noClash'))];
   const lines = overlaps.map(({ kind, ingredient, shelfIngredient }): CellLine => ({
-    tone: kind === 'clash' ? 'bad' : 'caution',
+    tone: OVERLAP_TONES[kind],
     text: t(`comparison.cells.${kind}`, {
       ingredient,
       shelfIngredient: formatWithinSentence(shelfIngredient),

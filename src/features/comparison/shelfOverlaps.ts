@@ -10,10 +10,12 @@ import type { ShelfItem } from '@/features/shelf/types';
 export interface UsedProduct extends Pick<ShelfItem, 'name' | 'productType' | 'activeIngredients'> {
   /** The shelf item's id, or null for a step of the followed plan that is not on the shelf. */
   id: string | null;
+  isExpired?: boolean;
 }
 
 export interface ShelfOverlap {
-  kind: 'clash' | 'doubled';
+  /** `planned` shares an active ingredient with a plan step, which the product could fill. */
+  kind: 'clash' | 'doubled' | 'planned';
   item: UsedProduct;
   /** The active ingredient of the reported product. */
   ingredient: string;
@@ -36,7 +38,8 @@ function findItemDoubles(actives: string[], item: UsedProduct): ShelfOverlap[] {
     const isMember = (active: string) => findActiveFamilies(active).includes(family);
     const shelfIngredient = item.activeIngredients.find(isMember);
     if (!shelfIngredient) return [];
-    return { kind: 'doubled', item, ingredient: actives.find(isMember)!, shelfIngredient };
+    const kind = item.id === null ? 'planned' : 'doubled';
+    return { kind, item, ingredient: actives.find(isMember)!, shelfIngredient };
   });
 }
 
@@ -48,7 +51,10 @@ export function findShelfOverlaps(
   const actives = findActiveIngredients(report.ingredients);
   // A cleanser is rinsed off, so it doubles only another cleanser.
   const isCleanser = inferProductType(report.productName ?? '') === 'cleanser';
-  const comparableItems = items.filter((item) => (item.productType === 'cleanser') === isCleanser);
+  // An expired item is due for replacement, so nothing doubles it.
+  const comparableItems = items.filter(
+    (item) => !item.isExpired && (item.productType === 'cleanser') === isCleanser,
+  );
   return [
     ...items.flatMap((item) => findItemClashes(actives, item)),
     ...comparableItems.flatMap((item) => findItemDoubles(actives, item)),

@@ -6,7 +6,8 @@ export const comparison = {
       'Its {{shelfIngredient}} and the {{ingredient}} in this one are best used at different times.',
     doubled: 'Its {{shelfIngredient}} already does the job of the {{ingredient}} in this one.',
     doubledSame: 'It already gives you {{shelfIngredient}}. One of the two is usually enough.',
-    kinds: { clash: 'Clashes with', doubled: 'Doubles up with' },
+    planned: "This step calls for {{shelfIngredient}}, so you won't need both.",
+    kinds: { clash: 'Clashes with', doubled: 'Doubles up with', planned: 'Matches your plan' },
     clear: {
       label: 'No clash, nothing doubled',
       description: 'Checked against the active ingredients that you use.',
@@ -67,6 +68,7 @@ export const comparison = {
     emptyShelf: 'Nothing else on it',
     clash: '{{ingredient}}, with your {{shelfIngredient}}',
     doubled: 'Doubles your {{shelfIngredient}}',
+    planned: 'Your plan calls for {{shelfIngredient}}',
     found: 'Notice found',
     possibly_related: 'Possibly related notice',
     none_found: 'None found',
