@@ -86,6 +86,17 @@ it('keeps the photo until its scan ends', async () => {
   expect(await isPhotoStored(capture)).toBe(false);
 });
 
+it('removes the notice of an unseen report when a new photo is taken', async () => {
+  const { takePhoto } = await launchApp();
+  await takePhoto();
+  await advanceTime(500);
+
+  await takePhoto();
+  await advanceTime(500);
+
+  expect(screen.getAllByText('Your report is ready')).toHaveLength(1);
+});
+
 it('shows the retake reason of a failed scan', async () => {
   responses.poll = { data: { id: 'scan-1', status: 'failed', errorCode: 'blur' } };
 

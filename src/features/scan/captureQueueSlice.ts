@@ -50,9 +50,9 @@ export const captureQueueSlice = createSlice({
   name: 'captureQueue',
   initialState: [] as Capture[],
   reducers: {
-    // A new photo is the retake that a failed one asked for.
+    // A new photo supersedes earlier outcomes. An unseen report stays in the history.
     captureQueued: (captures, { payload }: PayloadAction<Capture>) => [
-      ...captures.filter(({ state }) => state.status !== 'failed'),
+      ...captures.filter(({ state }) => state.status !== 'failed' && state.status !== 'ready'),
       payload,
     ],
     captureStateChanged(captures, { payload }: PayloadAction<Pick<Capture, 'id' | 'state'>>) {

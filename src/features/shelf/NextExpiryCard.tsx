@@ -7,11 +7,11 @@ import { useToday } from '@/hooks/clock';
 import { findNextExpiry } from './expiry';
 import { EXPIRY_COLORS, formatTimeLeft } from './expiryDisplay';
 import { openShelfItem } from './navigation';
-import { selectShelfItems } from './shelfSlice';
+import { selectActiveItems } from './shelfSlice';
 
-/** Shows nothing while no item has an expiry. */
+/** Shows nothing while no unpaused item has an expiry. */
 export function NextExpiryCard() {
-  const nextExpiry = findNextExpiry(useSelector(selectShelfItems), useToday());
+  const nextExpiry = findNextExpiry(useSelector(selectActiveItems), useToday());
   if (!nextExpiry) return null;
 
   const { item, expiry } = nextExpiry;
@@ -19,7 +19,7 @@ export function NextExpiryCard() {
     <Card onPress={() => openShelfItem(item.id)} className="flex-row items-center gap-3">
       <Icon name="time-outline" size={24} color={EXPIRY_COLORS[expiry.status]} />
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {item.name}
         </Text>
         <Text variant="caption" color="textSecondary">

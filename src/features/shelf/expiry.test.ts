@@ -52,6 +52,12 @@ describe('findNextExpiry', () => {
     expect(findNextExpiry([later, expired, soon], NOW)?.item).toBe(soon);
   });
 
+  test('returns an item that expired within a week before one that is in date', () => {
+    const recent = buildShelfItem('recent', { openedAt: '2026-07-02', paoMonths: 6 });
+
+    expect(findNextExpiry([soon, recent], NOW)?.item).toBe(recent);
+  });
+
   test('returns an expired item if no other has an expiry', () => {
     expect(findNextExpiry([buildShelfItem('unopened'), expired], NOW)?.item).toBe(expired);
   });

@@ -6,6 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ShelfItem } from './types';
 
 const EXPIRING_SOON_DAYS = 30;
+const RECENTLY_EXPIRED_DAYS = 7;
 
 export type ExpiryStatus = 'fresh' | 'expiringSoon' | 'expired';
 
@@ -57,8 +58,11 @@ export function sortByExpiry(items: readonly ShelfItem[], now: Date): ExpiringIt
     .sort((first, second) => first.expiry.daysLeft - second.expiry.daysLeft);
 }
 
-/** The item that expires next or, if all have expired, the one that expired last. */
+/** The earliest item that is in date or recently expired or, failing that, the last to expire. */
 export function findNextExpiry(items: readonly ShelfItem[], now: Date): ExpiringItem | undefined {
   const expiringItems = sortByExpiry(items, now);
-  return expiringItems.find(({ expiry }) => expiry.status !== 'expired') ?? expiringItems.at(-1);
+  return (
+    expiringItems.find(({ expiry }) => expiry.daysLeft >= -RECENTLY_EXPIRED_DAYS) ??
+    expiringItems.at(-1)
+  );
 }

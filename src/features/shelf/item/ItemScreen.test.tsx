@@ -19,6 +19,13 @@ test('the next-expiry card opens its item', async () => {
   expect(screen.getByRole('heading', { name: 'Serum' })).toBeOnTheScreen();
 });
 
+test('the next-expiry card ignores a paused item', async () => {
+  app.saveItem('Serum', { openedAt: '2026-07-21', paoMonths: 6, pausedAt: '2027-01-02' });
+  await renderShelf(app, '/');
+
+  expect(screen.queryByText('Serum')).toBeNull();
+});
+
 test('a missing photo file is replaced by a drawing and a note', async () => {
   app.saveItem('Serum', { photoPath: 'user-1/missing.jpg' });
   await renderShelf(app, '/shelf-item/Serum');
