@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { CarePlan, Scan } from '@/api/generated/api';
+import type { CarePlan, Scan, ZoneResult } from '@/api/generated/api';
 import { buildProgress, buildScanDays, repeatScore } from '@test-support/progress';
 import { flushEffects, layOutPhotos, renderReportApp } from '@test-support/reportApp';
 import { buildCareStep, buildReadyScan, FINDINGS, HIDDEN_ZONE } from '@test-support/reports';
@@ -177,6 +177,23 @@ test.each([
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });
+
+test.each<[Partial<ZoneResult>, string[]]>([
+  [{ poresPerCm2: 4.2 }, ['4 visible per cm², spread evenly.']],
+  [{ poresPerCm2: 0.3 }, []],
+  [{ poresPerCm2: 4.2, poreShape: null, noShapeReason: 'motion_blur' }, []],
+])(
+  'Zone detail gives a pore count only if pores could be counted: %j',
+  async (forehead, expectedTexts) => {
+    await renderReport(buildReadyScan({ forehead }));
+
+    await openForehead();
+
+    expect(screen.queryAllByText(/per cm²/).map(({ props }) => props.children)).toEqual(
+      expectedTexts,
+    );
+  },
+);
 
 test('Zone detail shows the change that Progress finds', async () => {
   const scores = [...repeatScore(61, 6), ...repeatScore(31, 6)];

@@ -51,7 +51,7 @@ export const report = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     found: {
-      pores_zero: 'None stand out',
+      pores_zero: 'No single pore stands out',
       pores_other: 'Most visible pores',
       pores_one: 'Most visible pore',
       marks_zero: 'None found',

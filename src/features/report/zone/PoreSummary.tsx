@@ -7,6 +7,8 @@ import { Badge, Text } from '@/components/ui';
 import { describePoreShape, describePoreType, getBadgeColor } from '../zoneLabels';
 import { locatePores } from './poreLocation';
 
+const UNCOUNTABLE_REASONS: ZoneResult['noShapeReason'][] = ['too_few_pores', 'motion_blur'];
+
 function ReadingBadge({ isClear }: { isClear: boolean }) {
   const { t } = useTranslation();
   return isClear ? (
@@ -19,7 +21,10 @@ function ReadingBadge({ isClear }: { isClear: boolean }) {
 export function PoreSummary({ scan, result }: { scan: Scan; result: ZoneResult }) {
   const { t } = useTranslation();
   const { poreShape, poresPerCm2, noShapeReason, isShapeClear } = result;
-  const isCountReliable = !scan.hasLimitedDetail && noShapeReason !== 'too_few_pores';
+  // The score also measures pores that are too soft to count, so a count of 0 would contradict it.
+  const density = Math.round(poresPerCm2 ?? 0);
+  const isCountReliable =
+    density > 0 && !scan.hasLimitedDetail && !UNCOUNTABLE_REASONS.includes(noShapeReason);
   const noShapeTitle = t(
     noShapeReason === 'fine_pores' ? 'report.finePoresTitle' : 'report.noShape',
   );
@@ -37,10 +42,10 @@ export function PoreSummary({ scan, result }: { scan: Scan; result: ZoneResult }
           {describePoreShape(result)}.
         </Text>
       )}
-      {poresPerCm2 !== null && isCountReliable && (
+      {isCountReliable && (
         <Text variant="caption" color="textSecondary">
           {t('report.zone.density', {
-            density: Math.round(poresPerCm2),
+            density,
             location: t(`report.zone.locations.${locatePores(result)}`),
           })}
         </Text>
