@@ -1,6 +1,16 @@
+import { api, type PagePlanSummary } from '@/api/generated/api';
 import { getPollingOptions, isUnfinished } from '@/api/jobs';
+import { OFFSET_PAGINATION } from '@/api/pagination';
 
-import { plannerApi } from './plannerApi';
+const plannerApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listPlanPages: build.infiniteQuery<PagePlanSummary, void, number>({
+      infiniteQueryOptions: OFFSET_PAGINATION,
+      query: ({ pageParam: offset }) => ({ url: '/plans', params: { offset } }),
+      providesTags: ['plans'],
+    }),
+  }),
+});
 
 /** Loads the saved plans, and polls them while one is unfinished. */
 export function usePlanList() {

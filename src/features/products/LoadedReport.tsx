@@ -1,11 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ProductReport } from '@/api/generated/api';
+import { api, useGetProductReportQuery, type ProductReport } from '@/api/generated/api';
+import { getPollingOptions, isUnfinished } from '@/api/jobs';
 import { ErrorState } from '@/components/connected';
 import { LoadingState, Screen, StackHeader } from '@/components/ui';
+import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
 
-import { useProductReport } from './useProductReport';
+/** Loads the report of the current route, and polls it while its job runs. */
+function useProductReport() {
+  const { id: reportId } = useLocalSearchParams<{ id: string }>();
+  const { currentData: report } = api.endpoints.getProductReport.useQueryState({ reportId });
+  const { error, isFetching, refetch } = useGetProductReportQuery(
+    { reportId },
+    getPollingOptions(isUnfinished(report)),
+  );
+  useAllowanceRefetch(Boolean(report?.errorCode));
+  return { report, error: isFetching ? undefined : error, refetch };
+}
 
 /** Renders `children` with the current route's report, or a loading or error screen. */
 export function LoadedReport({ children }: { children: (report: ProductReport) => ReactElement }) {

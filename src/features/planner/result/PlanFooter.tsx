@@ -4,10 +4,24 @@ import { useSelector } from 'react-redux';
 
 import type { Plan } from '@/api/generated/api';
 import { SaveButton } from '@/components/connected';
-import { Disclaimer } from '@/components/ui';
+import { Disclaimer, Text } from '@/components/ui';
 import { selectFollowedPlan } from '@/features/routine/routineSlice';
+import { formatMoney } from '@/i18n/format';
 
-import { RemainingCost } from '../RemainingCost';
+import { useOwnedProducts } from '../useOwnedProducts';
+
+function RemainingCost({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const { remainingCost } = useOwnedProducts(plan);
+  return (
+    <View accessible aria-live="polite" testID="remaining-cost">
+      <Text variant="footnote" color="textMuted">
+        {t('planner.budget.remaining')}
+      </Text>
+      <Text variant="subheading">{formatMoney(remainingCost, plan.currency)}</Text>
+    </View>
+  );
+}
 
 export function PlanFooter({ plan }: { plan: Plan }) {
   const { t } = useTranslation();

@@ -1,11 +1,27 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 
 import { navigateBack } from '@/components/ui';
-import { useAppDispatch } from '@/state/thunks';
+import { useAppDispatch, type AppThunk } from '@/state/thunks';
+import { showToast } from '@/state/toast';
 
-import { renameDraft, validateDraft, type Draft } from './draft';
-import { saveDraft } from './saveDraft';
+import { convertDraftToItem, renameDraft, validateDraft, type Draft } from './draft';
+import { storePhoto } from '../photos/photoFiles';
+import { selectShelfItem, shelfActions } from '../shelfSlice';
+
+/** Adds or updates the draft's item. Rejects, and changes nothing, if the photo is not stored. */
+function saveDraft(draft: Draft): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const item = convertDraftToItem(draft);
+    if (draft.pickedPhotoUri) item.photoPath = await dispatch(storePhoto(draft.pickedPhotoUri));
+
+    const outcome = selectShelfItem(getState(), item.id) ? 'updated' : 'added';
+    dispatch(shelfActions.itemSaved({ item, placement: draft.placement }));
+    // This toast also withdraws an earlier Undo, which could revert the edit or exceed the limit.
+    dispatch(showToast({ message: t(`shelf.toasts.${outcome}`, { name: item.name }) }));
+  };
+}
 
 type FormStatus = 'editing' | 'invalid' | 'saving' | 'saved' | 'failed';
 
