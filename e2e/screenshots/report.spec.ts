@@ -89,7 +89,7 @@ test('report, zone detail and comparison with a photo', async ({ page }) => {
   await captureScreen(page, 'scan-comparison');
 });
 
-test('report of calm skin with fine pores and no photo', async ({ page }) => {
+test('report of low scores with fine pores and no photo', async ({ page }) => {
   const scores = { poreSize: 12, oil: 25, redness: 9, darkSpots: 4, breakouts: 0, blackheads: 3 };
   await editApiResponse<Scan>(page, SCAN_PATH, (scan) => ({
     ...scan,
@@ -107,7 +107,7 @@ test('report of calm skin with fine pores and no photo', async ({ page }) => {
   }));
   await openLatestReport(page);
   await page.getByRole('radio', { name: 'Photo' }).click();
-  await captureScreen(page, 'report-calm');
+  await captureScreen(page, 'report-balanced');
 
   await page.getByTestId('zone-card').last().click();
   await captureScreen(page, 'zone-fine-pores');

@@ -40,3 +40,6 @@ export const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 
 /** For text in a fixed header, footer or row of segments, which takes its space from the content. */
 export const MAX_BAR_FONT_SCALE = 1.2;
+
+/** For the labels of a drawing, which keeps its size. */
+export const MAX_DRAWING_FONT_SCALE = 1.1;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ZoneSummary } from '@/api/generated/api';
 import { Text } from '@/components/ui';
 import { getPoreTypeColor, PORE_TYPES } from '@/constants/skin';
+import { MAX_DRAWING_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/state/theme';
 
 /** Names the colors that `zones` use. */
@@ -21,7 +22,11 @@ export function PoreTypeLegend({ zones }: { zones: readonly Pick<ZoneSummary, 'p
             className="h-2.5 w-2.5 rounded-[3px]"
             style={{ backgroundColor: colors[getPoreTypeColor(poreType)] }}
           />
-          <Text variant="footnote" color="textSecondary">
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_DRAWING_FONT_SCALE}
+          >
             {t(`skin.poreTypes.${poreType ?? 'none'}`)}
           </Text>
         </View>

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
 import { useColors } from '@/state/theme';
 
+import { Decoration } from './Decoration';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -60,7 +61,11 @@ export function Button({
     >
       {variant === 'primary' && <GradientFill />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} size={isCompact ? 17 : 20} />}
+      {icon && !isLoading && (
+        <Decoration>
+          <Icon name={icon} color={color} size={isCompact ? 17 : 20} />
+        </Decoration>
+      )}
       <Text
         variant={isCompact ? 'captionStrong' : 'bodyStrong'}
         color={color}

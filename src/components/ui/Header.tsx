@@ -41,7 +41,7 @@ export function StackHeader({
           <Text
             role="heading"
             variant="subheading"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="text-center"
           >

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Zone } from '@/api/generated/api';
 import { Button, Card, IconTile, Spinner, Text } from '@/components/ui';
 import type { Metric } from '@/constants/skin';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppDispatch } from '@/state/thunks';
 
 import { ViewSwitch, type FaceView } from './FaceControls';
@@ -80,7 +81,12 @@ export function FaceCard(props: FaceCardProps) {
         <View className="w-36">
           <ViewSwitch value={view} onChange={onViewChange} />
         </View>
-        <Text variant="caption" color="textSecondary" className="flex-1 text-right">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="flex-1 text-right"
+        >
           {view === 'map' ? mapCaption : photoCaption}
         </Text>
       </View>

@@ -115,7 +115,7 @@ function Report({ scan }: { scan: Scan }) {
         onViewChange={setView}
         mapCaption={t('report.map.hint')}
       >
-        <View className="flex-1 gap-2 px-4 pb-3">
+        <View className="flex-1 gap-2 px-4 pb-3 pt-1.5">
           <AnnotatedZoneMap zones={zones} metric={metric} onZonePress={openZone} />
           {metric === 'poreSize' ? (
             <PoreTypeLegend zones={zones} />

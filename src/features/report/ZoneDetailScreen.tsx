@@ -74,7 +74,13 @@ function ZoneDetail({ scan, result }: ZoneProps) {
     <>
       <OfflineBanner />
       <PoreSummary scan={scan} result={result} />
-      {!result.hiddenReason && (
+      {result.hiddenReason ? (
+        <Card className="h-56">
+          <View className="flex-1">
+            <ZoneMap zones={scan.zones} focusedZone={zone} />
+          </View>
+        </Card>
+      ) : (
         <>
           <FaceCard
             scanId={scan.id}

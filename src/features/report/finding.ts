@@ -138,7 +138,7 @@ export function describeFinding(zones: readonly ZoneSummary[]): string {
   const [first, second] = listObservations(zones);
   if (!first) return describeBalancedFace(zones);
   if (getBand(first.score) === 'mild') {
-    return joinClauses(t('report.findings.mostlyCalm'), describeObservation(first));
+    return joinClauses(t('report.findings.mostlyBalanced'), describeObservation(first));
   }
   return second ? describePair(first, second) : joinClauses(describeObservation(first));
 }

@@ -8,7 +8,7 @@ export const report = {
   findings: {
     balanced: 'Your skin looks calm and balanced',
     balancedInPart: 'The skin we could see looks calm and balanced',
-    mostlyCalm: 'Mostly calm',
+    mostlyBalanced: 'Mostly calm',
     pair: '{{first}}, with {{second}}',
     oilProne: 'oil-prone {{areas}}',
     oilProneFace: 'oil-prone skin',

@@ -9,6 +9,7 @@ import { formatViewBox, type Bounds } from '@/components/face/paths';
 import { ZoneMap } from '@/components/face/ZoneMap';
 import { Text, Touchable } from '@/components/ui';
 import { getPoreTypeColor, type Metric } from '@/constants/skin';
+import { MAX_DRAWING_FONT_SCALE } from '@/constants/typography';
 import { formatScore } from '@/i18n/format';
 import { useColors } from '@/state/theme';
 
@@ -16,7 +17,6 @@ import { ANNOTATED_BOUNDS, ZONE_LAYOUTS } from './mapLayout';
 
 /** From the top of a callout to the center of its score. */
 const CALLOUT_SCORE_OFFSET = 32;
-const MAX_CALLOUT_FONT_SCALE = 1.1;
 
 const LEADERS_PATH = Object.values(ZONE_LAYOUTS)
   .map(({ leaderPath }) => leaderPath)
@@ -52,13 +52,13 @@ function Callout({ result, metric, onPress }: CalloutProps) {
       className={clsx('absolute min-w-11', calloutSide === 'left' ? 'left-0' : 'right-0 items-end')}
       style={{ top, marginTop: -CALLOUT_SCORE_OFFSET }}
     >
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CALLOUT_FONT_SCALE}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DRAWING_FONT_SCALE}>
         {t(`report.map.labels.${result.zone}`)}
       </Text>
       <Text
         variant="heading"
         color={metric === 'poreSize' ? getPoreTypeColor(result.poreType) : 'textPrimary'}
-        maxFontSizeMultiplier={MAX_CALLOUT_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_DRAWING_FONT_SCALE}
       >
         {formatScore(result[metric])}
       </Text>

@@ -6,6 +6,7 @@ import { computeDotRadius, computeShadeOpacity } from '@/components/face/ZoneMap
 import { Text } from '@/components/ui';
 import { BANDS, getBandRange } from '@/constants/bands';
 import type { Metric } from '@/constants/skin';
+import { MAX_DRAWING_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/state/theme';
 
 const SWATCH_SIZE = 10;
@@ -29,7 +30,11 @@ export function BandLegend({ zones, metric }: { zones: readonly ZoneResult[]; me
         return (
           <View key={band} className="flex-row items-center gap-1">
             <View style={{ backgroundColor, ...getSwatchStyle((min + max) / 2, hasDots) }} />
-            <Text variant="footnote" color="textSecondary">
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_DRAWING_FONT_SCALE}
+            >
               {t(`skin.band.${band}`)}
             </Text>
           </View>
