@@ -5,7 +5,8 @@ from dataclasses import replace
 
 import numpy as np
 
-from stipple.analysis.imaging import compute_ramp, sample_map, sample_rings
+from stipple.analysis import face_image
+from stipple.analysis.imaging import EPSILON, compute_ramp, sample_map, sample_rings
 from stipple.analysis.measurement import (
     Marks,
     Measurement,
@@ -13,22 +14,25 @@ from stipple.analysis.measurement import (
     limit_bearded_chin,
     measure_marks,
 )
-from stipple.analysis.pores.detection import Pores
+from stipple.analysis.pores.detection import Pores, detect_pores
 from stipple.analysis.pores.relief import PIXELS_PER_MM, Relief
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
-from stipple.photos.arrays import IntArray
+from stipple.photos.arrays import FloatArray, IntArray
 
 RADIUS_MM = 0.35
+"""The drawn size of a blackhead."""
 RING_RADII_MM = (0.35, 0.65, 1.3)
 """A hair crosses the first ring. A blackhead ends at the second, and a freckle at the third."""
 NOSE_THRESHOLD_PER_TEXTURE = 6
 THRESHOLD_PER_TEXTURE = 14
 """Tuned on real noses. Elsewhere a dark dot is more often a pore, a hair or a small mole."""
-MAX_THRESHOLD = 0.3
-"""Keeps dense blackheads from raising their own threshold."""
+MAX_THRESHOLD = 0.2
+"""Tuned, in log contrast. Keeps dense blackheads from raising their own threshold."""
 DEPTH_RAMP = (0.02, 0.2)
 """Tuned: the contrast beyond the threshold, over which a dot grows into a blackhead."""
+SPECK_RADIUS_MM = 3
+"""Tuned. Over a wider area, the glints of dark skin cancel its blackheads too."""
 MIN_LISTED_WEIGHT = 0.15
 MIN_CERTAIN_WEIGHT = 0.45
 """From the first weight a dot is drawn, and from the second it is no pore or spot."""
@@ -38,9 +42,10 @@ def measure_blackheads(
     skin: Skin, reliefs: Mapping[Zone, Relief], pores: Mapping[Zone, Pores]
 ) -> Measurement:
     """Return blackheads per mm². A faint dot counts as a part of one."""
-    marks = concatenate_marks(
-        [_rate_pores(zone, reliefs[zone], pores[zone].centers) for zone in pores]
-    )
+    dots = {zone: _rate_pores(zone, reliefs[zone], pores[zone].centers) for zone in pores}
+    if Zone.NOSE in dots:
+        dots[Zone.NOSE] = _subtract_specks(dots[Zone.NOSE], reliefs[Zone.NOSE])
+    marks = concatenate_marks(list(dots.values()))
     core_mask = skin.hairless_mask & skin.image.core_mask
     result = measure_marks(skin, marks, core_mask, area_exponent=1, min_weight=MIN_LISTED_WEIGHT)
     return replace(result, zone_values=limit_bearded_chin(skin, result.zone_values))
@@ -62,3 +67,20 @@ def _rate_pores(zone: Zone, relief: Relief, centers: IntArray) -> Marks:
         radii_mm=np.full(len(centers), RADIUS_MM),
         weights=compute_ramp(depths, *DEPTH_RAMP),
     )
+
+
+def _subtract_specks(dots: Marks, relief: Relief) -> Marks:
+    """Lower the weights of the nose's `dots` by those of the bright specks around them.
+
+    Noise and a broken highlight pass the nose's low threshold, but are as often bright as dark.
+    """
+    negative = replace(relief, contrast=-relief.contrast)
+    specks = _rate_pores(Zone.NOSE, negative, detect_pores(negative).centers)
+    dot_sums, speck_sums = (_sum_nearby_weights(marks, dots.centers) for marks in (dots, specks))
+    return dots._replace(weights=dots.weights * (1 - speck_sums / (dot_sums + EPSILON)).clip(0))
+
+
+def _sum_nearby_weights(marks: Marks, centers: FloatArray) -> FloatArray:
+    marks = marks.select(marks.weights > 0)
+    distances = np.linalg.norm(centers[:, np.newaxis] - marks.centers, axis=2)
+    return np.asarray((distances < SPECK_RADIUS_MM * face_image.PIXELS_PER_MM) @ marks.weights)
