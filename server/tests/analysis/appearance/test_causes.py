@@ -11,7 +11,6 @@ from dev.faces import Pores, Scene, ZoneSkin
 from stipple.domain.skin import Metric, Zone
 
 MIN_SPEARMAN = 0.9
-BAND_WIDTH = 20
 MAX_STUBBLE_CHANGE = 10
 ORDINARY_SKIN = ZoneSkin(Pores(diameter_mm=0.2))
 """Its pores score as those of the median selfie do."""
@@ -57,6 +56,12 @@ def test_cause_moves_no_other_score_by_more_than_25_points(metric, zone):
 
 
 @pytest.mark.parametrize(("metric", "zone"), CASES)
+def test_cause_moves_no_other_oil_score_by_more_than_12_points(metric, zone):
+    _, unrelated_ranges = get_response(metric, zone)
+    assert select_metric(unrelated_ranges, Metric.OIL).max() <= 12
+
+
+@pytest.mark.parametrize(("metric", "zone"), CASES)
 def test_cause_leaves_other_scores_steady_on_average(metric, zone):
     _, unrelated_ranges = get_response(metric, zone)
     assert unrelated_ranges.mean() <= 3
@@ -68,11 +73,11 @@ def test_clear_skin_scores_near_zero(clear_scores, metric):
 
 
 def test_clear_skin_has_minimal_blackheads(clear_scores):
-    assert select_metric(clear_scores, Metric.BLACKHEADS).max() < BAND_WIDTH
+    assert select_metric(clear_scores, Metric.BLACKHEADS).max() <= 12
 
 
 def test_matte_skin_has_minimal_oil(clear_scores):
-    assert select_metric(clear_scores, Metric.OIL).max() < BAND_WIDTH
+    assert select_metric(clear_scores, Metric.OIL).max() <= 15
 
 
 @pytest.mark.parametrize("metric", APPEARANCE_METRICS)

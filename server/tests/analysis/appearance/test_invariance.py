@@ -14,11 +14,11 @@ MAX_PERTURBATION_CHANGE = 3
 MAX_MEAN_CHANGE = 5
 MAX_TONE_RANGES = {
     Metric.PORE_SIZE: 10,
-    Metric.OIL: 8,
+    Metric.OIL: 7,
     Metric.REDNESS: 8,
     Metric.DARK_SPOTS: 14,
     Metric.BREAKOUTS: 12,
-    Metric.BLACKHEADS: 8,
+    Metric.BLACKHEADS: 6,
 }
 """The rendered sheen has far more contrast on the darkest tone, and hides part of each mark."""
 SCENE = create_varied_scene(seed=0)
@@ -53,7 +53,7 @@ def test_six_skin_tones_score_alike_on_average_over_zones(tone_ranges, metric):
 
 @pytest.mark.parametrize(
     ("metric", "max_range"),
-    [(Metric.PORE_SIZE, 22), (Metric.OIL, 12), (Metric.REDNESS, 8), (Metric.BLACKHEADS, 22)],
+    [(Metric.PORE_SIZE, 22), (Metric.OIL, 11), (Metric.REDNESS, 8), (Metric.BLACKHEADS, 16)],
 )
 def test_six_skin_tones_stay_within_a_range_in_every_zone(tone_ranges, metric, max_range):
     assert select_metric(tone_ranges, metric).max() <= max_range
