@@ -1,14 +1,20 @@
 """Looks for signs that a photo shows only a part of an ingredient list."""
 
+import math
+import re
 from itertools import pairwise
 from statistics import median
 
 from stipple.ingredients.sections import has_heading
 from stipple.labels.layout import Row
+from stipple.labels.text_lines import TextLine
 
 MIN_RELIABLE_CONFIDENCE = 0.85
 # Rows this many times as far apart as usual have an undetected row between them.
 MISSING_ROW_SPACING_RATIO = 1.75
+# In line heights: a wider blank can hold a name that glare or a finger hides.
+MAX_BLANK_WIDTH = 1.5
+ENTRY_SEPARATORS = (",", "•", "·")
 
 
 def is_list_complete(rows: list[Row], text: str) -> bool:
@@ -21,6 +27,7 @@ def is_list_complete(rows: list[Row], text: str) -> bool:
         has_heading(text)
         and not is_cut_off
         and not _has_missing_row(rows)
+        and not any(_has_blank(rows, index) for index in range(len(rows)))
         and all(
             line.confidence >= MIN_RELIABLE_CONFIDENCE and not line.is_clipped for line in lines
         )
@@ -30,3 +37,46 @@ def is_list_complete(rows: list[Row], text: str) -> bool:
 def _has_missing_row(rows: list[Row]) -> bool:
     spacings = [upper[0].shape.measure_offset(lower[0].shape) for upper, lower in pairwise(rows)]
     return bool(spacings) and max(spacings) > MISSING_ROW_SPACING_RATIO * median(spacings)
+
+
+def _has_blank(rows: list[Row], index: int) -> bool:
+    """Return whether the row is blank where all adjacent rows have text.
+
+    The blank that a barcode leaves is several rows high, and those of centered text are symmetric.
+    """
+    row, neighbors = rows[index], rows[max(index - 1, 0) : index] + rows[index + 1 : index + 2]
+    if not neighbors:
+        return False
+    max_width = MAX_BLANK_WIDTH * max(line.shape.height for line in row)
+    if any(
+        _measure_blank(neighbors, first.shape.right, second.shape.left) > max_width
+        for first, second in pairwise(row)
+    ):
+        return True
+    if all(abs(_get_center(row) - _get_center(other)) < max_width / 2 for other in neighbors):
+        return False
+    if index > 0 and _measure_blank(neighbors, -math.inf, row[0].shape.left) > max_width:
+        return True
+    if index + 1 == len(rows) or not row[-1].text.endswith(ENTRY_SEPARATORS):
+        return False
+    # A row ends early if the next entry is too long for it.
+    end_blank = _measure_blank(neighbors, row[-1].shape.right, math.inf)
+    return end_blank > max(max_width, _measure_first_entry(rows[index + 1][0]))
+
+
+def _measure_blank(neighbors: list[Row], left: float, right: float) -> float:
+    """Return the least width that a row of `neighbors` covers between `left` and `right`."""
+    return min(
+        sum(max(min(line.shape.right, right) - max(line.shape.left, left), 0) for line in row)
+        for row in neighbors
+    )
+
+
+def _get_center(row: Row) -> float:
+    return (row[0].shape.left + row[-1].shape.right) / 2
+
+
+def _measure_first_entry(line: TextLine) -> float:
+    """Return the width of the first entry in `line`, with a separator and a space."""
+    entry = re.split(f"[{''.join(ENTRY_SEPARATORS)}]", line.text)[0]
+    return line.shape.length * (len(entry) + 2) / max(len(line.text), 1)

@@ -181,6 +181,36 @@ def test_reports_a_partly_read_list(lines):
     assert interpret_lines(lines).is_partial
 
 
+FIRST_ROW = create_line("Ingredients: Aqua, Glycerin, Niacinamide,", 0)
+LAST_ROW = create_line("Urea, Xanthan Gum, Carbomer, Phenoxyethanol.", 2)
+
+
+@pytest.mark.parametrize(
+    "middle_row",
+    [
+        [create_line("Squalane, Panthenol, Allantoin,", 1, left=90)],
+        [create_line("Lanolin,", 1), create_line("Panthenol, Allantoin,", 1, left=190)],
+        [create_line("Lanolin, Squalane, Panthenol,", 1)],
+    ],
+    ids=["start", "middle", "end"],
+)
+def test_row_with_a_hidden_name_is_partial(middle_row):
+    assert interpret_lines([FIRST_ROW, *middle_row, LAST_ROW]).is_partial
+
+
+@pytest.mark.parametrize(
+    "other_rows",
+    [
+        [create_line("Squalane, Panthenol,", 1, left=105), create_line("Urea.", 2, left=180)],
+        [create_line("Lanolin, Squalane, Panthenol,", 1), create_line("Sodium Hyaluronate.", 2)],
+        [create_line("Squalane, Panthenol,", 1, left=210), create_line("Parfum.", 2, left=210)],
+    ],
+    ids=["centered", "long next name", "beside a barcode"],
+)
+def test_blank_that_the_layout_explains_is_not_partial(other_rows):
+    assert not interpret_lines([FIRST_ROW, *other_rows]).is_partial
+
+
 def test_claims_on_the_front_are_no_list():
     assert read_names(create_column("Retinol + Niacinamide", "Hyaluronic Acid")) == []
 
