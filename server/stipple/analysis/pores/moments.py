@@ -18,18 +18,18 @@ from stipple.analysis.pores.relief import Relief
 from stipple.analysis.skin import Skin
 from stipple.photos.arrays import FloatArray, IntArray
 
-MAX_TILT_DEGREES = 45
-"""Beyond it, foreshortening exceeds the elongation of a teardrop."""
+MAX_TILT_DEGREES = 55
+"""Beyond it, the foreshortening is too strong to correct."""
 NORMAL_SMOOTHING_MM = 4
 MIN_PORE_COUNT = 15
 MAX_PORE_COUNT = 200
 """More pores no longer lower the error, which the light then decides."""
 WINDOW_RADIUS_MM = 0.9
-PORE_SIGMA_MM = 0.16
+PORE_SIGMA_MM = 0.14
 TAPER_SIGMA_MM = 0.125
 WALL_SIGMA_MM = 0.3
 """The Gaussian window of each moment, tuned on composited pores."""
-SALIENCE_RANGE = (2.5, 5.5)
+SALIENCE_RANGE = (1.5, 5.0)
 """A pore's weight rises from 0 to 1 over this range."""
 LINE_ELONGATION_RANGE = (0.5, 0.8)
 """The weight falls again over this range, where a pore turns into a hair or a wrinkle."""

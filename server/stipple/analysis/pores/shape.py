@@ -9,7 +9,7 @@ from stipple.analysis.measurement import CHEEKS
 from stipple.analysis.pores.detection import Pores, compute_significance
 from stipple.analysis.pores.moments import PoreMoments, measure_moments
 from stipple.analysis.pores.relief import Relief
-from stipple.analysis.pores.streaks import measure_streaks
+from stipple.analysis.pores.streaks import measure_face_streaks
 from stipple.analysis.skin import Skin
 from stipple.domain.measurements import NoShapeReason, ShapeEvidence
 from stipple.domain.pore_shape import pool_shape_evidence
@@ -21,9 +21,9 @@ MAX_STREAKS = 0.12
 """Over the whole face, as from a motion of about 0.4 mm."""
 STREAK_GAIN = 0.5
 """The slope of elongation on streaks among one person's selfies."""
-MAX_WALL_SHADING = 0.6
+MAX_WALL_SHADING = 0.8
 """Beyond it, the shaded wall of a composited round pore reads as an elongated pore."""
-WALL_SHADING_NOISE = 0.35
+WALL_SHADING_NOISE = 0.45
 """Below it, correcting real selfies makes them agree less."""
 MIN_FACE_SIGNIFICANCE = 1.64
 """A one-sided test at 95% that the photo shows pores, and not only noise."""
@@ -33,7 +33,7 @@ MIN_ZONE_SIGNIFICANCE = 0.1
 AXIS_DEGREES = {Zone.LEFT_CHEEK: -10, Zone.RIGHT_CHEEK: 10}
 """Pores stretch down the face, and on the cheeks a little outward, along the tension lines."""
 FORESHORTENING_GAIN = 0.25
-WALL_GAIN = 0.44
+WALL_GAIN = 0.33
 CRESCENT_GAIN = 2.0
 TAPER_ELONGATION_GAIN = 0.6
 """Tuned on rendered pores. A teardrop's moments understate its length."""
@@ -54,7 +54,7 @@ def measure_shapes(
         return dict.fromkeys(reliefs, NoShapeReason.LOW_RESOLUTION)
     if compute_significance(pores.values()) < MIN_FACE_SIGNIFICANCE:
         return dict.fromkeys(reliefs, NoShapeReason.TOO_FEW_PORES)
-    streaks = sum(measure_streaks(reliefs[zone], pores[zone]) for zone in reliefs) / len(reliefs)
+    streaks = measure_face_streaks(reliefs, pores)
     if abs(streaks) > MAX_STREAKS:
         return dict.fromkeys(reliefs, NoShapeReason.MOTION_BLUR)
 

@@ -4,18 +4,27 @@ An elongation is a complex number: its magnitude is 0 for no preferred direction
 is twice the angle of the long axis, so that elongations along one axis add up.
 """
 
+from collections.abc import Mapping
+
 import cv2
 import numpy as np
 
 from stipple.analysis.imaging import EPSILON, dilate_mask
 from stipple.analysis.pores.detection import Pores
 from stipple.analysis.pores.relief import PIXELS_PER_MM, Relief
+from stipple.domain.skin import Zone
 
 PORE_EXCLUSION_RADIUS_MM = 0.7
 """Reaches past the tip of a teardrop."""
 
 
-def measure_streaks(relief: Relief, pores: Pores) -> complex:
+def measure_face_streaks(reliefs: Mapping[Zone, Relief], pores: Mapping[Zone, Pores]) -> complex:
+    """Return the zones' median. Motion streaks every zone, and a wrinkle or a hair only one."""
+    streaks = [_measure_zone_streaks(reliefs[zone], pores[zone]) for zone in reliefs]
+    return complex(np.median(np.real(streaks)), np.median(np.imag(streaks)))
+
+
+def _measure_zone_streaks(relief: Relief, pores: Pores) -> complex:
     """Return the elongation of the fine texture, from its normalized structure tensor."""
     is_pore = np.zeros_like(relief.mask)
     is_pore[pores.centers[:, 1], pores.centers[:, 0]] = True
