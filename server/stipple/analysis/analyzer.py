@@ -35,7 +35,7 @@ class PhotoAnalyzer:
         skin, quality = accept_subject(subject, self.mesh)
         face = measure_face(skin)
         local_scores = {
-            metric: scale.compute_scores(face.metrics[metric].local_values)
+            metric: scale.compute_scores(face.metrics[metric].local_values, face.sharpness)
             for metric, scale in load_scales().items()
         }
 
@@ -66,7 +66,7 @@ class PhotoAnalyzer:
 def _score_zone(zone: Zone, face: FaceMeasurement, quality: PhotoQuality) -> ZoneMeasurement:
     scores, uncertainties = {}, {}
     for metric, scale in load_scales().items():
-        score = int(scale.compute_scores(face.metrics[metric].zone_values[zone]))
+        score = int(scale.compute_scores(face.metrics[metric].zone_values[zone], face.sharpness))
         scores[metric.value] = score
         uncertainties[metric.value] = scale.compute_uncertainty(score, quality.score)
     measurement = ZoneMeasurement(

@@ -14,6 +14,7 @@ from stipple.analysis.pores.detection import detect_pores, list_visible_pores
 from stipple.analysis.pores.relief import create_relief
 from stipple.analysis.pores.shape import measure_shapes
 from stipple.analysis.pores.visibility import measure_pore_visibility
+from stipple.analysis.sharpness import measure_sharpness
 from stipple.analysis.skin import Skin
 from stipple.domain.measurements import NoShapeReason, ShapeEvidence
 from stipple.domain.skin import Metric, Zone
@@ -26,6 +27,7 @@ class FaceMeasurement:
     metrics: dict[Metric, Measurement]
     shapes: dict[Zone, ShapeEvidence | NoShapeReason]
     pores_per_cm2: dict[Zone, float]
+    sharpness: float
 
 
 def measure_face(skin: Skin) -> FaceMeasurement:
@@ -59,4 +61,5 @@ def measure_face(skin: Skin) -> FaceMeasurement:
         pores_per_cm2={
             zone: MM2_PER_CM2 * pores[zone].excess_count / reliefs[zone].area_mm2 for zone in pores
         },
+        sharpness=measure_sharpness(skin.image.eye_patches),
     )

@@ -29,14 +29,19 @@ class ScoreScale:
     """
 
     midpoint: float
-    """The value that scores 50, in the unit of the measurement."""
+    """The value that scores 50, in the unit of the measurement, at a sharpness of 1."""
     steepness: float
     """Doubling the value from `midpoint` scores 67 at a steepness of 1, and 80 at 2."""
+    sharpness_exponent: float = 0
+    """The value of unchanged skin is proportional to the photo's sharpness to this power."""
     variances: tuple[float, ...] = ()
     """Between photos of unchanged skin, in points², for each of `compute_error_terms`."""
 
-    def compute_scores(self, values: FloatArray | float) -> FloatArray:
-        odds = (np.maximum(values, 0) / self.midpoint) ** self.steepness
+    def compute_scores(
+        self, values: FloatArray | float, sharpness: FloatArray | float = 1
+    ) -> FloatArray:
+        midpoint = self.midpoint * sharpness**self.sharpness_exponent
+        odds = (np.maximum(values, 0) / midpoint) ** self.steepness
         return np.asarray(np.round(100 * odds / (1 + odds)))
 
     def compute_uncertainty(self, score: int, quality_score: int) -> int:

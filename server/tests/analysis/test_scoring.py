@@ -9,6 +9,12 @@ def test_scale_maps_a_value_to_a_score(value, expected):
     assert ScoreScale(midpoint=3, steepness=2).compute_scores(value) == expected
 
 
+def test_a_sharper_photo_needs_a_higher_value_for_the_same_score():
+    scale = ScoreScale(midpoint=3, steepness=2, sharpness_exponent=0.5)
+
+    assert scale.compute_scores(6, sharpness=4) == 50
+
+
 @pytest.mark.parametrize(
     ("score", "quality_score", "expected"), [(0, 100, 4), (50, 100, 6), (50, 70, 10)]
 )

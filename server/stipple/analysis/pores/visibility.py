@@ -36,25 +36,22 @@ from stipple.photos.arrays import FloatArray, Mask
 CELL_CENTERS = (slice(PIXELS_PER_MM // 2, None, PIXELS_PER_MM),) * 2
 """Selects one pixel for each mm² of a relief."""
 COARSE_PIXELS_PER_MM = PIXELS_PER_MM // 2
-COARSE_SIGMA_PX = 1.0
-"""Tuned, for a total blur near 0.4 mm. Finer detail is mostly the phone's noise or smoothing."""
+COARSE_SIGMA_PX = 1.2
+"""Tuned, for a total blur near 0.45 mm. Finer detail is mostly the phone's noise or smoothing."""
 MAX_PORE_DEPTH = 0.2
 """In log units. A blackhead counts no more than the deepest pores of real selfies."""
 LINE_PENALTY = 0.5
 """At 1, a line has no depth, but neither has much of an elongated pore."""
 SALIENCE_RANGE = (1.4, 4.4)
 """Pit depths over the mean relief. A pixel counts from the first, and no more from the second."""
-MATTE_GLINT_CURVATURE = 0.005
+MATTE_GLINT_CURVATURE = 0.0035
 """Tuned. Weaker specks are the noise of an ordinary selfie."""
 FULL_EXCESS = 0.06
 """Near this mean, the relief is all pores, and only its depth tells more."""
-PIT_EXPONENT = 1.7
-GRAIN_EXPONENT = 0.3
-"""Tuned. Sharpening and noise raise the finest grain with the depth, and defocus lowers both."""
+PIT_EXPONENT = 2.0
+"""Tuned. Light and the camera change the relief's depth more than its fraction of pits."""
 FACE_WEIGHT = 0.3
 """Tuned. A zone's own reading is noisy enough that the other zones improve it."""
-MIN_GRAIN = 0.005
-"""The grain of rounding to 8 bits."""
 MARK_WEIGHT = 0.1
 """Of spots, pimples and blackheads. It leaves a value to a zone that they fill."""
 
@@ -92,19 +89,15 @@ def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
     curvature, anisotropy = compute_curvatures(coarse_contrast)
     depth = average_blocks(np.abs(curvature), COARSE_PIXELS_PER_MM)
     depth = compute_weighted_mean(depth, weights, TEXTURE_WINDOW_MM).clip(EPSILON)
-    grain = average_blocks(
-        np.abs(cv2.Laplacian(relief.contrast, -1, ksize=3)[::2, ::2]), COARSE_PIXELS_PER_MM
-    )
     salience = (curvature - LINE_PENALTY * anisotropy) / enlarge_image(depth, COARSE_PIXELS_PER_MM)
     excess = average_blocks(
         salience.clip(*SALIENCE_RANGE) - SALIENCE_RANGE[0], COARSE_PIXELS_PER_MM
     )
 
-    log_depth = np.log(depth) - GRAIN_EXPONENT * np.log(grain + MIN_GRAIN)
     # Glints hide pits, so their fraction is read mostly from the skin that has the fewest.
     glints = average_blocks(np.minimum(curvature + anisotropy, 0) ** 2, COARSE_PIXELS_PER_MM)
     glints = compute_weighted_mean(glints, weights, TEXTURE_WINDOW_MM)
     matte_weights = weights / (glints.clip(0) + MATTE_GLINT_CURVATURE**2)
     pit_factor = np.tanh(np.average(excess, weights=matte_weights) / FULL_EXCESS) ** PIT_EXPONENT
     gain = pit_factor / (np.average(excess, weights=weights) + EPSILON)
-    return np.asarray(excess * gain * np.exp(np.average(log_depth, weights=weights)))
+    return np.asarray(excess * gain * np.exp(np.average(np.log(depth), weights=weights)))
