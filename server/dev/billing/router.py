@@ -14,8 +14,8 @@ from stipple.billing.catalog import PRODUCT_BY_ID, Product, Store
 from stipple.billing.dependencies import InjectedBillingServices
 from stipple.billing.entitlements import find_current_subscription, get_granted_tier
 from stipple.billing.purchases import get_purchased_product
-from stipple.billing.receipts import require_store
 from stipple.billing.schemas import PurchaseRequest
+from stipple.billing.service import require_store
 from stipple.billing.tiers import Tier
 from stipple.core.database import DatabaseSession
 from stipple.core.errors import NotFoundError

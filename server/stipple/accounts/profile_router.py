@@ -3,8 +3,8 @@
 from fastapi import APIRouter
 
 from stipple.accounts.dependencies import CurrentProfile, CurrentUserSession
-from stipple.accounts.profiles import apply_profile_update, mark_profile_read
 from stipple.accounts.schemas import ProfileUpdate, UserProfile
+from stipple.accounts.service import apply_profile_update, mark_profile_read
 from stipple.core.database import DatabaseSession
 
 router = APIRouter(prefix="/profile", tags=["profile"])

@@ -9,7 +9,6 @@ from stipple.accounts.dependencies import CurrentProfile
 from stipple.billing.app_store.service import handle_notification
 from stipple.billing.catalog import PRODUCTS, Store
 from stipple.billing.dependencies import InjectedBillingServices
-from stipple.billing.receipts import record_receipt, require_store
 from stipple.billing.schemas import (
     AppStoreNotificationRequest,
     EntitlementDetails,
@@ -17,7 +16,7 @@ from stipple.billing.schemas import (
     Storefront,
     StoreProduct,
 )
-from stipple.billing.summary import build_entitlement_details
+from stipple.billing.service import build_entitlement_details, record_receipt, require_store
 from stipple.core.database import DatabaseSession
 from stipple.core.schemas import TimeZoneName
 

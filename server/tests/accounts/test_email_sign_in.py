@@ -8,7 +8,7 @@ import time_machine
 from sqlalchemy import select
 
 from stipple.accounts.email_sign_in.challenges import MAX_FAILED_ATTEMPTS
-from stipple.accounts.email_sign_in.router import (
+from stipple.accounts.email_sign_in.service import (
     ATTEMPTS_PER_CLIENT,
     DAILY_SENDS_PER_RECIPIENT,
     SENDS_PER_CLIENT,

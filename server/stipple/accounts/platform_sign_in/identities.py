@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from stipple.accounts.models import PlatformIdentity, Profile, Provider
 from stipple.accounts.platform_sign_in.claims import VerifiedIdentity
-from stipple.accounts.registration import get_or_create_profile
+from stipple.accounts.service import get_or_create_profile
 
 
 def link_identity(

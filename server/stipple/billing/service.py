@@ -1,24 +1,35 @@
-"""Describes a user's entitlement and allowances to the app."""
+"""Records a receipt from either store, and describes the entitlement that a user then has."""
 
+from datetime import timedelta
+from typing import TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 
 from stipple.billing.allowances import AllowanceReader
-from stipple.billing.catalog import PRODUCT_BY_ID, Product
+from stipple.billing.app_store.service import record_app_store_receipt
+from stipple.billing.catalog import PRODUCT_BY_ID, Product, Store
+from stipple.billing.dependencies import BillingServices
 from stipple.billing.entitlements import get_granted_tier
+from stipple.billing.errors import ExpiredReceiptError, InvalidReceiptError
 from stipple.billing.models import Subscription
+from stipple.billing.play_store.service import record_play_store_receipt
 from stipple.billing.schemas import (
     Entitlement,
     EntitlementDetails,
     EntitlementStatus,
+    PurchaseRequest,
     StoreProduct,
     TierLimit,
 )
 from stipple.billing.tiers import LIMITS, Resource, Tier, find_upgrade_tier
 from stipple.core.clock import get_current_time
+from stipple.core.rate_limits import RateLimit, enforce_rate_limit
 
+RECEIPT_RATE_LIMIT = RateLimit("receipts", max_requests=30, window=timedelta(minutes=5))
+
+StoreServiceT = TypeVar("StoreServiceT")
 TIER_LIMITS = [
     TierLimit(
         tier=tier,
@@ -30,6 +41,28 @@ TIER_LIMITS = [
     for tier, limits in LIMITS.items()
     for resource, limit in limits.items()
 ]
+
+
+def record_receipt(
+    session: Session, services: BillingServices, user_id: UUID, request: PurchaseRequest
+) -> None:
+    """Raises `ExpiredReceiptError` only after the expiry or refund is committed."""
+    enforce_rate_limit(session, RECEIPT_RATE_LIMIT, user_id)
+    policy = services.sandbox_policy
+    if request.store is Store.APP_STORE:
+        verifier = require_store(services.app_store, request.store)
+        subscription = record_app_store_receipt(session, verifier, policy, user_id, request)
+    else:
+        client = require_store(services.play_store, request.store)
+        subscription = record_play_store_receipt(session, client, policy, user_id, request.receipt)
+    if get_granted_tier(subscription) is Tier.FREE:
+        raise ExpiredReceiptError(f"The subscription ended at {subscription.active_until}.")
+
+
+def require_store(service: StoreServiceT | None, store: Store) -> StoreServiceT:
+    if service is None:
+        raise InvalidReceiptError(f"This server is not configured for store={store}.")
+    return service
 
 
 def build_entitlement_details(

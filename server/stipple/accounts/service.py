@@ -1,17 +1,35 @@
-"""Profile updates that keep the changes made on the user's other devices."""
+"""Creates a profile, and updates it without losing the changes made on other devices."""
 
 from typing import Any
 
-from sqlalchemy import update
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from stipple.accounts.errors import AccountDeletedError, AvoidListFullError
+from stipple.accounts.errors import AccountDeletedError, AvoidListFullError, BirthYearRequiredError
 from stipple.accounts.models import Profile, UserSession
 from stipple.accounts.schemas import MAX_AVOID_TERMS, ProfileLists, ProfileUpdate
 from stipple.core.errors import DomainError
 from stipple.core.schemas import Currency
 
 ADDITIVE_FIELDS = {*ProfileLists.model_fields, "has_sensitive_skin", "has_dry_skin"}
+
+
+def get_or_create_profile(
+    session: Session, *, auth_uid: str, verified_email: str | None, birth_year: int | None
+) -> Profile:
+    """Every sign-in method that proves the same `verified_email` reaches the same profile."""
+    if birth_year is not None:
+        session.execute(
+            insert(Profile)
+            .values(auth_uid=auth_uid, email=verified_email, birth_year=birth_year)
+            .on_conflict_do_nothing()
+        )
+    is_match = Profile.email == verified_email if verified_email else Profile.auth_uid == auth_uid
+    profile = session.scalar(select(Profile).where(is_match))
+    if profile is None:
+        raise BirthYearRequiredError("birthYear is required to create an account.")
+    return profile
 
 
 def _fold_case(entries: list[str]) -> set[str]:
