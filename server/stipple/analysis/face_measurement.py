@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 
 from stipple.analysis.appearance.blobs import find_blobs
-from stipple.analysis.appearance.breakouts import measure_breakouts, rate_inflammation
+from stipple.analysis.appearance.breakouts import measure_breakouts
 from stipple.analysis.appearance.dark_spots import measure_dark_spots
+from stipple.analysis.appearance.inflammation import map_inflammation
 from stipple.analysis.appearance.oil import measure_oil
 from stipple.analysis.appearance.redness import measure_redness
 from stipple.analysis.imaging import MM2_PER_CM2
@@ -39,7 +40,7 @@ def measure_face(skin: Skin) -> FaceMeasurement:
     blackhead_mask = blackheads.marks.select(is_certain).draw_mask(skin.image.shape)
 
     blobs = find_blobs(skin)
-    inflammation = rate_inflammation(skin, blobs)
+    inflammation = map_inflammation(skin, blobs)
     breakouts = measure_breakouts(skin, blobs, inflammation)
     dark_spots = measure_dark_spots(skin, blobs, inflammation)
     spot_mask = concatenate_marks([breakouts.marks, dark_spots.marks]).draw_mask(skin.image.shape)

@@ -9,9 +9,10 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
+from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import (
     blur_image,
+    compute_ramp,
     compute_weighted_mean,
     find_peaks,
     sample_map,
@@ -27,25 +28,28 @@ SIGMAS_MM_BY_OCTAVE = ((0.35, 0.6), (1.0, 1.6), (2.8,))
 """Each octave halves the resolution. Together they cover marks from 1 to 10 mm wide."""
 RADIUS_PER_SIGMA = 1.7
 SURROUND_SIGMA_RATIO = 4 / 3
+"""The response is a difference of Gaussians, which peaks on a disc of about that radius."""
 RING_RADIUS_RATIO = 1.65
 RING_MARGIN_MM = 0.4
 """The ring lies just outside a blurred mark of its scale."""
 MIN_RESPONSE = 0.01
 MIN_DEPTH = 0.02
 """Log contrasts of about one and two 8-bit levels."""
-MIN_SALIENCE = 3.5
+MIN_SALIENCE = 5
 MIN_DEPTH_PER_SPREAD = 0.6
-"""Of the response over the texture, and the depth over the ring's spread. No metric counts less."""
+"""Tuned: the response over the texture, and the depth over the ring's spread."""
 TEXTURE_WINDOW_MM = 15
 TEXTURE_WINDOW_RADII = 9
-"""The wider window applies, so that a large mark's own bright halo is little of it."""
+"""Tuned. The wider window applies, so that a large mark's own bright halo is little of it."""
 MAX_TEXTURE_RESPONSE = 0.05
-"""Keeps one highlight from raising the texture of its whole window."""
-SHADOW_KERNEL = np.ones((16 * PIXELS_PER_MM + 1,) * 2, np.uint8)
-"""Reaches 8 mm, the radius of the largest ring."""
+"""Log contrast, tuned. It keeps one highlight from raising the texture of its whole window."""
 MAX_CURVED_SKIN_SIGMA_MM = 1.0
 NOSE_MARGIN_MM = 5
 """The hollows beside the nose and on the chin have the size and depth of a larger mark."""
+ROUNDNESS_RAMP = (0.3, 0.6)
+"""Tuned. A less round blob is a knot in a crease, a hair or the wire of a frame."""
+EDGE_MARGIN_MM = 3
+"""Tuned. Ears, lips, nostrils and brows reach this far into the zones when landmarks are off."""
 
 
 class Blobs(NamedTuple):
@@ -55,6 +59,8 @@ class Blobs(NamedTuple):
     """(x, y) in pixels of the color image."""
     radii_mm: FloatArray
     depths: FloatArray
+    roundness: FloatArray
+    """The least depth over the greatest, among the ring's diameters: 1 for a disc, 0 for a line."""
     ring_spreads: FloatArray
     """The standard deviation around the ring, which is high in creases and on edges."""
     textures: FloatArray
@@ -63,13 +69,13 @@ class Blobs(NamedTuple):
     def select(self, selection: Mask | IntArray) -> "Blobs":
         return Blobs(*(field[selection] for field in self))
 
+    def rate_roundness(self) -> FloatArray:
+        return compute_ramp(self.roundness, *ROUNDNESS_RAMP)
+
 
 def find_blobs(skin: Skin) -> Blobs:
     nose_mask = skin.image.draw_mask(list(ZONE_OUTLINES[Zone.NOSE]), NOSE_MARGIN_MM)
     flat_mask = skin.bare_mask & ~nose_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.CHIN])
-    # The skin beside a frame or a beard lies in its shadow.
-    is_cover = (skin.image.zone_labels > 0) & ~skin.hairless_mask
-    flat_mask &= ~cv2.dilate(is_cover.view(np.uint8), SHADOW_KERNEL).view(bool)
     green, groups = skin.log_green, []
     for octave, sigmas_mm in enumerate(SIGMAS_MM_BY_OCTAVE):
         step = 2**octave
@@ -83,6 +89,13 @@ def find_blobs(skin: Skin) -> Blobs:
     return blobs.select(find_distinct_indices(marks, skin.image.shape))
 
 
+def rate_clearance(skin: Skin, centers: FloatArray) -> FloatArray:
+    """Return 0 on the outer edge of the zones and 1 inside. Where two zones meet is inside."""
+    is_in_zone = skin.image.zone_labels[MM_GRID] > 0
+    distances_mm = cv2.distanceTransform(is_in_zone.view(np.uint8), cv2.DIST_L2, 3) - 0.5
+    return compute_ramp(sample_map(distances_mm, centers / PIXELS_PER_MM), 0, EDGE_MARGIN_MM)
+
+
 def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
     """Return the radius of the ring around a blob, in pixels of the color image."""
     return np.asarray((RING_RADIUS_RATIO * radii_mm + RING_MARGIN_MM) * PIXELS_PER_MM)
@@ -93,7 +106,8 @@ def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: in
     mask = mask[::step, ::step]
     sigma, radius_mm = sigma_mm * PIXELS_PER_MM / step, RADIUS_PER_SIGMA * sigma_mm
     image = blur_image(image, sigma)
-    response = blur_image(image, SURROUND_SIGMA_RATIO * sigma) - image
+    response = blur_image(image, SURROUND_SIGMA_RATIO * sigma)
+    response -= image
     texture = compute_weighted_mean(
         (-response[::2, ::2]).clip(0, MAX_TEXTURE_RESPONSE),
         mask[::2, ::2].astype(np.float32),
@@ -105,16 +119,17 @@ def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: in
     centers, textures = centers[is_salient], textures[is_salient]
 
     rings = sample_rings(image, centers, compute_ring_radii(radius_mm) / step)
+    depths = rings.mean(axis=0) - sample_map(image, centers)[:, np.newaxis]
     blobs = Blobs(
         centers=centers * step,
         radii_mm=np.full(len(centers), radius_mm),
-        depths=rings.mean(axis=0).min(axis=1) - sample_map(image, centers),
+        depths=depths.min(axis=1),
+        roundness=depths.min(axis=1) / depths.max(axis=1).clip(MIN_DEPTH),
         ring_spreads=rings.std(axis=(0, 2)),
         textures=textures,
     )
-    return blobs.select(
-        blobs.depths > np.maximum(MIN_DEPTH_PER_SPREAD * blobs.ring_spreads, MIN_DEPTH)
-    )
+    min_depths = np.maximum(MIN_DEPTH_PER_SPREAD * blobs.ring_spreads, MIN_DEPTH)
+    return blobs.select(blobs.depths > min_depths)
 
 
 def find_distinct_indices(marks: Marks, shape: tuple[int, ...]) -> IntArray:

@@ -3,6 +3,7 @@
 import cv2
 import numpy as np
 
+from stipple.analysis.appearance.blobs import rate_clearance
 from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import (
     blur_image,
@@ -24,9 +25,8 @@ SIDE_DISTANCE_PX = 5
 RADIUS_MM = 1.5
 TEXTURE_WINDOW_MM = 25
 """Wide enough that a cluster of bumps does not pass for texture."""
-MAX_SHADOW_STRENGTH = 0.48
-"""Of the shaded side's curvature times the salience. A real lip stud gave more."""
 MIN_TEXTURE = 0.004
+"""Tuned, in log contrast per px². It keeps noise on smoothed skin from being salient."""
 SALIENCE_RAMP = (1.5, 2.15)
 """Tuned: the weaker side's curvature over the mean curvature nearby, plus `MIN_TEXTURE`."""
 
@@ -45,7 +45,7 @@ def find_bumps(skin: Skin) -> Marks:
     is_searched = skin.hairless_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.NOSE])
     is_candidate = is_searched[::STEP, ::STEP] & (salience > SALIENCE_RAMP[0])
     centers = find_peaks(salience, SIDE_DISTANCE_PX // 2, is_candidate)
-    centers = centers[sample_map(shaded_side * salience, centers) < MAX_SHADOW_STRENGTH]
+    centers = centers[rate_clearance(skin, centers * STEP) == 1]
     return Marks(
         centers=centers * STEP,
         radii_mm=np.full(len(centers), RADIUS_MM),

@@ -1,15 +1,16 @@
-"""Dark spots: freckles, moles and other pigment marks."""
+"""Dark spots: freckles, moles and other pigment marks. Contrasts are in natural log units."""
 
 import cv2
 import numpy as np
 
-from stipple.analysis.appearance.blobs import Blobs
-from stipple.analysis.appearance.gloss import map_gloss
+from stipple.analysis.appearance.blobs import Blobs, rate_clearance
+from stipple.analysis.appearance.inflammation import Inflammation
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import (
     average_blocks,
     blur_image,
     close_image,
+    compute_local_mean,
     compute_ramp,
     compute_weighted_mean,
     sample_map,
@@ -20,54 +21,95 @@ from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray
 
 THRESHOLD_PER_TEXTURE = 6
-THRESHOLD_PER_GRAIN = 1.3
+THRESHOLD_PER_GRAIN = 1.2
 RING_SPREAD_WEIGHT = 0.3
 """Tuned: the depth that texture, pores with noise, and creases can account for."""
-CHIN_GRAIN_FACTOR = 1.3
+CHIN_GRAIN_FACTOR = 2.5
 """Tuned. Shaved stubble and dimples mottle the chin."""
 GRAIN_WINDOW_MM = 7
 MAX_GRAIN_CONTRAST = 0.1
-"""Keeps a mole from raising its own threshold."""
-VISIBLE_DEPTH = 0.04
-"""Fainter marks count less, so that clusters of pores do not add up to spots."""
+"""Tuned. The cap keeps a mole from raising its own threshold."""
+THRESHOLD_PER_SPECKLE = 4
+SPECKLE_CONTRAST_RANGE = (0.04, 0.14)
+SPECKLE_WINDOW_MM = 11
+"""Tuned. Speckle is dark detail in that range: stubble, and the gaps between glints."""
+SATURATION_WINDOW_MM = 9
+MATTE_PERCENTILE = 85
+MAX_LOG_GAIN = 0.5
+"""Tuned. Skin at that percentile of a face's red-to-blue ratios has no sheen, and a gain of 1."""
+DEPTH_EXPONENT = 1.2
+"""Tuned. Above 1, so that clusters of pores do not add up to a spot."""
 LARGE_RADIUS_MM = 2.5
-"""A small spot's radius is mostly blur and counts little. Beyond this, its size counts in full."""
+"""Tuned. A small spot's radius is mostly blur and does not count. This radius doubles a weight."""
 INFLAMMATION_DISCOUNT = 0.95
 """A red mark is mostly a breakout, but hue is too noisy to rule pigment out."""
-AREA_EXPONENT = 0.5
+AREA_EXPONENT = 0.75
 """Tuned. A zone looks spotted by something between the count and the density of its spots."""
 MAX_DOT_WIDTH_MM = 1
-DOT_DEPTH_RAMP = (0.22, 0.4)
+DOT_DEPTH_RAMP = (0.25, 0.45)
 DOT_COUNT_RAMP = (5, 14)
-"""A dot gains that much contrast within that width. A few are moles, and many are blackheads."""
-MIN_LISTED_WEIGHT = 0.03
+"""Tuned. A dot has that contrast within that width. A few are moles, and many are blackheads."""
+MIN_LISTED_WEIGHT = 0.025
 """Fainter spots are hard to find in the photo, judged from overlays."""
 
 
-def measure_dark_spots(skin: Skin, blobs: Blobs, inflammation: FloatArray) -> Measurement:
-    """Return the spots' summed contrast times size, over the root of the zone's area."""
-    grains = sample_map(_map_grain(skin), blobs.centers / PIXELS_PER_MM)
-    grains[sample_map(skin.image.zone_labels, blobs.centers) == ZONE_LABELS[Zone.CHIN]] *= (
-        CHIN_GRAIN_FACTOR
-    )
-    # At the scale of a large spot, texture is mostly the face's convex shape, which adds no depth.
-    textures = blobs.textures * np.minimum(LARGE_RADIUS_MM / blobs.radii_mm, 1) ** 2
-    thresholds = np.hypot(THRESHOLD_PER_TEXTURE * textures, THRESHOLD_PER_GRAIN * grains)
-    depths = (blobs.depths - RING_SPREAD_WEIGHT * blobs.ring_spreads - thresholds).clip(0)
-    depths *= compute_ramp(depths, 0, VISIBLE_DEPTH)
-    sizes = np.sqrt(blobs.radii_mm) + (blobs.radii_mm / LARGE_RADIUS_MM) ** 3
-    weights = depths * sizes * (1 - INFLAMMATION_DISCOUNT * inflammation)
+def measure_dark_spots(skin: Skin, blobs: Blobs, inflammation: Inflammation) -> Measurement:
+    """Return the spots' summed contrast times size, over the zone's area to `AREA_EXPONENT`."""
+    blobs = blobs.select(sample_map(skin.hairless_mask, blobs.centers))
+    depths = blobs.depths - _compute_thresholds(skin, blobs)
+    blobs, depths = blobs.select(depths > 0), depths[depths > 0]
+    weights = (depths / _measure_contrast_gains(skin, blobs)) ** DEPTH_EXPONENT
+    weights *= 1 + (blobs.radii_mm / LARGE_RADIUS_MM) ** 3
+    weights *= blobs.rate_roundness() * rate_clearance(skin, blobs.centers)
+    weights *= 1 - INFLAMMATION_DISCOUNT * inflammation.rate_blobs(blobs)
     weights *= 1 - _rate_blackheads(skin, blobs)
-    # A highlight hides pigment, and the gaps between its glints look like spots.
-    weights *= 1 - sample_map(map_gloss(skin), blobs.centers / PIXELS_PER_MM)
-    spots = Marks(blobs.centers, blobs.radii_mm, weights)
     return measure_marks(
         skin,
-        spots.select(sample_map(skin.hairless_mask, blobs.centers)),
+        Marks(blobs.centers, blobs.radii_mm, weights),
         skin.hairless_mask,
         area_exponent=AREA_EXPONENT,
         min_weight=MIN_LISTED_WEIGHT,
     )
+
+
+def _compute_thresholds(skin: Skin, blobs: Blobs) -> FloatArray:
+    """Return the depth that each blob's surroundings can account for."""
+    detail = blur_image(skin.log_green, sigma=1)
+    detail -= skin.log_green
+    _, grain_map = cv2.threshold(np.abs(detail), MAX_GRAIN_CONTRAST, 0, cv2.THRESH_TRUNC)
+    grains = _sample_local_means(skin, grain_map, GRAIN_WINDOW_MM, blobs)
+    is_on_chin = sample_map(skin.image.zone_labels, blobs.centers) == ZONE_LABELS[Zone.CHIN]
+    grains[is_on_chin] *= CHIN_GRAIN_FACTOR
+    speckle_map = detail.clip(*SPECKLE_CONTRAST_RANGE, out=detail)
+    speckle_map -= SPECKLE_CONTRAST_RANGE[0]
+    speckles = _sample_local_means(skin, speckle_map, SPECKLE_WINDOW_MM, blobs)
+    # At the scale of a large spot, texture is mostly the face's convex shape, which adds no depth.
+    textures = blobs.textures * np.minimum(LARGE_RADIUS_MM / blobs.radii_mm, 1) ** 2
+    return np.asarray(
+        np.hypot(THRESHOLD_PER_TEXTURE * textures, THRESHOLD_PER_GRAIN * grains)
+        + THRESHOLD_PER_SPECKLE * speckles * (blobs.radii_mm < MAX_DOT_WIDTH_MM)
+        + RING_SPREAD_WEIGHT * blobs.ring_spreads
+    )
+
+
+def _sample_local_means(skin: Skin, image: FloatArray, width_mm: float, blobs: Blobs) -> FloatArray:
+    """Return the mean of `image` over the bare skin around each blob."""
+    weights = skin.bare_mask[MM_GRID].astype(np.float32)
+    means = compute_weighted_mean(average_blocks(image, PIXELS_PER_MM), weights, width_mm)
+    return sample_map(means, blobs.centers / PIXELS_PER_MM)
+
+
+def _measure_contrast_gains(skin: Skin, blobs: Blobs) -> FloatArray:
+    """Return the factor by which the light at each blob scales contrast, within this face.
+
+    Sheen dilutes a spot and the color of the skin alike, and a shadow deepens both.
+    """
+    red, _, blue = cv2.split(skin.coarse_log_rgb)
+    saturation = compute_local_mean(red - blue, SATURATION_WINDOW_MM)
+    is_core = skin.image.core_mask[MM_GRID] & skin.hairless_mask[MM_GRID]
+    saturation -= np.percentile(saturation[is_core], MATTE_PERCENTILE)
+    log_gains = sample_map(saturation, blobs.centers / PIXELS_PER_MM)
+    return np.asarray(np.exp(log_gains.clip(-MAX_LOG_GAIN, MAX_LOG_GAIN)))
 
 
 def _rate_blackheads(skin: Skin, blobs: Blobs) -> FloatArray:
@@ -76,11 +118,3 @@ def _rate_blackheads(skin: Skin, blobs: Blobs) -> FloatArray:
     is_dot *= blobs.radii_mm < MAX_DOT_WIDTH_MM
     labels = sample_map(skin.image.zone_labels, blobs.centers)
     return np.asarray(is_dot * compute_ramp(np.bincount(labels, is_dot), *DOT_COUNT_RAMP)[labels])
-
-
-def _map_grain(skin: Skin) -> FloatArray:
-    """Return the mean contrast of detail that is finer than a spot, at 1 px/mm."""
-    contrast = cv2.absdiff(skin.log_green, blur_image(skin.log_green, sigma=1))
-    contrast = average_blocks(np.minimum(contrast, MAX_GRAIN_CONTRAST), PIXELS_PER_MM)
-    weights = skin.bare_mask[MM_GRID].astype(np.float32)
-    return compute_weighted_mean(contrast, weights, GRAIN_WINDOW_MM)

@@ -62,6 +62,12 @@ def test_cause_moves_no_other_oil_score_by_more_than_12_points(metric, zone):
 
 
 @pytest.mark.parametrize(("metric", "zone"), CASES)
+def test_cause_moves_no_other_dark_spots_score_by_more_than_13_points(metric, zone):
+    _, unrelated_ranges = get_response(metric, zone)
+    assert select_metric(unrelated_ranges, Metric.DARK_SPOTS).max() <= 13
+
+
+@pytest.mark.parametrize(("metric", "zone"), CASES)
 def test_cause_leaves_other_scores_steady_on_average(metric, zone):
     _, unrelated_ranges = get_response(metric, zone)
     assert unrelated_ranges.mean() <= 3

@@ -16,8 +16,8 @@ MAX_TONE_RANGES = {
     Metric.PORE_SIZE: 10,
     Metric.OIL: 7,
     Metric.REDNESS: 8,
-    Metric.DARK_SPOTS: 14,
-    Metric.BREAKOUTS: 12,
+    Metric.DARK_SPOTS: 11,
+    Metric.BREAKOUTS: 8,
     Metric.BLACKHEADS: 6,
 }
 """The rendered sheen has far more contrast on the darkest tone, and hides part of each mark."""

@@ -8,7 +8,7 @@ import pytest
 from benchmarks.analysis.scores import load_analyzer
 from dev.faces import SkinTone, ZoneSkin
 from dev.faces.marks import MarkStyle
-from dev.faces.skin import DARK_SPOT_STYLE, PIMPLE_STYLE
+from dev.faces.skin import DARK_SPOT_STYLE, PIMPLE_STYLE, STUBBLE_STYLE
 from stipple.analysis.zones import CORE_INDICES
 from stipple.domain.skin import Zone
 from tests.analysis.photos import render_closeup
@@ -41,6 +41,27 @@ def test_reddish_brown_mole_is_a_dark_spot_and_not_a_pimple(closeup):
 
 def test_age_spot_of_9_mm_is_a_dark_spot(closeup):
     assert score_zones(paint_disc(closeup, CHEEK, 9, (0.8, 0.74, 0.69)))[CHEEK].dark_spots >= 20
+
+
+def test_knot_in_a_dark_line_is_not_a_dark_spot(closeup):
+    center = closeup.landmarks[CORE_INDICES[CHEEK]].mean(axis=0, keepdims=True)
+    line = MarkStyle((4, 4), (0.8, 0.8), (1, 1, 1), aspect_ratio=(16, 16))
+    knot = MarkStyle((1.2, 1.2), (0.4, 0.4), (1, 1, 1))
+    marked = closeup.add_marks(line, center).add_marks(knot, center)
+    assert score_zones(marked)[CHEEK].dark_spots - score_zones(closeup)[CHEEK].dark_spots <= 2
+
+
+def test_gaps_between_glints_on_dark_skin_are_not_dark_spots():
+    closeup = render_closeup(skin_tone=SkinTone.DARK, skin=ZoneSkin(oil=0.8))
+    assert max(scores.dark_spots for scores in score_zones(closeup).values()) < 20
+
+
+def test_pimple_between_beard_hairs_counts(closeup):
+    hair = replace(STUBBLE_STYLE, diameter_mm=(0.6, 0.8))
+    bearded = closeup.add_marks(hair, closeup.scatter_points([411, 376, 288, 365, 430, 432], 40))
+    center = closeup.landmarks[[416]]
+    assert score_zones(bearded)[CHEEK].breakouts == 0
+    assert score_zones(bearded.add_marks(PIMPLE, center))[CHEEK].breakouts >= 20
 
 
 def test_dense_reddish_freckles_are_not_breakouts(closeup):
