@@ -69,6 +69,7 @@ export function buildProductReport(overrides: Partial<ProductReport> = {}): Prod
     otherText: '',
     incompleteCauses: [],
     mentionedTerms: [],
+    relatedIngredients: [],
     uncheckedTerms: [],
     matches: [],
     conflicts: [],

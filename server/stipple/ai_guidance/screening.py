@@ -5,6 +5,7 @@ from collections.abc import Sequence
 
 from stipple.ingredients.avoid import find_mentioned_terms
 from stipple.ingredients.normalization import normalize_name
+from stipple.ingredients.relatives import has_related_mention
 
 LINK = re.compile(
     r"://|\]\(|<a\b|\w@\w|\w\w\.(?:[a-z]{2,}|COM|ORG|NET)\b|(?:\bdot|\.) com\b|\b(?:www|WWW)\b"
@@ -46,4 +47,6 @@ def is_cosmetic_tip(text: str) -> bool:
 
 
 def is_suitable_tip(text: str, avoid_terms: Sequence[str]) -> bool:
-    return is_cosmetic_tip(text) and not find_mentioned_terms(text, avoid_terms)
+    return is_cosmetic_tip(text) and not (
+        find_mentioned_terms(text, avoid_terms) or has_related_mention(text, avoid_terms)
+    )

@@ -8,7 +8,8 @@ from functools import lru_cache
 from stipple.ingredients.avoid_terms import TermStatus, resolve_avoid_term
 from stipple.ingredients.avoid_vocabulary import Rules, find_rules, split_terms
 from stipple.ingredients.claims import remove_claims, remove_single_claims
-from stipple.ingredients.cleaning import expand_elided_names, normalize_characters
+from stipple.ingredients.cleaning import normalize_characters
+from stipple.ingredients.elision import expand_elided_names, list_elided_names
 from stipple.ingredients.families import (
     Family,
     add_parent_ids,
@@ -16,15 +17,19 @@ from stipple.ingredients.families import (
     find_text_family_ids,
     get_family,
 )
-from stipple.ingredients.lexicon import load_prose_words
+from stipple.ingredients.lexicon import load_prose_words, remove_idioms
 from stipple.ingredients.normalization import normalize_name, singularize_name
 from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.reference import find_reference_ingredient, list_equivalent_names
 from stipple.ingredients.reference_table import load_reference
 from stipple.ingredients.sources import find_sources
+from stipple.ingredients.term_spelling import correct_text
 from stipple.ingredients.translation import translate_words
 
 _CLAUSE_SEPARATOR = re.compile(r"[;:!?•()]|[.,](?!\d)")
+# After an unfamiliar word this ends a name, and does not mean the exfoliating acids.
+_FINAL_ACID = re.compile(r"(?<!ic )(?<!fruit )(?<!hydroxy )\bacids?\b", re.IGNORECASE)
+_SLASHED_NAME = re.compile(r"\b\w+(?:/\w+)+(?: \w+)?")
 
 
 @dataclass(frozen=True)
@@ -40,6 +45,9 @@ class _Contents:
     family_ids: frozenset[str] = frozenset()
     sources: frozenset[str] = frozenset()
     phrases: frozenset[str] = frozenset()
+
+
+_NO_CONTENTS = _Contents()
 
 
 class _AvoidMatcher:
@@ -185,17 +193,24 @@ def _describe_name(printed_name: str) -> _Contents:
     name = remove_single_claims(printed_name)
     contents = _describe_texts((name, *list_equivalent_names(name)), find_family_ids(name))
     # An entry can also be a family's or a trade name, or a name among other words.
-    if is_avoid_term(name) or not is_recognized_name(name):
-        return _merge_contents(contents, _describe_terms([name])[0])
-    return contents
+    if is_avoid_term(name):
+        term_text = name
+    elif is_recognized_name(name):
+        return contents
+    else:
+        term_text = _FINAL_ACID.sub("", name)
+    term_contents = _describe_terms([term_text])[0]
+    return _merge_contents(contents, term_contents) if term_contents != _NO_CONTENTS else contents
 
 
 @lru_cache(maxsize=512)
 def _describe_text(text: str) -> tuple[_Contents, frozenset[str]]:
     """Return what `text` names, and the ids of the groups that it names as a whole."""
     text = remove_claims(expand_elided_names(normalize_characters(text)))
-    readings = set(map(normalize_name, _CLAUSE_SEPARATOR.split(text)))
-    readings |= {" ".join(translate_words(clause)) for clause in readings}
+    clauses = _CLAUSE_SEPARATOR.split(text)
+    clauses += [name for match in _SLASHED_NAME.findall(text) for name in list_elided_names(match)]
+    readings = {remove_idioms(normalize_name(clause)) for clause in clauses}
+    readings |= {correct_text(" ".join(translate_words(clause))) for clause in readings}
     family_ids = frozenset().union(*map(find_text_family_ids, readings))
     term_contents, group_ids = _describe_terms(readings)
     return _merge_contents(_describe_texts(readings, family_ids), term_contents), group_ids
@@ -212,7 +227,7 @@ def _describe_terms(clauses: Iterable[str]) -> tuple[_Contents, frozenset[str]]:
         for rule in rules
     }
     if not rules:
-        return _Contents(), frozenset()
+        return _NO_CONTENTS, frozenset()
     named_ids = {rule.family_id for rule in rules if rule.family_id}
     covered_ids = named_ids.union(*(get_family(family_id).includes for family_id in named_ids))
     active_ids = frozenset(item for item in covered_ids if get_family(item).is_active)

@@ -6,9 +6,6 @@ from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache, lru_cache
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
-
 from stipple.ingredients.avoid_vocabulary import (
     AvoidRule,
     Rules,
@@ -16,7 +13,7 @@ from stipple.ingredients.avoid_vocabulary import (
     is_chemical_word,
     is_name_fragment,
     is_plant_word,
-    load_vocabulary,
+    load_fillers,
     make_literal_rule,
     split_terms,
 )
@@ -24,15 +21,12 @@ from stipple.ingredients.brackets import find_bracket_spans, remove_bracketed_te
 from stipple.ingredients.cleaning import normalize_characters, remove_annotations
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.families import find_text_family_ids
-from stipple.ingredients.lexicon import is_plausible_word, list_words, load_lexicon, load_words
+from stipple.ingredients.lexicon import is_plausible_word, list_words, load_lexicon
 from stipple.ingredients.normalization import singularize_name
 from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.sources import find_sources
+from stipple.ingredients.term_spelling import correct_term
 from stipple.ingredients.translation import find_cognate, translate_name
-
-# A shorter word is too easily one typing error away from an unrelated one.
-MIN_LENGTH_FOR_ONE_ERROR = 5
-MIN_LENGTH_FOR_TWO_ERRORS = 8
 
 _SEPARATOR = re.compile(r"[,;/&+•]|\.\s|\s(?:and|or|-)\s", re.IGNORECASE)
 
@@ -86,6 +80,10 @@ def _merge_rules(rule_groups: Iterable[Rules]) -> Rules:
     return tuple(dict.fromkeys(rule for rules in rule_groups for rule in rules))
 
 
+def _is_group(rule: AvoidRule) -> bool:
+    return bool(rule.family_id or rule.source)
+
+
 def _make_literal_rules(text: str) -> Rules:
     return (make_literal_rule(text),) if singularize_name(text) else ()
 
@@ -108,13 +106,13 @@ def _resolve_name(name: str, *, allows_correction: bool) -> ResolvedTerm:
     status = TermStatus.KNOWN
     rules = _interpret_phrase(phrase) or _interpret_foreign_name(name) or _interpret_inci_name(name)
     if not rules and literal_rules:
-        corrected_phrase, corrected_pregnancy_rules = _extract_pregnancy(_correct_phrase(phrase))
+        corrected_phrase, corrected_pregnancy_rules = _extract_pregnancy(correct_term(phrase))
         if allows_correction:
             rules = _interpret_phrase(corrected_phrase) or corrected_pregnancy_rules
         status = TermStatus.MISSPELLED if rules else TermStatus.UNKNOWN
         rules = rules or _find_embedded_rules(phrase)
     # A group's name is not matched literally, so "no alcohol" does not catch Cetearyl Alcohol.
-    if status is TermStatus.KNOWN and any(rule.family_id or rule.source for rule in rules):
+    if status is TermStatus.KNOWN and any(map(_is_group, rules)):
         literal_rules = ()
     return ResolvedTerm(status, (*pregnancy_rules, *rules), literal_rules, bool(pregnancy_rules))
 
@@ -136,14 +134,8 @@ def _extract_pregnancy(phrase: str) -> tuple[str, Rules]:
     return " ".join(remainder.split()), rules if match_count else ()
 
 
-@cache
-def _load_fillers() -> frozenset[str]:
-    words = load_words("fillers", "descriptors", "product_qualifiers", "product_types")
-    return frozenset(map(singularize_name, words))
-
-
 def _is_filler(word: str) -> bool:
-    return word in _load_fillers()
+    return word in load_fillers()
 
 
 def _strip_fillers(phrase: str) -> str:
@@ -180,7 +172,10 @@ def _are_grades(words: Sequence[str], first_term: tuple[str, Rules]) -> bool:
 def _interpret_foreign_name(name: str) -> Rules:
     translated_phrase = singularize_name(translate_name(name) or "")
     cognate = find_cognate(" ".join(word for word in name.split() if not _is_filler(word.lower())))
-    cognate_rules = find_rules(singularize_name(cognate.inci_name)) if cognate else ()
+    # The cognate may be of a synonym that means more than the INCI name: "huile minérale".
+    cognate_names = cognate.names if cognate else ()
+    all_rules = _merge_rules(find_rules(singularize_name(item)) for item in cognate_names)
+    cognate_rules = tuple(filter(_is_group, all_rules)) or all_rules
     return find_rules(translated_phrase) or cognate_rules or _interpret_phrase(translated_phrase)
 
 
@@ -188,6 +183,9 @@ def _interpret_inci_name(name: str) -> Rules:
     """Understand an INCI name that the reference lacks, if its family or its source is known."""
     words = list_words(name)
     if not words or not all(map(is_plausible_word, words)) or not is_recognized_name(name):
+        return ()
+    # "Retinoides" fits a family's pattern, but is that family's name and no member.
+    if len(words) == 1 and any(map(_is_group, find_rules(correct_term(singularize_name(name))))):
         return ()
     sources = sorted(find_sources(" ".join(words))) if is_plant_word(words[-1]) else []
     if not sources and not find_text_family_ids(" ".join(words)):
@@ -210,37 +208,3 @@ def _find_embedded_rules(phrase: str) -> Rules:
     if any(is_chemical_word(text) for text, rules in terms if not rules):
         return ()
     return _merge_rules(rules for _, rules in terms)
-
-
-@cache
-def _index_term_words() -> dict[str, list[str]]:
-    """Return the known words by initial. Whole terms come first, so that they win a tie."""
-    phrases = sorted(load_vocabulary(), key=lambda phrase: not find_rules(phrase)[0].family_id)
-    words = (
-        *(phrase.replace(" ", "") for phrase in phrases if phrase.count(" ") < 2),
-        *" ".join(phrases).split(),
-        *read_toml_file("word_classes.toml")["pregnancy_phrases"],
-        *sorted(_load_fillers()),
-    )
-    words_by_initial: dict[str, list[str]] = {}
-    for word in dict.fromkeys(words):
-        words_by_initial.setdefault(word[0], []).append(word)
-    return words_by_initial
-
-
-def _correct_phrase(phrase: str) -> str:
-    return " ".join(map(_correct_word, phrase.split()))
-
-
-def _correct_word(word: str) -> str:
-    """Return the nearest known word with the same initial, or `word` if none is near."""
-    if len(word) < MIN_LENGTH_FOR_ONE_ERROR:
-        return word
-    allows_two_errors = len(word) >= MIN_LENGTH_FOR_TWO_ERRORS and not is_plausible_word(word)
-    match = process.extractOne(
-        word,
-        _index_term_words().get(word[0], []),
-        scorer=OSA.distance,
-        score_cutoff=2 if allows_two_errors else 1,
-    )
-    return match[0] if match else word

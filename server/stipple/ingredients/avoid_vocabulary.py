@@ -46,7 +46,9 @@ def make_literal_rule(text: str) -> AvoidRule:
 def _list_keys(phrase: str) -> tuple[str, str]:
     """One key ignores spacing. The other ignores word order: "balsam of Peru", "Peru balsam"."""
     words = phrase.split()
-    is_ordered = words[0] == "of" or words[-1] == "of" or any(map(str.isdigit, words))
+    # A number or a letter keeps its position: "a vitamin" is not vitamin A.
+    has_code = any(word.isdigit() or len(word) == 1 for word in words)
+    is_ordered = has_code or "of" in (words[0], words[-1])
     sorted_words = words if is_ordered else sorted(word for word in words if word != "of")
     return "".join(words), " ".join(sorted_words)
 
@@ -70,6 +72,8 @@ def load_vocabulary() -> dict[str, Rules]:
                 if rule.phrases and family.id not in find_family_ids(rule.label)
             ]
             rules_by_phrase[phrase] = (AvoidRule(family.label, family.id), *other_rules)
+    for entry in load_reference():
+        rules_by_phrase |= _extend_family_to_synonyms(entry, rules_by_phrase)
     for phrase, rules in list(rules_by_phrase.items()):
         if phrase.endswith("ic acid"):
             rules_by_phrase.setdefault(phrase.removesuffix(" acid"), rules)
@@ -79,6 +83,17 @@ def load_vocabulary() -> dict[str, Rules]:
             rules += rules_by_phrase.get(singularize_name(target), (make_literal_rule(target),))
         rules_by_phrase[singularize_name(alias)] = rules
     return rules_by_phrase
+
+
+def _extend_family_to_synonyms(
+    entry: ReferenceIngredient, rules_by_phrase: dict[str, Rules]
+) -> dict[str, Rules]:
+    """If one name of `entry` means its family, so do its synonyms: "Parfum" and "Fragancia"."""
+    phrases = list(map(singularize_name, entry.names))
+    for rule in (rules_by_phrase[phrase][0] for phrase in phrases):
+        if rule.family_id and rule.family_id in find_family_ids(entry.inci_name):
+            return {item: (rule,) for item in phrases[1:] if not rules_by_phrase[item][0].family_id}
+    return {}
 
 
 def _list_reference_rules(
@@ -105,6 +120,13 @@ def _remove_plant_part(phrase: str) -> str:
     while len(words) > 2 and is_plant_word(words[-1]):
         words.pop()
     return " ".join(words)
+
+
+@cache
+def load_fillers() -> frozenset[str]:
+    """Return the words of an avoid term that name no ingredient."""
+    words = load_words("fillers", "descriptors", "product_qualifiers", "product_types")
+    return frozenset(map(singularize_name, words))
 
 
 def is_plant_word(word: str) -> bool:

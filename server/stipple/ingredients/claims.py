@@ -27,11 +27,13 @@ SINGLE_CLAIM_PATTERN = (
     rf"| free\b(?! (?!(?:and|or|{_PRODUCT_TYPE}|\w+[ -]free)s?\b)\w))"
     rf"|\b{_NEGATION} (?!\d)(?:{_QUALIFIER} )?{_SUBSTANCE}"
     r"|\b(?:phyto|bio|non)[ -]?retino\w+|\bnon[ -]comedogenic|\bun(?:scent|fragranc|perfum)ed"
-    r"|\b\w+-?frei\b|\b(?:non|n[aã]o) (?:parfum|profum|perfum)\w+"
+    r"|\b\w+-?frei\b|\b(?:non?|n[aã]o|nicht) (?:parf[uü]m|profum|perfum)\w+"
 )
 _SINGLE_CLAIM = re.compile(SINGLE_CLAIM_PATTERN, re.IGNORECASE)
 # Every single claim holds one of these, which are much faster to search for.
-_SINGLE_CLAIM_CUE = re.compile(rf"fre[ei]|like|alternative|retino|\b(?:{_NEGATION}|n[aã]o|un)")
+_SINGLE_CLAIM_CUE = re.compile(
+    rf"fre[ei]|like|alternative|retino|\b(?:{_NEGATION} |non|n[aã]o |nicht |un[sfp])"
+)
 
 _OPENING = re.compile(
     rf"""(?P<explicit>

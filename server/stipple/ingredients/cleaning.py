@@ -4,6 +4,8 @@ import html
 import re
 import unicodedata
 
+from stipple.ingredients.elision import expand_elided_names
+
 _CHARACTER_REPLACEMENTS = {
     "(": "[{【",
     ")": "]}】",
@@ -49,26 +51,11 @@ _TEXT_REPLACEMENTS = [
         (r"(?<=[a-z]{3}[hlprtx]y)!(?=\.?\s[a-z]+(?:ate|ide|ol)\b)", "l"),
         # Spaces around a hyphen that is part of a name: "PEG - 40", "C12 - 15"
         (r"(\bpeg|\bppg|eth|quaternium|glyceryl|peptide|nylon|\bc\d+) ?- ?(?=\d)", r"\1-"),
+        # A colon before vitamins' letters: "Vitamins: A, C"
+        (r"(\bvitamins?): (?=[A-EK]\d?\b)", r"\1 "),
         # Drug Facts leaders: "Zinc Oxide 20% ..... Sunscreen"
         (r"(?:\.{3,}|(?<=%)) ?(?:sunscreen|acne (?:treatment|medication)|skin protectant)", ", "),
         (r"\.{5,}", ", "),
-    )
-]
-
-# Names that print their shared first word once: "Vitamins A, C and E", "Yellow 5 & 6".
-_ELIDED_SEPARATOR = r"(?:,? (?:and|et|und|y) | ?[,/&+] ?)"
-_ELIDED_END = r"(?=$|[;)/\n]|,(?! ?\d-)|\.(?!\w)| (?:and|et|und|y|\+) | & (?!C \w))"
-_ELIDED_NAMES = [
-    re.compile(rf"\b({head}){first}((?:{_ELIDED_SEPARATOR}{code})+){end}", re.IGNORECASE)
-    for head, first, code, end in (
-        (
-            "vitamin",
-            r"[ae]?s? [A-EK]\d{0,2}",
-            r"(?:[ACDEK]|B\d{0,2})",
-            rf"(?:{_ELIDED_END}|(?-i:(?<![a-z])(?= [a-z])))",
-        ),
-        ("red|yellow|blue|green", r" (?:no\.? ?|#)?\d\d?", r"\d\d?", _ELIDED_END),
-        ("CI", r" \d{5}(?= ?/)", r"\d{5}", _ELIDED_END),
     )
 ]
 
@@ -96,27 +83,19 @@ def clean_text(text: str) -> str:
     return expand_elided_names(normalize_characters(text))
 
 
-def expand_elided_names(text: str) -> str:
-    """Rewrite "Vitamin C & E" as "Vitamin C, Vitamin E"."""
-    for pattern in _ELIDED_NAMES:
-        text = pattern.sub(_repeat_first_word, text)
-    return text
-
-
-def _repeat_first_word(match: re.Match[str]) -> str:
-    first_word, codes = match.groups()
-    names = re.sub(_ELIDED_SEPARATOR, f", {first_word} ", codes, flags=re.IGNORECASE)
-    return match[0].removesuffix(codes) + names
-
-
 def find_percentage(entry: str) -> float | None:
     match = _PERCENTAGE.search(entry)
     return float(match[1].replace(",", ".")) if match else None
 
 
+def is_plain_name(entry: str) -> bool:
+    """Return whether `entry` has only ASCII letters and single spaces, so needs no cleaning."""
+    return bool(_PLAIN_NAME.fullmatch(entry))
+
+
 def remove_annotations(entry: str) -> str:
     """Return `entry` without amounts, footnote marks and stray punctuation."""
-    name = entry if _PLAIN_NAME.fullmatch(entry) else _strip_annotations(entry)
+    name = entry if is_plain_name(entry) else _strip_annotations(entry)
     return f"{name}." if name.casefold().endswith(" denat") else name
 
 

@@ -9,9 +9,10 @@ from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.reference_table import load_reference
 
 MIN_STEM_LENGTH = 3
+MIN_PREFIX_LENGTH = 2
 MAX_WORD_LENGTH = 80
 
-_WORD = re.compile(r"[^\d ]{2,}")
+_INFLECTION = re.compile(r"(?:ed|ers?|es|est|ing|ly|ness)$")
 
 WordClass = Literal[
     "claim_words",
@@ -19,6 +20,7 @@ WordClass = Literal[
     "contrasts",
     "descriptors",
     "fillers",
+    "other_languages",
     "plant_forms",
     "plant_parts",
     "product_qualifiers",
@@ -41,6 +43,28 @@ def load_prose_words() -> frozenset[str]:
     return title_words.union(read_data_file("prose_words.txt").split())
 
 
+@cache
+def _load_common_words() -> frozenset[str]:
+    words = load_words("claim_words", "descriptors", "fillers", "product_qualifiers")
+    return words.union(load_prose_words(), read_data_file("common_words.txt").split())
+
+
+def is_common_word(word: str) -> bool:
+    """Return whether a normalized `word` is ordinary prose, in any regular inflection."""
+    stem = _INFLECTION.sub("", word)
+    return not _load_common_words().isdisjoint((word, word.removesuffix("s"), stem, f"{stem}e"))
+
+
+@cache
+def _compile_idioms() -> re.Pattern[str]:
+    return re.compile(rf"\b(?:{'|'.join(read_toml_file('word_classes.toml')['idioms'])})\b")
+
+
+def remove_idioms(normalized_text: str) -> str:
+    """Remove the phrases in which a substance's name means something else: "pea sized"."""
+    return " ".join(_compile_idioms().sub("", normalized_text).split())
+
+
 def remove_descriptors(name: str) -> str:
     """Normalize `name`, and reduce "Organic Virgin Argan Oil" to "argan oil"."""
     words = normalize_name(name).split()
@@ -61,7 +85,7 @@ def is_lexicon_word(word: str) -> bool:
 
 def list_words(text: str) -> list[str]:
     """Return the normalized words of `text` that have at least two letters."""
-    return _WORD.findall(normalize_name(text))
+    return [word for word in normalize_name(text).split() if len(word) > 1 and not word.isdigit()]
 
 
 @cache
@@ -70,9 +94,13 @@ def _load_affixes() -> dict[str, list[str]]:
 
 
 @cache
-def _load_prefixes() -> frozenset[str]:
+def _index_prefixes() -> dict[str, list[str]]:
+    """Return the prefixes by their first letters."""
     radicals = (word for word in load_lexicon() if word.endswith(("yl", "oxy", "amido", "amino")))
-    return frozenset((*_load_affixes()["chemical_prefixes"], *radicals))
+    prefixes_by_start: dict[str, list[str]] = {}
+    for prefix in {*_load_affixes()["chemical_prefixes"], *radicals}:
+        prefixes_by_start.setdefault(prefix[:MIN_PREFIX_LENGTH], []).append(prefix)
+    return prefixes_by_start
 
 
 @cache
@@ -92,9 +120,10 @@ def _load_inflected_words() -> frozenset[str]:
 
 @lru_cache(maxsize=16_384)
 def _is_derived_word(word: str) -> bool:
-    prefixes = _load_prefixes()
+    prefixes = _index_prefixes().get(word[:MIN_PREFIX_LENGTH], ())
     return word in _load_inflected_words() or any(
-        word[:index] in prefixes and _is_derived_word(word[index:]) for index in range(1, len(word))
+        word.startswith(prefix) and _is_derived_word(word.removeprefix(prefix))
+        for prefix in prefixes
     )
 
 

@@ -9,12 +9,14 @@ from stipple.ingredients.brackets import (
     mask_brackets,
     remove_bracketed_text,
 )
-from stipple.ingredients.cleaning import normalize_characters, remove_annotations
+from stipple.ingredients.cleaning import is_plain_name, normalize_characters, remove_annotations
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.reference_table import get_reference_ingredient
 
 # In these names a slash joins the components of one substance.
 _COMPOUND_NAME = re.compile(r"polymer|ferment|resin\b|esters\b|/\s*\w+ate$", re.IGNORECASE)
+# Canadian labels end a name with its French translation.
+_FRENCH_NAME = re.compile(r"^\w+ (?:d[eu][ -]|d')", re.IGNORECASE)
 # Bracketed text that describes the ingredient instead of naming it.
 _NOTE = re.compile(
     r"\b(nano|organic|bio|origine?|derived|from|source|based|certified|agent|alternative"
@@ -29,6 +31,8 @@ def split_printed_name(printed_name: str) -> tuple[str, ...]:
     "Aqua/Water (Eau)" has three names. "Caprylic/Capric Triglyceride" has one, and so has
     "Butyrospermum Parkii (Shea) Butter", whose bracket translates only a part of the name.
     """
+    if is_plain_name(printed_name):
+        return (remove_annotations(printed_name),)
     text = remove_annotations(normalize_characters(printed_name))
     names = [*_split_at_slashes(remove_bracketed_text(text)), *_list_bracketed_synonyms(text)]
     return tuple(dict.fromkeys(name for name in names if normalize_name(name))) or (text,)
@@ -39,7 +43,7 @@ def _split_at_slashes(name: str) -> list[str]:
         return [name]
     parts = [part.strip() for part in name.split("/") if part.strip()]
     is_known = [get_reference_ingredient(part) is not None for part in parts]
-    if all(is_known):
+    if all(is_known) or _FRENCH_NAME.search(parts[-1]):
         return parts
     if _COMPOUND_NAME.search(name):
         return [name]

@@ -25,8 +25,11 @@ MAX_PHRASE_WORD_COUNT = 8
 ValueT = TypeVar("ValueT")
 
 TOKEN = re.compile(r"[^\W\d_]+|\d+")
-_IES_ENDING = re.compile(r"(?<=\w{3})ies\b")
-_PLURAL_ENDING = re.compile(r"(?:(?<=\w{3}o)es|(?<=ch)es|(?<=\w{3})s)\b")
+_VARIANT = re.compile("|".join(SPELLING_VARIANTS))
+_NORMALIZED_WORDS = re.compile(r"[a-z]++(?: [a-z]++)*+")
+_DIGIT = re.compile(r"\d")
+_IES_ENDING = re.compile(r"ies\b(?<=\w{6})")
+_PLURAL_ENDING = re.compile(r"es\b(?:(?<=\w{3}oes)|(?<=ches))|s\b(?<=\w{4})")
 # "Red No. 40" is "Red 40", and "FD&C" or "D&C" only names its certification.
 _COLOR_NAME_PARTS = re.compile(r"\bno (?=\d)|\bf? ?d (?:and )?c (?=[a-z]{3,6} (?:no )?\d)")
 
@@ -40,10 +43,8 @@ def _normalize_text(text: str) -> str:
     if not text.isascii():
         decomposed_text = unicodedata.normalize("NFKD", text)
         text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
-    text = text.casefold()
-    for variant, spelling in SPELLING_VARIANTS.items():
-        text = text.replace(variant, spelling)
-    return " ".join(TOKEN.findall(text))
+    text = _VARIANT.sub(lambda match: SPELLING_VARIANTS[match[0]], text.casefold())
+    return text if _NORMALIZED_WORDS.fullmatch(text) else " ".join(TOKEN.findall(text))
 
 
 _normalize_cached = lru_cache(maxsize=32_768)(_normalize_text)
@@ -56,7 +57,8 @@ def make_lookup_key(text: str) -> str:
 
 def shorten_color_name(text: str) -> str:
     """Normalize `text`, and reduce "FD&C Yellow No. 5" to "yellow 5"."""
-    return _COLOR_NAME_PARTS.sub("", normalize_name(text))
+    name = normalize_name(text)
+    return _COLOR_NAME_PARTS.sub("", name) if _DIGIT.search(name) else name
 
 
 def singularize_name(text: str) -> str:
@@ -73,10 +75,13 @@ def match_longest_phrases(
     """
     start, word_count = 0, len(words)
     while start < word_count:
+        if words[start] not in phrase_words:
+            yield words[start], find_value(words[start]) or None
+            start += 1
+            continue
         end, max_end = start, min(start + MAX_PHRASE_WORD_COUNT, word_count)
         while end < max_end and words[end] in phrase_words:
             end += 1
-        end = max(end, start + 1)
         while not (value := find_value(" ".join(words[start:end]))) and end > start + 1:
             end -= 1
         yield " ".join(words[start:end]), value or None

@@ -7,11 +7,11 @@ The stages are `cleaning`, `sections`, `claims`, `line_breaks`, `splitting`, `se
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
-from itertools import groupby
+from itertools import groupby, islice
 
 from stipple.ingredients.claims import remove_claims
 from stipple.ingredients.cleaning import clean_text, find_percentage, remove_annotations
-from stipple.ingredients.lexicon import list_words, load_words
+from stipple.ingredients.lexicon import is_common_word, list_words, load_lexicon, load_words
 from stipple.ingredients.line_breaks import join_lines
 from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.normalization import make_lookup_key
@@ -28,12 +28,16 @@ MAX_LIST_LENGTH = 20_000
 MIN_UNTITLED_LIST_LENGTH = 5
 # With fewer entries above "You may also like", the product's own list may follow that heading.
 MIN_OWN_LIST_LENGTH = 3
+# No real list has more entries without a known word. Trying to repair each one is slow, so the text
+# after them is only shown and searched for avoided terms.
+MAX_UNKNOWN_ENTRY_COUNT = 200
 
 _SECTION_HEADINGS = {
     SectionKind.ACTIVE: "Active ingredients: ",
     SectionKind.MAIN: "Ingredients: ",
     SectionKind.MAY_CONTAIN: "May contain: ",
 }
+_ENTRY = re.compile(r"[^.,;•\n]+")
 # "CI 77491, 77492" prints the prefix once.
 _BARE_COLOR_INDEX = re.compile(r"^(?=\d{5}\b)")
 _ADDITIVE_NUMBER = re.compile(r"^E[ -]?\d{3,4}", re.IGNORECASE)
@@ -80,15 +84,27 @@ def parse_sections(text: str) -> list[ParsedSection]:
     """Return every section of `text`, including those that hold no ingredient list."""
     if len(text) > MAX_LIST_LENGTH:
         raise IngredientListTooLongError(len(text))
-    cleaned_text = clean_text(text)
-    own_text, other_products_text = split_other_products(cleaned_text)
+    listed_text, excess_text = _split_excess_text(clean_text(text))
+    own_text, other_products_text = split_other_products(listed_text)
     sections = _parse_sections(own_text)
-    if not other_products_text:
-        return sections
-    if sum(len(item.entries) for item in sections) < MIN_OWN_LIST_LENGTH:
-        return _parse_sections(cleaned_text)
-    other_products = Section(SectionKind.UNTITLED, remove_claims(other_products_text))
-    return [*sections, ParsedSection(other_products, [])]
+    if other_products_text and sum(len(item.entries) for item in sections) < MIN_OWN_LIST_LENGTH:
+        sections, other_products_text = _parse_sections(listed_text), ""
+    if other_text := remove_claims(other_products_text) + excess_text:
+        sections.append(ParsedSection(Section(SectionKind.UNTITLED, other_text), []))
+    return sections
+
+
+def _split_excess_text(text: str) -> tuple[str, str]:
+    """Split `text` after `MAX_UNKNOWN_ENTRY_COUNT` entries that have no known word."""
+    entries = (entry for entry in _ENTRY.finditer(text) if _has_only_unknown_words(entry[0]))
+    excess_entry = next(islice(entries, MAX_UNKNOWN_ENTRY_COUNT, None), None)
+    index = excess_entry.start() if excess_entry else len(text)
+    return text[:index], text[index:]
+
+
+def _has_only_unknown_words(entry: str) -> bool:
+    words = list_words(entry)
+    return bool(words) and load_lexicon().isdisjoint(words) and not any(map(is_common_word, words))
 
 
 def list_ingredients(sections: Iterable[ParsedSection]) -> list[ParsedIngredient]:

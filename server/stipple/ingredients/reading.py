@@ -9,7 +9,7 @@ from dataclasses import dataclass, field
 from enum import StrEnum
 
 from stipple.ingredients.families import collect_family_ids
-from stipple.ingredients.lexicon import list_words, load_words
+from stipple.ingredients.lexicon import list_words
 from stipple.ingredients.normalization import TOKEN, make_lookup_key
 from stipple.ingredients.parser import (
     ParsedIngredient,
@@ -17,20 +17,16 @@ from stipple.ingredients.parser import (
     list_ingredients,
     parse_sections,
 )
-from stipple.ingredients.prose import has_prose_word
-from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.reference_table import WATER, Role
 from stipple.ingredients.sections import Section, SectionKind
-from stipple.ingredients.splitting import split_entries, split_sentences
 from stipple.ingredients.truncation import is_truncated
+from stipple.ingredients.unread_text import has_words, is_unread_line, list_ambiguous_claims
 
 # This many consecutive entries are a full list wherever they stand. Highlights are shorter.
 MIN_SELF_EVIDENT_LENGTH = 8
 # A formula's base, such as water or an oil, is among this many first entries.
 MAX_BASE_POSITION = 2
-# A sentence with this many unfamiliar entries may be a list in another language.
-MIN_UNREAD_ENTRY_COUNT = 3
 MIN_TOTAL_PERCENTAGE = 99
 
 _BASE_ROLES = frozenset(
@@ -80,9 +76,9 @@ def read_ingredient_text(text: str) -> ListReading:
         line.strip(" .,;:•-")
         for run in runs
         for line in run.following_text.splitlines()
-        if _has_words(line)
+        if has_words(line)
     ]
-    unread_texts = tuple(filter(_may_be_list, lines))
+    unread_texts = (*filter(is_unread_line, lines), *list_ambiguous_claims(text))
     gap = _find_gap([run for run in runs if run.ingredients], text, has_other_text=bool(lines))
     return ListReading(
         ingredients=tuple(list_ingredients(sections)),
@@ -90,10 +86,6 @@ def read_ingredient_text(text: str) -> ListReading:
         other_text="\n".join(line for line in lines if line not in unread_texts),
         gaps=(gap,) if gap else (),
     )
-
-
-def _has_words(text: str) -> bool:
-    return not load_words("conjunctions").issuperset(list_words(text))
 
 
 def _locate_entries(parsed: ParsedSection) -> Iterator[tuple[int, int, ParsedIngredient]]:
@@ -127,7 +119,7 @@ def _split_runs(parsed: ParsedSection) -> list[_Run]:
     previous_end = 0
     for start, end, ingredient in _locate_entries(parsed):
         skipped_text = parsed.section.text[previous_end:start]
-        if _has_words(skipped_text):
+        if has_words(skipped_text):
             runs[-1].following_text = skipped_text
             runs.append(_Run(parsed.section))
         elif _ELLIPSIS.match(skipped_text.lstrip(")%*")):
@@ -138,17 +130,6 @@ def _split_runs(parsed: ParsedSection) -> list[_Run]:
     for run in runs:
         run.following_text = run.following_text.lstrip(")%*")
     return runs
-
-
-def _may_be_list(line: str) -> bool:
-    return any(
-        sum(map(_is_unfamiliar, split_entries(sentence))) >= MIN_UNREAD_ENTRY_COUNT
-        for sentence in split_sentences(line)
-    )
-
-
-def _is_unfamiliar(entry: str) -> bool:
-    return _has_words(entry) and not has_prose_word(entry) and not is_recognized_name(entry)
 
 
 def _find_gap(runs: Sequence[_Run], text: str, *, has_other_text: bool) -> ListGap | None:

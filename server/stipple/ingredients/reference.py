@@ -2,6 +2,8 @@
 
 from functools import lru_cache
 
+from stipple.ingredients.cleaning import remove_annotations
+from stipple.ingredients.elision import list_elided_names
 from stipple.ingredients.lexicon import (
     MAX_WORD_LENGTH,
     is_plausible_word,
@@ -33,9 +35,12 @@ def resolve_names(printed_name: str) -> tuple[ReferenceIngredient, ...]:
     """Return an entry for each name in `printed_name`, even if it is misspelled or foreign.
 
     A name that the reference lacks gets an entry without roles, whose synonyms are its other
-    possible readings.
+    possible readings. The names that "Cetyl/Stearyl Alcohol" is short for come last.
     """
-    return tuple(map(_resolve_name, split_printed_name(printed_name)))
+    names = split_printed_name(printed_name)
+    if "/" in printed_name or "(" in printed_name:
+        names += tuple(list_elided_names(remove_annotations(printed_name)))
+    return tuple(map(_resolve_name, names))
 
 
 def _resolve_name(name: str) -> ReferenceIngredient:

@@ -74,7 +74,8 @@ def rejoin_split_names(entries: list[str]) -> list[str]:
 def _is_one_name(text: str) -> bool:
     name = remove_bracketed_text(text)
     words = list_words(name)
-    if 0 < sum(word in load_lexicon() for word in words) >= len(words) - 1:
+    # Only an unknown word is corrected.
+    if 0 < sum(map(load_lexicon().__contains__, words)) == len(words) - 1:
         name = correct_spelling(name)
     return get_reference_ingredient(name) is not None
 

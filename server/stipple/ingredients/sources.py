@@ -12,8 +12,14 @@ from stipple.ingredients.normalization import (
 
 WILDCARD = "*"
 
-# "Orange 4" is a dye.
-_DYE_NAME = re.compile(r"\borange (?=(?:no )?\d)")
+# "Orange 4" is a dye, rock rose is no rose, and the milk of a plant is no dairy.
+OTHER_MEANING = re.compile(
+    r"""\b(?: orange\ (?=(?:no\ )?\d) | (?:rock|guelder)\ rose\b | rose\ of\ (?:jericho|sharon)\b
+    | water\ chestnut\b
+    | (almond|cashew|coconut|dulcis|hemp|kernel|nucifera|oat|rice|sativa|seed|so[jy]\w*)
+      \ milk\b )""",
+    re.VERBOSE,
+)
 
 
 @cache
@@ -34,7 +40,7 @@ def index_sources() -> dict[str, list[str]]:
 
 
 def find_sources(normalized_text: str) -> set[str]:
-    words = _DYE_NAME.sub("", normalized_text).split()
+    words = OTHER_MEANING.sub(lambda match: match[1] or "", normalized_text).split()
     return {
         source
         for phrase, sources in match_longest_phrases(words, _get_sources, _load_phrase_words())
@@ -66,6 +72,10 @@ def _list_derivative_patterns() -> list[tuple[re.Pattern[str], str]]:
 def _compile_derivative_stems() -> re.Pattern[str]:
     names = (name for names in load_sources().values() for name in names if WILDCARD in name)
     return re.compile("|".join(name.strip(WILDCARD) for name in names))
+
+
+def has_derivative_source(word: str) -> bool:
+    return bool(_find_derivative_sources(word))
 
 
 @lru_cache(maxsize=16_384)

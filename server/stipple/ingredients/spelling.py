@@ -66,10 +66,19 @@ class _SpellingIndex:
         self.spellings_by_key = {make_shape_key(spelling): spelling for spelling in spellings}
         self._keys_by_query: dict[tuple[str, int], list[str]] = {}
         for key in self.spellings_by_key:
-            for length in range(max(len(key) - 2, MIN_CORRECTED_LENGTH), len(key) + 2):
-                # After at most two lost letters, a query starts with one of the first three.
-                for initial in set(key[:3]):
-                    self._keys_by_query.setdefault((initial, length), []).append(key)
+            for initial, length in self._list_queries(key):
+                self._keys_by_query.setdefault((initial, length), []).append(key)
+
+    @classmethod
+    def _list_queries(cls, key: str) -> set[tuple[str, int]]:
+        """Return the initial and the length of each misspelling of `key` that is searched for."""
+        return {
+            (initial, length)
+            for length in range(max(len(key) - 2, MIN_CORRECTED_LENGTH), len(key) + 2)
+            if len(key) - length <= cls._get_max_distance(length)
+            # Each letter that is lost at the start moves the initial by one, as a swap does.
+            for initial in key[: 1 + max(len(key) - length, length == len(key))]
+        }
 
     def list_nearest_keys(self, key: str) -> tuple[list[str], int]:
         """Return the keys that are nearest to `key`, and their edit distance."""

@@ -51,6 +51,10 @@ def _load_connectors() -> frozenset[str]:
     return frozenset(read_toml_file("translations.toml")["connectors"])
 
 
+def is_connector(word: str) -> bool:
+    return word in _load_connectors()
+
+
 @cache
 def _load_phrase_words() -> frozenset[str]:
     return collect_phrase_words(_load_dictionary())
@@ -62,8 +66,15 @@ def _load_inflected_dictionary() -> dict[str, str]:
     return {word + ending: english for ending in _INFLECTIONS for word, english in entries}
 
 
-def _look_up(phrase: str) -> str | None:
+def translate_phrase(phrase: str) -> str | None:
     return _load_inflected_dictionary().get(phrase)
+
+
+@lru_cache(maxsize=1024)
+def _list_endings(last_letters: str) -> tuple[str, ...]:
+    """Return the words that can end a compound and end with `last_letters`."""
+    words = (*_load_dictionary(), *load_words("plant_forms"), *_CHEMICAL_AFFIXES)
+    return tuple(word for word in words if word.endswith(last_letters))
 
 
 @lru_cache(maxsize=16_384)
@@ -73,6 +84,8 @@ def _translate_compound(word: str) -> str | None:
     is_chemical = word in load_lexicon() or (is_plausible_word(word) and not word.endswith("ol"))
     if len(word) > MAX_COMPOUND_LENGTH or is_chemical:
         return None
+    if not word.startswith(_CHEMICAL_AFFIXES) and not word.endswith(_list_endings(word[-2:])):
+        return None
     dictionary, lexicon, plant_forms = _load_dictionary(), load_lexicon(), load_words("plant_forms")
     for index in range(MIN_COMPOUND_PART_LENGTH, len(word) - 1):
         head, tail = word[:index], word[index:]
@@ -80,14 +93,18 @@ def _translate_compound(word: str) -> str | None:
             return f"{dictionary.get(head, head)} {dictionary.get(tail, tail)}"
         if tail in dictionary or tail in plant_forms:
             is_english = head in lexicon and tail in dictionary and not is_plausible_word(word)
-            if english := _look_up(head) or (head if is_english else _translate_compound(head)):
+            if english := translate_phrase(head) or (
+                head if is_english else _translate_compound(head)
+            ):
                 return f"{english} {dictionary.get(tail, tail)}"
     return None
 
 
 def translate_words(text: str) -> list[str]:
     """Return the phrases of `text` in printed order, in English where the dictionary has them."""
-    phrases = match_longest_phrases(normalize_name(text).split(), _look_up, _load_phrase_words())
+    phrases = match_longest_phrases(
+        normalize_name(text).split(), translate_phrase, _load_phrase_words()
+    )
     return [english or _translate_compound(phrase) or phrase for phrase, english in phrases]
 
 
@@ -118,15 +135,13 @@ def translate_name(name: str) -> str | None:
 def find_cognate(name: str) -> ReferenceIngredient | None:
     """Return the reference entry that a foreign `name` means: "ácido cítrico" is Citric Acid."""
     parts = _list_name_parts(name)
-    all_keys = list(map(_make_cognate_key, parts))
-    descriptors = load_words("descriptors")
-    plain_keys = [key for key, part in zip(all_keys, parts, strict=True) if part not in descriptors]
-    keys = (
-        "".join(ordered_keys)
-        for part_keys in (all_keys, plain_keys)
-        for ordered_keys in (part_keys, part_keys[::-1], part_keys[-1:] + part_keys[:-1])
-    )
-    return next(filter(None, map(_index_cognates().get, keys)), None)
+    plain_parts = [part for part in parts if part not in load_words("descriptors")]
+    for selected_parts in (parts, plain_parts) if plain_parts != parts else (parts,):
+        keys = list(map(_make_cognate_key, selected_parts))
+        for ordered_keys in (keys, keys[::-1], keys[-1:] + keys[:-1]):
+            if entry := _index_cognates().get("".join(ordered_keys)):
+                return entry
+    return None
 
 
 @lru_cache(maxsize=8192)
@@ -151,6 +166,7 @@ def _index_cognates() -> dict[str, ReferenceIngredient]:
     }
 
 
+@lru_cache(maxsize=8192)
 def is_foreign_name(name: str) -> bool:
     """Return whether `name` has another script, an accent, or a word of the dictionary."""
     has_connector = not _load_connectors().isdisjoint(normalize_name(name).split()[1:-1])

@@ -15,6 +15,7 @@ from stipple.ingredients.concerns import (
 )
 from stipple.ingredients.families import collect_family_ids
 from stipple.ingredients.prohibited import find_prohibition
+from stipple.ingredients.relatives import find_related_matches
 from stipple.plans.formulas import Formula
 from stipple.plans.types import PlanInput, Product
 
@@ -31,6 +32,7 @@ def is_suitable_product(product: Product, formula: Formula, plan_input: PlanInpu
         (formula.family_id is None or formula.family_id in family_ids)
         and IRRITANT_FAMILY_IDS.isdisjoint(family_ids - {formula.family_id})
         and not find_avoid_matches(product.ingredients, plan_input.avoid_terms)
+        and not find_related_matches(product.ingredients, plan_input.avoid_terms)
         and not list_ingredients_with_effect(product, Effect.MAY_AGGRAVATE, plan_input.skin_traits)
         and not any(map(find_prohibition, product.ingredients))
     )

@@ -8,7 +8,7 @@ from decimal import Decimal
 from pydantic import BaseModel, Field
 
 from stipple.core.schemas import Currency
-from stipple.ingredients.recognition import is_recognized_name
+from stipple.ingredients.unread_text import is_understood_name
 from stipple.plans.formulas import Formula, estimate_price
 from stipple.plans.prices import find_product_prices
 from stipple.plans.product_types import infer_product_type, is_routine_product
@@ -121,7 +121,7 @@ def build_product(offer: Offer) -> Product | None:
     listing = offer.listing
     reading = listing.read_first_list()
     names = tuple(ingredient.printed_name for ingredient in reading.ingredients)
-    if reading.gaps or reading.unread_texts or not all(map(is_recognized_name, names)):
+    if reading.gaps or reading.unread_texts or not all(map(is_understood_name, names)):
         return None
     return Product(
         name=listing.name,

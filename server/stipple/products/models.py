@@ -13,7 +13,7 @@ from stipple.core.jobs import JobStatus, SavableJob
 from stipple.ingredients.normalization import make_lookup_key, normalize_name
 from stipple.ingredients.parser import ParsedIngredient
 from stipple.ingredients.reading import ListGap, ListReading
-from stipple.ingredients.recognition import is_recognized_name
+from stipple.ingredients.unread_text import is_understood_name
 from stipple.labels.types import LabelReading
 from stipple.products.types import FoundProduct, IngredientSource, ProductInput
 from stipple.research.product_names import MAX_NAME_LENGTH, format_full_name
@@ -107,7 +107,7 @@ class ProductReport(SavableJob):
             name
             for name in self.ingredient_names
             if name not in confirmed_names
-            and (name in misread_names or not is_recognized_name(name))
+            and (name in misread_names or not is_understood_name(name))
         ]
 
     def record_list(self, reading: ListReading, source: IngredientSource) -> None:

@@ -3,12 +3,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from stipple.ingredients.avoid import find_mentioned_terms, is_avoid_term, list_unchecked_terms
+from stipple.ingredients.avoid import (
+    AvoidMatch,
+    find_mentioned_terms,
+    is_avoid_term,
+    list_unchecked_terms,
+)
 from stipple.ingredients.families import is_common_irritant, list_cautions
 from stipple.ingredients.parser import ParsedIngredient, format_ingredient_list
 from stipple.ingredients.reading import ListReading
 from stipple.ingredients.reference import resolve_names
+from stipple.ingredients.relatives import find_related_matches
 from stipple.ingredients.translation import is_foreign_name
+from stipple.ingredients.unread_text import list_notes
 from stipple.products import schemas
 from stipple.products.matching import Findings, SkinContext, match_ingredients
 from stipple.products.models import ProductReport
@@ -24,6 +31,7 @@ class _Assessment:
     findings: Findings
     uncertain_names: list[str]
     mentioned_terms: list[str]
+    related_matches: list[AvoidMatch]
     unchecked_terms: list[str]
 
 
@@ -49,6 +57,9 @@ def build_report(report: ProductReport, context: SkinContext) -> schemas.Product
         other_text=assessment.reading.other_text,
         incomplete_causes=_list_incomplete_causes(report, assessment),
         mentioned_terms=assessment.mentioned_terms,
+        related_ingredients=list(
+            map(schemas.RelatedIngredient.model_validate, assessment.related_matches)
+        ),
         unchecked_terms=assessment.unchecked_terms,
         matches=assessment.findings.matches,
         conflicts=assessment.findings.conflicts,
@@ -63,13 +74,19 @@ def _assess_report(report: ProductReport, context: SkinContext) -> _Assessment:
     names = [item.printed_name for item in reading.ingredients]
     findings = match_ingredients(names, context)
     matched_terms = {conflict.avoid_term for conflict in findings.conflicts}
-    texts = [*filter(is_avoid_term, names), *reading.unread_texts, reading.other_text]
+    notes = (note for name in names for note in list_notes(name))
+    texts = [*filter(is_avoid_term, names), *notes, *reading.unread_texts, reading.other_text]
     mentioned_terms = find_mentioned_terms(".\n".join(texts), context.avoid_terms)
     return _Assessment(
         reading,
         findings,
         uncertain_names=report.list_uncertain_names(),
         mentioned_terms=[term for term in mentioned_terms if term not in matched_terms],
+        related_matches=[
+            match
+            for match in find_related_matches(names, context.avoid_terms)
+            if match.avoid_term not in matched_terms
+        ],
         unchecked_terms=list_unchecked_terms(context.avoid_terms),
     )
 
@@ -80,6 +97,7 @@ def _list_incomplete_causes(
     is_foreign = _is_other_language(assessment.uncertain_names)
     applies = {
         IncompleteCause.MENTIONED_TERMS: assessment.mentioned_terms,
+        IncompleteCause.RELATED_INGREDIENTS: assessment.related_matches,
         IncompleteCause.UNKNOWN_LANGUAGE: is_foreign,
         **{IncompleteCause(gap): True for gap in assessment.reading.gaps},
         IncompleteCause.PARTIAL_LABEL: report.is_partial,

@@ -108,6 +108,7 @@ class ProductVerdict(StrEnum):
 
 class IncompleteCause(StrEnum):
     MENTIONED_TERMS = "mentioned_terms"
+    RELATED_INGREDIENTS = "related_ingredients"
     UNKNOWN_LANGUAGE = "unknown_language"
     HIGHLIGHTS = "highlights"
     ACTIVES_ONLY = "actives_only"
@@ -116,6 +117,11 @@ class IncompleteCause(StrEnum):
     UNCERTAIN_NAMES = "uncertain_names"
     UNREAD_TEXT = "unread_text"
     UNCHECKED_TERMS = "unchecked_terms"
+
+
+class RelatedIngredient(ApiModel):
+    ingredient: str
+    avoid_term: str
 
 
 class ProductReportHeader(ApiModel):
@@ -158,6 +164,9 @@ class ProductReport(ProductReportFields, ProductReportSummary):
     other_text: str = Field(description="The rest of the input, without headings and claims.")
     incomplete_causes: list[IncompleteCause] = Field(description="Most important first.")
     mentioned_terms: list[str] = Field(description="Avoid terms found only outside the list.")
+    related_ingredients: list[RelatedIngredient] = Field(
+        description="Ingredients that are close to an avoid term, or may be made from it."
+    )
     unchecked_terms: list[str] = Field(description="Avoid terms that are not understood.")
     matches: list[IngredientMatch]
     conflicts: list[IngredientConflict]

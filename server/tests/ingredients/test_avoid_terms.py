@@ -4,6 +4,7 @@ from stipple.ingredients.avoid import find_avoid_matches, find_excluding_term, f
 from stipple.ingredients.avoid_terms import resolve_avoid_term
 from stipple.ingredients.families import load_families
 from stipple.ingredients.reference import resolve_names
+from stipple.ingredients.relatives import has_related_mention
 from stipple.ingredients.sources import load_sources
 
 
@@ -83,6 +84,11 @@ def test_every_suggested_term_is_known():
         ("PEGs", "Laureth-7"),
         ("ethanolamines", "Cocamide MEA"),
         ("Retin-A", "Retinol"),
+        ("fragancias", "Limonene"),
+        ("huile minérale", "Petrolatum"),
+        ("milk protein", "Sodium Caseinate"),
+        ("retinoides", "Retinol"),
+        ("Colophonium", "Glyceryl Rosinate"),
     ],
 )
 def test_catches_derivatives_and_other_names(term, ingredient):
@@ -143,6 +149,9 @@ def test_term_excludes_a_suggestion_of_its_family(term):
         ("Never use retinol without sunscreen.", "retinol"),
         ("No routine is complete without vitamin C.", "vitamin C"),
         ("Vitamins C and E work well together.", "vitamin E"),
+        ("Try a vitamin C serum.", "vitamin C"),
+        ("Try a beta-hydroxy exfoliant.", "salicylic acid"),
+        ("A BHA toner clears pores.", "aspirin"),
         ("Try a silicone primer.", "dimethicone"),
         ("Scented with essential oils.", "fragrance"),
         ("Mit wertvollem Mandelöl.", "nuts"),
@@ -158,8 +167,17 @@ def test_finds_a_term_in_running_text(text, term):
         ("Choose a fragrance-free moisturiser.", "fragrance"),
         ("Look for a toner without alcohol or fragrance.", "fragrance"),
         ("Hyaluronic acid and fatty acids hydrate.", "AHA"),
+        ("Try a vitamin C serum.", "retinol"),
         ("Mit Wasser abspülen.", "methylisothiazolinone"),
     ],
 )
 def test_ignores_text_that_does_not_name_the_term(text, term):
     assert find_mentioned_terms(text, [term]) == []
+
+
+@pytest.mark.parametrize(
+    ("text", "term"),
+    [("Willow bark exfoliates gently.", "pregnant"), ("Wear a mineral sunscreen.", "zinc oxide")],
+)
+def test_finds_a_relative_in_running_text(text, term):
+    assert has_related_mention(text, [term])

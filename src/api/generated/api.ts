@@ -883,6 +883,7 @@ export type IngredientDetail = {
 };
 export type IncompleteCause =
   | "mentioned_terms"
+  | "related_ingredients"
   | "unknown_language"
   | "highlights"
   | "actives_only"
@@ -891,6 +892,10 @@ export type IncompleteCause =
   | "uncertain_names"
   | "unread_text"
   | "unchecked_terms";
+export type RelatedIngredient = {
+  ingredient: string;
+  avoidTerm: string;
+};
 export type IngredientMatch = {
   ingredient: string;
   reason: string;
@@ -955,6 +960,8 @@ export type ProductReport = {
   incompleteCauses: IncompleteCause[];
   /** Avoid terms found only outside the list. */
   mentionedTerms: string[];
+  /** Ingredients that are close to an avoid term, or may be made from it. */
+  relatedIngredients: RelatedIngredient[];
   /** Avoid terms that are not understood. */
   uncheckedTerms: string[];
   matches: IngredientMatch[];

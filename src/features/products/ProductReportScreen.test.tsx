@@ -117,6 +117,18 @@ test('a report that version 1.1.0 stored opens while the server is unavailable',
   expect(screen.getByText('No conflicts found')).toBeOnTheScreen();
 });
 
+test('a related ingredient is named with its avoid term', async () => {
+  await renderProducts(REPORT_URL, {
+    report: {
+      verdict: 'incomplete',
+      incompleteCauses: ['related_ingredients'],
+      relatedIngredients: [{ ingredient: 'Lecithin', avoidTerm: 'Soy' }],
+    },
+  });
+
+  expect(screen.getByText(/^Lecithin \(Soy\)/)).toBeOnTheScreen();
+});
+
 test('an unchecked term is matched as typed from the report', async () => {
   const resolution = { term: 'zyxwort', status: 'unknown', meaning: '', examples: [] };
   const { listRequestBodies } = await renderProducts(REPORT_URL, {

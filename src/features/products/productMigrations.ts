@@ -30,6 +30,7 @@ function migrateReport(report: ProductReport): ProductReport {
     unreadTexts: [],
     otherText: '',
     mentionedTerms: [],
+    relatedIngredients: [],
     uncheckedTerms: [],
   };
 }

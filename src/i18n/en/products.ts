@@ -186,6 +186,10 @@ export const products = {
         title: 'Something you avoid is mentioned',
         message: 'The text around the list mentions {{names}}. Check the pack.',
       },
+      related_ingredients: {
+        title: 'Related to something you avoid',
+        message: '{{names}}. This can be another form of it, hold it or be made from it.',
+      },
       unknown_language: {
         title: "The list is in a language we can't match",
         message: 'Look for the list in English or Latin on the pack. We missed {{names}}.',

@@ -12,6 +12,7 @@ import { listUncertainNames, summarizeNames } from './findings';
 
 const CAUSE_ICONS: Record<IncompleteCause, IconName> = {
   mentioned_terms: 'hand-left-outline',
+  related_ingredients: 'git-branch-outline',
   unknown_language: 'language-outline',
   highlights: 'list-outline',
   actives_only: 'list-outline',
@@ -24,6 +25,11 @@ const CAUSE_ICONS: Record<IncompleteCause, IconName> = {
 
 function listCauseSubjects(report: ProductReport, cause: IncompleteCause): string[] {
   if (cause === 'mentioned_terms') return report.mentionedTerms.map(unquoteTerm);
+  if (cause === 'related_ingredients') {
+    return report.relatedIngredients.map(
+      ({ ingredient, avoidTerm }) => `${ingredient} (${unquoteTerm(avoidTerm)})`,
+    );
+  }
   return cause === 'unread_text' ? report.unreadTexts : listUncertainNames(report);
 }
 
@@ -50,7 +56,9 @@ export function UncheckedSection({ report }: { report: ProductReport }) {
   const { t } = useTranslation();
   const { incompleteCauses: causes, remainingCorrections } = report;
   if (causes.length === 0) return null;
-  const isListInDoubt = causes.some((cause) => cause !== 'unchecked_terms');
+  const isListInDoubt = causes.some(
+    (cause) => cause !== 'unchecked_terms' && cause !== 'related_ingredients',
+  );
   return (
     <Section title={t('products.report.uncheckedTitle')}>
       <RowGroup>

@@ -1,0 +1,86 @@
+"""Finds the ingredients that an avoid term does not name, but that cannot be cleared for it."""
+
+import re
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from functools import cache, lru_cache
+
+from pydantic import TypeAdapter
+
+from stipple.ingredients.avoid import AvoidMatch
+from stipple.ingredients.avoid_terms import resolve_avoid_term
+from stipple.ingredients.claims import remove_claims
+from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.normalization import normalize_name
+from stipple.ingredients.reference import resolve_names
+from stipple.ingredients.sources import find_sources
+
+
+@dataclass(frozen=True, eq=False)
+class Relation:
+    """`data/relatives.toml` describes the fields."""
+
+    terms: tuple[str, ...]
+    pattern: re.Pattern[str]
+    is_origin: bool = False
+
+
+@cache
+def load_relations() -> list[Relation]:
+    return TypeAdapter(list[Relation]).validate_python(read_toml_file("relatives.toml")["relation"])
+
+
+def find_related_matches(
+    ingredient_names: Iterable[str], avoid_terms: Sequence[str]
+) -> list[AvoidMatch]:
+    """Return each pair of an ingredient and a term that it is related to, in ingredient order."""
+    terms_by_relation = _index_terms(tuple(avoid_terms))
+    if not terms_by_relation:
+        return []
+    matches = (
+        AvoidMatch(name, term)
+        for name in ingredient_names
+        for relation in _find_name_relations(name)
+        for term in terms_by_relation.get(relation, ())
+    )
+    return list(dict.fromkeys(matches))
+
+
+def has_related_mention(text: str, avoid_terms: Sequence[str]) -> bool:
+    """Return whether running `text` names a relative of a term, outside an absence claim."""
+    normalized_text = normalize_name(remove_claims(text))
+    return any(
+        relation.pattern.search(normalized_text) for relation in _index_terms(tuple(avoid_terms))
+    )
+
+
+@lru_cache(maxsize=1024)
+def _index_terms(avoid_terms: tuple[str, ...]) -> dict[Relation, list[str]]:
+    terms_by_relation: dict[Relation, list[str]] = {}
+    for term in avoid_terms:
+        for rule in resolve_avoid_term(term).rules:
+            for relation in _index_relations().get(rule.label, ()):
+                terms_by_relation.setdefault(relation, []).append(term)
+    return terms_by_relation
+
+
+@cache
+def _index_relations() -> dict[str, list[Relation]]:
+    """Return the relations by the label of each term's main rule."""
+    relations_by_label: dict[str, list[Relation]] = {}
+    for relation in load_relations():
+        for term in relation.terms:
+            label = resolve_avoid_term(term).rules[0].label
+            relations_by_label.setdefault(label, []).append(relation)
+    return relations_by_label
+
+
+@lru_cache(maxsize=8192)
+def _find_name_relations(printed_name: str) -> list[Relation]:
+    text = "\n".join(normalize_name(entry.inci_name) for entry in resolve_names(printed_name))
+    return [
+        relation
+        for relation in load_relations()
+        if relation.pattern.search(text)
+        and not (relation.is_origin and find_sources(normalize_name(printed_name)))
+    ]
