@@ -1,6 +1,12 @@
+import json
+from pathlib import Path
+
 import pytest
 
 from stipple.ingredients.avoid import AvoidMatch, find_avoid_matches
+
+# The app's tests read this file too.
+SHARED_CASES = json.loads(Path(__file__).with_name("avoid_cases.json").read_bytes())
 
 
 def is_ingredient_avoided(ingredient, avoid_terms):
@@ -164,3 +170,8 @@ def test_match_names_the_ingredient_and_the_term():
         AvoidMatch("PARFUM", "Perfume"),
         AvoidMatch("Talc", "talc"),
     ]
+
+
+@pytest.mark.parametrize(("avoid_term", "ingredient", "is_expected"), SHARED_CASES)
+def test_matching_agrees_with_the_app(avoid_term, ingredient, is_expected):
+    assert is_ingredient_avoided(ingredient, [avoid_term]) == is_expected

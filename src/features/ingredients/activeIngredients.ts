@@ -26,6 +26,10 @@ export const activeFamilies = ingredientData.activeFamilies as ActiveFamily[];
 /** "Retinol-free", "retinol alternative", "sans rétinol" and "phyto-retinol" hold no retinol. */
 const ABSENCE_CLAIM = new RegExp(ingredientData.absenceClaimPattern, 'g');
 
+export function removeAbsenceClaims(text: string): string {
+  return foldText(text).replace(ABSENCE_CLAIM, '');
+}
+
 /** The names of the active ingredients in a product name, or in the names of an ingredient list. */
 export function findActiveIngredients(source: string | readonly string[]): string[] {
   const names =
@@ -89,6 +93,6 @@ function matchesPattern(text: string, family: ActiveFamily): boolean {
 
 /** Singular words with a space at both ends, so that `includes` matches whole words. */
 const toPaddedWords = weakMapMemoize((text: string) => {
-  const words = normalizeName(foldText(text).replace(ABSENCE_CLAIM, ''));
+  const words = normalizeName(removeAbsenceClaims(text));
   return ` ${words.replace(/(\w{3})s\b/g, '$1')} `;
 });

@@ -13,6 +13,12 @@ test.each([
   expect(findAvoidedTerm(cream, [term])).toBe(expectedTerm);
 });
 
+test('a family that is no active ingredient matches a listed member', () => {
+  const lotion = { activeIngredients: [], ingredientNames: ['Aqua', 'Methylparaben'] };
+
+  expect(findAvoidedTerm(lotion, ['Nuts', 'Parabens'])).toBe('Parabens');
+});
+
 test('a fatty alcohol does not match alcohol', () => {
   expect(findAvoidedTerm(cream, ['Alcohol'])).toBeUndefined();
 });

@@ -1,5 +1,6 @@
 /** Compares products with the avoid list on the device, because the server never sees the shelf. */
 import ingredientData from '@/api/generated/ingredients.json';
+import { isExcludedBy } from '@/features/ingredients/avoidMatching';
 import { normalizeName } from '@/features/ingredients/normalizeName';
 import { mentionsPregnancy, PREGNANCY_TERMS } from '@/features/profile/pregnancy/pregnancyTerms';
 
@@ -22,21 +23,19 @@ export function getIngredientKey(name: string): string {
 }
 
 /**
- * Returns the first of `avoidTerms` that names an active ingredient's family or a listed ingredient.
- * The device lacks the members of other families, so undefined does not mean that none matches.
+ * Returns the first of `avoidTerms` that excludes an active or a listed ingredient. The device
+ * corrects no spelling and translates nothing, so undefined does not mean that none matches.
  */
 export function findAvoidedTerm(
   { activeIngredients, ingredientNames }: IngredientLists,
   avoidTerms: readonly string[],
 ): string | undefined {
   const familyIds = listFamilyIds(activeIngredients);
-  const ingredientKeys = new Set(ingredientNames.map(getIngredientKey));
   return avoidTerms
     .flatMap((term) => (mentionsPregnancy(term) ? [...PREGNANCY_TERMS, term] : term))
-    .find((term) => {
-      const termFamilyIds = listFamilyIds([term]);
-      return termFamilyIds.length > 0
-        ? termFamilyIds.some((familyId) => familyIds.includes(familyId))
-        : ingredientKeys.has(getIngredientKey(term));
-    });
+    .find(
+      (term) =>
+        listFamilyIds([term]).some((familyId) => familyIds.includes(familyId)) ||
+        [...activeIngredients, ...ingredientNames].some((name) => isExcludedBy(term, name)),
+    );
 }
