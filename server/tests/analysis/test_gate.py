@@ -2,11 +2,14 @@ import cv2
 import numpy as np
 import pytest
 
+from benchmarks.analysis.covers import COVERS
+from benchmarks.analysis.scores import create_closeup
 from dev.faces import Pose, SkinTone, encode_jpeg
 from dev.faces.faults import Faults
 from stipple.analysis.gate import Check
 from stipple.analysis.imaging import blur_image, fill_polygon, reduce_image
 from stipple.analysis.thresholds import MIN_QUALITY_SCORE, Threshold
+from stipple.analysis.zones import EYE_INDICES
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
 from tests.analysis.photos import render_closeup, render_small_face
 
@@ -126,6 +129,40 @@ def test_refuses_a_face_under_a_mask(photo_analyzer, closeup, color):
 
     with pytest.raises(PhotoRejectedError, match=RejectionCode.FACE_COVERED):
         photo_analyzer.analyze_photo(encode_jpeg(rgb))
+
+
+@pytest.mark.parametrize(
+    "cover_name",
+    [
+        "A hand over the mouth",
+        "A hand over one eye",
+        "A forearm over the mouth",
+        "A white sheet mask",
+        "Thin white cream",
+        "Green clay",
+        "Turmeric paste",
+        "Pink clay",
+        "Red clay",
+        "Brown mud",
+    ],
+)
+def test_refuses_a_face_under_a_hand_or_cream(photo_analyzer, closeup, cover_name):
+    located_closeup = create_closeup(closeup.encode_photo())
+    photo = COVERS[cover_name](located_closeup).encode_photo()
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.FACE_COVERED):
+        photo_analyzer.analyze_photo(photo)
+
+
+@pytest.mark.parametrize("color", [(120, 70, 160), (150, 130, 40)], ids=["violet", "gold"])
+def test_accepts_eye_shadow(photo_analyzer, closeup, color):
+    rgb, shape = closeup.rgb.copy(), closeup.rgb.shape[:2]
+    for indices in EYE_INDICES:
+        outline = closeup.landmarks[indices]
+        lids = fill_polygon(shape, outline, 6 * closeup.pixels_per_mm)
+        rgb[lids & ~fill_polygon(shape, outline, closeup.pixels_per_mm)] = color
+
+    assert photo_analyzer.analyze_photo(encode_jpeg(rgb)).quality_score >= MIN_QUALITY_SCORE
 
 
 @pytest.mark.parametrize("skin_tone", [SkinTone.VERY_LIGHT, SkinTone.VERY_DARK])
