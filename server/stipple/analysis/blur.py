@@ -11,6 +11,7 @@ from stipple.analysis.imaging import blur_image
 from stipple.photos.arrays import ByteImage, FloatArray
 
 EDGE_PIXELS_PER_MM = 6.0
+"""Samples the finer of `EDGE_SIGMAS_MM` at one pixel."""
 EDGE_SIGMAS_MM = (0.17, 0.42)
 """One smoothing scale on each side of the gate's limit."""
 EDGE_PIXEL_COUNT = 400

@@ -24,7 +24,7 @@ from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, IntArray, Mask
 
 MIN_SATURATION_SCALE = 0.3
-"""Keeps grayness finite on a pale face under cool light."""
+"""In log units. Keeps grayness finite on a pale face under cool light."""
 
 MAX_GRAYNESS = 0.7
 """The fraction of the reference saturation that skin can lose."""
@@ -43,7 +43,7 @@ MAX_SURROUND_LEVEL = 0.35
 
 MAX_STRAND_WIDTH_MM = 2
 MAX_STRAND_CONTRAST = 0.3
-"""Keeps one dark edge from passing for hair."""
+"""In log units. Keeps one dark edge from passing for hair."""
 TEXTURE_WINDOW_MM = 5
 SKIN_TEXTURE_RATIO = 1.5
 MIN_HAIR_TEXTURE = 0.014
@@ -53,11 +53,18 @@ SHADOW_NOISE_EXPONENT = 0.45
 GRAYNESS_RANGE = (-0.3, 0.6)
 GRAYNESS_GAIN = 1.5
 DARK_GRAY_GAIN = 3.0
-"""Hair is grayer than skin, while shadow is not. Gray and dark together mark a blurred beard."""
+"""Factors of hairiness for each unit of grayness within that range.
+
+Hair is grayer than skin, while shadow is not. Gray and dark together mark a blurred beard.
+"""
 LIT_LEVEL_RAMP = (-0.3, 0.1)
 LIT_DISCOUNT = 0.7
-"""Above the nostrils, texture that is as bright as the skin is more often shine than hair."""
+"""A range of levels, and the fraction of hairiness that it removes above the nostrils.
+
+There, texture that is as bright as the skin is more often shine than hair.
+"""
 NOSE_BASE_INDEX = 2
+"""Of the face mesh."""
 NOSE_HAIRINESS_FACTOR = 0.4
 """Dark specks on the nose are blackheads. The wire of a frame still counts as cover."""
 MIN_STUBBLE_HAIRINESS = 1.05

@@ -11,12 +11,14 @@ from stipple.photos.arrays import FloatArray
 from stipple.photos.decoding import Box, DecodedPhoto
 
 INPUT_SIZE = 128
+"""Pixels, fixed by the model."""
 ANCHOR_LAYERS = ((16, 2), (8, 6))
 """Cells per side and anchors per cell."""
 MIN_SCORE = 0.5
 MAX_OVERLAP = 0.3
 """MediaPipe's defaults: a probability, and an intersection over union."""
 MAX_FACE_COUNT = 4
+"""Bounds the mesh fits of a group photo."""
 
 
 @dataclass(frozen=True)

@@ -21,10 +21,13 @@ ENCLOSURE_SIZE_RATIO = 1.07
 """The median position and size of the mesh's square in real selfies, relative to the detection."""
 MAX_CROP_OFFSET = 0.06
 MIN_FINAL_PRESENCE = 18
-"""After so close a crop and so certain a fit, a second pass would change little."""
+"""A fraction of the crop's size, and a logit. Within both, a second pass would change little."""
 MIN_CERTAIN_SCORE = 0.75
 MIN_CERTAIN_PRESENCE = 7
-"""One model must be certain. A tattooed forearm gave 0.69 and 4, and real faces at least 9."""
+"""A probability and a logit, of which one must hold.
+
+A tattooed forearm gave 0.69 and 4, and real faces a logit of at least 9.
+"""
 
 
 class FaceLocator:

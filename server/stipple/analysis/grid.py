@@ -16,6 +16,7 @@ from stipple.domain.skin import Metric, Zone
 from stipple.photos.arrays import FloatArray
 
 CELL_PITCH_MM = 6.0
+"""Sets the density of the app's dots: about 400 on a face."""
 MIN_BORDER_DISTANCE_MM = 2.0
 """Keeps the app's dots inside its outlines."""
 

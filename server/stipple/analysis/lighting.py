@@ -13,8 +13,9 @@ from stipple.photos.arrays import ByteImage, FloatArray
 from stipple.photos.srgb import LINEAR_LEVELS
 
 LASH_MARGIN_MM = 1.3
+"""Around each eye, so that a closed one still has a dark part."""
 BROW_MARGIN_MM = 20
-"""Around the eyes."""
+"""Around the eyes. It reaches the brows and the frames of glasses."""
 BLACK_PERCENTILE = 1.5
 """Of an eye with its lashes, which is about the area of a small pupil."""
 WHITE_PERCENTILE = 90
@@ -24,6 +25,7 @@ VEIL_FRACTION = 0.85
 LOG_OFFSET_FRACTION = 0.02
 """Of the skin level. It stops the logarithm from amplifying noise in near-black pixels."""
 MIN_LEVEL = LINEAR_LEVELS[1]
+"""One 8-bit level, which keeps ratios of levels finite."""
 
 
 @dataclass(frozen=True)

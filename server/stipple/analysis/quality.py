@@ -16,7 +16,9 @@ from stipple.photos.arrays import ByteImage, FloatArray
 from stipple.photos.srgb import LINEAR_LEVELS
 
 CLIPPED_SRGB_LEVEL = 250
+"""JPEG noise spreads a saturated 255 down to about this level."""
 THUMBNAIL_SIDE = 64
+"""Pixels. Enough for statistics of color, and it averages out noise."""
 MIN_BACKLIGHT_FRACTION = 0.06
 """Of the photo that is clipped: a window, and not only a lamp."""
 STOPS_PER_HAZE = 8
@@ -29,8 +31,11 @@ MAX_COLOR_CAST = (1.12, 0.85)
 COLOR_OFFSET = 0.003
 """Linear light that keeps the logarithm of an empty channel finite."""
 SCLERA_PERCENTILE = 80
+"""Of the green in the eye openings. The brighter pixels are the whites."""
 NOISE_BLOCK_PX = 16
+"""The largest JPEG block."""
 MAX_NOISY_SRGB_LEVEL = 235
+"""Above it, clipping removes noise."""
 NOISE_PERCENTILE = 1
 """Sensor noise is what the smoothest blocks still have."""
 REFERENCE_PIXELS_PER_MM = 7

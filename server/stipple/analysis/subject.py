@@ -11,12 +11,13 @@ from stipple.analysis.face_locator import MIN_CERTAIN_SCORE, FaceLocator
 from stipple.photos.decoding import Box, DecodedPhoto
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
-# The detector scores sideways and upside-down faces lower than the same faces upright.
 MIN_UPRIGHT_SCORE = 0.88
+"""A probability. The detector scores sideways and upside-down faces lower than upright ones."""
 MAX_UPRIGHT_ROLL_DEGREES = 45
-# Beside a face that is small in the frame, the detector may have missed another of that size.
+"""Beyond half a quarter turn, another orientation is closer to upright."""
 SEARCH_ZOOMS = (2, 4)
 MAX_SEARCHED_TILE_FRACTION = 0.35
+"""Of a tile's side. Beside a face this small, the detector may have missed another of its size."""
 
 
 class Subject(NamedTuple):

@@ -7,6 +7,7 @@ person's other photos. `npm run evaluate -- --only gate` prints that error for r
 from typing import NamedTuple
 
 MIN_QUALITY_SCORE = 70
+"""Points out of 100. It defines the scale, which puts every `Threshold.limit` here."""
 
 
 class Threshold(NamedTuple):

@@ -32,6 +32,7 @@ ENCODED_LEVELS = np.round(np.interp(range(0x10000), LINEAR_16_BIT_LEVELS, range(
 )
 PROBE_COLORS = np.array([list(itertools.product((30, 110, 150, 240), repeat=3))], np.uint8)
 MAX_PROBE_ERROR = 1
+"""In 8-bit levels, which allows for rounding."""
 
 
 def select_srgb_converter(image: Image.Image) -> ColorConverter | None:

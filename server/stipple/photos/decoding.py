@@ -14,7 +14,7 @@ from stipple.photos.limits import DECODE_ERRORS, open_photo
 from stipple.photos.pixels import decode_pixels
 
 THUMBNAIL_OVERSAMPLING = 3
-"""Samples along each side of a thumbnail's pixel. Fewer let noise move the landmarks."""
+"""Samples along each side of a thumbnail's pixel, to average out noise and aliasing."""
 
 
 class Box(NamedTuple):

@@ -12,9 +12,11 @@ register_heif_opener()
 
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_PHOTO_BYTES = 25 * 1024 * 1024
+"""Fits a 64 MP JPEG of 3 bits a pixel, which is about what phones write."""
 # Sensors sold as 64 megapixels write up to 9280 x 6944 pixels, which is 64.4 million.
 MAX_PIXEL_COUNT = 9280 * 6944
 MAX_SIDE_LENGTH = 0xFFFF
+"""Pixels. The most that a JPEG header can state."""
 MAX_DECODING_BYTES = 520_000_000
 """Fits `MAX_PIXEL_COUNT` in the encodings of cameras, and keeps the process under 1 GB."""
 DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)

@@ -15,6 +15,7 @@ from stipple.photos.limits import (
 )
 
 FILE_COPY_COUNT = 2
+"""The file itself, and the copy that a decoder or a repair makes."""
 TRANSFER_COPY_COUNT = 7
 """PostgreSQL sends a file as hexadecimal text, which the driver buffers twice."""
 
