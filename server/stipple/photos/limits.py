@@ -59,4 +59,4 @@ def _get_peak_bytes_per_pixel(image: Image.Image) -> int:
         return 8 if image.info["bit_depth"] == 8 or "tiling" in image.info else 10
     if image.info.get("progressive"):
         return 10 if image.mode == "CMYK" else 8
-    return 7 if image.mode == "RGB" else 8
+    return 6 if image.format in ("JPEG", "MPO") and image.mode == "RGB" else 8
