@@ -132,11 +132,18 @@ def test_refuses_a_face_under_a_mask(photo_analyzer, closeup, color):
 
 
 @pytest.mark.parametrize(
+    "cover_name", ["A hand over the mouth", "A hand over one eye", "A forearm over the mouth"]
+)
+def test_refuses_a_face_under_a_limb(photo_analyzer, closeup, cover_name):
+    photo = COVERS[cover_name](closeup).encode_photo()
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.FACE_COVERED):
+        photo_analyzer.analyze_photo(photo)
+
+
+@pytest.mark.parametrize(
     "cover_name",
     [
-        "A hand over the mouth",
-        "A hand over one eye",
-        "A forearm over the mouth",
         "A white sheet mask",
         "Thin white cream",
         "Green clay",
@@ -146,7 +153,8 @@ def test_refuses_a_face_under_a_mask(photo_analyzer, closeup, color):
         "Brown mud",
     ],
 )
-def test_refuses_a_face_under_a_hand_or_cream(photo_analyzer, closeup, cover_name):
+def test_refuses_a_face_under_cream(photo_analyzer, closeup, cover_name):
+    # The cream must avoid the eyes where the mesh finds them, which the renderer does not know.
     located_closeup = create_closeup(closeup.encode_photo())
     photo = COVERS[cover_name](located_closeup).encode_photo()
 
