@@ -53,6 +53,8 @@ test('intro and camera', async ({ page }) => {
 });
 
 test('usual light and poor light', async ({ page }) => {
+  // Light is sampled relative to the eyes, so both scans use the same detection.
+  await page.route(DETECTIONS_PATH, (route) => route.fulfill({ json: [createDetection(240)] }));
   await signIn(page, { tier: 'pro' }, '/scan');
   await page.getByRole('button', { name: 'Start scan' }).click();
   await page.waitForURL('/report/*');
