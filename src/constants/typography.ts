@@ -38,7 +38,7 @@ export const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   subheading: 1.4,
 };
 
-/** For text in a fixed header, footer or row of segments, which takes its space from the content. */
+/** For text in a fixed header or footer, or in a row of columns that cannot wrap. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 
 /** For the labels of a drawing, which keeps its size. */

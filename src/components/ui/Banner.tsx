@@ -5,6 +5,7 @@ import { applyOpacity, TINT_OPACITY, type ColorToken } from '@/constants/colors'
 import { getErrorMessage } from '@/i18n/errorMessage';
 import { useColors } from '@/state/theme';
 
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,7 +38,9 @@ export function Banner({ tone = 'info', icon, title, message, action, children }
         borderColor: applyOpacity(tint, 2 * TINT_OPACITY),
       }}
     >
-      <Icon name={icon ?? toneIcon} color={color} />
+      <Decoration>
+        <Icon name={icon ?? toneIcon} color={color} />
+      </Decoration>
       <View className="flex-1 justify-center gap-0.5">
         {title !== undefined && (
           <Text variant="bodyStrong" color={color}>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GradientFill, Icon, Text, Touchable } from '@/components/ui';
+import { Decoration, GradientFill, Icon, Text, Touchable } from '@/components/ui';
 
 import { formatPlanStatus } from './planStatus';
 import { useEntitlement } from './useEntitlement';
@@ -26,9 +26,11 @@ export function PlanBanner() {
       className="flex-row items-center gap-3 overflow-hidden rounded-card bg-primary p-4"
     >
       <GradientFill />
-      <View className="h-11 w-11 items-center justify-center rounded-2xl bg-onPrimary/15">
-        <Icon name="diamond-outline" size={22} color="onPrimary" />
-      </View>
+      <Decoration>
+        <View className="h-11 w-11 items-center justify-center rounded-2xl bg-onPrimary/15">
+          <Icon name="diamond-outline" size={22} color="onPrimary" />
+        </View>
+      </Decoration>
       <View className="flex-1">
         <Text variant="subheading" color="onPrimary">
           {title}

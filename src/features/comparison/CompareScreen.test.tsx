@@ -92,7 +92,7 @@ describe('With your shelf', () => {
     await flushUpdates(() => store.dispatch(routineSlice.actions.followedPlanChanged(plan)));
 
     expect(screen.getByRole('button', { name: /Retinol serum/ })).toHaveTextContent(
-      /Matches your plan/,
+      /Also in your plan/,
     );
   });
 

@@ -20,6 +20,7 @@ import {
   Text,
 } from '@/components/ui';
 import { ZONES, type Metric } from '@/constants/skin';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { formatDateTime, formatScore } from '@/i18n/format';
 
 import { MetricPicker, ViewSwitch, type FaceView } from './FaceControls';
@@ -72,7 +73,12 @@ function ScoreCell({ score }: { score: number | null }) {
   return (
     <View className="flex-1 items-center">
       <Text variant="subheading">{formatScore(score)}</Text>
-      <Text variant="footnote" color="textMuted" className="text-center">
+      <Text
+        variant="footnote"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="text-center"
+      >
         {describeBand(score)}
       </Text>
     </View>

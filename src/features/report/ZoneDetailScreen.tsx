@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Scan, ZoneResult } from '@/api/generated/api';
 import { OfflineBanner } from '@/components/connected';
+import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { ZoneMap } from '@/components/face/ZoneMap';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import {
@@ -29,6 +30,8 @@ import { PoreSummary } from './zone/PoreSummary';
 import { ProductTypeList } from './zone/ZoneCard';
 import { ZoneScoresCard } from './zone/ZoneScoresCard';
 import { describeBand } from './zoneLabels';
+
+const HIDDEN_FACE_HEIGHT = 140;
 
 interface ZoneProps {
   scan: Scan;
@@ -75,10 +78,8 @@ function ZoneDetail({ scan, result }: ZoneProps) {
       <OfflineBanner />
       <PoreSummary scan={scan} result={result} />
       {result.hiddenReason ? (
-        <Card className="h-56">
-          <View className="flex-1">
-            <ZoneMap zones={scan.zones} focusedZone={zone} />
-          </View>
+        <Card className="items-center">
+          <HighlightedFace zones={[zone]} tint="accent" height={HIDDEN_FACE_HEIGHT} />
         </Card>
       ) : (
         <>

@@ -89,9 +89,7 @@ export function StepRow({ step, date, avoidTerms, position, isDone, onToggle }: 
           )}
         </View>
         <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {name}
-          </Text>
+          <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="textSecondary">
             {describeApplication(step)}
           </Text>

@@ -7,7 +7,7 @@ export const comparison = {
     doubled: 'Its {{shelfIngredient}} already does the job of the {{ingredient}} in this one.',
     doubledSame: 'It already gives you {{shelfIngredient}}. One of the two is usually enough.',
     planned: "This step calls for {{shelfIngredient}}, so you won't need both.",
-    kinds: { clash: 'Clashes with', doubled: 'Doubles up with', planned: 'Matches your plan' },
+    kinds: { clash: 'Clashes with', doubled: 'Doubles up with', planned: 'Also in your plan' },
     clear: {
       label: 'No clash, nothing doubled',
       description: 'Checked against the active ingredients that you use.',

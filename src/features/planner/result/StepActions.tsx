@@ -28,7 +28,7 @@ export function StepActions({ plan, step, suggestion }: StepActionsProps) {
       <View className="border-t border-textPrimary/8 py-1">
         <Touchable onPress={() => openShelfItem(shelfItem.id)} className={ACTION_CLASS_NAME}>
           <Icon name="checkmark-circle" color="success" />
-          <Text variant="captionStrong" color="success" numberOfLines={2} className="flex-1">
+          <Text variant="captionStrong" color="success" className="flex-1">
             {t('planner.step.onShelf', { name: shelfItem.name })}
           </Text>
           <Icon name="chevron-forward" size={16} color="textMuted" />

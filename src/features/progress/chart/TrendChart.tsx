@@ -7,7 +7,7 @@ import Svg, { Line, Polygon } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { applyOpacity } from '@/constants/colors';
 import type { Metric } from '@/constants/skin';
-import { textStyles } from '@/constants/typography';
+import { MAX_DRAWING_FONT_SCALE, textStyles } from '@/constants/typography';
 import { formatShortDate } from '@/i18n/format';
 import { useColors } from '@/state/theme';
 
@@ -154,7 +154,12 @@ function MarkLabel({ mark: { items }, x }: { mark: ProductMark; x: number }) {
     <View className="flex-row">
       <View className="shrink" style={{ width: x - PLOT_INSET }} />
       <View className="max-w-full rounded-xl bg-surfaceMuted px-2.5 py-1">
-        <Text variant="footnote" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="footnote"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={MAX_DRAWING_FONT_SCALE}
+        >
           {t('progress.chart.started', { count: items.length, name: items[0]?.name ?? '' })}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { Badge, Card, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Decoration, Icon, Text, Touchable } from '@/components/ui';
 
 import { ExpirySummary } from './ExpirySummary';
 import { useItemActions, type ListedItem } from './useItemActions';
@@ -55,20 +55,22 @@ export const ShelfCard = memo(function ShelfCard({
         onLongPress={startDrag}
         className="flex-1 flex-row gap-3 py-3 pl-3"
       >
-        <View>
-          <ProductPhoto
-            uri={photo.uri}
-            productType={item.productType}
-            className="min-h-[92px] w-[72px] grow"
-          />
-          {slot !== 'unsorted' && (
-            <View className="absolute -left-1 -top-1 min-w-6 items-center rounded-full border-2 border-surface bg-primary px-1 py-0.5">
-              <Text variant="footnoteStrong" color="onPrimary">
-                {index + 1}
-              </Text>
-            </View>
-          )}
-        </View>
+        <Decoration>
+          <View>
+            <ProductPhoto
+              uri={photo.uri}
+              productType={item.productType}
+              className="min-h-[92px] w-[72px] grow"
+            />
+            {slot !== 'unsorted' && (
+              <View className="absolute -left-1 -top-1 min-w-6 items-center rounded-full border-2 border-surface bg-primary px-1 py-0.5">
+                <Text variant="footnoteStrong" color="onPrimary">
+                  {index + 1}
+                </Text>
+              </View>
+            )}
+          </View>
+        </Decoration>
         <View className="flex-1 justify-center gap-1">
           <View className="flex-row items-center gap-1.5">
             <Text variant="bodyStrong" numberOfLines={2} className="shrink">
