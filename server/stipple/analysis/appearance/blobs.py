@@ -46,6 +46,9 @@ MAX_TEXTURE_RESPONSE = 0.05
 MAX_CURVED_SKIN_SIGMA_MM = 1.0
 NOSE_MARGIN_MM = 5
 """The hollows beside the nose and on the chin have the size and depth of a larger mark."""
+PROFILE_RADIUS_RATIOS = (0.4, 1.5, 2.2)
+MAX_OUTER_RISE = 0.3
+"""Of the rise between the first two radii. Real spots gave less between the last two."""
 ROUNDNESS_RAMP = (0.3, 0.6)
 """Tuned. A less round blob is a knot in a crease, a hair or the wire of a frame."""
 EDGE_MARGIN_MM = 3
@@ -80,13 +83,28 @@ def find_blobs(skin: Skin) -> Blobs:
     for octave, sigmas_mm in enumerate(SIGMAS_MM_BY_OCTAVE):
         step = 2**octave
         for sigma_mm in sigmas_mm:
-            mask = skin.bare_mask if sigma_mm <= MAX_CURVED_SKIN_SIGMA_MM else flat_mask
-            groups.append(find_blobs_at_scale(green, mask, sigma_mm, step))
+            if sigma_mm <= MAX_CURVED_SKIN_SIGMA_MM:
+                groups.append(find_blobs_at_scale(green, skin.bare_mask, sigma_mm, step))
+            else:
+                large_blobs = find_blobs_at_scale(green, flat_mask, sigma_mm, step)
+                groups.append(_remove_hollows(green, large_blobs, step))
         green = cv2.pyrDown(green)
     blobs = Blobs(*map(np.concatenate, zip(*groups, strict=True)))
     # Of one mark's scales, this weight keeps the largest that has nearly the full depth.
     marks = Marks(blobs.centers, blobs.radii_mm, blobs.depths * np.sqrt(blobs.radii_mm))
     return blobs.select(find_distinct_indices(marks, skin.image.shape))
+
+
+def _remove_hollows(image: FloatArray, blobs: Blobs, step: int) -> Blobs:
+    """A spot ends at its edge, while the skin around a hollow keeps getting brighter."""
+    if not len(blobs.centers):
+        return blobs
+    radii = blobs.radii_mm * PIXELS_PER_MM / step
+    inner, middle, outer = (
+        np.median(sample_rings(image, blobs.centers / step, ratio * radii).mean(axis=0), axis=1)
+        for ratio in PROFILE_RADIUS_RATIOS
+    )
+    return blobs.select(outer - middle < MAX_OUTER_RISE * (middle - inner))
 
 
 def rate_clearance(skin: Skin, centers: FloatArray) -> FloatArray:
@@ -134,7 +152,7 @@ def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: in
 
 def find_distinct_indices(marks: Marks, shape: tuple[int, ...]) -> IntArray:
     """Return the indices of the marks whose centers no mark of higher weight covers."""
-    owners = np.zeros(shape, np.int32)
+    owners = np.zeros(shape, np.uint16)
     centers = marks.centers.astype(int).tolist()
     radii = (marks.radii_mm * PIXELS_PER_MM).round().astype(int).tolist()
     for index in np.argsort(marks.weights).tolist():

@@ -39,7 +39,7 @@ MAX_LOG_GAIN = 0.5
 """Tuned. Skin at that percentile of a face's red-to-blue ratios has no sheen, and a gain of 1."""
 DEPTH_EXPONENT = 1.2
 """Tuned. Above 1, so that clusters of pores do not add up to a spot."""
-LARGE_RADIUS_MM = 2.5
+LARGE_RADIUS_MM = 2.4
 """Tuned. A small spot's radius is mostly blur and does not count. This radius doubles a weight."""
 INFLAMMATION_DISCOUNT = 0.95
 """A red mark is mostly a breakout, but hue is too noisy to rule pigment out."""

@@ -43,6 +43,13 @@ def test_age_spot_of_9_mm_is_a_dark_spot(closeup):
     assert score_zones(paint_disc(closeup, CHEEK, 9, (0.8, 0.74, 0.69)))[CHEEK].dark_spots >= 20
 
 
+def test_shaded_hollow_is_not_a_dark_spot(closeup):
+    hollow = closeup
+    for diameter_mm in range(5, 25, 2):
+        hollow = paint_disc(hollow, CHEEK, diameter_mm, (0.94, 0.94, 0.94))
+    assert score_zones(hollow)[CHEEK].dark_spots <= 5
+
+
 def test_knot_in_a_dark_line_is_not_a_dark_spot(closeup):
     center = closeup.landmarks[CORE_INDICES[CHEEK]].mean(axis=0, keepdims=True)
     line = MarkStyle((4, 4), (0.8, 0.8), (1, 1, 1), aspect_ratio=(16, 16))
