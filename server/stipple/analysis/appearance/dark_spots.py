@@ -49,8 +49,8 @@ MAX_DOT_WIDTH_MM = 1
 DOT_DEPTH_RAMP = (0.25, 0.45)
 DOT_COUNT_RAMP = (5, 14)
 """Tuned. A dot has that contrast within that width. A few are moles, and many are blackheads."""
-MIN_LISTED_WEIGHT = 0.025
-"""Fainter spots are hard to find in the photo, judged from overlays."""
+MIN_LISTED_WEIGHT = 0.015
+"""An excess depth of 0.03. Fainter spots are hard to find in the photo, and count as pores."""
 
 
 def measure_dark_spots(skin: Skin, blobs: Blobs, inflammation: Inflammation) -> Measurement:
