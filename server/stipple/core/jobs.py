@@ -91,18 +91,23 @@ JobT = TypeVar("JobT", bound=Job)
 
 
 def find_job_by_idempotency_key(
-    session: Session, model: type[JobT], user_id: UUID, idempotency_key: UUID | None
+    session: Session,
+    model: type[JobT],
+    user_id: UUID,
+    idempotency_key: UUID | None,
+    *,
+    for_update: bool = False,
 ) -> JobT | None:
     """Return the job that an earlier request with `idempotency_key` created.
 
     Locks the key until the transaction ends, so a concurrent retry waits and then finds the job.
+    `for_update` locks the row too.
     """
     if idempotency_key is None:
         return None
     acquire_lock(session, f"idempotency:{user_id}:{idempotency_key}")
-    return session.scalar(
-        select(model).where(model.user_id == user_id, model.idempotency_key == idempotency_key)
-    )
+    query = select(model).where(model.user_id == user_id, model.idempotency_key == idempotency_key)
+    return session.scalar(query.with_for_update() if for_update else query)
 
 
 def get_user_job(

@@ -26,14 +26,14 @@ def discard_scan(
 ) -> None:
     """Delete the scan of `idempotency_key`, if any, and refuse a later upload with that key."""
     enforce_rate_limit(session, DISCARD_LIMIT, user_id)
-    scan = find_job_by_idempotency_key(session, Scan, user_id, idempotency_key)
+    # Lock the scan before the insert locks the profile: account deletion uses the same order.
+    scan = find_job_by_idempotency_key(session, Scan, user_id, idempotency_key, for_update=True)
     expires_at = get_current_time() + DISCARD_LIFETIME
     session.merge(
         DiscardedUpload(user_id=user_id, idempotency_key=idempotency_key, expires_at=expires_at)
     )
     if scan is None:
         return
-    session.refresh(scan, with_for_update=True)
     if scan.status is JobStatus.READY:
         is_refundable = count_request(session, DISCARD_REFUND_LIMIT, user_id) is None
         if is_refundable:

@@ -1,12 +1,21 @@
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import delete, text
 
+from dev.processes import wait_until
+from stipple.accounts.models import Profile
 from stipple.core.clock import get_current_time
 from stipple.scans import discards
+from stipple.scans.models import Scan
 from tests.billing.allowances import get_remaining
+
+IS_BLOCKING_QUERY = text(
+    "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+)
 
 
 @pytest.fixture
@@ -99,3 +108,23 @@ def test_discards_are_rate_limited(create_user, monkeypatch):
     statuses = [user.client.delete(f"/scans/uploads/{uuid4()}").status_code for _ in range(2)]
 
     assert statuses == [204, 429]
+
+
+@pytest.mark.parametrize(
+    ("last_deleted_model", "expected_status"),
+    [(Scan, 204), (Profile, 409)],
+    ids=["history", "account"],
+)
+def test_discard_waits_for_a_concurrent_deletion(
+    create_user, upload_scan, session_factory, last_deleted_model, expected_status
+):
+    user, key = create_user(), uuid4()
+    upload_scan(user, idempotency_key=key).raise_for_status()
+
+    with ThreadPoolExecutor(1) as pool, session_factory.begin() as session:
+        session.execute(delete(Scan))
+        discard = pool.submit(user.client.delete, f"/scans/uploads/{key}")
+        wait_until(lambda: session.scalar(IS_BLOCKING_QUERY))
+        session.execute(delete(last_deleted_model))
+
+    assert discard.result().status_code == expected_status
