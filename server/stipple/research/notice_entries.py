@@ -1,19 +1,30 @@
 """Selects the entries of a regulator's page that are about a brand.
 
-An entry is a sentence, a list item or a table row. It names the brand, or takes it from its
-heading, its record, or the title or brand field of the page.
+An entry is a sentence, a list item, a table row or one of adjacent links. It names the brand, or
+takes it from its heading, its record, or the title or brand field of the page.
 """
 
 import re
 from collections import defaultdict
 from collections.abc import Iterator
+from dataclasses import replace
 from typing import NamedTuple
 
 from stipple.research.pages import WebPage
-from stipple.research.product_names import contains_phrase
+from stipple.research.product_names import contains_phrase, list_name_words
+from stipple.research.text_blocks import TextBlock
 
 # A caption such as "Affected products:" ranks below every heading.
 CAPTION_LEVEL = 7
+# A link with this many words beside the brand names a product, and not only the brand.
+MIN_LINK_NAME_WORD_COUNT = 2
+
+OPTIONAL_BRAND_WORDS = frozenset(
+    (
+        *("the", "paris", "london", "skincare", "cosmetics", "laboratories", "labs", "beauty"),
+        *("botanicals", "naturals", "organics", "co", "company", "gmbh", "inc", "ltd", "llc"),
+    )
+)
 
 SENTENCE_END = re.compile(r"(?<=\w{3})(?<!Inc|Ltd|LLC|Vit)(?<!Corp)[.!?]\s|;|…|\.{3}|,? but ")
 BRAND_FIELD = re.compile(
@@ -56,7 +67,12 @@ def list_brand_entries(page: WebPage, brand: str) -> Iterator[NoticeEntry]:
 
 
 def list_entries_in_context(page: WebPage, brand: str) -> Iterator[NoticeEntry]:
-    brand_blocks = {block for block in page.blocks if contains_phrase(block.text, brand)}
+    blocks = [
+        part
+        for index, block in enumerate(page.blocks)
+        for part in split_adjacent_links(block, index, brand)
+    ]
+    brand_blocks = {block for block in blocks if contains_phrase(block.text, brand)}
     brand_records = {block.record_index for block in brand_blocks} - {None}
     is_attributed = any(
         ATTRIBUTION.search(sentence) and contains_phrase(sentence, brand)
@@ -68,7 +84,7 @@ def list_entries_in_context(page: WebPage, brand: str) -> Iterator[NoticeEntry]:
         yield NoticeEntry(page.title)
     brand_level = None
     is_excluded_section = False
-    for block in page.blocks:
+    for block in blocks:
         has_brand = block in brand_blocks
         is_brand_page |= has_brand and block.heading_level == 1
         if level := block.heading_level or (CAPTION_LEVEL if block.text.endswith(":") else None):
@@ -81,6 +97,33 @@ def list_entries_in_context(page: WebPage, brand: str) -> Iterator[NoticeEntry]:
                 yield NoticeEntry(text, not is_excluded_section)
             elif is_brand_section or is_attributed or block.record_index in brand_records:
                 yield NoticeEntry(text, is_brand_section and not is_excluded_section, block.is_link)
+
+
+def split_adjacent_links(block: TextBlock, block_index: int, brand: str) -> list[TextBlock]:
+    """Divide a block that ends in a run of links, if one of them names a product of `brand`."""
+    links = [text for text in block.link_texts if text]
+    if len(links) < 2 or not any(has_brand_product(link, brand) for link in links):
+        return [block]
+    caption = block.text.partition(links[0])[0]
+    has_other_text = keep_letters(block.text) != keep_letters("".join((caption, *links)))
+    if has_other_text or contains_phrase(caption, brand):
+        return [block]
+    # The parts stay in one record. A negative index is distinct from those of the page's records.
+    record_index = -1 - block_index if block.record_index is None else block.record_index
+    return [
+        replace(block, text=text, is_link=index > 0, link_texts=(), record_index=record_index)
+        for index, text in enumerate((caption.strip(), *links))
+        if text
+    ]
+
+
+def has_brand_product(text: str, brand: str) -> bool:
+    name_words = set(list_name_words(text)) - {*list_name_words(brand), *OPTIONAL_BRAND_WORDS}
+    return len(name_words) >= MIN_LINK_NAME_WORD_COUNT and contains_phrase(text, brand)
+
+
+def keep_letters(text: str) -> str:
+    return "".join(filter(str.isalpha, text))
 
 
 def has_brand_field(page: WebPage, brand: str) -> bool:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from enum import IntEnum
 from itertools import pairwise
 
-from stipple.research.notice_entries import NoticeEntry, list_brand_entries
+from stipple.research.notice_entries import OPTIONAL_BRAND_WORDS, NoticeEntry, list_brand_entries
 from stipple.research.pages import WebPage
 from stipple.research.product_names import (
     CONNECTIVES,
@@ -23,12 +23,6 @@ MIN_NEAR_WORD_COUNT = 3
 # Words that start alike for this many letters are forms of one: "moisturising", "moisturizer".
 STEM_LENGTH = 7
 
-OPTIONAL_BRAND_WORDS = frozenset(
-    (
-        *("the", "paris", "london", "skincare", "cosmetics", "laboratories", "labs", "beauty"),
-        *("botanicals", "naturals", "organics", "co", "company", "gmbh", "inc", "ltd", "llc"),
-    )
-)
 EQUIVALENT_WORDS = {
     "aerosol": "spray",
     "mist": "spray",

@@ -29,6 +29,8 @@ class TextBlock:
     text: str
     heading_level: int | None = None
     is_link: bool = False
+    link_texts: tuple[str, ...] = ()
+    """Empty for a table row, whose cells describe one subject."""
     is_control: bool = False
     """It labels a button or a tab."""
     parent_index: int = 0
@@ -54,6 +56,7 @@ def list_text_blocks(root: HtmlElement) -> Iterator[TextBlock]:
     record_indices = index_records(root)
     text = unlinked_text = ""
     link_depth = 0
+    link_texts: list[str] = []
     for event, element in iterwalk(root, events=("start", "end")):
         is_start = event == "start"
         if is_block(element) or element in chips or element is root:
@@ -62,6 +65,7 @@ def list_text_blocks(root: HtmlElement) -> Iterator[TextBlock]:
                     block_text,
                     HEADING_LEVELS.get(str(open_blocks[-1].tag)),
                     is_link=not re.search(r"\w", unlinked_text),
+                    link_texts=() if open_blocks[-1].tag == "tr" else tuple(link_texts),
                     is_control=is_control(open_blocks[-1]),
                     parent_index=parent_indices.setdefault(
                         open_blocks[-1].getparent(), len(parent_indices)
@@ -69,6 +73,7 @@ def list_text_blocks(root: HtmlElement) -> Iterator[TextBlock]:
                     record_index=record_indices.get(open_blocks[-1]),
                 )
             text = unlinked_text = ""
+            link_texts = []
             open_blocks = [*open_blocks, element] if is_start else open_blocks[:-1]
         if is_start and has_chips(element):
             chips.update(element)
@@ -78,6 +83,8 @@ def list_text_blocks(root: HtmlElement) -> Iterator[TextBlock]:
             text += "."
         if element.tag == "a":
             link_depth += 1 if is_start else -1
+        if element.tag == "a" and is_start:
+            link_texts.append(collapse_whitespace(element.text_content()))
         fragment = (element.text if is_start else element.tail) or ""
         text += fragment
         unlinked_text += "" if link_depth else fragment

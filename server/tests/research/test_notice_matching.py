@@ -87,6 +87,34 @@ def test_entry_takes_the_brand_from_its_context(html):
     assert match_product(html, "Rose Toner") == NoticeMatch.EXACT
 
 
+@pytest.mark.parametrize("separator", ["", " ", ", ", " | "])
+@pytest.mark.parametrize("opening", ["<p>", "<li>", "<div>Latest: "])
+def test_adjacent_links_are_different_entries(opening, separator):
+    links = ("<a href=/1>Fernhollow Night Balm</a>", "<a href=/2>Oakmere Rose Toner</a>")
+
+    assert match_product(opening + separator.join(links), "Rose Toner") == NoticeMatch.NONE
+
+
+@pytest.mark.parametrize(
+    "html",
+    [
+        "<p><a href=/1>Oakmere Night Balm</a><a href=/2>Fernhollow Rose Toner</a>",
+        "<p><a href=/1>Fernhollow Skincare Ltd</a> <a href=/2>Soothing Rose Toner</a>",
+        "<p><a href=/1>Fernhollow Night Balm</a>, <a href=/2>Day Gel</a> and Rose Toner",
+        "<table><tr><td><a href=/1>Fernhollow press release</a><td><a href=/2>New Rose Toner</a>",
+    ],
+    ids=["own link", "link to the brand", "sentence", "table row"],
+)
+def test_links_hide_no_product_of_the_brand(html):
+    assert match_product(html, "Rose Toner") == NoticeMatch.EXACT
+
+
+def test_unbranded_link_beside_one_of_the_brand_is_a_near_match():
+    html = "<p><a href=/1>Fernhollow Night Balm</a>, <a href=/2>Rose Toner</a>"
+
+    assert match_product(html, "Rose Toner") == NoticeMatch.NEAR
+
+
 def test_words_of_two_names_are_only_a_near_match():
     html = "<p>Fernhollow recalls Night Balm and Day Cream</p>"
 
