@@ -53,15 +53,17 @@ def _has_blank(rows: list[Row], index: int) -> bool:
         for first, second in pairwise(row)
     ):
         return True
+    end_blank = _measure_blank(neighbors, row[-1].shape.right, math.inf)
+    if row[-1].is_followed_by_glare and not row[-1].text.endswith(".") and end_blank > max_width:
+        return True
     if all(abs(_get_center(row) - _get_center(other)) < max_width / 2 for other in neighbors):
         return False
     if index > 0 and _measure_blank(neighbors, -math.inf, row[0].shape.left) > max_width:
         return True
     if index + 1 == len(rows) or not row[-1].text.endswith(ENTRY_SEPARATORS):
         return False
-    # A row ends early if the next entry is too long for it.
-    end_blank = _measure_blank(neighbors, row[-1].shape.right, math.inf)
-    return end_blank > max(max_width, _measure_first_entry(rows[index + 1][0]))
+    # A row ends early if the next word is too long for it.
+    return end_blank > max(max_width, _measure_unbreakable_start(rows, rows[index + 1][0]))
 
 
 def _measure_blank(neighbors: list[Row], left: float, right: float) -> float:
@@ -76,7 +78,12 @@ def _get_center(row: Row) -> float:
     return (row[0].shape.left + row[-1].shape.right) / 2
 
 
-def _measure_first_entry(line: TextLine) -> float:
-    """Return the width of the first entry in `line`, with a separator and a space."""
-    entry = re.split(f"[{''.join(ENTRY_SEPARATORS)}]", line.text)[0]
-    return line.shape.length * (len(entry) + 2) / max(len(line.text), 1)
+def _measure_unbreakable_start(rows: list[Row], line: TextLine) -> float:
+    """Return the width of the first word in `line`, with a separator and a space.
+
+    Measures the whole first entry if none of `rows` breaks within an entry.
+    """
+    breaks_entries = any(row[-1].text[-1:].isalpha() for row in rows[1:-1])
+    delimiters = "".join(ENTRY_SEPARATORS) + (" " if breaks_entries else "")
+    start = re.split(f"[{delimiters}]", line.text)[0]
+    return line.shape.length * (len(start) + 2) / max(len(line.text), 1)

@@ -4,6 +4,7 @@ import math
 from dataclasses import dataclass
 
 from stipple.labels.geometry import LineShape
+from stipple.labels.glare import is_followed_by_glare
 from stipple.labels.ocr_models import OcrModels, Recognition
 from stipple.labels.recognition import recognize_lines
 from stipple.labels.tracing import trace_upright_lines
@@ -34,6 +35,7 @@ class TextLine:
     shape: LineShape
     is_clipped: bool = False
     is_at_bottom: bool = False
+    is_followed_by_glare: bool = False
 
 
 def read_text_lines(models: OcrModels, view: UprightView, widening: float = 1) -> list[TextLine]:
@@ -80,4 +82,5 @@ def _build_line(view: UprightView, shape: LineShape, recognition: Recognition) -
         shape,
         is_clipped=not all(view.is_in_photo(x, shape.get_y(x)) for x in inner_xs),
         is_at_bottom=not view.is_in_photo(middle_x, shape.get_y(middle_x) + shape.height),
+        is_followed_by_glare=is_followed_by_glare(view.image, shape),
     )

@@ -211,6 +211,16 @@ def test_blank_that_the_layout_explains_is_not_partial(other_rows):
     assert not interpret_lines([FIRST_ROW, *other_rows]).is_partial
 
 
+def test_long_next_name_explains_no_blank_if_other_names_are_broken():
+    lines = create_column(
+        "Ingredients: Aqua, Glycerin, Niacinamide,",
+        "Lanolin, Squalane, Panthenol,",
+        "Sodium Hyaluronate, Allantoin, Cetearyl",
+        "Alcohol, Parfum.",
+    )
+    assert interpret_lines(lines).is_partial
+
+
 def test_claims_on_the_front_are_no_list():
     assert read_names(create_column("Retinol + Niacinamide", "Hyaluronic Acid")) == []
 

@@ -175,6 +175,22 @@ def test_list_with_a_row_hidden_by_glare_is_partial(reader):
     assert reader.read_label(encode_jpeg(image)).is_partial
 
 
+@pytest.mark.parametrize(
+    "glare_box",
+    [(598, 704, 900, 752), (679, 752, 950, 800)],
+    ids=["before a long name", "last name"],
+)
+def test_list_with_glare_over_the_last_name_of_a_row_is_partial(reader, glare_box):
+    image = draw_back_label()
+    ImageDraw.Draw(image).rectangle(glare_box, "white")
+    reading = reader.read_label(encode_jpeg(image))
+    assert (len(reading.ingredients), reading.is_partial) == (len(SAMPLE_INGREDIENTS) - 1, True)
+
+
+def test_list_on_white_paper_has_no_glare(reader):
+    assert not reader.read_label(encode_jpeg(draw_back_label(paper_color="white"))).is_partial
+
+
 @pytest.mark.parametrize("size", [(800, 600), (1, 1), (4000, 2)])
 def test_photo_without_text_gives_an_empty_reading(reader, size):
     photo = encode_jpeg(Image.new("RGB", size, "white"))
