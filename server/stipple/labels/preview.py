@@ -18,8 +18,10 @@ FINE_PIXEL_COUNT = 1_600_000
 MAX_PREVIEW_SIDE = 2400
 # The detector misses or merges lines that are less high than this in the preview.
 MIN_COARSE_LINE_HEIGHT = 9
-# A shorter mark across the main direction is a symbol or a part of a barcode.
-MIN_CROSSWISE_CHARACTER_COUNT = 12
+# A mark across the main direction is a symbol or a part of a barcode if it is shorter than a word,
+# or if all such marks together are shorter than a line.
+MIN_WORD_CHARACTER_COUNT = 5
+MIN_LINE_CHARACTER_COUNT = 12
 ORIENTATION_SAMPLE_COUNT = 3
 
 
@@ -52,8 +54,10 @@ def group_by_direction(shapes: list[LineShape]) -> list[list[LineShape]]:
         shape
         for shape in shapes
         if math.cos(2 * (shape.angle - axis)) < 0
-        and shape.character_count >= MIN_CROSSWISE_CHARACTER_COUNT
+        and shape.character_count >= MIN_WORD_CHARACTER_COUNT
     ]
+    if sum(shape.character_count for shape in crosswise_shapes) < MIN_LINE_CHARACTER_COUNT:
+        crosswise_shapes = []
     main_shapes = [shape for shape in shapes if shape not in crosswise_shapes]
     return [group for group in (main_shapes, crosswise_shapes) if group]
 

@@ -27,7 +27,7 @@ class RemainingText(NamedTuple):
 
 def collect_remaining_text(lines: list[TextLine], block: IngredientBlock) -> RemainingText:
     remaining = RemainingText([], [])
-    for line in sorted(lines, key=lambda line: line.shape.centerline[:, 1].mean()):
+    for line in _sort_downwards(lines):
         text = repair_line(line.text)
         is_in_list = line in block.lines and line.confidence >= MIN_READABLE_CONFIDENCE
         if is_in_list or not _WORD.search(text):
@@ -44,10 +44,14 @@ def collect_remaining_text(lines: list[TextLine], block: IngredientBlock) -> Rem
 def collect_crosswise_text(lines: list[TextLine]) -> RemainingText:
     """Account for `lines` that run across the list, which may continue on a pack's side."""
     remaining = RemainingText([], [])
-    for text in filter(_WORD.search, (repair_line(line.text) for line in lines)):
+    for text in filter(_WORD.search, (repair_line(line.text) for line in _sort_downwards(lines))):
         is_unread = not has_prose_word(text) and _resembles_list(text)
         (remaining.unread_texts if is_unread else remaining.other_texts).append(text)
     return remaining
+
+
+def _sort_downwards(lines: list[TextLine]) -> list[TextLine]:
+    return sorted(lines, key=lambda line: line.shape.centerline[:, 1].mean())
 
 
 def _resembles_list(text: str) -> bool:

@@ -155,6 +155,12 @@ def test_warning_printed_across_the_list_is_kept_for_the_avoid_check(reader):
     assert "contains peanuts" in reader.read_label(encode_jpeg(image)).other_text
 
 
+def test_short_lines_across_the_list_are_kept_in_reading_order(reader):
+    text = "Contains\nlanolin and\npeanut oil"
+    image = add_side_text(draw_back_label(), text)
+    assert text in reader.read_label(encode_jpeg(image)).other_text
+
+
 def test_reads_a_list_that_spans_several_detector_bands(reader, monkeypatch):
     monkeypatch.setattr("stipple.labels.ocr_models.MAX_BAND_PIXEL_COUNT", 300_000)
     assert read_names(reader, draw_back_label()) == SAMPLE_INGREDIENTS
