@@ -26,7 +26,7 @@ from stipple.domain.pore_shape import is_shape_clear
 from stipple.domain.pore_type import classify_pore_type
 from stipple.domain.skin import Metric, PoreShape, PoreType, Zone
 
-FINDINGS = TypeAdapter(Findings)
+FINDINGS_ADAPTER = TypeAdapter(Findings)
 ZONES = tuple(Zone)
 
 
@@ -169,7 +169,7 @@ class Scan(Job):
         self.has_limited_detail = analysis.has_limited_detail
         self.zone_results = [ZoneResult.from_measurement(zone) for zone in analysis.zones]
         if analysis.findings:
-            self.findings = ScanFindings(document=FINDINGS.dump_python(analysis.findings))
+            self.findings = ScanFindings(document=FINDINGS_ADAPTER.dump_python(analysis.findings))
 
 
 class DiscardedUpload(Base):
