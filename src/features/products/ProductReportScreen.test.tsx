@@ -126,7 +126,7 @@ test('a related ingredient is named with its avoid term', async () => {
     },
   });
 
-  expect(screen.getByText(/^Lecithin \(Soy\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Lecithin \(you avoid Soy\) may contain it/)).toBeOnTheScreen();
 });
 
 test('an unchecked term is matched as typed from the report', async () => {

@@ -180,6 +180,7 @@ export const products = {
         message: 'Compare it with your pack under Safety notices.',
       },
     },
+    relatedIngredient: '{{ingredient}} (you avoid {{term}})',
     uncheckedTitle: "What we couldn't check",
     causes: {
       mentioned_terms: {
@@ -188,7 +189,8 @@ export const products = {
       },
       related_ingredients: {
         title: 'Related to something you avoid',
-        message: '{{names}}. This can be another form of it, hold it or be made from it.',
+        message:
+          '{{names}} may contain it, be made from it or be another form of it. Ask the brand if you need to be sure.',
       },
       unknown_language: {
         title: "The list is in a language we can't match",

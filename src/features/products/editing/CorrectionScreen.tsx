@@ -24,7 +24,12 @@ import { LoadedReport } from '../LoadedReport';
 import { listUncertainNames } from '../report/findings';
 
 /** Confirming that the list is whole does not answer these. */
-const WORD_CAUSES: IncompleteCause[] = ['uncertain_names', 'unknown_language', 'unchecked_terms'];
+const WORD_CAUSES: IncompleteCause[] = [
+  'uncertain_names',
+  'unknown_language',
+  'unchecked_terms',
+  'related_ingredients',
+];
 
 interface NameConfirmationsProps {
   names: string[];

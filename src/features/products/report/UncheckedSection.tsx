@@ -8,7 +8,7 @@ import { AvoidTermList } from '@/features/ingredients/AvoidTermList';
 import { replaceTerm, unquoteTerm } from '@/features/ingredients/termList';
 import { useSaveProfile } from '@/features/profile/useSaveProfile';
 
-import { listUncertainNames, summarizeNames } from './findings';
+import { describeRelatedIngredient, listUncertainNames, summarizeNames } from './findings';
 
 const CAUSE_ICONS: Record<IncompleteCause, IconName> = {
   mentioned_terms: 'hand-left-outline',
@@ -26,9 +26,7 @@ const CAUSE_ICONS: Record<IncompleteCause, IconName> = {
 function listCauseSubjects(report: ProductReport, cause: IncompleteCause): string[] {
   if (cause === 'mentioned_terms') return report.mentionedTerms.map(unquoteTerm);
   if (cause === 'related_ingredients') {
-    return report.relatedIngredients.map(
-      ({ ingredient, avoidTerm }) => `${ingredient} (${unquoteTerm(avoidTerm)})`,
-    );
+    return report.relatedIngredients.map(describeRelatedIngredient);
   }
   return cause === 'unread_text' ? report.unreadTexts : listUncertainNames(report);
 }

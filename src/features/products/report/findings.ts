@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
-import type { IngredientMatch, ProductReport } from '@/api/generated/api';
+import type { IngredientMatch, ProductReport, RelatedIngredient } from '@/api/generated/api';
+import { unquoteTerm } from '@/features/ingredients/termList';
 import { describeAreas } from '@/i18n/areas';
 
 const MAX_SUMMARY_NAME_COUNT = 4;
@@ -34,6 +35,10 @@ export function summarizeNames(names: readonly string[]): string {
   const shownNames = distinctNames.slice(0, MAX_SUMMARY_NAME_COUNT).join(', ');
   const count = distinctNames.length - MAX_SUMMARY_NAME_COUNT;
   return count > 0 ? t('products.report.andMore', { names: shownNames, count }) : shownNames;
+}
+
+export function describeRelatedIngredient({ ingredient, avoidTerm }: RelatedIngredient): string {
+  return t('products.report.relatedIngredient', { ingredient, term: unquoteTerm(avoidTerm) });
 }
 
 export function joinIngredientNames(findings: readonly IngredientMatch[]): string {
