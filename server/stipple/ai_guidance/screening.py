@@ -3,9 +3,12 @@
 import re
 from collections.abc import Sequence
 
-from stipple.ingredients.avoid import find_mentioned_terms
+from stipple.ingredients.avoid import find_avoid_matches, find_mentioned_terms
+from stipple.ingredients.claims import remove_claims
+from stipple.ingredients.lexicon import remove_idioms
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.relatives import has_related_mention
+from stipple.ingredients.sources import find_sources
 
 LINK = re.compile(
     r"://|\]\(|<a\b|\w@\w|\w\w\.(?:[a-z]{2,}|COM|ORG|NET)\b|(?:\bdot|\.) com\b|\b(?:www|WWW)\b"
@@ -48,5 +51,13 @@ def is_cosmetic_tip(text: str) -> bool:
 
 def is_suitable_tip(text: str, avoid_terms: Sequence[str]) -> bool:
     return is_cosmetic_tip(text) and not (
-        find_mentioned_terms(text, avoid_terms) or has_related_mention(text, avoid_terms)
+        find_mentioned_terms(text, avoid_terms)
+        or has_related_mention(text, avoid_terms)
+        or _names_plant_with_avoided_oil(text, avoid_terms)
     )
+
+
+def _names_plant_with_avoided_oil(text: str, avoid_terms: Sequence[str]) -> bool:
+    """A product named after a plant, such as "tea-tree gel", may hold that plant's oil."""
+    sources = find_sources(remove_idioms(normalize_name(remove_claims(text))))
+    return bool(find_avoid_matches((f"{source} oil" for source in sources), avoid_terms))

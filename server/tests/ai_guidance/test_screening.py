@@ -35,6 +35,7 @@ def test_diagnosis_medicine_or_link_is_unsuitable(text):
         "A hydrocolloid patch keeps fingers off breakouts.",
         "Wear SPF 30 every a.m. to keep dark spots from deepening.",
         "Choose a fragrance-free cream.",
+        "An aloe gel or a green tea toner soothes.",
         "Skin loses water overnight, so use a cream.",
     ],
 )
@@ -48,6 +49,8 @@ def test_cosmetic_advice_is_suitable(text):
         ("A silicone primer blurs pores.", "silicones"),
         ("Add a few drops of essential oils.", "essential oils"),
         ("Try tea tree oil on spots.", "essential oils"),
+        ("Dab a tea-tree gel on spots.", "essential oils"),
+        ("A lavender mist calms the skin.", "fragrance"),
         ("Try retinol at night.", "retinoid serum"),
         ("Cleanse without scrubbing, then apply retinol.", "retinoids"),
         ("An oil-free niacinamide serum helps.", "niacinamide"),
