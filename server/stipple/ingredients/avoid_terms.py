@@ -101,6 +101,8 @@ def _split_names(text: str) -> list[str]:
 
 
 def _resolve_name(name: str, *, allows_correction: bool) -> ResolvedTerm:
+    # Only its capitals tell this abbreviation from the plant.
+    name = "Triethanolamine" if name.strip() == "TEA" else name
     phrase, pregnancy_rules = _extract_pregnancy(singularize_name(name))
     literal_rules = _make_literal_rules(_strip_fillers(phrase))
     status = TermStatus.KNOWN

@@ -10,7 +10,7 @@ from pydantic import TypeAdapter
 
 from stipple.ingredients.brackets import find_bracket_spans
 from stipple.ingredients.claims import remove_single_claims
-from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.data_files import read_data_file, read_toml_file
 from stipple.ingredients.normalization import (
     collect_phrase_words,
     match_longest_phrases,
@@ -34,6 +34,7 @@ class Family:
     label: str
     terms: tuple[str, ...] = ()
     members: tuple[str, ...] = ()
+    member_file: str | None = None
     patterns: tuple[re.Pattern[str], ...] = ()
     sources: tuple[str, ...] = ()
     role: Role | None = None
@@ -92,6 +93,7 @@ def find_text_family_ids(normalized_text: str) -> frozenset[str]:
     )
     keys = (*member_names, *find_sources(normalized_text), *(reference.roles if reference else ()))
     direct_ids = {family_id for key in keys for family_id in _index_family_ids().get(key, ())}
+    direct_ids.update(_index_file_members().get(normalized_text.replace(" ", ""), ()))
     direct_ids.update(
         family_id for family_id, pattern in _list_patterns() if pattern.search(normalized_text)
     )
@@ -126,6 +128,16 @@ def _index_family_ids() -> dict[str, list[str]]:
         for key in (*map(normalize_name, family.members), *family.sources, family.role):
             if key:
                 family_ids_by_key.setdefault(key, []).append(family.id)
+    return family_ids_by_key
+
+
+@cache
+def _index_file_members() -> dict[str, list[str]]:
+    """Return the family ids for the lookup key of each name in a `member_file`."""
+    family_ids_by_key: dict[str, list[str]] = {}
+    for family in load_families().values():
+        for name in read_data_file(family.member_file).splitlines() if family.member_file else ():
+            family_ids_by_key.setdefault(name.replace(" ", ""), []).append(family.id)
     return family_ids_by_key
 
 

@@ -23,7 +23,7 @@ from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.reference_table import load_reference
 from stipple.ingredients.sources import find_sources, has_derivative_source, index_sources
-from stipple.ingredients.spelling import resembles_lexicon_word, resembles_reference_name
+from stipple.ingredients.spelling import find_similar_ingredients, resembles_lexicon_word
 from stipple.ingredients.translation import translate_name
 
 # A longer entry is a run of names whose separators are lost.
@@ -54,7 +54,7 @@ def is_recognized_name(printed_name: str) -> bool:
     if not (_is_known_wording(corrected_name) or _is_well_formed(corrected_name)):
         return False
     has_only_lexicon_words = load_lexicon().issuperset(list_words(corrected_name))
-    return has_only_lexicon_words or not resembles_reference_name(corrected_name)
+    return has_only_lexicon_words or not find_similar_ingredients(corrected_name)
 
 
 def _list_tokens(name: str) -> list[str]:

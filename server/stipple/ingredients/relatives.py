@@ -9,8 +9,10 @@ from pydantic import TypeAdapter
 
 from stipple.ingredients.avoid import AvoidMatch
 from stipple.ingredients.avoid_terms import resolve_avoid_term
+from stipple.ingredients.avoid_vocabulary import AvoidRule
 from stipple.ingredients.claims import remove_claims
 from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.families import find_family_ids
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.sources import find_sources
@@ -20,8 +22,9 @@ from stipple.ingredients.sources import find_sources
 class Relation:
     """`data/relatives.toml` describes the fields."""
 
-    terms: tuple[str, ...]
     pattern: re.Pattern[str]
+    terms: tuple[str, ...] = ()
+    family: str | None = None
     is_origin: bool = False
 
 
@@ -59,9 +62,15 @@ def _index_terms(avoid_terms: tuple[str, ...]) -> dict[Relation, list[str]]:
     terms_by_relation: dict[Relation, list[str]] = {}
     for term in avoid_terms:
         for rule in resolve_avoid_term(term).rules:
-            for relation in _index_relations().get(rule.label, ()):
+            for relation in _find_rule_relations(rule):
                 terms_by_relation.setdefault(relation, []).append(term)
     return terms_by_relation
+
+
+def _find_rule_relations(rule: AvoidRule) -> list[Relation]:
+    family_ids = frozenset() if rule.family_id else find_family_ids(rule.label)
+    member_relations = (relation for relation in load_relations() if relation.family in family_ids)
+    return [*_index_relations().get(rule.label, ()), *member_relations]
 
 
 @cache

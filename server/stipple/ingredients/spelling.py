@@ -13,7 +13,7 @@ from rapidfuzz.distance import OSA
 
 from stipple.ingredients.lexicon import MAX_WORD_LENGTH, is_plausible_word, list_words, load_lexicon
 from stipple.ingredients.normalization import make_lookup_key, normalize_name
-from stipple.ingredients.reference_table import load_reference
+from stipple.ingredients.reference_table import ReferenceIngredient, load_reference
 
 MAX_NAME_LENGTH = 200
 # Shorter names and words are too often one edit away from a different, real one.
@@ -54,9 +54,28 @@ def resembles_lexicon_word(word: str) -> bool:
     return bool(_index_words().list_nearest_keys(make_shape_key(word))[0])
 
 
-def resembles_reference_name(name: str) -> bool:
-    """Return whether `name` is one edit away from a reference name: "Dimethicine"."""
-    return _index_names().list_nearest_keys(make_shape_key(name))[1] == 1
+@lru_cache(maxsize=8192)
+def find_similar_ingredients(name: str) -> frozenset[ReferenceIngredient]:
+    """Return the entries with a name one edit away from `name`, unless one is spelled as it is."""
+    key = make_shape_key(name)
+    entries_by_key = _index_entries_of_similar_length(len(key))
+    if key in entries_by_key or len(key) < MIN_CORRECTED_LENGTH:
+        return frozenset()
+    matches = process.extract(
+        key, entries_by_key.keys(), scorer=OSA.distance, score_cutoff=1, limit=None
+    )
+    return frozenset(entries_by_key[match[0]] for match in matches)
+
+
+@lru_cache(maxsize=MAX_NAME_LENGTH)
+def _index_entries_of_similar_length(key_length: int) -> dict[str, ReferenceIngredient]:
+    """Return the entries by each shape key whose length is within 1 of `key_length`."""
+    return {key: entry for key, entry in _list_shape_keys() if abs(len(key) - key_length) <= 1}
+
+
+@cache
+def _list_shape_keys() -> list[tuple[str, ReferenceIngredient]]:
+    return [(make_shape_key(name), entry) for entry in load_reference() for name in entry.names]
 
 
 class _SpellingIndex:

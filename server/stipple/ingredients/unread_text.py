@@ -6,7 +6,7 @@ from itertools import islice
 
 from stipple.ingredients.brackets import find_bracket_spans, mask_brackets
 from stipple.ingredients.cleaning import clean_text
-from stipple.ingredients.lexicon import is_common_word, list_words, load_words
+from stipple.ingredients.lexicon import is_common_word, list_words, load_lexicon, load_words
 from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.prose import has_prose_word
@@ -14,6 +14,7 @@ from stipple.ingredients.recognition import is_dangling_word, is_known_token, is
 from stipple.ingredients.reference import find_reference_ingredient, resolve_names
 from stipple.ingredients.reference_table import WATER, get_reference_ingredient
 from stipple.ingredients.sources import find_sources
+from stipple.ingredients.spelling import find_similar_ingredients
 from stipple.ingredients.splitting import split_entries, split_sentences
 from stipple.ingredients.translation import find_cognate, is_connector, translate_words
 
@@ -22,7 +23,7 @@ MIN_UNREAD_ENTRY_COUNT = 3
 # One such word can also be an English or a brand's word.
 MIN_OTHER_LANGUAGE_WORD_COUNT = 2
 # Shorter unfamiliar words are codes and abbreviations.
-MIN_UNREAD_WORD_LENGTH = 4
+MIN_UNREAD_WORD_LENGTH = 3
 
 _CARRIER_NOTE = re.compile(r"\b(?:in|with|contains?|from)\b", re.IGNORECASE)
 _OTHER_SCRIPT = re.compile(r"(?![\x00-\u024f])[^\W\d]{2}")
@@ -51,9 +52,20 @@ def is_understood_name(printed_name: str) -> bool:
     """Return whether the name is recognized, and so are the words that are printed with it."""
     if get_reference_ingredient(printed_name):
         return True
-    return is_recognized_name(printed_name) and not any(
-        map(_has_unread_word, _list_informative_notes(printed_name))
+    return (
+        is_recognized_name(printed_name)
+        and not _is_ambiguous_misspelling(printed_name)
+        and not any(map(_has_unread_word, _list_informative_notes(printed_name)))
     )
+
+
+def _is_ambiguous_misspelling(printed_name: str) -> bool:
+    """Recognize "Calmine", which is corrected to Calamine but is as near to Carmine."""
+    name, entry = split_printed_name(printed_name)[0], resolve_names(printed_name)[0]
+    if find_reference_ingredient(printed_name):
+        return False
+    is_respelled = bool(entry.roles) or not load_lexicon().issuperset(list_words(name))
+    return is_respelled and bool(find_similar_ingredients(name) - {entry})
 
 
 def list_notes(printed_name: str) -> list[str]:
@@ -97,6 +109,7 @@ def _is_unread_word(word: str) -> bool:
     return not (
         len(word) < MIN_UNREAD_WORD_LENGTH
         or is_common_word(word)
+        or is_connector(word)
         or is_known_token(word)
         or is_known_token(word.removesuffix("s"))
         or find_cognate(word)

@@ -5,6 +5,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from stipple.ingredients.avoid_terms import resolve_avoid_term
+from stipple.ingredients.families import load_families
 from stipple.ingredients.parser import MAX_UNKNOWN_ENTRY_COUNT
 from stipple.ingredients.relatives import load_relations
 from tests.products.test_verdicts import LIST, check_text, list_avoided_names
@@ -75,10 +76,23 @@ def test_one_wrong_letter_never_clears_a_term(term, index, replacement, template
         "Calendula Officinalis Flower Extract (in pindaolie)",
         "Glycols (Propylene, Butylene)",
         "Centella Aziatika Leaf Extract",
+        "Tocopherol (soi)",
     ],
 )
 def test_name_with_an_unknown_word_is_uncertain(entry):
     assert check_text(f"{LIST}, {entry}").incomplete_causes == ["uncertain_names"]
+
+
+@pytest.mark.parametrize("entry", ["Calmine", "Inolin", "Metyl Alcohol", "Cera Albi"])
+def test_misspelling_with_several_readings_is_uncertain(entry):
+    assert check_text(f"{LIST}, {entry}").incomplete_causes == ["uncertain_names"]
+
+
+@pytest.mark.parametrize(
+    "name", ["Hexyl Salicylate", "Fenchyl Acetate", "Nonanal", "Pogostemon Cablin Leaf Extract"]
+)
+def test_perfuming_ingredient_is_a_fragrance_conflict(name):
+    assert list_avoided_names(check_text(f"{LIST}, {name}", "fragrance")) == [name]
 
 
 @pytest.mark.parametrize(
@@ -120,6 +134,12 @@ def test_claim_that_may_be_the_last_ingredient_is_unread(text):
         ("Citrus Limon Peel Oil", "Limonene hydroperoxides"),
         ("Vegetable Oil", "peanuts"),
         ("Lecithin", "soya"),
+        ("Parfum", "linalool"),
+        ("Fragrance", "Lyral"),
+        ("Rosa Damascena Flower Water", "fragrance"),
+        ("Mixed Nut Oils", "peanut"),
+        ("Beeswax", "propolis"),
+        ("Stearic Acid/TEA", "TEA"),
     ],
 )
 def test_related_ingredient_is_named_and_not_cleared(name, term):
@@ -127,6 +147,12 @@ def test_related_ingredient_is_named_and_not_cleared(name, term):
 
     pairs = [(item.ingredient, item.avoid_term) for item in report.related_ingredients]
     assert (report.verdict, pairs) == ("incomplete", [(name, term)])
+
+
+def test_every_related_family_exists():
+    family_ids = {relation.family for relation in load_relations() if relation.family}
+
+    assert family_ids <= load_families().keys()
 
 
 def test_every_related_term_is_known():
@@ -140,6 +166,8 @@ def test_every_related_term_is_known():
     [
         (", Ethylhexyl Salicylate, Benzyl Salicylate", "salicylic acid"),
         (", Lecithin (Sunflower)", "soy"),
+        (", Tocopherol (Vit. E), Ubiquinone (CoQ10), Stearic Acid (veg)", "soy"),
+        (", Dimethicon, Phenoxyethnol", "fragrance"),
         (", Cetyl/Stearyl Alcohol", "alcohol"),
         (", Avena Sativa (Oat) Kernel Milk", "milk"),
         (", Cistus Ladaniferus (Rock Rose) Extract", "rose"),

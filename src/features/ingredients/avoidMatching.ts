@@ -29,8 +29,13 @@ const getTables = weakMapMemoize(() => {
     const key = singularizeName(name);
     sourcesByName.set(key, [...(sourcesByName.get(key) ?? []), source]);
   }
+  const synonymsByInciName = new Map<string, string[]>();
+  for (const [synonym, inciName] of Object.entries<string>(avoidRules.inciNamesBySynonym)) {
+    synonymsByInciName.set(inciName, [...(synonymsByInciName.get(inciName) ?? []), synonym]);
+  }
   return {
     sourcesByName,
+    synonymsByInciName,
     derivatives: sourceNames
       .filter(({ name }) => name.includes(WILDCARD))
       .map(({ name, source }) => ({
@@ -63,7 +68,9 @@ function splitPhrases(text: string, table: ReadonlyMap<string, unknown>): string
 
 /** Returns rules such as "family:paraben", "source:almond" and "phrase:propylene glycol". */
 const listTermRules = weakMapMemoize((term: string): string[] => {
-  const rules = getTables().rulesByTerm.get(singularizeName(term));
+  // Only its capitals tell this abbreviation from the plant.
+  const name = term === 'TEA' ? 'Triethanolamine' : term;
+  const rules = getTables().rulesByTerm.get(singularizeName(name));
   return rules?.split(',') ?? [term, ...term.split(TERM_SEPARATOR)].flatMap(listPartRules);
 });
 
@@ -72,6 +79,9 @@ function listPartRules(part: string): string[] {
   const { rulesByTerm, fillers } = getTables();
   const phrases = splitPhrases(singularizeName(part.replace(/[\d.,]+ ?%/g, ' ')), rulesByTerm);
   const names = phrases.filter((phrase) => rulesByTerm.has(phrase) || !fillers.has(phrase));
+  // "Vitamin E oil" is a form of that family.
+  if (names.at(-1) === 'oil' && rulesByTerm.get(names.at(-2) ?? '')?.startsWith('family:'))
+    names.pop();
   const [firstRules, ...otherRules] = names.map((name) => rulesByTerm.get(name));
   // What follows a plant is its form ("rice water"), and a trade name its grade ("Kathon CG").
   const isGraded = GRADED_TRADE_NAME.test(names.join(' '));
@@ -93,7 +103,7 @@ function findSources(normalizedName: string): string[] {
 
 /** Returns the family and source rules that exclude `printedName`, and its singularized names. */
 const describeName = weakMapMemoize((printedName: string) => {
-  const { families, inciNamesBySynonym } = getTables();
+  const { families, inciNamesBySynonym, synonymsByInciName } = getTables();
   const text = removeAbsenceClaims(printedName);
   const mainName = text.replace(BRACKETED_TEXT, ' ');
   const names = [mainName, ...mainName.split('/'), ...(text.match(BRACKETED_TEXT) ?? [])];
@@ -110,8 +120,13 @@ const describeName = weakMapMemoize((printedName: string) => {
         sources.some((source) => family.sources.includes(source)),
     )
     .map(({ id }) => id);
-  const rules = [...familyIds.map((id) => `family:${id}`), ...sources.map((id) => `source:${id}`)];
-  return { rules, joinedKeys: keys.join('|') };
+  // A synonym can show a source that the INCI name hides: CI 75470 is carmine.
+  const synonyms = keys.flatMap((key) => synonymsByInciName.get(key) ?? []);
+  const rules = [
+    ...familyIds.map((id) => `family:${id}`),
+    ...[...sources, ...synonyms.flatMap(findSources)].map((id) => `source:${id}`),
+  ];
+  return { rules, joinedKeys: [...keys, ...synonyms].join('|') };
 });
 
 /** Matches whole words, however they are spaced: "methyl paraben" or "methylparaben". */
