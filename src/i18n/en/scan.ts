@@ -173,6 +173,7 @@ export const scan = {
   },
   retake: {
     action: 'Retake photo',
+    chooseAnother: 'Choose another photo',
     tipsTitle: 'Try this',
     notCounted: "This didn't count as a scan, and the photo is deleted.",
     tips: {

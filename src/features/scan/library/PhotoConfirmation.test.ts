@@ -102,6 +102,17 @@ test("a blurred library photo does not change the camera's distance", async () =
   expect(selectBlurCount(store.getState())).toBe(0);
 });
 
+test('a refused photo is replaced by another from the library', async () => {
+  fixture.scanResponse = { data: { id: 'scan-1', status: 'failed', errorCode: 'blur' } };
+  await openScan(fixture);
+  await pressControl('Choose a photo');
+  await pressControl('Use this photo');
+
+  await pressControl('Choose another photo');
+
+  expect(await screen.findByRole('button', { name: 'Use this photo' })).toBeOnTheScreen();
+});
+
 test('a photo that was picked while Android destroyed the activity is shown at launch', async () => {
   await openScan(fixture);
   screen.unmount();

@@ -34,7 +34,9 @@ function CaptureStatus({ capture }: { capture: VisibleCapture }) {
     if (hasEnded) return () => void dispatch(captureRemoved(capture.id));
   }, [dispatch, hasEnded, capture.id]);
 
-  if (phase.status === 'failed') return <RetakeView errorCode={phase.errorCode} />;
+  if (phase.status === 'failed') {
+    return <RetakeView errorCode={phase.errorCode} isLibraryPhoto={!capture.camera} />;
+  }
   if (phase.status === 'waiting') return <WaitingView capture={capture} reason={phase.reason} />;
   return <ProgressView phase={phase} />;
 }

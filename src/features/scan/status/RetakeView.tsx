@@ -6,11 +6,39 @@ import { Button, Footnote, TipsCard } from '@/components/ui';
 import { FaceIllustration } from './FaceIllustration';
 import { getRetakeReason, RETAKE_REASONS, TIP_ICONS } from './retakeReasons';
 import { StatusLayout } from './StatusLayout';
+import { useChooseAnotherPhoto } from '../library/useLibraryPhoto';
 import { useStartScan } from '../useStartScan';
 
-export function RetakeView({ errorCode }: { errorCode: string }) {
+interface RetakeViewProps {
+  errorCode: string;
+  isLibraryPhoto: boolean;
+}
+
+function RetakeButtons({ isLibraryPhoto }: Pick<RetakeViewProps, 'isLibraryPhoto'>) {
   const { t } = useTranslation();
   const startScan = useStartScan(() => router.replace('/scan'));
+  const choosePhoto = useStartScan(useChooseAnotherPhoto());
+  return (
+    <>
+      {isLibraryPhoto && (
+        <Button
+          label={t('scan.retake.chooseAnother')}
+          icon="images-outline"
+          onPress={choosePhoto}
+        />
+      )}
+      <Button
+        label={t('scan.retake.action')}
+        icon="camera-outline"
+        variant={isLibraryPhoto ? 'secondary' : 'primary'}
+        onPress={startScan}
+      />
+    </>
+  );
+}
+
+export function RetakeView({ errorCode, isLibraryPhoto }: RetakeViewProps) {
+  const { t } = useTranslation();
   const reason = getRetakeReason(errorCode);
   const { tips, ...illustration } = RETAKE_REASONS[reason];
 
@@ -19,7 +47,7 @@ export function RetakeView({ errorCode }: { errorCode: string }) {
       renderIllustration={(height) => <FaceIllustration height={height} {...illustration} />}
       title={t(`scan.retake.reasons.${reason}.title`)}
       message={t(`scan.retake.reasons.${reason}.message`)}
-      footer={<Button label={t('scan.retake.action')} icon="camera-outline" onPress={startScan} />}
+      footer={<RetakeButtons isLibraryPhoto={isLibraryPhoto} />}
     >
       {tips.length > 0 && (
         <TipsCard
