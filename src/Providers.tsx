@@ -41,8 +41,7 @@ export function Providers({ services, store, children }: ProvidersProps) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <PreferredTheme>
-                {children}
-                <ToastHost />
+                <ToastHost>{children}</ToastHost>
               </PreferredTheme>
             </KeyboardProvider>
           </SafeAreaProvider>

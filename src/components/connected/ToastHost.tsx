@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,46 +9,54 @@ import { saveChanges, selectHasUnsavedChanges } from '@/state/device';
 import { useAppDispatch } from '@/state/thunks';
 import { hideToast, selectToast } from '@/state/toast';
 
-import { FadeIn, Text, Touchable } from '../ui';
+import { FadeIn, FooterHeightContext, Text, Touchable } from '../ui';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar, and a screen footer with one row of buttons and a footnote. */
-const BOTTOM_CLEARANCE = 108;
+/** Clears the tab bar. */
+const MIN_BOTTOM_CLEARANCE = 108;
+const FOOTER_GAP = 8;
 
 interface SnackbarProps {
   message: string;
+  footerHeight: number;
   action?: { label: string; onPress: () => void };
 }
 
-function Snackbar({ message, action }: SnackbarProps) {
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+function Snackbar({ message, footerHeight, action }: SnackbarProps) {
+  const clearance = Math.max(MIN_BOTTOM_CLEARANCE, footerHeight + FOOTER_GAP);
+  const bottom = useSafeAreaInsets().bottom + clearance;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
-    <FadeIn style={{ position: 'absolute', bottom, left: SCREEN_PADDING, right: SCREEN_PADDING }}>
-      <View
-        role="status"
-        className="min-h-12 flex-row items-center rounded-card bg-textPrimary pl-4"
-        style={{ boxShadow: CARD_SHADOW }}
-      >
-        <Text variant="caption" color="background" className="flex-1 py-3 pr-4">
-          {message}
-        </Text>
-        {action && (
-          <Touchable onPress={action.onPress} className="min-h-11 justify-center pl-2 pr-4">
-            <Text variant="bodyStrong" color="background">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </View>
-    </FadeIn>
+    <View
+      testID="toast"
+      style={{ position: 'absolute', bottom, left: SCREEN_PADDING, right: SCREEN_PADDING }}
+    >
+      <FadeIn>
+        <View
+          role="status"
+          className="min-h-12 flex-row items-center rounded-card bg-textPrimary pl-4"
+          style={{ boxShadow: CARD_SHADOW }}
+        >
+          <Text variant="caption" color="background" className="flex-1 py-3 pr-4">
+            {message}
+          </Text>
+          {action && (
+            <Touchable onPress={action.onPress} className="min-h-11 justify-center pl-2 pr-4">
+              <Text variant="bodyStrong" color="background">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      </FadeIn>
+    </View>
   );
 }
 
 /** Shows the current toast. A failed storage write replaces it until a write succeeds. */
-export function ToastHost() {
+function CurrentToast({ footerHeight }: { footerHeight: number }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useSelector(selectToast);
@@ -62,7 +70,9 @@ export function ToastHost() {
 
   if (hasUnsavedChanges) {
     const retry = { label: t('common.retry'), onPress: () => void dispatch(saveChanges()) };
-    return <Snackbar message={t('common.unsavedChanges')} action={retry} />;
+    return (
+      <Snackbar message={t('common.unsavedChanges')} footerHeight={footerHeight} action={retry} />
+    );
   }
   if (!toast) return null;
 
@@ -74,5 +84,16 @@ export function ToastHost() {
       dispatch(hideToast());
     },
   };
-  return <Snackbar message={message} action={undo} />;
+  return <Snackbar message={message} footerHeight={footerHeight} action={undo} />;
+}
+
+/** Shows toasts over `children`, above the focused screen's footer. */
+export function ToastHost({ children }: PropsWithChildren) {
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <FooterHeightContext value={setFooterHeight}>
+      {children}
+      <CurrentToast footerHeight={footerHeight} />
+    </FooterHeightContext>
+  );
 }

@@ -1,6 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type Key, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type Key,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +16,7 @@ import { SCREEN_PADDING } from '@/constants/layout';
 import { useScheme } from '@/state/theme';
 
 import { FadeIn } from './FadeIn';
+import { FooterHeightContext } from './FooterHeightContext';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 /** The padding and spacing of a screen's content, also for a list's `contentContainerStyle`. */
@@ -50,6 +58,13 @@ export function Screen({
   // An open keyboard covers the home bar, so this part of the footer's padding goes behind it.
   const coveredPadding = Math.max(bottomInset - FOOTER_PADDING, 0);
   const footerHeight = footer ? Math.max(measuredFooterHeight - coveredPadding, 0) : 0;
+  const reportFooterHeight = useContext(FooterHeightContext);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    reportFooterHeight(footerHeight);
+    return () => reportFooterHeight(0);
+  }, [isFocused, footerHeight, reportFooterHeight]);
 
   return (
     <View

@@ -8,6 +8,7 @@ export * from './Decoration';
 export * from './DiscardGuard';
 export * from './DoubleTapGuard';
 export * from './FadeIn';
+export * from './FooterHeightContext';
 export * from './Footnote';
 export * from './GradientFill';
 export * from './Header';
