@@ -107,3 +107,11 @@ def test_active_families_agree_with_the_app(name, expected_ids):
 def test_ingredient_has_at_most_one_effect_on_a_concern(ingredient, concern, expected_effects):
     effects = [item.effect for item in find_concern_effects(ingredient) if item.concern == concern]
     assert effects == expected_effects
+
+
+def test_no_reason_names_a_pore_type():
+    """A zone of type Mixed can have either pore concern."""
+    reasons = " ".join(effect.reason for effect in load_concern_effects()).lower()
+
+    assert "oil-prone" not in reasons
+    assert "firmness-related" not in reasons
