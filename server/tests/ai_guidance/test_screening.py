@@ -58,3 +58,7 @@ def test_cosmetic_advice_is_suitable(text):
 )
 def test_avoided_family_is_unsuitable(text, avoid_term):
     assert not is_suitable_tip(text, [avoid_term])
+
+
+def test_relative_of_an_avoided_term_is_unsuitable():
+    assert not is_suitable_tip("Willow bark exfoliates gently.", ["salicylic acid"])

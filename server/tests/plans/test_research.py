@@ -105,6 +105,15 @@ def test_avoided_ingredient_excludes_a_product(create_user, add_offer):
     assert [item["name"] for item in get_suggestions(plan)] == ["Fernhill Pore Liquid"]
 
 
+def test_relative_of_an_avoided_ingredient_excludes_a_product(create_user, add_offer):
+    add_offer("Rose Peel", 5, f"{INGREDIENTS}, Lecithin")
+    add_offer("Pore Liquid")
+
+    plan = create_plan(create_user(avoid_ingredients=["soy"]), **EXFOLIANT_REQUEST)
+
+    assert [item["name"] for item in get_suggestions(plan)] == ["Fernhill Pore Liquid"]
+
+
 def test_avoided_term_beside_the_list_excludes_a_product(create_user, add_offer):
     add_offer("Rose Peel", 5, f"{INGREDIENTS}. Made in a facility that handles nuts.")
     add_offer("Pore Liquid")
