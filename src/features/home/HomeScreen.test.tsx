@@ -5,6 +5,7 @@ import { api, type Scan } from '@/api/generated/api';
 import { launchTestApp } from '@test-support/app';
 import { buildEntitlement } from '@test-support/entitlements';
 import { advanceTime, flushUpdates, pressControl } from '@test-support/interactions';
+import { buildProgress, buildScanDays } from '@test-support/progress';
 import { buildReadyScan } from '@test-support/reports';
 import type { MockResponse } from '@test-support/server';
 
@@ -87,4 +88,14 @@ test("a Free user who deleted today's report is not offered a first scan", async
 
   expect(await screen.findByText(/You can scan again tomorrow/)).toBeOnTheScreen();
   expect(screen.queryByText('Start your first scan')).toBeNull();
+});
+
+test('the first report of another analyzer version says that the scoring changed', async () => {
+  const { store, responses } = await renderAndRefetch(buildListResponse(SCAN));
+  const scanDays = buildScanDays([40]).map((day) => ({ ...day, analyzerVersion: 'earlier' }));
+  responses['/progress'] = { data: buildProgress(scanDays) };
+
+  await flushUpdates(() => store.dispatch(refetchQueries()));
+
+  expect(screen.getByText(/scoring has been updated/)).toBeOnTheScreen();
 });

@@ -12,10 +12,19 @@ import {
 import { ErrorState } from '@/components/connected';
 import { PoreGlyph } from '@/components/face/PoreGlyph';
 import { ZoneMap } from '@/components/face/ZoneMap';
-import { Card, Decoration, Icon, LoadingState, SectionTitle, Text } from '@/components/ui';
+import {
+  Card,
+  Decoration,
+  Footnote,
+  Icon,
+  LoadingState,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
 import { getPoreTypeColor } from '@/constants/skin';
 import { useOfflineReports } from '@/features/history/historyApi';
 import { NoScansState } from '@/features/history/NoScansState';
+import { useIsScoringUpdated } from '@/features/progress/useIsScoringUpdated';
 import { describeFinding } from '@/features/report/finding';
 import { summarizePores } from '@/features/report/zoneLabels';
 import { useToday } from '@/hooks/clock';
@@ -39,6 +48,7 @@ function ZoneLine({ result }: { result: ZoneResult }) {
 function ReportCard({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isScoringUpdated = useIsScoringUpdated(scan);
   return (
     <Card onPress={() => router.navigate(`/report/${scan.id}`)} className="gap-3">
       <SectionTitle
@@ -67,6 +77,7 @@ function ReportCard({ scan }: { scan: Scan }) {
           ))}
         </View>
       </View>
+      {isScoringUpdated && <Footnote text={t('home.scoringUpdate')} />}
     </Card>
   );
 }

@@ -206,6 +206,23 @@ test('Zone detail shows the change that Progress finds', async () => {
   expect(screen.getByText('Down 30')).toBeOnTheScreen();
 });
 
+test.each([
+  ['2.0', 1],
+  ['2.1', 0],
+])(
+  'a report of analyzer 2.1 after a scan day of %s has %d scoring notices',
+  async (analyzerVersion, expectedCount) => {
+    const scanDays = buildScanDays([40, 40]).map((day) => ({ ...day, analyzerVersion }));
+
+    await renderReport(
+      { ...SCAN, analyzerVersion: '2.1' },
+      { 'GET /progress': { data: buildProgress(scanDays) } },
+    );
+
+    expect(screen.queryAllByText('Updated scoring')).toHaveLength(expectedCount);
+  },
+);
+
 test('a report that version 1.1.0 stored opens offline', async () => {
   const zones = SCAN.zones.map((result) => ({ ...result, grid: [{ x: 0, y: 0, poreSize: 30 }] }));
   await storeVersion1Response(`/scans/${SCAN.id}`, { ...SCAN, zones, carePlan: undefined });

@@ -19,6 +19,7 @@ import {
 import type { Metric } from '@/constants/skin';
 import { AiGuidanceCard } from '@/features/aiGuidance/AiGuidanceCard';
 import { DeleteScanSheet } from '@/features/history/DeleteScanSheet';
+import { useIsScoringUpdated } from '@/features/progress/useIsScoringUpdated';
 import { formatDateTime, formatScore } from '@/i18n/format';
 import { useAppDispatch } from '@/state/thunks';
 
@@ -86,6 +87,7 @@ function Report({ scan }: { scan: Scan }) {
   const dispatch = useAppDispatch();
   const [metric, setMetric] = useState<Metric>('poreSize');
   const [view, setView] = useState<FaceView>();
+  const isScoringUpdated = useIsScoringUpdated(scan);
   const { id, zones, carePlan } = scan;
 
   useEffect(() => () => void dispatch(reportClosed(id)), [dispatch, id]);
@@ -125,6 +127,12 @@ function Report({ scan }: { scan: Scan }) {
         </View>
       </FaceCard>
       <MetricPicker value={metric} onChange={setMetric} />
+      {isScoringUpdated && (
+        <Banner
+          title={t('report.scoringUpdate.title')}
+          message={t('report.scoringUpdate.message')}
+        />
+      )}
       {scan.hasLimitedDetail && (
         <Banner
           icon="search-outline"

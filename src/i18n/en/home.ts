@@ -3,6 +3,7 @@ export const home = {
   settings: 'Settings',
   scan: 'Scan your skin',
   latestReport: 'Latest report',
+  scoringUpdate: "Stipple's scoring has been updated, so this can differ from earlier reports.",
   empty: {
     title: 'No scans yet',
     message: 'One selfie maps your pores, oil and more across five zones.',

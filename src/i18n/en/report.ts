@@ -29,6 +29,11 @@ export const report = {
       blackheads: 'blackheads',
     },
   },
+  scoringUpdate: {
+    title: 'Updated scoring',
+    message:
+      "Scores can differ from your earlier reports even if your skin is the same, so they aren't compared.",
+  },
   limitedDetail: {
     title: 'Limited detail',
     message:
@@ -143,8 +148,8 @@ export const report = {
       center: 'most in the middle',
       nearNose: 'most near your nose',
       sides: 'most towards the side',
-      top: 'most higher up',
-      bottom: 'most lower down',
+      top: 'most towards the top',
+      bottom: 'most towards the bottom',
     },
     clearReading: 'Clear reading',
     likelyReading: 'Likely reading',
