@@ -8,7 +8,7 @@ import { ZONES } from '@/constants/skin';
 import { FaceLines } from './FaceLines';
 import { FACE_BOUNDS, formatViewBox, HEAD_PATH, ZONE_PATHS } from './paths';
 
-/** In both color schemes: on a dark face, the gaps between zones look like glasses and a beard. */
+/** Also used in the dark scheme, whose fill makes the gaps between zones look like facial features. */
 const FACE_COLORS = palettes.light;
 
 interface HighlightedFaceProps {

@@ -18,7 +18,7 @@ export function Footnote({ text, icon }: { text: string; icon?: IconName }) {
   );
 }
 
-/** Stands in a screen's fixed footer, so it grows less than a `Footnote`. */
+/** Has a lower maximum font scale than `Footnote`, to fit a screen's fixed footer. */
 export function Disclaimer({ text }: { text?: string }) {
   const { t } = useTranslation();
   return (

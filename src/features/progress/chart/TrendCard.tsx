@@ -54,7 +54,7 @@ function PointCaption({ point, change }: { point: ChartPoint; change?: Change })
       ) : (
         <Badge label={t(`progress.pointStatus.${getPointStatus(point)}`)} />
       )}
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" className="ml-auto">
         {startDay === endDay
           ? formatRelativeDate(endDay, today)
           : t('progress.chart.average', period)}

@@ -39,7 +39,7 @@ function NoticeRow({ icon, color, title, detail, onPress }: NoticeRowProps) {
         <Text variant="captionStrong" color={color}>
           {title}
         </Text>
-        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+        <Text variant="footnote" color="textSecondary">
           {detail}
         </Text>
       </View>
