@@ -51,6 +51,8 @@ SHADOW_EXPONENT = 0.6
 CURVED_ZONES = (Zone.NOSE, Zone.CHIN)
 CURVED_ZONE_GAIN = 0.8
 """Tuned. A curved surface reflects some lamp in any room, which raises its glints when matte."""
+MAX_GLINT = 4.0
+"""Tuned, in the metric's unit. One glint, on the nose's tip or a stud, is not an oily zone."""
 LIGHT_TONE = 0.75
 """The skin's level over the sclera's. In selfies, higher ratios follow the shade of the lids."""
 TONE_EXPONENT = 0.7
@@ -68,6 +70,7 @@ def measure_oil(skin: Skin) -> Measurement:
     for zone in CURVED_ZONES:
         glints[skin.image.coarse_zone_masks[zone]] *= CURVED_ZONE_GAIN
     energy = glints**2 * _map_highlights(skin)
+    energy /= 1 + energy / MAX_GLINT**2
     mean_energies = average_by_zone(skin, energy, weights)
     zone_values = {zone: math.sqrt(mean) + EPSILON for zone, mean in mean_energies.items()}
     return Measurement(
