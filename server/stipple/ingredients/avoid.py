@@ -1,7 +1,7 @@
 """Matches ingredients, suggestions and running text against a user's avoid list."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -26,6 +26,7 @@ from stipple.ingredients.sources import find_sources
 from stipple.ingredients.term_spelling import correct_text
 from stipple.ingredients.translation import translate_words
 
+_UNCHECKED_STATUSES = (TermStatus.MISSPELLED, TermStatus.UNKNOWN)
 _CLAUSE_SEPARATOR = re.compile(r"[;:!?•()]|[.,](?!\d)")
 # After an unfamiliar word this ends a name, and does not mean the exfoliating acids.
 _FINAL_ACID = re.compile(r"(?<!ic )(?<!fruit )(?<!hydroxy )\bacids?\b", re.IGNORECASE)
@@ -51,10 +52,13 @@ _NO_CONTENTS = _Contents()
 
 
 class _AvoidMatcher:
-    """An avoid list, indexed so that matching a name needs no pattern search for most terms."""
+    """An avoid list, indexed so that matching a name needs no search for each term."""
 
     def __init__(self, avoid_terms: Sequence[str]) -> None:
         self._avoid_terms = avoid_terms
+        self.unchecked_terms = [
+            term for term in avoid_terms if resolve_avoid_term(term).status in _UNCHECKED_STATUSES
+        ]
         self._terms_by_family_id: dict[str, set[str]] = {}
         self._terms_by_source: dict[str, set[str]] = {}
         self._terms_by_phrase_key: dict[str, set[str]] = {}
@@ -66,6 +70,9 @@ class _AvoidMatcher:
                     self._terms_by_source.setdefault(rule.source, set()).add(term)
                 for phrase in rule.phrases:
                     self._terms_by_phrase_key.setdefault(phrase.replace(" ", ""), set()).add(term)
+        self._key_prefixes = {
+            key[:end] for key in self._terms_by_phrase_key for end in range(1, len(key) + 1)
+        }
 
     def find_terms(self, contents: _Contents) -> list[str]:
         """Return the terms that exclude something in `contents`, in the avoid list's order."""
@@ -74,13 +81,20 @@ class _AvoidMatcher:
             terms.update(self._terms_by_family_id.get(family_id, ()))
         for source in contents.sources:
             terms.update(self._terms_by_source.get(source, ()))
-        text = "|".join(contents.phrases)
-        unspaced_text = text.replace(" ", "")
-        for key in filter(unspaced_text.__contains__, self._terms_by_phrase_key):
-            # Whole words only, however they are spaced: "witch hazel" or "witchhazel".
-            if re.search(rf"\b{' ?'.join(key)}\b", text):
-                terms.update(self._terms_by_phrase_key[key])
+        for words in map(str.split, contents.phrases):
+            if not self._key_prefixes.isdisjoint(words):
+                terms.update(self._find_phrase_terms(words))
         return sorted(terms, key=self._avoid_terms.index)
+
+    def _find_phrase_terms(self, words: Sequence[str]) -> Iterator[str]:
+        """Match whole words only, however they are spaced: "witch hazel" or "witchhazel"."""
+        for start in range(len(words)):
+            key = ""
+            for index in range(start, len(words)):
+                key += words[index]
+                if key not in self._key_prefixes:
+                    break
+                yield from self._terms_by_phrase_key.get(key, ())
 
 
 def find_avoid_matches(
@@ -136,8 +150,7 @@ def is_avoid_term(printed_name: str) -> bool:
 
 def list_unchecked_terms(avoid_terms: Sequence[str]) -> list[str]:
     """Return the terms that are not understood, whose absence from a list proves nothing."""
-    unchecked_statuses = (TermStatus.MISSPELLED, TermStatus.UNKNOWN)
-    return [term for term in avoid_terms if resolve_avoid_term(term).status in unchecked_statuses]
+    return list(_get_matcher(tuple(avoid_terms)).unchecked_terms)
 
 
 def list_caught_names(avoid_terms: Sequence[str]) -> dict[str, list[str]]:

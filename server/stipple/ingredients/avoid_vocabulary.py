@@ -154,15 +154,20 @@ def find_rules(phrase: str) -> Rules:
 
 def split_terms(phrase: str) -> Iterator[tuple[str, Rules]]:
     """Yield the known terms of `phrase` with their rules, and each other word with none."""
-    follows_chemical_word = follows_source = follows_family = False
+    previous_word = ""
+    follows_source = follows_family = False
     for text, rules in match_longest_phrases(phrase.split(), find_rules, _load_phrase_words()):
-        is_form = all(map(is_plant_word, text.split()))
-        if is_form and (follows_source or (follows_family and not rules)):
+        may_be_form = follows_source or (follows_family and not rules)
+        if may_be_form and all(map(is_plant_word, text.split())):
             continue
-        yield text, () if follows_chemical_word and text in _GENERIC_WORDS else rules or ()
-        follows_source = any(rule.source or rule.family_id == "coconut" for rule in rules or ())
-        follows_family = any(rule.family_id for rule in rules or ())
-        follows_chemical_word = not rules and is_chemical_word(text)
+        ends_name = text in _GENERIC_WORDS and is_chemical_word(previous_word)
+        yield text, rules if rules and not ends_name else ()
+        if rules:
+            previous_word = ""
+            follows_source = any(rule.source or rule.family_id == "coconut" for rule in rules)
+            follows_family = any(rule.family_id for rule in rules)
+        else:
+            previous_word, follows_source, follows_family = text, False, False
 
 
 def is_chemical_word(word: str) -> bool:

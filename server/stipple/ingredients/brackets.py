@@ -10,6 +10,8 @@ BRACKET = re.compile(r"[()]")
 
 def find_bracket_spans(text: str) -> list[tuple[int, int]]:
     """Return the (start, end) slices of the outermost bracket pairs, in order."""
+    if "(" not in text:
+        return []
     spans: list[tuple[int, int]] = []
     open_indices: list[int] = []
     for bracket in BRACKET.finditer(text):

@@ -1,7 +1,7 @@
 """Parser stage: removes claims about what a product lacks.
 
 Text that is removed here is never matched against an avoid list, so a claim extends only as far as
-its wording proves.
+its wording proves. A lookahead that starts a pattern only saves time.
 """
 
 import re
@@ -29,14 +29,14 @@ SINGLE_CLAIM_PATTERN = (
     r"|\b(?:phyto|bio|non)[ -]?retino\w+|\bnon[ -]comedogenic|\bun(?:scent|fragranc|perfum)ed"
     r"|\b\w+-?frei\b|\b(?:non?|n[aã]o|nicht) (?:parf[uü]m|profum|perfum)\w+"
 )
-_SINGLE_CLAIM = re.compile(SINGLE_CLAIM_PATTERN, re.IGNORECASE)
+_SINGLE_CLAIM = re.compile(rf"\b(?=\w)(?:{SINGLE_CLAIM_PATTERN})", re.IGNORECASE)
 # Every single claim holds one of these, which are much faster to search for.
 _SINGLE_CLAIM_CUE = re.compile(
     rf"fre[ei]|like|alternative|retino|\b(?:{_NEGATION} |non|n[aã]o |nicht |un[sfp])"
 )
 
 _OPENING = re.compile(
-    rf"""(?P<explicit>
+    rf"""(?=\b\w|0) (?: (?P<explicit>
         \b(?: free[ -](?:from|of) | (?:formulated|made)\ without | contains\ no | frei\ von
         | (?P<verb>do(?:es)?(?:\ not|n't)|never)\ (?:contains?|include)
         | we\ (?:do\ not|don't|never)\ use | what's\ not\ in(?:side|\ it) | formul[eé]e?\ sans
@@ -46,7 +46,7 @@ _OPENING = re.compile(
         (?: [\w ]{{0,40}}? (?:,\ )? \b(?:including|such\ as|(?:these|following)\ \w+) )?
     ) (?P<colon>\ ?:)?
     | (?: \b{_NEGATION} | (?<![\d.,<])0\ ?% )
-    (?: (?P<bare_colon>\ ?:)(?!\ ?\d) | (?=\ [^\W\d]) )""",
+    (?: (?P<bare_colon>\ ?:)(?!\ ?\d) | (?=\ [^\W\d]) ) )""",
     re.IGNORECASE | re.VERBOSE,
 )
 _FIRST_ITEM = re.compile(rf" ?(?:{_QUALIFIER} )?{_SUBSTANCE}|", re.IGNORECASE)
@@ -64,7 +64,8 @@ _CONJUNCTION = re.compile(r"\b(?:or|nor|ni|ou|oder)\b", re.IGNORECASE)
 _ADDITIVE_CONJUNCTION = re.compile(r" (?:and|&|et|und|y|e) ", re.IGNORECASE)
 # "Not fragrance-free", "We cannot guarantee that it is free from nuts", "Fragrance-free: no"
 _DENIED_CLAIM = re.compile(
-    rf"""( (?:\bnot|n't|\bnicht|\bno\ longer)\ (?:(?:an?|\w+ly|100%|certified|considered)\ )?
+    rf"""(?=[nu]|\b\w)
+    ( (?:\bnot|n't|\bnicht|\bno\ longer)\ (?:(?:an?|\w+ly|100%|certified|considered)\ )?
         (?: (?-x:{_SUBSTANCE})[ -]?fre[ei]\b | fre[ei]\ (?:from|of|von)\b )
     | (?:not|n't|unable\ to)\ (?:be\ )?(?:guarantee|confirm|certify|promise)[^.!\n]*
     | \b(?:go|complete|live)\ without\b[^.!\n]*

@@ -3,6 +3,7 @@
 import html
 import re
 import unicodedata
+from functools import lru_cache
 
 from stipple.ingredients.elision import expand_elided_names
 
@@ -76,6 +77,8 @@ def normalize_characters(text: str) -> str:
     return "\n".join(" ".join(line.split()) for line in compatible_text.splitlines())
 
 
+# Reading a list cleans the same text twice.
+@lru_cache(maxsize=8)
 def clean_text(text: str) -> str:
     text = normalize_characters(html.unescape(text))
     for pattern, replacement in _TEXT_REPLACEMENTS:

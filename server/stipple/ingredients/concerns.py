@@ -58,7 +58,8 @@ def load_trait_effects() -> list[ConcernEffect[SkinTrait]]:
 def _select_effects(
     all_effects: Iterable[ConcernEffect[ConcernT]], ingredient_name: str
 ) -> list[ConcernEffect[ConcernT]]:
-    family_ids = find_family_ids(ingredient_name)
+    if not (family_ids := find_family_ids(ingredient_name)):
+        return []
     effects: dict[tuple[ConcernT, Effect], ConcernEffect[ConcernT]] = {}
     for effect in all_effects:
         if effect.family_id in family_ids:

@@ -103,7 +103,7 @@ def _split_excess_text(text: str) -> tuple[str, str]:
 
 
 def _has_only_unknown_words(entry: str) -> bool:
-    words = list_words(entry)
+    words = list_words(entry.strip())
     return bool(words) and load_lexicon().isdisjoint(words) and not any(map(is_common_word, words))
 
 

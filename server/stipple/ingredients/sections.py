@@ -26,6 +26,7 @@ _TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list)? | inhalts
 
 _HEADING = re.compile(
     rf"""
+    (?=\b\w|[+±]) (?:  # The lookahead only saves time.
     (?P<untitled>
         \b(?:organic|natural)\s{_TITLE}\ ?:
         | (?P<highlights>
@@ -46,7 +47,7 @@ _HEADING = re.compile(
     | (?P<may_contain>
         (?: \+\ ?/\ ?-? | \+\ ?- | ± | \bmay\s(?:also\s)?contain | \bpeut\scontenir
         | \bpuede\scontener | \bkann\senthalten | \bpu[oò]\scontenere | \bpode\sconter ) [\s):/]*
-    )
+    ))
     """,
     re.IGNORECASE | re.VERBOSE | re.MULTILINE,
 )

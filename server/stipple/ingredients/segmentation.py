@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from itertools import pairwise
 
 from stipple.ingredients.brackets import mask_brackets, remove_bracketed_text
@@ -41,10 +41,12 @@ def split_run_on_entry(entry: str) -> list[str]:
     if get_reference_ingredient(entry) or load_lexicon().isdisjoint(list_words(entry)):
         return [entry]
     segments = _find_segments(entry)
+    if len(segments) < 2:
+        return [entry]
     references = {segment.reference for segment in segments}
     are_distinct = all(_is_boundary(entry, *pair) for pair in pairwise(segments))
     is_list = len(references - {None}) >= MIN_LIST_NAME_COUNT and not _COMPOUND_ENDING.search(entry)
-    if len(segments) < 2 or not (are_distinct or is_list):
+    if not (are_distinct or is_list):
         return [entry]
     is_slash_separated = is_list and entry.count("/") >= len(segments) - 1
     names = [entry[: segments[0].end]]
@@ -113,12 +115,17 @@ def _match_longest_name(entry: str, tokens: list[tuple[int, int]]) -> _Segment:
     segment = _Segment(*tokens[0], None)
     key = ""
     for start, end in tokens:
-        key += make_lookup_key(_PERCENTAGE.sub("", remove_bracketed_text(entry[start:end])))
+        key += _make_token_key(entry[start:end])
         if not is_reference_prefix(key):
             break
         if reference := get_reference_ingredient(key):
             segment = _Segment(segment.start, end, reference)
     return segment
+
+
+@lru_cache(maxsize=8192)
+def _make_token_key(token: str) -> str:
+    return make_lookup_key(_PERCENTAGE.sub("", remove_bracketed_text(token)))
 
 
 @cache

@@ -41,6 +41,8 @@ def correct_spelling(name: str) -> str:
 
 def correct_words(text: str) -> str:
     """Correct each implausible word of `text`, keeping its punctuation and letter case."""
+    if load_lexicon().issuperset(text.lower().split()):
+        return text
     return _WORD.sub(lambda match: _correct_word(match[0]), text)
 
 

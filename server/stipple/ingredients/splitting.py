@@ -6,13 +6,14 @@ from stipple.ingredients.brackets import BRACKET, split_outside_brackets
 from stipple.ingredients.prose import find_leading_name, has_prose_word, resembles_ingredient
 from stipple.ingredients.recognition import is_recognized_name
 
+# The lookahead that starts each pattern lists its first characters, and only saves time.
 _FULL_STOP = re.compile(
-    r"(?P<keep>\b(?:no|nr|ext|vit|st|sp|spp|ssp|var|al|l)\.|\.\d+ ?%"
-    r"|\d\.\d(?![\d,])|denat\. ?[/\x00])|[.!]",
+    r"(?=[\d.!adelnsv])(?:(?P<keep>\b(?:no|nr|ext|vit|st|sp|spp|ssp|var|al|l)\.|\.\d+ ?%"
+    r"|\d\.\d(?![\d,])|denat\. ?[/\x00])|[.!])",
     re.IGNORECASE,
 )
 _SEPARATOR = re.compile(
-    r"""
+    r"""(?=[\d\s,;•dfn-]) (?:
     (?P<keep>
         (?<!\d)\d\ ?,\ ?\d(?=\ ?-?\ ?[a-z]*di)  # 1,2-Hexanediol
         | (?<!\d)\d,\d,\d(?=-[a-z]*tri)         # 1,2,6-Hexanetriol
@@ -20,7 +21,7 @@ _SEPARATOR = re.compile(
         | \d,\d+\ ?(?:%|pp[mb])                 # 2,5%
         | \bf?d\ ?&\ ?c\b                       # FD & C
     )
-    | [,;•] | \s- | -\s | \s(?:and|or|and/or|&|\+)\s
+    | [,;•] | \s- | -\s | \s(?:and|or|and/or|&|\+)\s )
     """,
     re.IGNORECASE | re.VERBOSE,
 )
@@ -36,7 +37,7 @@ def split_sentences(text: str) -> list[str]:
 def split_entries(sentence: str) -> list[str]:
     parts = split_outside_brackets(_SEPARATOR, _BLEND_CONJUNCTION.sub(",", sentence))
     return [
-        " ".join(split_outside_brackets(BRACKET, entry))
+        " ".join(split_outside_brackets(BRACKET, entry)) if BRACKET.search(entry) else entry
         for index, part in enumerate(parts)
         for entry in _drop_captions(part, follows_entry=index > 0)
     ]
@@ -47,7 +48,7 @@ def _drop_captions(part: str, *, follows_entry: bool) -> list[str]:
 
     With `follows_entry`, a list's last entry may run into the caption: "Parfum Night Mask: Aqua".
     """
-    pieces = split_outside_brackets(_COLON, part)
+    pieces = split_outside_brackets(_COLON, part) if ":" in part else [part]
     if len(pieces) < 2:
         return pieces
     *captions, last_piece = pieces

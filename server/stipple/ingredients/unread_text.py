@@ -85,6 +85,8 @@ def _list_informative_notes(printed_name: str) -> list[str]:
     """Leave out what only translates water or a plant's name, which no other source can hide in."""
     first_name, *other_names = split_printed_name(printed_name)
     notes = list_notes(printed_name)
+    if not (notes or other_names or "/" in first_name):
+        return []
     main_name = resolve_names(printed_name)[0].inci_name
     if main_name == WATER or _is_plant_name(main_name):
         return list(filter(_CARRIER_NOTE.search, notes))
