@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from sqlalchemy.orm import Session
 
@@ -72,7 +73,7 @@ def match_ingredients(names: Sequence[str], context: SkinContext) -> Findings:
     conflicts = [
         *_find_exclusions(names, context),
         *(
-            IngredientConflict(**dict(effect), kind=ConflictKind.SKIN_PROFILE)
+            IngredientConflict(**vars(effect), kind=ConflictKind.SKIN_PROFILE)
             for name in names
             if (
                 effect := _find_trait_effect(name, Effect.MAY_AGGRAVATE, context.traits)
@@ -101,6 +102,7 @@ def _find_exclusions(names: Sequence[str], context: SkinContext) -> Iterator[Ing
         yield IngredientConflict(
             ingredient=match.ingredient,
             reason=_explain_avoid_term(match.avoid_term),
+            zones=[],
             kind=ConflictKind.AVOID_LIST,
             avoid_term=match.avoid_term,
         )
@@ -117,6 +119,7 @@ def _find_exclusions(names: Sequence[str], context: SkinContext) -> Iterator[Ing
             )
 
 
+@lru_cache(maxsize=8192)
 def _explain_avoid_term(avoid_term: str) -> str:
     resolved_term = resolve_avoid_term(avoid_term)
     unquoted_term = avoid_term.strip('"')
@@ -130,9 +133,9 @@ def _explain_avoid_term(avoid_term: str) -> str:
 
 def _find_concern_effect(name: str, effect: Effect, context: SkinContext) -> IngredientMatch | None:
     """Return `effect` of the ingredient on the highest of the user's concerns that it has it on."""
-    reasons = {
-        item.concern: item.reason for item in find_concern_effects(name) if item.effect is effect
-    }
+    if not (effects := find_concern_effects(name)):
+        return None
+    reasons = {item.concern: item.reason for item in effects if item.effect is effect}
     for concern, zones in context.zones_by_concern.items():
         if concern in reasons:
             return IngredientMatch(
@@ -146,5 +149,7 @@ def _find_trait_effect(
 ) -> IngredientMatch | None:
     for item in find_trait_effects(name):
         if item.effect is effect and item.concern in traits:
-            return IngredientMatch(ingredient=name, reason=item.reason, trait=item.concern)
+            return IngredientMatch(
+                ingredient=name, reason=item.reason, zones=[], trait=item.concern
+            )
     return None

@@ -125,7 +125,7 @@ def _summarize(
     report: ProductReport, context: SkinContext, assessment: _Assessment
 ) -> schemas.ProductReportSummary:
     return schemas.ProductReportSummary(
-        **dict(schemas.ProductReportHeader.model_validate(report)),
+        **{name: getattr(report, name) for name in schemas.ProductReportHeader.model_fields},
         verdict=_decide_verdict(report, assessment),
         conflict_count=len({conflict.ingredient for conflict in assessment.findings.conflicts}),
         match_count=len(assessment.findings.matches),

@@ -9,7 +9,7 @@ from fastapi import UploadFile
 from pydantic import Field, model_validator
 
 from stipple.core.jobs import JobStatus
-from stipple.core.schemas import ApiModel
+from stipple.core.schemas import ApiModel, ResponseModel
 from stipple.domain.skin import Zone
 from stipple.ingredients.concerns import SkinTrait
 from stipple.ingredients.parser import MAX_LIST_LENGTH
@@ -67,7 +67,7 @@ class ProductCandidate(ApiModel):
     full_name: str = Field(description="Send it as `name` to check this product.")
 
 
-class IngredientDetail(ApiModel):
+class IngredientDetail(ResponseModel):
     name: str
     roles: list[Role]
     percentage: float | None
@@ -77,7 +77,7 @@ class IngredientDetail(ApiModel):
     is_irritant: bool = Field(description="A common irritant or contact allergen.")
 
 
-class IngredientMatch(ApiModel):
+class IngredientMatch(ResponseModel):
     ingredient: str
     reason: str
     zone: Zone | None = Field(default=None, description="The first of `zones`.")
@@ -119,12 +119,12 @@ class IncompleteCause(StrEnum):
     UNCHECKED_TERMS = "unchecked_terms"
 
 
-class RelatedIngredient(ApiModel):
+class RelatedIngredient(ResponseModel):
     ingredient: str
     avoid_term: str
 
 
-class ProductReportHeader(ApiModel):
+class ProductReportHeader(ResponseModel):
     id: UUID
     status: JobStatus
     error_code: str | None = Field(description="On a ready report: why its last refresh failed.")
