@@ -140,6 +140,9 @@ def test_claim_that_may_be_the_last_ingredient_is_unread(text):
         ("Mixed Nut Oils", "peanut"),
         ("Beeswax", "propolis"),
         ("Stearic Acid/TEA", "TEA"),
+        ("BHA", "salicylic acid"),
+        ("BHA", "aspirin"),
+        ("BHA", "pregnant"),
     ],
 )
 def test_related_ingredient_is_named_and_not_cleared(name, term):
@@ -147,6 +150,18 @@ def test_related_ingredient_is_named_and_not_cleared(name, term):
 
     pairs = [(item.ingredient, item.avoid_term) for item in report.related_ingredients]
     assert (report.verdict, pairs) == ("incomplete", [(name, term)])
+
+
+def test_ambiguous_abbreviation_with_a_concentration_is_not_cleared():
+    assert check_text(f"{LIST}, BHA 2%", "salicylic acid").verdict == "incomplete"
+
+
+@pytest.mark.parametrize("term", ["shellac", "lac resin", "vegan"])
+@pytest.mark.parametrize(
+    "name", ["Lac Resin", "Refined Gum Lac", "Ammonium Shellacate", "Gomme laque", "E904"]
+)
+def test_other_name_of_shellac_is_a_conflict(name, term):
+    assert list_avoided_names(check_text(f"{LIST}, {name}", term)) == [name]
 
 
 def test_every_related_family_exists():
@@ -170,6 +185,8 @@ def test_every_related_term_is_known():
         (", Dimethicon, Phenoxyethnol", "fragrance"),
         (", Cetyl/Stearyl Alcohol", "alcohol"),
         (", Avena Sativa (Oat) Kernel Milk", "milk"),
+        (", Lac Resin", "milk"),
+        (", Sine Adipe Lac", "shellac"),
         (", Cistus Ladaniferus (Rock Rose) Extract", "rose"),
         (", CI 47005 (Acid Yellow 3)", "AHA"),
         (", Sodium Benzoate (Preservative), Citric Acid (pH adjuster)", "fragrance"),
