@@ -15,6 +15,7 @@ from stipple.analysis.imaging import (
     average_blocks,
     close_image,
     compute_local_mean,
+    compute_median,
     compute_ramp,
     dilate_mask,
     enlarge_image,
@@ -107,8 +108,8 @@ def find_cover(image: FaceImage, log_rgb: FloatArray, coarse_log_rgb: FloatArray
 def _compare_colors(
     level: FloatArray, saturation: FloatArray, reference_indices: IntArray
 ) -> _Colors:
-    level = level - np.median(level.take(reference_indices))
-    skin_saturation = float(np.median(saturation.take(reference_indices)))
+    level = level - compute_median(level.take(reference_indices))
+    skin_saturation = float(compute_median(saturation.take(reference_indices)))
     # White shine dilutes the saturation in proportion to the light that it adds.
     undiluted = saturation * np.exp(np.maximum(level, 0))
     grayness = (skin_saturation - undiluted) / max(skin_saturation, MIN_SATURATION_SCALE)
@@ -129,8 +130,8 @@ def _rate_hairiness(
     level = compute_local_mean(colors.level, TEXTURE_WINDOW_MM)
     darkness = (-level).clip(0, 1)
     grayness = compute_local_mean(colors.grayness, TEXTURE_WINDOW_MM).clip(*GRAYNESS_RANGE)
-    skin_texture = np.median(texture.take(reference_indices))
-    skin_texture *= np.exp(SHADOW_NOISE_EXPONENT * darkness)
+    noise_gain = np.exp(SHADOW_NOISE_EXPONENT * darkness)
+    skin_texture = compute_median(texture.take(reference_indices)) * noise_gain
     hairiness: FloatArray = texture / (SKIN_TEXTURE_RATIO * skin_texture + MIN_HAIR_TEXTURE)
     hairiness *= 1 + GRAYNESS_GAIN * grayness + DARK_GRAY_GAIN * grayness.clip(0) * darkness
     hairiness[image.coarse_zone_masks[Zone.NOSE]] *= NOSE_HAIRINESS_FACTOR

@@ -9,7 +9,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.face_image import PIXELS_PER_MM, FaceImage
-from stipple.analysis.imaging import sample_map
+from stipple.analysis.imaging import compute_flat_indices
 from stipple.analysis.zones import ZONE_OUTLINES
 from stipple.domain.measurements import GridCell
 from stipple.domain.skin import Metric, Zone
@@ -34,9 +34,10 @@ def sample_cells(
     """Read each cell from maps at 1 px/mm. A cell under cover is left out."""
     map_points, outline_weights = build_grid(zone)
     centers = outline_weights @ image.get_zone_outline(zone) / PIXELS_PER_MM
-    cell_scores = np.column_stack([sample_map(local_scores[metric], centers) for metric in Metric])
+    indices = compute_flat_indices(centers, image.coarse_zone_masks[zone].shape)
+    cell_scores = np.column_stack([local_scores[metric].take(indices) for metric in Metric])
     is_missing = np.isnan(cell_scores)
-    optional_scores = np.nan_to_num(cell_scores).astype(int).astype(object)
+    optional_scores = np.where(is_missing, 0, cell_scores).astype(int).astype(object)
     optional_scores[is_missing] = None
     rows = np.column_stack([map_points, optional_scores])[~is_missing.all(axis=1)]
     return tuple(GridCell(*row) for row in rows.tolist())

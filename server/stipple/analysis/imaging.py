@@ -12,6 +12,7 @@ from stipple.photos.srgb import LINEAR_LEVELS
 MM2_PER_CM2 = 100
 EPSILON = 1e-6
 """Keeps a quotient finite."""
+RING_DIRECTIONS = np.exp(1j * np.pi * np.arange(8) / 8)[:, np.newaxis]
 
 
 def convert_to_linear(srgb: ByteImage) -> FloatArray:
@@ -43,6 +44,18 @@ def compute_weighted_mean(image: FloatArray, weights: FloatArray, width: float) 
 def compute_ramp(values: FloatArray, start: float, end: float) -> FloatArray:
     """Return 0 at `start` and before it, and 1 at `end` and beyond it."""
     return np.clip((values - start) / (end - start), 0, 1)
+
+
+def compute_percentile(values: FloatArray, percent: float) -> FloatArray:
+    """Return `np.percentile` along the first axis. A vectorized sort is several times faster."""
+    sorted_values = np.sort(values, axis=0)
+    position = (len(values) - 1) * percent / 100
+    lower, upper = sorted_values[math.floor(position)], sorted_values[math.ceil(position)]
+    return np.asarray(lower + position % 1 * (upper - lower))
+
+
+def compute_median(values: FloatArray) -> FloatArray:
+    return compute_percentile(values, 50)
 
 
 def close_image(image: FloatArray, width: float, height: float | None = None) -> FloatArray:
@@ -101,10 +114,10 @@ def sample_map(image: FloatArray, points: FloatArray) -> FloatArray:
 
 
 def sample_rings(image: FloatArray, centers: FloatArray, radii: FloatArray | float) -> FloatArray:
-    """Return (2, n, 8, ...): for each of n `centers`, the two ends of eight diameters."""
-    offsets = np.multiply.outer(np.atleast_1d(radii), np.exp(1j * np.pi * np.arange(8) / 8)).round()
+    """Return (2, 8, n, ...): the two ends of eight diameters, for each of n `centers`."""
+    offsets = (radii * RING_DIRECTIONS).round()
     index_offsets = (offsets.real + offsets.imag * image.shape[1]).astype(int)
-    center_indices = compute_flat_indices(centers, image.shape[:2])[:, np.newaxis]
+    center_indices = compute_flat_indices(centers, image.shape[:2])
     indices = center_indices + np.array([index_offsets, -index_offsets])
     return np.asarray(image.reshape(-1, *image.shape[2:]).take(indices, axis=0, mode="clip"))
 

@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.face_image import MM_GRID, FaceImage
-from stipple.analysis.imaging import blur_image
+from stipple.analysis.imaging import blur_image, compute_median, compute_percentile
 from stipple.analysis.zones import EYE_INDICES
 from stipple.photos.arrays import ByteImage, FloatArray
 from stipple.photos.srgb import LINEAR_LEVELS
@@ -68,13 +68,13 @@ def measure_lighting(image: FaceImage) -> Lighting:
     dark_regions = [levels[image.draw_mask(indices, LASH_MARGIN_MM)] for indices in EYE_INDICES]
     # Closed lids and reflecting glasses hide the pupils, but haze lifts brows and frames too.
     dark_regions.append(levels[MM_GRID][image.draw_eye_mask(BROW_MARGIN_MM)[MM_GRID]])
-    skin_level, lit_skin_level = np.percentile(
-        levels[MM_GRID][image.core_mask[MM_GRID]], (50, WHITE_PERCENTILE)
-    )
-    sclera_level = np.percentile(levels[image.draw_eye_mask()], WHITE_PERCENTILE)
+    core_levels = levels[MM_GRID][image.core_mask[MM_GRID]]
+    lit_skin_level = compute_percentile(core_levels, WHITE_PERCENTILE)
+    sclera_level = compute_percentile(levels[image.draw_eye_mask()], WHITE_PERCENTILE)
+    black_levels = [compute_percentile(region, BLACK_PERCENTILE) for region in dark_regions]
     return Lighting(
-        black_level=float(min(np.percentile(region, BLACK_PERCENTILE) for region in dark_regions)),
-        skin_level=float(skin_level),
+        black_level=min(map(float, black_levels)),
+        skin_level=float(compute_median(core_levels)),
         sclera_level=float(sclera_level),
-        white_level=float(max(sclera_level, lit_skin_level)),
+        white_level=float(np.maximum(sclera_level, lit_skin_level)),
     )

@@ -65,9 +65,8 @@ def concatenate_marks(groups: list[Marks]) -> Marks:
 
 def sum_by_zone(skin: Skin, values: FloatArray) -> dict[Zone, float]:
     """Sum a map on `MM_GRID` over each visible zone."""
-    labels = skin.image.zone_labels[MM_GRID]
-    sums = np.bincount(labels.ravel(), values.ravel(), minlength=len(Zone) + 1)
-    return {zone: float(sums[ZONE_LABELS[zone]]) for zone in skin.visible_zones}
+    masks = skin.image.coarse_zone_masks
+    return {zone: float(values[masks[zone]].sum()) for zone in skin.visible_zones}
 
 
 def average_by_zone(skin: Skin, values: FloatArray, weights: FloatArray) -> dict[Zone, float]:
@@ -87,7 +86,7 @@ def measure_marks(
 
     Marks under `min_weight` count too, but are not listed.
     """
-    is_searched = searched_mask[MM_GRID]
+    is_searched = searched_mask[MM_GRID].copy()
     areas = sum_by_zone(skin, is_searched)
     labels = sample_map(skin.image.zone_labels, marks.centers)
     listed_marks = marks.select(marks.weights >= min_weight)
@@ -113,6 +112,14 @@ def blend_cheeks(zone_values: dict[Zone, float]) -> dict[Zone, float]:
     left, right = (zone_values[cheek] + EPSILON for cheek in CHEEKS)
     gain = (right / left) ** OTHER_CHEEK_WEIGHT
     return zone_values | {Zone.LEFT_CHEEK: left * gain, Zone.RIGHT_CHEEK: right / gain}
+
+
+def blend_with_face(
+    zone_values: dict[Zone, float], face_value: float, face_weight: float
+) -> dict[Zone, float]:
+    """Return the weighted geometric mean of each zone's value and `face_value`."""
+    face_factor = face_value**face_weight
+    return {zone: face_factor * value ** (1 - face_weight) for zone, value in zone_values.items()}
 
 
 def limit_bearded_chin(skin: Skin, zone_values: dict[Zone, float]) -> dict[Zone, float]:

@@ -5,6 +5,7 @@ import math
 import numpy as np
 
 from stipple.analysis.face_image import MM_GRID
+from stipple.analysis.imaging import compute_median
 from stipple.analysis.skin import Skin
 from stipple.analysis.zones import EYE_INDICES, LIP_INDICES, MID_FACE_INDICES
 from stipple.photos.arrays import FloatArray, Mask
@@ -51,8 +52,8 @@ def measure_mid_face_cover(skin: Skin, presence: float) -> float:
 
 def _matches_eyelids(skin: Skin, mask: Mask) -> bool:
     inner_mask, outer_mask = (skin.image.draw_eye_mask(margin) for margin in EYELID_MARGINS_MM)
-    lid_color = np.median(skin.coarse_log_rgb[(outer_mask & ~inner_mask)[MM_GRID]], axis=0)
-    color = np.median(skin.coarse_log_rgb[mask], axis=0)
+    lid_color = compute_median(skin.coarse_log_rgb[(outer_mask & ~inner_mask)[MM_GRID]])
+    color = compute_median(skin.coarse_log_rgb[mask])
     (lid_red, lid_green, _), (red, green, _) = lid_color, color
     lid_saturation = lid_red - lid_green
     min_saturation = min(MIN_SATURATION_RATIO * lid_saturation, MIN_SKIN_SATURATION)

@@ -7,7 +7,13 @@ import cv2
 import numpy as np
 
 from stipple.analysis.face_image import MM_GRID, DetailPatch, FaceImage
-from stipple.analysis.imaging import average_blocks, blur_image, convert_to_linear
+from stipple.analysis.imaging import (
+    average_blocks,
+    blur_image,
+    compute_median,
+    compute_percentile,
+    convert_to_linear,
+)
 from stipple.analysis.lighting import Lighting
 from stipple.analysis.subject import Subject
 from stipple.analysis.zones import CORE_INDICES
@@ -132,10 +138,11 @@ def measure_light_imbalance(cheek_difference: FloatArray) -> float:
 def measure_grain(image: FaceImage) -> Grain:
     skin_blocks = np.vstack([_measure_blocks(patch) for patch in image.zone_patches.values()])
     levels, sigmas = np.vstack([skin_blocks, *map(_measure_blocks, image.eye_patches)]).T
-    skin_level, skin_sigma = np.median(skin_blocks, axis=0)
+    skin_level, skin_sigma = compute_median(skin_blocks)
     # Clipping and a tone curve's toe remove the noise of the brightest and the darkest blocks.
     is_mid_tone = (levels >= skin_level / 2) & (levels <= max(MAX_NOISY_SRGB_LEVEL, skin_level))
-    return Grain(float(np.percentile(sigmas[is_mid_tone], NOISE_PERCENTILE)), float(skin_sigma))
+    noise_sigma = compute_percentile(sigmas[is_mid_tone], NOISE_PERCENTILE)
+    return Grain(float(noise_sigma), float(skin_sigma))
 
 
 def measure_noise(image: FaceImage, lighting: Lighting, grain: Grain) -> float:
@@ -157,4 +164,4 @@ def _measure_blocks(patch: DetailPatch) -> FloatArray:
 
 
 def _compute_log_color(colors: ByteImage) -> FloatArray:
-    return np.asarray(np.log(np.median(convert_to_linear(colors), axis=0) + COLOR_OFFSET))
+    return np.asarray(np.log(compute_median(convert_to_linear(colors)) + COLOR_OFFSET))

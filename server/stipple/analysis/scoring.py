@@ -41,7 +41,9 @@ class ScoreScale:
         self, values: FloatArray | float, sharpness: FloatArray | float = 1
     ) -> FloatArray:
         midpoint = self.midpoint * sharpness**self.sharpness_exponent
-        odds = (np.maximum(values, 0) / midpoint) ** self.steepness
+        ratios = np.array(np.maximum(values, 0) / midpoint)
+        # Most of a map is 0 or NaN, whose powers are slow to compute and change nothing.
+        odds = np.power(ratios, self.steepness, out=ratios, where=ratios > 0)
         return np.asarray(np.round(100 * odds / (1 + odds)))
 
     def compute_uncertainty(self, score: int, quality_score: int) -> int:

@@ -12,7 +12,7 @@ from stipple.analysis.imaging import average_blocks
 from stipple.analysis.lighting import Lighting
 from stipple.domain.measurements import HiddenReason
 from stipple.domain.skin import Zone
-from stipple.photos.arrays import FloatArray, Mask
+from stipple.photos.arrays import FloatArray, IntArray, Mask
 
 CLIPPED_SRGB_LEVEL = 240
 """Of the green channel. Tone curves leave no detail above it."""
@@ -54,9 +54,20 @@ class Skin:
         return np.asarray(cv2.extractChannel(self.image.rgb, 1) >= CLIPPED_SRGB_LEVEL)
 
     @cached_property
+    def core_labels(self) -> IntArray:
+        """The zone labels of the hairless, unclipped cores, and 0 elsewhere."""
+        is_clear = self.image.core_mask & self.hairless_mask & ~self.clipped_mask
+        return np.asarray(self.image.zone_labels * is_clear)
+
+    @cached_property
     def log_green(self) -> FloatArray:
         """Marks have more contrast in green than in red, and less noise than in blue."""
         return cv2.extractChannel(self.log_rgb, 1)
+
+    @cached_property
+    def half_log_green(self) -> FloatArray:
+        """`log_green` at half its resolution."""
+        return cv2.pyrDown(self.log_green)
 
     @cached_property
     def log_color(self) -> FloatArray:
@@ -75,13 +86,12 @@ class Skin:
 
     def _find_hidden_reason(self, zone: Zone) -> HiddenReason | None:
         zone_mask = self.image.zone_labels == ZONE_LABELS[zone]
-        core_mask = zone_mask & self.image.core_mask
-        pixel_count = np.count_nonzero(core_mask & self.hairless_mask & ~self.clipped_mask)
+        pixel_count = np.count_nonzero(self.core_labels == ZONE_LABELS[zone])
         has_core = pixel_count >= MIN_CORE_AREA_MM2 * PIXELS_PER_MM**2
         bare_count = np.count_nonzero(zone_mask & self.bare_mask)
         if has_core and bare_count >= MIN_BARE_FRACTION * np.count_nonzero(zone_mask):
             return None
-        if np.median(self.clipped_mask[core_mask]):
+        if np.median(self.clipped_mask[zone_mask & self.image.core_mask]):
             return HiddenReason.GLARE
         cover_mask = zone_mask & ~self.hairless_mask
         hair_count = np.count_nonzero(cover_mask & self.hair_mask)

@@ -12,6 +12,7 @@ import numpy as np
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import (
     blur_image,
+    compute_median,
     compute_ramp,
     compute_weighted_mean,
     find_peaks,
@@ -79,16 +80,16 @@ class Blobs(NamedTuple):
 def find_blobs(skin: Skin) -> Blobs:
     nose_mask = skin.image.draw_mask(list(ZONE_OUTLINES[Zone.NOSE]), NOSE_MARGIN_MM)
     flat_mask = skin.bare_mask & ~nose_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.CHIN])
-    green, groups = skin.log_green, []
+    pyramid = (skin.log_green, skin.half_log_green, cv2.pyrDown(skin.half_log_green))
+    groups = []
     for octave, sigmas_mm in enumerate(SIGMAS_MM_BY_OCTAVE):
-        step = 2**octave
+        green, step = pyramid[octave], 2**octave
         for sigma_mm in sigmas_mm:
             if sigma_mm <= MAX_CURVED_SKIN_SIGMA_MM:
                 groups.append(find_blobs_at_scale(green, skin.bare_mask, sigma_mm, step))
             else:
                 large_blobs = find_blobs_at_scale(green, flat_mask, sigma_mm, step)
                 groups.append(_remove_hollows(green, large_blobs, step))
-        green = cv2.pyrDown(green)
     blobs = Blobs(*map(np.concatenate, zip(*groups, strict=True)))
     # Of one mark's scales, this weight keeps the largest that has nearly the full depth.
     marks = Marks(blobs.centers, blobs.radii_mm, blobs.depths * np.sqrt(blobs.radii_mm))
@@ -97,11 +98,9 @@ def find_blobs(skin: Skin) -> Blobs:
 
 def _remove_hollows(image: FloatArray, blobs: Blobs, step: int) -> Blobs:
     """A spot ends at its edge, while the skin around a hollow keeps getting brighter."""
-    if not len(blobs.centers):
-        return blobs
     radii = blobs.radii_mm * PIXELS_PER_MM / step
     inner, middle, outer = (
-        np.median(sample_rings(image, blobs.centers / step, ratio * radii).mean(axis=0), axis=1)
+        compute_median(sample_rings(image, blobs.centers / step, ratio * radii).mean(axis=0))
         for ratio in PROFILE_RADIUS_RATIOS
     )
     return blobs.select(outer - middle < MAX_OUTER_RISE * (middle - inner))
@@ -137,13 +136,13 @@ def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: in
     centers, textures = centers[is_salient], textures[is_salient]
 
     rings = sample_rings(image, centers, compute_ring_radii(radius_mm) / step)
-    depths = rings.mean(axis=0) - sample_map(image, centers)[:, np.newaxis]
+    depths = rings.mean(axis=0) - sample_map(image, centers)
     blobs = Blobs(
         centers=centers * step,
         radii_mm=np.full(len(centers), radius_mm),
-        depths=depths.min(axis=1),
-        roundness=depths.min(axis=1) / depths.max(axis=1).clip(MIN_DEPTH),
-        ring_spreads=rings.std(axis=(0, 2)),
+        depths=depths.min(axis=0),
+        roundness=depths.min(axis=0) / depths.max(axis=0).clip(MIN_DEPTH),
+        ring_spreads=rings.std(axis=(0, 1)),
         textures=textures,
     )
     min_depths = np.maximum(MIN_DEPTH_PER_SPREAD * blobs.ring_spreads, MIN_DEPTH)

@@ -33,7 +33,7 @@ SALIENCE_RAMP = (1.5, 2.15)
 
 def find_bumps(skin: Skin) -> Marks:
     """Skip the nose, whose own curves have that pattern. A weight is a radius in mm."""
-    green = blur_image(cv2.pyrDown(skin.log_green), SIGMA_PX)
+    green = blur_image(skin.half_log_green, SIGMA_PX)
     mean_curvature, anisotropy = compute_curvatures(green)
     window = np.ones((SIDE_DISTANCE_PX,) * 2, np.uint8)
     shaded_side = cv2.dilate(mean_curvature - anisotropy, window)

@@ -11,6 +11,7 @@ from stipple.analysis.imaging import (
     blur_image,
     close_image,
     compute_local_mean,
+    compute_percentile,
     compute_ramp,
     compute_weighted_mean,
     sample_map,
@@ -107,7 +108,7 @@ def _measure_contrast_gains(skin: Skin, blobs: Blobs) -> FloatArray:
     red, _, blue = cv2.split(skin.coarse_log_rgb)
     saturation = compute_local_mean(red - blue, SATURATION_WINDOW_MM)
     is_core = skin.image.core_mask[MM_GRID] & skin.hairless_mask[MM_GRID]
-    saturation -= np.percentile(saturation[is_core], MATTE_PERCENTILE)
+    saturation -= compute_percentile(saturation[is_core], MATTE_PERCENTILE)
     log_gains = sample_map(saturation, blobs.centers / PIXELS_PER_MM)
     return np.asarray(np.exp(log_gains.clip(-MAX_LOG_GAIN, MAX_LOG_GAIN)))
 

@@ -59,7 +59,7 @@ def _measure_hues(log_color: FloatArray, blobs: Blobs) -> FloatArray:
     """Return 0 for a blob that is not darker in green than its ring, as color noise is not."""
     centers = blobs.centers / 2 + 0.5
     rings = sample_rings(log_color, centers, compute_ring_radii(blobs.radii_mm) / 2)
-    absorbances = (rings[0] + rings[1]).mean(axis=1) / 2 - sample_map(log_color, centers)
+    absorbances = (rings[0] + rings[1]).mean(axis=0) / 2 - sample_map(log_color, centers)
     green = absorbances[:, 1]
     hues = (absorbances @ HUE_WEIGHTS / green.clip(MIN_ABSORBANCE)).clip(*HUE_RANGE)
     return np.where(green > MIN_ABSORBANCE, hues, 0)

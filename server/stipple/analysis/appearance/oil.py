@@ -20,7 +20,13 @@ from stipple.analysis.imaging import (
     compute_weighted_mean,
     dilate_mask,
 )
-from stipple.analysis.measurement import Measurement, average_by_zone, average_locally, blend_cheeks
+from stipple.analysis.measurement import (
+    Measurement,
+    average_by_zone,
+    average_locally,
+    blend_cheeks,
+    blend_with_face,
+)
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray
@@ -73,8 +79,9 @@ def measure_oil(skin: Skin) -> Measurement:
     energy /= 1 + energy / MAX_GLINT**2
     mean_energies = average_by_zone(skin, energy, weights)
     zone_values = {zone: math.sqrt(mean) + EPSILON for zone, mean in mean_energies.items()}
+    zone_values = blend_cheeks(zone_values)
     return Measurement(
-        zone_values=_blend_zones(blend_cheeks(zone_values)),
+        zone_values=blend_with_face(zone_values, geometric_mean(zone_values.values()), FACE_WEIGHT),
         local_values=np.sqrt(average_locally(energy, weights).clip(0)),
     )
 
@@ -88,7 +95,7 @@ def _compute_weights(skin: Skin) -> FloatArray:
 
 def _map_glints(skin: Skin) -> FloatArray:
     """Return for each mm² the lesser curvature of its bright peaks."""
-    green = close_image(cv2.pyrDown(skin.log_green), MAX_GAP_MM * GLINT_PIXELS_PER_MM)
+    green = close_image(skin.half_log_green, MAX_GAP_MM * GLINT_PIXELS_PER_MM)
     green = blur_image(green, GLINT_SIGMA_MM * GLINT_PIXELS_PER_MM)
     darkness = compute_local_mean(green, MAX_GLINT_WIDTH_MM * GLINT_PIXELS_PER_MM) - green
     mean_curvature, anisotropy = compute_curvatures(darkness)
@@ -116,10 +123,3 @@ def _filter_band(skin: Skin, values: FloatArray, band_mm: tuple[int, int]) -> Fl
     weights = skin.hairless_mask[MM_GRID].astype(np.float32)
     fine, coarse = (compute_weighted_mean(values, weights, width) for width in band_mm)
     return fine - coarse
-
-
-def _blend_zones(zone_values: dict[Zone, float]) -> dict[Zone, float]:
-    face_value = geometric_mean(zone_values.values())
-    return {
-        zone: value * (face_value / value) ** FACE_WEIGHT for zone, value in zone_values.items()
-    }

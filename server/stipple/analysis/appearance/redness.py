@@ -6,8 +6,13 @@ The baseline is the face's own, because one photo cannot tell an evenly red face
 import cv2
 import numpy as np
 
-from stipple.analysis.face_image import MM_GRID, ZONE_LABELS
-from stipple.analysis.imaging import compute_local_mean, compute_ramp, compute_weighted_mean
+from stipple.analysis.face_image import MM_GRID
+from stipple.analysis.imaging import (
+    compute_local_mean,
+    compute_median,
+    compute_ramp,
+    compute_weighted_mean,
+)
 from stipple.analysis.measurement import CHEEKS, Measurement, average_by_zone
 from stipple.analysis.skin import Skin
 from stipple.photos.arrays import FloatArray, Mask
@@ -41,10 +46,8 @@ def measure_redness(skin: Skin, mark_mask: Mask) -> Measurement:
     erythema = red - green - BLUE_WEIGHT * (green - blue)
     erythema -= _fit_light_color(skin, erythema, red, weights)
     erythema = compute_weighted_mean(erythema, weights, WINDOW_MM)
-    baseline = np.percentile(
-        erythema[is_bare], BASELINE_PERCENTILE, weights=weights[is_bare], method="inverted_cdf"
-    )
-    saturation = max(float(np.median((red - blue)[is_bare])), MIN_SATURATION)
+    baseline = _find_baseline(erythema[is_bare], weights[is_bare])
+    saturation = max(float(compute_median((red - blue)[is_bare])), MIN_SATURATION)
     excess = np.maximum(erythema - baseline, 0) / saturation**SATURATION_EXPONENT
     local_values = excess * compute_ramp(
         compute_local_mean(weights, WINDOW_MM), 0, PERIPHERY_WEIGHT
@@ -54,9 +57,17 @@ def measure_redness(skin: Skin, mark_mask: Mask) -> Measurement:
     )
 
 
+def _find_baseline(erythema: FloatArray, weights: FloatArray) -> float:
+    """Return the weighted `BASELINE_PERCENTILE`, several times faster than `np.percentile`."""
+    order = np.argsort(erythema)
+    cumulative_weights = np.cumsum(weights[order], dtype=float)
+    rank = np.searchsorted(cumulative_weights, cumulative_weights[-1] * BASELINE_PERCENTILE / 100)
+    return float(erythema[order[rank]])
+
+
 def _compute_weights(skin: Skin, level: FloatArray, mark_mask: Mask) -> FloatArray:
     is_bare = skin.bare_mask[MM_GRID]
-    weights = compute_ramp(level - np.median(level[is_bare]), *SHADOW_LEVEL_RAMP)
+    weights = compute_ramp(level - compute_median(level[is_bare]), *SHADOW_LEVEL_RAMP)
     weights[~skin.image.core_mask[MM_GRID]] *= PERIPHERY_WEIGHT
     is_clipped = skin.image.rgb[MM_GRID][..., 0] >= CLIPPED_RED_SRGB_LEVEL
     weights[skin.hair_mask[MM_GRID] | mark_mask[MM_GRID] | is_clipped] = 0
@@ -67,16 +78,15 @@ def _fit_light_color(
     skin: Skin, erythema: FloatArray, level: FloatArray, weights: FloatArray
 ) -> FloatArray:
     """Return the part of `erythema` that follows shadow, or a second lamp on one side."""
-    rows, columns = np.indices(level.shape, np.float32)
+    rows, columns = np.indices(level.shape, np.float32, sparse=True)
     down = skin.image.down_direction
     sideways = columns * down.imag - rows * down.real
-    predictors = np.dstack([level, sideways, np.ones_like(level)])
-    is_cheek = np.isin(skin.image.zone_labels[MM_GRID], [ZONE_LABELS[cheek] for cheek in CHEEKS])
-    root_weights = np.sqrt(
-        np.where(is_cheek, CHEEK_FIT_WEIGHT * weights, weights)[::2, ::2, np.newaxis]
+    is_left, is_right = (skin.image.coarse_zone_masks[cheek] for cheek in CHEEKS)
+    weights = np.where(is_left | is_right, CHEEK_FIT_WEIGHT * weights, weights)
+    root_weights = np.sqrt(weights[::2, ::2])
+    *predictors, target = (
+        (values[::2, ::2] * root_weights).ravel()
+        for values in (level, sideways, np.ones_like(level), erythema)
     )
-    coefficients = np.linalg.lstsq(
-        (predictors[::2, ::2] * root_weights).reshape(-1, predictors.shape[2]),
-        (erythema[::2, ::2, np.newaxis] * root_weights).ravel(),
-    )[0]
-    return np.asarray(predictors @ coefficients)
+    level_gain, sideways_gain, offset = np.linalg.lstsq(np.transpose(predictors), target)[0]
+    return np.asarray(level_gain * level + sideways_gain * sideways + offset)

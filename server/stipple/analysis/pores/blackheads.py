@@ -14,7 +14,7 @@ from stipple.analysis.measurement import (
     limit_bearded_chin,
     measure_marks,
 )
-from stipple.analysis.pores.detection import Pores, detect_pores
+from stipple.analysis.pores.detection import Pores
 from stipple.analysis.pores.relief import PIXELS_PER_MM, Relief
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
@@ -42,24 +42,28 @@ def measure_blackheads(
     skin: Skin, reliefs: Mapping[Zone, Relief], pores: Mapping[Zone, Pores]
 ) -> Measurement:
     """Return blackheads per mm². A faint dot counts as a part of one."""
-    dots = {zone: _rate_pores(zone, reliefs[zone], pores[zone].centers) for zone in pores}
+    dots = {
+        zone: _rate_pits(zone, relief, relief.fine_contrast, pores[zone].centers)
+        for zone, relief in reliefs.items()
+    }
     if Zone.NOSE in dots:
-        dots[Zone.NOSE] = _subtract_specks(dots[Zone.NOSE], reliefs[Zone.NOSE])
+        dots[Zone.NOSE] = _subtract_specks(dots[Zone.NOSE], reliefs[Zone.NOSE], pores[Zone.NOSE])
     marks = concatenate_marks(list(dots.values()))
     core_mask = skin.hairless_mask & skin.image.core_mask
     result = measure_marks(skin, marks, core_mask, area_exponent=1, min_weight=MIN_LISTED_WEIGHT)
     return replace(result, zone_values=limit_bearded_chin(skin, result.zone_values))
 
 
-def _rate_pores(zone: Zone, relief: Relief, centers: IntArray) -> Marks:
+def _rate_pits(zone: Zone, relief: Relief, contrast: FloatArray, centers: IntArray) -> Marks:
+    """`contrast` is the relief's `fine_contrast`, or its negative for bright specks."""
     rim, inner_ring, outer_ring = (
-        sample_rings(relief.fine_contrast, centers, radius_mm * PIXELS_PER_MM).mean(axis=0)
+        sample_rings(contrast, centers, radius_mm * PIXELS_PER_MM).mean(axis=0)
         for radius_mm in RING_RADII_MM
     )
-    depths = inner_ring.min(axis=1) - sample_map(relief.fine_contrast, centers)
-    depths -= (outer_ring - inner_ring).mean(axis=1).clip(0)
+    depths = inner_ring.min(axis=0) - sample_map(contrast, centers)
+    depths -= (outer_ring - inner_ring).mean(axis=0).clip(0)
     if zone is not Zone.NOSE:
-        depths -= np.ptp(rim, axis=1)
+        depths -= np.ptp(rim, axis=0)
     gain = NOSE_THRESHOLD_PER_TEXTURE if zone is Zone.NOSE else THRESHOLD_PER_TEXTURE
     depths -= np.minimum(gain * sample_map(relief.fine_texture, centers), MAX_THRESHOLD)
     return Marks(
@@ -69,13 +73,13 @@ def _rate_pores(zone: Zone, relief: Relief, centers: IntArray) -> Marks:
     )
 
 
-def _subtract_specks(dots: Marks, relief: Relief) -> Marks:
+def _subtract_specks(dots: Marks, relief: Relief, pores: Pores) -> Marks:
     """Lower the weights of the nose's `dots` by those of the bright specks around them.
 
     Noise and a broken highlight pass the nose's low threshold, but are as often bright as dark.
     """
-    negative = replace(relief, contrast=-relief.contrast)
-    specks = _rate_pores(Zone.NOSE, negative, detect_pores(negative).centers)
+    specks = _rate_pits(Zone.NOSE, relief, -relief.fine_contrast, pores.speck_centers)
+    dots = dots.select(dots.weights > 0)
     dot_sums, speck_sums = (_sum_nearby_weights(marks, dots.centers) for marks in (dots, specks))
     return dots._replace(weights=dots.weights * (1 - speck_sums / (dot_sums + EPSILON)).clip(0))
 

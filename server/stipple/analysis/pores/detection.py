@@ -32,6 +32,7 @@ class Pores(NamedTuple):
     centers: IntArray
     """(x, y) in pixels of the relief."""
     saliences: FloatArray
+    speck_centers: IntArray
     speck_saliences: FloatArray
     """Of the bright peaks that pass the same test. Noise gives as many of them as dark ones."""
 
@@ -59,8 +60,9 @@ def detect_pores(relief: Relief) -> Pores:
         find_peaks(signed_salience, MIN_SPACING_PX, relief.mask & (signed_salience >= MIN_SALIENCE))
         for signed_salience in (salience, -salience)
     )
-    centers = centers[np.argsort(-sample_map(salience, centers))]
-    return Pores(centers, sample_map(salience, centers), -sample_map(salience, speck_centers))
+    saliences, speck_saliences = sample_map(salience, centers), -sample_map(salience, speck_centers)
+    order = np.argsort(-saliences)
+    return Pores(centers.take(order, axis=0), saliences[order], speck_centers, speck_saliences)
 
 
 def list_visible_pores(relief: Relief, pores: Pores) -> Marks:

@@ -73,9 +73,7 @@ def create_relief(skin: Skin, zone: Zone) -> Relief:
     )
     mean_luma = compute_local_mean(luma, TEXTURE_WINDOW_MM * PIXELS_PER_MM)
     contrast = skin.lighting.convert_to_contrast(luma, mean_luma)
-    core_mask = skin.image.core_mask & (skin.image.zone_labels == ZONE_LABELS[zone])
-    mask = core_mask & skin.hairless_mask & ~skin.clipped_mask
     transform = np.column_stack([FACE_IMAGE_SCALE * np.eye(2), patch.origin])
     flags = cv2.INTER_NEAREST | cv2.WARP_INVERSE_MAP
-    mask = cv2.warpAffine(mask.view(np.uint8), transform, contrast.shape[::-1], flags=flags)
-    return Relief(patch, contrast, mask.view(bool))
+    labels = cv2.warpAffine(skin.core_labels, transform, contrast.shape[::-1], flags=flags)
+    return Relief(patch, contrast, labels == ZONE_LABELS[zone])

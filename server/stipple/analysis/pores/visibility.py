@@ -26,6 +26,7 @@ from stipple.analysis.measurement import (
     Measurement,
     average_locally,
     blend_cheeks,
+    blend_with_face,
     limit_bearded_chin,
 )
 from stipple.analysis.pores.relief import PIXELS_PER_MM, TEXTURE_WINDOW_MM, Relief
@@ -73,13 +74,9 @@ def measure_pore_visibility(
         indices = compute_flat_indices(points[is_core] / face_image.PIXELS_PER_MM, values.shape)
         values.put(indices, visibility[is_core])
         weights.put(indices, zone_weights[is_core])
-    zone_values = _blend_with_face(blend_cheeks(limit_bearded_chin(skin, zone_values)))
+    zone_values = blend_cheeks(limit_bearded_chin(skin, zone_values))
+    zone_values = blend_with_face(zone_values, fmean(zone_values.values()), FACE_WEIGHT)
     return Measurement(zone_values, average_locally(values, weights), pores)
-
-
-def _blend_with_face(zone_values: dict[Zone, float]) -> dict[Zone, float]:
-    face_factor = fmean(zone_values.values()) ** FACE_WEIGHT
-    return {zone: face_factor * value ** (1 - FACE_WEIGHT) for zone, value in zone_values.items()}
 
 
 def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
