@@ -120,7 +120,7 @@ def _map_strands(log_rgb: FloatArray) -> FloatArray:
     """Return the mean contrast of thin dark lines, except wrinkles, which are horizontal."""
     level = cv2.extractChannel(log_rgb, 0)
     contrast = close_image(level, MAX_STRAND_WIDTH_MM * PIXELS_PER_MM, height=1) - level
-    contrast = average_blocks(np.minimum(contrast, MAX_STRAND_CONTRAST), PIXELS_PER_MM)
+    contrast = average_blocks(contrast.clip(0, MAX_STRAND_CONTRAST), PIXELS_PER_MM)
     return compute_local_mean(contrast, TEXTURE_WINDOW_MM)
 
 

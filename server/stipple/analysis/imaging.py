@@ -12,6 +12,7 @@ from stipple.photos.srgb import LINEAR_LEVELS
 MM2_PER_CM2 = 100
 EPSILON = 1e-6
 """Keeps a quotient finite."""
+LAPLACIAN_KERNEL = np.array([(1, 0, 1), (0, -4, 0), (1, 0, 1)], np.float32) / 4
 RING_DIRECTIONS = np.exp(1j * np.pi * np.arange(8) / 8)[:, np.newaxis]
 
 
@@ -99,6 +100,11 @@ def compute_curvatures(image: FloatArray) -> tuple[FloatArray, FloatArray]:
     xy = cv2.Sobel(image, -1, 1, 1, scale=1 / 4)
     # The last bit of `cv2.magnitude` depends on memory alignment, so its peaks are not repeatable.
     return xx + yy, np.sqrt(np.square(xx - yy) + np.square(xy))
+
+
+def compute_laplacian(image: FloatArray) -> FloatArray:
+    """Return `cv2.Laplacian` for `ksize=3`, over 8. This filter takes half the time."""
+    return cv2.filter2D(image, -1, LAPLACIAN_KERNEL)
 
 
 def compute_flat_indices(points: FloatArray, shape: tuple[int, ...]) -> IntArray:

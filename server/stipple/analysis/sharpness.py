@@ -2,11 +2,10 @@
 
 from collections.abc import Iterable
 
-import cv2
 import numpy as np
 
 from stipple.analysis.face_image import DetailPatch
-from stipple.analysis.imaging import EPSILON, blur_image, reduce_image
+from stipple.analysis.imaging import EPSILON, blur_image, compute_laplacian, reduce_image
 from stipple.photos.arrays import FloatArray
 
 PIXELS_PER_MM = 6
@@ -32,5 +31,5 @@ def measure_sharpness(eyes: Iterable[DetailPatch]) -> float:
 
 
 def _measure_curvature(luma: FloatArray, sigma_mm: float) -> float:
-    curvature = cv2.Laplacian(blur_image(luma, sigma_mm * PIXELS_PER_MM), -1, ksize=3)
+    curvature = compute_laplacian(blur_image(luma, sigma_mm * PIXELS_PER_MM))
     return float(np.abs(curvature).mean() / luma.mean())

@@ -120,7 +120,7 @@ def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
 
 def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: int) -> Blobs:
     """Find dark blobs in an `image` that has one pixel for each `step` of `mask`."""
-    mask = mask[::step, ::step]
+    mask = np.ascontiguousarray(mask[::step, ::step])
     sigma, radius_mm = sigma_mm * PIXELS_PER_MM / step, RADIUS_PER_SIGMA * sigma_mm
     image = blur_image(image, sigma)
     response = blur_image(image, SURROUND_SIGMA_RATIO * sigma)

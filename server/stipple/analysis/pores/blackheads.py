@@ -22,7 +22,9 @@ from stipple.photos.arrays import FloatArray, IntArray
 
 RADIUS_MM = 0.35
 """The drawn size of a blackhead."""
-RING_RADII_MM = (0.35, 0.65, 1.3)
+RIM_RADIUS_MM = 0.35
+INNER_RADIUS_MM = 0.65
+OUTER_RADIUS_MM = 1.3
 """A hair crosses the first ring. A blackhead ends at the second, and a freckle at the third."""
 NOSE_THRESHOLD_PER_TEXTURE = 6
 THRESHOLD_PER_TEXTURE = 14
@@ -56,21 +58,27 @@ def measure_blackheads(
 
 def _rate_pits(zone: Zone, relief: Relief, contrast: FloatArray, centers: IntArray) -> Marks:
     """`contrast` is the relief's `fine_contrast`, or its negative for bright specks."""
-    rim, inner_ring, outer_ring = (
-        sample_rings(contrast, centers, radius_mm * PIXELS_PER_MM).mean(axis=0)
-        for radius_mm in RING_RADII_MM
-    )
+    gain = NOSE_THRESHOLD_PER_TEXTURE if zone is Zone.NOSE else THRESHOLD_PER_TEXTURE
+    inner_ring = _sample_diameters(contrast, centers, INNER_RADIUS_MM)
     depths = inner_ring.min(axis=0) - sample_map(contrast, centers)
+    depths -= np.minimum(gain * sample_map(relief.fine_texture, centers), MAX_THRESHOLD)
+    # The other rings only lower a depth, and few pits are deep enough to need them.
+    is_deep = depths > DEPTH_RAMP[0]
+    centers, depths, inner_ring = centers[is_deep], depths[is_deep], inner_ring[:, is_deep]
+    outer_ring = _sample_diameters(contrast, centers, OUTER_RADIUS_MM)
     depths -= (outer_ring - inner_ring).mean(axis=0).clip(0)
     if zone is not Zone.NOSE:
-        depths -= np.ptp(rim, axis=0)
-    gain = NOSE_THRESHOLD_PER_TEXTURE if zone is Zone.NOSE else THRESHOLD_PER_TEXTURE
-    depths -= np.minimum(gain * sample_map(relief.fine_texture, centers), MAX_THRESHOLD)
+        depths -= np.ptp(_sample_diameters(contrast, centers, RIM_RADIUS_MM), axis=0)
     return Marks(
         centers=relief.locate_points(centers),
         radii_mm=np.full(len(centers), RADIUS_MM),
         weights=compute_ramp(depths, *DEPTH_RAMP),
     )
+
+
+def _sample_diameters(contrast: FloatArray, centers: IntArray, radius_mm: float) -> FloatArray:
+    """Return (8, n): the mean of each diameter's two ends."""
+    return np.asarray(sample_rings(contrast, centers, radius_mm * PIXELS_PER_MM).mean(axis=0))
 
 
 def _subtract_specks(dots: Marks, relief: Relief, pores: Pores) -> Marks:
@@ -79,12 +87,10 @@ def _subtract_specks(dots: Marks, relief: Relief, pores: Pores) -> Marks:
     Noise and a broken highlight pass the nose's low threshold, but are as often bright as dark.
     """
     specks = _rate_pits(Zone.NOSE, relief, -relief.fine_contrast, pores.speck_centers)
-    dots = dots.select(dots.weights > 0)
     dot_sums, speck_sums = (_sum_nearby_weights(marks, dots.centers) for marks in (dots, specks))
     return dots._replace(weights=dots.weights * (1 - speck_sums / (dot_sums + EPSILON)).clip(0))
 
 
 def _sum_nearby_weights(marks: Marks, centers: FloatArray) -> FloatArray:
-    marks = marks.select(marks.weights > 0)
     distances = np.linalg.norm(centers[:, np.newaxis] - marks.centers, axis=2)
     return np.asarray((distances < SPECK_RADIUS_MM * face_image.PIXELS_PER_MM) @ marks.weights)

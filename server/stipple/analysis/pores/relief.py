@@ -11,6 +11,7 @@ from stipple.analysis import face_image
 from stipple.analysis.face_image import ZONE_LABELS, DetailPatch
 from stipple.analysis.imaging import (
     blur_image,
+    compute_laplacian,
     compute_local_mean,
     trim_to_blocks,
 )
@@ -50,7 +51,7 @@ class Relief:
     @cached_property
     def fine_curvature(self) -> FloatArray:
         """Positive in a pit, and negative on a glint."""
-        return cv2.Laplacian(self.fine_contrast, -1, ksize=3, scale=1 / 8)
+        return compute_laplacian(self.fine_contrast)
 
     @cached_property
     def fine_texture(self) -> FloatArray:

@@ -81,7 +81,7 @@ def measure_pore_visibility(
 
 def _map_visibility(relief: Relief, weights: FloatArray) -> FloatArray:
     """Return a map at 1 px/mm, like `weights`, whose weighted mean is the zone's value."""
-    contrast = np.maximum(relief.fine_contrast, -MAX_PORE_DEPTH)
+    contrast = relief.fine_contrast.clip(-MAX_PORE_DEPTH, np.inf)
     coarse_contrast = blur_image(cv2.pyrDown(contrast), COARSE_SIGMA_PX)
     curvature, anisotropy = compute_curvatures(coarse_contrast)
     depth = average_blocks(np.abs(curvature), COARSE_PIXELS_PER_MM)
