@@ -13,6 +13,9 @@ MM2_PER_CM2 = 100
 EPSILON = 1e-6
 """Keeps a quotient finite."""
 LAPLACIAN_KERNEL = np.array([(1, 0, 1), (0, -4, 0), (1, 0, 1)], np.float32) / 4
+AXIAL_SADDLE_KERNEL = np.array([(0, -1, 0), (1, 0, 1), (0, -1, 0)], np.float32) / 2
+DIAGONAL_SADDLE_KERNEL = np.array([(1, 0, -1), (0, 0, 0), (-1, 0, 1)], np.float32) / 4
+"""In Sobel's second derivatives, they are (xx + yy) / 2, (xx - yy) / 2 and xy."""
 RING_DIRECTIONS = np.exp(1j * np.pi * np.arange(8) / 8)[:, np.newaxis]
 
 
@@ -95,15 +98,14 @@ def compute_curvatures(image: FloatArray) -> tuple[FloatArray, FloatArray]:
 
     The first minus the second is positive only in a dark pit, and not on a line or an edge.
     """
-    xx = cv2.Sobel(image, -1, 2, 0, scale=1 / 8)
-    yy = cv2.Sobel(image, -1, 0, 2, scale=1 / 8)
-    xy = cv2.Sobel(image, -1, 1, 1, scale=1 / 4)
+    axial = cv2.filter2D(image, -1, AXIAL_SADDLE_KERNEL)
+    diagonal = cv2.filter2D(image, -1, DIAGONAL_SADDLE_KERNEL)
     # The last bit of `cv2.magnitude` depends on memory alignment, so its peaks are not repeatable.
-    return xx + yy, np.sqrt(np.square(xx - yy) + np.square(xy))
+    return compute_laplacian(image), np.sqrt(np.square(axial) + np.square(diagonal))
 
 
 def compute_laplacian(image: FloatArray) -> FloatArray:
-    """Return `cv2.Laplacian` for `ksize=3`, over 8. This filter takes half the time."""
+    """Return half the Laplacian, in half the time of `cv2.Laplacian`."""
     return cv2.filter2D(image, -1, LAPLACIAN_KERNEL)
 
 
