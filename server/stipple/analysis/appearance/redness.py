@@ -78,9 +78,9 @@ def _fit_light_color(
     skin: Skin, erythema: FloatArray, level: FloatArray, weights: FloatArray
 ) -> FloatArray:
     """Return the part of `erythema` that follows shadow, or a second lamp on one side."""
-    rows, columns = np.indices(level.shape, np.float32, sparse=True)
+    rows, columns = (np.arange(length, dtype=np.float32) for length in level.shape)
     down = skin.image.down_direction
-    sideways = columns * down.imag - rows * down.real
+    sideways = columns * down.imag - rows[:, np.newaxis] * down.real
     is_left, is_right = (skin.image.coarse_zone_masks[cheek] for cheek in CHEEKS)
     weights = np.where(is_left | is_right, CHEEK_FIT_WEIGHT * weights, weights)
     root_weights = np.sqrt(weights[::2, ::2])
