@@ -10,7 +10,8 @@ from PIL import ExifTags, Image
 from stipple.photos.arrays import ByteImage
 from stipple.photos.color_profile import ColorConverter, select_srgb_converter
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
-from stipple.photos.limits import DECODE_ERRORS, open_photo
+from stipple.photos.heap import MAX_FREE_HEAP_BYTES, release_free_heap
+from stipple.photos.limits import DECODE_ERRORS, estimate_decoding_bytes, open_photo
 from stipple.photos.pixels import decode_pixels
 
 THUMBNAIL_OVERSAMPLING = 3
@@ -142,15 +143,21 @@ class DecodedPhoto:
 def decode_photo(photo: bytes) -> DecodedPhoto:
     """Decode a JPEG, PNG, WebP or HEIC file, or raise `PhotoRejectedError`."""
     image = open_photo(photo)
+    is_large = estimate_decoding_bytes(image) > MAX_FREE_HEAP_BYTES
     try:
         stored_pixels = decode_pixels(image, photo)
     except DECODE_ERRORS as error:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE) from error
-    return DecodedPhoto(
+    decoded_photo = DecodedPhoto(
         stored_pixels=stored_pixels,
         orientation=_read_orientation(image),
         convert_to_srgb=select_srgb_converter(image),
     )
+    image.close()
+    # Otherwise the decoder's freed buffers stay resident while the photo is measured.
+    if is_large:
+        release_free_heap()
+    return decoded_photo
 
 
 def _read_orientation(image: Image.Image) -> Orientation:

@@ -8,10 +8,8 @@ M_TRIM_THRESHOLD = -1
 M_MMAP_THRESHOLD = -3
 M_ARENA_MAX = -8
 
-MAX_HEAP_BLOCK_BYTES = 48 * 1024 * 1024
-"""Holds the pixels of a 16 MP photo. A larger block gets a mapping of its own."""
-LEGACY_MAX_HEAP_BLOCK_BYTES = 32 * 1024 * 1024
-"""The most that glibc accepts before version 2.35."""
+MAX_HEAP_BLOCK_BYTES = 32 * 1024 * 1024
+"""A larger block gets a mapping of its own. This is glibc's upper limit."""
 MAX_FREE_HEAP_BYTES = 128 * 1024 * 1024
 """Holds the buffers of one 12 MP scan."""
 
@@ -26,8 +24,7 @@ def configure_heap() -> None:
     """
     if GLIBC:
         GLIBC.mallopt(M_ARENA_MAX, 1)
-        if not GLIBC.mallopt(M_MMAP_THRESHOLD, MAX_HEAP_BLOCK_BYTES):
-            GLIBC.mallopt(M_MMAP_THRESHOLD, LEGACY_MAX_HEAP_BLOCK_BYTES)
+        GLIBC.mallopt(M_MMAP_THRESHOLD, MAX_HEAP_BLOCK_BYTES)
         GLIBC.mallopt(M_TRIM_THRESHOLD, MAX_FREE_HEAP_BYTES)
 
 
