@@ -9,8 +9,7 @@ from stipple.accounts.platform_sign_in.identities import list_identities
 from stipple.core.clock import get_current_time
 from stipple.core.database import DatabaseSession
 from stipple.scans.dependencies import InjectedPhotoStore
-from stipple.user_data.deletion import delete_user, delete_user_history
-from stipple.user_data.export import UserDataExport, build_export
+from stipple.user_data.service import UserDataExport, build_export, delete_user, delete_user_history
 
 router = APIRouter(prefix="/account")
 
