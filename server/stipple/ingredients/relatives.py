@@ -19,7 +19,7 @@ from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.sources import find_sources
 
 
-@dataclass(frozen=True, eq=False)
+@dataclass(frozen=True)
 class Relation:
     """`data/relatives.toml` describes the fields."""
 

@@ -164,6 +164,11 @@ def test_other_name_of_shellac_is_a_conflict(name, term):
     assert list_avoided_names(check_text(f"{LIST}, {name}", term)) == [name]
 
 
+def test_relations_from_concurrent_loads_are_interchangeable():
+    # `functools.cache` gives each of two threads that miss at once its own result.
+    assert set(load_relations.__wrapped__()) == set(load_relations())
+
+
 def test_every_related_family_exists():
     family_ids = {relation.family for relation in load_relations() if relation.family}
 
