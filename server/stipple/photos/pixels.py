@@ -1,7 +1,6 @@
 """Decodes the pixels of each supported format to RGB, within the memory limit."""
 
-import re
-from contextlib import suppress
+from contextlib import closing, suppress
 
 import cv2
 import numpy as np
@@ -10,19 +9,13 @@ from PIL import Image
 from PIL.JpegImagePlugin import JpegImageFile
 
 from stipple.photos.arrays import ByteImage
+from stipple.photos.jpeg import extract_intact_jpeg, repair_scan_header
 from stipple.photos.limits import is_plain_webp, open_photo
 
 MAX_FULL_SCALE_PIXEL_COUNT = 33_000_000
 """The largest selfie cameras have 32 MP. Larger sensors resolve no more skin than at half scale."""
 BAND_HEIGHT = 256
 """Rows. A band of a 12 MP photo takes 4 MB."""
-
-JPEG_END_MARKER = b"\xff\xd9"
-# After the first scan header, only tables, scan headers and restart markers belong to the image.
-JPEG_FOREIGN_MARKER = re.compile(rb"\xff[^\x00\xc4\xd0-\xd7\xda\xdb\xdd\xff]")
-JPEG_PADDING = bytes(range(255)) * 4
-JPEG_SEQUENTIAL_SCAN_PARAMETERS = bytes([0, 63, 0])
-"""All 64 coefficients at full precision (ITU-T T.81, table B.3)."""
 
 
 def decode_pixels(image: Image.Image, photo: bytes) -> ByteImage:
@@ -57,46 +50,19 @@ def _decode_webp(photo: bytes, *, is_halved: bool) -> ByteImage:
 def _decode_jpeg(image: JpegImageFile, photo: bytes) -> ByteImage:
     """`simplejpeg` decodes straight into an array. Pillow decodes the files that it cannot."""
     scan_offset = image.fp.tell() if image.fp else 0
+    is_progressive = "progressive" in image.info
+    data = photo if is_progressive else repair_scan_header(photo, scan_offset)
+    width, height = _get_decoded_size(image)
     if image.mode == "RGB":
-        width, height = _get_decoded_size(image)
-        is_progressive = image.info.get("progressive")
-        data = photo if is_progressive else _repair_scan_header(photo, scan_offset)
         with suppress(ValueError):
             # Without `strict`, a damaged file yields uninitialized memory instead of an error.
             rgb = simplejpeg.decode_jpeg(data, min_height=height, min_width=width, strict=True)
             return np.asarray(rgb)
-    return _convert_in_bands(_load_jpeg(image, photo, scan_offset))
-
-
-def _repair_scan_header(photo: bytes, scan_offset: int) -> bytes:
-    """Samsung phones leave the last three bytes at zero, which only a lenient decoder ignores."""
-    if not photo.endswith(bytes(3), 0, scan_offset):
-        return photo
-    return photo[: scan_offset - 3] + JPEG_SEQUENTIAL_SCAN_PARAMETERS + photo[scan_offset:]
-
-
-def _load_jpeg(image: JpegImageFile, photo: bytes, scan_offset: int) -> Image.Image:
-    """Some phones omit the end marker, and append a motion photo directly to the pixel data."""
-    try:
-        return _load_scaled_jpeg(image)
-    except OSError:
-        image.close()
-    marker = JPEG_FOREIGN_MARKER.search(photo, scan_offset)
-    data = photo[: marker.start()] if marker else photo
-    # Padding changes the pixels only if the decoder still expects data.
-    padded_histogram = _load_scaled_jpeg(
-        open_photo(data + JPEG_PADDING + JPEG_END_MARKER)
-    ).histogram()
-    repaired_image = _load_scaled_jpeg(open_photo(data + JPEG_END_MARKER))
-    if repaired_image.histogram() != padded_histogram:
-        raise OSError("The JPEG data is truncated.")
-    return repaired_image
-
-
-def _load_scaled_jpeg(image: Image.Image) -> Image.Image:
-    image.draft(None, _get_decoded_size(image))
-    image.load()
-    return image
+    # Pillow ignores libjpeg's warnings, and fills in the pixels of a damaged file.
+    data = extract_intact_jpeg(data, scan_offset, is_progressive=is_progressive)
+    with closing(open_photo(data)) as intact_image:
+        intact_image.draft(None, (width, height))
+        return _convert_in_bands(intact_image)
 
 
 def _convert_in_bands(image: Image.Image) -> ByteImage:

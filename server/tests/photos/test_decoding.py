@@ -165,6 +165,47 @@ def test_refuses_a_jpeg_that_lacks_its_last_blocks(is_progressive):
         decode_photo(photo[:-50])
 
 
+@pytest.mark.parametrize(
+    "replacement",
+    [b"", bytes(300), NOISE_PIXELS.tobytes()[:300], bytes(range(255)) * 4],
+    ids=["deleted", "zeroed", "random", "lengthened"],
+)
+@pytest.mark.parametrize(
+    ("mode", "save_options"),
+    [
+        ("RGB", {}),
+        ("RGB", {"progressive": True}),
+        ("RGB", {"restart_marker_rows": 1}),
+        ("CMYK", {}),
+    ],
+)
+def test_refuses_a_jpeg_with_damaged_scan_data(replacement, mode, save_options):
+    photo = encode_image(Image.fromarray(NOISE_PIXELS).convert(mode), "JPEG", **save_options)
+    offset = len(photo) // 2
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.UNREADABLE_FILE):
+        decode_photo(photo[:offset] + replacement + photo[offset + 300 :])
+
+
+@pytest.mark.parametrize(
+    ("original", "replacement"),
+    [
+        pytest.param(b"\xff\xd9", bytes(4096) + b"\xff\xd9", id="zero padding"),
+        pytest.param(b"\xff\xd9", b"\x55" * 15 + b"\xff\xd9", id="alignment bytes"),
+        pytest.param(b"\xff\xd9", b"\xff\xd9ftypmp42\xff\xcd\xff\xd9SEFT", id="trailing data"),
+        pytest.param(b"\xff\xdb", b"\0\0\0\xff\xdb", id="bytes between header segments"),
+        pytest.param(b"JFIF\0\1", b"JFIF\0\2", id="unknown JFIF version"),
+    ],
+)
+@pytest.mark.parametrize("is_progressive", [False, True])
+def test_decodes_a_jpeg_with_a_harmless_fault(original, replacement, is_progressive):
+    photo = encode_image(NOISE_PIXELS, "JPEG", progressive=is_progressive)
+    faulty_photo = photo.replace(original, replacement, 1)
+
+    assert faulty_photo != photo
+    assert np.array_equal(decode_pixels(faulty_photo), decode_pixels(photo))
+
+
 def encode_nclx_photo(color, primaries, transfer_function=13):
     return encode_image(
         Image.new("RGB", (64, 64), color),
