@@ -1,12 +1,12 @@
 """Finds single pores, and tests whether they stand out from noise."""
 
 import math
-from collections.abc import Iterable
+from collections.abc import Collection
 from typing import NamedTuple
 
 import numpy as np
 
-from stipple.analysis.imaging import find_peaks, sample_map
+from stipple.analysis.imaging import compute_ramp, find_peaks, sample_map
 from stipple.analysis.measurement import Marks
 from stipple.analysis.pores.relief import Relief
 from stipple.photos.arrays import FloatArray, IntArray
@@ -15,8 +15,8 @@ MIN_SPACING_PX = 2
 """Closer peaks belong to one pore."""
 MIN_SALIENCE = 3.0
 """A peak's curvature over the local texture: 2.4 sigmas of pure noise."""
-MIN_TESTED_SALIENCE = 3.5
-"""Tuned for the power of `compute_significance` on real selfies."""
+SALIENCE_RANGE = (1.5, 5.0)
+"""Tuned on composited pores. A peak's reliability rises from 0 to 1 over this range."""
 MIN_TEXTURE = 0.0004
 """The curvature of a fraction of an 8-bit level."""
 LISTED_RADIUS_MM = 0.25
@@ -41,17 +41,16 @@ class Pores(NamedTuple):
         return max(len(self.centers) - len(self.speck_saliences), 0)
 
 
-def compute_significance(zone_pores: Iterable[Pores]) -> float:
-    """Return the excess of dark over bright peaks, in standard deviations of pure noise."""
-    counts = [
-        [
-            np.count_nonzero(values >= MIN_TESTED_SALIENCE)
-            for values in (pores.saliences, pores.speck_saliences)
-        ]
-        for pores in zone_pores
-    ]
-    pit_count, speck_count = np.sum(counts, axis=0)
-    return float(pit_count - speck_count) / math.sqrt(pit_count + speck_count + 1)
+def compute_reliability(saliences: FloatArray) -> FloatArray:
+    """Return each peak's weight, which is low where noise could have made the peak."""
+    return compute_ramp(saliences, *SALIENCE_RANGE) ** 3
+
+
+def compute_significance(zone_pores: Collection[Pores]) -> float:
+    """Return the weighted excess of dark over bright peaks, in standard deviations of noise."""
+    pits = compute_reliability(np.concatenate([pores.saliences for pores in zone_pores]))
+    specks = compute_reliability(np.concatenate([pores.speck_saliences for pores in zone_pores]))
+    return float(pits.sum() - specks.sum()) / math.sqrt(pits @ pits + specks @ specks + 1)
 
 
 def detect_pores(relief: Relief) -> Pores:

@@ -12,7 +12,7 @@ from numpy.lib.stride_tricks import sliding_window_view
 
 from stipple.analysis.face_image import PIXELS_PER_MM, FaceImage
 from stipple.analysis.imaging import EPSILON, sample_map
-from stipple.analysis.pores.detection import Pores
+from stipple.analysis.pores.detection import Pores, compute_reliability
 from stipple.analysis.pores.relief import PIXELS_PER_MM as RELIEF_PIXELS_PER_MM
 from stipple.analysis.pores.relief import Relief
 from stipple.analysis.skin import Skin
@@ -29,10 +29,8 @@ PORE_SIGMA_MM = 0.14
 TAPER_SIGMA_MM = 0.125
 WALL_SIGMA_MM = 0.3
 """The Gaussian window of each moment, tuned on composited pores."""
-SALIENCE_RANGE = (1.5, 5.0)
-"""A pore's weight rises from 0 to 1 over this range."""
 LINE_ELONGATION_RANGE = (0.5, 0.8)
-"""The weight falls again over this range, where a pore turns into a hair or a wrinkle."""
+"""A pore's weight falls over this range, where it turns into a hair or a wrinkle."""
 
 
 class PoreMoments(NamedTuple):
@@ -65,7 +63,7 @@ def measure_moments(skin: Skin, relief: Relief, pores: Pores) -> PoreMoments | N
 
     moments = _compute_moments(skin, relief, _locate_in_patch(relief, centers[faces_camera]))
     depths, wall_shadings, elongations, tapers = moments[0].real, *moments[1:]
-    reliability = np.interp(saliences, SALIENCE_RANGE, (0, 1)) ** 3
+    reliability = compute_reliability(saliences)
     reliability *= np.interp(np.abs(elongations / depths), LINE_ELONGATION_RANGE, (1, 0.01))
     # A deep mark, such as a blackhead or a hair, counts no more than the median pore.
     weights = reliability / np.maximum(depths, np.median(np.abs(depths)))

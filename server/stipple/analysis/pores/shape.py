@@ -43,6 +43,8 @@ TAPER_RESOLUTION_EXPONENT = 1.5
 """Tuned on rendered pores, whose moments fall with the resolution."""
 LIGHT_ERROR = 0.025
 """The standard deviation of elongation between selfies that the pores' own scatter leaves open."""
+TEXTURE_ERROR = 0.08
+"""Tuned. The same at a significance of 1, where most peaks are lines or noise, and not pores."""
 MAX_CHEEK_DISAGREEMENT = 2
 """In standard errors. Cheeks that agree this well are two readings of one shape."""
 
@@ -71,7 +73,8 @@ def _measure_shape(
     if zone is Zone.CHIN and skin.has_beard:
         return NoShapeReason.INCONCLUSIVE
     tested_zones = pores.keys() & CHEEKS if zone in CHEEKS else {zone}
-    if compute_significance(pores[zone] for zone in tested_zones) < MIN_ZONE_SIGNIFICANCE:
+    significance = compute_significance([pores[zone] for zone in tested_zones])
+    if significance < MIN_ZONE_SIGNIFICANCE:
         return NoShapeReason.TOO_FEW_PORES
     moments = measure_moments(skin, relief, pores[zone])
     if moments is None:
@@ -82,7 +85,9 @@ def _measure_shape(
     axis = skin.image.down_direction * cmath.rect(1, math.radians(AXIS_DEGREES.get(zone, 0)))
     # A reduced patch is sharper for its resolution than a photo that was taken at it.
     pixels_per_mm = math.sqrt(relief.patch.pixels_per_mm * skin.image.photo_pixels_per_mm)
-    return _project_moments(moments, axis, min(pixels_per_mm, REFERENCE_PIXELS_PER_MM))
+    evidence = _project_moments(moments, axis, min(pixels_per_mm, REFERENCE_PIXELS_PER_MM))
+    texture_error = TEXTURE_ERROR / max(significance, 1)
+    return replace(evidence, standard_error=math.hypot(evidence.standard_error, texture_error))
 
 
 def _correct_moments(moments: PoreMoments, streaks: complex) -> PoreMoments:

@@ -3,6 +3,7 @@ import pytest
 from scipy.spatial.distance import cdist
 
 from dev.faces import Camera, Pores, Scene, ZoneSkin, encode_jpeg, render_face
+from stipple.analysis.pores import detection
 from stipple.domain.skin import Metric, Zone
 from tests.analysis.photos import analyze_scene
 
@@ -27,3 +28,20 @@ def test_sensor_noise_is_not_counted_as_pores():
     skin, camera = ZoneSkin(Pores(count_per_cm2=0)), Camera(pixels_per_mm=7, noise_sigma=3.5)
 
     assert analyze_scene(skin=skin, camera=camera)[Zone.FOREHEAD].pores_per_cm2 < 2
+
+
+def create_peaks(saliences, speck_saliences):
+    return detection.Pores(
+        np.zeros((len(saliences), 2), int),
+        np.array(saliences),
+        np.zeros((len(speck_saliences), 2), int),
+        np.array(speck_saliences),
+    )
+
+
+def test_deep_pits_are_significant_among_as_many_faint_specks():
+    assert detection.compute_significance([create_peaks([5.0] * 30, [3.5] * 30)]) > 3
+
+
+def test_equally_strong_pits_and_specks_are_not_significant():
+    assert detection.compute_significance([create_peaks([5.0] * 30, [5.0] * 30)]) == 0

@@ -5,6 +5,7 @@ from dev.faces import Camera, Pores, Pose, SkinTone, ZoneSkin
 from dev.faces.marks import MarkStyle
 from stipple.analysis.zones import CORE_INDICES
 from stipple.domain.measurements import NoShapeReason
+from stipple.domain.pore_shape import is_shape_clear
 from stipple.domain.skin import PoreShape, Zone
 from tests.analysis.photos import analyze_scene, render_closeup
 
@@ -47,6 +48,14 @@ def test_a_noisy_photo_does_not_show_that_pores_are_fine():
     camera = Camera(pixels_per_mm=7, noise_sigma=3.5)
 
     assert NoShapeReason.FINE_PORES not in classify_scene(skin=PORELESS_SKIN, camera=camera)
+
+
+def test_pores_that_barely_exceed_the_noise_give_no_clear_reading():
+    skin, camera = ZoneSkin(Pores(contrast=0.03)), Camera(pixels_per_mm=8, noise_sigma=2.5)
+
+    zones = analyze_scene(skin=skin, camera=camera).values()
+
+    assert not any(is_shape_clear(zone.shape_evidence) for zone in zones)
 
 
 def test_stubble_on_the_chin_is_not_elongated_pores():
