@@ -8,7 +8,7 @@ from stipple.analysis.face_measurement import FaceMeasurement, measure_face
 from stipple.analysis.face_model import load_face_model
 from stipple.analysis.findings import locate_findings
 from stipple.analysis.gate import PhotoQuality, accept_subject
-from stipple.analysis.grid import sample_cells
+from stipple.analysis.grid import build_grid, sample_cells
 from stipple.analysis.scoring import load_scales
 from stipple.analysis.subject import Subject, find_subject
 from stipple.analysis.types import ScanAnalysis
@@ -29,6 +29,7 @@ class PhotoAnalyzer:
         model = load_face_model(model_path)
         self.mesh = model.mesh
         self._locator = FaceLocator(model)
+        self._grids = {zone: build_grid(zone) for zone in Zone}
 
     def analyze_photo(self, photo: bytes, *, is_mirrored: bool = False) -> ScanAnalysis:
         subject = self.find_subject(photo, is_mirrored=is_mirrored)
@@ -42,8 +43,8 @@ class PhotoAnalyzer:
         def report_zone(zone: Zone) -> ZoneMeasurement:
             if zone in skin.hidden_reasons:
                 return ZoneMeasurement(zone, hidden_reason=skin.hidden_reasons[zone])
-            grid = sample_cells(zone, skin.image, local_scores)
-            return replace(_score_zone(zone, face, quality), grid=grid)
+            cells = sample_cells(zone, self._grids[zone], skin.image, local_scores)
+            return replace(_score_zone(zone, face, quality), grid=cells)
 
         return ScanAnalysis(
             analyzer_version=ANALYZER_VERSION,

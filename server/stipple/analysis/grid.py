@@ -1,6 +1,5 @@
 """The hexagonal grid whose cells become the dots of the zone map."""
 
-import functools
 import math
 from collections.abc import Mapping
 from typing import NamedTuple
@@ -29,10 +28,10 @@ class ZoneGrid(NamedTuple):
 
 
 def sample_cells(
-    zone: Zone, image: FaceImage, local_scores: Mapping[Metric, FloatArray]
+    zone: Zone, grid: ZoneGrid, image: FaceImage, local_scores: Mapping[Metric, FloatArray]
 ) -> tuple[GridCell, ...]:
     """Read each cell from maps at 1 px/mm. A cell under cover is left out."""
-    map_points, outline_weights = build_grid(zone)
+    map_points, outline_weights = grid
     centers = outline_weights @ image.get_zone_outline(zone) / PIXELS_PER_MM
     indices = compute_flat_indices(centers, image.coarse_zone_masks[zone].shape)
     cell_scores = np.column_stack([local_scores[metric].take(indices) for metric in Metric])
@@ -43,7 +42,6 @@ def sample_cells(
     return tuple(GridCell(*row) for row in rows.tolist())
 
 
-@functools.cache
 def build_grid(zone: Zone) -> ZoneGrid:
     outline = np.array(list(ZONE_OUTLINES[zone].values()), np.float32)
     row_pitch = CELL_PITCH_MM * math.sqrt(3) / 2

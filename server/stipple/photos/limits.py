@@ -8,6 +8,8 @@ from pillow_heif import register_heif_opener
 
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
 
+# Otherwise the first photo waits for Pillow to import its format plugins.
+Image.init()
 register_heif_opener()
 
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")

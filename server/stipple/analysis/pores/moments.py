@@ -11,7 +11,7 @@ import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 
 from stipple.analysis.face_image import PIXELS_PER_MM, FaceImage
-from stipple.analysis.imaging import EPSILON, sample_map
+from stipple.analysis.imaging import EPSILON, compute_median, sample_map
 from stipple.analysis.pores.detection import Pores, compute_reliability
 from stipple.analysis.pores.relief import PIXELS_PER_MM as RELIEF_PIXELS_PER_MM
 from stipple.analysis.pores.relief import Relief
@@ -66,7 +66,7 @@ def measure_moments(skin: Skin, relief: Relief, pores: Pores) -> PoreMoments | N
     reliability = compute_reliability(saliences)
     reliability *= np.interp(np.abs(elongations / depths), LINE_ELONGATION_RANGE, (1, 0.01))
     # A deep mark, such as a blackhead or a hair, counts no more than the median pore.
-    weights = reliability / np.maximum(depths, np.median(np.abs(depths)))
+    weights = reliability / np.maximum(depths, compute_median(np.abs(depths)))
     weights /= weights @ np.abs(depths)
     elongation = weights @ elongations
     residuals = weights * (elongations - elongation * depths)

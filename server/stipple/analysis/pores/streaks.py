@@ -9,7 +9,7 @@ from collections.abc import Mapping
 import cv2
 import numpy as np
 
-from stipple.analysis.imaging import EPSILON, dilate_mask
+from stipple.analysis.imaging import EPSILON, compute_median, dilate_mask
 from stipple.analysis.pores.detection import Pores
 from stipple.analysis.pores.relief import PIXELS_PER_MM, Relief
 from stipple.domain.skin import Zone
@@ -21,7 +21,7 @@ PORE_EXCLUSION_RADIUS_MM = 0.7
 def measure_face_streaks(reliefs: Mapping[Zone, Relief], pores: Mapping[Zone, Pores]) -> complex:
     """Return the zones' median. Motion streaks every zone, and a wrinkle or a hair only one."""
     streaks = [_measure_zone_streaks(reliefs[zone], pores[zone]) for zone in reliefs]
-    return complex(np.median(np.real(streaks)), np.median(np.imag(streaks)))
+    return complex(compute_median(np.real(streaks)), compute_median(np.imag(streaks)))
 
 
 def _measure_zone_streaks(relief: Relief, pores: Pores) -> complex:
