@@ -16,7 +16,6 @@ from stipple.ingredients.normalization import (
     match_longest_phrases,
     normalize_name,
 )
-from stipple.ingredients.pattern_set import PatternSet
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.reference_table import Role, get_reference_ingredient
 from stipple.ingredients.sources import find_sources
@@ -95,8 +94,9 @@ def find_text_family_ids(normalized_text: str) -> frozenset[str]:
     keys = (*member_names, *find_sources(normalized_text), *(reference.roles if reference else ()))
     direct_ids = {family_id for key in keys for family_id in _index_family_ids().get(key, ())}
     direct_ids.update(_index_file_members().get(normalized_text.replace(" ", ""), ()))
-    for pattern in _compile_patterns().find_patterns(normalized_text):
-        direct_ids.update(_index_patterns()[pattern])
+    direct_ids.update(
+        family_id for pattern, family_id in _list_patterns() if pattern.search(normalized_text)
+    )
     return add_parent_ids(frozenset(direct_ids))
 
 
@@ -142,17 +142,9 @@ def _index_file_members() -> dict[str, list[str]]:
 
 
 @cache
-def _index_patterns() -> dict[re.Pattern[str], list[str]]:
-    family_ids_by_pattern: dict[re.Pattern[str], list[str]] = {}
-    for family in load_families().values():
-        for pattern in family.patterns:
-            family_ids_by_pattern.setdefault(pattern, []).append(family.id)
-    return family_ids_by_pattern
-
-
-@cache
-def _compile_patterns() -> PatternSet:
-    return PatternSet(_index_patterns())
+def _list_patterns() -> tuple[tuple[re.Pattern[str], str], ...]:
+    families = load_families().values()
+    return tuple((pattern, family.id) for family in families for pattern in family.patterns)
 
 
 @cache

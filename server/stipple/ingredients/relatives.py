@@ -14,7 +14,6 @@ from stipple.ingredients.claims import remove_claims
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.families import find_family_ids
 from stipple.ingredients.normalization import normalize_name
-from stipple.ingredients.pattern_set import PatternSet
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.sources import find_sources
 
@@ -86,19 +85,12 @@ def _index_relations() -> dict[str, list[Relation]]:
     return relations_by_label
 
 
-@cache
-def _compile_patterns() -> PatternSet:
-    return PatternSet(relation.pattern for relation in load_relations())
-
-
 @lru_cache(maxsize=8192)
 def _find_name_relations(printed_name: str) -> list[Relation]:
     text = "\n".join(normalize_name(entry.inci_name) for entry in resolve_names(printed_name))
-    if not (patterns := _compile_patterns().find_patterns(text)):
-        return []
     return [
         relation
         for relation in load_relations()
-        if relation.pattern in patterns
+        if relation.pattern.search(text)
         and not (relation.is_origin and find_sources(normalize_name(printed_name)))
     ]
