@@ -44,7 +44,7 @@ _OPENING = re.compile(
         | exempte?\ de | ne\ contient\ pas\ de | no\ contiene | n[aã]o\ cont[eé]m
         | non\ contiene | li[bv]re\ de | priv[oa]\ di )\b
         (?: [\w ]{{0,40}}? (?:,\ )? \b(?:including|such\ as|(?:these|following)\ \w+) )?
-    ) (?P<colon>\ ?:)?
+    ) (?P<colon>\ ?:|(?<=\bit)\?|(?<=side)\?)?
     | (?: \b{_NEGATION} | (?<![\d.,<])0\ ?% )
     (?: (?P<bare_colon>\ ?:)(?!\ ?\d) | (?=\ [^\W\d]) ) )""",
     re.IGNORECASE | re.VERBOSE,
@@ -65,11 +65,13 @@ _ADDITIVE_CONJUNCTION = re.compile(r" (?:and|&|et|und|y|e) ", re.IGNORECASE)
 # "Not fragrance-free", "We cannot guarantee that it is free from nuts", "Fragrance-free: no"
 _DENIED_CLAIM = re.compile(
     rf"""(?=[nu]|\b\w)
-    ( (?:\bnot|n't|\bnicht|\bno\ longer)\ (?:(?:an?|\w+ly|100%|certified|considered)\ )?
+    ( (?: n't | \b(?:not|nicht|no\ longer|almost|nearly|virtually|mostly) )
+        \ (?:(?:an?|\w+ly|100%|certified|considered)\ )?
         (?: (?-x:{_SUBSTANCE})[ -]?fre[ei]\b | fre[ei]\ (?:from|of|von)\b )
     | (?:not|n't|unable\ to)\ (?:be\ )?(?:guarantee|confirm|certify|promise)[^.!\n]*
     | \b(?:go|complete|live)\ without\b[^.!\n]*
-    | \b\w+[ -]free\ ?[:?]\s?no(?=\.|$) )""",
+    | \bno\ \w+[ -]free\b
+    | \b(?:\w+[ -]free|unscented) [\s.:?•-]{{1,3}} (?:no|false)(?=\.(?!\ ?\d)|$|\ •) )""",
     re.IGNORECASE | re.VERBOSE | re.MULTILINE,
 )
 # "Paraben, sulfate and fragrance free", as a sentence of its own.
@@ -77,6 +79,8 @@ _TRAILING_CLAIM = re.compile(
     r"(?:^|(?<=\. ))(?<!,\n)(?:\w+-?, ){0,4}\w+-?,? (?:and|&) \w+[ -]free(?=(?: formula)?(?:\.|$))",
     re.IGNORECASE | re.MULTILINE,
 )
+# A row of a shop's attribute table
+_ATTRIBUTE_CLAIM = re.compile(r"^\w+ ?: ?(?:none|unscented)$", re.IGNORECASE | re.MULTILINE)
 
 
 def remove_single_claims(text: str) -> str:
@@ -94,6 +98,7 @@ def remove_claims(text: str) -> str:
 
 def _remove_asserted_claims(text: str) -> str:
     text = _TRAILING_CLAIM.sub(lambda claim: claim[0] if _has_staple(claim[0]) else "", text)
+    text = _ATTRIBUTE_CLAIM.sub("", text)
     kept_parts = []
     start = 0
     while opening := _OPENING.search(text, start):

@@ -29,7 +29,7 @@ _TEXT_REPLACEMENTS = [
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in (
         # HTML tags
-        (r"<(?:br|/?p|/?li|/?div)\b[^<>]{0,200}>", "\n"),
+        (r"</?(?:br|p|li|div|table|tbody|t[dhr]|h[1-6])\b[^<>]{0,200}>", "\n"),
         (r"</?(?:a|b|i|u|ul|ol|em|strong|span)\b[^<>]{0,200}>", ""),
         # Markdown emphasis around a heading
         (r"\*\*([\w ]{4,30})(?::\*\*|\*\*:)", r"\1:"),
@@ -55,7 +55,10 @@ _TEXT_REPLACEMENTS = [
         # A colon before vitamins' letters: "Vitamins: A, C"
         (r"(\bvitamins?): (?=[A-EK]\d?\b)", r"\1 "),
         # Drug Facts leaders: "Zinc Oxide 20% ..... Sunscreen"
-        (r"(?:\.{3,}|(?<=%)) ?(?:sunscreen|acne (?:treatment|medication)|skin protectant)", ", "),
+        (
+            r"(?:\.{3,}|(?<=[%)*])) ?(?:sunscreen|acne (?:treatment|medication)|skin protectant)",
+            ", ",
+        ),
         (r"\.{5,}", ", "),
     )
 ]

@@ -66,6 +66,7 @@ class _Run:
     ingredients: list[ParsedIngredient] = field(default_factory=list)
     following_text: str = ""
     has_ellipsis: bool = False
+    starts_in_sentence: bool = False
 
 
 def read_ingredient_text(text: str) -> ListReading:
@@ -121,7 +122,8 @@ def _split_runs(parsed: ParsedSection) -> list[_Run]:
         skipped_text = parsed.section.text[previous_end:start]
         if has_words(skipped_text):
             runs[-1].following_text = skipped_text
-            runs.append(_Run(parsed.section))
+            starts_in_sentence = skipped_text.rstrip(" ")[-1].isalpha()
+            runs.append(_Run(parsed.section, starts_in_sentence=starts_in_sentence))
         elif _ELLIPSIS.match(skipped_text.lstrip(")%*")):
             runs[-1].has_ellipsis = True
         runs[-1].ingredients.append(ingredient)
@@ -173,7 +175,7 @@ def _is_formula(run: _Run, is_only_run: bool, has_other_text: bool) -> bool:
     if len(run.ingredients) >= MIN_SELF_EVIDENT_LENGTH:
         return True
     entries = [resolve_names(item.printed_name)[0] for item in run.ingredients]
-    if any(entry.inci_name == WATER for entry in entries[:-1]):
+    if any(entry.inci_name == WATER for entry in entries[:-1]) and not run.starts_in_sentence:
         return True
     is_titled = run.section.kind is SectionKind.MAIN and is_only_run
     stands_alone = not has_other_text or (

@@ -20,9 +20,9 @@ class Section:
     """True after a heading such as "Key ingredients"."""
 
 
-_TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list)? | inhaltsstoffe | bestandteile
-    | zutaten | inci | composi(?:tion|ci[oó]n|zione|[cç][aã]o) | sk[lł]ad(?:niki)? | slo[zž]en[ií]
-    | sastojci | ainesosat | i[cç]indekiler | состав | 전성분 | 全?成分 )"""
+_TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list|\ overview)? | inhaltsstoffe
+    | bestandteile | zutaten | inci | composi(?:tion|ci[oó]n|zione|[cç][aã]o) | sk[lł]ad(?:niki)?
+    | slo[zž]en[ií] | sastojci | ainesosat | i[cç]indekiler | состав | 전성분 | 全?成分 )"""
 
 _HEADING = re.compile(
     rf"""
@@ -31,7 +31,11 @@ _HEADING = re.compile(
         \b(?:organic|natural)\s{_TITLE}\ ?:
         | (?P<highlights>
             \b(?:key|hero|star|main|featured|highlighted)\s(?:actives?\s?)?{_TITLE}?
-            | \b(?:top|special|signature|notable|power|core|principa\w+|wichtigste)\ {_TITLE}
+            | \b(?: special | signature | notable | power | core | principa\w+ | wichtigste
+                | (?:top|first)(?:\ \d+|\ few|\ three|\ five|\ ten)? | selected
+                | (?:some|a\ few)(?:\ of\ (?:the|its|our))? | algun[oa]?s | alcuni | quelques
+              )\ {_TITLE}
+            | \bhaupt(?:{_TITLE}|wirkstoffe) | \b{_TITLE}\ \((?:partial|selection|excerpt|auszug)\)
             | \b{_TITLE}\s(?:cl[eé]s?|phares?|claves?|chiave|principa\w+|destacados|includes?)
         ) \ ?(?::|$)
     )
@@ -39,7 +43,8 @@ _HEADING = re.compile(
         (?P<continued> \b(?:inactive|other|non-?\ ?medicinal)\s{_TITLE}\b\ ?:?
             | \b(?:inactives?|excipiente?s|{_TITLE}\ (?:ina[ct]+i[fv]\w*|non\ m[eé]dicinaux))\ ?: )
         | (?<!these\ )(?<!following\ )\b{_TITLE} (?:\ ?/\ ?\w+){{0,8}} (?:\ ?\(\w+\))? \s?:
-        | ^(?:full\ )?{_TITLE} (?:\ ?/\ ?{_TITLE}){{0,8}} \b
+        | ^(?: (?:view|see|show)\ (?:the\ )? (?=.*\n.*,.*,) )?  # A link that has been opened
+          (?:(?:full|complete)\ )? (?:list\ of\ )? {_TITLE} (?:\ ?/\ ?{_TITLE}){{0,8}} \b
           (?!\ (?:from|of|are|issus?|d[e'u]|a[ct]+i[fv]\w*)\b)
     )
     | (?P<active> \b(?:active|medicinal)\s{_TITLE}\b(?:\(s\))?(?:\ purpose)?\ ?:?

@@ -17,6 +17,7 @@ _SEPARATOR = re.compile(
     (?P<keep>
         (?<!\d)\d\ ?,\ ?\d(?=\ ?-?\ ?[a-z]*di)  # 1,2-Hexanediol
         | (?<!\d)\d,\d,\d(?=-[a-z]*tri)         # 1,2,6-Hexanetriol
+        | (?<![\w-])(?<!\w\ )\d,\d(?=-[a-z])    # 2,6-Xylenol
         | \bn,n\b                               # N,N-Bis
         | \d,\d+\ ?(?:%|pp[mb])                 # 2,5%
         | \bf?d\ ?&\ ?c\b                       # FD & C

@@ -1,4 +1,4 @@
-"""Detects the signs that an ingredient list stops before its end."""
+"""Detects the signs that an ingredient list lacks its start or its end."""
 
 import re
 
@@ -9,28 +9,34 @@ from stipple.ingredients.sources import find_sources
 
 # A link such as "Show more" counts on the next line too, unless it goes on: "View all reviews".
 _CONTINUATION = re.compile(
-    r"""[\s,(]* (?: \.{3} | etc\b | (?:and|&|\+)\ ?(?:\d+\ )?(?:more|others?)\b )
+    r"""[\s,(]* (?: \.{2} | etc\b | more\W*$
+        | (?:and|&|\+)\ ?(?:\d+\ )?(?:more|others?)\b )
     | [\ ,(]* (?: (?:read|show|see|view)\ (?:more|all|full) | (?:lire|voir|mehr|ver|leggi)\b )
-    | \s* (?: (?:read|show|see|view)\ (?:more|all) | (?:voir|lire)\ (?:plus|la\ suite)
+    | \s* (?: (?:read|show|see|view)\ (?:more|all|(?:the\ )?(?:full|complete))
+        (?:\ ingredients?)? (?:\ list)? | (?:voir|lire)\ (?:plus|la\ suite)
         | mehr\ anzeigen | (?:ver|leer|ler)\ m[aá]i?s | leggi\ (?:tutto|di\ più) ) \W*$""",
     re.IGNORECASE | re.VERBOSE | re.MULTILINE,
 )
 _REFERRAL = re.compile(
     r"""\b(?: for\ (?:the\ |a\ )?(?:full|complete)\ (?:ingredient|inci|list\ of\ ingredient)
-    | (?:and|among)\ other\ ingredients(?!\ ?:) | continued\ (?:on|inside|overleaf)
-    | peel\ (?:here|back) )""",
+    | (?:and|among|\d+)\ (?:other|more)\ ingredients(?!\ ?:) | continued\ (?:on|inside|overleaf)
+    | (?:full|complete)\ (?:ingredients?\ )?list\ (?:on|at|see|available)\b
+    | (?:not\ (?:an?|the)\ (?:full|complete|exhaustive)|incomplete|partial)\ (?:ingredient|list)
+    | non\ exhaustive | (?:\bu\.\ ?a\.|more\])\s*$ | peel\ (?:here|back) )""",
     re.IGNORECASE | re.VERBOSE,
 )
-_OPEN_ENDING = re.compile(r"(?:[,/-]|\([^()]{0,30}|\band)$", re.IGNORECASE)
+_OPEN_START = re.compile(r"\s*(?:[,;…]|\.{3})")
+# "(1/2)" numbers the parts of a list that was sent in several messages.
+_OPEN_ENDING = re.compile(r"(?:[,/-]|\([^()]{0,30}|\band|\(1(?:/| of )\d\))$", re.IGNORECASE)
 
 
 def is_truncated(last_name: str, following_text: str, text: str) -> bool:
-    """Return whether the list in `text` goes on after its entry `last_name`.
+    """Return whether the list in `text` lacks its start, or goes on after its entry `last_name`.
 
     `following_text` is the parsed text after that entry. It cannot show an open ending, because a
     removed claim or formula code also leaves a comma.
     """
-    if _CONTINUATION.match(following_text) or _REFERRAL.search(text):
+    if _OPEN_START.match(text) or _CONTINUATION.match(following_text) or _REFERRAL.search(text):
         return True
     last_line = _find_last_line(last_name, text)
     return bool(_OPEN_ENDING.search(last_line)) or (
