@@ -17,11 +17,12 @@ from stipple.ingredients.families import (
     find_text_family_ids,
     get_family,
 )
-from stipple.ingredients.lexicon import load_prose_words, remove_idioms
+from stipple.ingredients.lexicon import is_homonym, load_prose_words, remove_idioms
 from stipple.ingredients.normalization import normalize_name, singularize_name
 from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.reference import find_reference_ingredient, list_equivalent_names
 from stipple.ingredients.reference_table import load_reference
+from stipple.ingredients.respelling import list_respellings
 from stipple.ingredients.sources import find_sources
 from stipple.ingredients.term_spelling import correct_text
 from stipple.ingredients.translation import translate_words
@@ -81,20 +82,24 @@ class _AvoidMatcher:
             terms.update(self._terms_by_family_id.get(family_id, ()))
         for source in contents.sources:
             terms.update(self._terms_by_source.get(source, ()))
-        for words in map(str.split, contents.phrases):
-            if not self._key_prefixes.isdisjoint(words):
-                terms.update(self._find_phrase_terms(words))
+        for phrase in contents.phrases:
+            for key in set(self._find_phrase_keys(phrase.split())):
+                if not is_homonym(key, phrase):
+                    terms.update(self._terms_by_phrase_key[key])
         return sorted(terms, key=self._avoid_terms.index)
 
-    def _find_phrase_terms(self, words: Sequence[str]) -> Iterator[str]:
+    def _find_phrase_keys(self, words: Sequence[str]) -> Iterator[str]:
         """Match whole words only, however they are spaced: "witch hazel" or "witchhazel"."""
+        if self._key_prefixes.isdisjoint(words):
+            return
         for start in range(len(words)):
             key = ""
             for index in range(start, len(words)):
                 key += words[index]
                 if key not in self._key_prefixes:
                     break
-                yield from self._terms_by_phrase_key.get(key, ())
+                if key in self._terms_by_phrase_key:
+                    yield key
 
 
 def find_avoid_matches(
@@ -106,6 +111,18 @@ def find_avoid_matches(
         AvoidMatch(name, term)
         for name in ingredient_names
         for term in matcher.find_terms(_describe_name(name))
+    ]
+
+
+def find_near_matches(
+    ingredient_names: Iterable[str], avoid_terms: Sequence[str]
+) -> list[AvoidMatch]:
+    """Return the matches that each name would have with one typing error corrected."""
+    matcher = _get_matcher(tuple(avoid_terms))
+    return [
+        AvoidMatch(name, term)
+        for name in ingredient_names
+        for term in matcher.find_terms(_describe_respellings(name))
     ]
 
 
@@ -214,6 +231,12 @@ def _describe_name(printed_name: str) -> _Contents:
         term_text = _FINAL_ACID.sub("", name)
     term_contents = _describe_terms([term_text])[0]
     return _merge_contents(contents, term_contents) if term_contents != _NO_CONTENTS else contents
+
+
+@lru_cache(maxsize=8192)
+def _describe_respellings(printed_name: str) -> _Contents:
+    texts = list_respellings(printed_name)
+    return _describe_texts(texts, frozenset().union(*map(find_text_family_ids, texts)))
 
 
 @lru_cache(maxsize=512)

@@ -21,7 +21,7 @@ from stipple.ingredients.brackets import find_bracket_spans, remove_bracketed_te
 from stipple.ingredients.cleaning import normalize_characters, remove_annotations
 from stipple.ingredients.data_files import read_toml_file
 from stipple.ingredients.families import find_text_family_ids
-from stipple.ingredients.lexicon import is_plausible_word, list_words, load_lexicon
+from stipple.ingredients.lexicon import is_plausible_word, list_words, load_lexicon, load_words
 from stipple.ingredients.normalization import singularize_name
 from stipple.ingredients.recognition import is_recognized_name
 from stipple.ingredients.sources import find_sources
@@ -104,7 +104,8 @@ def _resolve_name(name: str, *, allows_correction: bool) -> ResolvedTerm:
     # Only its capitals tell this abbreviation from the plant.
     name = "Triethanolamine" if name.strip() == "TEA" else name
     phrase, pregnancy_rules = _extract_pregnancy(singularize_name(name))
-    literal_rules = _make_literal_rules(_strip_fillers(phrase))
+    # The first word of "Synthetic Wax" is no filler.
+    literal_rules = _make_literal_rules(phrase if find_rules(phrase) else _strip_fillers(phrase))
     status = TermStatus.KNOWN
     rules = _interpret_phrase(phrase) or _interpret_foreign_name(name) or _interpret_inci_name(name)
     if not rules and literal_rules:
@@ -157,11 +158,18 @@ def _interpret_phrase(phrase: str) -> Rules:
     if not other_words or _are_grades(other_words, terms[0]):
         return rules
     fragment = _strip_fillers(phrase)
-    if not is_name_fragment(fragment):
+    if not is_name_fragment(fragment) or _is_unprinted_class(fragment):
         return find_rules(fragment)
     # "Arachis hypogaea" is a genus and its species, and means the plant.
     source_rules = [rule for rule in terms[0][1] if rule.source and len(fragment.split()) == 2]
     return (*source_rules, make_literal_rule(fragment.capitalize()))
+
+
+def _is_unprinted_class(phrase: str) -> bool:
+    """Recognize "proteins" and "seed oils", whose words would miss Keratin and Canola Oil."""
+    first_word, *other_words = phrase.removesuffix(" acid").split()
+    is_class = first_word in load_words("plant_parts", "substance_classes")
+    return is_class and all(map(is_plant_word, other_words))
 
 
 def _are_grades(words: Sequence[str], first_term: tuple[str, Rules]) -> bool:

@@ -163,7 +163,8 @@ def split_terms(phrase: str) -> Iterator[tuple[str, Rules]]:
         ends_name = text in _GENERIC_WORDS and is_chemical_word(previous_word)
         yield text, rules if rules and not ends_name else ()
         if rules:
-            previous_word = ""
+            # The "acid" of "acrylic acid" is no term, although "acrylic" is one.
+            previous_word = text if text.endswith("ic") else ""
             follows_source = any(rule.source or rule.family_id == "coconut" for rule in rules)
             follows_family = any(rule.family_id for rule in rules)
         else:

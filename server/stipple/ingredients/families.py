@@ -120,6 +120,10 @@ def list_cautions(printed_names: Iterable[str]) -> list[str]:
     return sorted(family.caution for family in families if family.caution)
 
 
+def list_file_members(family: Family) -> list[str]:
+    return read_data_file(family.member_file).splitlines() if family.member_file else []
+
+
 @cache
 def _index_family_ids() -> dict[str, list[str]]:
     """Return the family ids for each normalized member name, source and role."""
@@ -136,7 +140,7 @@ def _index_file_members() -> dict[str, list[str]]:
     """Return the family ids for the lookup key of each name in a `member_file`."""
     family_ids_by_key: dict[str, list[str]] = {}
     for family in load_families().values():
-        for name in read_data_file(family.member_file).splitlines() if family.member_file else ():
+        for name in list_file_members(family):
             family_ids_by_key.setdefault(name.replace(" ", ""), []).append(family.id)
     return family_ids_by_key
 

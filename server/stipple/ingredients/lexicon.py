@@ -26,6 +26,7 @@ WordClass = Literal[
     "product_qualifiers",
     "product_types",
     "staples",
+    "substance_classes",
 ]
 
 
@@ -63,6 +64,21 @@ def _compile_idioms() -> re.Pattern[str]:
 def remove_idioms(normalized_text: str) -> str:
     """Remove the phrases in which a substance's name means something else: "pea sized"."""
     return " ".join(_compile_idioms().sub("", normalized_text).split())
+
+
+@cache
+def load_homonyms() -> dict[str, str]:
+    """Return, for a substance's name, the pattern of the longer names that mean something else."""
+    return dict(read_toml_file("word_classes.toml")["homonyms"])
+
+
+def is_homonym(word: str, normalized_text: str) -> bool:
+    """Return whether `normalized_text` has `word` only in another meaning: "glycine soja"."""
+    pattern = load_homonyms().get(word)
+    if pattern is None:
+        return False
+    other_text, match_count = re.subn(pattern, " ", normalized_text)
+    return match_count > 0 and word not in other_text.split()
 
 
 def remove_descriptors(name: str) -> str:

@@ -40,7 +40,8 @@ _SECTION_HEADINGS = {
 _ENTRY = re.compile(r"[^.,;•\n]+")
 # "CI 77491, 77492" prints the prefix once.
 _BARE_COLOR_INDEX = re.compile(r"^(?=\d{5}\b)")
-_ADDITIVE_NUMBER = re.compile(r"^E[ -]?\d{3,4}", re.IGNORECASE)
+# A food additive's number, or a Colour Index number whose prefix lost a letter.
+_SUBSTANCE_NUMBER = re.compile(r"^(?:E[ -]?\d{3,4}|[CI] ?\d{5}$)", re.IGNORECASE)
 
 
 class IngredientListTooLongError(ValueError):
@@ -162,7 +163,7 @@ def _holds_list(parsed: ParsedSection, min_name_count: int) -> bool:
 
 def _may_name_substance(name: str) -> bool:
     has_word = not load_words("descriptors", "conjunctions").issuperset(list_words(name))
-    return has_word or bool(_ADDITIVE_NUMBER.search(name) or find_reference_ingredient(name))
+    return has_word or bool(_SUBSTANCE_NUMBER.search(name) or find_reference_ingredient(name))
 
 
 def _parse_entry(entry: str, kind: SectionKind) -> ParsedIngredient | None:

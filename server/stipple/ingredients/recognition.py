@@ -20,9 +20,10 @@ from stipple.ingredients.lexicon import (
     remove_descriptors,
 )
 from stipple.ingredients.names import split_printed_name
+from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.reference_table import load_reference
-from stipple.ingredients.sources import find_sources, has_derivative_source, index_sources
+from stipple.ingredients.sources import find_sources, has_derivative_source, load_source_words
 from stipple.ingredients.spelling import find_similar_ingredients, resembles_lexicon_word
 from stipple.ingredients.translation import translate_name
 
@@ -34,11 +35,15 @@ MIN_LENGTH_FOR_TWO_ERRORS = 9
 
 # These join an ingredient to its origin: "Fragrance from essential oils".
 _LINKING_WORDS = frozenset(("from", "of", "origin"))
+# Like a plant's part or form, these follow the name of a species.
+_ISOLATES = frozenset(("exosomes", "lysate", "polysaccharide", "vesicles"))
 _GLYCOL_WORDS = frozenset(("butylene", "dipropylene", "hexylene", "pentylene", "propylene"))
 _CHEMICAL_WORD = re.compile(r"[a-z]{4,}(?:yl|ates?|ides?|ium|ol|ic|eth|[aeio]ne|ose|oxy|mido|mer)")
 _LATIN_WORD = re.compile(r"[a-z]{2,}(?:[aeiox]|um|[aeinouy]s|on|[eo]r)")
 _GENUS = re.compile(r"[a-z]{3,}(?:a|um|[aeiu]s|on|er|[ei]x)")
 _SUBSTANCE_WORD = re.compile(r"[a-z]{3,}(?:ol|al|[ai]n|[aeio]ne|[ao]se|ide)s?")
+_EXTRACTION_METHOD = re.compile(r"\b(?:co2|supercritical)\b", re.IGNORECASE)
+_MALFORMED_COLOR_INDEX = re.compile(r"\bci\b(?! [1-7]\d{4}\b)")
 
 
 @lru_cache(maxsize=8192)
@@ -47,6 +52,8 @@ def is_recognized_name(printed_name: str) -> bool:
     entries = resolve_names(printed_name)[: len(names)]
     if any(entry.roles for entry in entries):
         return True
+    if _MALFORMED_COLOR_INDEX.search(normalize_name(printed_name)):
+        return False
     translated_name = translate_name(names[0])
     if translated_name and _is_known_wording(translated_name):
         return True
@@ -58,12 +65,8 @@ def is_recognized_name(printed_name: str) -> bool:
 
 
 def _list_tokens(name: str) -> list[str]:
-    return [word for word in remove_descriptors(name).split() if word not in _LINKING_WORDS]
-
-
-@cache
-def _load_source_words() -> frozenset[str]:
-    return frozenset(" ".join(index_sources()).split())
+    words = remove_descriptors(_EXTRACTION_METHOD.sub("", name)).split()
+    return [word for word in words if word not in _LINKING_WORDS]
 
 
 def is_known_token(token: str) -> bool:
@@ -72,7 +75,7 @@ def is_known_token(token: str) -> bool:
         or (len(token) == 1 and token.isascii())
         or token in load_lexicon()
         or (is_plausible_word(token) and token not in load_prose_words())
-        or token in _load_source_words()
+        or token in load_source_words()
         or _is_generic_word(token)
         or (bool(_CHEMICAL_WORD.fullmatch(token)) and has_derivative_source(token))
     )
@@ -112,7 +115,7 @@ def _is_well_formed(name: str) -> bool:
     unfamiliar_words = [token for token in tokens if not is_known_token(token)]
     if not 0 < len(unfamiliar_words) < len(tokens) or _is_too_long(name, tokens):
         return False
-    is_botanical = len(tokens) > 2 and _is_generic_word(tokens[-1])
+    is_botanical = len(tokens) > 2 and (_is_generic_word(tokens[-1]) or tokens[-1] in _ISOLATES)
     if is_botanical and tokens[1] in unfamiliar_words:
         if _resembles_known_epithet(tokens[0], tokens[1]):
             return False
@@ -161,7 +164,7 @@ def _resembles_source_word(word: str) -> bool:
     max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_ERRORS else 1
     return bool(
         process.extractOne(
-            word, _load_source_words(), scorer=OSA.distance, score_cutoff=max_distance
+            word, load_source_words(), scorer=OSA.distance, score_cutoff=max_distance
         )
     )
 

@@ -1,13 +1,13 @@
 """Finds the ingredients that an avoid term does not name, but that cannot be cleared for it."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache, lru_cache
 
 from pydantic import TypeAdapter
 
-from stipple.ingredients.avoid import AvoidMatch
+from stipple.ingredients.avoid import AvoidMatch, find_near_matches
 from stipple.ingredients.avoid_terms import resolve_avoid_term
 from stipple.ingredients.avoid_vocabulary import AvoidRule
 from stipple.ingredients.claims import remove_claims
@@ -16,6 +16,7 @@ from stipple.ingredients.families import find_family_ids
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.reference import resolve_names
 from stipple.ingredients.sources import find_sources
+from stipple.ingredients.unread_text import is_understood_name
 
 
 @dataclass(frozen=True)
@@ -26,6 +27,8 @@ class Relation:
     terms: tuple[str, ...] = ()
     family: str | None = None
     is_origin: bool = False
+    is_printed: bool = False
+    unless: re.Pattern[str] | None = None
 
 
 @cache
@@ -34,19 +37,37 @@ def load_relations() -> list[Relation]:
 
 
 def find_related_matches(
-    ingredient_names: Iterable[str], avoid_terms: Sequence[str]
+    ingredient_names: Sequence[str], avoid_terms: Sequence[str]
 ) -> list[AvoidMatch]:
-    """Return each pair of an ingredient and a term that it is related to, in ingredient order."""
+    """Return each pair of an ingredient and a term that it is related to, or spelled much like."""
+    matches = (
+        *_find_relation_matches(ingredient_names, avoid_terms),
+        *find_near_matches(filter(_may_hide_typo, ingredient_names), avoid_terms),
+    )
+    return list(dict.fromkeys(matches))
+
+
+@lru_cache(maxsize=8192)
+def _may_hide_typo(printed_name: str) -> bool:
+    """A name that is not understood is already reported as uncertain, whatever the terms are."""
+    is_unlisted = not all(entry.roles for entry in resolve_names(printed_name))
+    return is_unlisted and is_understood_name(printed_name)
+
+
+def _find_relation_matches(
+    ingredient_names: Sequence[str], avoid_terms: Sequence[str]
+) -> list[AvoidMatch]:
     terms_by_relation = _index_terms(tuple(avoid_terms))
     if not terms_by_relation:
         return []
-    matches = (
+    list_text = "\n".join(map(normalize_name, ingredient_names))
+    return [
         AvoidMatch(name, term)
         for name in ingredient_names
         for relation in _find_name_relations(name)
+        if not (relation.unless and relation.unless.search(list_text))
         for term in terms_by_relation.get(relation, ())
-    )
-    return list(dict.fromkeys(matches))
+    ]
 
 
 def has_related_mention(text: str, avoid_terms: Sequence[str]) -> bool:
@@ -87,10 +108,11 @@ def _index_relations() -> dict[str, list[Relation]]:
 
 @lru_cache(maxsize=8192)
 def _find_name_relations(printed_name: str) -> list[Relation]:
-    text = "\n".join(normalize_name(entry.inci_name) for entry in resolve_names(printed_name))
+    printed_text = normalize_name(printed_name)
+    inci_text = "\n".join(normalize_name(entry.inci_name) for entry in resolve_names(printed_name))
     return [
         relation
         for relation in load_relations()
-        if relation.pattern.search(text)
-        and not (relation.is_origin and find_sources(normalize_name(printed_name)))
+        if relation.pattern.search(printed_text if relation.is_printed else inci_text)
+        and not (relation.is_origin and find_sources(printed_text))
     ]

@@ -39,6 +39,11 @@ def index_sources() -> dict[str, list[str]]:
     return sources_by_name
 
 
+@cache
+def load_source_words() -> frozenset[str]:
+    return frozenset(" ".join(index_sources()).split())
+
+
 def find_sources(normalized_text: str) -> set[str]:
     words = OTHER_MEANING.sub(lambda match: match[1] or "", normalized_text).split()
     return {

@@ -56,10 +56,13 @@ def resembles_lexicon_word(word: str) -> bool:
     return bool(_index_words().list_nearest_keys(make_shape_key(word))[0])
 
 
-@lru_cache(maxsize=8192)
 def find_similar_ingredients(name: str) -> frozenset[ReferenceIngredient]:
     """Return the entries with a name one edit away from `name`, unless one is spelled as it is."""
-    key = make_shape_key(name)
+    return _find_similar_entries(make_shape_key(name))
+
+
+@lru_cache(maxsize=8192)
+def _find_similar_entries(key: str) -> frozenset[ReferenceIngredient]:
     entries_by_key = _index_entries_of_similar_length(len(key))
     if key in entries_by_key or len(key) < MIN_CORRECTED_LENGTH:
         return frozenset()
