@@ -1,7 +1,8 @@
-"""Oil: the contrast of glints, which are bright peaks about 2 mm wide.
+"""Oil: the glints in highlights, and a broad highlight on the forehead.
 
-An oil film narrows the specular lobe, so that the skin's relief breaks a highlight into glints.
-A ridge or an edge curves in one direction only, so it is no glint.
+An oil film narrows the specular lobe, so that the skin's relief breaks a highlight into glints:
+bright peaks about 2 mm wide. A ridge or an edge curves in one direction only, so it is no glint.
+The camera's tone curve flattens the glints of the strongest highlights, so those count directly.
 """
 
 import math
@@ -10,6 +11,7 @@ from statistics import geometric_mean
 import cv2
 import numpy as np
 
+from stipple.analysis.appearance.highlights import map_highlights
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM
 from stipple.analysis.imaging import (
     EPSILON,
@@ -17,7 +19,6 @@ from stipple.analysis.imaging import (
     close_image,
     compute_curvatures,
     compute_local_mean,
-    compute_weighted_mean,
     dilate_mask,
 )
 from stipple.analysis.measurement import (
@@ -43,46 +44,45 @@ COVER_MARGIN_MM = 1
 """About `GLINT_SIGMA_MM`. The skin beside a hair or a frame looks like a bright peak."""
 COVER_MARGIN_WEIGHT = 0.001
 """It leaves a value to a zone whose skin is all within that margin."""
-HIGHLIGHT_BAND_MM = (5, 31)
-"""Wider than a glint, and about as wide as a zone."""
-MATTE_LEVEL = 0.05
-MATTE_WHITENESS = 0.025
+MATTE_CONTRAST = 0.03
 """Tuned, in log units. Added to a highlight's contrast, so that glints outside it count too."""
-SHADOW_BAND_MM = (3, 15)
-"""Tuned. The width of the shadows that the folds of a face cast."""
-MIN_SHADOW_DEPTH = 0.025
-"""In log units, below 99% of selfies. A flash casts no shadows, although its light is hard."""
-SHADOW_EXPONENT = 0.6
-"""Tuned. Hard light and a steep tone curve strengthen glints together with shadows."""
-CURVED_ZONES = (Zone.NOSE, Zone.CHIN)
-CURVED_ZONE_GAIN = 0.8
-"""Tuned. A curved surface reflects some lamp in any room, which raises its glints when matte."""
-MAX_GLINT = 4.0
-"""Tuned, in the metric's unit. One glint, on the nose's tip or a stud, is not an oily zone."""
+TYPICAL_SHADOW_REDNESS = 0.017
+MIN_SHADOW_REDNESS = 0.011
+"""RMS log units: the median of selfies, and their 7th percentile.
+
+A flash casts no shadows, although its light is hard.
+"""
+SHADOW_EXPONENT = 0.7
+"""Tuned. Hard light, a steep tone curve and vivid color strengthen glints together with shadows."""
+MAX_MATTE_BROAD_CONTRAST = 0.17
+BROAD_HIGHLIGHT_GAIN = 1.5
+"""Tuned, in log units and in the metric's unit for each log unit beyond that limit."""
 LIGHT_TONE = 0.75
 """The skin's level over the sclera's. In selfies, higher ratios follow the shade of the lids."""
-TONE_EXPONENT = 0.7
+TONE_EXPONENT = 0.65
 """Equal shine has more contrast on darker skin. Tuned so that rendered tones score alike."""
 FACE_WEIGHT = 0.3
 """Tuned. Light favors one zone or another, so each borrows this much from the face's mean."""
 
 
 def measure_oil(skin: Skin) -> Measurement:
-    """Return the glints' RMS curvature in percent per px², corrected for light and skin tone."""
+    """Return the mean curvature of glints in permille per px², weighted by their highlight."""
     weights = _compute_weights(skin)
-    tone = min(skin.lighting.skin_level / skin.lighting.sclera_level, LIGHT_TONE)
-    glints = 100 * _map_glints(skin) * tone**TONE_EXPONENT
-    glints /= _measure_shadows(skin, weights) ** SHADOW_EXPONENT
-    for zone in CURVED_ZONES:
-        glints[skin.image.coarse_zone_masks[zone]] *= CURVED_ZONE_GAIN
-    energy = glints**2 * _map_highlights(skin)
-    energy /= 1 + energy / MAX_GLINT**2
-    mean_energies = average_by_zone(skin, energy, weights)
-    zone_values = {zone: math.sqrt(mean) + EPSILON for zone, mean in mean_energies.items()}
-    zone_values = blend_cheeks(zone_values)
+    highlights = map_highlights(skin)
+    tone = skin.lighting.skin_level / skin.lighting.sclera_level
+    tone_gain = min(tone / LIGHT_TONE, 1) ** TONE_EXPONENT
+    glints = 1000 * _map_glints(skin) * np.sqrt(highlights.contrast + MATTE_CONTRAST)
+    glints *= tone_gain / _measure_light_gain(skin, highlights.shadow_redness, weights)
+    zone_values = blend_cheeks(average_by_zone(skin, glints + EPSILON, weights))
+    zone_values = blend_with_face(zone_values, geometric_mean(zone_values.values()), FACE_WEIGHT)
+
+    # On the other zones, a broad bright area follows the lamp's direction more than the skin.
+    broad_contrast = highlights.broad_contrast * skin.image.coarse_zone_masks[Zone.FOREHEAD]
+    glare = BROAD_HIGHLIGHT_GAIN * (tone_gain * broad_contrast - MAX_MATTE_BROAD_CONTRAST).clip(0)
+    zone_glare = average_by_zone(skin, glare, weights)
     return Measurement(
-        zone_values=blend_with_face(zone_values, geometric_mean(zone_values.values()), FACE_WEIGHT),
-        local_values=np.sqrt(average_locally(energy, weights).clip(0)),
+        zone_values={zone: value + zone_glare[zone] for zone, value in zone_values.items()},
+        local_values=average_locally(glints + glare, weights),
     )
 
 
@@ -103,23 +103,8 @@ def _map_glints(skin: Skin) -> FloatArray:
     return np.asarray(cv2.resize((mean_curvature - anisotropy).clip(0), (width, height)))
 
 
-def _map_highlights(skin: Skin) -> FloatArray:
-    """Return how much brighter and whiter each mm² is than the skin around it, in log units."""
-    red, green, blue = cv2.split(skin.coarse_log_rgb)
-    level = _filter_band(skin, green, HIGHLIGHT_BAND_MM).clip(0) + MATTE_LEVEL
-    whiteness = _filter_band(skin, blue - red, HIGHLIGHT_BAND_MM).clip(0) + MATTE_WHITENESS
-    return np.asarray(np.sqrt(level * whiteness))
-
-
-def _measure_shadows(skin: Skin, weights: FloatArray) -> float:
-    """Return the RMS log depth of the face's small shadows."""
-    depths = _filter_band(skin, -skin.coarse_log_rgb[..., 1], SHADOW_BAND_MM).clip(0)
-    mean_energies = average_by_zone(skin, depths**2, weights)
-    depth = math.sqrt(geometric_mean(mean + EPSILON for mean in mean_energies.values()))
-    return max(depth, MIN_SHADOW_DEPTH)
-
-
-def _filter_band(skin: Skin, values: FloatArray, band_mm: tuple[int, int]) -> FloatArray:
-    weights = skin.hairless_mask[MM_GRID].astype(np.float32)
-    fine, coarse = (compute_weighted_mean(values, weights, width) for width in band_mm)
-    return fine - coarse
+def _measure_light_gain(skin: Skin, shadow_redness: FloatArray, weights: FloatArray) -> float:
+    """Return the factor by which the light and the camera strengthen glints."""
+    mean_squares = average_by_zone(skin, shadow_redness**2, weights)
+    redness = math.sqrt(geometric_mean(mean + EPSILON for mean in mean_squares.values()))
+    return math.pow(max(redness, MIN_SHADOW_REDNESS) / TYPICAL_SHADOW_REDNESS, SHADOW_EXPONENT)
