@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from stipple.accounts.errors import AccountDeletedError
@@ -17,6 +17,8 @@ from stipple.core.errors import UnauthorizedError
 SESSION_LIFETIME = timedelta(days=60)
 RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
+
+USER_SESSION_QUERY = select(UserSession).where(UserSession.id == bindparam("id"))
 
 
 def create_session_token(session: Session, user_id: UUID, secret: str) -> str:
@@ -41,7 +43,7 @@ def authenticate_token(session: Session, token: str, secret: str) -> UserSession
         raise UnauthorizedError("The bearer token is invalid.") from error
 
     now = get_current_time()
-    user_session = session.get(UserSession, UUID(claims["sid"]))
+    user_session = session.scalar(USER_SESSION_QUERY, {"id": UUID(claims["sid"])})
     if user_session is None or user_session.expires_at <= now:
         if has_tombstone(session, UUID(claims["sub"])):
             raise AccountDeletedError("The account is deleted.")

@@ -66,6 +66,8 @@ def create_database_engine(database_url: str, pool_size: int = DEFAULT_POOL_SIZE
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        # Reuses the connection whose prepared statements and caches are warm.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args=CONNECTION_PARAMETERS,
     )
