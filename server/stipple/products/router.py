@@ -63,6 +63,8 @@ def list_product_reports(
 ) -> Page[schemas.ProductReportSummary]:
     """Lists saved reports, newest first, including unfinished and recently failed ones."""
     reports, next_offset = service.fetch_history_page(session, profile.id, search, offset)
+    if not reports:
+        return Page(items=[], next_offset=None)
     context = load_skin_context(session, profile)
     items = [build_summary(report, context) for report in reports]
     return Page(items=items, next_offset=next_offset)

@@ -1,5 +1,6 @@
 """Creates, changes, lists, exports and deletes product reports."""
 
+from string import ascii_lowercase
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, delete, select, text
@@ -28,6 +29,8 @@ from stipple.products.models import MAX_RENAMES, PendingLabelPhoto, ProductRepor
 from stipple.products.reports import build_report
 from stipple.products.types import IngredientSource, ProductInput
 from stipple.research.product_names import split_words
+
+TRIGRAM_LENGTH = 3
 
 
 def queue_report(session: Session, user_id: UUID, form: schemas.ProductReportForm) -> ProductReport:
@@ -107,7 +110,7 @@ def fetch_history_page(
         .where(
             ProductReport.user_id == user_id,
             ProductReport.is_saved,
-            *(ProductReport.search_text.contains(word) for word in split_words(search)),
+            *_build_search_conditions(search),
         )
         .order_by(ProductReport.created_at.desc(), ProductReport.id)
     )
@@ -136,6 +139,18 @@ def delete_expired_reports(session_factory: SessionFactory) -> None:
 
 def delete_user_products(session: Session, user_id: UUID) -> None:
     _delete_reports(session, ProductReport.user_id == user_id)
+
+
+def _build_search_conditions(search: str) -> list[ColumnElement[bool]]:
+    """Without a word of `TRIGRAM_LENGTH`, Latin words must start a word, as the index requires."""
+    words, column = split_words(search), ProductReport.search_text
+    has_trigram = any(len(word) >= TRIGRAM_LENGTH for word in words)
+    return [
+        column.contains(word)
+        if has_trigram or word[0] not in ascii_lowercase
+        else column.startswith(word) | column.contains(f" {word}")
+        for word in words
+    ]
 
 
 def _delete_reports(session: Session, condition: ColumnElement[bool]) -> None:

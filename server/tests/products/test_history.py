@@ -50,6 +50,10 @@ def test_history_is_paged_newest_first(user):
         ("riche crè", ["Crème Riche"]),
         ("retinol", ["Night Serum"]),
         ("toner", []),
+        ("tinol", ["Night Serum"]),
+        ("cr", ["Crème Riche"]),
+        ("re", ["Night Serum"]),
+        ("aqua me", ["Crème Riche"]),
         ("%\0", ["Night Serum", "Crème Riche"]),
     ],
 )
