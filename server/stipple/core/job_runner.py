@@ -1,8 +1,10 @@
 """Executes the durable jobs of one table, and takes over those of a stopped or dead process."""
 
+import asyncio
 import math
 import time
 from collections.abc import Callable, Mapping
+from concurrent.futures import Future
 from contextvars import Context
 from functools import partial
 from typing import Generic, Protocol, TypeVar
@@ -36,6 +38,8 @@ LEASE_RENEWAL_INTERVAL_SECONDS = 5
 """Not the scheduler's default, so that a slow cleanup task cannot let the leases expire."""
 DATABASE_RETRY_INTERVAL_SECONDS = 0.25
 DATABASE_RETRY_TIMEOUT_SECONDS = 600
+LONG_POLL_TIMEOUT_SECONDS = 0.5
+"""Shorter than the 600 ms after which the app shows a stored response."""
 
 ResultT = TypeVar("ResultT")
 
@@ -86,6 +90,7 @@ class JobRunner(Generic[JobT, ResultT]):
         }
         self._max_pending_jobs = max_pending_jobs
         self._runs_by_lease_id: dict[UUID, JobRun] = {}
+        self._futures_by_lease: dict[Lease, Future[None]] = {}
         self._outage_grace_ends_at = 0.0
 
         table_name = self.model.__tablename__
@@ -112,7 +117,19 @@ class JobRunner(Generic[JobT, ResultT]):
         lease = Lease(job.lease_id, job.id)
         run = JobRun(job.user_id, self._pools, partial(self._mark_started, lease))
         self._runs_by_lease_id[lease.id] = run
-        self._executor.submit(Context().run, self._run_job, run, lease)
+        future = self._executor.submit(Context().run, self._run_job, run, lease)
+        self._futures_by_lease[lease] = future
+        future.add_done_callback(lambda _: self._futures_by_lease.pop(lease))
+
+    async def wait_for_job(self, job_id: UUID) -> None:
+        """Wait up to `LONG_POLL_TIMEOUT_SECONDS` for the job to end, if this process runs it."""
+        futures = [
+            asyncio.wrap_future(future)
+            for lease, future in self._futures_by_lease.copy().items()
+            if lease.job_id == job_id
+        ]
+        if futures:
+            await asyncio.wait(futures, timeout=LONG_POLL_TIMEOUT_SECONDS)
 
     def _run_job(self, run: JobRun, lease: Lease) -> None:
         current_run.set(run)

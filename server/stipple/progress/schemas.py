@@ -17,7 +17,7 @@ class ProgressRange(StrEnum):
 
 
 # A response holds hundreds of these three, and validating them as models would double its time.
-@dataclass
+@dataclass(slots=True)
 class MetricScores:
     """A value is null where its metric was not measured."""
 
@@ -29,14 +29,14 @@ class MetricScores:
     blackheads: int | None
 
 
-@dataclass(kw_only=True)
+@dataclass(slots=True, kw_only=True)
 class ZoneScores(MetricScores):
     zone: Zone
     uncertainty: MetricScores | None
     """The standard deviation of each score between photos of unchanged skin, in points."""
 
 
-@dataclass
+@dataclass(slots=True)
 class ScanDay:
     scan_day: date
     scan_id: UUID

@@ -5,7 +5,7 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import Integer, bindparam, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -14,8 +14,9 @@ from stipple.domain.measurements import ZoneMeasurement
 from stipple.domain.skin import Metric, Zone
 from stipple.progress.rolling_profile import average_results, average_scores
 from stipple.progress.schemas import MetricScores, Progress, ProgressRange, ScanDay, ZoneScores
-from stipple.scans.models import SCORE_COLUMNS, ZONES, Scan, ZoneResult
+from stipple.scans.models import ZONES, Scan, ZoneResult
 from stipple.scans.schemas import ZoneSummary
+from stipple.scans.zone_rows import SCORES_QUERY, ZoneRow, load_zone_rows
 
 ROLLING_WINDOW_DAYS = 7
 MIN_SCAN_DAY_COUNT = 12
@@ -25,18 +26,6 @@ DAY_COUNT_BY_RANGE: Mapping[ProgressRange, int] = {
     ProgressRange.QUARTER: 92,
     ProgressRange.YEAR: 366,
 }
-
-METRIC_COUNT = len(Metric)
-UNCERTAINTY_COLUMNS = [ZoneResult.uncertainty[metric.value].as_integer() for metric in Metric]
-
-# Binds one array, because psycopg parses a statement with many parameters on every call.
-IS_IN_SCANS = ZoneResult.scan_id == any_(bindparam("scan_ids", type_=ARRAY(Uuid)))
-RESULTS_QUERY = select(ZoneResult).where(IS_IN_SCANS)
-SCORES_QUERY = (
-    select(Scan.scan_day, ZoneResult.zone, *SCORE_COLUMNS, *UNCERTAINTY_COLUMNS)
-    .join(Scan.zone_results)
-    .where(IS_IN_SCANS)
-)
 
 
 class DailyScan(NamedTuple):
@@ -49,16 +38,22 @@ class DailyScan(NamedTuple):
     is_flash_used: bool
 
 
+DAILY_SCANS_QUERY = (
+    select(*(getattr(Scan, name) for name in DailyScan._fields))
+    .ext(distinct_on(Scan.scan_day))
+    .where(Scan.user_id == bindparam("user_id"), Scan.status == JobStatus.READY)
+    .order_by(Scan.scan_day.desc(), Scan.captured_at.desc(), Scan.created_at.desc())
+    .limit(bindparam("limit", type_=Integer))
+)
+METRIC_COUNT = len(Metric)
+UNCERTAINTY_COLUMNS = [ZoneResult.uncertainty[metric.value].as_integer() for metric in Metric]
+ZONE_SCORES_QUERY = SCORES_QUERY.add_columns(*UNCERTAINTY_COLUMNS)
+
+
 def load_daily_scans(session: Session, user_id: UUID, limit: int | None) -> Sequence[DailyScan]:
     """Return the last ready scan of each of the latest `limit` scan days, newest first."""
-    rows = session.execute(
-        select(*(getattr(Scan, name) for name in DailyScan._fields))
-        .ext(distinct_on(Scan.scan_day))
-        .where(Scan.user_id == user_id, Scan.status == JobStatus.READY)
-        .order_by(Scan.scan_day.desc(), Scan.captured_at.desc(), Scan.created_at.desc())
-        .limit(limit)
-    ).all()
-    return [DailyScan(*row) for row in rows]
+    rows = session.connection().execute(DAILY_SCANS_QUERY, {"user_id": user_id, "limit": limit})
+    return [DailyScan(*row) for row in rows.all()]
 
 
 def filter_to_profile(newest_first: Sequence[DailyScan]) -> list[DailyScan]:
@@ -79,12 +74,10 @@ def filter_to_range(newest_first: Sequence[DailyScan], day_count: int) -> list[D
     ]
 
 
-def load_results_by_zone(session: Session, scans: Sequence[DailyScan]) -> list[list[ZoneResult]]:
+def load_results_by_zone(session: Session, scans: Sequence[DailyScan]) -> list[Sequence[ZoneRow]]:
     """Return each zone's results in the order of `scans`, except those deleted meanwhile."""
-    rows = session.scalars(RESULTS_QUERY, {"scan_ids": [scan.id for scan in scans]})
-    results = {(result.scan_id, result.zone): result for result in rows}
-    scan_ids = [scan.id for scan in scans if (scan.id, ZONES[0]) in results]
-    return [[results[scan_id, zone] for scan_id in scan_ids] for zone in ZONES] if scan_ids else []
+    rows_by_scan_id = load_zone_rows(session, [scan.id for scan in scans])
+    return list(zip(*rows_by_scan_id.values(), strict=True))
 
 
 def build_zone_scores(zone: Zone, values: Sequence[int | None]) -> ZoneScores:
@@ -100,8 +93,9 @@ def load_scan_days(session: Session, scans: Sequence[DailyScan]) -> list[ScanDay
 
     Reads integer columns without the ORM, which is several times faster than instances or JSON.
     """
-    rows = session.connection().execute(SCORES_QUERY, {"scan_ids": [scan.id for scan in scans]})
-    values = {(row[0], row[1]): row[2:] for row in rows.all()}
+    parameters = {"scan_ids": [scan.id for scan in scans]}
+    rows = session.connection().execute(ZONE_SCORES_QUERY, parameters)
+    values = {row[:2]: row[2:] for row in rows.all()}
     return [
         ScanDay(
             scan_day=scan.scan_day,
@@ -109,10 +103,10 @@ def load_scan_days(session: Session, scans: Sequence[DailyScan]) -> list[ScanDay
             analyzer_version=scan.analyzer_version,
             has_limited_detail=scan.has_limited_detail,
             is_flash_used=scan.is_flash_used,
-            zones=[build_zone_scores(zone, values[scan.scan_day, zone]) for zone in ZONES],
+            zones=[build_zone_scores(zone, values[index, zone]) for zone in ZONES],
         )
-        for scan in scans
-        if (scan.scan_day, ZONES[0]) in values
+        for index, scan in enumerate(scans)
+        if (index, ZONES[0]) in values
     ]
 
 
@@ -122,7 +116,7 @@ def load_rolling_profile(session: Session, user_id: UUID) -> list[ZoneMeasuremen
     return [average_results(results) for results in load_results_by_zone(session, scans)]
 
 
-def summarize_zone(results: Sequence[ZoneResult]) -> ZoneSummary:
+def summarize_zone(results: Sequence[ZoneRow]) -> ZoneSummary:
     """A metric that no result has is null in the summary, unlike in a `ZoneMeasurement`."""
     summary = ZoneSummary.from_measurement(average_results(results))
     return summary.model_copy(update=average_scores(results))

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 
@@ -32,3 +33,8 @@ async def get_scan_runner(request: Request) -> ScanRunner:
 
 InjectedPhotoStore = Annotated[PhotoStore, Depends(get_photo_store)]
 InjectedScanRunner = Annotated[ScanRunner, Depends(get_scan_runner)]
+
+
+async def wait_for_scan(scan_id: UUID, runner: InjectedScanRunner) -> None:
+    """List it in a route's `dependencies`, which run before the route takes a connection."""
+    await runner.wait_for_job(scan_id)

@@ -4,21 +4,22 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, File
+from fastapi import APIRouter, Depends, File
 
 from stipple.accounts.dependencies import CurrentProfile
 from stipple.billing.schemas import QUOTA_RESPONSES
 from stipple.core.database import DatabaseSession
 from stipple.core.job_submission import InjectedJobSubmitter
-from stipple.core.pagination import Page, PageOffset, fetch_page
+from stipple.core.pagination import Page, PageOffset
 from stipple.core.schemas import IdempotencyKey
 from stipple.scans import findings_router, schemas
-from stipple.scans.dependencies import InjectedPhotoStore, InjectedScanRunner
+from stipple.scans.dependencies import InjectedPhotoStore, InjectedScanRunner, wait_for_scan
 from stipple.scans.discards import discard_scan
+from stipple.scans.history import load_history_page
 from stipple.scans.models import Scan
 from stipple.scans.rate_limits import UPLOAD_LIMIT
 from stipple.scans.reports import build_report
-from stipple.scans.service import delete_scans, get_user_scan, select_ready_scans
+from stipple.scans.service import delete_scans, get_user_scan
 from stipple.scans.uploads import queue_scan
 
 router = APIRouter(prefix="/scans", tags=["scans"])
@@ -65,13 +66,12 @@ def list_scans(
     profile: CurrentProfile, session: DatabaseSession, offset: PageOffset = 0
 ) -> Page[schemas.ScanSummary]:
     """Lists ready scans, newest capture first."""
-    scans, next_offset = fetch_page(session, select_ready_scans(profile.id), offset)
-    items = [schemas.ScanSummary.model_validate(scan) for scan in scans]
-    return Page(items=items, next_offset=next_offset)
+    return load_history_page(session, profile.id, offset)
 
 
-@router.get("/{scan_id}")
+@router.get("/{scan_id}", dependencies=[Depends(wait_for_scan)])
 def get_scan(scan_id: UUID, profile: CurrentProfile, session: DatabaseSession) -> schemas.Scan:
+    """Waits up to half a second for an unfinished scan to end."""
     return build_report(get_user_scan(session, profile.id, scan_id), profile)
 
 

@@ -1,32 +1,28 @@
-"""Reads, lists and deletes scans."""
+"""Reads and deletes scans."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select
-from sqlalchemy.orm import Session, lazyload, selectinload
+from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy.orm import Session, lazyload
 
 from stipple.billing.quota import release_quota
-from stipple.core.jobs import JobStatus, get_user_job
-from stipple.scans.models import SCORE_COLUMNS, Scan, ZoneResult
+from stipple.core.errors import NotFoundError
+from stipple.scans.models import Scan, ZoneResult
 from stipple.scans.photo_store import PhotoStore
 
-SUMMARY_COLUMNS = (ZoneResult.pore_shape, *SCORE_COLUMNS)
+USER_SCAN_QUERY = (
+    select(Scan)
+    .where(Scan.id == bindparam("scan_id"), Scan.user_id == bindparam("user_id"))
+    .options(lazyload(Scan.zone_results).undefer(ZoneResult.grid_rows))
+)
 
 
 def get_user_scan(session: Session, user_id: UUID, scan_id: UUID) -> Scan:
     """Zone results load on first access, so a poll of an unfinished scan reads none."""
-    with_grids = lazyload(Scan.zone_results).undefer(ZoneResult.grid_rows)
-    return get_user_job(session, Scan, user_id, scan_id, options=[with_grids])
-
-
-def select_ready_scans(user_id: UUID) -> Select[Scan]:
-    """Newest capture first, with only the `SUMMARY_COLUMNS` of the zone results."""
-    return (
-        select(Scan)
-        .where(Scan.user_id == user_id, Scan.status == JobStatus.READY)
-        .order_by(Scan.captured_at.desc(), Scan.created_at.desc(), Scan.id.desc())
-        .options(selectinload(Scan.zone_results).load_only(*SUMMARY_COLUMNS, raiseload=True))
-    )
+    scan = session.scalar(USER_SCAN_QUERY, {"scan_id": scan_id, "user_id": user_id})
+    if scan is None:
+        raise NotFoundError(f"No Scan has id {scan_id}.")
+    return scan
 
 
 def list_user_scan_ids(session: Session, user_id: UUID) -> list[UUID]:

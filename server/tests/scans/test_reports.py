@@ -165,6 +165,15 @@ def test_list_has_every_score(create_user, complete_scan):
     assert [nose[metric] for metric in METRICS] == [64, 74, 26, 8, 10, 42]
 
 
+def test_list_has_the_pore_types_of_the_report(create_user, complete_scan):
+    user = create_user()
+    expected_types = [zone["poreType"] for zone in complete_scan(user)["zones"]]
+
+    [summary] = user.client.get("/scans").json()["items"]
+
+    assert [zone["poreType"] for zone in summary["zones"]] == expected_types
+
+
 def test_list_puts_the_newest_capture_first(create_user, complete_scan):
     user = create_user(tier="pro")
     newer_scan = complete_scan(user)
