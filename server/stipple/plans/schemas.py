@@ -10,7 +10,7 @@ from pydantic import AfterValidator, BeforeValidator, Field
 
 from stipple.accounts.schemas import AvoidTerms, remove_duplicates
 from stipple.core.jobs import JobStatus
-from stipple.core.schemas import ApiModel, Currency, Money
+from stipple.core.schemas import ApiModel, Currency, Money, ResponseModel
 from stipple.domain.schedule import Weekday
 from stipple.domain.skin import Zone
 from stipple.ingredients.families import Slot
@@ -105,7 +105,7 @@ class PlanStep(ApiModel):
     """The first counts toward `total_cost`. The others are alternatives."""
 
 
-class PlanProduct(ApiModel):
+class PlanProduct(ResponseModel):
     id: str
     product_type: ProductType
     family_id: str | None
@@ -113,6 +113,7 @@ class PlanProduct(ApiModel):
     name: str
     est_price: Money
     is_estimate: bool
+    ingredients: list[str]
     slots: PlanSlots
 
 
@@ -158,7 +159,7 @@ class Routine(ApiModel):
     has_skin_profile: bool = False
 
 
-class PlanFields(ApiModel):
+class PlanFields(ResponseModel):
     id: UUID
     status: JobStatus
     error_code: str | None
@@ -181,6 +182,7 @@ class PlanFields(ApiModel):
 class PlanSummary(PlanFields):
     products: list[PlanProduct]
     """What to buy, each product once, in order of application."""
+    applied_avoid_terms: list[str]
 
 
 class Plan(Routine, PlanSummary):

@@ -44,6 +44,16 @@ def test_product_of_both_slots_is_listed_once(create_user):
     assert products == [("cleanser", "both"), ("sunscreen", "am")]
 
 
+def test_list_has_the_ingredients_and_avoid_terms_of_the_full_plan(create_user):
+    user = create_user(avoid_ingredients=["fragrance"])
+    [step] = create_plan(user, slots="am", productTypes=["sunscreen"])["steps"]
+
+    [summary] = user.client.get("/plans").json()["items"]
+
+    assert summary["products"][0]["ingredients"] == step["suggestions"][0]["ingredients"] != []
+    assert summary["appliedAvoidTerms"] == ["fragrance"]
+
+
 @pytest.mark.parametrize("currency", Currency)
 def test_plan_without_research_has_labeled_estimates_in_each_currency(create_user, currency):
     user = create_user()

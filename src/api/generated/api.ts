@@ -991,6 +991,7 @@ export type PlanProduct = {
   name: string;
   estPrice: number;
   isEstimate: boolean;
+  ingredients: string[];
   slots: PlanSlots;
 };
 export type StepIntro = {
@@ -1067,11 +1068,11 @@ export type Plan = {
   isSaved: boolean;
   createdAt: string;
   products: PlanProduct[];
+  appliedAvoidTerms: string[];
   steps: PlanStep[];
   notes: PlanNote[];
   unmetTypes: UnmetType[];
   excludedProducts: ExcludedProduct[];
-  appliedAvoidTerms: string[];
   hasSkinProfile: boolean;
 };
 export type UserDataExport = {
@@ -1318,6 +1319,7 @@ export type PlanSummary = {
   isSaved: boolean;
   createdAt: string;
   products: PlanProduct[];
+  appliedAvoidTerms: string[];
 };
 export type PagePlanSummary = {
   items: PlanSummary[];

@@ -1,7 +1,7 @@
 /** A stored plan is not rebuilt, so the device compares it with the current profile and shelf. */
 import { t } from 'i18next';
 
-import type { Plan, PlanStep, UserProfile } from '@/api/generated/api';
+import type { Plan, PlanProduct, PlanStep, UserProfile } from '@/api/generated/api';
 import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
 import { subtractTerms } from '@/features/profile/pregnancy/pregnancyTerms';
 import { findAvoidedTerm, type IngredientLists } from '@/features/shelf/avoidedIngredients';
@@ -11,6 +11,8 @@ import type { ShelfItem } from '@/features/shelf/types';
 import { findPausedItem, isBasic } from './shelfCoverage';
 
 type PlanAvoidTerms = Pick<Plan, 'appliedAvoidTerms'>;
+type PlanOutline = Pick<Plan, 'id' | 'products' | 'appliedAvoidTerms'> & { steps?: PlanStep[] };
+type Treatment = Pick<PlanProduct, 'id' | 'familyId' | 'ingredients'>;
 
 export function listAddedAvoidTerms(
   plan: PlanAvoidTerms,
@@ -19,21 +21,36 @@ export function listAddedAvoidTerms(
   return subtractTerms(profile?.avoidIngredients ?? [], plan.appliedAvoidTerms);
 }
 
-export function getStepIngredients({ suggestions }: PlanStep): IngredientLists {
-  const ingredientNames = suggestions[0]?.ingredients ?? [];
+function toIngredientLists(ingredientNames: string[]): IngredientLists {
   return { ingredientNames, activeIngredients: findActiveIngredients(ingredientNames) };
 }
 
-/** Returns why `profile` now rules out the treatment `step`: "your skin is sensitive". */
+export function getStepIngredients({ suggestions }: PlanStep): IngredientLists {
+  return toIngredientLists(suggestions[0]?.ingredients ?? []);
+}
+
+/** Steps take precedence, because products stored by version 2.1.0 or earlier lack ingredients. */
+function listTreatments({ steps, products }: PlanOutline): Treatment[] {
+  if (!steps) return products.filter((product) => !isBasic(product) && 'ingredients' in product);
+  return steps
+    .filter((step) => !isBasic(step))
+    .map(({ productId, familyId, suggestions }) => ({
+      id: productId,
+      familyId,
+      ingredients: suggestions[0]?.ingredients ?? [],
+    }));
+}
+
+/** Returns why `profile` now rules out the treatment: "your skin is sensitive". */
 function findExclusionReason(
   plan: PlanAvoidTerms,
-  step: PlanStep,
+  { familyId, ingredients }: Treatment,
   profile: UserProfile | undefined,
 ): string | undefined {
   if (!profile) return undefined;
-  const term = findAvoidedTerm(getStepIngredients(step), listAddedAvoidTerms(plan, profile));
+  const term = findAvoidedTerm(toIngredientLists(ingredients), listAddedAvoidTerms(plan, profile));
   if (term) return t('planner.exclusions.avoided', { term });
-  const rule = USAGE_RULES.find(({ familyId }) => familyId === step.familyId);
+  const rule = USAGE_RULES.find((candidate) => candidate.familyId === familyId);
   if (profile.hasSensitiveSkin && rule?.mayIrritate) return t('planner.exclusions.sensitiveSkin');
   return profile.hasDrySkin && rule?.isDrying ? t('planner.exclusions.drySkin') : undefined;
 }
@@ -43,20 +60,20 @@ function findExclusionReason(
  * it out. A basic is never skipped.
  */
 export function findSkipReasons(
-  plan: Pick<Plan, 'id' | 'products' | 'steps' | 'appliedAvoidTerms'>,
+  plan: PlanOutline,
   items: readonly ShelfItem[],
   coveringItems: ReadonlyMap<string, ShelfItem>,
   profile: UserProfile | undefined,
 ): Map<string, string> {
   const reasons = new Map<string, string>();
-  for (const step of plan.steps.filter((candidate) => !isBasic(candidate))) {
-    const product = plan.products.find(({ id }) => id === step.productId);
+  for (const treatment of listTreatments(plan)) {
+    const product = plan.products.find(({ id }) => id === treatment.id);
     const pausedItem =
       product && !coveringItems.has(product.id) && findPausedItem(plan, product, items);
     const reason = pausedItem
       ? t('planner.exclusions.paused', { name: pausedItem.name })
-      : findExclusionReason(plan, step, profile);
-    if (reason) reasons.set(step.productId, reason);
+      : findExclusionReason(plan, treatment, profile);
+    if (reason) reasons.set(treatment.id, reason);
   }
   return reasons;
 }

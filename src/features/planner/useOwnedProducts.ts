@@ -30,17 +30,13 @@ const matchPlan = weakMapMemoize(
     todayMs: number,
   ) => {
     const coveringItems = findCoveringItems(plan, items, new Date(todayMs));
-    const skipReasons =
-      'steps' in plan
-        ? findSkipReasons(plan, items, coveringItems, profile)
-        : new Map<string, string>();
-    return { coveringItems, skipReasons };
+    return { coveringItems, skipReasons: findSkipReasons(plan, items, coveringItems, profile) };
   },
 );
 
 /**
  * A product is owned if a shelf item covers it or the user has ticked it. A skipped product counts
- * as neither owned nor missing. A summary has no steps, so it skips none.
+ * as neither owned nor missing.
  */
 export function useOwnedProducts(plan: Plan | PlanSummary) {
   const dispatch = useAppDispatch();

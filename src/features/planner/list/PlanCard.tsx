@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useGetPlanQuery, type PlanSummary } from '@/api/generated/api';
+import type { PlanSummary } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import { Badge, Card, Text, Touchable } from '@/components/ui';
 import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
@@ -64,12 +64,6 @@ export function PlanCard({ plan }: { plan: PlanSummary }) {
   const date = formatRelativeDate(plan.createdAt);
   useAllowanceRefetch(!isUnfinished(plan) && plan.products.length === 0);
 
-  // Only the full plan shows which steps are skipped. Loading it also stores it for offline use.
-  const { data: fullPlan } = useGetPlanQuery(
-    { planId: plan.id },
-    { skip: plan.status !== 'ready', refetchOnMountOrArgChange: true },
-  );
-
   return (
     <Card hasPadding={false}>
       <Touchable
@@ -83,7 +77,7 @@ export function PlanCard({ plan }: { plan: PlanSummary }) {
             {`${t(`planner.slots.${plan.slots}`)} · ${date}`}
           </Text>
         </View>
-        <PlanPreview plan={fullPlan?.status === 'ready' ? fullPlan : plan} />
+        <PlanPreview plan={plan} />
       </Touchable>
       <View className="absolute right-1.5 top-2">
         <DeletePlanButton

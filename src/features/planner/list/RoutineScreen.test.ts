@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { refetchQueries } from '@/api/baseApi';
 import { buildEntitlement } from '@test-support/entitlements';
 import { flushUpdates, pressControl } from '@test-support/interactions';
 import { buildPlan, renderPlanner } from '@test-support/planner';
@@ -51,3 +52,33 @@ test('a card is within budget once what is left to buy fits', async () => {
     /You own 1 of 2 · \$12\.20 left to buy.*Within budget/,
   );
 });
+
+test('a card leaves out a treatment that the avoid list now rules out', async () => {
+  const summary = { ...buildPlan(), steps: undefined };
+
+  await renderPlanner('/', {
+    responses: {
+      'GET /plans': { data: { items: [summary], nextOffset: null } },
+      'GET /plans/1': 'unreachable',
+      'GET /profile': { data: { avoidIngredients: ['Retinol'] } },
+    },
+  });
+
+  expect(screen.getByTestId('plan-card')).toHaveTextContent(/\$5\.10/);
+});
+
+test.each([
+  { change: 'is unchanged', productCount: 2, expectedRequestCount: 1 },
+  { change: 'has other products', productCount: 1, expectedRequestCount: 2 },
+])(
+  'a listed plan that $change is stored $expectedRequestCount times',
+  async ({ productCount, expectedRequestCount }) => {
+    const { store, responses, listRequests } = await renderPlanner('/');
+    const plan = buildPlan({ budget: 30, products: buildPlan().products.slice(0, productCount) });
+
+    responses['GET /plans'] = { data: { items: [plan], nextOffset: null } };
+    await flushUpdates(() => store.dispatch(refetchQueries()));
+
+    expect(listRequests('GET /plans/1')).toHaveLength(expectedRequestCount);
+  },
+);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,10 +8,13 @@ import { ListRow, RowGroup, Screen, Section, TabHeader, TipsCard } from '@/compo
 import { AllowanceBadge } from '@/features/billing/AllowanceBadge';
 import { TodaySection } from '@/features/routine/TodaySection';
 import { useRoutine } from '@/features/routine/useRoutine';
+import { useIsOnline } from '@/state/device';
+import { useAppDispatch } from '@/state/thunks';
 
 import { usePlanList } from '../usePlanList';
 import { PlanCard } from './PlanCard';
 import { CreatePlanButton, PlannerCard } from './PlannerCard';
+import { storeListedPlans } from './storeListedPlans';
 
 /** Today's routine leads the tab. Until there is one, the planner does. */
 function ListHeader() {
@@ -49,7 +53,14 @@ function ListHeader() {
 
 export function RoutineScreen() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
   const query = usePlanList();
+  const pages = query.data?.pages;
+
+  useEffect(() => {
+    if (pages && isOnline) void dispatch(storeListedPlans(pages.flatMap(({ items }) => items)));
+  }, [dispatch, pages, isOnline]);
 
   const emptyState = (
     <TipsCard
