@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { AxiosProgressEvent, InternalAxiosRequestConfig } from 'axios';
 
+import { api } from '@/api/generated/api';
 import type { FileStore } from '@/services/fileStore';
 import { connectivityChanged } from '@/state/device';
 import { startSession } from '@/state/session';
@@ -18,7 +19,11 @@ const ANALYSING = { data: { id: 'scan-1', status: 'analysing' } };
 const READY = { data: { id: 'scan-1', status: 'ready' } };
 
 let fileStore: FileStore;
-let responses: { upload: MockResponse | RequestHandler; poll: MockResponse; discard: MockResponse };
+let responses: {
+  upload: MockResponse | RequestHandler;
+  poll: MockResponse | RequestHandler;
+  discard: MockResponse;
+};
 let uploadedKeys: unknown[];
 
 jest.useFakeTimers();
@@ -35,7 +40,9 @@ async function launchApp(userId?: string) {
     services: { fileStore },
     handleRequest(request) {
       if (request.method === 'delete') return responses.discard;
-      if (request.method !== 'post') return responses.poll;
+      if (request.method !== 'post') {
+        return typeof responses.poll === 'function' ? responses.poll(request) : responses.poll;
+      }
       uploadedKeys.push(request.headers['Idempotency-Key']);
       return typeof responses.upload === 'function' ? responses.upload(request) : responses.upload;
     },
@@ -85,6 +92,36 @@ it('keeps the photo until its scan ends', async () => {
   expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
   expect(await isPhotoStored(capture)).toBe(false);
 });
+
+it('opens the report that the last poll returned without another request', async () => {
+  const { store, listRequests, takePhoto } = await launchApp();
+  await takePhoto();
+  await advanceTime(100);
+
+  const { data } = await act(() =>
+    store.dispatch(api.endpoints.getScan.initiate({ scanId: 'scan-1' })),
+  );
+
+  expect(data).toEqual(READY.data);
+  expect(listRequests('GET /scans/scan-1')).toHaveLength(1);
+});
+
+it.each([
+  { responseDelayMs: 0, expectedPollCount: 5 },
+  { responseDelayMs: 500, expectedPollCount: 4 },
+])(
+  'polls $expectedPollCount times in two seconds if each poll takes $responseDelayMs ms',
+  async ({ responseDelayMs, expectedPollCount }) => {
+    responses.poll = () =>
+      new Promise((resolve) => setTimeout(() => resolve(ANALYSING), responseDelayMs));
+    const { listRequests, takePhoto } = await launchApp();
+
+    await takePhoto();
+    await advanceTime(2000);
+
+    expect(listRequests('GET /scans/scan-1')).toHaveLength(expectedPollCount);
+  },
+);
 
 it('removes the notice of an unseen report when a new photo is taken', async () => {
   const { takePhoto } = await launchApp();

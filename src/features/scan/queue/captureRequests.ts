@@ -28,6 +28,8 @@ interface RequestContext {
 interface StepResult {
   /** Null if the capture no longer exists. */
   state: CaptureState | null;
+  /** The response, if it holds the finished report. */
+  report?: Scan;
   /** Set if the request failed and is worth repeating. */
   error?: ApiError;
 }
@@ -72,7 +74,7 @@ async function uploadCapture(
     })
     .finally(() => clearTimeout(idleTimer));
 
-  if (!result.error) return { state: toCaptureState(result.data as Scan) };
+  if (!result.error) return toStepResult(result.data as Scan);
   const { error } = result;
   return REFUSAL_STATUSES.includes(error.status)
     ? { state: { status: 'failed', errorCode: error.code } }
@@ -85,7 +87,7 @@ async function pollScan(
 ): Promise<StepResult> {
   // Bypasses RTK Query, whose offline cache would answer with a stale status.
   const result = await apiClient.sendRequest({ url: `/scans/${scanId}`, signal });
-  if (!result.error) return { state: toCaptureState(result.data as Scan) };
+  if (!result.error) return toStepResult(result.data as Scan);
   const { error } = result;
   return error.status === HttpStatusCode.NotFound
     ? { state: { status: 'failed', errorCode: error.code } }
@@ -102,7 +104,9 @@ async function discardUpload(
   return { state: error ? { status: 'discarded' } : null, error };
 }
 
-function toCaptureState({ id, status, errorCode }: Scan): CaptureState {
-  if (status === 'failed') return { status, errorCode: errorCode ?? 'unknown' };
-  return { status: status === 'ready' ? 'ready' : 'analysing', scanId: id };
+function toStepResult(scan: Scan): StepResult {
+  const { id: scanId, status, errorCode } = scan;
+  if (status === 'failed') return { state: { status, errorCode: errorCode ?? 'unknown' } };
+  if (status === 'ready') return { state: { status, scanId }, report: scan };
+  return { state: { status: 'analysing', scanId } };
 }
