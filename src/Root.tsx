@@ -11,6 +11,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { CrashScreen } from '@/components/CrashScreen';
+import { prefetchHome } from '@/features/home/prefetchHome';
 import { Providers } from '@/Providers';
 import type { Services } from '@/services/context';
 import { subscribeToDeviceEvents } from '@/state/deviceEvents';
@@ -35,7 +36,8 @@ export function Root({ services, children }: PropsWithChildren<{ services: Servi
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
 
   const launchApp = useCallback(() => {
-    Promise.all([loadFonts(FONTS), store.dispatch(restoreSession())])
+    const startPrefetch = () => void store.dispatch(prefetchHome());
+    Promise.all([loadFonts(FONTS), store.dispatch(restoreSession()).then(startPrefetch)])
       .then(() => setStatus('ready'))
       .catch(() => setStatus('failed'))
       .finally(SplashScreen.hide);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/connected';
 import { IconButton, Screen, TabHeader } from '@/components/ui';
-import { useRecentProgress } from '@/features/progress/progressApi';
+import { useProgressSubscription } from '@/features/progress/progressApi';
 import { TodayRoutineRow } from '@/features/routine/TodayRoutineRow';
 import { PendingCaptures } from '@/features/scan/PendingCaptures';
 import { NextExpiryCard } from '@/features/shelf/NextExpiryCard';
@@ -41,7 +41,7 @@ function HomeHeader() {
 
 export function HomeScreen() {
   // Keeps the offline copy of Progress current even if its tab is not opened.
-  useRecentProgress();
+  useProgressSubscription();
   return (
     <Screen isTab header={<HomeHeader />}>
       <OfflineBanner />

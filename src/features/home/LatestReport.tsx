@@ -95,7 +95,8 @@ export function LatestReport() {
   const list = useListScansQuery({ offset: 0 });
   const scanId = list.data?.items[0]?.id;
   const latest = useGetScanQuery(scanId ? { scanId } : skipToken);
-  useOfflineReports(list.data?.items);
+  // The older reports wait, so that they do not delay the one on screen.
+  useOfflineReports(latest.currentData && list.data?.items);
 
   if (list.data && !scanId) return <FirstScanCard />;
   if (latest.currentData?.status === 'ready') return <ReportCard scan={latest.currentData} />;

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { useGetProgressQuery, type Progress } from '@/api/generated/api';
+import { api, useGetProgressQuery, type Progress } from '@/api/generated/api';
 import type { ResponseMigration } from '@/state/storage/responseMigration';
 
 import type { Range } from './ranges';
@@ -8,6 +8,11 @@ import type { Range } from './ranges';
 /** Loads the server's default range, on which the summary and the latest report rest. */
 export function useRecentProgress() {
   return useGetProgressQuery({});
+}
+
+/** Keeps the default range loaded, without rendering the caller when it changes. */
+export function useProgressSubscription(): void {
+  api.endpoints.getProgress.useQuerySubscription({});
 }
 
 /** Returns scan days that cover `range`. While `isPartial`, only the recent ones have loaded. */

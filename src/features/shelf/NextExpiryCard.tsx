@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -11,7 +12,9 @@ import { selectActiveItems } from './shelfSlice';
 
 /** Shows nothing while no unpaused item has an expiry. */
 export function NextExpiryCard() {
-  const nextExpiry = findNextExpiry(useSelector(selectActiveItems), useToday());
+  const items = useSelector(selectActiveItems);
+  const today = useToday();
+  const nextExpiry = useMemo(() => findNextExpiry(items, today), [items, today]);
   if (!nextExpiry) return null;
 
   const { item, expiry } = nextExpiry;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -66,8 +66,10 @@ function ReminderNotice() {
 /** Counts the expired items of every slot, and links to the one that expired first. */
 function ExpiredNotice({ today }: { today: Date }) {
   const { t } = useTranslation();
-  const expiredItems = sortByExpiry(useSelector(selectShelfItems), today).filter(
-    ({ expiry }) => expiry.status === 'expired',
+  const items = useSelector(selectShelfItems);
+  const expiredItems = useMemo(
+    () => sortByExpiry(items, today).filter(({ expiry }) => expiry.status === 'expired'),
+    [items, today],
   );
   const firstItem = expiredItems[0]?.item;
   if (!firstItem) return null;
