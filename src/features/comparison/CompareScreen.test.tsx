@@ -162,7 +162,7 @@ describe('Compare', () => {
 
     expect(screen.getByText('Water Gel fits you better')).toBeOnTheScreen();
     expect(
-      screen.getByText('It has nothing that you avoid, and it helps your T-zone.'),
+      screen.getByText('It has nothing that you avoid, and it helps your T-\u2060zone.'),
     ).toBeOnTheScreen();
   });
 

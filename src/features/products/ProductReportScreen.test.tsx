@@ -66,7 +66,7 @@ test('matches for the same zones share one heading', async () => {
     },
   });
 
-  expect(screen.getAllByText('Your T-zone')).toHaveLength(1);
+  expect(screen.getAllByText('Your T-\u2060zone')).toHaveLength(1);
 });
 
 test('a source opens its URL', async () => {

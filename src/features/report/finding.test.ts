@@ -17,11 +17,11 @@ function buildFace(overrides: Overrides) {
 
 test.each<[string, Overrides]>([
   [
-    'Oil-prone T-zone, with teardrop pores on your cheeks',
+    'Oil-prone T-\u2060zone, with teardrop pores on your cheeks',
     { forehead: OILY, nose: OILY, left_cheek: TEARDROP, right_cheek: TEARDROP },
   ],
   [
-    'Oil-prone T-zone, with mild breakouts on your chin',
+    'Oil-prone T-\u2060zone, with mild breakouts on your chin',
     { forehead: OILY, nose: OILY, chin: { breakouts: 20 } },
   ],
   ['Oil-prone nose, with moderate redness', { nose: { ...OILY, redness: 45 } }],

@@ -12,7 +12,8 @@ export const skin = {
     left_cheek: 'left cheek',
     right_cheek: 'right cheek',
     chin: 'chin',
-    tZone: 'T-zone',
+    // A word joiner prevents a line break. The heading font has no non-breaking hyphen.
+    tZone: 'T-\u2060zone',
     cheeks: 'cheeks',
     face: 'whole face',
   },
