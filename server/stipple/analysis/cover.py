@@ -1,4 +1,4 @@
-"""Separates bare skin from hair, glasses, fabric and cream.
+"""Separates bare skin from hair, glasses, fabric, cream and hands.
 
 Cover is judged against the same face's skin, so no limit depends on skin tone or exposure. A level
 is the logarithm of the red channel, where pigment has the least contrast. Saturation is
@@ -11,6 +11,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, FaceImage
+from stipple.analysis.fingers import find_zones_under_fingers
 from stipple.analysis.imaging import (
     average_blocks,
     close_image,
@@ -41,6 +42,9 @@ MAX_FRAME_WIDTH_MM = 7
 MIN_FRAME_CONTRAST = 0.7
 MAX_SURROUND_LEVEL = 0.35
 """A frame of glasses is that much darker than its surround, without the highlights above this."""
+MAX_HAND_SATURATION_DIFFERENCE = 0.4
+MAX_HAND_LEVEL_DEFICIT = 1.0
+"""Within these log ratios to the reference, a color can be the same person's hand."""
 
 MAX_STRAND_WIDTH_MM = 2
 MAX_STRAND_CONTRAST = 0.3
@@ -102,6 +106,9 @@ def find_cover(image: FaceImage, log_rgb: FloatArray, coarse_log_rgb: FloatArray
     colors = _compare_colors(level, saturation, reference_indices)
     hairiness = _rate_hairiness(image, _map_strands(log_rgb), colors, reference_indices)
     is_cover = (hairiness > MIN_COVER_HAIRINESS) | _find_other_materials(image, colors)
+    for zone in find_zones_under_fingers(image, colors.level, _match_hand_color(colors)):
+        is_cover |= image.coarse_zone_masks[zone]
+        hairiness[image.coarse_zone_masks[zone]] = 0
     return Cover(_build_mask(is_cover), _build_mask(hairiness > MIN_STUBBLE_HAIRINESS))
 
 
@@ -155,10 +162,19 @@ def _find_other_materials(image: FaceImage, colors: _Colors) -> Mask:
     )
 
 
+def _match_hand_color(colors: _Colors) -> Mask:
+    has_skin_saturation = np.abs(colors.saturation) < MAX_HAND_SATURATION_DIFFERENCE
+    return np.asarray(has_skin_saturation & (colors.level > -MAX_HAND_LEVEL_DEFICIT))
+
+
 def _build_mask(candidates: Mask) -> Mask:
     """Drop the blemishes, join and widen the rest, and enlarge it to the color image."""
-    _, labels, stats, _ = cv2.connectedComponentsWithStats(candidates.view(np.uint8))
-    extents = stats[:, [cv2.CC_STAT_WIDTH, cv2.CC_STAT_HEIGHT]].max(axis=1)
-    mask = candidates & (extents > MAX_BLEMISH_EXTENT_MM).take(labels)
-    mask = dilate_mask(close_image(mask.view(np.uint8), MAX_GAP_MM), COVER_MARGIN_MM)
-    return enlarge_image(mask.view(np.uint8), PIXELS_PER_MM).view(bool)
+    mask = candidates.astype(np.uint8)
+    outlines, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
+    for outline in outlines:
+        is_small = max(cv2.boundingRect(outline)[2:]) <= MAX_BLEMISH_EXTENT_MM
+        is_hole = cv2.contourArea(outline, oriented=True) > 0
+        if is_small and not is_hole:
+            cv2.fillPoly(mask, [outline], (0,))
+    cover_mask = dilate_mask(close_image(mask, MAX_GAP_MM), COVER_MARGIN_MM)
+    return enlarge_image(cover_mask.view(np.uint8), PIXELS_PER_MM).view(bool)

@@ -2,10 +2,11 @@
 
 import math
 
+import cv2
 import numpy as np
 
-from stipple.analysis.face_image import MM_GRID
-from stipple.analysis.imaging import compute_median
+from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM
+from stipple.analysis.imaging import compute_median, compute_percentile, fill_polygon
 from stipple.analysis.skin import Skin
 from stipple.analysis.zones import EYE_INDICES, LIP_INDICES, MID_FACE_INDICES
 from stipple.photos.arrays import FloatArray, Mask
@@ -25,12 +26,20 @@ SKIN_HUE_RANGE_DEGREES = (8, 40)
 """The 10th and 95th percentiles of real mid-faces. Eye shadow cannot move a face out of it."""
 MAX_HUE_DIFFERENCE_DEGREES = 25
 """Real mid-faces outside that range lie within 19° of their eyelids, in any light."""
+SKIN_SATURATION_RANGE = (0.38, 1.2)
+"""The 2nd and 99th percentiles of real mid-faces. Foundation lies within both ranges."""
+MIN_PIGMENT_SPREAD = 0.0095
+"""In log units. Real faces have 0.0126 or more, and 0.0101 under composited foundation."""
+MAX_BARE_COLOR_DIFFERENCE = 0.1
+"""In log units. Within it, an unusual color is the eyelids' too, so it is the light's."""
 LIP_MARGINS_MM = (3, 8)
 """The ring of skin around the lips, beyond the landmarks' error."""
 LIP_COLOR_WEIGHTS = (1, -1.6, 0.6)
 """On log R, G and B. They sum to 0, so shading cancels."""
 MIN_LIP_CONTRAST = 0.12
 """In log units. All but two real photos have more, and 95% of composited hands have less."""
+MIN_MOUTH_CONTRAST = 0.7
+"""In log units. The line between the lips gives real faces with faint lips 1.1 or more."""
 EYE_MARGIN_MM = 1.3
 """Includes the lashes, which a closed eye still shows."""
 MIN_EYE_CONTRAST_RATIO = 0.5
@@ -42,18 +51,51 @@ MIN_UNCOVERED_PRESENCE = 18
 def measure_mid_face_cover(skin: Skin, presence: float) -> float:
     """Return the fraction of the nose and the upper cheeks that is not bare skin."""
     is_mid_face = (skin.image.draw_mask(MID_FACE_INDICES) & (skin.image.zone_labels > 0))[MM_GRID]
-    is_under_hand = presence < MIN_UNCOVERED_PRESENCE and not (
-        _has_lips(skin) and _has_both_eyes(skin)
-    )
-    if is_under_hand or not skin.visible_zones or not _matches_eyelids(skin, is_mid_face):
+    if not skin.visible_zones or _is_under_hand(skin, presence) or _is_coated(skin, is_mid_face):
         return 1
     return 1 - float(skin.bare_mask[MM_GRID][is_mid_face].mean())
 
 
-def _matches_eyelids(skin: Skin, mask: Mask) -> bool:
-    inner_mask, outer_mask = (skin.image.draw_eye_mask(margin) for margin in EYELID_MARGINS_MM)
-    lid_color = compute_median(skin.coarse_log_rgb[(outer_mask & ~inner_mask)[MM_GRID]])
-    color = compute_median(skin.coarse_log_rgb[mask])
+def _is_under_hand(skin: Skin, presence: float) -> bool:
+    if presence < MIN_UNCOVERED_PRESENCE:
+        return not (_has_lips(skin) and _has_both_eyes(skin))
+    return _measure_contrast(skin, LIP_INDICES) < MIN_MOUTH_CONTRAST and not _has_lips(skin)
+
+
+def _is_coated(skin: Skin, is_mid_face: Mask) -> bool:
+    right_lids, left_lids = (_draw_ring(skin, eye, EYELID_MARGINS_MM) for eye in EYE_INDICES)
+    lid_color = compute_median(_select_colors(skin, right_lids | left_lids))
+    color = compute_median(_select_colors(skin, is_mid_face))
+    if not _matches_eyelids(color, lid_color):
+        return True
+    return (
+        not _is_typical_skin_color(color)
+        and math.dist(np.diff(color), np.diff(lid_color)) > MAX_BARE_COLOR_DIFFERENCE
+        and _measure_pigment_spread(skin, is_mid_face) < MIN_PIGMENT_SPREAD
+    )
+
+
+def _is_typical_skin_color(log_color: FloatArray) -> bool:
+    red, green, _ = log_color
+    return bool(
+        SKIN_SATURATION_RANGE[0] <= red - green <= SKIN_SATURATION_RANGE[1]
+        and SKIN_HUE_RANGE_DEGREES[0]
+        <= _compute_hue_degrees(log_color)
+        <= SKIN_HUE_RANGE_DEGREES[1]
+    )
+
+
+def _measure_pigment_spread(skin: Skin, is_mid_face: Mask) -> float:
+    """Return the standard deviation of the log colors along their weakest principal axis.
+
+    Shading and gloss vary one material along two axes. Skin's blood and melanin add the third.
+    """
+    mask = is_mid_face | (skin.hairless_mask & skin.image.core_mask)[MM_GRID]
+    colors = cv2.pyrDown(skin.coarse_log_rgb)[mask[::2, ::2]]
+    return float(np.linalg.svdvals(colors - colors.mean(axis=0))[-1]) / math.sqrt(len(colors))
+
+
+def _matches_eyelids(color: FloatArray, lid_color: FloatArray) -> bool:
     (lid_red, lid_green, _), (red, green, _) = lid_color, color
     lid_saturation = lid_red - lid_green
     min_saturation = min(MIN_SATURATION_RATIO * lid_saturation, MIN_SKIN_SATURATION)
@@ -79,15 +121,41 @@ def _compute_hue_degrees(log_color: FloatArray) -> float:
 
 
 def _has_both_eyes(skin: Skin) -> bool:
-    eye_masks = (skin.image.draw_mask(indices, EYE_MARGIN_MM)[MM_GRID] for indices in EYE_INDICES)
-    contrasts = [np.ptp(np.percentile(skin.coarse_log_rgb[eye, 0], (5, 95))) for eye in eye_masks]
-    return bool(min(contrasts) >= MIN_EYE_CONTRAST_RATIO * max(contrasts))
+    contrasts = [_measure_contrast(skin, indices, EYE_MARGIN_MM) for indices in EYE_INDICES]
+    return min(contrasts) >= MIN_EYE_CONTRAST_RATIO * max(contrasts)
 
 
 def _has_lips(skin: Skin) -> bool:
-    lips, inner_mask, outer_mask = (
-        skin.image.draw_mask(LIP_INDICES, margin)[MM_GRID] for margin in (0, *LIP_MARGINS_MM)
+    lips, surround = (
+        _select_colors(skin, mask) @ LIP_COLOR_WEIGHTS
+        for mask in (
+            _draw_outline(skin, LIP_INDICES),
+            _draw_ring(skin, LIP_INDICES, LIP_MARGINS_MM),
+        )
     )
-    redness = skin.coarse_log_rgb @ LIP_COLOR_WEIGHTS
-    contrast = np.percentile(redness[lips], 75) - np.median(redness[outer_mask & ~inner_mask])
+    contrast = compute_percentile(lips, 75) - compute_median(surround)
     return bool(contrast >= MIN_LIP_CONTRAST)
+
+
+def _measure_contrast(skin: Skin, landmark_indices: list[int], margin_mm: float = 0) -> float:
+    """Return the range of log red within an outline, from the 5th to the 95th percentile."""
+    levels = _select_colors(skin, _draw_outline(skin, landmark_indices, margin_mm))[:, 0]
+    return float(compute_percentile(levels, 95) - compute_percentile(levels, 5))
+
+
+def _draw_outline(skin: Skin, landmark_indices: list[int], margin_mm: float = 0) -> Mask:
+    """Return the filled outline on `MM_GRID`."""
+    points = (skin.image.landmarks[landmark_indices] + 0.5) / PIXELS_PER_MM - 0.5
+    return fill_polygon(skin.coarse_log_rgb.shape[:2], points, margin_mm)
+
+
+def _draw_ring(skin: Skin, landmark_indices: list[int], margins_mm: tuple[int, int]) -> Mask:
+    inner_mask, outer_mask = (
+        _draw_outline(skin, landmark_indices, margin) for margin in margins_mm
+    )
+    return outer_mask & ~inner_mask
+
+
+def _select_colors(skin: Skin, coarse_mask: Mask) -> FloatArray:
+    """`compress` is several times faster than a boolean index."""
+    return skin.coarse_log_rgb.reshape(-1, 3).compress(coarse_mask.ravel(), axis=0)

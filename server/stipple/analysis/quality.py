@@ -9,7 +9,6 @@ import numpy as np
 from stipple.analysis.face_image import MM_GRID, DetailPatch, FaceImage
 from stipple.analysis.imaging import (
     average_blocks,
-    blur_image,
     compute_median,
     compute_percentile,
     convert_to_linear,
@@ -69,7 +68,7 @@ def measure_chroma_spread(image: FaceImage) -> float:
     It is near 0 in a gray photo, and also in a tinted one such as sepia.
     """
     thumbnail = cv2.resize(image.rgb, (THUMBNAIL_SIDE,) * 2)
-    denoised = blur_image(thumbnail.astype(np.float32), sigma=1)
+    denoised = cv2.pyrDown(thumbnail.astype(np.float32))
     pixels = cv2.cvtColor(denoised, cv2.COLOR_RGB2YCrCb).reshape(-1, 3).astype(float)
     luma_powers, chroma = np.vander(pixels[:, 0] / 255, 5), pixels[:, 1:]
     residuals = chroma - luma_powers @ np.linalg.lstsq(luma_powers, chroma)[0]
@@ -108,7 +107,7 @@ def measure_color_cast(image: FaceImage) -> float:
     The whites of the eyes count as much as the skin, so that no skin tone passes for a cast.
     """
     eye_colors = image.select_colors(image.draw_eye_mask()[MM_GRID])
-    is_sclera = eye_colors[:, 1] >= np.percentile(eye_colors[:, 1], SCLERA_PERCENTILE)
+    is_sclera = eye_colors[:, 1] >= compute_percentile(eye_colors[:, 1], SCLERA_PERCENTILE)
     skin_color = _compute_log_color(image.select_colors(image.core_mask[MM_GRID]))
     color = COLOR_AXES @ (skin_color + _compute_log_color(eye_colors[is_sclera])) / 2
     return math.hypot(*(color - TYPICAL_COLOR) / MAX_COLOR_CAST)

@@ -5,6 +5,7 @@ import pytest
 from benchmarks.analysis.covers import COVERS
 from benchmarks.analysis.scores import create_closeup
 from dev.faces import Pose, SkinTone, encode_jpeg
+from dev.faces.covers import add_cream
 from dev.faces.faults import Faults
 from stipple.analysis.gate import Check
 from stipple.analysis.imaging import blur_image, fill_polygon, reduce_image
@@ -148,6 +149,7 @@ def test_refuses_a_face_under_a_limb(photo_analyzer, closeup, cover_name):
         "Thin white cream",
         "Green clay",
         "Turmeric paste",
+        "Ochre clay",
         "Pink clay",
         "Red clay",
         "Brown mud",
@@ -160,6 +162,21 @@ def test_refuses_a_face_under_cream(photo_analyzer, closeup, cover_name):
 
     with pytest.raises(PhotoRejectedError, match=RejectionCode.FACE_COVERED):
         photo_analyzer.analyze_photo(photo)
+
+
+def test_refuses_clay_whose_color_is_near_the_skins(photo_analyzer, closeup):
+    coated_closeup = add_cream(create_closeup(closeup.encode_photo()), albedo=(1, 0.52, 0.49))
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.FACE_COVERED):
+        photo_analyzer.analyze_photo(coated_closeup.encode_photo())
+
+
+def test_accepts_opaque_foundation(photo_analyzer, closeup):
+    coated_closeup = add_cream(create_closeup(closeup.encode_photo()), albedo=(1, 0.55, 0.4))
+
+    analysis = photo_analyzer.analyze_photo(coated_closeup.encode_photo())
+
+    assert analysis.quality_score >= MIN_QUALITY_SCORE
 
 
 @pytest.mark.parametrize("color", [(120, 70, 160), (150, 130, 40)], ids=["violet", "gold"])
