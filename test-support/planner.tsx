@@ -121,6 +121,7 @@ interface PlannerAppOptions {
 export async function renderPlanner(initialUrl: string, options: PlannerAppOptions = {}) {
   const plan = buildPlan(options.plan);
   const responses: Record<string, MockResponse> = {
+    'GET /avoid-terms/filters': { data: [] },
     'GET /capabilities': { data: { deepResearch: true } },
     'GET /entitlement': { data: buildEntitlement('max') },
     'GET /plans': { data: { items: [plan], nextOffset: null } },

@@ -6,7 +6,6 @@ from typing import Any
 
 from pydantic.alias_generators import to_camel
 
-from dev.export_avoid_rules import build_avoid_rules
 from stipple.core.settings import SERVER_DIRECTORY
 from stipple.domain.skin import CONCERNS_BY_METRIC
 from stipple.ingredients.claims import SINGLE_CLAIM_PATTERN
@@ -21,7 +20,7 @@ from stipple.ingredients.reference import list_equivalent_names
 from stipple.ingredients.reference_table import load_reference
 from stipple.ingredients.sources import load_sources
 
-OUTPUT_DIRECTORY = SERVER_DIRECTORY.parent / "src/api/generated"
+OUTPUT_PATH = SERVER_DIRECTORY.parent / "src/api/generated/ingredients.json"
 
 
 def _list_target_metrics(family: Family) -> list[str]:
@@ -82,6 +81,4 @@ def build_export() -> dict[str, Any]:
 
 
 if __name__ == "__main__":
-    exports = {"ingredients.json": build_export(), "avoidRules.json": build_avoid_rules()}
-    for file_name, data in exports.items():
-        (OUTPUT_DIRECTORY / file_name).write_text(f"{json.dumps(data, indent=2)}\n")
+    OUTPUT_PATH.write_text(f"{json.dumps(build_export(), indent=2)}\n")

@@ -256,10 +256,10 @@ def _describe_terms(clauses: Iterable[str]) -> tuple[_Contents, frozenset[str]]:
     """Return what the known terms in `clauses` stand for, and the ids of the groups among them."""
     rules = {
         rule
-        for clause in clauses
-        for phrase, rules in split_terms(singularize_name(clause))
+        for clause in map(singularize_name, clauses)
+        for phrase, rules in set(split_terms(clause))
         # German "mit" is also the abbreviation of methylisothiazolinone.
-        if phrase not in load_prose_words()
+        if phrase not in load_prose_words() and not is_homonym(phrase, clause)
         for rule in rules
     }
     if not rules:

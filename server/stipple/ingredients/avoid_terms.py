@@ -121,12 +121,17 @@ def _resolve_name(name: str, *, allows_correction: bool) -> ResolvedTerm:
 
 
 @cache
+def load_pregnancy_terms() -> tuple[str, ...]:
+    return tuple(read_toml_file("word_classes.toml")["pregnancy_terms"])
+
+
+@cache
 def _load_pregnancy() -> tuple[re.Pattern[str], Rules]:
     words = read_toml_file("word_classes.toml")
     phrases = (
         " ?".join(singularize_name(text).replace(" ", "")) for text in words["pregnancy_phrases"]
     )
-    rules = _merge_rules(find_rules(singularize_name(term)) for term in words["pregnancy_terms"])
+    rules = _merge_rules(find_rules(singularize_name(term)) for term in load_pregnancy_terms())
     return re.compile(rf"\b(?:{'|'.join(phrases)})\b"), rules
 
 

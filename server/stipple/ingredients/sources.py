@@ -4,6 +4,7 @@ import re
 from functools import cache, lru_cache
 
 from stipple.ingredients.data_files import read_toml_file
+from stipple.ingredients.lexicon import is_homonym
 from stipple.ingredients.normalization import (
     collect_phrase_words,
     match_longest_phrases,
@@ -11,15 +12,6 @@ from stipple.ingredients.normalization import (
 )
 
 WILDCARD = "*"
-
-# "Orange 4" is a dye, rock rose is no rose, and the milk of a plant is no dairy.
-OTHER_MEANING = re.compile(
-    r"""\b(?: orange\ (?=(?:no\ )?\d) | (?:rock|guelder)\ rose\b | rose\ of\ (?:jericho|sharon)\b
-    | water\ chestnut\b
-    | (almond|cashew|coconut|dulcis|hemp|kernel|nucifera|oat|rice|sativa|seed|so[jy]\w*)
-      \ milk\b )""",
-    re.VERBOSE,
-)
 
 
 @cache
@@ -45,10 +37,11 @@ def load_source_words() -> frozenset[str]:
 
 
 def find_sources(normalized_text: str) -> set[str]:
-    words = OTHER_MEANING.sub(lambda match: match[1] or "", normalized_text).split()
+    phrases = match_longest_phrases(normalized_text.split(), _get_sources, _load_phrase_words())
     return {
         source
-        for phrase, sources in match_longest_phrases(words, _get_sources, _load_phrase_words())
+        for phrase, sources in dict(phrases).items()
+        if not is_homonym(phrase, normalized_text)
         for source in sources or _find_derivative_sources(phrase)
     }
 

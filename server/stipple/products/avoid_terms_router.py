@@ -1,14 +1,15 @@
-"""The route that tells the app what each avoid term catches."""
+"""The routes that tell the app what each avoid term catches."""
 
 from fastapi import APIRouter, Depends
 from pydantic import Field
 
-from stipple.accounts.dependencies import get_current_user_session
+from stipple.accounts.dependencies import CurrentProfile, get_current_user_session
 from stipple.accounts.schemas import AvoidTerms
 from stipple.core.schemas import ApiModel
 from stipple.ingredients.avoid import list_caught_names
 from stipple.ingredients.avoid_terms import TermStatus, resolve_avoid_term
 from stipple.ingredients.sources import WILDCARD, load_sources
+from stipple.products.avoid_filters import AvoidFilter, build_avoid_filters
 
 EXAMPLE_COUNT = 3
 
@@ -31,6 +32,12 @@ class AvoidTermResolution(ApiModel):
 def resolve_avoid_terms(body: AvoidTermList) -> list[AvoidTermResolution]:
     """Changes nothing. It is a POST so that the terms stay out of URLs and their logs."""
     return [_describe_term(term, names) for term, names in list_caught_names(body.terms).items()]
+
+
+@router.get("/filters", tags=["profile"])
+def list_avoid_filters(profile: CurrentProfile) -> list[AvoidFilter]:
+    """The app stores these, and checks its shelf against them offline."""
+    return build_avoid_filters(profile.avoid_ingredients)
 
 
 def _describe_term(term: str, caught_names: list[str]) -> AvoidTermResolution:

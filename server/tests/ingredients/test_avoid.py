@@ -5,7 +5,7 @@ import pytest
 
 from stipple.ingredients.avoid import AvoidMatch, find_avoid_matches
 
-# The app's tests read this file too.
+# The filters that the app applies are tested with this file too.
 SHARED_CASES = json.loads(Path(__file__).with_name("avoid_cases.json").read_bytes())
 
 
@@ -173,5 +173,5 @@ def test_match_names_the_ingredient_and_the_term():
 
 
 @pytest.mark.parametrize(("avoid_term", "ingredient", "is_expected"), SHARED_CASES)
-def test_matching_agrees_with_the_app(avoid_term, ingredient, is_expected):
+def test_term_catches_only_the_expected_ingredient(avoid_term, ingredient, is_expected):
     assert is_ingredient_avoided(ingredient, [avoid_term]) == is_expected

@@ -61,3 +61,9 @@ def test_evident_antioxidant_is_no_salicylic_acid(entries):
 @pytest.mark.parametrize("term", ["seed oils", "proteins", "amino acids", "esters", "minerals"])
 def test_class_that_names_do_not_show_is_unchecked(term):
     assert check_text(LIST, term).unchecked_terms == [term]
+
+
+def test_other_meaning_in_prose_is_no_mention():
+    assert (
+        check_text(f"{LIST}.\nNow with glycine soja for your skin", "glycine").mentioned_terms == []
+    )

@@ -340,6 +340,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      listAvoidFilters: build.query<
+        ListAvoidFiltersApiResponse,
+        ListAvoidFiltersApiArg
+      >({
+        query: () => ({ url: `/avoid-terms/filters` }),
+        providesTags: ["profile"],
+      }),
       requestAiGuidance: build.mutation<
         RequestAiGuidanceApiResponse,
         RequestAiGuidanceApiArg
@@ -550,6 +557,9 @@ export type ResolveAvoidTermsApiResponse =
 export type ResolveAvoidTermsApiArg = {
   avoidTermList: AvoidTermList;
 };
+export type ListAvoidFiltersApiResponse =
+  /** status 200 Successful Response */ AvoidFilter[];
+export type ListAvoidFiltersApiArg = void;
 export type RequestAiGuidanceApiResponse =
   /** status 202 Successful Response */ AiGuidance;
 export type RequestAiGuidanceApiArg = {
@@ -1293,6 +1303,18 @@ export type AvoidTermResolution = {
 export type AvoidTermList = {
   terms: string[];
 };
+export type AvoidFilter = {
+  /** The term on the avoid list. */
+  term: string;
+  /** `term`, or one of the terms that “pregnant” stands for. */
+  label: string;
+  /** The active families that are ruled out. */
+  activeFamilyIds: string[];
+  /** The lookup keys of the reference names it catches. */
+  nameKeys: string[];
+  /** A regular expression for other normalized names. */
+  pattern: string;
+};
 export type PlanRequest = {
   kind: PlanKind;
   slots: PlanSlots;
@@ -1368,6 +1390,7 @@ export const {
   useRenameProductReportMutation,
   useRefreshProductReportMutation,
   useResolveAvoidTermsMutation,
+  useListAvoidFiltersQuery,
   useRequestAiGuidanceMutation,
   useGetAiGuidanceQuery,
   useCreatePlanMutation,

@@ -20,11 +20,3 @@ export function normalizeName(text: string): string {
 export function makeLookupKey(text: string): string {
   return normalizeName(text).replaceAll(' ', '');
 }
-
-/** `normalizeName` without plural endings, and "FD&C Yellow No. 5" reduced to "yellow 5". */
-export function singularizeName(text: string): string {
-  return normalizeName(text)
-    .replace(/\bno (?=\d)|\bf? ?d (?:and )?c (?=[a-z]{3,6} (?:no )?\d)/g, '')
-    .replace(/(\w{3})ies\b/g, '$1y')
-    .replace(/(\w{3}o|ch)es\b|(\w{3})s\b/g, '$1$2');
-}

@@ -1,7 +1,7 @@
 /** A stored plan is not rebuilt, so the device compares it with the current profile and shelf. */
 import { t } from 'i18next';
 
-import type { Plan, PlanProduct, PlanStep, UserProfile } from '@/api/generated/api';
+import type { AvoidFilter, Plan, PlanProduct, PlanStep, UserProfile } from '@/api/generated/api';
 import { findActiveIngredients } from '@/features/ingredients/activeIngredients';
 import { subtractTerms } from '@/features/profile/pregnancy/pregnancyTerms';
 import { findAvoidedTerm, type IngredientLists } from '@/features/shelf/avoidedIngredients';
@@ -46,9 +46,12 @@ function findExclusionReason(
   plan: PlanAvoidTerms,
   { familyId, ingredients }: Treatment,
   profile: UserProfile | undefined,
+  avoidFilters: readonly AvoidFilter[],
 ): string | undefined {
   if (!profile) return undefined;
-  const term = findAvoidedTerm(toIngredientLists(ingredients), listAddedAvoidTerms(plan, profile));
+  const addedTerms = listAddedAvoidTerms(plan, profile);
+  const addedFilters = avoidFilters.filter((filter) => addedTerms.includes(filter.term));
+  const term = findAvoidedTerm(toIngredientLists(ingredients), addedFilters);
   if (term) return t('planner.exclusions.avoided', { term });
   const rule = USAGE_RULES.find((candidate) => candidate.familyId === familyId);
   if (profile.hasSensitiveSkin && rule?.mayIrritate) return t('planner.exclusions.sensitiveSkin');
@@ -64,6 +67,7 @@ export function findSkipReasons(
   items: readonly ShelfItem[],
   coveringItems: ReadonlyMap<string, ShelfItem>,
   profile: UserProfile | undefined,
+  avoidFilters: readonly AvoidFilter[],
 ): Map<string, string> {
   const reasons = new Map<string, string>();
   for (const treatment of listTreatments(plan)) {
@@ -72,7 +76,7 @@ export function findSkipReasons(
       product && !coveringItems.has(product.id) && findPausedItem(plan, product, items);
     const reason = pausedItem
       ? t('planner.exclusions.paused', { name: pausedItem.name })
-      : findExclusionReason(plan, treatment, profile);
+      : findExclusionReason(plan, treatment, profile, avoidFilters);
     if (reason) reasons.set(treatment.id, reason);
   }
   return reasons;

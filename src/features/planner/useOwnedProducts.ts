@@ -3,10 +3,12 @@ import { useSelector } from 'react-redux';
 
 import {
   useGetProfileQuery,
+  type AvoidFilter,
   type Plan,
   type PlanSummary,
   type UserProfile,
 } from '@/api/generated/api';
+import { useAvoidFilters } from '@/features/ingredients/avoidFilters';
 import { selectShelfItems } from '@/features/shelf/shelfSlice';
 import type { ShelfItem } from '@/features/shelf/types';
 import { useToday } from '@/hooks/clock';
@@ -27,10 +29,12 @@ const matchPlan = weakMapMemoize(
     plan: Plan | PlanSummary,
     items: readonly ShelfItem[],
     profile: UserProfile | undefined,
+    avoidFilters: readonly AvoidFilter[],
     todayMs: number,
   ) => {
     const coveringItems = findCoveringItems(plan, items, new Date(todayMs));
-    return { coveringItems, skipReasons: findSkipReasons(plan, items, coveringItems, profile) };
+    const skipReasons = findSkipReasons(plan, items, coveringItems, profile, avoidFilters);
+    return { coveringItems, skipReasons };
   },
 );
 
@@ -46,7 +50,9 @@ export function useOwnedProducts(plan: Plan | PlanSummary) {
   );
   const items = useSelector(selectShelfItems);
   const { data: profile } = useGetProfileQuery();
-  const { coveringItems, skipReasons } = matchPlan(plan, items, profile, useToday().getTime());
+  const avoidFilters = useAvoidFilters();
+  const todayMs = useToday().getTime();
+  const { coveringItems, skipReasons } = matchPlan(plan, items, profile, avoidFilters, todayMs);
   const isOwned = (productId: string) =>
     coveringItems.has(productId) || tickedIds.includes(productId);
   const neededProducts = products.filter(({ id }) => !skipReasons.has(id));

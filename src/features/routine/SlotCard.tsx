@@ -78,7 +78,7 @@ export function SlotCard({ routine, time }: { routine: Routine; time: RoutineTim
           <StepRow
             step={step}
             date={date}
-            avoidTerms={routine.avoidTerms}
+            avoidFilters={routine.avoidFilters}
             position={index + 1}
             isDone={doneIds.includes(step.id)}
             onToggle={isFuture ? undefined : () => toggleStep(step.id)}

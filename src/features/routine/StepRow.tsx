@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { t } from 'i18next';
 import { View } from 'react-native';
 
+import type { AvoidFilter } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
 import { Icon, Text, Touchable } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
@@ -37,10 +38,10 @@ function describeApplication({ zones, productType, activeIngredients }: RoutineS
 
 function findWarning(
   step: RoutineStep,
-  avoidTerms: readonly string[],
+  avoidFilters: readonly AvoidFilter[],
   date: Date,
 ): string | undefined {
-  const term = findAvoidedTerm(step, avoidTerms);
+  const term = findAvoidedTerm(step, avoidFilters);
   if (term) return t('routine.step.avoided', { term });
   const isExpired = step.item && getExpiry(step.item, date)?.status === 'expired';
   return isExpired ? t('routine.step.expired') : undefined;
@@ -49,7 +50,7 @@ function findWarning(
 interface StepRowProps {
   step: RoutineStep;
   date: Date;
-  avoidTerms: readonly string[];
+  avoidFilters: readonly AvoidFilter[];
   /** Shown instead of the tick while `onToggle` is undefined. */
   position: number;
   isDone: boolean;
@@ -57,9 +58,9 @@ interface StepRowProps {
   onToggle: (() => void) | undefined;
 }
 
-export function StepRow({ step, date, avoidTerms, position, isDone, onToggle }: StepRowProps) {
+export function StepRow({ step, date, avoidFilters, position, isDone, onToggle }: StepRowProps) {
   const { name, item } = step;
-  const warning = findWarning(step, avoidTerms, date);
+  const warning = findWarning(step, avoidFilters, date);
   const intro = getCurrentIntro(step.schedule, date);
   const face = (
     <HighlightedFace zones={step.zones} tint={ZONE_TINTS[classifyNight([step])]} height={50} />

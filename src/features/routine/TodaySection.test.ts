@@ -5,6 +5,7 @@ import type { UserProfile } from '@/api/generated/api';
 import { openShelfItem } from '@/features/shelf/navigation';
 import { shelfActions } from '@/features/shelf/shelfSlice';
 import type { ShelfItem } from '@/features/shelf/types';
+import { mockRetinoidFilter } from '@test-support/avoidFilters';
 import { buildEntitlement } from '@test-support/entitlements';
 import { advanceTime, flushUpdates, pressControl } from '@test-support/interactions';
 import { renderPlanner } from '@test-support/planner';
@@ -41,6 +42,7 @@ async function moveClockTo(localTime: string) {
 
 const mockProfile = (profile: Partial<UserProfile>) => ({
   'GET /profile': { data: { avoidIngredients: [], ...profile } },
+  ...mockRetinoidFilter('Retinoids'),
 });
 
 const getCard = () => screen.getByTestId('routine-card');

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useGetPlanQuery } from '@/api/generated/api';
+import { useGetPlanQuery, type AvoidFilter } from '@/api/generated/api';
 import { Banner, ListRow, RowGroup, SegmentedControl } from '@/components/ui';
 import { SLOT_ICONS } from '@/constants/slotIcons';
 import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
@@ -27,7 +27,13 @@ import type { Routine } from './useRoutine';
 import { WeekStrip } from './WeekStrip';
 
 /** Shows the slot's timing tips or, if it has none, a schedule for a product that is not avoided. */
-function ShelfAdvice({ slot, avoidTerms }: { slot: RoutineSlot; avoidTerms: readonly string[] }) {
+function ShelfAdvice({
+  slot,
+  avoidFilters,
+}: {
+  slot: RoutineSlot;
+  avoidFilters: readonly AvoidFilter[];
+}) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -38,7 +44,7 @@ function ShelfAdvice({ slot, avoidTerms }: { slot: RoutineSlot; avoidTerms: read
   const item = routines[slot].find(
     (candidate) =>
       candidate.schedule === null &&
-      !findAvoidedTerm(candidate, avoidTerms) &&
+      !findAvoidedTerm(candidate, avoidFilters) &&
       suggestSchedule(candidate, routines, today),
   );
   const suggestion = item && suggestSchedule(item, routines, today);
@@ -108,7 +114,7 @@ function RoutineWeek({ routine }: { routine: Routine }) {
       {followedPlan ? (
         <AvoidListChangeBanner plan={followedPlan} />
       ) : (
-        <ShelfAdvice slot={time.slot} avoidTerms={routine.avoidTerms} />
+        <ShelfAdvice slot={time.slot} avoidFilters={routine.avoidFilters} />
       )}
       <RowGroup>
         {followedPlan && <FollowedPlanRow plan={followedPlan} steps={routine.steps} />}

@@ -3,7 +3,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
-import type { PlanStep, ProductType, UserProfile, Zone } from '@/api/generated/api';
+import type { AvoidFilter, PlanStep, ProductType, UserProfile, Zone } from '@/api/generated/api';
 import { ZONES } from '@/constants/skin';
 import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
 import {
@@ -65,10 +65,11 @@ export function buildPlanRoutine(
   plan: FollowedPlan,
   items: readonly ShelfItem[],
   profile: UserProfile | undefined,
+  avoidFilters: readonly AvoidFilter[],
   today: Date,
 ): RoutineContents {
   const coveringItems = findCoveringItems(plan, items, today);
-  const skipReasons = findSkipReasons(plan, items, coveringItems, profile);
+  const skipReasons = findSkipReasons(plan, items, coveringItems, profile, avoidFilters);
   const steps: RoutineContents['steps'] = { am: [], pm: [] };
   const omissions = new Set<string>();
 

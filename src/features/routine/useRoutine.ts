@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useGetProfileQuery } from '@/api/generated/api';
+import { useAvoidFilters } from '@/features/ingredients/avoidFilters';
 import { formatIsoDate } from '@/features/shelf/expiry';
 import { selectRoutines, selectShelfItems } from '@/features/shelf/shelfSlice';
 import { useCurrentMinute, useToday } from '@/hooks/clock';
@@ -28,14 +29,15 @@ export function useRoutine() {
   const routines = useSelector(selectRoutines);
   const ticks = useSelector(selectTicks);
   const { data: profile } = useGetProfileQuery();
+  const avoidFilters = useAvoidFilters();
   const today = useToday();
   const now = getRoutineTime(new Date(useCurrentMinute()));
   const { steps, omissions } = useMemo(
     () =>
       followedPlan
-        ? buildPlanRoutine(followedPlan, items, profile, today)
+        ? buildPlanRoutine(followedPlan, items, profile, avoidFilters, today)
         : buildShelfRoutine(routines),
-    [followedPlan, items, profile, routines, today],
+    [followedPlan, items, profile, avoidFilters, routines, today],
   );
   const hasActiveNights = classifyNight(steps.pm) !== 'rest';
   const otherSlot = now.slot === 'am' ? 'pm' : 'am';
@@ -61,7 +63,7 @@ export function useRoutine() {
     followedPlan,
     steps,
     omissions,
-    avoidTerms: profile?.avoidIngredients ?? [],
+    avoidFilters,
     isEmpty: !followedPlan && steps.am.length + steps.pm.length === 0,
     hasActiveNights,
     currentTime,

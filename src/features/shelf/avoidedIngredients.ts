@@ -1,8 +1,8 @@
 /** Compares products with the avoid list on the device, because the server never sees the shelf. */
+import type { AvoidFilter } from '@/api/generated/api';
 import ingredientData from '@/api/generated/ingredients.json';
-import { isExcludedBy } from '@/features/ingredients/avoidMatching';
+import { isExcludedBy } from '@/features/ingredients/avoidFilters';
 import { normalizeName } from '@/features/ingredients/normalizeName';
-import { mentionsPregnancy, PREGNANCY_TERMS } from '@/features/profile/pregnancy/pregnancyTerms';
 
 import { listFamilyIds } from './schedule/usageRules';
 import type { ShelfItem } from './types';
@@ -23,19 +23,17 @@ export function getIngredientKey(name: string): string {
 }
 
 /**
- * Returns the first of `avoidTerms` that excludes an active or a listed ingredient. The device
- * corrects no spelling and translates nothing, so undefined does not mean that none matches.
+ * Returns the label of the first of `filters` that excludes an active or a listed ingredient. The
+ * device corrects and translates no ingredient name, so undefined does not mean that none matches.
  */
 export function findAvoidedTerm(
   { activeIngredients, ingredientNames }: IngredientLists,
-  avoidTerms: readonly string[],
+  filters: readonly AvoidFilter[],
 ): string | undefined {
   const familyIds = listFamilyIds(activeIngredients);
-  return avoidTerms
-    .flatMap((term) => (mentionsPregnancy(term) ? [...PREGNANCY_TERMS, term] : term))
-    .find(
-      (term) =>
-        listFamilyIds([term]).some((familyId) => familyIds.includes(familyId)) ||
-        [...activeIngredients, ...ingredientNames].some((name) => isExcludedBy(term, name)),
-    );
+  return filters.find(
+    (filter) =>
+      filter.activeFamilyIds.some((familyId) => familyIds.includes(familyId)) ||
+      [...activeIngredients, ...ingredientNames].some((name) => isExcludedBy(filter, name)),
+  )?.label;
 }

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import type { Plan } from '@/api/generated/api';
 import { shelfActions } from '@/features/shelf/shelfSlice';
+import { mockRetinoidFilter } from '@test-support/avoidFilters';
 import { fillField, flushUpdates, pressControl } from '@test-support/interactions';
 import { buildPlan, buildStep, buildSuggestion, renderPlanner } from '@test-support/planner';
 import { buildShelfItem } from '@test-support/shelfItems';
@@ -245,7 +246,10 @@ test('a budget note gives the budget that leaves nothing out', async () => {
 });
 
 describe('a treatment that the avoid list now rules out', () => {
-  const responses = { 'GET /profile': { data: { avoidIngredients: ['Retinol'] } } };
+  const responses = {
+    'GET /profile': { data: { avoidIngredients: ['Retinol'] } },
+    ...mockRetinoidFilter('Retinol'),
+  };
 
   it('is not left to buy', async () => {
     await renderPlanner('/plan/1', { responses });

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useGetProfileQuery } from '@/api/generated/api';
 import {
   Banner,
   Card,
@@ -14,6 +13,7 @@ import {
   Screen,
   StackHeader,
 } from '@/components/ui';
+import { useAvoidFilters } from '@/features/ingredients/avoidFilters';
 import { SinceYouStartedCard } from '@/features/progress/products/SinceYouStartedCard';
 import { FollowedPlanNotice } from '@/features/routine/FollowedPlanNotice';
 import { useToday } from '@/hooks/clock';
@@ -42,7 +42,7 @@ export function ItemScreen() {
   const today = useToday();
   const { item, placement } = useRouteItem();
   const { am: morningTips, pm: eveningTips } = useSelector(selectTipsBySlot);
-  const { data: profile } = useGetProfileQuery();
+  const avoidFilters = useAvoidFilters();
   const [isClosing, setIsClosing] = useState(false);
   const [isSuspectsSheetOpen, setIsSuspectsSheetOpen] = useState(false);
   // After a deletion, the closing transition must not show the not-found message.
@@ -50,7 +50,7 @@ export function ItemScreen() {
 
   const { productReportId } = item;
   const expiry = getExpiry(item, today);
-  const avoidedTerm = findAvoidedTerm(item, profile?.avoidIngredients ?? []);
+  const avoidedTerm = findAvoidedTerm(item, avoidFilters);
   const tips = [...morningTips, ...eveningTips].filter((tip) => isItemInTip(tip, item));
   const editButton = (
     <IconButton
