@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ScanDay } from '@/api/generated/api';
 import { HighlightedFace } from '@/components/face/HighlightedFace';
-import { Decoration, Icon, RowGroup, Sheet, Tag, Text, Touchable } from '@/components/ui';
+import { Decoration, Icon, RowGroup, Sheet, Text, Touchable } from '@/components/ui';
 import { METRICS, ZONES } from '@/constants/skin';
 
 import { ChangeLabel } from '../ChangeLabel';
@@ -70,9 +70,14 @@ export function SeriesPicker({ field, series, scanDays, onChange }: SeriesPicker
         aria-label={`${title}: ${getLabel(series)}`}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(true)}
-        className="max-w-full py-1"
+        className="max-w-full grow py-1"
       >
-        <Tag label={getLabel(series)} trailingIcon="chevron-down" />
+        <View className="min-h-9 flex-row items-center justify-between gap-1 rounded-card bg-surfaceMuted py-1 pl-3.5 pr-2">
+          <Text variant="captionStrong" color="textSecondary" className="shrink">
+            {getLabel(series)}
+          </Text>
+          <Icon name="chevron-down" size={15} color="textSecondary" />
+        </View>
       </Touchable>
       <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={title}>

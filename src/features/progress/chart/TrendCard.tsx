@@ -48,17 +48,22 @@ function PointCaption({ point, change }: { point: ChartPoint; change?: Change })
   const { startDay, endDay } = point;
   const period = { start: formatShortDate(startDay), end: formatShortDate(endDay) };
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-      {change ? (
-        <ChangeBadge change={change} />
-      ) : (
-        <Badge label={t(`progress.pointStatus.${getPointStatus(point)}`)} />
-      )}
-      <Text variant="caption" color="textMuted" className="ml-auto">
-        {startDay === endDay
-          ? formatRelativeDate(endDay, today)
-          : t('progress.chart.average', period)}
+    <View className="flex-row items-center justify-between gap-3">
+      <Text variant="title" testID="selected-value">
+        {point.score}
       </Text>
+      <View className="shrink items-end gap-0.5">
+        {change ? (
+          <ChangeBadge change={change} />
+        ) : (
+          <Badge label={t(`progress.pointStatus.${getPointStatus(point)}`)} />
+        )}
+        <Text variant="caption" color="textMuted">
+          {startDay === endDay
+            ? formatRelativeDate(endDay, today)
+            : t('progress.chart.average', period)}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -92,17 +97,10 @@ export function TrendCard({ recentDays, series, itemId, onSeriesChange }: TrendC
   return (
     <Card className="gap-3">
       <View className="-mt-1 gap-1">
-        <View className="flex-row items-center gap-1">
-          <View className="flex-1">
-            <ChipGroup>
-              <SeriesPicker field="zone" {...pickerProps} />
-              <SeriesPicker field="metric" {...pickerProps} />
-            </ChipGroup>
-          </View>
-          <Text variant="title" testID="selected-value">
-            {selectedPoint?.score}
-          </Text>
-        </View>
+        <ChipGroup>
+          <SeriesPicker field="zone" {...pickerProps} />
+          <SeriesPicker field="metric" {...pickerProps} />
+        </ChipGroup>
         {selectedPoint && (
           <PointCaption
             point={selectedPoint}
