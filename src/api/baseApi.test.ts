@@ -54,6 +54,15 @@ test.each([204, 404])('a deletion that answers %d removes the stored response', 
   expect((await launchAndGetScan('unreachable')).data).toBeUndefined();
 });
 
+test('a response is served before it is stored', async () => {
+  const scan = { ...SCAN, qualityScore: 50 };
+  jest
+    .spyOn(memoryResponseStore, 'writeResponse')
+    .mockReturnValueOnce(new Promise(() => undefined));
+
+  expect((await launchAndGetScan({ data: scan })).data).toEqual(scan);
+});
+
 test('a stored response is served while the server is slow', async () => {
   expect((await launchAndGetScan(new Promise(() => undefined))).data).toEqual(SCAN);
 });

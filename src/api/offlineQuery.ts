@@ -11,6 +11,7 @@ const SLOW_RESPONSE_MS = 600;
 /** By collection, the responses under another path that hold data of its resources. */
 const DERIVED_URL_PREFIXES: Record<string, string> = { '/scans': '/progress?' };
 
+/** Operations run in call order and never reject. */
 export interface OfflineCache {
   getResponse(url: string): Promise<unknown>;
   isRefreshed(url: string): boolean;
@@ -46,14 +47,20 @@ function getCacheUrl({ url, params }: ApiRequest): string {
   return axios.getUri({ url, params });
 }
 
-/** A response that lists a whole collection also reveals what another device has deleted. */
+/**
+ * Resolves before the write, so that a screen does not wait for the disk. The exception is a
+ * response that lists a whole collection, which also reveals what another device has deleted.
+ */
 async function storeResponse(cache: OfflineCache, request: ApiRequest, data: unknown) {
+  const url = getCacheUrl(request);
   const ids = getCollectionIds(request, data);
-  if (ids) {
-    await deleteUnlistedResources(cache, request.url, ids);
-    await cache.deleteResponses(`${request.url}?`);
+  if (!ids) {
+    void cache.saveResponse(url, data);
+    return;
   }
-  await cache.saveResponse(getCacheUrl(request), data);
+  await deleteUnlistedResources(cache, request.url, ids);
+  await cache.deleteResponses(`${request.url}?`);
+  await cache.saveResponse(url, data);
 }
 
 /** Stores a successful response, and substitutes the stored one if the server gave no answer. */

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,6 +9,8 @@ import { FaceLines } from './FaceLines';
 import { FACE_BOUNDS, formatViewBox, HEAD_PATH } from './paths';
 import { buildDotsPath, createHexGrid, type Point } from './stipple';
 
+const FINE_PITCH = 4.6;
+const COARSE_PITCH = 7.2;
 /** Dot radii, as fractions of the grid pitch. */
 const MAX_RADIUS_RATIO = 0.4;
 const MIN_RADIUS_RATIO = 0.07;
@@ -40,13 +43,11 @@ function buildShadingPath(pitch: number): string {
   );
 }
 
-const FINE_DOTS_PATH = buildShadingPath(4.6);
-const COARSE_DOTS_PATH = buildShadingPath(7.2);
-
 /** The brand illustration. It shows no measurement, so it never stands in for a zone map. */
 export function StippledFace({ height }: { height: number }) {
   const colors = useColors();
-  const dotsPath = height < MIN_FINE_GRID_HEIGHT ? COARSE_DOTS_PATH : FINE_DOTS_PATH;
+  const pitch = height < MIN_FINE_GRID_HEIGHT ? COARSE_PITCH : FINE_PITCH;
+  const dotsPath = useMemo(() => buildShadingPath(pitch), [pitch]);
   const scale = height / FACE_BOUNDS.height;
   return (
     <View aria-hidden>
