@@ -77,12 +77,10 @@ def _is_coated(skin: Skin, is_mid_face: Mask) -> bool:
 
 def _is_typical_skin_color(log_color: FloatArray) -> bool:
     red, green, _ = log_color
-    return bool(
-        SKIN_SATURATION_RANGE[0] <= red - green <= SKIN_SATURATION_RANGE[1]
-        and SKIN_HUE_RANGE_DEGREES[0]
-        <= _compute_hue_degrees(log_color)
-        <= SKIN_HUE_RANGE_DEGREES[1]
-    )
+    min_saturation, max_saturation = SKIN_SATURATION_RANGE
+    min_hue, max_hue = SKIN_HUE_RANGE_DEGREES
+    hue = _compute_hue_degrees(log_color)
+    return bool(min_saturation <= red - green <= max_saturation and min_hue <= hue <= max_hue)
 
 
 def _measure_pigment_spread(skin: Skin, is_mid_face: Mask) -> float:

@@ -78,11 +78,11 @@ def measure_oil(skin: Skin) -> Measurement:
 
     # On the other zones, a broad bright area follows the lamp's direction more than the skin.
     broad_contrast = highlights.broad_contrast * skin.image.coarse_zone_masks[Zone.FOREHEAD]
-    glare = BROAD_HIGHLIGHT_GAIN * (tone_gain * broad_contrast - MAX_MATTE_BROAD_CONTRAST).clip(0)
-    zone_glare = average_by_zone(skin, glare, weights)
+    excess = BROAD_HIGHLIGHT_GAIN * (tone_gain * broad_contrast - MAX_MATTE_BROAD_CONTRAST).clip(0)
+    zone_excess = average_by_zone(skin, excess, weights)
     return Measurement(
-        zone_values={zone: value + zone_glare[zone] for zone, value in zone_values.items()},
-        local_values=average_locally(glints + glare, weights),
+        zone_values={zone: value + zone_excess[zone] for zone, value in zone_values.items()},
+        local_values=average_locally(glints + excess, weights),
     )
 
 
