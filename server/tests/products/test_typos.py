@@ -67,6 +67,8 @@ def test_malformed_color_index_is_uncertain(entry):
         ("Hydrolyzed Silk Protein", "milk"),
         ("Salmon Egg Extract", "almond"),
         ("Aloe Barbadensis Gel", "honey"),
+        ("Polyoxymethylene Melamine", "honey"),
+        ("Hydrolyzed Fish Scale Extract", "gluten"),
     ],
 )
 def test_real_name_with_a_similar_spelling_is_cleared(name, term):
