@@ -28,8 +28,8 @@ MAX_LIST_LENGTH = 20_000
 MIN_UNTITLED_LIST_LENGTH = 5
 # With fewer entries above "You may also like", the product's own list may follow that heading.
 MIN_OWN_LIST_LENGTH = 3
-# No real list has more entries without a known word. Trying to repair each one is slow, so the text
-# after them is only shown and searched for avoided terms.
+# No real list has more entries outside the reference. Trying to repair each one is slow, so the
+# text after them is only shown as unread and searched for avoided terms.
 MAX_UNKNOWN_ENTRY_COUNT = 200
 
 _SECTION_HEADINGS = {
@@ -90,22 +90,26 @@ def parse_sections(text: str) -> list[ParsedSection]:
     sections = _parse_sections(own_text)
     if other_products_text and sum(len(item.entries) for item in sections) < MIN_OWN_LIST_LENGTH:
         sections, other_products_text = _parse_sections(listed_text), ""
-    if other_text := remove_claims(other_products_text) + excess_text:
-        sections.append(ParsedSection(Section(SectionKind.UNTITLED, other_text), []))
-    return sections
+    other_sections = (
+        Section(SectionKind.UNTITLED, remove_claims(other_products_text)),
+        Section(SectionKind.UNTITLED, excess_text, is_unread=True),
+    )
+    return [*sections, *(ParsedSection(item, []) for item in other_sections if item.text)]
 
 
 def _split_excess_text(text: str) -> tuple[str, str]:
-    """Split `text` after `MAX_UNKNOWN_ENTRY_COUNT` entries that have no known word."""
-    entries = (entry for entry in _ENTRY.finditer(text) if _has_only_unknown_words(entry[0]))
+    """Split `text` after `MAX_UNKNOWN_ENTRY_COUNT` entries that the reference lacks."""
+    entries = (entry for entry in _ENTRY.finditer(text) if _is_unknown_entry(entry[0].strip()))
     excess_entry = next(islice(entries, MAX_UNKNOWN_ENTRY_COUNT, None), None)
     index = excess_entry.start() if excess_entry else len(text)
     return text[:index], text[index:]
 
 
-def _has_only_unknown_words(entry: str) -> bool:
-    words = list_words(entry.strip())
-    return bool(words) and load_lexicon().isdisjoint(words) and not any(map(is_common_word, words))
+def _is_unknown_entry(entry: str) -> bool:
+    """Prose does not count, so that a shop's page can precede the list."""
+    words = list_words(entry)
+    is_prose = any(is_common_word(word) for word in words if word not in load_lexicon())
+    return bool(words) and not is_prose and not find_reference_ingredient(entry)
 
 
 def list_ingredients(sections: Iterable[ParsedSection]) -> list[ParsedIngredient]:

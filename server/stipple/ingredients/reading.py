@@ -73,13 +73,9 @@ def read_ingredient_text(text: str) -> ListReading:
     """Raise `IngredientListTooLongError` if `text` has more than `MAX_LIST_LENGTH` characters."""
     sections = parse_sections(text)
     runs = [run for section in sections for run in _split_runs(section)]
-    lines = [
-        line.strip(" .,;:•-")
-        for run in runs
-        for line in run.following_text.splitlines()
-        if has_words(line)
-    ]
-    unread_texts = (*filter(is_unread_line, lines), *list_ambiguous_claims(text))
+    lines = [line for run in runs if not run.section.is_unread for line in _list_lines(run)]
+    skipped_lines = (line for run in runs if run.section.is_unread for line in _list_lines(run))
+    unread_texts = (*filter(is_unread_line, lines), *skipped_lines, *list_ambiguous_claims(text))
     gap = _find_gap([run for run in runs if run.ingredients], text, has_other_text=bool(lines))
     return ListReading(
         ingredients=tuple(list_ingredients(sections)),
@@ -87,6 +83,10 @@ def read_ingredient_text(text: str) -> ListReading:
         other_text="\n".join(line for line in lines if line not in unread_texts),
         gaps=(gap,) if gap else (),
     )
+
+
+def _list_lines(run: _Run) -> list[str]:
+    return [line.strip(" .,;:•-") for line in run.following_text.splitlines() if has_words(line)]
 
 
 def _locate_entries(parsed: ParsedSection) -> Iterator[tuple[int, int, ParsedIngredient]]:

@@ -18,6 +18,8 @@ class Section:
     text: str
     is_highlights: bool = False
     """True after a heading such as "Key ingredients"."""
+    is_unread: bool = False
+    """True for text that the parser skipped to bound its time."""
 
 
 _TITLE = r"""(?: ingr[eé]di[eë]n(?:ts?|tes|ti|ten|ser|te)(?:\ list|\ overview)? | inhaltsstoffe

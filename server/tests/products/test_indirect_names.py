@@ -222,3 +222,9 @@ def test_text_after_too_many_unknown_entries_is_still_searched():
         MAX_UNKNOWN_ENTRY_COUNT,
         ["fragrance"],
     )
+
+
+def test_text_after_too_many_unlisted_names_is_unread():
+    names = [f"Oligopeptide-{1000 + index}" for index in range(MAX_UNKNOWN_ENTRY_COUNT + 1)]
+
+    assert check_text(", ".join(names)).unread_texts == names[-1:]
