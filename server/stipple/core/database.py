@@ -8,6 +8,7 @@ from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Numeric, Text, create_engine, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import OperationalError
@@ -69,6 +70,8 @@ def create_database_engine(database_url: str, pool_size: int = DEFAULT_POOL_SIZE
         # Reuses the connection whose prepared statements and caches are warm.
         pool_use_lifo=True,
         hide_parameters=True,
+        # Twice as fast as `json.loads`.
+        json_deserializer=from_json,
         connect_args=CONNECTION_PARAMETERS,
     )
 
