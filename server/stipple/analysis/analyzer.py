@@ -3,6 +3,7 @@
 from dataclasses import astuple, replace
 from pathlib import Path
 
+from stipple.analysis.appearance.pimple_network import load_pimple_network
 from stipple.analysis.face_locator import FaceLocator
 from stipple.analysis.face_measurement import FaceMeasurement, measure_face
 from stipple.analysis.face_model import load_face_model
@@ -29,6 +30,7 @@ class PhotoAnalyzer:
         model = load_face_model(model_path)
         self.mesh = model.mesh
         self._locator = FaceLocator(model)
+        load_pimple_network()
         self._grids = {zone: build_grid(zone) for zone in Zone}
 
     def analyze_photo(self, photo: bytes, *, is_mirrored: bool = False) -> ScanAnalysis:

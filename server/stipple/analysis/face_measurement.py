@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from stipple.analysis.appearance.blobs import find_blobs
 from stipple.analysis.appearance.breakouts import measure_breakouts
 from stipple.analysis.appearance.dark_spots import measure_dark_spots
-from stipple.analysis.appearance.inflammation import map_inflammation
 from stipple.analysis.appearance.oil import measure_oil
+from stipple.analysis.appearance.pimple_network import map_severities
 from stipple.analysis.appearance.redness import measure_redness
 from stipple.analysis.imaging import MM2_PER_CM2
 from stipple.analysis.measurement import Measurement, concatenate_marks
@@ -39,10 +39,9 @@ def measure_face(skin: Skin) -> FaceMeasurement:
     is_certain = blackheads.marks.weights >= MIN_CERTAIN_WEIGHT
     blackhead_mask = blackheads.marks.select(is_certain).draw_mask(skin.image.shape)
 
-    blobs = find_blobs(skin)
-    inflammation = map_inflammation(skin, blobs)
-    breakouts = measure_breakouts(skin, blobs, inflammation)
-    dark_spots = measure_dark_spots(skin, blobs, inflammation)
+    severity_map = map_severities(skin)
+    breakouts = measure_breakouts(skin, severity_map)
+    dark_spots = measure_dark_spots(skin, find_blobs(skin), severity_map)
     spot_mask = concatenate_marks([breakouts.marks, dark_spots.marks]).draw_mask(skin.image.shape)
 
     pore_marks = concatenate_marks(

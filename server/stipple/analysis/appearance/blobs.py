@@ -1,4 +1,4 @@
-"""Finds round marks, which dark spots and breakouts then judge by their color.
+"""Finds round dark marks, the candidates for dark spots.
 
 A mark's depth is its least drop in log green below two opposite points of a ring around it. A
 wrinkle, a hair and the edge of a shadow all have a depth near 0.
@@ -42,6 +42,8 @@ MIN_DEPTH_PER_SPREAD = 0.6
 TEXTURE_WINDOW_MM = 15
 TEXTURE_WINDOW_RADII = 9
 """Tuned. The wider window applies, so that a large mark's own bright halo is little of it."""
+MIN_TEXTURE_STRIDE_PX = 4
+"""Of the color image. The narrowest window then holds about 120 samples."""
 MAX_TEXTURE_RESPONSE = 0.05
 """Log contrast, tuned. It keeps one highlight from raising the texture of its whole window."""
 MAX_CURVED_SKIN_SIGMA_MM = 1.0
@@ -79,38 +81,40 @@ class Blobs(NamedTuple):
 
 def find_blobs(skin: Skin) -> Blobs:
     nose_mask = skin.image.draw_mask(list(ZONE_OUTLINES[Zone.NOSE]), NOSE_MARGIN_MM)
-    flat_mask = skin.bare_mask & ~nose_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.CHIN])
+    mask = skin.hairless_mask
+    flat_mask = mask & ~nose_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.CHIN])
     pyramid = (skin.log_green, skin.half_log_green, cv2.pyrDown(skin.half_log_green))
     groups = []
     for octave, sigmas_mm in enumerate(SIGMAS_MM_BY_OCTAVE):
         green, step = pyramid[octave], 2**octave
         for sigma_mm in sigmas_mm:
             if sigma_mm <= MAX_CURVED_SKIN_SIGMA_MM:
-                groups.append(find_blobs_at_scale(green, skin.bare_mask, sigma_mm, step))
+                groups.append(_find_blobs_at_scale(green, mask, sigma_mm, step))
             else:
-                large_blobs = find_blobs_at_scale(green, flat_mask, sigma_mm, step)
+                large_blobs = _find_blobs_at_scale(green, flat_mask, sigma_mm, step)
                 groups.append(_remove_hollows(green, large_blobs, step))
     blobs = Blobs(*map(np.concatenate, zip(*groups, strict=True)))
     # Of one mark's scales, this weight keeps the largest that has nearly the full depth.
     marks = Marks(blobs.centers, blobs.radii_mm, blobs.depths * np.sqrt(blobs.radii_mm))
-    return blobs.select(find_distinct_indices(marks, skin.image.shape))
+    return blobs.select(_find_distinct_indices(marks, skin.image.shape))
 
 
 def _remove_hollows(image: FloatArray, blobs: Blobs, step: int) -> Blobs:
     """A spot ends at its edge, while the skin around a hollow keeps getting brighter."""
     radii = blobs.radii_mm * PIXELS_PER_MM / step
-    inner, middle, outer = (
-        compute_median(sample_rings(image, blobs.centers / step, ratio * radii).mean(axis=0))
-        for ratio in PROFILE_RADIUS_RATIOS
-    )
+    centers = np.tile(blobs.centers / step, (len(PROFILE_RADIUS_RATIOS), 1))
+    rings = sample_rings(image, centers, np.outer(PROFILE_RADIUS_RATIOS, radii).ravel())
+    inner, middle, outer = np.split(compute_median(rings.mean(axis=0)), len(PROFILE_RADIUS_RATIOS))
     return blobs.select(outer - middle < MAX_OUTER_RISE * (middle - inner))
 
 
-def rate_clearance(skin: Skin, centers: FloatArray) -> FloatArray:
-    """Return 0 on the outer edge of the zones and 1 inside. Where two zones meet is inside."""
+def rate_clearance(skin: Skin, centers: FloatArray, inset_mm: float = 0) -> FloatArray:
+    """Return 0 within `inset_mm` of the zones' outer edge, and 1 inside, also where two meet."""
     is_in_zone = skin.image.zone_labels[MM_GRID] > 0
     distances_mm = cv2.distanceTransform(is_in_zone.view(np.uint8), cv2.DIST_L2, 3) - 0.5
-    return compute_ramp(sample_map(distances_mm, centers / PIXELS_PER_MM), 0, EDGE_MARGIN_MM)
+    return compute_ramp(
+        sample_map(distances_mm, centers / PIXELS_PER_MM) - inset_mm, 0, EDGE_MARGIN_MM
+    )
 
 
 def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
@@ -118,30 +122,32 @@ def compute_ring_radii(radii_mm: FloatArray | float) -> FloatArray:
     return np.asarray((RING_RADIUS_RATIO * radii_mm + RING_MARGIN_MM) * PIXELS_PER_MM)
 
 
-def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: int) -> Blobs:
+def _find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: int) -> Blobs:
     """Find dark blobs in an `image` that has one pixel for each `step` of `mask`."""
     mask = np.ascontiguousarray(mask[::step, ::step])
     sigma, radius_mm = sigma_mm * PIXELS_PER_MM / step, RADIUS_PER_SIGMA * sigma_mm
     image = blur_image(image, sigma)
     response = blur_image(image, SURROUND_SIGMA_RATIO * sigma)
     response -= image
+    stride = max(MIN_TEXTURE_STRIDE_PX // step, 2)
     texture = compute_weighted_mean(
-        (-response[::2, ::2]).clip(0, MAX_TEXTURE_RESPONSE),
-        mask[::2, ::2].astype(np.float32),
-        max(TEXTURE_WINDOW_MM, TEXTURE_WINDOW_RADII * radius_mm) * PIXELS_PER_MM / step / 2,
+        (-response[::stride, ::stride]).clip(0, MAX_TEXTURE_RESPONSE),
+        mask[::stride, ::stride].astype(np.float32),
+        max(TEXTURE_WINDOW_MM, TEXTURE_WINDOW_RADII * radius_mm) * PIXELS_PER_MM / step / stride,
     )
     centers = find_peaks(response, int(sigma) + 1, mask & (response > MIN_RESPONSE))
-    textures = sample_map(texture, centers // 2)
+    textures = sample_map(texture, centers // stride)
     is_salient = sample_map(response, centers) > MIN_SALIENCE * textures
     centers, textures = centers[is_salient], textures[is_salient]
 
     rings = sample_rings(image, centers, compute_ring_radii(radius_mm) / step)
     depths = rings.mean(axis=0) - sample_map(image, centers)
+    least_depths = depths.min(axis=0)
     blobs = Blobs(
         centers=centers * step,
         radii_mm=np.full(len(centers), radius_mm),
-        depths=depths.min(axis=0),
-        roundness=depths.min(axis=0) / depths.max(axis=0).clip(MIN_DEPTH),
+        depths=least_depths,
+        roundness=least_depths / depths.max(axis=0).clip(MIN_DEPTH),
         ring_spreads=rings.std(axis=(0, 1)),
         textures=textures,
     )
@@ -149,7 +155,7 @@ def find_blobs_at_scale(image: FloatArray, mask: Mask, sigma_mm: float, step: in
     return blobs.select(blobs.depths > min_depths)
 
 
-def find_distinct_indices(marks: Marks, shape: tuple[int, ...]) -> IntArray:
+def _find_distinct_indices(marks: Marks, shape: tuple[int, ...]) -> IntArray:
     """Return the indices of the marks whose centers no mark of higher weight covers."""
     owners = np.zeros(shape, np.uint16)
     centers = marks.centers.astype(int).tolist()

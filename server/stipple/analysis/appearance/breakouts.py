@@ -1,72 +1,112 @@
-"""Breakouts: pimples, found by their red color or by their raised shape."""
+"""Breakouts: pimples, which a small network finds, and skin-colored bumps."""
 
+from dataclasses import replace
+
+import cv2
 import numpy as np
 
-from stipple.analysis.appearance.blobs import Blobs, find_blobs_at_scale, find_distinct_indices
 from stipple.analysis.appearance.bumps import find_bumps
-from stipple.analysis.appearance.inflammation import Inflammation, compute_excess_depths
-from stipple.analysis.face_image import ZONE_LABELS
-from stipple.analysis.imaging import compute_ramp
+from stipple.analysis.appearance.inflammation import rate_freckles, rate_inflammation
+from stipple.analysis.appearance.pimple_network import (
+    CELL_CENTER_PX,
+    CELL_GRID,
+    CELL_SIZE_PX,
+    sample_severities,
+)
+from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
+from stipple.analysis.imaging import blur_image, compute_ramp, find_peaks, sample_map, sample_rings
 from stipple.analysis.measurement import Marks, Measurement, concatenate_marks, measure_marks
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
-from stipple.photos.arrays import FloatArray
+from stipple.photos.arrays import FloatArray, Mask
 
-RADIUS_RANGE_MM = (0.9, 3)
-"""A smaller red mark is a pore or a vessel, and a larger one is redness."""
-FULL_RADIUS_MM = 1.7
-"""A larger pimple counts no more, because its radius is known only to the nearest scale."""
-PIT_DEPTH_RAMP = (0.35, 0.55)
-"""Tuned, of the log contrast over the root radius in mm. So dark a mark is a mole or jewelry."""
-FULL_EXCESS_DEPTH = 0.1
-"""Log contrast. A pimple counts in full from here on, so that faint red on dark skin counts too."""
-NEGATIVE_ERYTHEMA_WEIGHTS = np.array([-1, 1.15, -0.15], np.float32)
-"""Tuned. On log R, G and B, they cancel shading and make blood dark. More blue adds its noise."""
-RED_SIGMA_MM = 1.0
-"""The scale of a pimple of 3 to 4 mm."""
-RED_THRESHOLD_PER_TEXTURE = 3
-RED_RING_SPREAD_WEIGHT = 0.3
-RED_DEPTH_RAMP = (0.035, 0.125)
-"""Tuned, in log contrast of that channel, on real pimples and on composited ones of 4 mm."""
-MIN_WEIGHT = 0.15
-"""In mm. Alone, it scores about 5. Most fainter marks are color noise, judged from crops."""
-
-
-def measure_breakouts(skin: Skin, blobs: Blobs, inflammation: Inflammation) -> Measurement:
-    """Return the sum of the pimples' radii in mm, so that one scores alike in every zone."""
-    groups = [
-        _rate_dark_blobs(blobs, inflammation),
-        _find_red_blobs(skin, inflammation),
-        find_bumps(skin),
-    ]
-    marks = concatenate_marks([group.select(group.weights >= MIN_WEIGHT) for group in groups])
-    marks = marks.select(find_distinct_indices(marks, skin.image.shape))
-    return measure_marks(skin, marks, skin.bare_mask, area_exponent=0, min_weight=MIN_WEIGHT)
+SEVERITY_RAMP = (0.3, 0.92)
+"""Tuned. Lower peaks are mostly freckles and color noise. A composited 4 mm pimple gives 0.92."""
+FULL_DEPTH = 0.35
+"""Tuned, in log contrast of green. A shallower mark keeps only part of its severity."""
+DEPTH_SIGMA_PX = 0.7
+RING_RADIUS_PX = 5
+"""At half the color image's resolution, the blur hides pores, and the ring clears a pimple."""
+FRECKLE_DISCOUNT = 0.3
+"""Of the severity. It is partial, because acne on dark skin is brown and dense too."""
+EAR_BASE_INDICES = ([93, 132], [323, 361])
+EAR_DISTANCE_RAMP_MM = (4, 8)
+"""A red earlobe reaches this far past those vertices of the face mesh when landmarks are off."""
+BORDER_REACH_MM = 3
+"""A pimple's radius, plus the 1 mm by which a border moves between photos."""
+RADIUS_RANGE_MM = (1.0, 1.7)
+"""Of a faint and of a clear pimple. The second is also a clear pimple's weight."""
+MIN_LISTED_WEIGHT = 0.15
+"""In mm. Alone, it scores about 5. A fainter pimple counts, but is hard to find in the photo."""
 
 
-def _rate_dark_blobs(blobs: Blobs, inflammation: Inflammation) -> Marks:
-    blobs = blobs.select(blobs.radii_mm == blobs.radii_mm.clip(*RADIUS_RANGE_MM))
-    certainties = compute_ramp(compute_excess_depths(blobs), 0, FULL_EXCESS_DEPTH)
-    certainties *= 1 - compute_ramp(blobs.depths / np.sqrt(blobs.radii_mm), *PIT_DEPTH_RAMP)
-    return _weigh_blobs(blobs, certainties * inflammation.rate_blobs(blobs))
+def measure_breakouts(skin: Skin, severity_map: FloatArray) -> Measurement:
+    """Return the sum of the pimples' weights in mm, so that one scores alike in every zone."""
+    bumps = find_bumps(skin)
+    # A raised red pimple is found twice, and counts once.
+    overlaps = compute_ramp(sample_severities(severity_map, bumps.centers), *SEVERITY_RAMP)
+    bumps = bumps._replace(weights=bumps.weights * (1 - overlaps) ** 2)
+    marks = concatenate_marks([_find_pimples(skin, severity_map), bumps])
+    result = measure_marks(
+        skin, marks, skin.bare_mask, area_exponent=0, min_weight=MIN_LISTED_WEIGHT
+    )
+    return replace(result, zone_values=_sum_across_borders(skin, marks))
 
 
-def _find_red_blobs(skin: Skin, inflammation: Inflammation) -> Marks:
-    """Search by color alone, which neither steep shading nor the hairs of a beard disturb."""
+def _sum_across_borders(skin: Skin, marks: Marks) -> dict[Zone, float]:
+    """Count a mark fully up to a zone's border and partly past it, because landmarks jitter."""
+    labels = sample_rings(skin.image.zone_labels, marks.centers, BORDER_REACH_MM * PIXELS_PER_MM)
+    half_counts = np.count_nonzero(labels, axis=(0, 1)).clip(1) / 2
+    return {
+        zone: float(
+            marks.weights
+            @ np.minimum((labels == ZONE_LABELS[zone]).sum(axis=(0, 1)) / half_counts, 1)
+        )
+        for zone in skin.visible_zones
+    }
+
+
+def _find_pimples(skin: Skin, severity_map: FloatArray) -> Marks:
+    # Masking before the search lets a pimple on the edge count by its part inside.
+    severity_map = severity_map * create_search_mask(skin)[CELL_GRID]
+    cells = find_peaks(severity_map, 1, severity_map > SEVERITY_RAMP[0])
+    centers = cells * CELL_SIZE_PX + CELL_CENTER_PX
+    severities = sample_map(severity_map, cells)
+    inflammation = rate_inflammation(skin, centers)
+    labels = sample_map(skin.image.zone_labels, centers)
+    is_freckle = rate_freckles(labels, inflammation, weights=severities - SEVERITY_RAMP[0])
+    # On smooth skin the network is sure of marks that the eye barely sees, so depth counts too.
+    visibilities = np.sqrt(compute_ramp(_measure_depths(skin, centers), 0, FULL_DEPTH))
+    severities = severities * visibilities * (1 - FRECKLE_DISCOUNT * is_freckle)
+    certainties = compute_ramp(severities, *SEVERITY_RAMP)
+    return Marks(
+        centers=centers,
+        radii_mm=np.interp(certainties, (0, 1), RADIUS_RANGE_MM),
+        # The square keeps many doubtful marks from adding up to one certain pimple.
+        weights=certainties**2 * RADIUS_RANGE_MM[1] * _rate_ear_clearance(skin, centers),
+    )
+
+
+def create_search_mask(skin: Skin) -> Mask:
+    """Return the bare skin and the beard, between whose hairs a pimple shows."""
     labels = skin.image.zone_labels
     beard_mask = skin.hair_mask & (labels > 0) & (labels != ZONE_LABELS[Zone.FOREHEAD])
-    negative_erythema = skin.log_color @ NEGATIVE_ERYTHEMA_WEIGHTS
-    blobs = find_blobs_at_scale(
-        negative_erythema, skin.bare_mask | beard_mask, RED_SIGMA_MM, step=2
-    )
-    depths = blobs.depths - RED_RING_SPREAD_WEIGHT * blobs.ring_spreads
-    certainties = compute_ramp(depths - RED_THRESHOLD_PER_TEXTURE * blobs.textures, *RED_DEPTH_RAMP)
-    return _weigh_blobs(blobs, certainties * inflammation.rate_blobs(blobs))
+    return np.asarray(skin.bare_mask | beard_mask)
 
 
-def _weigh_blobs(blobs: Blobs, certainties: FloatArray) -> Marks:
-    """The square keeps many doubtful marks from adding up to one certain pimple."""
-    radii_mm = np.minimum(blobs.radii_mm, FULL_RADIUS_MM)
-    return Marks(
-        blobs.centers, blobs.radii_mm, (certainties * blobs.rate_roundness()) ** 2 * radii_mm
-    )
+def _measure_depths(skin: Skin, centers: FloatArray) -> FloatArray:
+    """Return the drop in log green from the ring around each mark to its darkest point."""
+    green = blur_image(skin.half_log_green, DEPTH_SIGMA_PX)
+    points = centers / 2 + 0.5
+    ring_means = sample_rings(green, points, RING_RADIUS_PX).mean(axis=(0, 1))
+    minima = sample_map(cv2.erode(green, np.ones((3, 3), np.uint8)), points)
+    return np.asarray(ring_means - minima)
+
+
+def _rate_ear_clearance(skin: Skin, centers: FloatArray) -> FloatArray:
+    outlines = [skin.image.landmarks[indices] for indices in EAR_BASE_INDICES]
+    distances = [
+        min(abs(cv2.pointPolygonTest(outline, center, measureDist=True)) for outline in outlines)
+        for center in centers.tolist()
+    ]
+    return compute_ramp(np.array(distances) / PIXELS_PER_MM, *EAR_DISTANCE_RAMP_MM)

@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.appearance.blobs import rate_clearance
-from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
+from stipple.analysis.face_image import PIXELS_PER_MM
 from stipple.analysis.imaging import (
     blur_image,
     compute_curvatures,
@@ -13,9 +13,10 @@ from stipple.analysis.imaging import (
     find_peaks,
     sample_map,
 )
-from stipple.analysis.measurement import Marks
+from stipple.analysis.measurement import NO_MARKS, Marks
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
+from stipple.photos.arrays import FloatArray
 
 STEP = 2
 """Bumps are searched at the color image's resolution over this."""
@@ -27,8 +28,12 @@ TEXTURE_WINDOW_MM = 25
 """Wide enough that a cluster of bumps does not pass for texture."""
 MIN_TEXTURE = 0.004
 """Tuned, in log contrast per px². It keeps noise on smoothed skin from being salient."""
-SALIENCE_RAMP = (1.5, 2.15)
+SALIENCE_RAMP = (1.55, 2.6)
 """Tuned: the weaker side's curvature over the mean curvature nearby, plus `MIN_TEXTURE`."""
+NOSE_DISTANCE_RAMP_MM = (1, 4)
+"""The wings of the nose reach this far past its outline when landmarks are off."""
+EDGE_INSET_MM = 2.5
+"""Tuned. The rims of lips, nostrils and ears have a lit and a shaded side too."""
 
 
 def find_bumps(skin: Skin) -> Marks:
@@ -42,12 +47,22 @@ def find_bumps(skin: Skin) -> Marks:
         np.abs(mean_curvature) + anisotropy, TEXTURE_WINDOW_MM * PIXELS_PER_MM / STEP
     )
     salience = blur_image(np.minimum(shaded_side, lit_side) / (texture + MIN_TEXTURE), SIGMA_PX)
-    is_searched = skin.hairless_mask & (skin.image.zone_labels != ZONE_LABELS[Zone.NOSE])
-    is_candidate = is_searched[::STEP, ::STEP] & (salience > SALIENCE_RAMP[0])
+    is_candidate = skin.hairless_mask[::STEP, ::STEP] & (salience > SALIENCE_RAMP[0])
+    if not is_candidate.any():
+        return NO_MARKS
     centers = find_peaks(salience, SIDE_DISTANCE_PX // 2, is_candidate)
-    centers = centers[rate_clearance(skin, centers * STEP) == 1]
+    certainties = compute_ramp(sample_map(salience, centers), *SALIENCE_RAMP)
+    certainties *= _rate_nose_clearance(skin, centers * STEP)
     return Marks(
         centers=centers * STEP,
         radii_mm=np.full(len(centers), RADIUS_MM),
-        weights=RADIUS_MM * compute_ramp(sample_map(salience, centers), *SALIENCE_RAMP),
+        weights=RADIUS_MM * certainties * rate_clearance(skin, centers * STEP, EDGE_INSET_MM),
     )
+
+
+def _rate_nose_clearance(skin: Skin, centers: FloatArray) -> FloatArray:
+    outline = skin.image.get_zone_outline(Zone.NOSE)
+    distances = [
+        -cv2.pointPolygonTest(outline, center, measureDist=True) for center in centers.tolist()
+    ]
+    return compute_ramp(np.array(distances) / PIXELS_PER_MM, *NOSE_DISTANCE_RAMP_MM)

@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 
 from stipple.analysis.appearance.blobs import Blobs, rate_clearance
-from stipple.analysis.appearance.inflammation import Inflammation
+from stipple.analysis.appearance.pimple_network import sample_severities
 from stipple.analysis.face_image import MM_GRID, PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import (
     average_blocks,
@@ -42,28 +42,34 @@ DEPTH_EXPONENT = 1.2
 """Tuned. Above 1, so that clusters of pores do not add up to a spot."""
 LARGE_RADIUS_MM = 2.4
 """Tuned. A small spot's radius is mostly blur and does not count. This radius doubles a weight."""
-INFLAMMATION_DISCOUNT = 0.95
-"""A red mark is mostly a breakout, but hue is too noisy to rule pigment out."""
+PIMPLE_SEVERITY_RAMP = (0.15, 0.6)
+PIMPLE_DISCOUNT = 0.95
+"""Tuned. A mark of that severity is mostly a breakout, but pigment cannot be ruled out."""
 AREA_EXPONENT = 0.75
 """Tuned. A zone looks spotted by something between the count and the density of its spots."""
 MAX_DOT_WIDTH_MM = 1
 DOT_DEPTH_RAMP = (0.25, 0.45)
 DOT_COUNT_RAMP = (5, 14)
 """Tuned. A dot has that contrast within that width. A few are moles, and many are blackheads."""
+BRIDGE_INDEX = 6
+BRIDGE_DISTANCE_RAMP_MM = (20, 25)
+"""The bridge and the nose pads of real glasses lie this near that vertex of the face mesh."""
+WIRE_SPREAD_RAMP = (0.08, 0.16)
+"""Tuned. The ring around a dark reflection in a wire crosses glints, and varies by 0.1 to 0.8."""
 MIN_LISTED_WEIGHT = 0.015
 """An excess depth of 0.03. Fainter spots are hard to find in the photo, and count as pores."""
 
 
-def measure_dark_spots(skin: Skin, blobs: Blobs, inflammation: Inflammation) -> Measurement:
+def measure_dark_spots(skin: Skin, blobs: Blobs, severity_map: FloatArray) -> Measurement:
     """Return the spots' summed contrast times size, over the zone's area to `AREA_EXPONENT`."""
-    blobs = blobs.select(sample_map(skin.hairless_mask, blobs.centers))
     depths = blobs.depths - _compute_thresholds(skin, blobs)
     blobs, depths = blobs.select(depths > 0), depths[depths > 0]
     weights = (depths / _measure_contrast_gains(skin, blobs)) ** DEPTH_EXPONENT
     weights *= 1 + (blobs.radii_mm / LARGE_RADIUS_MM) ** 3
     weights *= blobs.rate_roundness() * rate_clearance(skin, blobs.centers)
-    weights *= 1 - INFLAMMATION_DISCOUNT * inflammation.rate_blobs(blobs)
-    weights *= 1 - _rate_blackheads(skin, blobs)
+    severities = sample_severities(severity_map, blobs.centers)
+    weights *= 1 - PIMPLE_DISCOUNT * compute_ramp(severities, *PIMPLE_SEVERITY_RAMP)
+    weights *= (1 - _rate_blackheads(skin, blobs)) * (1 - _rate_glasses(skin, blobs))
     return measure_marks(
         skin,
         Marks(blobs.centers, blobs.radii_mm, weights),
@@ -114,8 +120,18 @@ def _measure_contrast_gains(skin: Skin, blobs: Blobs) -> FloatArray:
 
 
 def _rate_blackheads(skin: Skin, blobs: Blobs) -> FloatArray:
-    dot_depths = close_image(skin.log_green, MAX_DOT_WIDTH_MM * PIXELS_PER_MM) - skin.log_green
-    is_dot = compute_ramp(sample_map(dot_depths, blobs.centers), *DOT_DEPTH_RAMP)
+    if np.count_nonzero(blobs.radii_mm < MAX_DOT_WIDTH_MM) <= DOT_COUNT_RAMP[0]:
+        return np.zeros_like(blobs.depths)
+    without_dots = close_image(skin.log_green, MAX_DOT_WIDTH_MM * PIXELS_PER_MM)
+    dot_depths = sample_map(without_dots, blobs.centers) - sample_map(skin.log_green, blobs.centers)
+    is_dot = compute_ramp(dot_depths, *DOT_DEPTH_RAMP)
     is_dot *= blobs.radii_mm < MAX_DOT_WIDTH_MM
     labels = sample_map(skin.image.zone_labels, blobs.centers)
     return np.asarray(is_dot * compute_ramp(np.bincount(labels, is_dot), *DOT_COUNT_RAMP)[labels])
+
+
+def _rate_glasses(skin: Skin, blobs: Blobs) -> FloatArray:
+    """Return 1 for a blob on the bridge or a nose pad of glasses too thin to be masked as cover."""
+    offsets_mm = (blobs.centers - skin.image.landmarks[BRIDGE_INDEX]) / PIXELS_PER_MM
+    is_near = 1 - compute_ramp(np.linalg.norm(offsets_mm, axis=1), *BRIDGE_DISTANCE_RAMP_MM)
+    return np.asarray(is_near * compute_ramp(blobs.ring_spreads, *WIRE_SPREAD_RAMP))

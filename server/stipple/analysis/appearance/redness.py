@@ -30,6 +30,8 @@ CHEEK_FIT_WEIGHT = 0.3
 """Keeps a flush on one cheek from passing for a lamp on that side."""
 WINDOW_MM = 9
 """Wider than JPEG's color blocks at the lowest accepted resolution."""
+SAMPLE_GRID = np.s_[::3, ::3]
+"""Selects the points for the light's fit and the baseline: nine in each window of `WINDOW_MM`."""
 BASELINE_PERCENTILE = 35
 """Tuned."""
 MIN_SATURATION = 0.7
@@ -46,7 +48,7 @@ def measure_redness(skin: Skin, mark_mask: Mask) -> Measurement:
     erythema = red - green - BLUE_WEIGHT * (green - blue)
     erythema -= _fit_light_color(skin, erythema, red, weights)
     erythema = compute_weighted_mean(erythema, weights, WINDOW_MM)
-    baseline = _find_baseline(erythema[is_bare], weights[is_bare])
+    baseline = _find_baseline(erythema[SAMPLE_GRID], weights[SAMPLE_GRID])
     saturation = max(float(compute_median((red - blue)[is_bare])), MIN_SATURATION)
     excess = np.maximum(erythema - baseline, 0) / saturation**SATURATION_EXPONENT
     local_values = excess * compute_ramp(
@@ -59,6 +61,7 @@ def measure_redness(skin: Skin, mark_mask: Mask) -> Measurement:
 
 def _find_baseline(erythema: FloatArray, weights: FloatArray) -> float:
     """Return the weighted `BASELINE_PERCENTILE`, several times faster than `np.percentile`."""
+    erythema, weights = erythema.ravel(), weights.ravel()
     order = np.argsort(erythema)
     cumulative_weights = np.cumsum(weights[order], dtype=float)
     rank = np.searchsorted(cumulative_weights, cumulative_weights[-1] * BASELINE_PERCENTILE / 100)
@@ -83,9 +86,9 @@ def _fit_light_color(
     sideways = columns * down.imag - rows[:, np.newaxis] * down.real
     is_left, is_right = (skin.image.coarse_zone_masks[cheek] for cheek in CHEEKS)
     weights = np.where(is_left | is_right, CHEEK_FIT_WEIGHT * weights, weights)
-    root_weights = np.sqrt(weights[::2, ::2])
+    root_weights = np.sqrt(weights[SAMPLE_GRID])
     *predictors, target = (
-        (values[::2, ::2] * root_weights).ravel()
+        (values[SAMPLE_GRID] * root_weights).ravel()
         for values in (level, sideways, np.ones_like(level), erythema)
     )
     level_gain, sideways_gain, offset = np.linalg.lstsq(np.transpose(predictors), target)[0]

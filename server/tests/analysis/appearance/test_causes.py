@@ -51,8 +51,14 @@ def test_score_rises_with_its_cause(metric, zone):
 @pytest.mark.parametrize(("metric", "zone"), CASES)
 def test_cause_moves_no_other_score_by_more_than_25_points(metric, zone):
     _, unrelated_ranges = get_response(metric, zone)
-    # A spot can land on a zone's only pimple, and one cheek's pores count toward the other's.
+    # One cheek's pores count toward the other's.
     assert unrelated_ranges.max() <= 25
+
+
+@pytest.mark.parametrize(("metric", "zone"), CASES)
+def test_cause_moves_no_other_breakouts_score_by_more_than_8_points(metric, zone):
+    _, unrelated_ranges = get_response(metric, zone)
+    assert select_metric(unrelated_ranges, Metric.BREAKOUTS).max() <= 8
 
 
 @pytest.mark.parametrize(("metric", "zone"), CASES)

@@ -9,6 +9,7 @@ from benchmarks.analysis.scores import load_analyzer
 from dev.faces import SkinTone, ZoneSkin
 from dev.faces.marks import MarkStyle
 from dev.faces.skin import DARK_SPOT_STYLE, PIMPLE_STYLE, STUBBLE_STYLE
+from stipple.analysis.appearance.dark_spots import BRIDGE_INDEX
 from stipple.analysis.zones import CORE_INDICES
 from stipple.domain.skin import Zone
 from tests.analysis.photos import render_closeup
@@ -58,6 +59,22 @@ def test_knot_in_a_dark_line_is_not_a_dark_spot(closeup):
     assert score_zones(marked)[CHEEK].dark_spots - score_zones(closeup)[CHEEK].dark_spots <= 2
 
 
+def test_reflection_in_the_bridge_of_wire_glasses_is_not_a_dark_spot(closeup):
+    center = closeup.landmarks[[BRIDGE_INDEX]]
+    wire = MarkStyle((4, 4), (-0.8, -0.8), (1, 1, 1), aspect_ratio=(9, 9))
+    reflection = MarkStyle((1.4, 1.4), (1.5, 1.5), (1, 1, 1))
+    marked = closeup.add_marks(wire, center).add_marks(reflection, center)
+    assert (
+        score_zones(marked)[Zone.NOSE].dark_spots - score_zones(closeup)[Zone.NOSE].dark_spots <= 2
+    )
+
+
+def test_mole_on_the_bridge_of_the_nose_is_a_dark_spot(closeup):
+    mole = replace(DARK_SPOT_STYLE, diameter_mm=(2, 2), contrast=(0.8, 0.8))
+    marked = closeup.add_marks(mole, closeup.landmarks[[BRIDGE_INDEX]])
+    assert score_zones(marked)[Zone.NOSE].dark_spots >= 20
+
+
 def test_gaps_between_glints_on_dark_skin_are_not_dark_spots():
     closeup = render_closeup(skin_tone=SkinTone.DARK, skin=ZoneSkin(oil=0.8))
     assert max(scores.dark_spots for scores in score_zones(closeup).values()) < 20
@@ -69,6 +86,24 @@ def test_pimple_between_beard_hairs_counts(closeup):
     center = closeup.landmarks[[416]]
     assert score_zones(bearded)[CHEEK].breakouts == 0
     assert score_zones(bearded.add_marks(PIMPLE, center))[CHEEK].breakouts >= 20
+
+
+def test_score_rises_gradually_with_the_contrast_of_a_pimple(closeup):
+    center = closeup.landmarks[CORE_INDICES[CHEEK]].mean(axis=0, keepdims=True)
+    styles = [replace(PIMPLE, contrast=(contrast,) * 2) for contrast in np.linspace(0, 0.3, 11)]
+    scores = [score_zones(closeup.add_marks(style, center))[CHEEK].breakouts for style in styles]
+    assert np.abs(np.diff(scores)).max() < scores[-1] / 2
+
+
+def test_red_earlobe_at_the_edge_of_a_cheek_is_not_a_pimple(closeup):
+    center = closeup.landmarks[[323]] - (7 * closeup.pixels_per_mm, 0)
+    assert score_zones(closeup.add_marks(PIMPLE, center))[CHEEK].breakouts <= 5
+
+
+def test_pimple_is_not_a_dark_spot(closeup):
+    center = closeup.landmarks[CORE_INDICES[CHEEK]].mean(axis=0, keepdims=True)
+    marked = closeup.add_marks(PIMPLE, center)
+    assert score_zones(marked)[CHEEK].dark_spots - score_zones(closeup)[CHEEK].dark_spots <= 3
 
 
 def test_dense_reddish_freckles_are_not_breakouts(closeup):
