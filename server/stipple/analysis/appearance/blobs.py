@@ -25,7 +25,7 @@ from stipple.analysis.zones import ZONE_OUTLINES
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, IntArray, Mask
 
-SIGMAS_MM_BY_OCTAVE = ((0.35, 0.6), (1.0, 1.6), (2.8,))
+SIGMAS_MM_BY_OCTAVE = ((0.35, 0.6), (1.0,), (1.6, 2.8))
 """Each octave halves the resolution. Together they cover marks from 1 to 10 mm wide."""
 RADIUS_PER_SIGMA = 1.7
 SURROUND_SIGMA_RATIO = 4 / 3

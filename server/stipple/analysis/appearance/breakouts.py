@@ -15,7 +15,13 @@ from stipple.analysis.appearance.pimple_network import (
 )
 from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
 from stipple.analysis.imaging import blur_image, compute_ramp, find_peaks, sample_map, sample_rings
-from stipple.analysis.measurement import Marks, Measurement, concatenate_marks, measure_marks
+from stipple.analysis.measurement import (
+    NO_MARKS,
+    Marks,
+    Measurement,
+    concatenate_marks,
+    measure_marks,
+)
 from stipple.analysis.skin import Skin
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import FloatArray, Mask
@@ -70,6 +76,8 @@ def _find_pimples(skin: Skin, severity_map: FloatArray) -> Marks:
     # Masking before the search lets a pimple on the edge count by its part inside.
     severity_map = severity_map * create_search_mask(skin)[CELL_GRID]
     cells = find_peaks(severity_map, 1, severity_map > SEVERITY_RAMP[0])
+    if not len(cells):
+        return NO_MARKS
     centers = cells * CELL_SIZE_PX + CELL_CENTER_PX
     severities = sample_map(severity_map, cells)
     inflammation = rate_inflammation(skin, centers)

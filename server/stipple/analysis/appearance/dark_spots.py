@@ -83,13 +83,14 @@ def _compute_thresholds(skin: Skin, blobs: Blobs) -> FloatArray:
     """Return the depth that each blob's surroundings can account for."""
     detail = blur_image(skin.log_green, sigma=1)
     detail -= skin.log_green
+    bare_weights = skin.bare_mask[MM_GRID].astype(np.float32)
     _, grain_map = cv2.threshold(np.abs(detail), MAX_GRAIN_CONTRAST, 0, cv2.THRESH_TRUNC)
-    grains = _sample_local_means(skin, grain_map, GRAIN_WINDOW_MM, blobs)
+    grains = _sample_local_means(grain_map, bare_weights, GRAIN_WINDOW_MM, blobs)
     is_on_chin = sample_map(skin.image.zone_labels, blobs.centers) == ZONE_LABELS[Zone.CHIN]
     grains[is_on_chin] *= CHIN_GRAIN_FACTOR
     speckle_map = detail.clip(*SPECKLE_CONTRAST_RANGE, out=detail)
     speckle_map -= SPECKLE_CONTRAST_RANGE[0]
-    speckles = _sample_local_means(skin, speckle_map, SPECKLE_WINDOW_MM, blobs)
+    speckles = _sample_local_means(speckle_map, bare_weights, SPECKLE_WINDOW_MM, blobs)
     # At the scale of a large spot, texture is mostly the face's convex shape, which adds no depth.
     textures = blobs.textures * np.minimum(LARGE_RADIUS_MM / blobs.radii_mm, 1) ** 2
     return np.asarray(
@@ -99,9 +100,10 @@ def _compute_thresholds(skin: Skin, blobs: Blobs) -> FloatArray:
     )
 
 
-def _sample_local_means(skin: Skin, image: FloatArray, width_mm: float, blobs: Blobs) -> FloatArray:
-    """Return the mean of `image` over the bare skin around each blob."""
-    weights = skin.bare_mask[MM_GRID].astype(np.float32)
+def _sample_local_means(
+    image: FloatArray, weights: FloatArray, width_mm: float, blobs: Blobs
+) -> FloatArray:
+    """Return the mean of `image` around each blob, with `weights` on `MM_GRID`."""
     means = compute_weighted_mean(average_blocks(image, PIXELS_PER_MM), weights, width_mm)
     return sample_map(means, blobs.centers / PIXELS_PER_MM)
 
