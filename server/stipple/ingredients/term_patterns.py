@@ -56,5 +56,6 @@ def _build_source_pattern(source: str) -> str:
 
 def _build_phrase_pattern(phrase: str, longer_names: Iterable[str] = ()) -> str:
     pattern = rf"\b{_WORD_SEPARATOR.join(phrase.split())}s?\b"
-    exceptions = "|".join(filter(None, (*longer_names, load_homonyms().get(phrase))))
+    longer_patterns = (rf"\b{name}" for name in longer_names)
+    exceptions = "|".join(filter(None, (*longer_patterns, load_homonyms().get(phrase))))
     return f"^(?!.*(?:{exceptions})).*{pattern}" if exceptions else pattern

@@ -31,6 +31,13 @@ def test_filter_agrees_with_the_matcher(avoid_term, ingredient, is_expected):
     assert is_filtered(avoid_filter, ingredient) == is_expected
 
 
+def test_another_source_is_an_exception_only_as_whole_words():
+    (avoid_filter,) = build_avoid_filters(["milk"])
+
+    assert is_filtered(avoid_filter, "Goat Milk Extract")
+    assert not is_filtered(avoid_filter, "Oat Milk Extract")
+
+
 def test_no_pattern_has_syntax_that_javascript_lacks():
     filters = build_avoid_filters([family.label for family in load_families().values()])
 
