@@ -4,11 +4,11 @@ import type { UserProfile } from '@/api/generated/api';
 import { buildShelfItem } from '@test-support/shelfItems';
 
 import { pressButton } from '../support/account';
-import { editApiResponse } from '../support/network';
+import { editApiResponse, matchApiPath } from '../support/network';
 import { createPlan } from '../support/planner';
 import { captureScreen } from '../support/screenshots';
 import { createAccount, openApp, signIn } from '../support/sessions';
-import { openShelf } from '../support/shelf';
+import { openShelf, seedShelf } from '../support/shelf';
 
 test('the routine of a full shelf', async ({ page }) => {
   await signIn(page, { email: 'max@example.com', tier: 'max', hasHistory: true }, '/routine');
@@ -32,6 +32,15 @@ test('a suggested schedule', async ({ page }) => {
   await page.getByRole('tab', { name: 'Routine' }).click();
   await page.getByRole('checkbox', { name: /Overnight/ }).check();
   await captureScreen(page, 'routine-suggestion');
+});
+
+test('an avoid list whose filters cannot be loaded', async ({ page }) => {
+  const account = await createAccount(page, { avoidIngredients: ['Retinoids', 'Tree nuts'] });
+  await seedShelf(page, account, [buildShelfItem('Serum', { activeIngredients: ['Retinal'] })]);
+  await page.route(matchApiPath('/avoid-terms/filters'), (route) => route.abort());
+  await openApp(page, account, '/routine');
+  await expect(page.getByText('Avoid list not fully checked')).toBeVisible();
+  await captureScreen(page, 'routine-unchecked-terms');
 });
 
 test('a followed plan', async ({ page }) => {

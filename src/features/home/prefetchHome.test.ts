@@ -1,4 +1,10 @@
-import { launchTestApp } from '@test-support/app';
+import { renderHook } from '@testing-library/react-native';
+
+import { useGetProfileQuery } from '@/api/generated/api';
+import { selectHasSessionExpired } from '@/state/session';
+import { launchTestApp, TEST_USER_ID } from '@test-support/app';
+import { advanceTime } from '@test-support/interactions';
+import { memoryResponseStore } from '@test-support/responseStore';
 
 import { prefetchHome } from './prefetchHome';
 
@@ -25,4 +31,30 @@ it('sends no request while signed out', async () => {
   await store.dispatch(prefetchHome());
 
   expect(requestSpy).not.toHaveBeenCalled();
+});
+
+it('ends a session that the server refuses', async () => {
+  const { store } = await launchTestApp({ handleRequest: () => ({ status: 401 }) });
+
+  await store.dispatch(prefetchHome());
+
+  expect(selectHasSessionExpired(store.getState())).toBe(true);
+});
+
+it("replaces a stored profile with a slow server's answer that precedes the first screen", async () => {
+  const profile = { avoidIngredients: ['Retinoids'] };
+  await memoryResponseStore.writeResponse(TEST_USER_ID, '/profile', '{"avoidIngredients":[]}');
+  const { store, wrapper } = await launchTestApp({
+    handleRequest: ({ url }) =>
+      url === '/profile'
+        ? new Promise((resolve) => setTimeout(() => resolve({ data: profile }), 1000))
+        : 'unreachable',
+  });
+  await store.dispatch(prefetchHome());
+  await advanceTime(2000);
+
+  const { result } = renderHook(() => useGetProfileQuery().data, { wrapper });
+  await advanceTime(2000);
+
+  expect(result.current).toEqual(profile);
 });

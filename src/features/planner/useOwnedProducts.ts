@@ -50,7 +50,7 @@ export function useOwnedProducts(plan: Plan | PlanSummary) {
   );
   const items = useSelector(selectShelfItems);
   const { data: profile } = useGetProfileQuery();
-  const avoidFilters = useAvoidFilters();
+  const { filters: avoidFilters } = useAvoidFilters();
   const todayMs = useToday().getTime();
   const { coveringItems, skipReasons } = matchPlan(plan, items, profile, avoidFilters, todayMs);
   const isOwned = (productId: string) =>

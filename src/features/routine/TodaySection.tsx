@@ -7,6 +7,7 @@ import { useGetPlanQuery, type AvoidFilter } from '@/api/generated/api';
 import { Banner, ListRow, RowGroup, SegmentedControl } from '@/components/ui';
 import { SLOT_ICONS } from '@/constants/slotIcons';
 import type { RoutineSlot } from '@/features/ingredients/activeIngredients';
+import { UncheckedTermsBanner } from '@/features/ingredients/UncheckedTermsBanner';
 import { AvoidListChangeBanner } from '@/features/planner/result/PlanNotices';
 import { findAvoidedTerm } from '@/features/shelf/avoidedIngredients';
 import { ScheduleSuggestion } from '@/features/shelf/schedule/ScheduleSuggestion';
@@ -103,6 +104,7 @@ function RoutineWeek({ routine }: { routine: Routine }) {
         value={time.slot}
         onChange={(slot) => setSelectedTime({ ...time, slot })}
       />
+      <UncheckedTermsBanner />
       <SlotCard routine={routine} time={time} />
       {omissions.length > 0 && (
         <Banner

@@ -29,7 +29,7 @@ export function useRoutine() {
   const routines = useSelector(selectRoutines);
   const ticks = useSelector(selectTicks);
   const { data: profile } = useGetProfileQuery();
-  const avoidFilters = useAvoidFilters();
+  const { filters: avoidFilters } = useAvoidFilters();
   const today = useToday();
   const now = getRoutineTime(new Date(useCurrentMinute()));
   const { steps, omissions } = useMemo(

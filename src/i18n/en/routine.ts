@@ -40,6 +40,10 @@ export const routine = {
     alone: '{{name}} rests {{when}}.',
     apart: "{{name}} rests {{when}}, so it doesn't meet {{otherName}}.",
   },
+  uncheckedTerms: {
+    title: 'Avoid list not fully checked',
+    message: 'Until Stipple can finish checking online, check the label for: {{terms}}.',
+  },
   omissions: { title: 'Left out of your plan', item: '{{name}}, because {{reason}}.' },
   itemInPlan: {
     title: 'In the plan you follow',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import type { PlanSummary } from '@/api/generated/api';
+import { useGetPlanQuery, type PlanSummary } from '@/api/generated/api';
 import { isUnfinished } from '@/api/jobs';
 import { Badge, Card, Text, Touchable } from '@/components/ui';
 import { useAllowanceRefetch } from '@/features/billing/useAllowanceRefetch';
@@ -63,6 +63,9 @@ export function PlanCard({ plan }: { plan: PlanSummary }) {
   const name = t(`planner.kinds.${plan.kind}.label`);
   const date = formatRelativeDate(plan.createdAt);
   useAllowanceRefetch(!isUnfinished(plan) && plan.products.length === 0);
+  // A summary stored by version 2.1.0 or earlier lacks what the avoid check needs.
+  const hasAvoidData = 'appliedAvoidTerms' in plan;
+  const { currentData: fullPlan } = useGetPlanQuery({ planId: plan.id }, { skip: hasAvoidData });
 
   return (
     <Card hasPadding={false}>
@@ -77,7 +80,7 @@ export function PlanCard({ plan }: { plan: PlanSummary }) {
             {`${t(`planner.slots.${plan.slots}`)} · ${date}`}
           </Text>
         </View>
-        <PlanPreview plan={plan} />
+        <PlanPreview plan={fullPlan ?? plan} />
       </Touchable>
       <View className="absolute right-1.5 top-2">
         <DeletePlanButton

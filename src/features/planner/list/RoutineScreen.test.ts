@@ -1,9 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
 import { refetchQueries } from '@/api/baseApi';
+import { TEST_USER_ID } from '@test-support/app';
+import { mockRetinoidFilter } from '@test-support/avoidFilters';
 import { buildEntitlement } from '@test-support/entitlements';
 import { flushUpdates, pressControl } from '@test-support/interactions';
 import { buildPlan, renderPlanner } from '@test-support/planner';
+import { memoryResponseStore } from '@test-support/responseStore';
 
 import { ownershipToggled } from '../ownedStepsSlice';
 
@@ -61,10 +64,30 @@ test('a card leaves out a treatment that the avoid list now rules out', async ()
       'GET /plans': { data: { items: [summary], nextOffset: null } },
       'GET /plans/1': 'unreachable',
       'GET /profile': { data: { avoidIngredients: ['Retinol'] } },
+      ...mockRetinoidFilter('Retinol'),
     },
   });
 
   expect(screen.getByTestId('plan-card')).toHaveTextContent(/\$5\.10/);
+});
+
+test('a card stored by version 2.1.0 finds an avoided treatment in its full plan', async () => {
+  const products = buildPlan().products.map((product) => ({ ...product, ingredients: undefined }));
+  const summary = { ...buildPlan(), products, steps: undefined, appliedAvoidTerms: undefined };
+  const page = JSON.stringify({ items: [summary], nextOffset: null });
+  await memoryResponseStore.writeResponse(TEST_USER_ID, '/plans?offset=0', page);
+  await memoryResponseStore.writeResponse(TEST_USER_ID, '/plans/1', JSON.stringify(buildPlan()));
+
+  await renderPlanner('/', {
+    responses: {
+      'GET /avoid-terms/filters': 'unreachable',
+      'GET /plans': 'unreachable',
+      'GET /plans/1': 'unreachable',
+      'GET /profile': { data: { avoidIngredients: ['Retinol'] } },
+    },
+  });
+
+  expect(await screen.findByText(/\$5\.10/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -14,6 +14,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useAvoidFilters } from '@/features/ingredients/avoidFilters';
+import { UncheckedTermsBanner } from '@/features/ingredients/UncheckedTermsBanner';
 import { SinceYouStartedCard } from '@/features/progress/products/SinceYouStartedCard';
 import { FollowedPlanNotice } from '@/features/routine/FollowedPlanNotice';
 import { useToday } from '@/hooks/clock';
@@ -42,7 +43,7 @@ export function ItemScreen() {
   const today = useToday();
   const { item, placement } = useRouteItem();
   const { am: morningTips, pm: eveningTips } = useSelector(selectTipsBySlot);
-  const avoidFilters = useAvoidFilters();
+  const { filters: avoidFilters } = useAvoidFilters();
   const [isClosing, setIsClosing] = useState(false);
   const [isSuspectsSheetOpen, setIsSuspectsSheetOpen] = useState(false);
   // After a deletion, the closing transition must not show the not-found message.
@@ -74,6 +75,7 @@ export function ItemScreen() {
       {avoidedTerm !== undefined && (
         <Banner tone="warning" title={t('routine.step.avoided', { term: avoidedTerm })} />
       )}
+      <UncheckedTermsBanner />
       <SinceYouStartedCard item={item} />
       <FreshnessCard item={item} expiry={expiry} />
       <FollowedPlanNotice item={item} />
