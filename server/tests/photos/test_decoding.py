@@ -206,6 +206,21 @@ def test_decodes_a_jpeg_with_a_harmless_fault(original, replacement, is_progress
     assert np.array_equal(decode_pixels(faulty_photo), decode_pixels(photo))
 
 
+def test_decodes_a_jpeg_with_padding_before_restart_markers():
+    photo = encode_image(NOISE_PIXELS, "JPEG", restart_marker_rows=1)
+    padded_photo = photo.replace(b"\xff\xd0", bytes(8) + b"\xff\xd0")
+
+    assert padded_photo != photo
+    assert np.array_equal(decode_pixels(padded_photo), decode_pixels(photo))
+
+
+def test_refuses_a_truncated_jpeg_with_a_harmless_header_fault():
+    photo = encode_image(NOISE_PIXELS, "JPEG").replace(b"\xff\xdb", b"\0\0\0\xff\xdb", 1)
+
+    with pytest.raises(PhotoRejectedError, match=RejectionCode.UNREADABLE_FILE):
+        decode_photo(photo[: len(photo) // 2])
+
+
 def encode_nclx_photo(color, primaries, transfer_function=13):
     return encode_image(
         Image.new("RGB", (64, 64), color),
