@@ -20,6 +20,8 @@ MIN_CORE_AREA_MM2 = 180
 """A smaller core holds too few pores to measure: about 70."""
 MIN_BARE_FRACTION = 0.25
 """Of a zone. The skin between thicker cover is shaded by it."""
+MIN_GLARE_FRACTION = 0.5
+"""Of a hidden zone's core that is clipped, to name glare as the reason."""
 MIN_HAIR_FRACTION = 0.6
 """Of a hidden zone's cover, to name it as hair."""
 MIN_BEARD_FRACTION = 0.2
@@ -91,7 +93,7 @@ class Skin:
         bare_count = np.count_nonzero(zone_mask & self.bare_mask)
         if has_core and bare_count >= MIN_BARE_FRACTION * np.count_nonzero(zone_mask):
             return None
-        if np.median(self.clipped_mask[zone_mask & self.image.core_mask]):
+        if self.clipped_mask[zone_mask & self.image.core_mask].mean() >= MIN_GLARE_FRACTION:
             return HiddenReason.GLARE
         cover_mask = zone_mask & ~self.hairless_mask
         hair_count = np.count_nonzero(cover_mask & self.hair_mask)
