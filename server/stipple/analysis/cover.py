@@ -108,6 +108,7 @@ def find_cover(image: FaceImage, log_rgb: FloatArray, coarse_log_rgb: FloatArray
     is_cover = (hairiness > MIN_COVER_HAIRINESS) | _find_other_materials(image, colors)
     for zone in find_zones_under_fingers(image, colors.level, _match_hand_color(colors)):
         is_cover |= image.coarse_zone_masks[zone]
+        # Otherwise the creases pass for strands, and the hidden reason is hair.
         hairiness[image.coarse_zone_masks[zone]] = 0
     return Cover(_build_mask(is_cover), _build_mask(hairiness > MIN_STUBBLE_HAIRINESS))
 
@@ -173,6 +174,7 @@ def _build_mask(candidates: Mask) -> Mask:
     outlines, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
     for outline in outlines:
         is_small = max(cv2.boundingRect(outline)[2:]) <= MAX_BLEMISH_EXTENT_MM
+        # OpenCV traces a hole in the opposite direction to an outer border.
         is_hole = cv2.contourArea(outline, oriented=True) > 0
         if is_small and not is_hole:
             cv2.fillPoly(mask, [outline], (0,))

@@ -1,7 +1,7 @@
-"""Finds a hand on a cheek or the forehead by its fingers, because its color is the face's.
+"""Finds a hand on a cheek by its fingers, because its color is the face's.
 
-Two adjacent fingers are three straight, parallel creases with smooth skin between them. Wrinkles
-lie closer together, and the folds of a smile, strands of hair and frames do not come in threes.
+Two adjacent fingers are three straight, parallel creases with smooth skin between them. The folds
+of a smile, strands of hair and frames do not come in threes.
 """
 
 import cv2
@@ -12,8 +12,8 @@ from stipple.analysis.imaging import close_image, compute_local_mean
 from stipple.domain.skin import Zone
 from stipple.photos.arrays import ByteImage, FloatArray, Mask
 
-SEARCHED_ZONES = (Zone.FOREHEAD, Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
-"""The nose and the mouth have parallel creases of their own."""
+SEARCHED_ZONES = (Zone.LEFT_CHEEK, Zone.RIGHT_CHEEK)
+"""The forehead, the nose and the mouth have parallel creases of their own."""
 DIRECTION_COUNT = 12
 """Over `MIN_CREASE_LENGTH_MM`, a crease stays within one column of the nearest direction."""
 SEARCH_WIDTH_MM = 180
@@ -29,8 +29,8 @@ MIN_CREASE_LENGTH_MM = 32
 LEVELS_PER_LOG_UNIT = 100
 SKIN_LEVEL = 170
 """Log light is filtered as 8-bit levels, which is faster than floats."""
-MIN_CREASE_CONTRAST = 4
-"""In those levels, beyond the roughness of the fingers. Real faces have at most 2."""
+MIN_CREASE_CONTRAST = 7
+"""In those levels, beyond the roughness of the fingers. Sharpened bare cheeks have at most 4."""
 NON_SKIN_ROUGHNESS = 255
 """In those levels. It outweighs any crease."""
 

@@ -24,12 +24,15 @@ MAX_LEVEL_DEFICIT = 1.2
 """In log units. The mid-faces of the real photos all lie within these limits of their eyelids."""
 SKIN_HUE_RANGE_DEGREES = (8, 40)
 """The 10th and 95th percentiles of real mid-faces. Eye shadow cannot move a face out of it."""
-MAX_HUE_DIFFERENCE_DEGREES = 25
-"""Real mid-faces outside that range lie within 19° of their eyelids, in any light."""
+MAX_HUE_EXCESS_DEGREES = 25
+"""Real mid-faces above that range lie within 19° of their eyelids.
+
+There is no lower limit, because light from the sky makes a mid-face pinker than its eyelids.
+"""
 SKIN_SATURATION_RANGE = (0.38, 1.2)
 """The 2nd and 99th percentiles of real mid-faces. Foundation lies within both ranges."""
-MIN_PIGMENT_SPREAD = 0.0095
-"""In log units. Real faces have 0.0126 or more, and 0.0101 under composited foundation."""
+MIN_PIGMENT_SPREAD = 0.0055
+"""In log units. Real faces have 0.0126 or more, and 0.0062 with simulated foundation."""
 MAX_BARE_COLOR_DIFFERENCE = 0.1
 """In log units. Within it, an unusual color is the eyelids' too, so it is the light's."""
 LIP_MARGINS_MM = (3, 8)
@@ -45,7 +48,9 @@ EYE_MARGIN_MM = 1.3
 MIN_EYE_CONTRAST_RATIO = 0.5
 """Of one eye to the other. The real photos have more, and 90% of composited hands have less."""
 MIN_UNCOVERED_PRESENCE = 18
-"""A logit of the mesh model. Real faces with faint lips or unequal eyes have more."""
+"""A logit of the mesh model. Real faces with unequal eyes have more."""
+MIN_BEARDED_PRESENCE = 11
+"""The same logit. Real faces whose beard hides the lips have 13 or more."""
 
 
 def measure_mid_face_cover(skin: Skin, presence: float) -> float:
@@ -57,9 +62,11 @@ def measure_mid_face_cover(skin: Skin, presence: float) -> float:
 
 
 def _is_under_hand(skin: Skin, presence: float) -> bool:
-    if presence < MIN_UNCOVERED_PRESENCE:
-        return not (_has_lips(skin) and _has_both_eyes(skin))
-    return _measure_contrast(skin, LIP_INDICES) < MIN_MOUTH_CONTRAST and not _has_lips(skin)
+    if presence < MIN_UNCOVERED_PRESENCE and not _has_both_eyes(skin):
+        return True
+    if presence >= MIN_BEARDED_PRESENCE and _has_mouth_line(skin):
+        return False
+    return not _has_lips(skin)
 
 
 def _is_coated(skin: Skin, is_mid_face: Mask) -> bool:
@@ -98,18 +105,15 @@ def _matches_eyelids(color: FloatArray, lid_color: FloatArray) -> bool:
     lid_saturation = lid_red - lid_green
     min_saturation = min(MIN_SATURATION_RATIO * lid_saturation, MIN_SKIN_SATURATION)
     is_skin_colored = min_saturation < red - green < lid_saturation + MAX_SATURATION_EXCESS
-    is_skin_colored &= _has_skin_hue(color, lid_color)
+    is_skin_colored &= not _is_too_yellow(color, lid_color)
     # Under blue or green light the eyelids are gray too, and the light is the fault to report.
     is_light_colored = lid_saturation < MIN_SKIN_SATURATION
     return bool((is_skin_colored or is_light_colored) and lid_red - red < MAX_LEVEL_DEFICIT)
 
 
-def _has_skin_hue(log_color: FloatArray, lid_log_color: FloatArray) -> bool:
-    """Return False for a color that is both unusual for skin and unlike the eyelids'."""
+def _is_too_yellow(log_color: FloatArray, lid_log_color: FloatArray) -> bool:
     hue, lid_hue = _compute_hue_degrees(log_color), _compute_hue_degrees(lid_log_color)
-    min_hue = min(SKIN_HUE_RANGE_DEGREES[0], lid_hue - MAX_HUE_DIFFERENCE_DEGREES)
-    max_hue = max(SKIN_HUE_RANGE_DEGREES[1], lid_hue + MAX_HUE_DIFFERENCE_DEGREES)
-    return min_hue <= hue <= max_hue
+    return hue > max(SKIN_HUE_RANGE_DEGREES[1], lid_hue + MAX_HUE_EXCESS_DEGREES)
 
 
 def _compute_hue_degrees(log_color: FloatArray) -> float:
@@ -121,6 +125,10 @@ def _compute_hue_degrees(log_color: FloatArray) -> float:
 def _has_both_eyes(skin: Skin) -> bool:
     contrasts = [_measure_contrast(skin, indices, EYE_MARGIN_MM) for indices in EYE_INDICES]
     return min(contrasts) >= MIN_EYE_CONTRAST_RATIO * max(contrasts)
+
+
+def _has_mouth_line(skin: Skin) -> bool:
+    return _measure_contrast(skin, LIP_INDICES) >= MIN_MOUTH_CONTRAST
 
 
 def _has_lips(skin: Skin) -> bool:

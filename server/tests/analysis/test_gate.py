@@ -4,7 +4,7 @@ import pytest
 
 from benchmarks.analysis.covers import COVERS
 from benchmarks.analysis.scores import create_closeup
-from dev.faces import Pose, SkinTone, encode_jpeg
+from dev.faces import Pose, SkinTone, ZoneSkin, encode_jpeg
 from dev.faces.covers import add_cream
 from dev.faces.faults import Faults
 from stipple.analysis.gate import Check
@@ -177,6 +177,17 @@ def test_accepts_opaque_foundation(photo_analyzer, closeup):
     analysis = photo_analyzer.analyze_photo(coated_closeup.encode_photo())
 
     assert analysis.quality_score >= MIN_QUALITY_SCORE
+
+
+def test_accepts_skin_that_is_pinker_than_its_eyelids(photo_analyzer):
+    # Unlike real skin, rendered skin needs strong redness to have more pigment spread than clay.
+    closeup = render_closeup(skin=ZoneSkin(redness=0.8))
+    rgb = closeup.add_faults(Faults(light_gains=(1, 1, 1.5))).rgb
+    for indices in EYE_INDICES:
+        lids = fill_polygon(rgb.shape[:2], closeup.landmarks[indices], 7 * closeup.pixels_per_mm)
+        rgb[lids] = closeup.rgb[lids]
+
+    assert photo_analyzer.analyze_photo(encode_jpeg(rgb)).quality_score >= MIN_QUALITY_SCORE
 
 
 @pytest.mark.parametrize("color", [(120, 70, 160), (150, 130, 40)], ids=["violet", "gold"])
