@@ -90,6 +90,7 @@ interface ProductAppOptions {
 export async function renderProducts(initialUrl: string, options: ProductAppOptions = {}) {
   const report = buildProductReport(options.report);
   const responses: Record<string, MockResponse> = {
+    'GET /avoid-terms/filters': { data: [] },
     'GET /capabilities': { data: { nameLookup: true } },
     'GET /entitlement': { data: buildEntitlement('max') },
     'GET /profile': { data: { avoidIngredients: [] } },

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { shelfActions } from '@/features/shelf/shelfSlice';
-import { mockRetinoidFilter } from '@test-support/avoidFilters';
+import { buildAvoidFilter, mockRetinoidFilter } from '@test-support/avoidFilters';
 import { flushUpdates, pressControl } from '@test-support/interactions';
 import { renderPlanner } from '@test-support/planner';
 import type { MockResponse } from '@test-support/server';
@@ -27,6 +27,14 @@ async function renderWithAvoidTerm(term: string, filters: MockResponse, url = '/
   );
   return app;
 }
+
+test('a served filter warns for a term that the device cannot resolve', async () => {
+  const filter = buildAvoidFilter('fragrence', { nameKeys: ['parfum'] });
+
+  await renderWithAvoidTerm('fragrence', { data: [filter] });
+
+  expect(screen.getByText('Check first: you avoid fragrence')).toBeOnTheScreen();
+});
 
 describe.each<[string, MockResponse]>([
   ['cannot be loaded', 'unreachable'],
