@@ -26,7 +26,7 @@ def is_list_complete(rows: list[Row], text: str) -> bool:
     return (
         has_heading(text)
         and not is_cut_off
-        and not _has_missing_row(rows)
+        and not has_missing_row(rows)
         and not any(_has_blank(rows, index) for index in range(len(rows)))
         and all(
             line.confidence >= MIN_RELIABLE_CONFIDENCE and not line.is_clipped for line in lines
@@ -34,7 +34,7 @@ def is_list_complete(rows: list[Row], text: str) -> bool:
     )
 
 
-def _has_missing_row(rows: list[Row]) -> bool:
+def has_missing_row(rows: list[Row]) -> bool:
     spacings = [upper[0].shape.measure_offset(lower[0].shape) for upper, lower in pairwise(rows)]
     return bool(spacings) and max(spacings) > MISSING_ROW_SPACING_RATIO * median(spacings)
 
@@ -85,5 +85,6 @@ def _measure_unbreakable_start(rows: list[Row], line: TextLine) -> float:
     """
     breaks_entries = any(row[-1].text[-1:].isalpha() for row in rows[1:-1])
     delimiters = "".join(ENTRY_SEPARATORS) + (" " if breaks_entries else "")
-    start = re.split(f"[{delimiters}]", line.text)[0]
+    # The comma of "1,2-Hexanediol" is no delimiter.
+    start = re.split(rf"(?!(?<=\d),\d)[{delimiters}]", line.text)[0]
     return line.shape.length * (len(start) + 2) / max(len(line.text), 1)

@@ -12,6 +12,8 @@ from stipple.photos.arrays import FloatArray
 X_DEGREE = 4
 # A shorter line, relative to its height, shows too little of the curve.
 MIN_LINE_ASPECT = 6
+# The curve of a single line is mostly the detector's noise.
+MIN_LINE_COUNT = 2
 # Favors no offset wherever no line gives evidence.
 RIDGE_WEIGHT = 0.02
 # A line that misses the fit by this fraction of its height counts half in the next iteration.
@@ -54,7 +56,7 @@ def fit_curvature(shapes: list[LineShape]) -> Curvature:
         shape for shape in shapes if abs(shape.right - shape.left) >= MIN_LINE_ASPECT * shape.height
     ]
     coefficients: FloatArray = np.zeros((X_DEGREE + 1, 2))
-    if not lines:
+    if len(lines) < MIN_LINE_COUNT:
         return Curvature(coefficients, center=np.zeros(2), half_size=np.ones(2))
     points = np.concatenate([line.centerline for line in lines])
     half_size = np.ptp(points, axis=0) / 2 + 1

@@ -2,11 +2,12 @@
 
 import math
 from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
 
-from stipple.photos.arrays import ByteImage, FloatArray
+from stipple.photos.arrays import ByteImage, FloatArray, Mask
 
 STRIP_HEIGHT = 48
 MAX_STRIP_WIDTH = 3200
@@ -15,6 +16,9 @@ SAMPLE_WIDTH = 256
 SAMPLE_STRETCH = 1.25
 # The quantile of the character heights that is taken as the height of small print.
 SMALL_PRINT_QUANTILE = 0.3
+MIN_LINEAR_LINE_HEIGHT = 40
+# Shapes measure from the corner of a pixel, and OpenCV from its center.
+PIXEL_CENTER = 0.5
 
 
 @dataclass(frozen=True, eq=False)
@@ -24,24 +28,24 @@ class LineShape:
     centerline: FloatArray
     height: float
 
-    @property
+    @cached_property
     def length(self) -> float:
         return float(_measure_arc_lengths(self.centerline)[-1])
 
-    @property
+    @cached_property
     def character_count(self) -> float:
         """An estimate, for type of ordinary width."""
         return 2 * self.length / self.height
 
-    @property
+    @cached_property
     def left(self) -> float:
         return float(self.centerline[0, 0])
 
-    @property
+    @cached_property
     def right(self) -> float:
         return float(self.centerline[-1, 0])
 
-    @property
+    @cached_property
     def angle(self) -> float:
         """Direction from the first point to the last, in radians clockwise from the x axis."""
         delta_x, delta_y = self.centerline[-1] - self.centerline[0]
@@ -50,6 +54,12 @@ class LineShape:
     def get_y(self, x: float) -> float:
         """Return the centerline's y at `x`, or at the end that is nearest to `x`."""
         return float(np.interp(x, self.centerline[:, 0], self.centerline[:, 1]))
+
+    def contains_points(self, points: FloatArray) -> Mask:
+        x, y = rotate_points(points, -self.angle).T
+        line_x, line_y = rotate_points(self.centerline, -self.angle).T
+        offsets = y - np.interp(x, line_x, line_y, left=np.inf, right=np.inf)
+        return np.asarray(np.abs(offsets) < self.height / 2)
 
     def measure_strip_width(self, stretch: float) -> int:
         return math.ceil(stretch * STRIP_HEIGHT * self.length / self.height)
@@ -70,6 +80,13 @@ class LineShape:
     def rotate(self, angle: float) -> "LineShape":
         return LineShape(rotate_points(self.centerline, angle), self.height)
 
+    def extend(self, distance: float) -> "LineShape":
+        """Move each end outwards by `distance` pixels."""
+        centerline = self.centerline.copy()
+        steps = centerline[[0, -1]] - centerline[[1, -2]]
+        centerline[[0, -1]] += distance * steps / np.linalg.norm(steps, axis=1, keepdims=True)
+        return LineShape(centerline, self.height)
+
     def reverse(self) -> "LineShape":
         return LineShape(self.centerline[::-1], self.height)
 
@@ -84,21 +101,28 @@ def straighten_line(image: ByteImage, shape: LineShape, stretch: float) -> ByteI
     """Resample the band under `shape` into `STRIP_HEIGHT` rows, widened by the factor `stretch`."""
     arc_lengths = _measure_arc_lengths(shape.centerline)
     tangents = np.gradient(shape.centerline, arc_lengths, axis=0)
-    positions = np.arange(0, arc_lengths[-1])
+    width = min(shape.measure_strip_width(stretch), MAX_STRIP_WIDTH)
+    # Large print is sampled more densely than the strip and then averaged, to avoid aliasing.
+    oversampling = max(round(shape.height / STRIP_HEIGHT), 1)
+    positions = np.linspace(0, arc_lengths[-1], oversampling * width)
     x, y, tangent_x, tangent_y = (
-        np.interp(positions, arc_lengths, values) for values in (*shape.centerline.T, *tangents.T)
+        np.interp(positions, arc_lengths, values)
+        for values in (*(shape.centerline.T - PIXEL_CENTER), *tangents.T)
     )
-    offsets = np.arange(-shape.height / 2, shape.height / 2)[:, np.newaxis]
+    offsets = np.linspace([-0.5], [0.5], oversampling * STRIP_HEIGHT) * shape.height
     strip = cv2.remap(
         image,
         (x - offsets * tangent_y).astype(np.float32),
         (y + offsets * tangent_x).astype(np.float32),
-        cv2.INTER_CUBIC,
+        choose_interpolation(shape.height),
         borderMode=cv2.BORDER_REPLICATE,
     )
-    interpolation = cv2.INTER_AREA if shape.height > STRIP_HEIGHT else cv2.INTER_CUBIC
-    size = (min(shape.measure_strip_width(stretch), MAX_STRIP_WIDTH), STRIP_HEIGHT)
-    return cv2.resize(strip, size, interpolation=interpolation)
+    return cv2.resize(strip, (width, STRIP_HEIGHT), interpolation=cv2.INTER_AREA)
+
+
+def choose_interpolation(line_height: float) -> int:
+    """Linear interpolation is three times as fast as cubic, but blurs small print."""
+    return cv2.INTER_LINEAR if line_height >= MIN_LINEAR_LINE_HEIGHT else cv2.INTER_CUBIC
 
 
 def cut_sample(image: ByteImage, shape: LineShape) -> ByteImage:

@@ -14,7 +14,7 @@ from stipple.labels.completeness import is_list_complete
 from stipple.labels.geometry import LineShape
 from stipple.labels.layout import Row, arrange_rows, group_blocks
 from stipple.labels.text_lines import TextLine
-from stipple.labels.text_repair import COLORANT, repair_color_numbers, repair_line
+from stipple.labels.text_repair import COLORANT, repair_color_numbers, repair_hyphens, repair_line
 
 MIN_READABLE_CONFIDENCE = 0.6
 # Without a heading, fewer reference names than this are claims such as "Retinol + Niacinamide".
@@ -63,7 +63,8 @@ def _join_rows(rows: list[Row]) -> str:
         " ".join(line.text for line in row if line.confidence >= MIN_READABLE_CONFIDENCE)
         for row in rows
     )
-    return repair_color_numbers("\n".join(filter(None, map(repair_line, row_texts))))
+    text = "\n".join(filter(None, map(repair_line, row_texts)))
+    return repair_hyphens(repair_color_numbers(text))
 
 
 def _is_short_part(previous_text: str, text: str) -> bool:

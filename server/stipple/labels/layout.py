@@ -1,9 +1,9 @@
 """Groups text lines into blocks, and a block's lines into rows in reading order."""
 
-from collections.abc import Callable
 from graphlib import CycleError, TopologicalSorter
 
 from stipple.labels.geometry import LineShape
+from stipple.labels.grouping import group_connected
 from stipple.labels.text_lines import TextLine
 
 Row = list[TextLine]
@@ -15,12 +15,14 @@ MAX_ROW_OFFSET = 0.45
 
 def group_blocks(lines: list[TextLine]) -> list[list[TextLine]]:
     """Group lines that are stacked closely, which keeps columns and distant paragraphs apart."""
-    return _group_connected(lines, are_stacked)
+    return group_connected(lines, lambda first, second: are_stacked(first.shape, second.shape))
 
 
 def arrange_rows(lines: list[TextLine]) -> list[Row]:
     """Return rows from top to bottom. Justified text and barcodes split a row into lines."""
-    groups = _group_connected(lines, _are_side_by_side)
+    groups = group_connected(
+        lines, lambda first, second: _are_side_by_side(first.shape, second.shape)
+    )
     rows = [sorted(group, key=lambda line: line.shape.left) for group in groups]
     rows.sort(key=lambda row: row[0].shape.centerline[:, 1].mean())
     # On a bottle, a short line at the edge can be higher than the mean of the line above it.
@@ -32,19 +34,6 @@ def arrange_rows(lines: list[TextLine]) -> list[Row]:
         return [rows[index] for index in TopologicalSorter(indices_above).static_order()]
     except CycleError:
         return rows
-
-
-def _group_connected(
-    lines: list[TextLine], are_linked: Callable[[LineShape, LineShape], bool]
-) -> list[list[TextLine]]:
-    groups: list[list[TextLine]] = []
-    for line in lines:
-        linked_groups = [
-            group for group in groups if any(are_linked(line.shape, other.shape) for other in group)
-        ]
-        groups = [group for group in groups if group not in linked_groups]
-        groups.append([line, *(other for group in linked_groups for other in group)])
-    return groups
 
 
 def are_stacked(first: LineShape, second: LineShape) -> bool:

@@ -1,114 +1,77 @@
-"""The PP-OCR detection and recognition models that the RapidOCR package bundles.
-
-They are run directly: RapidOCR's own pipeline fits rectangles, and discards lines that are curved.
-"""
+"""Text detection and recognition in two model sizes. Tiny is about five times as fast as small."""
 
 import math
-import threading
 from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
-from importlib.resources import files
-from typing import NamedTuple
+from functools import partial
+from itertools import pairwise
 
 import cv2
 import numpy as np
-from onnxruntime import InferenceSession, RunOptions, SessionOptions
 
-from stipple.labels.geometry import STRIP_HEIGHT, resize_image
+from stipple.labels.ctc import Recognition, decode_characters
+from stipple.labels.inference import MID_GRAY, MODEL_SIZES, ModelSize, OnnxModel, read_alphabet
 from stipple.photos.arrays import ByteImage, FloatArray
 
-MODEL_DIRECTORY = files("rapidocr") / "models"
-DETECTOR_PATH = MODEL_DIRECTORY / "PP-OCRv6_det_small.onnx"
-RECOGNIZER_PATH = MODEL_DIRECTORY / "PP-OCRv6_rec_small.onnx"
 DETECTOR_STRIDE = 32
-# The detector needs about 200 MB a megapixel, so a larger image is divided into bands of rows.
-MAX_BAND_PIXEL_COUNT = 1_100_000
-BAND_OVERLAP = 2 * DETECTOR_STRIDE
+# An image is divided into a multiple of this many bands, which are detected in parallel. It does
+# not follow the thread count, so that results do not.
+BAND_COUNT_MULTIPLE = 3
+# The small detector needs about 200 MB a megapixel.
+MAX_BAND_PIXEL_COUNT = 400_000
+BAND_OVERLAP = DETECTOR_STRIDE
+ROWS = 0
 MIN_STRIP_WIDTH = 160
-MID_GRAY = (127.5, 127.5, 127.5)
-BLANK_STRIP = np.zeros((STRIP_HEIGHT, STRIP_HEIGHT, 3), np.uint8)
-
-
-class Recognition(NamedTuple):
-    text: str
-    confidence: float
-    """From 0 to 1."""
 
 
 class OcrModels:
-    """Both methods are thread-safe, and each call uses up to `thread_count` threads."""
+    """Both methods are thread-safe. They and `executor` use up to `thread_count` threads."""
 
     def __init__(self, thread_count: int) -> None:
-        self._thread_count = thread_count
-        self._detector = _create_session(str(DETECTOR_PATH), thread_count)
-        self._detector_lock = threading.Lock()
-        # A strip is too small to divide between threads, so each thread takes whole strips.
-        self._recognizer = _create_session(str(RECOGNIZER_PATH), thread_count=1)
-        metadata = self._recognizer.get_modelmeta().custom_metadata_map
-        self._characters = ["", *metadata["character"].splitlines(), " "]
+        self.executor = ThreadPoolExecutor(thread_count, "label-reader")
+        self._detectors = {size: OnnxModel(size, "det") for size in MODEL_SIZES}
+        self._recognizers = {size: OnnxModel(size, "rec") for size in MODEL_SIZES}
+        self._alphabets = {size: read_alphabet(size) for size in MODEL_SIZES}
 
-    def detect_text(self, bgr_image: ByteImage, scale_x: float, scale_y: float) -> FloatArray:
-        """Return the probability of text at each pixel of the resized `bgr_image`."""
-        resized = resize_image(bgr_image, scale_x, scale_y)
-        height, width = resized.shape[:2]
+    def detect_text(self, rgb_image: ByteImage, size: ModelSize = "tiny") -> FloatArray:
+        """Return the probability of text at each pixel of `rgb_image`."""
+        height, width = rgb_image.shape[:2]
         bottom, right = -height % DETECTOR_STRIDE, -width % DETECTOR_STRIDE
-        padded = cv2.copyMakeBorder(resized, 0, bottom, 0, right, cv2.BORDER_REPLICATE)
-        band_count = math.ceil(height * width / MAX_BAND_PIXEL_COUNT)
-        band_height = math.ceil(height / band_count / DETECTOR_STRIDE) * DETECTOR_STRIDE
-        bands = [
-            self._detect_band(padded, top, band_height) for top in range(0, height, band_height)
-        ]
-        return np.concatenate(bands)[:height, :width]
+        padded = cv2.copyMakeBorder(rgb_image, 0, bottom, 0, right, cv2.BORDER_REPLICATE)
+        # Cutting across the longer axis gives the smallest overlaps.
+        axis = int(width > height and not ROWS)
+        detect_band = partial(self._detect_band, size, padded, axis)
+        bands = self.executor.map(detect_band, _divide_into_bands(padded, axis))
+        return np.concatenate(list(bands), axis)[:height, :width]
 
-    def recognize_strips(self, bgr_strips: Iterable[ByteImage]) -> list[Recognition]:
+    def recognize_strips(
+        self, rgb_strips: Iterable[ByteImage], size: ModelSize = "tiny"
+    ) -> list[Recognition]:
         """Return the text of each straight line."""
-        with ThreadPoolExecutor(self._thread_count) as executor:
-            recognitions = list(executor.map(self._recognize_strip, bgr_strips))
-        # The arena would keep over 100 MB, and only a run can shrink it.
-        _run_model(self._recognizer, BLANK_STRIP, _create_shrinking_options())
-        return recognitions
+        return list(self.executor.map(partial(self._recognize_strip, size), rgb_strips))
 
-    def _recognize_strip(self, bgr_strip: ByteImage) -> Recognition:
-        """Decode greedily (CTC): merge repeated classes, and drop class 0, which is the blank."""
-        padding = max(MIN_STRIP_WIDTH - bgr_strip.shape[1], 0)
+    def _recognize_strip(self, size: ModelSize, rgb_strip: ByteImage) -> Recognition:
+        padding = max(MIN_STRIP_WIDTH - rgb_strip.shape[1], 0)
         padded = cv2.copyMakeBorder(
-            bgr_strip, 0, 0, 0, padding, cv2.BORDER_CONSTANT, value=MID_GRAY
+            rgb_strip, 0, 0, 0, padding, cv2.BORDER_CONSTANT, value=MID_GRAY
         )
-        (probabilities,) = _run_model(self._recognizer, padded)
-        classes = probabilities.argmax(axis=1)
-        steps = np.flatnonzero((classes != 0) & (np.diff(classes, prepend=0) != 0))
-        if not steps.size:
-            return Recognition("", 0)
-        text = "".join(self._characters[index] for index in classes[steps])
-        return Recognition(text.strip(), float(probabilities[steps, classes[steps]].mean()))
+        return decode_characters(
+            self._recognizers[size].run_inference(padded), self._alphabets[size]
+        )
 
-    def _detect_band(self, bgr_image: ByteImage, top: int, height: int) -> FloatArray:
-        """Detect `height` rows from `top`. One band runs at a time, which bounds memory."""
-        top_overlap = min(top, BAND_OVERLAP)
-        rows = bgr_image[top - top_overlap : top + height + BAND_OVERLAP]
-        with self._detector_lock:
-            probabilities = _run_model(self._detector, rows, _create_shrinking_options())
-        return probabilities[0, 0, top_overlap : top_overlap + height].copy()
+    def _detect_band(self, size: ModelSize, image: ByteImage, axis: int, band: range) -> FloatArray:
+        leading_overlap = min(band.start, BAND_OVERLAP)
+        pixels = image.swapaxes(0, axis)[band.start - leading_overlap : band.stop + BAND_OVERLAP]
+        (probabilities,) = self._detectors[size].run_inference(pixels.swapaxes(0, axis))
+        return np.asarray(probabilities.take(leading_overlap + np.arange(len(band)), axis))
 
 
-def _create_session(model_path: str, thread_count: int) -> InferenceSession:
-    options = SessionOptions()
-    options.intra_op_num_threads = thread_count
-    # Every input has another size, so a cached allocation plan would never be used again.
-    options.enable_mem_pattern = False
-    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
-    return InferenceSession(model_path, options, ["CPUExecutionProvider"])
-
-
-def _create_shrinking_options() -> RunOptions:
-    """A run with these options ends by freeing the unused memory of its session's arena."""
-    options = RunOptions()
-    options.add_run_config_entry("memory.enable_memory_arena_shrinkage", "cpu:0")
-    return options
-
-
-def _run_model(
-    session: InferenceSession, bgr_image: ByteImage, options: RunOptions | None = None
-) -> FloatArray:
-    blob = cv2.dnn.blobFromImage(bgr_image, 1 / MID_GRAY[0], mean=MID_GRAY)
-    return np.asarray(session.run(None, {"x": blob}, options)[0])
+def _divide_into_bands(image: ByteImage, axis: int) -> list[range]:
+    """Return ranges of about equal length along `axis`, in multiples of `DETECTOR_STRIDE`."""
+    min_band_count = image.shape[0] * image.shape[1] / MAX_BAND_PIXEL_COUNT
+    band_count = math.ceil(min_band_count / BAND_COUNT_MULTIPLE) * BAND_COUNT_MULTIPLE
+    stride_count = image.shape[axis] // DETECTOR_STRIDE
+    edges = (
+        index * stride_count // band_count * DETECTOR_STRIDE for index in range(band_count + 1)
+    )
+    return [range(start, stop) for start, stop in pairwise(edges) if start < stop]

@@ -1,20 +1,24 @@
 """The label reader that runs OCR on the server."""
 
+import math
 from collections.abc import Iterable
 from dataclasses import replace
+from statistics import fmean
 from typing import NamedTuple
 
-import cv2
 from rapidfuzz import fuzz
 
 from stipple.ingredients.normalization import make_lookup_key
 from stipple.ingredients.parser import ParsedIngredient
 from stipple.ingredients.reading import read_ingredient_text
+from stipple.labels.completeness import has_missing_row
 from stipple.labels.correction import correct_ingredient, is_legible
+from stipple.labels.direction import find_reading_direction, group_by_direction
 from stipple.labels.geometry import LineShape
 from stipple.labels.ingredient_block import find_ingredient_block
+from stipple.labels.layout import arrange_rows
 from stipple.labels.ocr_models import OcrModels
-from stipple.labels.preview import detect_previews, find_reading_direction, group_by_direction
+from stipple.labels.preview import detect_previews
 from stipple.labels.product_identity import find_product_identity
 from stipple.labels.remaining_text import collect_crosswise_text, collect_remaining_text
 from stipple.labels.text_lines import TextLine, read_text_lines
@@ -39,6 +43,8 @@ LOW_CONFIDENCE = 0.92
 SECOND_READING_WIDENING = 1.5
 # Unread text that is this similar to a part of the second reading has been read after all.
 MIN_REREAD_SIMILARITY = 85
+# Lines with a lower mean confidence may be upside down.
+MIN_UPRIGHT_CONFIDENCE = 0.85
 
 
 class Panel(NamedTuple):
@@ -46,6 +52,7 @@ class Panel(NamedTuple):
 
     reading: LabelReading
     lines: list[TextLine]
+    view: UprightView
 
 
 class OcrLabelReader:
@@ -59,27 +66,39 @@ class OcrLabelReader:
             return self._read_photo(photo)
 
     def _read_photo(self, photo: bytes) -> LabelReading:
-        image = _decode_bgr_image(photo)
+        image = _decode_rgb_image(photo)
         for shapes in detect_previews(self._models, image):
             panels = [self._read_panel(image, group) for group in group_by_direction(shapes)]
-            reading = merge_panels(panels)
+            reading = merge_panels(self._improve_best_panel(panels))
             if reading.ingredients:
                 break
         return reading
 
     def _read_panel(self, image: ByteImage, shapes: list[LineShape]) -> Panel:
+        """The samples of lines that the preview merged are illegible, and can give either angle."""
         angle = find_reading_direction(self._models, image, shapes)
-        view = create_upright_view(image, shapes, angle)
-        lines = read_text_lines(self._models, view)
-        reading = interpret_lines(lines)
-        if lines and (second_reading := self._reread_list(view, lines, reading)):
-            reading = merge_readings(reading, second_reading)
-        return Panel(reading, lines)
+        panel = self._read_at_angle(image, shapes, angle)
+        if not panel.lines or _measure_confidence(panel) >= MIN_UPRIGHT_CONFIDENCE:
+            return panel
+        rotated_panel = self._read_at_angle(image, shapes, angle + math.pi)
+        return max(panel, rotated_panel, key=_measure_confidence)
 
-    def _reread_list(
-        self, view: UprightView, lines: list[TextLine], reading: LabelReading
-    ) -> LabelReading | None:
-        """Read a partial list again if it was hard to read, or is faulty and small in `view`."""
+    def _read_at_angle(self, image: ByteImage, shapes: list[LineShape], angle: float) -> Panel:
+        view = create_upright_view(image, shapes, angle, self._models.executor)
+        lines = read_text_lines(self._models, view, "tiny")
+        return Panel(interpret_lines(lines), lines, view)
+
+    def _improve_best_panel(self, panels: list[Panel]) -> list[Panel]:
+        """Return `panels`, with a second reading merged into the one with the longest list."""
+        best = max(panels, key=_count_ingredients, default=None)
+        if best is None or not best.lines or not (second_reading := self._reread_list(best)):
+            return panels
+        improved = best._replace(reading=merge_readings(best.reading, second_reading))
+        return [improved if panel is best else panel for panel in panels]
+
+    def _reread_list(self, panel: Panel) -> LabelReading | None:
+        """Read a partial list again if it was hard to read, or is faulty and small in its view."""
+        reading, lines, view = panel
         if reading.ingredients and not reading.is_partial:
             return None
         block = find_ingredient_block(lines)
@@ -87,33 +106,47 @@ class OcrLabelReader:
         list_shapes = [line.shape for line in list_lines]
         low_confidence_count = sum(line.confidence < LOW_CONFIDENCE for line in list_lines)
         if low_confidence_count > MAX_LOW_CONFIDENCE_FRACTION * len(list_lines):
-            return self._read_view(view.crop(list_shapes), SECOND_READING_WIDENING)
+            return self._read_view(
+                view.crop(list_shapes, self._models.executor), SECOND_READING_WIDENING
+            )
         uncertain_count = sum(item.is_uncertain for item in reading.ingredients)
         has_few_faults = uncertain_count <= MAX_UNCERTAIN_FRACTION * len(reading.ingredients)
-        if block and block.is_complete and has_few_faults:
+        # A close-up does not restore a heading or a line's end that the photo lacks.
+        is_clearly_read = not low_confidence_count and not has_missing_row(arrange_rows(list_lines))
+        if block and has_few_faults and (block.is_complete or is_clearly_read):
             return None
-        list_view = view.crop(list_shapes)
+        list_view = view.crop(list_shapes, self._models.executor)
         is_small = list_view.image.size <= MAX_CLOSE_UP_AREA_RATIO * view.image.size
         return self._read_view(list_view, widening=1) if is_small else None
 
     def _read_view(self, view: UprightView, widening: float) -> LabelReading:
-        return interpret_lines(read_text_lines(self._models, view, widening))
+        return interpret_lines(read_text_lines(self._models, view, "small", widening))
 
 
-def _decode_bgr_image(photo: bytes) -> ByteImage:
-    decoded_photo = decode_photo(photo)
+def _decode_rgb_image(photo: bytes) -> ByteImage:
+    # The models need no exact colors, so the color profile is not applied.
+    decoded_photo = replace(decode_photo(photo), convert_to_srgb=None)
     bounds = decoded_photo.bounds
     scale = min(MAX_PHOTO_SIDE / max(bounds.width, bounds.height), 1)
     if scale * min(bounds.width, bounds.height) < 1:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE)
-    return cv2.cvtColor(decoded_photo.read_region(bounds, scale), cv2.COLOR_RGB2BGR)
+    return decoded_photo.read_region(bounds, scale)
+
+
+def _measure_confidence(panel: Panel) -> float:
+    """Return the mean confidence of the characters in `panel`."""
+    return fmean([line.confidence for line in panel.lines for _ in line.text] or [0])
+
+
+def _count_ingredients(panel: Panel) -> int:
+    return len(panel.reading.ingredients)
 
 
 def merge_panels(panels: list[Panel]) -> LabelReading:
     """Take the best list, or else the first panel, and account for the other panels' lines."""
     if not panels:
         return interpret_lines([])
-    best, *others = sorted(panels, key=lambda panel: len(panel.reading.ingredients), reverse=True)
+    best, *others = sorted(panels, key=_count_ingredients, reverse=True)
     crosswise = collect_crosswise_text([line for panel in others for line in panel.lines])
     named_reading = next(
         (panel.reading for panel in panels if panel.reading.product_name), best.reading

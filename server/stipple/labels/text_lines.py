@@ -3,9 +3,11 @@
 import math
 from dataclasses import dataclass
 
-from stipple.labels.geometry import LineShape
+from stipple.labels.ctc import Recognition
+from stipple.labels.geometry import LineShape, resize_image
 from stipple.labels.glare import is_followed_by_glare
-from stipple.labels.ocr_models import OcrModels, Recognition
+from stipple.labels.inference import ModelSize
+from stipple.labels.ocr_models import OcrModels
 from stipple.labels.recognition import recognize_lines
 from stipple.labels.tracing import trace_upright_lines
 from stipple.labels.upright_view import UprightView
@@ -38,14 +40,16 @@ class TextLine:
     is_followed_by_glare: bool = False
 
 
-def read_text_lines(models: OcrModels, view: UprightView, widening: float = 1) -> list[TextLine]:
+def read_text_lines(
+    models: OcrModels, view: UprightView, detector_size: ModelSize, widening: float = 1
+) -> list[TextLine]:
     """Return the horizontal lines of `view`, unreadable ones included.
 
     Both models see `view` widened by the factor `widening`.
     """
-    shapes = sorted(_detect_lines(models, view, widening), key=lambda shape: -shape.length)[
-        :MAX_LINE_COUNT
-    ]
+    shapes = sorted(
+        _detect_lines(models, view, detector_size, widening), key=lambda shape: -shape.length
+    )[:MAX_LINE_COUNT]
     recognitions = recognize_lines(models, view.image, shapes, widening)
     return [
         _build_line(view, shape, recognition)
@@ -53,11 +57,13 @@ def read_text_lines(models: OcrModels, view: UprightView, widening: float = 1) -
     ]
 
 
-def _detect_lines(models: OcrModels, view: UprightView, widening: float) -> list[LineShape]:
+def _detect_lines(
+    models: OcrModels, view: UprightView, detector_size: ModelSize, widening: float
+) -> list[LineShape]:
     scale_x = _choose_scale(view)
     scale_y = scale_x * VERTICAL_SCALE_RATIO
     scale_x *= widening
-    probability_map = models.detect_text(view.image, scale_x, scale_y)
+    probability_map = models.detect_text(resize_image(view.image, scale_x, scale_y), detector_size)
     shapes = trace_upright_lines(probability_map, line_height=view.small_print_height * scale_y)
     return [shape.scale(1 / scale_x, 1 / scale_y) for shape in shapes]
 

@@ -5,6 +5,7 @@ import re
 from rapidfuzz import fuzz, process
 
 from stipple.ingredients.cleaning import clean_text
+from stipple.ingredients.lexicon import is_lexicon_word
 
 COMMON_HEADINGS = ("ingredients", "inhaltsstoffe")
 MIN_HEADING_SIMILARITY = 70
@@ -20,6 +21,7 @@ _COLOR = r"(?:yellow|red|blue|green|violet|orange|brown|black)"
 _CERTIFICATION = re.compile(rf"\b(F?D) ?[&8] ?C ?(?={_COLOR}|$)", re.IGNORECASE)
 _COLOR_NUMBER = re.compile(rf"({_COLOR})\s?N[o0°º]?[.,]?\s?(?=\d)", re.IGNORECASE)
 _BROKEN_COLOR_INDEX = re.compile(r"\bC[Il1]\n(?=\d{5}\b)")
+_MISREAD_HYPHEN = re.compile(r"([^\W\d_]+)[:.=·]\n(?=([^\W\d_]+))")
 
 COLORANT = re.compile(
     rf"\b(?:ext\. ?)?F?D&C\b|\b{_COLOR} (?:no\.|\d{{1,2}}\b)|\bCI \d{{5}}", re.IGNORECASE
@@ -35,6 +37,18 @@ def repair_line(text: str) -> str:
 def repair_color_numbers(text: str) -> str:
     """Keep a color and its number together, also across a line break after "No." or "CI"."""
     return _BROKEN_COLOR_INDEX.sub("CI ", _COLOR_NUMBER.sub(r"\1 No. ", text))
+
+
+def repair_hyphens(text: str) -> str:
+    """Restore the hyphen of a word that is broken across lines, if it was read as another mark."""
+    return _MISREAD_HYPHEN.sub(_repair_hyphen, text)
+
+
+def _repair_hyphen(match: re.Match[str]) -> str:
+    is_broken = is_lexicon_word(match[1] + match[2]) and not all(
+        map(is_lexicon_word, match.groups())
+    )
+    return f"{match[1]}-\n" if is_broken else match[0]
 
 
 def _repair_heading(match: re.Match[str]) -> str:

@@ -93,11 +93,17 @@ def _find_major_axis(pixels: IntArray) -> float:
 
 def _fit_shape(pixels: IntArray, angle: float = 0.0) -> LineShape:
     along, across = rotate_points(pixels + 0.5, -angle).T
-    length = len(np.unique(np.floor(along)))
+    columns = (along - along.min()).astype(int)
+    pixel_counts = np.bincount(columns)
+    length = np.count_nonzero(pixel_counts)
     thickness = len(pixels) / length
     margin = UNCLIP_RATIO * len(pixels) / (2 * (length + thickness))
     degree = min(int(length / thickness / LENGTH_PER_CURVE_DEGREE + 0.5), MAX_CURVE_DEGREE)
-    curve = np.polynomial.Polynomial.fit(along, across, degree)
+    # A weighted fit to the columns' means equals a fit to all their pixels.
+    means = np.bincount(columns, across) / np.maximum(pixel_counts, 1)
+    curve = np.polynomial.Polynomial.fit(
+        along.min() + np.arange(len(means)), means, degree, w=np.sqrt(pixel_counts)
+    )
     start, end = along.min() - END_MARGIN_RATIO * margin, along.max() + END_MARGIN_RATIO * margin
     positions = np.linspace(start, end, CENTERLINE_POINT_COUNT)
     centerline = rotate_points(np.column_stack((positions, curve(positions))), angle)

@@ -1,6 +1,7 @@
 """Cuts the text out of a photo, turns it upright and flattens it."""
 
 import math
+from concurrent.futures import Executor
 from dataclasses import dataclass
 
 import cv2
@@ -10,6 +11,7 @@ from stipple.labels.curvature import fit_curvature
 from stipple.labels.geometry import (
     STRIP_HEIGHT,
     LineShape,
+    choose_interpolation,
     estimate_small_print_height,
     resize_image,
     rotate_points,
@@ -19,7 +21,7 @@ from stipple.photos.arrays import ByteImage, FloatArray
 CROP_MARGIN_IN_LINES = 4
 EDGE_POINT_COUNT = 16
 # The coordinates of a whole view would take ten times the memory of its pixels.
-REMAP_ROW_COUNT = 512
+REMAP_ROW_COUNT = 128
 MEAN_COLOR_STRIDE = 16
 
 
@@ -34,24 +36,32 @@ class UprightView:
     def is_in_photo(self, x: float, y: float) -> bool:
         return cv2.pointPolygonTest(self.photo_outline, (x, y), measureDist=False) > 0
 
-    def crop(self, shapes: list[LineShape]) -> "UprightView":
-        return _crop_view(self.image, self.photo_outline, shapes, angle=0)
+    def crop(self, shapes: list[LineShape], executor: Executor) -> "UprightView":
+        return _crop_view(self.image, self.photo_outline, shapes, angle=0, executor=executor)
 
 
-def create_upright_view(bgr_image: ByteImage, shapes: list[LineShape], angle: float) -> UprightView:
-    height, width = bgr_image.shape[:2]
+def create_upright_view(
+    image: ByteImage, shapes: list[LineShape], angle: float, executor: Executor
+) -> UprightView:
+    height, width = image.shape[:2]
     corners = np.array([(0, 0), (width, 0), (width, height), (0, height)])
     edges = np.linspace(corners, np.roll(corners, -1, axis=0), EDGE_POINT_COUNT, axis=1)
-    return _crop_view(bgr_image, edges.reshape(-1, 2), shapes, angle)
+    return _crop_view(image, edges.reshape(-1, 2), shapes, angle, executor)
 
 
 def _crop_view(
-    image: ByteImage, photo_outline: FloatArray, shapes: list[LineShape], angle: float
+    image: ByteImage,
+    photo_outline: FloatArray,
+    shapes: list[LineShape],
+    angle: float,
+    executor: Executor,
 ) -> UprightView:
     """Cut out the area around `shapes`, rotated so that the direction `angle` points right."""
     # Reducing large print first saves time, and loses nothing that a strip could hold.
     scale = min(STRIP_HEIGHT / estimate_small_print_height(shapes), 1)
-    image = resize_image(image, scale, scale)
+    # Sampling reduces by the remaining factor, which is under 2 and barely aliases.
+    source_scale = 2.0 ** math.ceil(math.log2(scale))
+    source = image if source_scale == 1 else resize_image(image, source_scale, source_scale)
     shapes = [shape.scale(scale, scale).rotate(-angle) for shape in shapes]
     small_print_height = estimate_small_print_height(shapes)
     curvature = fit_curvature(shapes)
@@ -62,22 +72,19 @@ def _crop_view(
     size = np.minimum(text_points.max(axis=0) + margin, outline.max(axis=0)) - origin
     xs, ys = (origin[axis] + np.arange(math.ceil(size[axis])) for axis in (0, 1))
     row_bands = np.array_split(ys[:, np.newaxis], math.ceil(len(ys) / REMAP_ROW_COUNT))
-    cropped_image = np.concatenate(
-        [
-            _sample_rotated(image, xs, band + curvature.compute_offsets(xs, band), angle)
-            for band in row_bands
-        ]
-    )
+    border_color = cv2.mean(source[::MEAN_COLOR_STRIDE, ::MEAN_COLOR_STRIDE])
+    cosine, sine = (source_scale / scale * function(angle) for function in (math.cos, math.sin))
+
+    def sample_rows(flat_ys: FloatArray) -> ByteImage:
+        x = xs.astype(np.float32)
+        y = (flat_ys + curvature.compute_offsets(xs, flat_ys)).astype(np.float32)
+        return cv2.remap(
+            source,
+            cosine * x - sine * y,
+            sine * x + cosine * y,
+            choose_interpolation(small_print_height),
+            borderValue=border_color,
+        )
+
+    cropped_image = np.concatenate(list(executor.map(sample_rows, row_bands)))
     return UprightView(cropped_image, (outline - origin).astype(np.float32), small_print_height)
-
-
-def _sample_rotated(image: ByteImage, x: FloatArray, y: FloatArray, angle: float) -> ByteImage:
-    """Return the pixels at the points (`x`, `y`) rotated by `angle`. The arguments broadcast."""
-    cosine, sine = math.cos(angle), math.sin(angle)
-    return cv2.remap(
-        image,
-        (cosine * x - sine * y).astype(np.float32),
-        (sine * x + cosine * y).astype(np.float32),
-        cv2.INTER_CUBIC,
-        borderValue=cv2.mean(image[::MEAN_COLOR_STRIDE, ::MEAN_COLOR_STRIDE]),
-    )
