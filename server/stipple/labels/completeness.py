@@ -14,6 +14,8 @@ MIN_RELIABLE_CONFIDENCE = 0.85
 MISSING_ROW_SPACING_RATIO = 1.75
 # In line heights: a wider blank can hold a name that glare or a finger hides.
 MAX_BLANK_WIDTH = 1.5
+# Fewer rows can end at the same width by chance.
+MIN_JUSTIFIED_ROW_COUNT = 3
 ENTRY_SEPARATORS = (",", "•", "·")
 
 
@@ -60,10 +62,27 @@ def _has_blank(rows: list[Row], index: int) -> bool:
         return False
     if index > 0 and _measure_blank(neighbors, -math.inf, row[0].shape.left) > max_width:
         return True
-    if index + 1 == len(rows) or not row[-1].text.endswith(ENTRY_SEPARATORS):
+    if index + 1 == len(rows) or end_blank <= max_width or not _is_wrapped(row):
         return False
-    # A row ends early if the next word is too long for it.
-    return end_blank > max(max_width, _measure_unbreakable_start(rows, rows[index + 1][0]))
+    # Unless the text is justified, a row ends early if the next word is too long for it.
+    next_width = _measure_unbreakable_start(rows, rows[index + 1][0])
+    return end_blank > next_width or _is_justified(rows[:index] + rows[index + 1 : -1])
+
+
+def _is_wrapped(row: Row) -> bool:
+    """A heading, a sentence's end and a list with one name on each row end at any width."""
+    text = " ".join(line.text for line in row)
+    return any(separator in text for separator in ENTRY_SEPARATORS) and not text.endswith(
+        (".", ":")
+    )
+
+
+def _is_justified(rows: list[Row]) -> bool:
+    ends = [row[-1].shape.right for row in rows]
+    return (
+        len(rows) >= MIN_JUSTIFIED_ROW_COUNT
+        and max(ends) - min(ends) < rows[0][-1].shape.height / 2
+    )
 
 
 def _measure_blank(neighbors: list[Row], left: float, right: float) -> float:

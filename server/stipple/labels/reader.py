@@ -21,9 +21,9 @@ from stipple.labels.ocr_models import OcrModels
 from stipple.labels.preview import detect_previews
 from stipple.labels.product_identity import find_product_identity
 from stipple.labels.remaining_text import collect_crosswise_text, collect_remaining_text
-from stipple.labels.text_lines import TextLine, read_text_lines
+from stipple.labels.text_lines import FIRST_READING, SECOND_READING, TextLine, read_text_lines
 from stipple.labels.types import LabelIngredient, LabelReading
-from stipple.labels.upright_view import UprightView, create_upright_view
+from stipple.labels.upright_view import CROP_MARGIN_IN_LINES, UprightView, create_upright_view
 from stipple.photos.arrays import ByteImage
 from stipple.photos.decoding import decode_photo
 from stipple.photos.errors import PhotoRejectedError, RejectionCode
@@ -45,6 +45,9 @@ SECOND_READING_WIDENING = 1.5
 MIN_REREAD_SIMILARITY = 85
 # Lines with a lower mean confidence may be upside down.
 MIN_UPRIGHT_CONFIDENCE = 0.85
+VIEW_MARGINS_IN_LINES = (CROP_MARGIN_IN_LINES, 12, 36)
+# A shorter line may be a symbol.
+MIN_WORD_LENGTH = 4
 
 
 class Panel(NamedTuple):
@@ -78,14 +81,19 @@ class OcrLabelReader:
         """The samples of lines that the preview merged are illegible, and can give either angle."""
         angle = find_reading_direction(self._models, image, shapes)
         panel = self._read_at_angle(image, shapes, angle)
-        if not panel.lines or _measure_confidence(panel) >= MIN_UPRIGHT_CONFIDENCE:
+        is_legible = _measure_confidence(panel) >= MIN_UPRIGHT_CONFIDENCE
+        if is_legible or panel.reading.ingredients or not panel.lines:
             return panel
         rotated_panel = self._read_at_angle(image, shapes, angle + math.pi)
         return max(panel, rotated_panel, key=_measure_confidence)
 
     def _read_at_angle(self, image: ByteImage, shapes: list[LineShape], angle: float) -> Panel:
-        view = create_upright_view(image, shapes, angle, self._models.executor)
-        lines = read_text_lines(self._models, view, "tiny")
+        """Widen the view while text reaches its edge, because the preview can miss small print."""
+        for margin in VIEW_MARGINS_IN_LINES:
+            view = create_upright_view(image, shapes, angle, margin, self._models.executor)
+            lines = read_text_lines(self._models, view, FIRST_READING)
+            if not any(view.may_cut_off_text(line.shape) for line in lines if _has_words(line)):
+                break
         return Panel(interpret_lines(lines), lines, view)
 
     def _improve_best_panel(self, panels: list[Panel]) -> list[Panel]:
@@ -120,7 +128,7 @@ class OcrLabelReader:
         return self._read_view(list_view, widening=1) if is_small else None
 
     def _read_view(self, view: UprightView, widening: float) -> LabelReading:
-        return interpret_lines(read_text_lines(self._models, view, "small", widening))
+        return interpret_lines(read_text_lines(self._models, view, SECOND_READING, widening))
 
 
 def _decode_rgb_image(photo: bytes) -> ByteImage:
@@ -131,6 +139,11 @@ def _decode_rgb_image(photo: bytes) -> ByteImage:
     if scale * min(bounds.width, bounds.height) < 1:
         raise PhotoRejectedError(RejectionCode.UNREADABLE_FILE)
     return decoded_photo.read_region(bounds, scale)
+
+
+def _has_words(line: TextLine) -> bool:
+    letter_count = sum(map(str.isalpha, line.text))
+    return letter_count >= MIN_WORD_LENGTH and line.confidence >= MIN_UPRIGHT_CONFIDENCE
 
 
 def _measure_confidence(panel: Panel) -> float:

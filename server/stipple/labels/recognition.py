@@ -21,7 +21,11 @@ END_EXTENSION = 0.3
 
 
 def recognize_lines(
-    models: OcrModels, image: ByteImage, shapes: list[LineShape], widening: float
+    models: OcrModels,
+    image: ByteImage,
+    shapes: list[LineShape],
+    widening: float,
+    max_refined_width: int,
 ) -> list[Recognition]:
     """Recognize `shapes` at one stretch, then widen and repeat those set in narrower type."""
     stretch = widening * _choose_stretch(models, image, shapes)
@@ -38,7 +42,9 @@ def recognize_lines(
     strips.update(wider_strips)
     corrections = models.recognize_strips(wider_strips.values())
     recognitions.update(zip(wider_strips, corrections, strict=True))
-    return refine_recognitions(models, list(strips.values()), list(recognitions.values()))
+    return refine_recognitions(
+        models, list(strips.values()), list(recognitions.values()), max_refined_width
+    )
 
 
 def _straighten_lines(

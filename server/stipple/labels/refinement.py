@@ -9,9 +9,8 @@ from stipple.labels.ocr_models import OcrModels
 from stipple.labels.word_spans import Span, find_uncertain_spans, replace_span
 from stipple.photos.arrays import ByteImage
 
-# Widths in columns of a strip. The total bounds the time that a view takes.
+# The columns on each side of a span that the recognizer also sees.
 CONTEXT_WIDTH = 40
-MAX_TOTAL_WIDTH = 6000
 # A line below this confidence is more often a barcode or a logo than text.
 MIN_TEXT_CONFIDENCE = 0.7
 
@@ -27,12 +26,18 @@ class Candidate(NamedTuple):
 
 
 def refine_recognitions(
-    models: OcrModels, strips: list[ByteImage], recognitions: list[Recognition]
+    models: OcrModels,
+    strips: list[ByteImage],
+    recognitions: list[Recognition],
+    max_total_width: int,
 ) -> list[Recognition]:
-    """Return the `recognitions` of `strips`, with their most uncertain spans recognized again."""
+    """Return the `recognitions` of `strips`, with their most uncertain spans recognized again.
+
+    Spans beyond `max_total_width` columns keep their text and their low confidence.
+    """
     candidates = _rank_candidates(strips, recognitions)
     crops = [strips[candidate.line_index][:, candidate.columns] for candidate in candidates]
-    crop_count = bisect(list(accumulate(crop.shape[1] for crop in crops)), MAX_TOTAL_WIDTH)
+    crop_count = bisect(list(accumulate(crop.shape[1] for crop in crops)), max_total_width)
     results = models.recognize_strips(crops[:crop_count], "small")
     refined = list(recognitions)
     for candidate, result in zip(candidates[:crop_count], results, strict=True):

@@ -24,11 +24,22 @@ VERTICAL_SCALE_RATIO = 0.8
 MAX_LINE_COUNT = 120
 
 
+@dataclass(frozen=True)
+class ReadingOptions:
+    detector_size: ModelSize
+    max_refined_width: int
+    """The strip columns that the small recognizer may read, which bounds its time."""
+
+
+FIRST_READING = ReadingOptions("tiny", max_refined_width=6000)
+SECOND_READING = ReadingOptions("small", max_refined_width=20_000)
+
+
 @dataclass(frozen=True, eq=False)
 class TextLine:
     """`shape` is in coordinates in which the text is upright.
 
-    `is_clipped` means that the line runs out of the photo, and `is_at_bottom` that the photo has
+    `is_clipped` means that the line runs out of the view, and `is_at_bottom` that the view has
     no room for another line below it.
     """
 
@@ -41,16 +52,17 @@ class TextLine:
 
 
 def read_text_lines(
-    models: OcrModels, view: UprightView, detector_size: ModelSize, widening: float = 1
+    models: OcrModels, view: UprightView, options: ReadingOptions, widening: float = 1
 ) -> list[TextLine]:
     """Return the horizontal lines of `view`, unreadable ones included.
 
     Both models see `view` widened by the factor `widening`.
     """
     shapes = sorted(
-        _detect_lines(models, view, detector_size, widening), key=lambda shape: -shape.length
+        _detect_lines(models, view, options.detector_size, widening),
+        key=lambda shape: -shape.length,
     )[:MAX_LINE_COUNT]
-    recognitions = recognize_lines(models, view.image, shapes, widening)
+    recognitions = recognize_lines(models, view.image, shapes, widening, options.max_refined_width)
     return [
         _build_line(view, shape, recognition)
         for shape, recognition in zip(shapes, recognitions, strict=True)
@@ -86,7 +98,7 @@ def _build_line(view: UprightView, shape: LineShape, recognition: Recognition) -
         recognition.text,
         recognition.confidence,
         shape,
-        is_clipped=not all(view.is_in_photo(x, shape.get_y(x)) for x in inner_xs),
-        is_at_bottom=not view.is_in_photo(middle_x, shape.get_y(middle_x) + shape.height),
+        is_clipped=not all(view.shows_point(x, shape.get_y(x)) for x in inner_xs),
+        is_at_bottom=not view.shows_point(middle_x, shape.get_y(middle_x) + shape.height),
         is_followed_by_glare=is_followed_by_glare(view.image, shape),
     )

@@ -19,6 +19,7 @@ from stipple.labels.geometry import (
 from stipple.photos.arrays import ByteImage, FloatArray
 
 CROP_MARGIN_IN_LINES = 4
+MIN_MARGIN_IN_LINES = 1.5
 EDGE_POINT_COUNT = 16
 # The coordinates of a whole view would take ten times the memory of its pixels.
 REMAP_ROW_COUNT = 128
@@ -33,20 +34,41 @@ class UprightView:
     photo_outline: FloatArray
     small_print_height: float
 
-    def is_in_photo(self, x: float, y: float) -> bool:
-        return cv2.pointPolygonTest(self.photo_outline, (x, y), measureDist=False) > 0
+    def shows_point(self, x: float, y: float) -> bool:
+        return self._is_in_photo(x, y) and self._is_in_crop(x, y)
+
+    def may_cut_off_text(self, shape: LineShape) -> bool:
+        """Return whether the photo continues beside the horizontal `shape`, but the crop ends."""
+        distance = MIN_MARGIN_IN_LINES * shape.height
+        ends = shape.extend(distance).centerline[[0, -1]]
+        return any(
+            self._is_in_photo(x, y + offset) and not self._is_in_crop(x, y + offset)
+            for x, y in ends.tolist()
+            for offset in (-distance, distance)
+        )
 
     def crop(self, shapes: list[LineShape], executor: Executor) -> "UprightView":
-        return _crop_view(self.image, self.photo_outline, shapes, angle=0, executor=executor)
+        return _crop_view(self.image, self.photo_outline, shapes, 0, CROP_MARGIN_IN_LINES, executor)
+
+    def _is_in_photo(self, x: float, y: float) -> bool:
+        return cv2.pointPolygonTest(self.photo_outline, (x, y), measureDist=False) > 0
+
+    def _is_in_crop(self, x: float, y: float) -> bool:
+        height, width = self.image.shape[:2]
+        return bool(0 <= x <= width and 0 <= y <= height)
 
 
 def create_upright_view(
-    image: ByteImage, shapes: list[LineShape], angle: float, executor: Executor
+    image: ByteImage,
+    shapes: list[LineShape],
+    angle: float,
+    margin_in_lines: float,
+    executor: Executor,
 ) -> UprightView:
     height, width = image.shape[:2]
     corners = np.array([(0, 0), (width, 0), (width, height), (0, height)])
     edges = np.linspace(corners, np.roll(corners, -1, axis=0), EDGE_POINT_COUNT, axis=1)
-    return _crop_view(image, edges.reshape(-1, 2), shapes, angle, executor)
+    return _crop_view(image, edges.reshape(-1, 2), shapes, angle, margin_in_lines, executor)
 
 
 def _crop_view(
@@ -54,6 +76,7 @@ def _crop_view(
     photo_outline: FloatArray,
     shapes: list[LineShape],
     angle: float,
+    margin_in_lines: float,
     executor: Executor,
 ) -> UprightView:
     """Cut out the area around `shapes`, rotated so that the direction `angle` points right."""
@@ -67,7 +90,7 @@ def _crop_view(
     curvature = fit_curvature(shapes)
     outline = curvature.flatten_points(rotate_points(photo_outline * scale, -angle))
     text_points = curvature.flatten_points(np.concatenate([shape.centerline for shape in shapes]))
-    margin = max(CROP_MARGIN_IN_LINES * small_print_height, *(shape.height for shape in shapes))
+    margin = max(margin_in_lines * small_print_height, *(shape.height for shape in shapes))
     origin = np.maximum(text_points.min(axis=0) - margin, outline.min(axis=0))
     size = np.minimum(text_points.max(axis=0) + margin, outline.max(axis=0)) - origin
     xs, ys = (origin[axis] + np.arange(math.ceil(size[axis])) for axis in (0, 1))

@@ -4,6 +4,7 @@ from itertools import groupby, pairwise
 from typing import NamedTuple
 
 from stipple.ingredients.lexicon import is_common_word, is_lexicon_word, list_words
+from stipple.ingredients.spelling import resembles_lexicon_word
 from stipple.labels.ctc import Character, Recognition
 
 BULLETS = "·•"
@@ -14,6 +15,7 @@ UNKNOWN_WORD_WEIGHT = 5
 # Widths in columns of a strip. A wider gap may hold characters that were dropped.
 MAX_GAP_WIDTH = 56
 MAX_BOUNDARY_SHIFT = 20
+END_MARGIN = 12
 
 
 class Span(NamedTuple):
@@ -24,10 +26,13 @@ class Span(NamedTuple):
     characters: list[Character]
 
     @property
+    def words(self) -> list[str]:
+        return list_words(Recognition(self.characters).text)
+
+    @property
     def is_known(self) -> bool:
-        text = Recognition(self.characters).text
-        return not any(map(str.isdigit, text)) and all(
-            is_lexicon_word(word) or is_common_word(word) for word in list_words(text)
+        return not any(character.text.isdigit() for character in self.characters) and all(
+            is_lexicon_word(word) or is_common_word(word) for word in self.words
         )
 
     @property
@@ -43,6 +48,13 @@ class Span(NamedTuple):
         gap_width = max(right - left for left, right in pairwise(columns))
         return max(weight * probability / MAX_ALTERNATIVE_PROBABILITY, gap_width / MAX_GAP_WIDTH)
 
+    @property
+    def is_uncertain(self) -> bool:
+        """The tiny recognizer can be confident of a misspelling such as "Alcohal"."""
+        return self.error_score > 1 or (
+            not self.is_known and any(map(resembles_lexicon_word, self.words))
+        )
+
 
 def find_uncertain_spans(recognition: Recognition, strip_width: int) -> list[Span]:
     """Return each run of consecutive uncertain words."""
@@ -51,7 +63,7 @@ def find_uncertain_spans(recognition: Recognition, strip_width: int) -> list[Spa
     end = max([strip_width, *(character.x + 1 for character in characters)])
     edges = [0, *_find_word_boundaries(characters), end]
     words = (_cut_span(characters, left, right) for left, right in pairwise(edges))
-    groups = groupby(words, lambda word: word.error_score > 1)
+    groups = groupby(words, lambda word: word.is_uncertain)
     runs = [list(run) for is_uncertain, run in groups if is_uncertain]
     return [_cut_span(characters, run[0].left, run[-1].right) for run in runs]
 
@@ -63,11 +75,9 @@ def replace_span(recognition: Recognition, span: Span, characters: list[Characte
     """
     if not characters:
         return recognition
-    boundaries = [characters[0].x, *_find_word_boundaries(characters), characters[-1].x + 1]
-    left, right = (_snap_to_boundary(x, boundaries) for x in (span.left, span.right))
+    left, right = (_snap_to_boundary(x, characters) for x in (span.left, span.right))
     replacement = _cut_span(characters, left, right)
-    is_confirmed = span.is_known and bool(list_words(Recognition(span.characters).text))
-    if not replacement.characters or (is_confirmed and not replacement.is_known):
+    if not replacement.characters or (span.words and span.is_known and not replacement.is_known):
         return recognition
     line = recognition.characters
     start = line.index(span.characters[0]) if span.characters else 0
@@ -85,10 +95,14 @@ def _find_word_boundaries(characters: list[Character]) -> list[float]:
     ]
 
 
-def _snap_to_boundary(x: float, boundaries: list[float]) -> float:
-    """The two recognizers place the same character up to two steps apart."""
-    nearest = min(boundaries, key=lambda boundary: abs(boundary - x), default=x)
-    return nearest if abs(nearest - x) <= MAX_BOUNDARY_SHIFT else x
+def _snap_to_boundary(x: float, characters: list[Character]) -> float:
+    """Return a word boundary near `x`, or else an end of `characters` near it, or else `x`.
+
+    The two recognizers place the same character up to two steps apart.
+    """
+    boundaries = sorted(_find_word_boundaries(characters), key=lambda boundary: abs(boundary - x))
+    ends = (characters[0].x - END_MARGIN, characters[-1].x + END_MARGIN)
+    return next((edge for edge in (*boundaries, *ends) if abs(edge - x) <= MAX_BOUNDARY_SHIFT), x)
 
 
 def _cut_span(characters: list[Character], left: float, right: float) -> Span:

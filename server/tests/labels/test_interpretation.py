@@ -191,8 +191,9 @@ LAST_ROW = create_line("Urea, Xanthan Gum, Carbomer, Phenoxyethanol.", 2)
         [create_line("Squalane, Panthenol, Allantoin,", 1, left=90)],
         [create_line("Lanolin,", 1), create_line("Panthenol, Allantoin,", 1, left=190)],
         [create_line("Lanolin, Squalane, Panthenol,", 1)],
+        [create_line("Lanolin, Squalane, Panthenol", 1)],
     ],
-    ids=["start", "middle", "end"],
+    ids=["start", "middle", "end", "end and its comma"],
 )
 def test_row_with_a_hidden_name_is_partial(middle_row):
     assert interpret_lines([FIRST_ROW, *middle_row, LAST_ROW]).is_partial
@@ -219,6 +220,30 @@ def test_long_next_name_explains_no_blank_if_other_names_are_broken():
         "Alcohol, Parfum.",
     )
     assert interpret_lines(lines).is_partial
+
+
+def test_long_next_name_explains_no_blank_in_justified_text():
+    lines = create_column(
+        "Ingredients: Aqua, Glycerin, Niacinamide,",
+        "Cetearyl Alcohol, Allantoin, Xanthan Gum,",
+        "Citric Acid, Tocopherol, Urea, Panthenol,",
+        "Lanolin, Squalane, Limonene,",
+        "Sodium Hyaluronate, Phenoxyethanol, Mica.",
+    )
+    assert interpret_lines(lines).is_partial
+
+
+def test_name_with_a_comma_between_digits_explains_a_blank():
+    rows = [
+        create_line("Lanolin, Squalane, Panthenol,", 1),
+        create_line("1,2-Hexanediol, Allantoin, Urea, Parfum.", 2),
+    ]
+    assert not interpret_lines([FIRST_ROW, *rows]).is_partial
+
+
+def test_restores_a_hyphen_that_was_read_as_a_colon():
+    lines = create_column("Ingredients: Prunus Amygdalus Dul:", "cis Oil, Parfum.")
+    assert read_names(lines) == ["Prunus Amygdalus Dulcis Oil", "Parfum"]
 
 
 def test_claims_on_the_front_are_no_list():

@@ -19,6 +19,7 @@ from dev.labels import (
     render_front_label,
     render_sample_label,
 )
+from stipple.labels.geometry import LineShape
 from stipple.labels.reader import OcrLabelReader
 from stipple.labels.types import LabelReading
 from stipple.photos.errors import PhotoRejectedError
@@ -92,7 +93,7 @@ def test_front_of_pack_gives_name_and_brand_only(front_reading):
     assert front_reading == LabelReading((), False, SAMPLE_PRODUCT_NAME, SAMPLE_BRAND)
 
 
-@pytest.mark.parametrize("degrees", [20, 90, 180, 270])
+@pytest.mark.parametrize("degrees", [20, 45, 90, 180, 270])
 def test_reads_a_rotated_photo(reader, degrees):
     image = draw_back_label().rotate(degrees, Image.Resampling.BICUBIC, expand=True)
     assert read_names(reader, image) == SAMPLE_INGREDIENTS
@@ -161,6 +162,26 @@ def test_short_lines_across_the_list_are_kept_in_reading_order(reader):
     assert text in reader.read_label(encode_jpeg(image)).other_text
 
 
+@pytest.mark.parametrize("degrees", [0, 90], ids=["upright", "sideways"])
+@pytest.mark.parametrize("text", ["Contains sesame", "With real\nsesame"])
+def test_few_words_across_the_list_are_kept_in_a_large_photo(reader, text, degrees):
+    image = Image.new("RGB", (3000, 4000), PAPER_COLOR)
+    image.paste(add_side_text(draw_back_label().resize((2100, 2100)), text), (200, 600))
+    photo = encode_jpeg(image.rotate(degrees, expand=True))
+    assert "sesame" in reader.read_label(photo).other_text
+
+
+def test_reads_a_label_whose_samples_gave_the_opposite_direction(reader, monkeypatch):
+    monkeypatch.setattr("stipple.labels.reader.find_reading_direction", lambda *_: np.pi)
+    assert read_names(reader, draw_back_label()) == SAMPLE_INGREDIENTS
+
+
+def test_reads_the_lines_that_the_preview_missed(reader, monkeypatch):
+    first_list_line = LineShape(np.linspace((100, 540), (900, 540), 24), height=40)
+    monkeypatch.setattr("stipple.labels.reader.detect_previews", lambda *_: [[first_list_line]])
+    assert read_names(reader, draw_back_label()) == SAMPLE_INGREDIENTS
+
+
 def test_reads_a_list_that_spans_several_detector_bands(reader, monkeypatch):
     monkeypatch.setattr("stipple.labels.ocr_models.MAX_BAND_PIXEL_COUNT", 300_000)
     assert read_names(reader, draw_back_label()) == SAMPLE_INGREDIENTS
@@ -193,6 +214,13 @@ def test_list_with_glare_over_the_last_name_of_a_row_is_partial(reader, glare_bo
     assert (len(reading.ingredients), reading.is_partial) == (len(SAMPLE_INGREDIENTS) - 1, True)
 
 
+def test_white_sticker_over_a_row_end_on_white_paper_is_partial(reader):
+    image = draw_back_label(paper_color="white")
+    ImageDraw.Draw(image).rectangle((669, 517, 1000, 562), "white")
+    reading = reader.read_label(encode_jpeg(image))
+    assert ("Niacinamide" in get_printed_names(reading), reading.is_partial) == (False, True)
+
+
 def test_list_on_white_paper_has_no_glare(reader):
     assert not reader.read_label(encode_jpeg(draw_back_label(paper_color="white"))).is_partial
 
@@ -206,6 +234,10 @@ def test_photo_without_text_gives_an_empty_reading(reader, size):
 def test_rejects_a_file_that_is_no_photo(reader):
     with pytest.raises(PhotoRejectedError, match="unreadable_file"):
         reader.read_label(b"Aqua, Glycerin")
+
+
+def test_thread_count_does_not_change_the_reading(sample_reading):
+    assert OcrLabelReader(thread_count=3).read_label(render_sample_label()) == sample_reading
 
 
 def test_concurrent_calls_give_the_results_of_single_calls(reader, sample_reading, front_reading):
