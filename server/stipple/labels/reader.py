@@ -33,7 +33,7 @@ from stipple.photos.memory import reserve_photo_memory
 DEFAULT_THREAD_COUNT = 3
 MAX_PHOTO_SIDE = 4096
 # The peak memory of one reading, beyond the decoded photo.
-READING_BYTES = 330_000_000
+READING_BYTES = 430_000_000
 MAX_CLOSE_UP_AREA_RATIO = 0.6
 # A close-up does not settle a few uncertain names: they are rare names, or blurred.
 MAX_UNCERTAIN_FRACTION = 0.2
