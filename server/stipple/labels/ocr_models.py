@@ -12,6 +12,7 @@ import numpy as np
 from stipple.labels.ctc import Recognition, decode_characters
 from stipple.labels.inference import MID_GRAY, MODEL_SIZES, ModelSize, OnnxModel, read_alphabet
 from stipple.photos.arrays import ByteImage, FloatArray
+from stipple.photos.heap import release_free_heap
 
 DETECTOR_STRIDE = 32
 # An image is divided into a multiple of this many bands, which are detected in parallel. It does
@@ -42,7 +43,10 @@ class OcrModels:
         axis = int(width > height and not ROWS)
         detect_band = partial(self._detect_band, size, padded, axis)
         bands = self.executor.map(detect_band, _divide_into_bands(padded, axis))
-        return np.concatenate(list(bands), axis)[:height, :width]
+        probability_map = np.concatenate(list(bands), axis)[:height, :width]
+        # The freed tensors would stay resident beside the large arrays of the next stage.
+        release_free_heap()
+        return probability_map
 
     def recognize_strips(
         self, rgb_strips: Iterable[ByteImage], size: ModelSize = "tiny"
