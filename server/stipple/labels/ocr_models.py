@@ -18,10 +18,10 @@ DETECTOR_STRIDE = 32
 # An image is divided into a multiple of this many bands, which are detected in parallel. It does
 # not follow the thread count, so that results do not.
 BAND_COUNT_MULTIPLE = 3
-# The small detector needs about 200 MB a megapixel.
 MAX_BAND_PIXEL_COUNT = 400_000
+# Relative to the tiny detector. The bands shrink by this factor, so both detectors peak alike.
+DETECTOR_MEMORY_RATIOS: dict[ModelSize, float] = {"tiny": 1, "small": 1.6}
 BAND_OVERLAP = DETECTOR_STRIDE
-ROWS = 0
 MIN_STRIP_WIDTH = 160
 
 
@@ -40,9 +40,10 @@ class OcrModels:
         bottom, right = -height % DETECTOR_STRIDE, -width % DETECTOR_STRIDE
         padded = cv2.copyMakeBorder(rgb_image, 0, bottom, 0, right, cv2.BORDER_REPLICATE)
         # Cutting across the longer axis gives the smallest overlaps.
-        axis = int(width > height and not ROWS)
+        axis = int(width > height)
         detect_band = partial(self._detect_band, size, padded, axis)
-        bands = self.executor.map(detect_band, _divide_into_bands(padded, axis))
+        max_pixel_count = MAX_BAND_PIXEL_COUNT / DETECTOR_MEMORY_RATIOS[size]
+        bands = self.executor.map(detect_band, _divide_into_bands(padded, axis, max_pixel_count))
         probability_map = np.concatenate(list(bands), axis)[:height, :width]
         # The freed tensors would stay resident beside the large arrays of the next stage.
         release_free_heap()
@@ -70,9 +71,9 @@ class OcrModels:
         return np.asarray(probabilities.take(leading_overlap + np.arange(len(band)), axis))
 
 
-def _divide_into_bands(image: ByteImage, axis: int) -> list[range]:
+def _divide_into_bands(image: ByteImage, axis: int, max_pixel_count: float) -> list[range]:
     """Return ranges of about equal length along `axis`, in multiples of `DETECTOR_STRIDE`."""
-    min_band_count = image.shape[0] * image.shape[1] / MAX_BAND_PIXEL_COUNT
+    min_band_count = image.shape[0] * image.shape[1] / max_pixel_count
     band_count = math.ceil(min_band_count / BAND_COUNT_MULTIPLE) * BAND_COUNT_MULTIPLE
     stride_count = image.shape[axis] // DETECTOR_STRIDE
     edges = (

@@ -71,11 +71,15 @@ class OcrLabelReader:
     def _read_photo(self, photo: bytes) -> LabelReading:
         image = _decode_rgb_image(photo)
         for shapes in detect_previews(self._models, image):
-            panels = [self._read_panel(image, group) for group in group_by_direction(shapes)]
-            reading = merge_panels(self._improve_best_panel(panels))
+            reading = self._read_panels(image, shapes)
             if reading.ingredients:
                 break
         return reading
+
+    def _read_panels(self, image: ByteImage, shapes: list[LineShape]) -> LabelReading:
+        """Each panel's view can be as large as `image`, and is freed on return."""
+        panels = [self._read_panel(image, group) for group in group_by_direction(shapes)]
+        return merge_panels(self._improve_best_panel(panels))
 
     def _read_panel(self, image: ByteImage, shapes: list[LineShape]) -> Panel:
         """The samples of lines that the preview merged are illegible, and can give either angle."""
