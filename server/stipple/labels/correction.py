@@ -7,7 +7,7 @@ from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.normalization import normalize_name
 from stipple.ingredients.parser import ParsedIngredient
 from stipple.ingredients.reference import find_reference_ingredient
-from stipple.ingredients.segmentation import split_run_on_entry
+from stipple.ingredients.segmentation import BOTANICAL_ENDINGS, split_run_on_entry
 from stipple.ingredients.spelling import correct_spelling, correct_words, make_shape_key
 from stipple.labels.types import LabelIngredient
 
@@ -41,4 +41,10 @@ def is_legible(ingredient: ParsedIngredient) -> bool:
         return True
     words = list_words(ingredient.name)
     is_fragment = len(normalize_name(ingredient.name).split()) < 2
-    return not is_fragment and all(map(is_plausible_word, words))
+    return not is_fragment and not _is_run_on_polymer(words) and all(map(is_plausible_word, words))
+
+
+def _is_run_on_polymer(words: list[str]) -> bool:
+    """A polymer's name is never split, so it can absorb an oil whose separator was lost."""
+    is_polymer = any(word.endswith("polymer") for word in words)
+    return is_polymer and any(word in BOTANICAL_ENDINGS for word in words)

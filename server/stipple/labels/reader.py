@@ -85,8 +85,8 @@ class OcrLabelReader:
         """The samples of lines that the preview merged are illegible, and can give either angle."""
         angle = find_reading_direction(self._models, image, shapes)
         panel = self._read_at_angle(image, shapes, angle)
-        is_legible = _measure_confidence(panel) >= MIN_UPRIGHT_CONFIDENCE
-        if is_legible or panel.reading.ingredients or not panel.lines:
+        is_upright = _measure_confidence(panel) >= MIN_UPRIGHT_CONFIDENCE
+        if is_upright or panel.reading.ingredients or not panel.lines:
             return panel
         rotated_panel = self._read_at_angle(image, shapes, angle + math.pi)
         return max(panel, rotated_panel, key=_measure_confidence)
@@ -178,14 +178,17 @@ def merge_panels(panels: list[Panel]) -> LabelReading:
 
 
 def merge_readings(photo_reading: LabelReading, list_reading: LabelReading) -> LabelReading:
-    """Take the better list. Keep what `photo_reading` saw beyond the view of `list_reading`."""
+    """Take the better list. What only `photo_reading` saw is kept as unread text."""
     if _score_reading(list_reading) <= _score_reading(photo_reading):
         return photo_reading
     names = (item.ingredient.printed_name for item in list_reading.ingredients)
     list_key = make_lookup_key(" ".join((*names, *list_reading.unread_texts)))
+    certain_names = (
+        item.ingredient.printed_name for item in photo_reading.ingredients if not item.is_uncertain
+    )
     missed_texts = [
         text
-        for text in photo_reading.unread_texts
+        for text in (*certain_names, *photo_reading.unread_texts)
         if fuzz.partial_ratio(make_lookup_key(text), list_key) < MIN_REREAD_SIMILARITY
     ]
     return replace(

@@ -4,7 +4,6 @@ import re
 from typing import NamedTuple
 
 from stipple.ingredients.prose import has_prose_word
-from stipple.labels.completeness import MIN_RELIABLE_CONFIDENCE
 from stipple.labels.ingredient_block import (
     LIST_SEPARATOR,
     MIN_READABLE_CONFIDENCE,
@@ -17,6 +16,8 @@ from stipple.labels.text_repair import repair_line
 
 # The detector also marks symbols and the bars of a barcode, which read as a character or two.
 _WORD = re.compile(r"[^\W\d_]{3,}")
+# The number of an address, a batch or an amount. Those of "PEG-100" and "Red 4" do not match.
+_CODE_OR_AMOUNT = re.compile(r"(?<![\d-])\d{3}|(?:^| )\d+ ?[^\W\d_]")
 
 
 class RemainingText(NamedTuple):
@@ -59,11 +60,10 @@ def _resembles_list(text: str) -> bool:
 
 
 def _may_end_list(line: TextLine, block: IngredientBlock) -> bool:
-    """A comma that is misread as a full stop ends the list a row early. An address has digits."""
-    is_unclear = line.confidence < MIN_RELIABLE_CONFIDENCE or bool(LIST_SEPARATOR.search(line.text))
+    """A comma or a bullet that is misread as a full stop ends the list a row early."""
     last_line = block.lines[-1]
     is_next_row = are_stacked(last_line.shape, line.shape) and is_above([last_line], [line])
-    return is_next_row and is_unclear and not re.search(r"^\*|\d", line.text)
+    return is_next_row and not line.text.startswith("*") and not _CODE_OR_AMOUNT.search(line.text)
 
 
 def _is_within_list(line: TextLine, block: IngredientBlock) -> bool:

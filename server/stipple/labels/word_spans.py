@@ -16,6 +16,8 @@ UNKNOWN_WORD_WEIGHT = 5
 MAX_GAP_WIDTH = 56
 MAX_BOUNDARY_SHIFT = 20
 END_MARGIN = 12
+# A second recognition that drops more letters may have lost a name such as "BHT".
+MAX_DROPPED_LETTER_COUNT = 2
 
 
 class Span(NamedTuple):
@@ -28,6 +30,10 @@ class Span(NamedTuple):
     @property
     def words(self) -> list[str]:
         return list_words(Recognition(self.characters).text)
+
+    @property
+    def letter_count(self) -> int:
+        return sum(character.text.isalpha() for character in self.characters)
 
     @property
     def is_known(self) -> bool:
@@ -71,13 +77,15 @@ def find_uncertain_spans(recognition: Recognition, strip_width: int) -> list[Spa
 def replace_span(recognition: Recognition, span: Span, characters: list[Character]) -> Recognition:
     """Replace `span` with its part of `characters`, which also cover some text around it.
 
-    `span` is kept if that part is empty, or would turn known words into unknown ones.
+    `span` is kept if that part is empty, drops a word, or would turn known words into unknown ones.
     """
     if not characters:
         return recognition
     left, right = (_snap_to_boundary(x, characters) for x in (span.left, span.right))
     replacement = _cut_span(characters, left, right)
-    if not replacement.characters or (span.words and span.is_known and not replacement.is_known):
+    drops_word = span.letter_count - replacement.letter_count > MAX_DROPPED_LETTER_COUNT
+    is_less_known = bool(span.words) and span.is_known and not replacement.is_known
+    if not replacement.characters or drops_word or is_less_known:
         return recognition
     line = recognition.characters
     start = line.index(span.characters[0]) if span.characters else 0

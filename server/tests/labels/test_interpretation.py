@@ -116,6 +116,30 @@ def test_better_second_reading_keeps_only_the_unread_text_that_it_missed():
     assert (len(reading.ingredients), reading.unread_texts) == (4, ("Parfum, Limonene",))
 
 
+def test_name_that_the_better_second_reading_lost_is_unread():
+    photo_lines = create_column("Ingredients: Aqua, Gxxcxrxn, Uxxa, Lanolin.")
+    list_lines = create_column("Ingredients: Aqua, Glycerin, Urea.")
+    reading = merge_readings(interpret_lines(photo_lines), interpret_lines(list_lines))
+    assert reading.unread_texts == ("Lanolin",)
+
+
+@pytest.mark.parametrize("last_row", ["BENZYLALCOHOL.", "Cetyl Clcohol.", "C13-16CIsoparaffin."])
+def test_misread_row_after_a_false_full_stop_is_unread(last_row):
+    lines = create_column("Ingredients: Aqua, Glycerin, Urea.", last_row)
+    assert interpret_lines(lines).unread_texts == (last_row,)
+
+
+@pytest.mark.parametrize("next_row", ["20253 Hamburg", "LOT 24117", "50 ml Stipple"])
+def test_address_or_code_after_the_list_is_not_unread(next_row):
+    lines = create_column("Ingredients: Aqua, Glycerin, Urea.", next_row)
+    assert interpret_lines(lines).unread_texts == ()
+
+
+def test_oil_that_runs_into_a_polymer_is_uncertain():
+    text = "Ingredients: Aqua, Cocos Nucifera Oil Sodium Maleate/Styrene Sulfonate Copolymer."
+    assert interpret_lines(create_column(text)).ingredients[-1].is_uncertain
+
+
 def test_passes_on_the_prose_around_the_list():
     prose = "Massage this almond cream into your skin"
     reading = interpret_lines([create_line(prose, -5), create_line("Ingredients: Aqua, Urea.", 0)])

@@ -75,6 +75,11 @@ def test_keeps_a_known_word_against_a_worse_recognition(second_text):
     assert text == "Aqua, Lanolin"
 
 
+def test_keeps_a_misread_word_that_the_second_recognition_dropped():
+    text = replace_uncertain_word("Aqua, Lan0lin, Urea", "0", create_recognition("_____________,"))
+    assert text == "Aqua, Lan0lin, Urea"
+
+
 def test_width_limit_admits_the_most_uncertain_span_first():
     models = Mock(recognize_strips=lambda crops, size: [create_recognition("Lanolin")] * len(crops))
     strip = np.zeros((STRIP_HEIGHT, 7 * CHARACTER_WIDTH, 3), np.uint8)
