@@ -79,7 +79,7 @@ def create_api() -> FastAPI:
     """Return the routes without services, which suffices to generate the OpenAPI document."""
     app = FastAPI(
         title="Stipple API",
-        version="2.1.0",
+        version="2.2.0",
         lifespan=run_lifespan,
         dependencies=[Depends(limit_concurrent_uploads, scope="function")],
         docs_url=None,

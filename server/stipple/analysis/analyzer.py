@@ -19,7 +19,7 @@ from stipple.domain.pore_shape import decide_shape
 from stipple.domain.skin import Zone
 from stipple.photos.decoding import decode_photo
 
-ANALYZER_VERSION = "2.1"
+ANALYZER_VERSION = "2.2"
 """Scores are compared only within one version, so raise it with any change that moves them."""
 
 
