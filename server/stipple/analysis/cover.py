@@ -53,6 +53,8 @@ TEXTURE_WINDOW_MM = 5
 SKIN_TEXTURE_RATIO = 1.5
 MIN_HAIR_TEXTURE = 0.014
 """Hairiness is 1 at that multiple of the mid-face's mean strand contrast, plus this contrast."""
+SMOOTH_TEXTURE_RAMP = (0.015, 0.035)
+"""Strand contrasts. The blurriest real beard has 0.032, and a bare chin in gray shade 0.022."""
 SHADOW_NOISE_EXPONENT = 0.45
 """Sensor noise has more contrast in shadow, by about the inverse square root of the light."""
 GRAYNESS_RANGE = (-0.3, 0.6)
@@ -142,6 +144,7 @@ def _rate_hairiness(
     skin_texture = compute_median(texture.take(reference_indices)) * noise_gain
     hairiness: FloatArray = texture / (SKIN_TEXTURE_RATIO * skin_texture + MIN_HAIR_TEXTURE)
     hairiness *= 1 + GRAYNESS_GAIN * grayness + DARK_GRAY_GAIN * grayness.clip(0) * darkness
+    hairiness *= compute_ramp(texture, *SMOOTH_TEXTURE_RAMP)
     hairiness[image.coarse_zone_masks[Zone.NOSE]] *= NOSE_HAIRINESS_FACTOR
     upper_rows = slice(round(image.landmarks[NOSE_BASE_INDEX, 1] / PIXELS_PER_MM))
     hairiness[upper_rows] *= 1 - LIT_DISCOUNT * compute_ramp(level[upper_rows], *LIT_LEVEL_RAMP)

@@ -12,6 +12,7 @@ from stipple.domain.skin import Zone
 from tests.analysis.photos import render_small_face
 
 PIXELS_PER_MM = 4
+CREASE_CONTRAST = 0.01
 EXTREME_TONES = [SkinTone.VERY_LIGHT, SkinTone.VERY_DARK]
 
 
@@ -55,6 +56,13 @@ def test_fabric_hides_a_zone_as_covered(face, color):
     skin = extract_skin(paint_zone(face, Zone.CHIN, color))
 
     assert skin.hidden_reasons == {Zone.CHIN: HiddenReason.COVERED}
+
+
+def test_faint_creases_in_gray_shade_are_not_a_beard(face):
+    creases = 1 + CREASE_CONTRAST * np.sin(np.arange(face.rgb.shape[1]))
+    skin = extract_skin(paint_zone(face, Zone.CHIN, np.outer(creases, (130, 118, 95))))
+
+    assert not skin.has_beard
 
 
 def test_a_clipped_highlight_hides_a_zone_as_glare(face):
