@@ -21,7 +21,7 @@ from stipple.ingredients.lexicon import (
 )
 from stipple.ingredients.names import split_printed_name
 from stipple.ingredients.normalization import normalize_name
-from stipple.ingredients.reference import resolve_names
+from stipple.ingredients.reference import find_reference_ingredient, resolve_names
 from stipple.ingredients.reference_table import load_reference
 from stipple.ingredients.sources import find_sources, has_derivative_source, load_source_words
 from stipple.ingredients.spelling import find_similar_ingredients, resembles_lexicon_word
@@ -52,7 +52,7 @@ def is_recognized_name(printed_name: str) -> bool:
     entries = resolve_names(printed_name)[: len(names)]
     if any(entry.roles for entry in entries):
         return True
-    if _MALFORMED_COLOR_INDEX.search(normalize_name(printed_name)):
+    if _MALFORMED_COLOR_INDEX.search(normalize_name(printed_name)) or _is_run_on_polymer(names[0]):
         return False
     translated_name = translate_name(names[0])
     if translated_name and _is_known_wording(translated_name):
@@ -62,6 +62,18 @@ def is_recognized_name(printed_name: str) -> bool:
         return False
     has_only_lexicon_words = load_lexicon().issuperset(list_words(corrected_name))
     return has_only_lexicon_words or not find_similar_ingredients(corrected_name)
+
+
+def _is_run_on_polymer(name: str) -> bool:
+    """A polymer's name is never split, so it hides a name before it that lost its separator."""
+    if "polymer" not in name.lower():
+        return False
+    words = name.split("/")[0].split()
+    prefixes = (" ".join(words[:end]) for end in range(1, len(words)))
+    return any(
+        find_reference_ingredient(prefix) and not find_family_ids(prefix) <= find_family_ids(name)
+        for prefix in prefixes
+    )
 
 
 def _list_tokens(name: str) -> list[str]:

@@ -152,6 +152,13 @@ def test_related_ingredient_is_named_and_not_cleared(name, term):
     assert (report.verdict, pairs) == ("incomplete", [(name, term)])
 
 
+@pytest.mark.parametrize(
+    ("name", "term"), [("Cocos Nucifera Oil", "Heavy oils"), ("Glycolic Acid", "AHA")]
+)
+def test_name_that_runs_into_a_polymer_is_a_conflict(name, term):
+    assert check_text(f"{LIST}, {name} Butylene/Styrene Copolymer", term).verdict == "conflicts"
+
+
 def test_ambiguous_abbreviation_with_a_concentration_is_not_cleared():
     assert check_text(f"{LIST}, BHA 2%", "salicylic acid").verdict == "incomplete"
 
