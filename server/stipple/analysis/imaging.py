@@ -84,6 +84,13 @@ def fill_polygon(shape: tuple[int, ...], points: FloatArray, margin: float = 0) 
     return mask.view(bool)
 
 
+def measure_polygon_distances(polygon: FloatArray, points: FloatArray) -> FloatArray:
+    """Return each (x, y)'s distance to the edge of `polygon`, which is negative inside it."""
+    return -np.array(
+        [cv2.pointPolygonTest(polygon, point, measureDist=True) for point in points.tolist()]
+    )
+
+
 def reduce_image(image: ByteImage, scale: float) -> ByteImage:
     return cv2.resize(image, None, None, scale, scale, cv2.INTER_AREA)
 

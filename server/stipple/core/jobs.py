@@ -1,5 +1,6 @@
 """Columns and queries shared by scans, product reports and plans, whose rows are durable jobs."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import TypeVar
@@ -7,6 +8,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
+from sqlalchemy.orm.interfaces import ORMOption
 
 from stipple.core.clock import get_current_time
 from stipple.core.database import Base
@@ -114,13 +116,14 @@ def get_user_job(
     user_id: UUID,
     job_id: UUID,
     *,
+    options: Sequence[ORMOption] = (),
     for_update: bool = False,
 ) -> JobT:
     """Raise `NotFoundError` if the job does not exist or belongs to another user.
 
     `for_update` locks the row until the transaction ends.
     """
-    query = select(model).where(model.id == job_id, model.user_id == user_id)
+    query = select(model).where(model.id == job_id, model.user_id == user_id).options(*options)
     job = session.scalar(query.with_for_update() if for_update else query)
     if job is None:
         raise NotFoundError(f"No {model.__name__} has id {job_id}.")

@@ -1,7 +1,7 @@
 """Matches ingredients, suggestions and running text against a user's avoid list."""
 
 import re
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -106,23 +106,26 @@ def find_avoid_matches(
     ingredient_names: Iterable[str], avoid_terms: Sequence[str]
 ) -> list[AvoidMatch]:
     """Return a match for each pair of ingredient and term, in ingredient order."""
-    matcher = _get_matcher(tuple(avoid_terms))
-    return [
-        AvoidMatch(name, term)
-        for name in ingredient_names
-        for term in matcher.find_terms(_describe_name(name))
-    ]
+    return _match_names(ingredient_names, avoid_terms, _describe_name)
 
 
 def find_near_matches(
     ingredient_names: Iterable[str], avoid_terms: Sequence[str]
 ) -> list[AvoidMatch]:
     """Return the matches that each name would have with one typing error corrected."""
+    return _match_names(ingredient_names, avoid_terms, _describe_respellings)
+
+
+def _match_names(
+    ingredient_names: Iterable[str],
+    avoid_terms: Sequence[str],
+    describe_name: Callable[[str], _Contents],
+) -> list[AvoidMatch]:
     matcher = _get_matcher(tuple(avoid_terms))
     return [
         AvoidMatch(name, term)
         for name in ingredient_names
-        for term in matcher.find_terms(_describe_respellings(name))
+        for term in matcher.find_terms(describe_name(name))
     ]
 
 

@@ -27,7 +27,7 @@ def group_by_direction(shapes: list[LineShape]) -> list[list[LineShape]]:
     crosswise_shapes = [
         shape
         for shape in shapes
-        if math.cos(2 * (shape.angle - axis)) < 0
+        if _are_crosswise(shape.angle, axis)
         and shape.character_count >= MIN_CROSSWISE_CHARACTER_COUNT
         and not _crosses_longer_lines(shape, shapes)
     ]
@@ -44,12 +44,17 @@ def group_by_direction(shapes: list[LineShape]) -> list[list[LineShape]]:
     ]
 
 
+def _are_crosswise(first_angle: float, second_angle: float) -> bool:
+    """Return whether two axes, given in radians, are more than 45 degrees apart."""
+    return math.cos(2 * (first_angle - second_angle)) < 0
+
+
 def _crosses_longer_lines(shape: LineShape, shapes: list[LineShape]) -> bool:
     """Return whether `shape` is a column of the characters of other lines."""
     is_covered = np.zeros(len(shape.centerline), bool)
     for other in shapes:
-        is_perpendicular = math.cos(2 * (other.angle - shape.angle)) < 0
-        if is_perpendicular and other.character_count > shape.character_count:
+        is_longer = other.character_count > shape.character_count
+        if is_longer and _are_crosswise(other.angle, shape.angle):
             is_covered |= other.contains_points(shape.centerline)
     return bool(is_covered.mean() > MAX_COVERED_FRACTION)
 

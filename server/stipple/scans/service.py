@@ -2,27 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session, lazyload
 
 from stipple.billing.quota import release_quota
-from stipple.core.errors import NotFoundError
+from stipple.core.jobs import get_user_job
 from stipple.scans.models import Scan, ZoneResult
 from stipple.scans.photo_store import PhotoStore
-
-USER_SCAN_QUERY = (
-    select(Scan)
-    .where(Scan.id == bindparam("scan_id"), Scan.user_id == bindparam("user_id"))
-    .options(lazyload(Scan.zone_results).undefer(ZoneResult.grid_rows))
-)
 
 
 def get_user_scan(session: Session, user_id: UUID, scan_id: UUID) -> Scan:
     """Zone results load on first access, so a poll of an unfinished scan reads none."""
-    scan = session.scalar(USER_SCAN_QUERY, {"scan_id": scan_id, "user_id": user_id})
-    if scan is None:
-        raise NotFoundError(f"No Scan has id {scan_id}.")
-    return scan
+    with_grids = lazyload(Scan.zone_results).undefer(ZoneResult.grid_rows)
+    return get_user_job(session, Scan, user_id, scan_id, options=[with_grids])
 
 
 def list_user_scan_ids(session: Session, user_id: UUID) -> list[UUID]:

@@ -14,7 +14,14 @@ from stipple.analysis.appearance.pimple_network import (
     sample_severities,
 )
 from stipple.analysis.face_image import PIXELS_PER_MM, ZONE_LABELS
-from stipple.analysis.imaging import blur_image, compute_ramp, find_peaks, sample_map, sample_rings
+from stipple.analysis.imaging import (
+    blur_image,
+    compute_ramp,
+    find_peaks,
+    measure_polygon_distances,
+    sample_map,
+    sample_rings,
+)
 from stipple.analysis.measurement import (
     NO_MARKS,
     Marks,
@@ -113,8 +120,5 @@ def _measure_depths(skin: Skin, centers: FloatArray) -> FloatArray:
 
 def _rate_ear_clearance(skin: Skin, centers: FloatArray) -> FloatArray:
     outlines = [skin.image.landmarks[indices] for indices in EAR_BASE_INDICES]
-    distances = [
-        min(abs(cv2.pointPolygonTest(outline, center, measureDist=True)) for outline in outlines)
-        for center in centers.tolist()
-    ]
-    return compute_ramp(np.array(distances) / PIXELS_PER_MM, *EAR_DISTANCE_RAMP_MM)
+    distances = np.abs([measure_polygon_distances(outline, centers) for outline in outlines])
+    return compute_ramp(distances.min(axis=0) / PIXELS_PER_MM, *EAR_DISTANCE_RAMP_MM)

@@ -11,6 +11,7 @@ from stipple.analysis.imaging import (
     compute_local_mean,
     compute_ramp,
     find_peaks,
+    measure_polygon_distances,
     sample_map,
 )
 from stipple.analysis.measurement import NO_MARKS, Marks
@@ -61,8 +62,5 @@ def find_bumps(skin: Skin) -> Marks:
 
 
 def _rate_nose_clearance(skin: Skin, centers: FloatArray) -> FloatArray:
-    outline = skin.image.get_zone_outline(Zone.NOSE)
-    distances = [
-        -cv2.pointPolygonTest(outline, center, measureDist=True) for center in centers.tolist()
-    ]
-    return compute_ramp(np.array(distances) / PIXELS_PER_MM, *NOSE_DISTANCE_RAMP_MM)
+    distances = measure_polygon_distances(skin.image.get_zone_outline(Zone.NOSE), centers)
+    return compute_ramp(distances / PIXELS_PER_MM, *NOSE_DISTANCE_RAMP_MM)

@@ -44,7 +44,7 @@ TAPER_RESOLUTION_EXPONENT = 1.5
 LIGHT_ERROR = 0.025
 """The standard deviation of elongation between selfies that the pores' own scatter leaves open."""
 TEXTURE_ERROR = 0.08
-"""Tuned. The same at a significance of 1, where most peaks are lines or noise, and not pores."""
+"""Tuned. The error that lines and noise add to elongation, at a pore significance of 1."""
 MAX_CHEEK_DISAGREEMENT = 2
 """In standard errors. Cheeks that agree this well are two readings of one shape."""
 
